@@ -1,0 +1,77 @@
+import {markup} from '../markup.js';
+import {labels, printed, terms} from '../wording.js';
+
+// Sized for the smaller of A4 and Letter each way, and plain enough for mail.
+const STYLE = markup`
+@page { margin: 12mm }
+body { margin: 0 auto; max-width: 186mm; font: 9.5pt/1.3 Helvetica, Arial, sans-serif; color: #021526; overflow-wrap: anywhere }
+h1 { margin: 0; font-size: 15pt }
+h2 { margin: 9pt 0 3pt; padding-bottom: 2pt; border-bottom: 1.5pt solid #F2522E; font-size: 10.5pt }
+p, ul { margin: 3pt 0 }
+table { width: 100%; border-collapse: collapse; table-layout: fixed }
+th, td { padding: 2pt 6pt 2pt 0; text-align: left; vertical-align: top }
+th { color: #484848; font-weight: normal }
+section { break-inside: avoid }
+section tr { border-bottom: .5pt solid #E0E0E0 }
+.facts th { width: 45mm }
+.facts td { white-space: pre-line }
+.pair .facts th { width: 29mm }
+.pair > tbody > tr > td + td { padding: 2pt 0 2pt 6pt }
+.result { width: 52mm; text-align: right; font-size: 15pt; font-weight: bold }
+.result small { display: block; font-size: 9.5pt }
+.pass { color: #2E7D32; font-weight: bold }
+.fail { color: #D80001; font-weight: bold }
+.caution { margin-top: 6pt; padding: 3pt 8pt; border: 1pt solid #8A5300; background: #FFF3E0; color: #8A5300; font-weight: bold }
+.statement { margin-top: 10pt }
+`;
+
+const COLUMNS = Object.entries(printed.columns);
+
+const cell = (row, key) =>
+  key === 'verdict'
+    ? markup`<td class="${row.verdict}">${terms.results[row.verdict]}</td>`
+    : markup`<td>${row[key]}</td>`;
+
+const readings = ({title, rows}) => markup`
+<section><h2>${title}</h2><table>
+<tr>${COLUMNS.map(([, name]) => markup`<th scope="col">${name}</th>`)}</tr>
+${rows.map(row => markup`<tr>${COLUMNS.map(([key]) => cell(row, key))}</tr>`)}
+</table></section>`;
+
+const fact = ({label, value}) =>
+  markup`<tr><th scope="row">${label}</th><td><bdi>${value}</bdi></td></tr>`;
+
+const facts = ({title, rows}) => markup`
+<section><h2>${title}</h2><table class="facts">${rows.map(fact)}</table></section>`;
+
+const warningList = warnings => markup`
+<div class="caution">${printed.warnings}<ul>${warnings.map(text => markup`<li>${text}</li>`)}</ul></div>`;
+
+/** A whole page from `describeReport`'s result. It loads nothing. */
+export function reportHtml(description) {
+  const {title, number, result, replaced, warnings} = description;
+  const [test, place, device, tester] = description.sections;
+  return String(markup`<!doctype html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${title} ${number}</title>
+<style>${STYLE}</style>
+</head>
+<body>
+<table role="presentation"><tr>
+<td><h1>${title}</h1><p>${printed.number}: <b>${number}</b></p></td>
+<td class="result ${result}">${labels.result}: ${terms.results[result]}${description.overridden && markup`<small>${printed.byOverride}</small>`}</td>
+</tr></table>
+${replaced && markup`<p class="caution">${replaced}</p>`}
+${warnings.length > 0 && warningList(warnings)}
+<table role="presentation" class="pair"><tr><td>${facts(place)}</td><td>${facts(device)}</td></tr></table>
+${description.tables.map(readings)}
+${facts(test)}
+${facts(tester)}
+<p class="statement">${description.statement}</p>
+</body>
+</html>
+`);
+}

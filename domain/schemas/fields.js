@@ -1,0 +1,39 @@
+import * as z from 'zod';
+import {isDay} from '../dates.js';
+import {refusals} from '../wording.js';
+
+// The building blocks of every record. Each takes a value as a form holds it
+// or as it is stored, and gives the stored form.
+
+export const LINE_LENGTH = 200;
+export const NOTE_LENGTH = 2000;
+
+export const id = z.uuid(refusals.choose);
+
+export const text = (max = LINE_LENGTH) =>
+  z.string().trim().max(max, refusals.tooLong(max));
+
+export const line = text().default('');
+export const note = text(NOTE_LENGTH).default('');
+export const requiredLine = text().min(1, refusals.required);
+
+export const day = z.string(refusals.required).refine(isDay, refusals.day);
+
+export const choice = values => z.literal(values, refusals.choose);
+
+const isBlank = value =>
+  value === undefined || (typeof value === 'string' && value.trim() === '');
+
+/** Blank is stored as null. */
+export const optional = schema =>
+  z.preprocess(value => (isBlank(value) ? null : value), schema.nullable());
+
+export const email = text(254).pipe(z.email(refusals.email));
+
+export function wholeNumber(min, max) {
+  const refusal = refusals.wholeNumber(min, max);
+  return z.preprocess(
+    value => (/^\s*\d+\s*$/.test(value) ? Number(value) : value),
+    z.int(refusal).min(min, refusal).max(max, refusal),
+  );
+}
