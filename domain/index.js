@@ -12,6 +12,7 @@ export * from './report/drafts.js';
 export * from './report/editing.js';
 export * from './report/html.js';
 export * from './report/review.js';
+export * from './schemas/recordTypes.js';
 export * from './schemas/records.js';
 export * from './schemas/report.js';
 export * from './search.js';

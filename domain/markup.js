@@ -19,4 +19,6 @@ function render(value) {
 
 /** A template tag that escapes every value which it did not itself make. */
 export const markup = (parts, ...values) =>
-  new Markup(parts.reduce((all, part, i) => all + render(values[i - 1]) + part));
+  new Markup(
+    parts.reduce((all, part, i) => all + render(values[i - 1]) + part),
+  );

@@ -5,3 +5,13 @@ export const fold = text =>
   deburr(text.normalize('NFKD')).toLowerCase().replace(/\s+/g, ' ').trim();
 
 export const searchTermsOf = text => fold(text).split(' ').filter(Boolean);
+
+const COMPANY_WORDS =
+  /\b(the|and|inc|incorporated|llc|ltd|limited|pty|co|company|corp|corporation)\b/g;
+
+/** Equal for names that differ only in case, punctuation or words like "Ltd". */
+export const nameKeyOf = name =>
+  fold(name)
+    .replace(/[.'’]/g, '')
+    .replace(COMPANY_WORDS, '')
+    .replace(/[\s,&()/-]/g, '');

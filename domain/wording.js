@@ -93,6 +93,8 @@ export const refusals = {
   reading: 'Enter the reading',
   mark: 'Mark closed tight or leaked',
   overrideReason: min => `Reason too short: use at least ${min} characters`,
+  noRecipient: 'Choose or enter at least one address',
+  manyRecipients: max => `Send to ${max} addresses or fewer`,
   notAsTyped: 'The value is not what was typed',
   notFromReadings: 'This does not follow from the readings and limits',
 };

@@ -4,7 +4,14 @@ import {FIELDS_BY_TYPE} from '../devices.js';
 import {limitsFor} from '../limits.js';
 import {outcomeOf, reviewReport} from './review.js';
 
-const headerOf = ({customer, site, authority, device, predecessor, tester}) => ({
+const headerOf = ({
+  customer,
+  site,
+  authority,
+  device,
+  predecessor,
+  tester,
+}) => ({
   customer: pick(customer, ['name', 'contactName', 'phone']),
   site: pick(site, ['label', 'address', 'city', 'postcode']),
   authority: authority ? pick(authority, ['name']) : null,
@@ -29,7 +36,9 @@ export function basisOf({frozen, unit, gaugeId}, current) {
   return {
     ...frozen,
     header,
-    gauge: gauge ? pick(gauge, ['id', 'make', 'serial', 'intervalMonths']) : null,
+    gauge: gauge
+      ? pick(gauge, ['id', 'make', 'serial', 'intervalMonths'])
+      : null,
     limits:
       frozen.limits ??
       limitsFor({deviceType: header.device.type, unit, passRules}),

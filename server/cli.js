@@ -1,0 +1,47 @@
+#!/usr/bin/env node
+import {parseArgs} from 'node:util';
+
+const COMMANDS = {
+  serve: {
+    about: 'Serve the API and the browser app (the default)',
+    load: () => import('./commands/serve.js'),
+  },
+  'reset-password': {
+    operand: 'EMAIL',
+    about: 'Print a link with which a tester sets a new password',
+    load: () => import('./commands/resetPassword.js'),
+  },
+};
+
+const usageOf = name => `${name} ${COMMANDS[name].operand ?? ''}`.trim();
+
+const HELP = [
+  'Usage: backflow-recorder COMMAND',
+  '',
+  ...Object.entries(COMMANDS).map(
+    ([name, {about}]) => `  ${usageOf(name).padEnd(22)}${about}`,
+  ),
+].join('\n');
+
+async function main([name = 'serve', ...args]) {
+  if (['help', '--help', '-h'].includes(name)) {
+    return HELP;
+  }
+  if (!Object.hasOwn(COMMANDS, name)) {
+    throw new Error(`There is no command "${name}".\n\n${HELP}`);
+  }
+  const {operand, options, load} = COMMANDS[name];
+  const parsed = parseArgs({args, options, allowPositionals: true});
+  if (parsed.positionals.length !== (operand ? 1 : 0)) {
+    throw new Error(`Usage: backflow-recorder ${usageOf(name)}`);
+  }
+  const {run} = await load();
+  return run(...parsed.positionals, parsed.values);
+}
+
+try {
+  process.stdout.write(`${await main(process.argv.slice(2))}\n`);
+} catch (error) {
+  process.stderr.write(`${error.message || error.code}\n`);
+  process.exitCode = 1;
+}

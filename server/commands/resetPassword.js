@@ -1,0 +1,21 @@
+import {findAccount} from '../accounts/accounts.js';
+import {issueLink} from '../accounts/codes.js';
+import {withDatabase} from '../database/open.js';
+import {publicUrlOf, readSettings} from '../settings.js';
+
+export function run(email) {
+  const settings = readSettings();
+  return withDatabase(settings, async db => {
+    const account = await findAccount(db, email);
+    if (!account) {
+      throw new Error(`No account has the address ${email}.`);
+    }
+    const link = await issueLink(
+      db,
+      'reset',
+      account.id,
+      publicUrlOf(settings),
+    );
+    return `Give this link to ${account.email}. It works once, for an hour:\n${link}`;
+  });
+}

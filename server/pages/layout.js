@@ -1,0 +1,69 @@
+import {markup} from '../../domain/markup.js';
+import {pages, PRODUCT} from '../wording.js';
+
+const STYLE = markup`
+@font-face { font-family: Poppins; src: url(/assets/Poppins-Regular.ttf); font-display: swap }
+@font-face { font-family: Poppins; font-weight: 600; src: url(/assets/Poppins-SemiBold.ttf); font-display: swap }
+* { box-sizing: border-box }
+body { margin: 0; padding: 24px 16px; background: #F6F6F6; color: #021526; font: 1rem/1.5 Poppins, sans-serif }
+main { max-width: 420px; margin: 0 auto }
+header { display: flex; gap: 12px; align-items: center; margin-bottom: 20px; font-size: 1.125rem; font-weight: 600 }
+section { padding: 16px; border: 1px solid #E0E0E0; border-radius: 8px; background: #FFF; box-shadow: 0 1px 2px #0215260F }
+h1 { margin: 0; padding-bottom: 12px; border-bottom: 1px solid #E0E0E0; font-size: 1.375rem; font-weight: 600 }
+label { display: block; margin: 16px 0 4px; color: #484848 }
+input, button { width: 100%; min-height: 52px; padding: 0 12px; border-radius: 8px; font: inherit }
+input { border: 1px solid #8A8A8A; color: inherit }
+input[aria-invalid=true] { border: 2px solid #D80001 }
+button { margin-top: 20px; border: 0; background: #C43A19; color: #FFF; font-weight: 600; cursor: pointer }
+button:active { opacity: .7 }
+small { display: block; margin-top: 4px; color: #484848; font-size: .875rem }
+[role=alert] { color: #D80001; font-weight: 600 }
+nav { display: flex; flex-wrap: wrap; justify-content: space-between; margin-top: 8px }
+a { padding: 12px 4px; color: #B53415; font-weight: 600 }
+`;
+
+export const layout = (title, content, links = []) =>
+  String(markup`<!doctype html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="color-scheme" content="only light">
+<title>${title} · ${PRODUCT}</title>
+<link rel="icon" href="/assets/icon.svg">
+<style>${STYLE}</style>
+</head>
+<body><main>
+<header><img src="/assets/icon.svg" alt="" width="40" height="40">${PRODUCT}</header>
+<section><h1>${title}</h1>${content}</section>
+<nav>${links.map(([text, href]) => markup`<a href="${href}">${text}</a>`)}</nav>
+</main></body>
+</html>
+`);
+
+export const messagePage = (title, text) =>
+  layout(title, markup`<p>${text}</p>`, [[pages.openApp, '/']]);
+
+function input({name, label, type, autocomplete, hint}, value, error) {
+  const note = error
+    ? markup`<small id="${name}-note" role="alert">${error}</small>`
+    : markup`<small id="${name}-note">${hint}</small>`;
+  return markup`
+<label for="${name}">${label}</label>
+<input id="${name}" name="${name}" type="${type}" autocomplete="${autocomplete}" value="${type === 'password' ? '' : value}" autocapitalize="none" required aria-invalid="${String(Boolean(error))}" aria-describedby="${name}-note">
+${note}`;
+}
+
+/** `problems` are by field name; the one under `form` belongs to no field. */
+export function formPage(form, {values = {}, problems = {}, links}) {
+  const inputs = form.inputs.map(each =>
+    input(each, values[each.name], problems[each.name]),
+  );
+  // With no action, a form posts to its own address, query included.
+  const content = markup`<form method="post">
+${problems.form && markup`<p role="alert">${problems.form}</p>`}
+${inputs}
+<button>${form.action ?? form.title}</button>
+</form>`;
+  return layout(form.title, content, links);
+}

@@ -1,0 +1,20 @@
+import {accountOf} from '../accounts/sessions.js';
+import {Refusal} from '../refusal.js';
+import {errors} from '../wording.js';
+
+export const BEARER = [{bearer: []}];
+
+export const tokenOf = request =>
+  /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1] ?? '';
+
+export function orSignIn(found) {
+  if (!found) {
+    throw new Refusal(401, errors.noSession);
+  }
+  return found;
+}
+
+/** An onRequest hook that sets `request.account`, from the token alone. */
+export const requireAccount = db => async request => {
+  request.account = orSignIn(await accountOf(db, tokenOf(request)));
+};

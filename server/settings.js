@@ -1,0 +1,53 @@
+import path from 'node:path';
+import pickBy from 'lodash/pickBy.js';
+import * as z from 'zod';
+
+const address = (protocol, example) =>
+  z.url({protocol, error: `must be an address such as ${example}`}).optional();
+
+const environment = z
+  .object({
+    PORT: z.coerce
+      .number('must be a port number')
+      .int()
+      .min(0)
+      .max(65535)
+      .default(4680),
+    HOST: z.string().default('127.0.0.1'),
+    PUBLIC_URL: address(/^https?$/, 'https://backflow.example.com'),
+    DATA_DIR: z.string().default('backflow-data'),
+    DATABASE_URL: z.string().optional(),
+    SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),
+    MAIL_FROM: z.string().optional(),
+    TRUST_PROXY: z.string().optional(),
+    LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('warn'),
+  })
+  .refine(env => !env.SMTP_URL || env.MAIL_FROM, {
+    path: ['MAIL_FROM'],
+    error: 'is needed when SMTP_URL is set',
+  });
+
+/** Reads the server's settings. An empty variable counts as unset. */
+export function readSettings(variables = process.env) {
+  const {data: env, error} = environment.safeParse(pickBy(variables));
+  if (error) {
+    throw new Error(
+      error.issues.map(issue => `${issue.path}: ${issue.message}`).join('\n'),
+    );
+  }
+  return {
+    port: env.PORT,
+    host: env.HOST,
+    publicUrl: env.PUBLIC_URL && new URL(env.PUBLIC_URL).origin,
+    dataDir: path.resolve(env.DATA_DIR),
+    databaseUrl: env.DATABASE_URL,
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM,
+    trustProxy: env.TRUST_PROXY ?? false,
+    logLevel: env.LOG_LEVEL,
+  };
+}
+
+/** The start of every link we hand out. Never taken from a request's Host. */
+export const publicUrlOf = (settings, port = settings.port) =>
+  settings.publicUrl ?? `http://localhost:${port}`;

@@ -1,0 +1,55 @@
+// Every sentence that the server shows or mails, the report aside.
+
+export const PRODUCT = 'Backflow Recorder';
+
+export const pages = {
+  email: 'Email',
+  password: 'Password',
+  newPassword: 'New password',
+  passwordHint: min => `At least ${min} characters`,
+  signIn: 'Sign in',
+  signUp: 'Create account',
+  forgot: 'Forgot password',
+  sendLink: 'Send reset link',
+  linkSent: 'Check your email',
+  linkSentBody:
+    'If that address has an account, a link to set a new password is on its way. It works for an hour.',
+  reset: 'Set a new password',
+  resetDone: 'Password changed',
+  resetDoneBody:
+    'Open the app and sign in with it. The records on your phone are still there.',
+  verify: 'Confirm your email address',
+  verifyAction: 'Confirm',
+  verifyDone: 'Address confirmed',
+  verifyDoneBody: 'You can now email reports from the app.',
+  problem: 'That did not work',
+  openApp: 'Open the browser app',
+};
+
+export const errors = {
+  passwordLength: ({min, max}) => `Use ${min} to ${max} characters`,
+  taken: 'This address already has an account. Sign in instead.',
+  wrongPassword: 'The email or password is wrong',
+  tooOften: minutes => `Too many tries. Try again in ${minutes} min.`,
+  startFromApp: 'Open the app and start signing in from there.',
+  linkExpired: 'This link was used already or has expired. Ask for a new one.',
+  codeExpired: 'The sign-in has expired. Sign in again.',
+  noSession: 'Sign in again.',
+  noMail: 'This server has no mail set up (SMTP_URL is not set).',
+  noResetMail:
+    'This server has no mail set up. Ask the person who runs it for a reset link.',
+  mailFailed: cause => `The mail server did not take the message: ${cause}`,
+  notFound: 'There is nothing at this address.',
+  internal: 'The server failed. Nothing was changed; try again.',
+};
+
+export const mails = {
+  verify: link => ({
+    subject: `Confirm your address for ${PRODUCT}`,
+    text: `Open this link to confirm your address, so that you can email reports:\n\n${link}\n\nIf you did not create an account, ignore this message.\n`,
+  }),
+  reset: link => ({
+    subject: `Set a new password for ${PRODUCT}`,
+    text: `Open this link within an hour to set a new password:\n\n${link}\n\nIf you did not ask for it, ignore this message.\n`,
+  }),
+};
