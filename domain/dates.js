@@ -33,3 +33,6 @@ export const formatDay = day => format(noonOf(day), 'd MMM yyyy');
 /** The day at UTC+14. No tester's "today" is later, so the server allows it. */
 export const latestDayOnEarth = instant =>
   new Date(Number(instant) + 14 * 3600 * 1000).toISOString().slice(0, 10);
+
+/** A month such as '2027-03', in words. */
+export const formatMonth = month => format(noonOf(`${month}-01`), 'MMMM yyyy');

@@ -4,6 +4,7 @@ export * from './dates.js';
 export * from './devices.js';
 export * from './dueDates.js';
 export * from './limits.js';
+export * from './naming.js';
 export * from './pressure.js';
 export * from './reminders.js';
 export * from './report/completion.js';

@@ -1,16 +1,9 @@
 import {formatDay} from '../dates.js';
 import {FIELDS_BY_TYPE, formatSize, SHUT_OFFS} from '../devices.js';
+import {formatAddress, formatDevice, formatGauge} from '../naming.js';
 import {formatPressure} from '../pressure.js';
 import {labels, printed, terms} from '../wording.js';
 import {BLANK_READING} from './drafts.js';
-
-export const joinParts = (parts, separator = ', ') =>
-  parts.filter(Boolean).join(separator);
-
-export const formatAddress = ({address, city, postcode}) =>
-  joinParts([address, joinParts([city, postcode], ' ')]);
-
-export const formatGauge = ({make, serial}) => joinParts([make, serial], ' · ');
 
 /** A reading in words, or '' when there is none. */
 export function formatReading({value, didNotOpen}, unit) {
@@ -127,6 +120,7 @@ export function describeReport(report, {replacedBy} = {}) {
   return {
     title: printed.title,
     number: number ?? printed.draft,
+    subject: `${formatDevice(header.device)} · ${header.customer.name}`,
     replaced: replacedBy ? printed.replacedBy(replacedBy.frozen.number) : null,
     result: report.result,
     overridden: report.result !== computedResult,

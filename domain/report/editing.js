@@ -1,5 +1,6 @@
 import omit from 'lodash/omit.js';
 import {parsePressure} from '../pressure.js';
+import {NOTE_LENGTH} from '../schemas/fields.js';
 import {BLANK_READING} from './drafts.js';
 
 // Each function returns the draft with one edit made.
@@ -33,6 +34,13 @@ export const withDidNotOpen = (draft, field, didNotOpen) =>
 export const withLinePressure = (draft, text) => ({
   ...draft,
   linePressure: typed(text, draft.unit),
+});
+
+export const withRepair = (draft, repair) => ({
+  ...draft,
+  repairs: `${draft.repairs.trimEnd().replace(/[^.!?,;]$/u, '$&.')} ${repair}.`
+    .trimStart()
+    .slice(0, NOTE_LENGTH),
 });
 
 /** A certification date belongs to one gauge, so another has to be confirmed. */

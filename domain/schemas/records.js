@@ -94,12 +94,15 @@ export const gaugeSchemaOn = today =>
     lastCalibrated: day.refine(date => date <= today, refusals.future),
   });
 
-/** A pass limit as it is typed. Zero would let every reading pass. */
-export const typedLimitSchema = unit =>
-  z
-    .string()
-    .transform(typed => parsePressure(typed, unit).value)
-    .refine(value => value > 0, refusals.limit(MAX_PRESSURE[unit], unit));
+/** Pass limits by field, as they are typed. Zero would let every reading pass. */
+export const typedLimitsSchema = unit =>
+  z.record(
+    z.string(),
+    z
+      .string()
+      .transform(typed => parsePressure(typed, unit).value)
+      .refine(value => value > 0, refusals.limit(MAX_PRESSURE[unit], unit)),
+  );
 
 export const MAX_RECIPIENTS = 10;
 

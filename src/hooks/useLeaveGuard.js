@@ -1,0 +1,24 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import strings from 'localization/strings';
+import {useRef} from 'react';
+import {confirm} from 'services/prompts';
+
+/**
+ * Asks before a screen with unsaved input is left. Returns a function that
+ * leaves without asking, for use after a save.
+ */
+export function useLeaveGuard(unsaved) {
+  const navigation = useNavigation();
+  const allowed = useRef(false);
+
+  usePreventRemove(unsaved, async ({data}) => {
+    if (allowed.current || (await confirm(strings.leave))) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return leave => {
+    allowed.current = true;
+    leave();
+  };
+}

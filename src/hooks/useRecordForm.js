@@ -1,0 +1,30 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useDatabase} from './useDatabase';
+import {useOneAtATime} from './useOneAtATime';
+
+/**
+ * A form over a domain schema. `submit(then)` checks it, runs `save(db, values)`
+ * and then `then(values)`. A failed write stays in `failure`, as does all input.
+ */
+export function useRecordForm({schema, values, save}) {
+  const db = useDatabase();
+  const [failure, setFailure] = useState(null);
+  const form = useForm({resolver: zodResolver(schema), defaultValues: values});
+
+  const submit = useOneAtATime(then =>
+    form.handleSubmit(async checked => {
+      try {
+        await save(db, checked);
+      } catch (error) {
+        setFailure(error.message);
+        return;
+      }
+      setFailure(null);
+      then(checked);
+    })(),
+  );
+
+  return {...form, submit, failure};
+}

@@ -1,0 +1,59 @@
+import axios from 'axios';
+import strings from 'localization/strings';
+
+const TIMEOUT_MS = 30_000;
+
+/** `status` is undefined when no answer came. */
+function failureOf({response}) {
+  const message = response
+    ? (response.data?.message ?? strings.network.answered(response.status))
+    : strings.network.unreachable;
+  return Object.assign(new Error(message), {status: response?.status});
+}
+
+/**
+ * The app's axios client. With a `session` it sends the bearer token, and
+ * answers a 401 by refreshing it once; `onRefused` hears if that is refused too.
+ */
+export function createClient({baseURL, session, onRenewed, onRefused}) {
+  const client = axios.create({baseURL, timeout: TIMEOUT_MS});
+  let token = session?.token;
+  let renewal = null;
+
+  async function renew() {
+    try {
+      const renewed = await client.post('/session/refresh', {}, {final: true});
+      // Stored before it is used: the old token works only until then.
+      await onRenewed(renewed);
+      token = renewed.token;
+    } catch (error) {
+      if (error.status === 401) {
+        onRefused();
+      }
+      throw error;
+    } finally {
+      renewal = null;
+    }
+  }
+
+  client.interceptors.request.use(config => {
+    config.headers.Authorization = token && `Bearer ${token}`;
+    return config;
+  });
+
+  client.interceptors.response.use(
+    response => response.data,
+    async error => {
+      const {config, response} = error;
+      if (response?.status !== 401 || !token || config.final) {
+        throw failureOf(error);
+      }
+      if (config.headers.Authorization === `Bearer ${token}`) {
+        renewal ??= renew();
+        await renewal;
+      }
+      return client.request({...config, final: true});
+    },
+  );
+  return client;
+}

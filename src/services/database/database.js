@@ -1,0 +1,36 @@
+import {migrate} from './migrations';
+
+/**
+ * Opens one account's database through a driver (see driver.js).
+ *
+ * Writers read first and then send one batch, so they take turns through
+ * `exclusively`. Listeners hear of each batch, with the `news` given to it.
+ */
+export async function openDatabase(accountId, openDriver) {
+  const driver = await openDriver(`account-${accountId}.db`);
+  await migrate(driver);
+  const listeners = new Set();
+  let lastTurn = Promise.resolve();
+
+  return {
+    accountId,
+    select: driver.select,
+
+    exclusively(work) {
+      const turn = lastTurn.then(work);
+      // The caller gets the error; the next writer only needs its turn.
+      lastTurn = turn.catch(() => {});
+      return turn;
+    },
+
+    async batch(statements, news = {}) {
+      await driver.batch(statements);
+      listeners.forEach(listener => listener(news));
+    },
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import {wrap} from 'comlink';
+import strings from 'localization/strings';
+
+const HANDOVER_MS = 2000;
+
+/** Browser SQLite opens in one tab only. The lock ends when the page does. */
+const holdTabLock = () =>
+  new Promise((resolve, reject) => {
+    const signal = AbortSignal.timeout(HANDOVER_MS);
+    navigator.locks
+      .request('database', {signal}, () => new Promise(() => resolve()))
+      .catch(() => reject(new Error(strings.startup.otherTab)));
+  });
+
+let sqlite;
+
+async function startSqlite() {
+  if (!window.isSecureContext) {
+    throw new Error(strings.startup.insecure);
+  }
+  await holdTabLock();
+  // Asks the browser not to clear the records when its disk runs low.
+  navigator.storage.persist();
+  return wrap(
+    new Worker(new URL('./worker.web.js', import.meta.url), {type: 'module'}),
+  );
+}
+
+export async function openDriver(name) {
+  sqlite ??= await startSqlite();
+  await sqlite.open(name);
+  return {
+    select: (sql, params = []) => sqlite.select(name, sql, params),
+    batch: statements => sqlite.batch(name, statements),
+  };
+}

@@ -1,0 +1,91 @@
+import strings from 'localization/strings';
+
+// A released migration never changes: add the next one instead. The SQL has to
+// run on SQLite 3.9, the oldest that a supported phone may have.
+
+/** A record is the JSON in `body`. Other columns are copies, for queries. */
+const recordTable = (name, ...columns) =>
+  `CREATE TABLE ${name} (${[
+    'id TEXT PRIMARY KEY NOT NULL',
+    'updatedAt INTEGER NOT NULL',
+    'changeId TEXT NOT NULL',
+    'deleted INTEGER NOT NULL',
+    ...columns.map(column =>
+      column.includes(' ') ? column : `${column} TEXT`,
+    ),
+    'body TEXT NOT NULL',
+  ].join(', ')})`;
+
+const MIGRATIONS = [
+  [
+    'CREATE TABLE meta (name TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL)',
+    `CREATE TABLE unsent (
+      rank INTEGER NOT NULL, id TEXT NOT NULL, changeId TEXT NOT NULL,
+      problem TEXT, PRIMARY KEY (rank, id)) WITHOUT ROWID`,
+    recordTable('testers'),
+    recordTable('passRules'),
+    recordTable('authorities', 'sortKey'),
+    recordTable('gauges', 'sortKey', 'active INTEGER', 'calDue'),
+    recordTable('customers', 'sortKey', 'nameKey', 'searchText'),
+    'CREATE INDEX customers_name ON customers (nameKey, deleted)',
+    'CREATE INDEX customers_listed ON customers (deleted, sortKey, id, searchText)',
+    recordTable(
+      'sites',
+      'customerId',
+      'authorityId',
+      'sortKey',
+      'cityKey',
+      'searchText',
+    ),
+    'CREATE INDEX sites_customer ON sites (customerId, deleted, id, searchText)',
+    recordTable(
+      'devices',
+      'siteId',
+      'listed INTEGER',
+      'dueKey',
+      'lastResult',
+      'serialKey',
+      'make',
+      'model',
+      'searchText',
+    ),
+    'CREATE INDEX devices_due ON devices (listed, dueKey, id, siteId, searchText)',
+    'CREATE INDEX devices_site ON devices (siteId, listed, dueKey)',
+    'CREATE INDEX devices_result ON devices (lastResult, listed)',
+    'CREATE INDEX devices_serial ON devices (serialKey)',
+    'CREATE INDEX devices_make ON devices (deleted, make, model)',
+    recordTable(
+      'reports',
+      'deviceId',
+      'gaugeId',
+      'status',
+      'testDate',
+      'completedAt',
+      'result',
+      'replacesId',
+      'retestOfId',
+    ),
+    'CREATE INDEX reports_device ON reports (deviceId)',
+    'CREATE INDEX reports_status ON reports (status, deleted, completedAt)',
+    recordTable('emailSends', 'reportId', 'status'),
+    'CREATE INDEX emailSends_report ON emailSends (reportId)',
+    'CREATE INDEX emailSends_status ON emailSends (status)',
+    `CREATE TABLE givenReminders (
+      fireOn TEXT NOT NULL, id TEXT NOT NULL, PRIMARY KEY (fireOn, id)) WITHOUT ROWID`,
+  ],
+];
+
+/** Brings the schema up to date, all at once or not at all. */
+export async function migrate(driver) {
+  const [{user_version: version}] = await driver.select('PRAGMA user_version');
+  if (version > MIGRATIONS.length) {
+    throw new Error(strings.startup.newerData);
+  }
+  if (version < MIGRATIONS.length) {
+    const steps = [
+      ...MIGRATIONS.slice(version).flat(),
+      `PRAGMA user_version = ${MIGRATIONS.length}`,
+    ];
+    await driver.batch(steps.map(sql => [sql, []]));
+  }
+}

@@ -1,0 +1,40 @@
+import loadSqlite from '@sqlite.org/sqlite-wasm';
+import {expose} from 'comlink';
+
+// The browser lets only a worker write files synchronously, as SQLite needs to.
+
+const databases = new Map();
+let pool;
+
+async function openPool() {
+  const sqlite = await loadSqlite();
+  return sqlite.installOpfsSAHPoolVfs({forceReinitIfPreviouslyFailed: true});
+}
+
+// The library refuses an empty list for a statement with no parameters.
+const bindable = params => (params.length > 0 ? params : undefined);
+
+expose({
+  async open(name) {
+    pool ??= await openPool();
+    if (!databases.has(name)) {
+      // Room for this account's file, its journal and temporary files.
+      await pool.reserveMinimumCapacity(pool.getFileCount() + 4);
+      const db = new pool.OpfsSAHPoolDb(`/${name}`);
+      db.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -65536');
+      databases.set(name, db);
+    }
+  },
+
+  select: (name, sql, params) =>
+    databases.get(name).selectObjects(sql, bindable(params)),
+
+  batch(name, statements) {
+    const db = databases.get(name);
+    db.transaction(() => {
+      for (const [sql, params] of statements) {
+        db.exec({sql, bind: bindable(params)});
+      }
+    });
+  },
+});

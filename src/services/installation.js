@@ -1,0 +1,15 @@
+import strings from 'localization/strings';
+import Config from 'react-native-config';
+import {getUniqueId} from 'react-native-device-info';
+
+/** The server that this build talks to. A release build talks HTTPS only. */
+export function serverAddress() {
+  const address = Config.API_URL ?? (__DEV__ ? 'http://localhost:4680' : '');
+  if (!__DEV__ && !address.startsWith('https://')) {
+    throw new Error(strings.signIn.noServer);
+  }
+  return address.replace(/\/+$/, '');
+}
+
+/** Names this phone in sync, so that the server can say where a version came from. */
+export const installationId = () => getUniqueId();

@@ -1,0 +1,26 @@
+import strings from 'localization/strings';
+import Toast from 'react-native-toast-message';
+
+let host = null;
+
+/** The one dialog of the app registers itself here. */
+export function hostPrompts(show) {
+  host = show;
+  return () => {
+    host = null;
+  };
+}
+
+/**
+ * Shows `{title, body, points, choices}` and resolves with the chosen `value`,
+ * or undefined when the dialog is dismissed. The first choice is the main one.
+ */
+export const ask = prompt => new Promise(answer => host({...prompt, answer}));
+
+export const confirm = ({action, cancel = strings.cancel, ...prompt}) =>
+  ask({...prompt, choices: [{label: action, value: true}, {label: cancel}]});
+
+export const tell = (title, body) =>
+  ask({title, body, choices: [{label: strings.ok}]});
+
+export const toast = text1 => Toast.show({text1});

@@ -1,0 +1,122 @@
+import {fold} from 'domain/index';
+import uniqBy from 'lodash/uniqBy';
+import strings from 'localization/strings';
+import {pageClause} from 'services/database/sql';
+import {edit} from './edits';
+import {readFirst, readRecord} from './reads';
+import {deviceSearch} from './search';
+import {readPlace} from './sites';
+import {NO_DUE_DATE} from './tables';
+
+/**
+ * Devices as lists show them: with their standing, site and customer. `chosen`
+ * is a query for their ids, and `order` may use the tables p (that query) and d.
+ */
+export async function readListed(db, chosen, params, order = 'd.dueKey, d.id') {
+  const rows = await db.select(
+    `SELECT d.body, s.body AS site, c.body AS customer, d.lastResult,
+      nullif(d.dueKey, '${NO_DUE_DATE}') AS nextDue,
+      EXISTS (SELECT 1 FROM reports
+        WHERE deviceId = d.id AND +status = 'draft' AND deleted = 0) AS hasDraft
+    FROM (${chosen}) p CROSS JOIN devices d ON d.id = p.id
+    CROSS JOIN sites s ON s.id = d.siteId
+    CROSS JOIN customers c ON c.id = s.customerId ORDER BY ${order}`,
+    params,
+  );
+  return rows.map(({body, site, customer, lastResult, nextDue, hasDraft}) => ({
+    ...JSON.parse(body),
+    site: JSON.parse(site),
+    customer: JSON.parse(customer),
+    lastResult,
+    nextDue,
+    hasDraft: Boolean(hasDraft),
+  }));
+}
+
+/** A page of the devices in service, or of the archived ones, soonest due first. */
+export function listDevices(db, {search = '', archived = false, page}) {
+  const match = deviceSearch(search);
+  return readListed(
+    db,
+    `SELECT id FROM devices WHERE ${archived ? 'listed = 0 AND +deleted = 0' : 'listed = 1'}
+    ${match.sql} ORDER BY dueKey, id ${pageClause(page)}`,
+    match.params,
+  );
+}
+
+/** A page of one site's devices, the archived ones last. */
+export const listSiteDevices = (db, {siteId, page}) =>
+  readListed(
+    db,
+    `SELECT id FROM devices WHERE siteId = ? AND +deleted = 0
+    ORDER BY listed DESC, dueKey, id ${pageClause(page)}`,
+    [siteId],
+    'd.listed DESC, d.dueKey, d.id',
+  );
+
+export const findSameSerial = (db, {id, serial}) =>
+  readListed(
+    db,
+    'SELECT id FROM devices WHERE serialKey = ? AND id != ? AND +deleted = 0 LIMIT 3',
+    [fold(serial), id],
+  );
+
+export const hasCompletedReport = async (db, deviceId) =>
+  Boolean(
+    await readFirst(db, 'report', "AND deviceId = ? AND +status = 'complete'", [
+      deviceId,
+    ]),
+  );
+
+/** A listed device with its authority and whether it was ever tested, or null. */
+export async function readDevice(db, id) {
+  const [device] = await readListed(
+    db,
+    'SELECT id FROM devices WHERE id = ? AND deleted = 0',
+    [id],
+  );
+  return device
+    ? {
+        ...device,
+        ...(await readPlace(db, device.siteId)),
+        tested: await hasCompletedReport(db, id),
+      }
+    : null;
+}
+
+/** Earlier makes, and the models of `make` (of any make when it is blank). */
+export async function readMakesAndModels(db, make) {
+  const rows = await db.select(
+    'SELECT DISTINCT make, model FROM devices WHERE deleted = 0 ORDER BY make, model',
+  );
+  const distinct = names => uniqBy(names.filter(Boolean), fold);
+  const ofMake = rows.filter(row => !make || fold(row.make) === fold(make));
+  return {
+    makes: distinct(rows.map(row => row.make)),
+    models: distinct(ofMake.map(row => row.model)),
+  };
+}
+
+/** Saves a device. A new one that replaces another archives it in the same write. */
+export const saveDevice = (db, record) =>
+  edit(db, async () => {
+    const stored = await readRecord(db, 'device', record.id);
+    if (
+      stored &&
+      stored.type !== record.type &&
+      (await hasCompletedReport(db, record.id))
+    ) {
+      throw new Error(strings.device.typeFixed);
+    }
+    const old = !stored && (await readRecord(db, 'device', record.replacesId));
+    const records = old ? [record, {...old, archived: true}] : [record];
+    return records.map(each => ({type: 'device', record: each}));
+  });
+
+export const setArchived = (db, id, archived) =>
+  edit(db, async () => [
+    {
+      type: 'device',
+      record: {...(await readRecord(db, 'device', id)), archived},
+    },
+  ]);

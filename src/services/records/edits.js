@@ -1,0 +1,62 @@
+import {explainIssue, isLocked, RECORD_TYPES} from 'domain/index';
+import strings from 'localization/strings';
+import {readMeta} from 'services/database/meta';
+import {replaceRows} from 'services/database/sql';
+import {newId} from 'services/ids';
+import {rankOf} from './tables';
+import {keyOf, readVersions, versionStatements} from './versions';
+
+export function checked(type, record) {
+  const {data, error} = RECORD_TYPES[type].schema.safeParse(record);
+  if (error) {
+    throw new Error(explainIssue(error));
+  }
+  return data;
+}
+
+/**
+ * The statements that store edits (`{type, record, deleted}`) and queue them
+ * for sync. Each is stamped by the server's clock as last seen, and always
+ * later than the version that it edits.
+ */
+export async function editStatements(db, edits) {
+  const [stored, clockOffset] = await Promise.all([
+    readVersions(
+      db,
+      edits.map(({type, record}) => ({type, id: record.id})),
+    ),
+    readMeta(db, 'clockOffset'),
+  ]);
+  const now = Date.now() + (clockOffset ?? 0);
+  const changeId = newId();
+  const versions = edits.map(({type, record, deleted = false}) => {
+    const previous = stored.get(keyOf(type, record.id));
+    if (previous && isLocked(type, previous.record)) {
+      throw new Error(strings.report.locked);
+    }
+    const updatedAt = Math.max(now, (previous?.updatedAt ?? 0) + 1);
+    return {type, record: checked(type, record), updatedAt, changeId, deleted};
+  });
+  const unsent = versions.map(({type, record}) => ({
+    rank: rankOf(type),
+    id: record.id,
+    changeId,
+  }));
+  return [
+    ...(await versionStatements(db, versions)),
+    ...replaceRows('unsent', unsent),
+  ];
+}
+
+/**
+ * The one way in which the tester changes records. `plan` may read, and
+ * returns the edits; no other write comes between. All are stored, or none.
+ */
+export const edit = (db, plan, news) =>
+  db.exclusively(async () => {
+    const statements = await editStatements(db, await plan());
+    await db.batch(statements, {edited: true, ...news});
+  });
+
+export const saveRecord = (db, type, record) =>
+  edit(db, () => [{type, record}]);

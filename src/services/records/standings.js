@@ -1,0 +1,44 @@
+import {isLocked, standingOf} from 'domain/index';
+import groupBy from 'lodash/groupBy';
+import uniqBy from 'lodash/uniqBy';
+import {selectForAll} from 'services/database/sql';
+import {NO_DUE_DATE, REPORT_SUMMARY} from './tables';
+
+/**
+ * The `dueKey` and `lastResult` columns, by device id, of the devices that new
+ * versions touch, as they will be once the versions are stored.
+ */
+export async function standingsAfter(db, versions) {
+  const devices = new Map(
+    versions
+      .filter(({type}) => type === 'device')
+      .map(({record}) => [record.id, record]),
+  );
+  const newReports = versions
+    .filter(({type, record}) => isLocked(type, record))
+    .map(({record}) => record);
+  const others = new Set(
+    newReports.map(report => report.deviceId).filter(id => !devices.has(id)),
+  );
+  const [storedDevices, storedReports] = await Promise.all([
+    selectForAll(db, 'SELECT id, body FROM devices WHERE id IN (?)', [
+      ...others,
+    ]),
+    selectForAll(
+      db,
+      `SELECT id, ${REPORT_SUMMARY} FROM reports WHERE deviceId IN (?)`,
+      [...devices.keys(), ...others],
+    ),
+  ]);
+  storedDevices.forEach(({id, body}) => devices.set(id, JSON.parse(body)));
+  const reports = groupBy(
+    uniqBy([...newReports, ...storedReports], 'id'),
+    'deviceId',
+  );
+  return new Map(
+    [...devices].map(([id, device]) => {
+      const {nextDue, lastResult} = standingOf(device, reports[id] ?? []);
+      return [id, {dueKey: nextDue ?? NO_DUE_DATE, lastResult}];
+    }),
+  );
+}

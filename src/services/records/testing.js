@@ -1,0 +1,91 @@
+import {
+  asRetestOf,
+  completeReport,
+  latestReportOf,
+  newCorrection,
+  newTest,
+  suggestGauge,
+} from 'domain/index';
+import {selectValue} from 'services/database/sql';
+import {hasCompletedReport} from './devices';
+import {edit} from './edits';
+import {readFirst, readRecord, readRecords} from './reads';
+import {readTester} from './settings';
+import {readPlace} from './sites';
+import {REPORT_SUMMARY} from './tables';
+
+export async function readLatestReport(db, deviceId) {
+  const summaries = await db.select(
+    `SELECT id, ${REPORT_SUMMARY} FROM reports WHERE deviceId = ?`,
+    [deviceId],
+  );
+  return readRecord(db, 'report', latestReportOf(summaries)?.id);
+}
+
+/** The records that a draft of this device reads until it is completed. */
+export async function readCurrent(db, deviceId) {
+  const device = await readRecord(db, 'device', deviceId);
+  const [place, tester, gauges, passRules, tested] = await Promise.all([
+    readPlace(db, device?.siteId),
+    readTester(db),
+    readRecords(db, 'gauge', 'ORDER BY sortKey, id'),
+    readRecords(db, 'passRule'),
+    hasCompletedReport(db, deviceId),
+  ]);
+  // Only a device's first report names the one that it replaced.
+  const predecessor = tested
+    ? null
+    : await readRecord(db, 'device', device?.replacesId);
+  return place && {...place, device, predecessor, tester, gauges, passRules};
+}
+
+export const findDraft = (db, deviceId) =>
+  readFirst(
+    db,
+    'report',
+    "AND deviceId = ? AND +status = 'draft' ORDER BY updatedAt DESC",
+    [deviceId],
+  );
+
+async function readTemplate(
+  db,
+  {reportId: id, deviceId, retestOf, corrects},
+  lastReport,
+) {
+  const earlier = await readRecord(db, 'report', corrects ?? retestOf);
+  if (earlier && corrects) {
+    return newCorrection({id, report: earlier});
+  }
+  const [{unit}, activeGauges, lastUsedGaugeId] = await Promise.all([
+    readTester(db),
+    readRecords(db, 'gauge', 'AND active = 1'),
+    selectValue(
+      db,
+      `SELECT gaugeId FROM reports WHERE status = 'complete' AND deleted = 0
+      ORDER BY completedAt DESC LIMIT 1`,
+    ),
+  ]);
+  const gaugeId = suggestGauge({activeGauges, lastReport, lastUsedGaugeId});
+  const test = newTest({id, deviceId, unit, gaugeId, lastReport});
+  return earlier ? asRetestOf(earlier, test) : test;
+}
+
+/** The stored report with this id or, until one is saved, its template. */
+export async function readTestStart(db, start) {
+  const [stored, lastReport] = await Promise.all([
+    readRecord(db, 'report', start.reportId),
+    readLatestReport(db, start.deviceId),
+  ]);
+  const report = stored ?? (await readTemplate(db, start, lastReport));
+  return {report, stored: Boolean(stored), lastReport};
+}
+
+/** Runs on every keystroke, so the screen in front is not asked to read again. */
+export const saveDraft = (db, record) =>
+  edit(db, () => [{type: 'report', record}], {typing: true});
+
+/** Locks the report and moves the due date in one write. */
+export const completeDraft = (db, draft, current) =>
+  edit(db, () => [
+    {type: 'report', record: completeReport(draft, current, new Date())},
+  ]);

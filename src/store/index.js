@@ -1,0 +1,34 @@
+import {configureStore} from '@reduxjs/toolkit';
+import createSagaMiddleware from 'redux-saga';
+import {all} from 'redux-saga/effects';
+import {followConditions} from './conditions/sagas';
+import {conditionsSlice} from './conditions/slice';
+import {runSessions} from './session/sagas';
+import {sessionSlice} from './session/slice';
+
+const SLICES = [conditionsSlice, sessionSlice];
+
+/** What runs in the background for as long as an account is signed in. */
+function* accountWork() {}
+
+/**
+ * `start` runs the sagas and returns a function that stops them. Its listener
+ * gets each account's database, which like the token stays out of the state.
+ */
+export function createStore() {
+  const sagas = createSagaMiddleware();
+  const store = configureStore({
+    reducer: Object.fromEntries(SLICES.map(it => [it.name, it.reducer])),
+    middleware: defaults => defaults({thunk: false}).concat(sagas),
+  });
+
+  function start(onDatabase) {
+    const context = {dispatch: store.dispatch, onDatabase, accountWork};
+    const task = sagas.run(function* root() {
+      yield all([followConditions(), runSessions(context)]);
+    });
+    return () => task.cancel();
+  }
+
+  return {store, start};
+}
