@@ -1,0 +1,18 @@
+import {defineConfig} from '@playwright/test';
+import {findProgram} from './scripts/programs.js';
+
+export default defineConfig({
+  testDir: 'tests/browser',
+  fullyParallel: true,
+  forbidOnly: true,
+  timeout: 120_000,
+  expect: {timeout: 15_000},
+  reporter: 'list',
+  use: {
+    viewport: {width: 360, height: 740},
+    hasTouch: true,
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {executablePath: findProgram('chromium')},
+  },
+});

@@ -1,0 +1,7 @@
+import {ensurePrograms} from './programs.js';
+import {setUp} from './setUp.js';
+import {mustRun} from './shell.js';
+
+setUp();
+ensurePrograms('chromium');
+mustRun('npx', ['playwright', 'test', ...process.argv.slice(2)]);

@@ -1,0 +1,4 @@
+import {setUp} from './setUp.js';
+
+setUp();
+await import('../server/cli.js');

@@ -1,0 +1,31 @@
+import {StyleSheet} from 'react-native';
+import {colors, radius, shapes, space, TARGET} from 'theme/index';
+
+const boxed = {minHeight: 52, paddingHorizontal: space.m, borderWidth: 1};
+
+export default StyleSheet.create({
+  tap: {minHeight: TARGET, minWidth: TARGET},
+  pressed: {opacity: 0.6},
+  button: {
+    ...shapes.row,
+    gap: 6,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+  },
+  label: {textAlign: 'center'},
+  filled: {
+    ...boxed,
+    backgroundColor: colors.action,
+    borderColor: colors.action,
+  },
+  outlined: {
+    ...boxed,
+    backgroundColor: colors.surface,
+    borderColor: colors.action,
+  },
+  plain: {paddingHorizontal: space.xs},
+  danger: {paddingHorizontal: space.xs},
+  icon: {alignItems: 'center', justifyContent: 'center'},
+});

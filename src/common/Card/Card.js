@@ -1,0 +1,45 @@
+import {Grow} from 'common/Layout/Layout';
+import {Body, Heading, Small} from 'common/Text/Text';
+import {View} from 'react-native';
+import styles from './styles';
+
+/** A white card: a title over a hairline, with an `aside` such as a button. */
+export default function Card({title, aside, children, style, ...props}) {
+  return (
+    <View style={[styles.card, style]} {...props}>
+      {title ? (
+        <View style={styles.top}>
+          <Grow>
+            <Heading>{title}</Heading>
+          </Grow>
+          <View style={styles.aside}>{aside}</View>
+        </View>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+/** A label on the left and its value on the right. Nothing without a value. */
+export function Fact({label, value, children}) {
+  if (!value && !children) {
+    return null;
+  }
+  return (
+    <View style={styles.fact}>
+      <Small style={styles.label}>{label}</Small>
+      {children ?? <Body selectable>{value}</Body>}
+    </View>
+  );
+}
+
+export function FactCard({rows, children, ...props}) {
+  return (
+    <Card {...props}>
+      {rows.map(row => (
+        <Fact key={row.label} {...row} />
+      ))}
+      {children}
+    </Card>
+  );
+}

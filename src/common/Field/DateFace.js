@@ -1,0 +1,19 @@
+import Icon from 'common/Icon/Icon';
+import {Body} from 'common/Text/Text';
+import {formatDay} from 'domain/index';
+import strings from 'localization/strings';
+import {View} from 'react-native';
+import styles from './styles';
+
+export const dateText = value =>
+  value ? formatDay(value) : strings.chooseDate;
+
+/** How a date field looks at rest, on a phone and in a browser. */
+export default function DateFace({value, invalid}) {
+  return (
+    <View style={[styles.date, invalid && styles.invalid]}>
+      <Icon name="calendar-outline" size={20} tone="muted" />
+      <Body tone={value ? 'ink' : 'placeholder'}>{dateText(value)}</Body>
+    </View>
+  );
+}

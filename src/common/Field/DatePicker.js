@@ -1,0 +1,62 @@
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import Button, {Tap} from 'common/Button/Button';
+import {Wrap} from 'common/Layout/Layout';
+import {dayOf, noonOf} from 'domain/index';
+import strings from 'localization/strings';
+import {useState} from 'react';
+import {Keyboard, Platform} from 'react-native';
+import {colors} from 'theme/index';
+import DateFace, {dateText} from './DateFace';
+import styles from './styles';
+
+/** The system's calendar: a dialog on Android, and under the field on iOS. */
+export default function DatePicker({label, value, invalid, beside, onChange}) {
+  const [unfolded, setUnfolded] = useState(false);
+  const calendar = {
+    mode: 'date',
+    value: value ? noonOf(value) : new Date(),
+    onValueChange: (event, date) => onChange(dayOf(date)),
+  };
+
+  function open() {
+    Keyboard.dismiss();
+    if (Platform.OS === 'android') {
+      DateTimePickerAndroid.open(calendar);
+    } else {
+      setUnfolded(!unfolded);
+    }
+  }
+
+  // iOS reports no change when the day that it opened on is tapped.
+  function accept() {
+    onChange(dayOf(calendar.value));
+    setUnfolded(false);
+  }
+
+  return (
+    <>
+      <Wrap>
+        <Tap
+          aria-label={`${label}: ${dateText(value)}`}
+          style={styles.dateRoom}
+          onPress={open}>
+          <DateFace value={value} invalid={invalid} />
+        </Tap>
+        {beside}
+      </Wrap>
+      {unfolded ? (
+        <>
+          <DateTimePicker
+            {...calendar}
+            display="inline"
+            themeVariant="light"
+            accentColor={colors.action}
+          />
+          <Button label={strings.done} onPress={accept} />
+        </>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import {Wrap} from 'common/Layout/Layout';
+import {isDay} from 'domain/index';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {radius, space, type} from 'theme/index';
+import DateFace from './DateFace';
+import styles from './styles';
+
+const overlay = visible => ({
+  position: 'absolute',
+  inset: 0,
+  width: '100%',
+  height: '100%',
+  boxSizing: 'border-box',
+  padding: space.m,
+  border: 0,
+  borderRadius: radius.card,
+  fontFamily: type.body.fontFamily,
+  fontSize: type.body.fontSize,
+  opacity: Number(visible),
+});
+
+/**
+ * The browser's date input, laid over the field. It shows only while it is
+ * being typed in, because it writes the month as a number.
+ */
+export default function DatePicker({label, value, invalid, beside, onChange}) {
+  const [typed, setTyped] = useState(null);
+
+  function change({target}) {
+    setTyped(current => (current === null ? null : target.value));
+    onChange(isDay(target.value) ? target.value : null);
+  }
+
+  return (
+    <Wrap>
+      <View style={styles.dateRoom}>
+        <DateFace value={value} invalid={invalid} />
+        <input
+          type="date"
+          min="1900-01-01"
+          max="2199-12-31"
+          aria-label={label}
+          aria-invalid={invalid}
+          value={typed ?? value ?? ''}
+          onFocus={() => setTyped(value ?? '')}
+          onBlur={() => setTyped(null)}
+          onClick={({target}) => target.showPicker()}
+          onChange={change}
+          style={overlay(typed !== null)}
+        />
+      </View>
+      {beside}
+    </Wrap>
+  );
+}

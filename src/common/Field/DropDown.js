@@ -1,0 +1,88 @@
+import {Tap} from 'common/Button/Button';
+import Icon from 'common/Icon/Icon';
+import {Grow} from 'common/Layout/Layout';
+import {Body, Strong} from 'common/Text/Text';
+import strings from 'localization/strings';
+import {useState} from 'react';
+import {Keyboard} from 'react-native';
+import DropDownPicker from 'react-native-dropdown-picker';
+import styles from './styles';
+
+function Option({item, isSelected, onPress}) {
+  return (
+    <Tap
+      role="radio"
+      aria-checked={isSelected}
+      style={[styles.option, isSelected && styles.chosenOption]}
+      onPress={() => onPress(item)}>
+      <Grow>
+        <Body>{item.label}</Body>
+      </Grow>
+      {isSelected ? <Icon name="check" tone="link" /> : null}
+    </Tap>
+  );
+}
+
+const Arrow = () => <Icon name="chevron-down" tone="muted" />;
+const Close = () => <Strong tone="link">{strings.close}</Strong>;
+const NoOptions = () => <Body style={styles.option}>{strings.noOptions}</Body>;
+
+const LOOK = {
+  ArrowDownIconComponent: Arrow,
+  ArrowUpIconComponent: Arrow,
+  CloseIconComponent: Close,
+  ListEmptyComponent: NoOptions,
+  renderListItem: Option,
+  textStyle: styles.text,
+  placeholderStyle: styles.placeholder,
+  searchContainerStyle: styles.optionsHeader,
+  closeIconContainerStyle: styles.closeOptions,
+  modalContentContainerStyle: styles.options,
+};
+
+/**
+ * A drop-down of `{value, label}`. Its list takes the whole screen, so that
+ * every choice can be reached from anywhere in a form, at any text size.
+ * `compact` shows the arrow alone.
+ */
+export default function DropDown({
+  label,
+  options,
+  value = null,
+  invalid,
+  compact,
+  disabled,
+  onChange,
+}) {
+  const [open, setOpen] = useState(false);
+  const chosen = options.find(option => option.value === value);
+  const placeholder = compact ? '' : strings.choose;
+  return (
+    <DropDownPicker
+      {...LOOK}
+      listMode="MODAL"
+      dropDownDirection="BOTTOM"
+      modalTitle={label}
+      modalProps={{'aria-label': label}}
+      open={open}
+      setOpen={setOpen}
+      onOpen={Keyboard.dismiss}
+      items={options}
+      value={value}
+      onSelectItem={option => onChange(option.value)}
+      disabled={disabled}
+      placeholder={placeholder}
+      props={{
+        role: 'button',
+        'aria-label': chosen ? `${label}: ${chosen.label}` : label,
+      }}
+      containerStyle={compact ? styles.compactDropDown : styles.dropDownRoom}
+      style={[
+        styles.dropDown,
+        invalid && styles.invalid,
+        disabled && styles.fixed,
+      ]}
+      arrowIconContainerStyle={compact && styles.loneArrow}
+    />
+  );
+}

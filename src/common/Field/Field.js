@@ -1,0 +1,38 @@
+import Remark from 'common/Remark/Remark';
+import {useReveal} from 'common/Screen/Scroller';
+import {Small} from 'common/Text/Text';
+import {useImperativeHandle, useRef} from 'react';
+import {View} from 'react-native';
+import styles from './styles';
+
+/**
+ * Gives `ref` a `reveal()` that scrolls to the returned anchor, and a `focus()`
+ * that also puts the cursor in `input`, if there is one.
+ */
+export function useAnchor(ref, input) {
+  const scrollTo = useReveal();
+  const anchor = useRef(null);
+  useImperativeHandle(ref, () => {
+    const reveal = () => scrollTo(anchor.current);
+    return {
+      reveal,
+      focus() {
+        input?.current.focus();
+        reveal();
+      },
+    };
+  }, [scrollTo, input]);
+  return anchor;
+}
+
+/** A label, a control, and the control's `Remark` under it. */
+export default function Field({ref, input, label, children, ...remark}) {
+  const anchor = useAnchor(ref, input);
+  return (
+    <View ref={anchor} collapsable={false} style={styles.field}>
+      <Small>{label}</Small>
+      {children}
+      <Remark {...remark} />
+    </View>
+  );
+}

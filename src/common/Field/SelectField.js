@@ -1,0 +1,37 @@
+import {Row} from 'common/Layout/Layout';
+import strings from 'localization/strings';
+import DropDown from './DropDown';
+import Field from './Field';
+
+const NOT_SET = {value: '', label: strings.notSet};
+
+/** If `optional`, a choice can be taken back. */
+export default function SelectField({
+  ref,
+  label,
+  options,
+  value,
+  optional,
+  disabled,
+  beside,
+  onChange,
+  ...remark
+}) {
+  return (
+    <Field ref={ref} label={label} {...remark}>
+      <Row>
+        <DropDown
+          label={label}
+          options={optional && value ? [...options, NOT_SET] : options}
+          value={value}
+          invalid={Boolean(remark.error)}
+          disabled={disabled}
+          onChange={chosen =>
+            onChange(chosen === NOT_SET.value ? null : chosen)
+          }
+        />
+        {beside}
+      </Row>
+    </Field>
+  );
+}

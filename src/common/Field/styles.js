@@ -1,0 +1,40 @@
+import {StyleSheet} from 'react-native';
+import {colors, shapes, space, TARGET, type} from 'theme/index';
+
+const hairline = {borderBottomWidth: 1, borderBottomColor: colors.line};
+
+export default StyleSheet.create({
+  field: {gap: space.xs},
+  text: type.body,
+  placeholder: {color: colors.placeholder},
+  invalid: shapes.invalid,
+  fixed: {backgroundColor: colors.ground, borderColor: colors.line},
+  input: {...shapes.input, ...type.body, flex: 1, minWidth: 0},
+  note: {
+    minHeight: 96,
+    paddingTop: space.m,
+    paddingBottom: space.m,
+    textAlignVertical: 'top',
+  },
+  date: {...shapes.input, ...shapes.row},
+  dateRoom: {flexGrow: 1, maxWidth: '100%'},
+  dropDown: {...shapes.input, paddingVertical: space.xs},
+  dropDownRoom: {flex: 1, width: 'auto'},
+  compactDropDown: {width: 52},
+  loneArrow: {marginLeft: 0},
+  options: {...shapes.column, flex: 1, backgroundColor: colors.surface},
+  optionsHeader: {
+    ...hairline,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.l,
+  },
+  closeOptions: {minHeight: TARGET, minWidth: TARGET, justifyContent: 'center'},
+  option: {
+    ...shapes.row,
+    ...hairline,
+    minHeight: 56,
+    paddingVertical: space.m,
+    paddingHorizontal: space.l,
+  },
+  chosenOption: {backgroundColor: colors.tint},
+});

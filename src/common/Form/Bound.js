@@ -1,0 +1,16 @@
+import TextField from 'common/Field/TextField';
+import {useController} from 'react-hook-form';
+
+/** Ties a field (`as`, a text field by default) to a value of the form around it. */
+export default function Bound({name, as: Control = TextField, ...props}) {
+  const {field, fieldState} = useController({name});
+  return (
+    <Control
+      ref={field.ref}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import Button from 'common/Button/Button';
+import {Share} from 'common/Layout/Layout';
+import Notice from 'common/Notice/Notice';
+import Sheet from 'common/Sheet/Sheet';
+import {useRecordForm} from 'hooks/useRecordForm';
+import strings from 'localization/strings';
+import {useState} from 'react';
+import {FormProvider} from 'react-hook-form';
+import {SaveFailure} from './FormScreen';
+
+/** A small form over the current screen. It is open for as long as it is rendered. */
+export default function FormSheet({
+  title,
+  action = strings.save,
+  onSaved,
+  onClose,
+  children,
+  ...record
+}) {
+  const form = useRecordForm(record);
+  const {isDirty} = form.formState;
+  const [asking, setAsking] = useState(false);
+  const cancel = () => (isDirty ? setAsking(true) : onClose());
+  const save = () =>
+    form.submit(saved => {
+      onSaved?.(saved);
+      onClose();
+    });
+
+  // The question is asked in place, because iOS shows one modal at a time.
+  const footer = asking ? (
+    <>
+      <Notice tone="caution" title={strings.leave.title} />
+      <Share>
+        <Button label={strings.leave.cancel} onPress={() => setAsking(false)} />
+        <Button kind="filled" label={strings.leave.action} onPress={onClose} />
+      </Share>
+    </>
+  ) : (
+    <>
+      <SaveFailure form={form} />
+      <Share>
+        <Button label={strings.cancel} onPress={cancel} />
+        <Button kind="filled" label={action} onPress={save} />
+      </Share>
+    </>
+  );
+  return (
+    <Sheet title={title} footer={footer} onDismiss={cancel}>
+      <FormProvider {...form}>{children}</FormProvider>
+    </Sheet>
+  );
+}

@@ -1,0 +1,14 @@
+import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
+import {colorOf} from 'common/Text/Text';
+
+/** Always beside a word or inside a labelled control, so screen readers skip it. */
+export default function Icon({name, size = 24, tone = 'ink'}) {
+  return (
+    <MaterialDesignIcons
+      name={name}
+      size={size}
+      color={colorOf(tone)}
+      aria-hidden
+    />
+  );
+}

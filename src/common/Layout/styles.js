@@ -1,0 +1,11 @@
+import {StyleSheet} from 'react-native';
+import {shapes, space} from 'theme/index';
+
+export default StyleSheet.create({
+  row: shapes.row,
+  wrap: shapes.wrap,
+  stack: {gap: space.m},
+  grow: {flex: 1, minWidth: 0},
+  share: {...shapes.wrap, alignItems: 'stretch'},
+  part: {flexGrow: 1, minWidth: '40%', maxWidth: '100%'},
+});

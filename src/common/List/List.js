@@ -1,0 +1,24 @@
+import {Stack} from 'common/Layout/Layout';
+import Unready, {isReady} from 'common/Screen/Unready';
+import {FlatList} from 'react-native';
+import styles from './styles';
+
+/** A virtualised list over `usePages`. `row` gets an item and the one before it. */
+export default function List({pages, row, header, empty, floating}) {
+  const items = isReady(pages) ? pages.data : [];
+  return (
+    <FlatList
+      data={items}
+      renderItem={({item, index}) => row(item, items[index - 1])}
+      keyExtractor={item => item.id}
+      onEndReached={pages.readMore}
+      onEndReachedThreshold={2}
+      initialNumToRender={8}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header ? <Stack>{header}</Stack> : null}
+      ListEmptyComponent={isReady(pages) ? empty : <Unready query={pages} />}
+      contentContainerStyle={[styles.list, floating && styles.underFloating]}
+    />
+  );
+}

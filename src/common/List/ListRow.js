@@ -1,0 +1,35 @@
+import {Tap} from 'common/Button/Button';
+import Icon from 'common/Icon/Icon';
+import {Grow, Wrap} from 'common/Layout/Layout';
+import {Small, Strong} from 'common/Text/Text';
+import {View} from 'react-native';
+import styles from './styles';
+
+/** A card that opens something. `children` are its pills; `action` sits beside it. */
+export default function ListRow({
+  icon,
+  title,
+  lines = [],
+  action,
+  onPress,
+  children,
+}) {
+  return (
+    <View style={styles.card}>
+      <Tap style={styles.row} onPress={onPress}>
+        {icon ? <Icon name={icon} tone="link" /> : null}
+        <Grow>
+          <Strong numberOfLines={3}>{title}</Strong>
+          {lines.filter(Boolean).map((line, place) => (
+            <Small key={place} numberOfLines={2}>
+              {line}
+            </Small>
+          ))}
+          {children ? <Wrap style={styles.pills}>{children}</Wrap> : null}
+        </Grow>
+        {action ? null : <Icon name="chevron-right" tone="placeholder" />}
+      </Tap>
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import DateField from 'common/Field/DateField';
+import Bound from 'common/Form/Bound';
+import {dayOf, gaugeSchemaOn, labels} from 'domain/index';
+import strings from 'localization/strings';
+import {newId} from 'services/ids';
+import {saveRecord} from 'services/records/edits';
+
+/** The props of a form that edits `gauge`, or adds one. */
+export const gaugeForm = gauge => ({
+  title: gauge ? strings.gauge.edit : strings.gauge.add,
+  schema: gaugeSchemaOn(dayOf(new Date())),
+  values: gauge ?? {
+    id: newId(),
+    make: '',
+    serial: '',
+    lastCalibrated: null,
+    intervalMonths: '12',
+    active: true,
+  },
+  save: (db, record) => saveRecord(db, 'gauge', record),
+});
+
+export default function GaugeFields() {
+  return (
+    <>
+      <Bound name="make" label={labels.make} />
+      <Bound name="serial" label={labels.serial} kind="code" />
+      <Bound
+        name="lastCalibrated"
+        label={strings.gauge.lastCalibrated}
+        as={DateField}
+      />
+      <Bound
+        name="intervalMonths"
+        label={strings.gauge.interval}
+        kind="whole"
+      />
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import Appear from 'common/Appear/Appear';
+import Icon from 'common/Icon/Icon';
+import {Small} from 'common/Text/Text';
+import {useEffect} from 'react';
+import {AccessibilityInfo, Platform, View} from 'react-native';
+import {tones} from 'theme/index';
+import {useTextScale} from 'theme/textScale';
+import styles, {LINE_HEIGHT} from './styles';
+
+function Line({text, tone}) {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+  }, [text]);
+  return (
+    <Appear style={styles.line}>
+      <Icon name={tones[tone].icon} size={18} tone={tone} />
+      <Small tone={tone}>{text}</Small>
+    </Appear>
+  );
+}
+
+/**
+ * The errors and warnings under a field, read out as they come; otherwise its
+ * `hint`. It holds room for `reserve` lines, so that they push nothing down.
+ */
+export default function Remark({error, warnings = [], hint, reserve = 0}) {
+  const scale = useTextScale();
+  const lines = [
+    error && {text: error, tone: 'fail'},
+    ...warnings.map(text => text && {text, tone: 'caution'}),
+  ].filter(Boolean);
+  // Larger text wraps, so each remark needs more lines as well as taller ones.
+  const minHeight = reserve * LINE_HEIGHT * scale * Math.ceil(scale - 0.05);
+  return (
+    <View style={{minHeight}}>
+      <View aria-live="polite">
+        {lines.map(line => (
+          <Line key={line.text} {...line} />
+        ))}
+      </View>
+      {hint && lines.length < Math.max(reserve, 1) ? (
+        <Small>{hint}</Small>
+      ) : null}
+    </View>
+  );
+}

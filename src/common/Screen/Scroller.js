@@ -1,0 +1,26 @@
+import {createContext, useCallback, useContext, useRef} from 'react';
+import {ScrollView, View} from 'react-native';
+import {space} from 'theme/index';
+import styles from './styles';
+
+const RevealContext = createContext(null);
+
+/** Gives a function that scrolls a view inside the `Scroller` to the top. */
+export const useReveal = () => useContext(RevealContext);
+
+export default function Scroller({children}) {
+  const scroll = useRef(null);
+  const content = useRef(null);
+  const reveal = useCallback(view => {
+    view.measureLayout(content.current, (x, y) =>
+      scroll.current?.scrollTo({y: Math.max(0, y - space.s), animated: true}),
+    );
+  }, []);
+  return (
+    <ScrollView ref={scroll} keyboardShouldPersistTaps="handled" tabIndex={0}>
+      <View ref={content} collapsable={false} style={styles.content}>
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </View>
+    </ScrollView>
+  );
+}

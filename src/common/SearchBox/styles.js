@@ -1,0 +1,14 @@
+import {StyleSheet} from 'react-native';
+import {colors, shapes, space, TARGET, type} from 'theme/index';
+
+export default StyleSheet.create({
+  box: {justifyContent: 'center'},
+  input: {
+    ...shapes.input,
+    ...type.body,
+    paddingHorizontal: TARGET - space.xs,
+    backgroundColor: colors.ground,
+  },
+  icon: {position: 'absolute', left: space.m, pointerEvents: 'none'},
+  clear: {position: 'absolute', right: 0},
+});

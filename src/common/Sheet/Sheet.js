@@ -1,0 +1,37 @@
+import Scroller from 'common/Screen/Scroller';
+import {Title} from 'common/Text/Text';
+import {KeyboardAvoidingView, View} from 'react-native';
+import Modal from 'react-native-modal';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import styles from './styles';
+
+/** A panel that rises from the bottom, within a thumb's reach. */
+export default function Sheet({title, footer, onDismiss, children}) {
+  const {top, bottom} = useSafeAreaInsets();
+  return (
+    <Modal
+      isVisible
+      aria-label={title}
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationInTiming={150}
+      backdropTransitionInTiming={150}
+      backdropOpacity={0.5}
+      onBackdropPress={onDismiss}
+      onBackButtonPress={onDismiss}
+      style={[styles.modal, {marginTop: top}]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={top - bottom}
+        style={styles.room}>
+        <View style={[styles.sheet, {paddingBottom: bottom}]}>
+          <Scroller>
+            <Title>{title}</Title>
+            {children}
+          </Scroller>
+          <View style={styles.footer}>{footer}</View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,13 @@
+import {StyleSheet} from 'react-native';
+import {colors, type} from 'theme/index';
+
+// Text gives way in a row, so that a long name wraps and pushes nothing out.
+const wraps = {flexShrink: 1, minWidth: 0};
+
+export default StyleSheet.create({
+  figure: type.figure,
+  title: {...type.title, ...wraps},
+  strong: {...type.strong, ...wraps},
+  body: {...type.body, ...wraps},
+  small: {...type.small, ...wraps, color: colors.muted},
+});

@@ -1,0 +1,49 @@
+import {IconButton} from 'common/Button/Button';
+import EmptyState from 'common/EmptyState/EmptyState';
+import FloatingButton from 'common/List/FloatingButton';
+import List from 'common/List/List';
+import ListRow from 'common/List/ListRow';
+import AuthoritySheet from 'common/RecordFields/AuthoritySheet';
+import Screen from 'common/Screen/Screen';
+import {usePages} from 'hooks/useRead';
+import {useRemoval} from 'hooks/useRemoval';
+import strings from 'localization/strings';
+import {useState} from 'react';
+import {listAuthorities} from 'services/records/settings';
+
+const words = strings.authority;
+
+export default function Authorities() {
+  const authorities = usePages(listAuthorities);
+  const [sheet, setSheet] = useState(null);
+  const remove = useRemoval();
+  const row = authority => (
+    <ListRow
+      title={authority.name}
+      lines={[authority.reportEmail]}
+      onPress={() => setSheet({authority})}
+      action={
+        <IconButton
+          icon="trash-can-outline"
+          tone="muted"
+          label={words.removeOf(authority.name)}
+          onPress={() => remove('authority', authority.id)}
+        />
+      }
+    />
+  );
+  return (
+    <Screen title={words.list}>
+      <List
+        floating
+        pages={authorities}
+        row={row}
+        empty={<EmptyState icon="bank-outline" {...words.empty} />}
+      />
+      <FloatingButton label={words.add} onPress={() => setSheet({})} />
+      {sheet ? (
+        <AuthoritySheet {...sheet} onClose={() => setSheet(null)} />
+      ) : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import {ChipChoices} from 'common/Choices/Choices';
+import CustomerRow from 'common/CustomerRow/CustomerRow';
+import DeviceRow from 'common/DeviceRow/DeviceRow';
+import EmptyState from 'common/EmptyState/EmptyState';
+import FloatingButton from 'common/List/FloatingButton';
+import List from 'common/List/List';
+import Screen from 'common/Screen/Screen';
+import SearchBox from 'common/SearchBox/SearchBox';
+import {usePages} from 'hooks/useRead';
+import strings from 'localization/strings';
+import {ROUTES} from 'navigation/routes';
+import {useState} from 'react';
+import {listCustomers} from 'services/records/customers';
+import {listDevices} from 'services/records/devices';
+
+const EMPTY = {
+  customers: strings.customer.empty,
+  devices: strings.device.empty,
+  archived: strings.device.noneArchived,
+};
+
+function Results({view, search, navigation}) {
+  const ofCustomers = view === 'customers';
+  const pages = usePages(ofCustomers ? listCustomers : listDevices, {
+    search,
+    archived: view === 'archived',
+  });
+  const row = item =>
+    ofCustomers ? (
+      <CustomerRow
+        customer={item}
+        onPress={() =>
+          navigation.navigate(ROUTES.customer, {customerId: item.id})
+        }
+      />
+    ) : (
+      <DeviceRow
+        device={item}
+        onPress={() => navigation.navigate(ROUTES.device, {deviceId: item.id})}
+      />
+    );
+  const empty = search ? strings.search.nothing : EMPTY[view];
+  return (
+    <List
+      floating
+      pages={pages}
+      row={row}
+      empty={<EmptyState icon="account-search-outline" {...empty} />}
+    />
+  );
+}
+
+export default function Customers({navigation}) {
+  const [search, setSearch] = useState('');
+  const [view, setView] = useState('customers');
+  const {list, show, views, add} = strings.customer;
+  const tools = (
+    <>
+      <SearchBox value={search} onChange={setSearch} />
+      <ChipChoices
+        label={show}
+        options={views}
+        value={view}
+        onChange={setView}
+      />
+    </>
+  );
+  return (
+    <Screen title={list} tools={tools}>
+      <Results key={view} view={view} search={search} navigation={navigation} />
+      <FloatingButton
+        label={add}
+        onPress={() => navigation.navigate(ROUTES.customerForm)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import Card from 'common/Card/Card';
+import Choices from 'common/Choices/Choices';
+import Field from 'common/Field/Field';
+import Bound from 'common/Form/Bound';
+import FormScreen from 'common/Form/FormScreen';
+import GaugeFields, {gaugeForm} from 'common/RecordFields/GaugeFields';
+import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import {useRead} from 'hooks/useRead';
+import strings from 'localization/strings';
+import {readRecord} from 'services/records/reads';
+
+const words = strings.gauge;
+
+const STATUSES = [
+  {value: true, label: words.active},
+  {value: false, label: words.retired},
+];
+
+function StatusField({value, onChange}) {
+  return (
+    <Field label={words.status}>
+      <Choices
+        label={words.status}
+        options={STATUSES}
+        value={value}
+        onChange={onChange}
+      />
+    </Field>
+  );
+}
+
+export default function GaugeForm({navigation, route}) {
+  const {gaugeId} = route.params ?? {};
+  const stored = useRead(readRecord, 'gauge', gaugeId);
+  if (gaugeId && !isReady(stored)) {
+    return <UnreadyScreen title={words.edit} query={stored} />;
+  }
+  return (
+    <FormScreen
+      {...gaugeForm(stored.data)}
+      onSaved={() => navigation.goBack()}
+      removable={gaugeId && {type: 'gauge', label: words.remove, screens: 1}}>
+      <Card>
+        <GaugeFields />
+        {gaugeId ? <Bound name="active" as={StatusField} /> : null}
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import EmptyState from 'common/EmptyState/EmptyState';
+import FloatingButton from 'common/List/FloatingButton';
+import List from 'common/List/List';
+import ListRow from 'common/List/ListRow';
+import Pill, {DuePill} from 'common/Pill/Pill';
+import Screen from 'common/Screen/Screen';
+import {calibrationDueOf, formatDay, formatGauge} from 'domain/index';
+import {usePages} from 'hooks/useRead';
+import {useToday} from 'hooks/useToday';
+import strings from 'localization/strings';
+import {ROUTES} from 'navigation/routes';
+import {listGauges} from 'services/records/settings';
+
+const words = strings.gauge;
+
+export default function Gauges({navigation, route}) {
+  const dueOnly = route.params?.only === 'due';
+  const gauges = usePages(listGauges, {dueOnly, today: useToday()});
+  const row = gauge => (
+    <ListRow
+      title={formatGauge(gauge)}
+      lines={[words.calibrated(formatDay(gauge.lastCalibrated))]}
+      onPress={() =>
+        navigation.navigate(ROUTES.gaugeForm, {gaugeId: gauge.id})
+      }>
+      {gauge.active ? (
+        <DuePill dueOn={calibrationDueOf(gauge)} />
+      ) : (
+        <Pill label={words.retired} icon="archive-outline" />
+      )}
+    </ListRow>
+  );
+  return (
+    <Screen title={dueOnly ? strings.home.tiles.gauges : words.list}>
+      <List
+        floating
+        pages={gauges}
+        row={row}
+        empty={
+          <EmptyState
+            icon="gauge"
+            {...(dueOnly ? words.noneDue : words.empty)}
+          />
+        }
+      />
+      <FloatingButton
+        label={words.add}
+        onPress={() => navigation.navigate(ROUTES.gaugeForm)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import Button, {IconButton} from 'common/Button/Button';
+import DeviceRow from 'common/DeviceRow/DeviceRow';
+import EmptyState from 'common/EmptyState/EmptyState';
+import List from 'common/List/List';
+import Screen from 'common/Screen/Screen';
+import SearchBox from 'common/SearchBox/SearchBox';
+import {usePages} from 'hooks/useRead';
+import {useStartTest} from 'hooks/useStartTest';
+import strings from 'localization/strings';
+import {ROUTES} from 'navigation/routes';
+import {useState} from 'react';
+import {listDevices} from 'services/records/devices';
+
+export default function PickDevice({navigation}) {
+  const [search, setSearch] = useState('');
+  const devices = usePages(listDevices, {search});
+  const startTest = useStartTest();
+  const addCustomer = {
+    label: strings.customer.add,
+    onPress: () => navigation.navigate(ROUTES.customerForm),
+  };
+  const empty = search
+    ? strings.search.nothing
+    : {...strings.device.empty, text: strings.test.noDevices};
+  return (
+    <Screen
+      title={strings.newTest}
+      subtitle={strings.test.pickHint}
+      actions={
+        devices.data?.length > 0 && (
+          <IconButton icon="account-plus-outline" {...addCustomer} />
+        )
+      }
+      tools={<SearchBox value={search} onChange={setSearch} />}>
+      <List
+        pages={devices}
+        row={device => (
+          <DeviceRow
+            device={device}
+            onPress={() => startTest({deviceId: device.id})}
+          />
+        )}
+        empty={
+          <EmptyState icon="pipe-valve" {...empty}>
+            <Button kind="filled" {...addCustomer} />
+            <Button
+              label={strings.test.pickCustomer}
+              onPress={() => navigation.navigate(ROUTES.customers)}
+            />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import Card from 'common/Card/Card';
+import {Wrap} from 'common/Layout/Layout';
+import {ResultPill} from 'common/Pill/Pill';
+import {Body, Small, Title} from 'common/Text/Text';
+import {joinParts} from 'domain/index';
+import strings from 'localization/strings';
+import {View} from 'react-native';
+import styles from './styles';
+
+export default function ReadingsCard({title, rows}) {
+  return (
+    <Card title={title}>
+      {rows.map(({label, value, limit, mark, verdict}) => (
+        <View key={label}>
+          <Wrap style={styles.spread}>
+            <Body>{label}</Body>
+            <Title role={undefined}>{value}</Title>
+          </Wrap>
+          <Wrap style={styles.spread}>
+            <Small>
+              {joinParts([strings.test.minimum(limit), mark], ' · ')}
+            </Small>
+            <ResultPill result={verdict} />
+          </Wrap>
+        </View>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,72 @@
+import {useNavigation} from '@react-navigation/native';
+import Button from 'common/Button/Button';
+import Card from 'common/Card/Card';
+import {Share} from 'common/Layout/Layout';
+import {Small} from 'common/Text/Text';
+import {useRemoval} from 'hooks/useRemoval';
+import {useStartTest} from 'hooks/useStartTest';
+import strings from 'localization/strings';
+import {ROUTES} from 'navigation/routes';
+
+const words = strings.report;
+
+export function DraftActions({report: {id: reportId, deviceId}}) {
+  const navigation = useNavigation();
+  const remove = useRemoval();
+  return (
+    <Share>
+      <Button
+        label={strings.test.discard}
+        onPress={() => remove('report', reportId, navigation.goBack)}
+      />
+      <Button
+        kind="filled"
+        icon="pencil-outline"
+        label={strings.edit}
+        onPress={() =>
+          navigation.replace(ROUTES.testForm, {reportId, deviceId})
+        }
+      />
+    </Share>
+  );
+}
+
+/** A completed report has no Edit. */
+export function LockedActions({report: {deviceId}, current}) {
+  const startTest = useStartTest({replace: true});
+  return (
+    <Share>
+      {!current.device.archived && (
+        <Button
+          icon="plus"
+          label={strings.newTest}
+          onPress={() => startTest({deviceId})}
+        />
+      )}
+    </Share>
+  );
+}
+
+export function LockedCard({report: {id, deviceId}, replacedById}) {
+  const navigation = useNavigation();
+  const startTest = useStartTest({replace: true});
+  return (
+    <Card title={words.lockedTitle}>
+      {replacedById ? null : (
+        <>
+          <Small>{words.lockedText}</Small>
+          <Button
+            icon="file-replace-outline"
+            label={words.correct}
+            onPress={() => startTest({deviceId, corrects: id})}
+          />
+        </>
+      )}
+      <Button
+        icon="pipe-valve"
+        label={words.openDevice}
+        onPress={() => navigation.push(ROUTES.device, {deviceId})}
+      />
+    </Card>
+  );
+}

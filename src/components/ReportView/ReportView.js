@@ -1,0 +1,67 @@
+import {IconButton} from 'common/Button/Button';
+import Card, {FactCard} from 'common/Card/Card';
+import Notice from 'common/Notice/Notice';
+import Screen from 'common/Screen/Screen';
+import Scroller from 'common/Screen/Scroller';
+import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import {Body} from 'common/Text/Text';
+import {useRead} from 'hooks/useRead';
+import {useToday} from 'hooks/useToday';
+import strings from 'localization/strings';
+import {readReportView} from 'services/records/reports';
+import NextSteps from './NextSteps';
+import ReadingsCard from './ReadingsCard';
+import {DraftActions, LockedActions, LockedCard} from './ReportActions';
+import ResultBanner from './ResultBanner';
+
+const words = strings.report;
+
+export default function ReportView({navigation, route}) {
+  const view = useRead(readReportView, route.params.reportId, useToday());
+  if (!isReady(view)) {
+    return <UnreadyScreen title={words.title} query={view} />;
+  }
+  const {report, description} = view.data;
+  const isDraft = report.status === 'draft';
+  return (
+    <Screen
+      title={words.title}
+      subtitle={description.number}
+      actions={
+        <IconButton
+          icon="home-outline"
+          label={words.home}
+          onPress={navigation.popToTop}
+        />
+      }
+      footer={
+        isDraft ? (
+          <DraftActions {...view.data} />
+        ) : (
+          <LockedActions {...view.data} />
+        )
+      }>
+      <Scroller>
+        <ResultBanner {...view.data} />
+        {description.warnings.map(text => (
+          <Notice key={text} tone="caution" text={text} />
+        ))}
+        {isDraft ? null : <NextSteps {...view.data} />}
+        {description.tables.map(table => (
+          <ReadingsCard key={table.title} {...table} />
+        ))}
+        {description.sections.map(section => (
+          <FactCard key={section.title} {...section} />
+        ))}
+        {isDraft ? null : (
+          <>
+            <Card title={words.certification}>
+              <Body>{description.statement}</Body>
+            </Card>
+            <LockedCard {...view.data} />
+          </>
+        )}
+      </Scroller>
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import Button from 'common/Button/Button';
+import Card, {Fact} from 'common/Card/Card';
+import ListRow from 'common/List/ListRow';
+import TesterSheet from 'common/RecordFields/TesterSheet';
+import UnitCard from 'common/RecordFields/UnitCard';
+import Screen from 'common/Screen/Screen';
+import Scroller from 'common/Screen/Scroller';
+import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import {formatDay, labels} from 'domain/index';
+import {useRead} from 'hooks/useRead';
+import strings from 'localization/strings';
+import {ROUTES} from 'navigation/routes';
+import {useState} from 'react';
+import {readTester} from 'services/records/settings';
+import AccountCard from './AccountCard';
+import RemindersCard from './RemindersCard';
+
+const words = strings.settings;
+
+function TesterCard({tester}) {
+  const [editing, setEditing] = useState(false);
+  return (
+    <Card
+      title={words.tester}
+      aside={
+        <Button
+          kind="plain"
+          label={strings.edit}
+          aria-label={words.editTester}
+          onPress={() => setEditing(true)}
+        />
+      }>
+      <Fact label={labels.testerName} value={tester.name || strings.notSet} />
+      <Fact
+        label={labels.licenceNo}
+        value={tester.licenceNo || strings.notSet}
+      />
+      <Fact
+        label={labels.licenceExpiry}
+        value={tester.licenceExpiry && formatDay(tester.licenceExpiry)}
+      />
+      <Fact label={labels.company} value={tester.company || strings.notSet} />
+      {editing ? (
+        <TesterSheet tester={tester} onClose={() => setEditing(false)} />
+      ) : null}
+    </Card>
+  );
+}
+
+export default function Settings({navigation}) {
+  const tester = useRead(readTester);
+  if (!isReady(tester)) {
+    return <UnreadyScreen title={words.title} query={tester} />;
+  }
+  const go = route => () => navigation.navigate(route);
+  return (
+    <Screen title={words.title}>
+      <Scroller>
+        <TesterCard tester={tester.data} />
+        <UnitCard unit={tester.data.unit} />
+        <RemindersCard tester={tester.data} />
+        <ListRow
+          icon="tune-variant"
+          title={strings.limits.title}
+          onPress={go(ROUTES.passLimits)}
+        />
+        <ListRow
+          icon="bank-outline"
+          title={strings.authority.list}
+          onPress={go(ROUTES.authorities)}
+        />
+        <AccountCard />
+      </Scroller>
+    </Screen>
+  );
+}

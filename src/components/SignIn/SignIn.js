@@ -1,0 +1,48 @@
+import Button from 'common/Button/Button';
+import Icon from 'common/Icon/Icon';
+import {Row, Stack} from 'common/Layout/Layout';
+import Logo from 'common/Logo/Logo';
+import Notice from 'common/Notice/Notice';
+import {Body, Figure} from 'common/Text/Text';
+import strings from 'localization/strings';
+import {ScrollView} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {useDispatch, useSelector} from 'react-redux';
+import {hostedPageRequested, selectSession} from 'store/session/slice';
+import styles from './styles';
+
+const words = strings.signIn;
+
+/** The email and password are typed on the server's own page, never in the app. */
+export default function SignIn() {
+  const dispatch = useDispatch();
+  const {problem} = useSelector(selectSession);
+  const open = page => () => dispatch(hostedPageRequested(page));
+  return (
+    <SafeAreaView role="main" style={styles.screen}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Stack style={styles.welcome}>
+          <Logo />
+          <Figure role="heading">{strings.product}</Figure>
+          <Body tone="muted">{words.pitch}</Body>
+          {Object.entries(words.points).map(([icon, point]) => (
+            <Row key={icon}>
+              <Icon name={icon} tone="link" />
+              <Body>{point}</Body>
+            </Row>
+          ))}
+        </Stack>
+        <Stack>
+          {problem ? <Notice tone="fail" text={problem} /> : null}
+          <Button
+            kind="filled"
+            label={words.signIn}
+            onPress={open('sign-in')}
+          />
+          <Button label={words.signUp} onPress={open('sign-up')} />
+          <Button kind="plain" label={words.forgot} onPress={open('forgot')} />
+        </Stack>
+      </ScrollView>
+    </SafeAreaView>
+  );
+}

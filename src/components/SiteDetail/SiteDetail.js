@@ -1,0 +1,85 @@
+import Button from 'common/Button/Button';
+import Card, {Fact} from 'common/Card/Card';
+import DeviceRow from 'common/DeviceRow/DeviceRow';
+import EmptyState from 'common/EmptyState/EmptyState';
+import List from 'common/List/List';
+import Screen from 'common/Screen/Screen';
+import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import {Heading} from 'common/Text/Text';
+import {formatAddress, labels} from 'domain/index';
+import {usePages, useRead} from 'hooks/useRead';
+import strings from 'localization/strings';
+import {ROUTES} from 'navigation/routes';
+import {listSiteDevices} from 'services/records/devices';
+import {readPlace} from 'services/records/sites';
+
+export default function SiteDetail({navigation, route}) {
+  const {siteId} = route.params;
+  const place = useRead(readPlace, siteId);
+  const devices = usePages(listSiteDevices, {siteId});
+  if (!isReady(place)) {
+    return <UnreadyScreen title={labels.site} query={place} />;
+  }
+  const {site, customer, authority} = place.data;
+  const open = (name, params) => () => navigation.push(name, params);
+  const header = (
+    <>
+      <Card
+        title={site.label || site.address}
+        aside={
+          <Button
+            kind="plain"
+            label={strings.edit}
+            onPress={open(ROUTES.siteForm, {siteId, customerId: customer.id})}
+          />
+        }>
+        <Fact label={labels.customer}>
+          <Button
+            kind="plain"
+            role="link"
+            label={customer.name}
+            onPress={open(ROUTES.customer, {customerId: customer.id})}
+          />
+        </Fact>
+        <Fact label={labels.address} value={formatAddress(site)} />
+        <Fact
+          label={labels.authority}
+          value={authority?.name ?? strings.notSet}
+        />
+        <Fact label={strings.site.accessNotes} value={site.accessNotes} />
+        <Button
+          kind="plain"
+          icon="swap-horizontal"
+          label={strings.site.move}
+          onPress={open(ROUTES.moveSite, {siteId})}
+        />
+      </Card>
+      <Heading>{strings.device.list}</Heading>
+    </>
+  );
+  return (
+    <Screen
+      title={labels.site}
+      footer={
+        <Button
+          kind="filled"
+          icon="plus"
+          label={strings.device.add}
+          onPress={open(ROUTES.deviceForm, {siteId})}
+        />
+      }>
+      <List
+        pages={devices}
+        header={header}
+        row={device => (
+          <DeviceRow
+            atSite
+            device={device}
+            onPress={open(ROUTES.device, {deviceId: device.id})}
+          />
+        )}
+        empty={<EmptyState icon="pipe-valve" {...strings.device.empty} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import Button from 'common/Button/Button';
+import Card from 'common/Card/Card';
+import Bound from 'common/Form/Bound';
+import FormScreen from 'common/Form/FormScreen';
+import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import {siteSchema, splitAddress} from 'domain/index';
+import {useRead} from 'hooks/useRead';
+import strings from 'localization/strings';
+import {ROUTES} from 'navigation/routes';
+import {useFormContext} from 'react-hook-form';
+import {newId} from 'services/ids';
+import {saveRecord} from 'services/records/edits';
+import {readRecord} from 'services/records/reads';
+import AuthorityField from './AuthorityField';
+
+const words = strings.site;
+
+const BLANK = {
+  label: '',
+  address: '',
+  city: '',
+  postcode: '',
+  authorityId: null,
+  accessNotes: '',
+};
+
+function UseBillingAddress({address}) {
+  const {setValue} = useFormContext();
+  const fill = () =>
+    Object.entries(splitAddress(address)).forEach(([name, value]) =>
+      setValue(name, value, {shouldDirty: true, shouldValidate: true}),
+    );
+  return address ? (
+    <Button icon="content-copy" label={words.useBilling} onPress={fill} />
+  ) : null;
+}
+
+export default function SiteForm({navigation, route}) {
+  const {customerId, siteId} = route.params ?? {};
+  const customer = useRead(readRecord, 'customer', customerId);
+  const stored = useRead(readRecord, 'site', siteId);
+  const title = siteId ? words.edit : words.add;
+  const waiting = [customer, siteId && stored].find(it => it && !isReady(it));
+  if (waiting) {
+    return <UnreadyScreen title={title} query={waiting} />;
+  }
+  return (
+    <FormScreen
+      title={title}
+      subtitle={customer.data.name}
+      schema={siteSchema}
+      values={stored.data ?? {id: newId(), customerId, ...BLANK}}
+      save={(db, record) => saveRecord(db, 'site', record)}
+      onSaved={({id}) =>
+        siteId
+          ? navigation.goBack()
+          : navigation.replace(ROUTES.site, {siteId: id})
+      }
+      removable={siteId && {type: 'site', label: words.remove, screens: 2}}>
+      <Card>
+        <Bound
+          name="label"
+          label={words.label}
+          hint={words.labelHint}
+          kind="sentence"
+        />
+        <UseBillingAddress address={customer.data.address} />
+        <Bound name="address" label={words.address} />
+        <Bound name="city" label={words.city} />
+        <Bound name="postcode" label={words.postcode} kind="code" />
+        <Bound name="authorityId" as={AuthorityField} />
+        <Bound name="accessNotes" label={words.accessNotes} kind="note" />
+      </Card>
+    </FormScreen>
+  );
+}

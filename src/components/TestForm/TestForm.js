@@ -1,0 +1,55 @@
+import UnitCard from 'common/RecordFields/UnitCard';
+import Screen from 'common/Screen/Screen';
+import Scroller from 'common/Screen/Scroller';
+import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import {useRead} from 'hooks/useRead';
+import strings from 'localization/strings';
+import {ROUTES} from 'navigation/routes';
+import {useEffect, useState} from 'react';
+import {readCurrent, readTestStart} from 'services/records/testing';
+import TestEditor from './TestEditor';
+
+/** Finds the draft or its template, and asks for the unit before the first test. */
+export default function TestForm({navigation, route}) {
+  const {reportId, deviceId = '', retestOf, corrects} = route.params;
+  const start = useRead(readTestStart, {
+    reportId,
+    deviceId,
+    retestOf,
+    corrects,
+  });
+  const current = useRead(readCurrent, deviceId);
+  // Once open, the editor holds the draft, and later reads do not disturb it.
+  const [opened, setOpened] = useState(null);
+  const report = start.data?.report;
+  if (!opened && current.data && report?.status === 'draft' && report.unit) {
+    setOpened({start: start.data, current: current.data});
+  }
+
+  const locked = !opened && report?.status === 'complete';
+  useEffect(() => {
+    if (locked) {
+      navigation.replace(ROUTES.report, {reportId});
+    }
+  }, [locked, navigation, reportId]);
+
+  if (opened) {
+    return (
+      <TestEditor
+        start={opened.start}
+        current={current.data ?? opened.current}
+      />
+    );
+  }
+  const waiting = [current, start].find(query => !isReady(query));
+  if (waiting || locked) {
+    return <UnreadyScreen title={strings.newTest} query={waiting ?? {}} />;
+  }
+  return (
+    <Screen title={strings.newTest}>
+      <Scroller>
+        <UnitCard unit={null} />
+      </Scroller>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import {useNavigation} from '@react-navigation/native';
+import {terms} from 'domain/index';
+import {useLeaveGuard} from 'hooks/useLeaveGuard';
+import {useOneAtATime} from 'hooks/useOneAtATime';
+import {useWrite} from 'hooks/useWrite';
+import strings from 'localization/strings';
+import {ROUTES} from 'navigation/routes';
+import {confirm} from 'services/prompts';
+import {removeRecord} from 'services/records/removal';
+import {completeDraft} from 'services/records/testing';
+
+const words = strings.test;
+
+/** What the tester is asked about, once, before the report is locked. */
+function doubtsOf({result, warnings}, {name, licenceNo}) {
+  return [
+    result === 'fail' && {tone: 'fail', text: words.resultIsFail},
+    ...warnings.map(code => ({tone: 'caution', text: terms.warnings[code]})),
+    !(name && licenceNo) && {tone: 'caution', text: words.testerMissing},
+  ].filter(Boolean);
+}
+
+/** The three ways out of the form: 'complete', 'saveDraft' and 'discard'. */
+export function useFinishing({drafting, review, basis, current}) {
+  const {draft, failure, save, finish} = drafting;
+  const navigation = useNavigation();
+  const write = useWrite();
+  const leave = useLeaveGuard(Boolean(failure));
+  const showReport = () =>
+    leave(() => navigation.replace(ROUTES.report, {reportId: draft.id}));
+
+  const ways = {
+    async complete() {
+      const points = doubtsOf(review, basis.header.tester);
+      const agreed =
+        points.length === 0 ||
+        (await confirm({...words.confirmComplete, points}));
+      if (
+        agreed &&
+        (await finish(() => write(completeDraft, draft, current)))
+      ) {
+        showReport();
+      }
+    },
+    async saveDraft() {
+      if (await save()) {
+        showReport();
+      }
+    },
+    async discard() {
+      if (
+        (await confirm(strings.removal.confirm.report)) &&
+        (await finish(() => write(removeRecord, 'report', draft.id)))
+      ) {
+        leave(navigation.goBack);
+      }
+    },
+  };
+  return useOneAtATime(way => drafting.isClosed() || ways[way]());
+}

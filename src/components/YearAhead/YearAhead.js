@@ -1,0 +1,68 @@
+import {Tap} from 'common/Button/Button';
+import Card from 'common/Card/Card';
+import {Grow, Row} from 'common/Layout/Layout';
+import ListRow from 'common/List/ListRow';
+import Screen from 'common/Screen/Screen';
+import Scroller from 'common/Screen/Scroller';
+import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import {Body, Strong} from 'common/Text/Text';
+import {formatMonth} from 'domain/index';
+import {useRead} from 'hooks/useRead';
+import {useToday} from 'hooks/useToday';
+import strings from 'localization/strings';
+import {ROUTES} from 'navigation/routes';
+import {View} from 'react-native';
+import {readYearAhead} from 'services/records/due';
+import styles from './styles';
+
+function Month({month, count, most, onPress}) {
+  const name = formatMonth(month);
+  return (
+    <Tap
+      aria-label={`${name}: ${strings.deviceCount(count)}`}
+      style={styles.month}
+      onPress={onPress}>
+      <Row>
+        <Grow>
+          <Body>{name}</Body>
+        </Grow>
+        <Strong>{strings.count(count)}</Strong>
+      </Row>
+      <View style={styles.track}>
+        <View style={[styles.bar, {width: `${(100 * count) / most}%`}]} />
+      </View>
+    </Tap>
+  );
+}
+
+export default function YearAhead({navigation}) {
+  const year = useRead(readYearAhead, useToday());
+  if (!isReady(year)) {
+    return <UnreadyScreen title={strings.due.yearAhead} query={year} />;
+  }
+  const {months, undated} = year.data;
+  const most = Math.max(1, ...months.map(({count}) => count));
+  const open = list => () => navigation.navigate(ROUTES.due, {list});
+  return (
+    <Screen title={strings.due.yearAhead} subtitle={strings.due.byMonth}>
+      <Scroller>
+        <ListRow
+          icon="calendar-blank-outline"
+          title={strings.due.none}
+          lines={[strings.deviceCount(undated)]}
+          onPress={open('undated')}
+        />
+        <Card style={styles.months}>
+          {months.map(each => (
+            <Month
+              key={each.month}
+              {...each}
+              most={most}
+              onPress={open(each.month)}
+            />
+          ))}
+        </Card>
+      </Scroller>
+    </Screen>
+  );
+}

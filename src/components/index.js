@@ -1,0 +1,21 @@
+// The screens of a signed-in tester, each under its route's name.
+export {default as authorities} from './Authorities/Authorities';
+export {default as customer} from './CustomerDetail/CustomerDetail';
+export {default as customerForm} from './CustomerForm/CustomerForm';
+export {default as customers} from './Customers/Customers';
+export {default as device} from './DeviceDetail/DeviceDetail';
+export {default as deviceForm} from './DeviceForm/DeviceForm';
+export {default as drafts} from './Drafts/Drafts';
+export {default as due} from './DueList/DueList';
+export {default as gaugeForm} from './GaugeForm/GaugeForm';
+export {default as gauges} from './Gauges/Gauges';
+export {default as home} from './Home/Home';
+export {default as moveSite} from './MoveSite/MoveSite';
+export {default as passLimits} from './PassLimits/PassLimits';
+export {default as pickDevice} from './PickDevice/PickDevice';
+export {default as report} from './ReportView/ReportView';
+export {default as settings} from './Settings/Settings';
+export {default as site} from './SiteDetail/SiteDetail';
+export {default as siteForm} from './SiteForm/SiteForm';
+export {default as testForm} from './TestForm/TestForm';
+export {default as yearAhead} from './YearAhead/YearAhead';

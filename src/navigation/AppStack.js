@@ -1,0 +1,51 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import * as screens from 'components/index';
+import SignIn from 'components/SignIn/SignIn';
+import Starting from 'components/Starting/Starting';
+import strings from 'localization/strings';
+import {Platform} from 'react-native';
+import {useSelector} from 'react-redux';
+import {selectSession} from 'store/session/slice';
+import {colors} from 'theme/index';
+import {PATHS, ROUTES} from './routes';
+
+const Stack = createNativeStackNavigator();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: {...DefaultTheme.colors, background: colors.ground},
+};
+
+// Addresses give a browser its Back button and reload. A phone has no use for them.
+const linkingFor = first => ({
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  config: {initialRouteName: first, screens: PATHS},
+});
+
+export default function AppStack() {
+  const {status} = useSelector(selectSession);
+  if (status === 'starting' || status === 'blocked') {
+    return <Starting />;
+  }
+  const signedIn = status === 'signedIn';
+  const first = signedIn ? ROUTES.home : ROUTES.signIn;
+  return (
+    <NavigationContainer
+      key={first}
+      theme={THEME}
+      linking={linkingFor(first)}
+      documentTitle={{formatter: () => strings.product}}>
+      <Stack.Navigator
+        initialRouteName={first}
+        screenOptions={{headerShown: false}}>
+        {Object.entries(signedIn ? screens : {signIn: SignIn}).map(
+          ([name, screen]) => (
+            <Stack.Screen key={name} name={ROUTES[name]} component={screen} />
+          ),
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,125 @@
+import {formatDay} from '../../domain/index.js';
+import {expect, test} from './fixtures.js';
+import {monthsAway} from './tester.js';
+
+// The specification's acceptance checks, by their numbers.
+
+test('1. a new account is asked to add a customer, and has no records', async ({
+  tester,
+}) => {
+  await tester.signUp();
+  await tester.sees('Add your first customer to begin');
+  await tester.tap('Customers');
+  await tester.sees('No customers yet');
+  await tester.pick('Devices');
+  await tester.sees('No devices yet');
+  await tester.tap('Back');
+  await tester.tap('Gauges');
+  await tester.sees('No gauges yet');
+});
+
+test('2. cv1 of 4.2 psi would fail', async ({tester}) => {
+  await tester.reachTestForm();
+  await tester.reading('Check valve 1').fill('4.2');
+  await expect(tester.card('Check valve 1')).toContainText(
+    'Would fail: below 5.0 psi',
+  );
+  await tester.sees('Result: Fail');
+});
+
+test('3. good readings pass, and the next test is due in 12 months', async ({
+  tester,
+}) => {
+  await tester.reachTestForm();
+  await tester.recordPass();
+  await tester.sees('Result: Pass');
+  await tester.tap('Back');
+  await tester.sees('Test history');
+  await tester.sees(`Due ${formatDay(monthsAway(12))}`);
+});
+
+test('4. a new test has the header and gauge, and no dates or readings', async ({
+  tester,
+}) => {
+  await tester.reachTestForm();
+  await tester.recordPass();
+  await tester.tap('New test');
+  await expect(tester.button('Gauge: Mid-West 845 · G-1001')).toBeVisible();
+  for (const text of [
+    'Harbor Laundry',
+    '14 Dock St, Eastport',
+    'RPZ · A4471',
+    'Licence BF-20417',
+  ]) {
+    await tester.sees(text);
+  }
+  await expect(tester.field('Test date')).toHaveValue('');
+  await expect(tester.field('Gauge certification date')).toHaveValue('');
+  for (const valve of ['Check valve 1', 'Relief valve', 'Check valve 2']) {
+    await expect(tester.reading(valve)).toHaveValue('');
+  }
+  await expect(tester.page.getByRole('radio', {checked: true})).toHaveCount(0);
+  await expect(tester.card('Check valve 1')).toContainText(
+    'Last test: 6.0 psi',
+  );
+});
+
+test('5. Complete is blocked without the certification date', async ({
+  tester,
+}) => {
+  await tester.reachTestForm();
+  await tester.tap('Today');
+  await tester.enterReadings();
+  await tester.tap('Complete');
+  await expect(tester.text('Confirm the certification date')).toBeInViewport();
+  await expect(tester.field('Gauge certification date')).toHaveAttribute(
+    'aria-invalid',
+    'true',
+  );
+  await tester.home();
+  await expect(tester.button('Draft tests: 1')).toBeVisible();
+});
+
+test('6. a gauge calibrated 13 months ago is warned of, and printed', async ({
+  tester,
+}) => {
+  await tester.reachTestForm({calibrated: monthsAway(-13)});
+  await tester.confirmDates();
+  await tester.sees('Gauge out of calibration');
+  await tester.enterReadings();
+  await tester.complete({asked: true});
+  await tester.sees('Gauge out of calibration');
+  await tester.sees('Result: Pass');
+});
+
+test('10. an override with the reason "ok" is rejected', async ({tester}) => {
+  await tester.reachTestForm();
+  await tester.confirmDates();
+  await tester.enterReadings({
+    'Check valve 1': '4.2',
+    'Relief valve': '2.5',
+    'Check valve 2': '1.4',
+  });
+  await tester.page.getByRole('checkbox', {name: 'Override to pass'}).click();
+  await tester.fill({'Reason for override': 'ok'});
+  await tester.tap('Complete');
+  await tester.sees('Reason too short');
+  await tester.sees('Result: Fail');
+  await tester.fill({
+    'Reason for override': 'The authority allows 4.0 psi here',
+  });
+  await tester.complete();
+  await tester.sees('Result: Pass');
+  await tester.sees('The authority allows 4.0 psi here');
+});
+
+test('11. a completed report offers New test, and no Edit', async ({
+  tester,
+}) => {
+  await tester.reachTestForm();
+  await tester.tap('Save draft');
+  await tester.tap('Edit');
+  await tester.recordPass();
+  await expect(tester.button('Edit')).toHaveCount(0);
+  await expect(tester.button('New test')).toBeVisible();
+});

@@ -1,0 +1,34 @@
+@font-face {
+  font-family: Poppins-Regular;
+  src: url('../src/assets/fonts/Poppins-Regular.ttf');
+}
+@font-face {
+  font-family: Poppins-Medium;
+  src: url('../src/assets/fonts/Poppins-Medium.ttf');
+}
+@font-face {
+  font-family: Poppins-SemiBold;
+  src: url('../src/assets/fonts/Poppins-SemiBold.ttf');
+}
+@font-face {
+  font-family: Poppins-Bold;
+  src: url('../src/assets/fonts/Poppins-Bold.ttf');
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+body {
+  overflow: hidden;
+  background: #f6f6f6;
+}
+#root {
+  display: flex;
+}
