@@ -53,6 +53,7 @@ module.exports = {
       files: ['server/**', 'scripts/**', 'tests/**', 'bench/**', '*.cjs'],
       env: {node: true},
     },
+    {files: ['*.cjs'], parserOptions: {ecmaVersion: 2022}},
     {files: ['scripts/**', 'bench/**'], rules: {'no-console': 'off'}},
     {
       files: ['web/**', '*.web.js', 'tests/browser/**', 'bench/**'],

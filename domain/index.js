@@ -18,4 +18,5 @@ export * from './schemas/records.js';
 export * from './schemas/report.js';
 export * from './search.js';
 export * from './signIn.js';
+export * from './slices.js';
 export * from './wording.js';

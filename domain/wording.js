@@ -19,8 +19,9 @@ export const terms = {
   shutOffs: {shutOff1: 'Shut-off valve 1', shutOff2: 'Shut-off valve 2'},
   hazards: {high: 'High', medium: 'Medium', low: 'Low'},
   results: {pass: 'Pass', fail: 'Fail', incomplete: 'Incomplete'},
+  // By the value of a reading's `closedTight`.
+  seals: {true: 'Closed tight', false: 'Leaked'},
   marks: {
-    closedTight: 'Closed tight',
     leaked: 'Leaked',
     held: 'Held',
     didNotOpen: 'Did not open',

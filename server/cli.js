@@ -6,6 +6,17 @@ const COMMANDS = {
     about: 'Serve the API and the browser app (the default)',
     load: () => import('./commands/serve.js'),
   },
+  'check-import': {
+    operand: 'FILE',
+    about: 'Print what importing a CSV or XLSX file would do',
+    options: {
+      'date-order': {type: 'string'},
+      'size-unit': {type: 'string'},
+      sheet: {type: 'string'},
+      column: {type: 'string', multiple: true},
+    },
+    load: () => import('./commands/checkImport.js'),
+  },
   'reset-password': {
     operand: 'EMAIL',
     about: 'Print a link with which a tester sets a new password',

@@ -13,8 +13,6 @@ export function formatReading({value, didNotOpen}, unit) {
   return value === null ? '' : formatPressure(value, unit);
 }
 
-const MARKS = {true: terms.marks.closedTight, false: terms.marks.leaked};
-
 const dayText = day => day && formatDay(day);
 
 /** For the rows that an authority looks for even when they are empty. */
@@ -35,7 +33,7 @@ const readingsTable = (title, type, {readings, unit, limits, verdicts}) => ({
       label: terms.fields[field],
       value: orMissing(formatReading(reading, unit)),
       limit: formatPressure(limits[field], unit),
-      mark: MARKS[reading.closedTight] ?? '',
+      mark: terms.seals[reading.closedTight] ?? '',
       verdict: verdicts[field],
     };
   }),

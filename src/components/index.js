@@ -10,6 +10,7 @@ export {default as due} from './DueList/DueList';
 export {default as gaugeForm} from './GaugeForm/GaugeForm';
 export {default as gauges} from './Gauges/Gauges';
 export {default as home} from './Home/Home';
+export {default as importing} from './Import/Import';
 export {default as moveSite} from './MoveSite/MoveSite';
 export {default as passLimits} from './PassLimits/PassLimits';
 export {default as pickDevice} from './PickDevice/PickDevice';

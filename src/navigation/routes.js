@@ -18,6 +18,7 @@ export const PATHS = {
   yearAhead: 'year-ahead',
   gauges: 'gauges',
   gaugeForm: 'gauge-form',
+  importing: 'import',
   settings: 'settings',
   passLimits: 'settings/pass-limits',
   authorities: 'settings/authorities',

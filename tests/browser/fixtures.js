@@ -7,16 +7,16 @@ export {expect};
 export const test = base.extend({
   serverSettings: [{}, {option: true}],
 
-  async server({serverSettings}, use) {
+  async server({serverSettings}, provide) {
     const server = await startServer(serverSettings);
-    await use(server);
+    await provide(server);
     await server.remove();
   },
 
   /** Makes a tester of a page. An error that the page logs fails the test. */
-  async testerOf({server}, use) {
+  async testerOf({server}, provide) {
     const errors = [];
-    await use(page => {
+    await provide(page => {
       page.on('pageerror', error => errors.push(error.stack));
       page.on('console', message => {
         // The browser itself logs each refused or failed request.
@@ -32,5 +32,5 @@ export const test = base.extend({
     expect(errors).toEqual([]);
   },
 
-  tester: ({page, testerOf}, use) => use(testerOf(page)),
+  tester: ({page, testerOf}, provide) => provide(testerOf(page)),
 });

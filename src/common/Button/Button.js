@@ -24,9 +24,10 @@ const TONES = {
   outlined: 'link',
   plain: 'link',
   danger: 'fail',
+  settled: 'pass',
 };
 
-/** `kind` is 'filled' (a screen's main action), 'outlined', 'plain' or 'danger'. */
+/** `kind` is 'filled' (a screen's main action), 'outlined', 'plain', 'danger' or 'settled'. */
 export default function Button({
   label,
   icon,
@@ -37,7 +38,7 @@ export default function Button({
   return (
     <Tap style={[styles.button, styles[kind], style]} {...props}>
       {icon ? <Icon name={icon} size={22} tone={TONES[kind]} /> : null}
-      <Strong tone={TONES[kind]} style={styles.label}>
+      <Strong tone={TONES[kind]} style={props.role !== 'link' && styles.label}>
         {label}
       </Strong>
     </Tap>

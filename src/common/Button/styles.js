@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {colors, radius, shapes, space, TARGET} from 'theme/index';
+import {colors, radius, shapes, space, TARGET, tones} from 'theme/index';
 
 const boxed = {minHeight: 52, paddingHorizontal: space.m, borderWidth: 1};
 
@@ -24,6 +24,11 @@ export default StyleSheet.create({
     ...boxed,
     backgroundColor: colors.surface,
     borderColor: colors.action,
+  },
+  settled: {
+    ...boxed,
+    backgroundColor: tones.pass.ground,
+    borderColor: tones.pass.color,
   },
   plain: {paddingHorizontal: space.xs},
   danger: {paddingHorizontal: space.xs},

@@ -33,8 +33,10 @@ const LOOK = {
   CloseIconComponent: Close,
   ListEmptyComponent: NoOptions,
   renderListItem: Option,
-  textStyle: styles.text,
-  placeholderStyle: styles.placeholder,
+  // The list's title takes `textStyle`; the other two set the field's own text back.
+  textStyle: styles.optionsTitle,
+  labelStyle: styles.text,
+  placeholderStyle: [styles.text, styles.placeholder],
   searchContainerStyle: styles.optionsHeader,
   closeIconContainerStyle: styles.closeOptions,
   modalContentContainerStyle: styles.options,

@@ -23,6 +23,7 @@ export default StyleSheet.create({
   compactDropDown: {width: 52},
   loneArrow: {marginLeft: 0},
   options: {...shapes.column, flex: 1, backgroundColor: colors.surface},
+  optionsTitle: type.title,
   optionsHeader: {
     ...hairline,
     paddingVertical: space.xs,

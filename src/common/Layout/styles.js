@@ -7,5 +7,5 @@ export default StyleSheet.create({
   stack: {gap: space.m},
   grow: {flex: 1, minWidth: 0},
   share: {...shapes.wrap, alignItems: 'stretch'},
-  part: {flexGrow: 1, minWidth: '40%', maxWidth: '100%'},
+  part: {flexGrow: 1, minWidth: '30%', maxWidth: '100%'},
 });

@@ -3,13 +3,13 @@ import Unready, {isReady} from 'common/Screen/Unready';
 import {FlatList} from 'react-native';
 import styles from './styles';
 
-/** A virtualised list over `usePages`. `row` gets an item and the one before it. */
-export default function List({pages, row, header, empty, floating}) {
+/** A virtualised list over `usePages`. `renderRow` gets an item and the one before it. */
+export default function List({pages, renderRow, header, empty, floating}) {
   const items = isReady(pages) ? pages.data : [];
   return (
     <FlatList
       data={items}
-      renderItem={({item, index}) => row(item, items[index - 1])}
+      renderItem={({item, index}) => renderRow(item, items[index - 1])}
       keyExtractor={item => item.id}
       onEndReached={pages.readMore}
       onEndReachedThreshold={2}

@@ -37,7 +37,7 @@ export default function Authorities() {
       <List
         floating
         pages={authorities}
-        row={row}
+        renderRow={row}
         empty={<EmptyState icon="bank-outline" {...words.empty} />}
       />
       <FloatingButton label={words.add} onPress={() => setSheet({})} />

@@ -69,7 +69,7 @@ export default function CustomerDetail({navigation, route}) {
       }>
       <List
         pages={sites}
-        row={row}
+        renderRow={row}
         header={
           <>
             <ContactCard

@@ -44,7 +44,7 @@ function Results({view, search, navigation}) {
     <List
       floating
       pages={pages}
-      row={row}
+      renderRow={row}
       empty={<EmptyState icon="account-search-outline" {...empty} />}
     />
   );

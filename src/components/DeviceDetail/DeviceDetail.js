@@ -56,7 +56,7 @@ export default function DeviceDetail({navigation, route}) {
       <List
         pages={history}
         header={<DeviceSummary device={device.data} />}
-        row={report => (
+        renderRow={report => (
           <HistoryRow
             report={report}
             onPress={() =>

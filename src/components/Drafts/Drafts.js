@@ -23,7 +23,7 @@ export default function Drafts({navigation}) {
     <Screen title={strings.home.tiles.drafts}>
       <List
         pages={drafts}
-        row={row}
+        renderRow={row}
         empty={<EmptyState icon="pencil-outline" {...strings.test.noDrafts} />}
       />
     </Screen>

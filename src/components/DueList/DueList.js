@@ -60,7 +60,7 @@ export default function DueList({navigation, route}) {
       }>
       <List
         pages={devices}
-        row={row}
+        renderRow={row}
         empty={<EmptyState icon="calendar-check-outline" {...words.empty} />}
       />
     </Screen>

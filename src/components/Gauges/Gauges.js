@@ -35,7 +35,7 @@ export default function Gauges({navigation, route}) {
       <List
         floating
         pages={gauges}
-        row={row}
+        renderRow={row}
         empty={
           <EmptyState
             icon="gauge"

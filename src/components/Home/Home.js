@@ -50,6 +50,10 @@ export default function Home({navigation}) {
                   label={strings.customer.add}
                   onPress={go(ROUTES.customerForm)}
                 />
+                <Button
+                  label={strings.sheets.fromHome}
+                  onPress={go(ROUTES.importing)}
+                />
               </EmptyState>
             </Card>
           ) : null}

@@ -30,7 +30,7 @@ export default function MoveSite({navigation, route}) {
       tools={<SearchBox value={search} onChange={setSearch} />}>
       <List
         pages={customers}
-        row={customer => (
+        renderRow={customer => (
           <CustomerRow customer={customer} onPress={() => moveTo(customer)} />
         )}
         empty={

@@ -34,7 +34,7 @@ export default function PickDevice({navigation}) {
       tools={<SearchBox value={search} onChange={setSearch} />}>
       <List
         pages={devices}
-        row={device => (
+        renderRow={device => (
           <DeviceRow
             device={device}
             onPress={() => startTest({deviceId: device.id})}

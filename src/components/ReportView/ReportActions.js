@@ -3,7 +3,9 @@ import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
 import {Share} from 'common/Layout/Layout';
 import {Small} from 'common/Text/Text';
+import {reportHtml} from 'domain/index';
 import {useRemoval} from 'hooks/useRemoval';
+import {useSaveFile} from 'hooks/useSaveFile';
 import {useStartTest} from 'hooks/useStartTest';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
@@ -47,7 +49,16 @@ export function LockedActions({report: {deviceId}, current}) {
   );
 }
 
-export function LockedCard({report: {id, deviceId}, replacedById}) {
+export function LockedCard({
+  report: {id, deviceId},
+  description,
+  replacedById,
+}) {
+  const [save, busy] = useSaveFile();
+  const saveCopy = () =>
+    save(`backflow-report-${description.number}.html`, 'text/html', () =>
+      reportHtml(description),
+    );
   const navigation = useNavigation();
   const startTest = useStartTest({replace: true});
   return (
@@ -62,6 +73,12 @@ export function LockedCard({report: {id, deviceId}, replacedById}) {
           />
         </>
       )}
+      <Button
+        icon="printer-outline"
+        label={words.saveFile}
+        disabled={busy}
+        onPress={saveCopy}
+      />
       <Button
         icon="pipe-valve"
         label={words.openDevice}

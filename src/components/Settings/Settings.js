@@ -14,6 +14,7 @@ import {useState} from 'react';
 import {readTester} from 'services/records/settings';
 import AccountCard from './AccountCard';
 import RemindersCard from './RemindersCard';
+import SheetsCard from './SheetsCard';
 
 const words = strings.settings;
 
@@ -69,6 +70,7 @@ export default function Settings({navigation}) {
           title={strings.authority.list}
           onPress={go(ROUTES.authorities)}
         />
+        <SheetsCard />
         <AccountCard />
       </Scroller>
     </Screen>

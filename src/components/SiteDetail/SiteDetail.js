@@ -71,7 +71,7 @@ export default function SiteDetail({navigation, route}) {
       <List
         pages={devices}
         header={header}
-        row={device => (
+        renderRow={device => (
           <DeviceRow
             atSite
             device={device}

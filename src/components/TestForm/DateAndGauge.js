@@ -91,14 +91,24 @@ const CertDate = memo(function CertDate({gauge, lapsed, edit, ...props}) {
   }
 
   // One button in one place, so that confirming moves nothing below it.
-  const offer =
-    gauge && !props.error && props.value > gauge.lastCalibrated
+  function offer() {
+    const recorded = gauge.lastCalibrated;
+    if (props.value === recorded) {
+      return {
+        kind: 'settled',
+        icon: 'check-circle',
+        label: words.certConfirmed(formatDay(recorded)),
+        onPress: () => set(recorded),
+      };
+    }
+    return !props.error && props.value > recorded
       ? {icon: 'update', label: words.updateGauge, onPress: updateGauge}
-      : gauge && {
-          icon: 'check',
-          label: words.confirmCert(formatDay(gauge.lastCalibrated)),
-          onPress: () => set(gauge.lastCalibrated),
+      : {
+          label: words.confirmCert(formatDay(recorded)),
+          onPress: () => set(recorded),
         };
+  }
+
   return (
     <DateField
       {...props}
@@ -108,7 +118,7 @@ const CertDate = memo(function CertDate({gauge, lapsed, edit, ...props}) {
         !props.error && lapsed && terms.warnings.gaugeOutOfCalibration,
       ]}
       onChange={set}
-      below={offer && <Button {...offer} />}
+      below={gauge && <Button {...offer()} />}
     />
   );
 });

@@ -21,8 +21,8 @@ import styles from './styles';
 const words = strings.test;
 
 const MARKS = [
-  {value: true, label: terms.marks.closedTight, tone: 'pass'},
-  {value: false, label: terms.marks.leaked, tone: 'fail'},
+  {value: true, label: terms.seals.true, tone: 'pass'},
+  {value: false, label: terms.seals.false, tone: 'fail'},
 ];
 
 function ReadingCard({

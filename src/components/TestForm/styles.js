@@ -3,7 +3,7 @@ import {shapes, space, type} from 'theme/index';
 
 export default StyleSheet.create({
   // These cards' fields keep room for a remark, which is space enough.
-  tight: {gap: 0, paddingBottom: space.xs},
+  tight: {gap: space.xs, paddingBottom: space.xs},
   close: {gap: space.s},
   reading: {...shapes.card, gap: 6, paddingVertical: space.m},
   spread: {justifyContent: 'space-between', rowGap: 0},

@@ -2,6 +2,7 @@ import {Tap} from 'common/Button/Button';
 import Card from 'common/Card/Card';
 import {Grow, Row} from 'common/Layout/Layout';
 import ListRow from 'common/List/ListRow';
+import Meter from 'common/Meter/Meter';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
 import {isReady, UnreadyScreen} from 'common/Screen/Unready';
@@ -11,7 +12,6 @@ import {useRead} from 'hooks/useRead';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-import {View} from 'react-native';
 import {readYearAhead} from 'services/records/due';
 import styles from './styles';
 
@@ -28,9 +28,7 @@ function Month({month, count, most, onPress}) {
         </Grow>
         <Strong>{strings.count(count)}</Strong>
       </Row>
-      <View style={styles.track}>
-        <View style={[styles.bar, {width: `${(100 * count) / most}%`}]} />
-      </View>
+      <Meter share={count / most} />
     </Tap>
   );
 }

@@ -1,11 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {colors, radius, space} from 'theme/index';
-
-const rounded = {height: 6, borderRadius: radius.round};
+import {space} from 'theme/index';
 
 export default StyleSheet.create({
   months: {gap: space.xs, paddingVertical: space.s},
   month: {justifyContent: 'center', gap: space.xs},
-  track: {...rounded, backgroundColor: colors.ground},
-  bar: {...rounded, backgroundColor: colors.accent},
 });

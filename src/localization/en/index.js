@@ -1,5 +1,6 @@
 import general from './general';
 import records from './records';
+import sheets from './sheets';
 import testing from './testing';
 
-export default {...general, ...records, ...testing};
+export default {...general, ...records, ...sheets, ...testing};

@@ -4,17 +4,22 @@ import {migrate} from './migrations';
  * Opens one account's database through a driver (see driver.js).
  *
  * Writers read first and then send one batch, so they take turns through
- * `exclusively`. Listeners hear of each batch, with the `news` given to it.
+ * `exclusively`. Listeners hear of each batch, with the `news` given to it:
+ * `edited` by the tester, as part of `typing`, or `unseen` by any screen.
  */
 export async function openDatabase(accountId, openDriver) {
   const driver = await openDriver(`account-${accountId}.db`);
   await migrate(driver);
   const listeners = new Set();
+  let revision = 0;
   let lastTurn = Promise.resolve();
 
   return {
     accountId,
     select: driver.select,
+
+    /** Changes whenever the records do. */
+    revision: () => revision,
 
     exclusively(work) {
       const turn = lastTurn.then(work);
@@ -25,6 +30,7 @@ export async function openDatabase(accountId, openDriver) {
 
     async batch(statements, news = {}) {
       await driver.batch(statements);
+      revision += news.unseen ? 0 : 1;
       listeners.forEach(listener => listener(news));
     },
 

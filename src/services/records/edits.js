@@ -1,4 +1,4 @@
-import {explainIssue, isLocked, RECORD_TYPES} from 'domain/index';
+import {explainIssue, inSlices, isLocked, RECORD_TYPES} from 'domain/index';
 import strings from 'localization/strings';
 import {readMeta} from 'services/database/meta';
 import {replaceRows} from 'services/database/sql';
@@ -6,7 +6,7 @@ import {newId} from 'services/ids';
 import {rankOf} from './tables';
 import {keyOf, readVersions, versionStatements} from './versions';
 
-export function checked(type, record) {
+function checked(type, record) {
   const {data, error} = RECORD_TYPES[type].schema.safeParse(record);
   if (error) {
     throw new Error(explainIssue(error));
@@ -52,10 +52,15 @@ export async function editStatements(db, edits) {
  * The one way in which the tester changes records. `plan` may read, and
  * returns the edits; no other write comes between. All are stored, or none.
  */
-export const edit = (db, plan, news) =>
+export const edit = (db, plan, {typing, onProgress} = {}) =>
   db.exclusively(async () => {
-    const statements = await editStatements(db, await plan());
-    await db.batch(statements, {edited: true, ...news});
+    const statements = [];
+    await inSlices(
+      await plan(),
+      async edits => statements.push(...(await editStatements(db, edits))),
+      onProgress,
+    );
+    await db.batch(statements, {edited: true, typing});
   });
 
 export const saveRecord = (db, type, record) =>

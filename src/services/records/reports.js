@@ -4,11 +4,14 @@ import {readDevice, readListed} from './devices';
 import {bodyOf, readFirst, readRecord} from './reads';
 import {readCurrent, readLatestReport} from './testing';
 
+/** Whether a correction stands in place of the report `r`. */
+export const REPLACED = `EXISTS (SELECT 1 FROM reports WHERE deviceId = r.deviceId
+  AND replacesId = r.id AND +status = 'complete')`;
+
 /** A page of a device's reports: drafts, then the newest test first. */
 export async function listHistory(db, {deviceId, page}) {
   const rows = await db.select(
-    `SELECT body, EXISTS (SELECT 1 FROM reports WHERE deviceId = r.deviceId
-      AND replacesId = r.id AND +status = 'complete') AS replaced
+    `SELECT body, ${REPLACED} AS replaced
     FROM reports r WHERE deviceId = ? AND deleted = 0
     ORDER BY status DESC, testDate DESC, completedAt DESC, id ${pageClause(page)}`,
     [deviceId],

@@ -1,0 +1,24 @@
+import chunk from 'lodash/chunk.js';
+
+const SLICE = 200;
+
+/** Lets the screen draw and answer a tap. */
+const breathe = () => new Promise(resolve => setTimeout(resolve));
+
+/**
+ * Works through a long list a slice at a time, with a pause every 25 ms.
+ * `onProgress` gets the share that is done, from 0 to 1.
+ */
+export async function inSlices(items, work, onProgress) {
+  let since = Date.now();
+  let done = 0;
+  for (const slice of chunk(items, SLICE)) {
+    await work(slice);
+    done += slice.length;
+    if (done < items.length && Date.now() - since > 25) {
+      onProgress?.(done / items.length);
+      await breathe();
+      since = Date.now();
+    }
+  }
+}
