@@ -1,0 +1,68 @@
+import {buffers} from 'redux-saga';
+import {
+  actionChannel,
+  call,
+  delay,
+  flush,
+  fork,
+  put,
+  take,
+} from 'redux-saga/effects';
+import {notifier, watchNoticeTaps} from 'services/reminders/notifier';
+import {askPermission, readPermission} from 'services/reminders/permission';
+import {rebuildSchedule} from 'services/reminders/schedule';
+import {relay} from 'store/channels';
+import {dayChanged, foregrounded} from 'store/conditions/slice';
+import {recordsChanged} from 'store/sync/slice';
+import {
+  noticeTapped,
+  permissionRead,
+  permissionRequested,
+  scheduleSettled,
+} from './slice';
+
+// Lets the screen that made a change draw first, and joins a burst of changes.
+const SETTLE_MS = 500;
+
+const movesDates = action =>
+  recordsChanged.match(action) &&
+  !action.payload.typing &&
+  !action.payload.unseen;
+
+/** Rebuilds in turn: a cancelled saga's last rebuild may still be running. */
+const rebuilds = new WeakMap();
+function rebuildInTurn(db, options) {
+  const rebuild = () => rebuildSchedule(db, notifier, options);
+  rebuilds.set(db, Promise.resolve(rebuilds.get(db)).then(rebuild, rebuild));
+  return rebuilds.get(db);
+}
+
+export const cancelReminders = db =>
+  rebuildInTurn(db, {afresh: true, off: true});
+
+export function* keepRemindersScheduled({db}) {
+  yield fork(relay, emit =>
+    watchNoticeTaps(opens => emit(noticeTapped(opens))),
+  );
+  const causes = yield actionChannel(
+    [movesDates, foregrounded, dayChanged, permissionRequested],
+    buffers.expanding(),
+  );
+  let afresh = true;
+  let heard = [];
+  while (true) {
+    try {
+      if (heard.some(permissionRequested.match)) {
+        yield call(askPermission, db, notifier);
+      }
+      yield put(permissionRead(yield call(readPermission, db, notifier)));
+      yield delay(SETTLE_MS);
+      yield call(rebuildInTurn, db, {afresh});
+      afresh = false;
+      yield put(scheduleSettled());
+    } catch (error) {
+      yield put(scheduleSettled(error.message));
+    }
+    heard = [yield take(causes), ...(yield flush(causes))];
+  }
+}
