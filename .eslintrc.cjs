@@ -40,7 +40,7 @@ module.exports = {
     ),
     forbid(['server/**'], [...folders(['src', 'web']), 'react*']),
     forbid(['src/**'], folders(['server', 'web'])),
-    forbid(['src/common/**'], folders(['server', 'components', 'store'])),
+    forbid(['src/common/**'], folders(['server', 'components'])),
     forbid(
       ['src/store/**', 'src/hooks/**'],
       folders(['server', 'common', 'components']),

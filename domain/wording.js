@@ -92,6 +92,7 @@ export const refusals = {
   reading: 'Enter the reading',
   mark: 'Mark closed tight or leaked',
   overrideReason: min => `Reason too short: use at least ${min} characters`,
+  notAnAddress: text => `“${text}” is not an email address`,
   noRecipient: 'Choose or enter at least one address',
   manyRecipients: max => `Send to ${max} addresses or fewer`,
   notAsTyped: 'The value is not what was typed',
@@ -100,6 +101,7 @@ export const refusals = {
 
 export const printed = {
   title: 'Backflow prevention device test report',
+  fileName: number => `backflow-report-${number}.html`,
   number: 'Report number',
   draft: 'Draft',
   replacedBy: number => `Replaced by report ${number}`,

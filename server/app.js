@@ -13,6 +13,7 @@ import manifest from '../package.json' with {type: 'json'};
 import {BODY_BYTES} from './limits.js';
 import {createMailer} from './mail/mailer.js';
 import {Refusal} from './refusal.js';
+import {recordRoutes} from './routes/api.js';
 import {browserAppRoutes} from './routes/browserApp.js';
 import {answerTo} from './routes/errors.js';
 import {pageRoutes} from './routes/pages.js';
@@ -104,7 +105,7 @@ export async function buildApp({
     dynamic.addHook('onRequest', async (request, reply) => {
       reply.header('cache-control', 'no-store');
     });
-    for (const routes of [pageRoutes, sessionRoutes]) {
+    for (const routes of [pageRoutes, sessionRoutes, recordRoutes]) {
       await dynamic.register(routes, context);
     }
   });

@@ -17,6 +17,24 @@ const COMMANDS = {
     },
     load: () => import('./commands/checkImport.js'),
   },
+  reminders: {
+    about: 'Mail the reminders that are due (serve does this by itself)',
+    load: () => import('./commands/reminders.js'),
+  },
+  backup: {
+    operand: 'FILE',
+    about: 'Copy the SQLite database to a new file',
+    load: () => import('./commands/backup.js'),
+  },
+  restore: {
+    operand: 'FILE',
+    about: 'Put a backup in place of the SQLite database',
+    load: () => import('./commands/restore.js'),
+  },
+  'mark-restored': {
+    about: 'Tell phones that the database was restored by other means',
+    load: () => import('./commands/markRestored.js'),
+  },
   'reset-password': {
     operand: 'EMAIL',
     about: 'Print a link with which a tester sets a new password',

@@ -30,7 +30,8 @@ export const errors = {
   passwordLength: ({min, max}) => `Use ${min} to ${max} characters`,
   taken: 'This address already has an account. Sign in instead.',
   wrongPassword: 'The email or password is wrong',
-  tooOften: minutes => `Too many tries. Try again in ${minutes} min.`,
+  tooOften: minutes =>
+    `That is over the limit for now. Try again in ${minutes} min.`,
   startFromApp: 'Open the app and start signing in from there.',
   linkExpired: 'This link was used already or has expired. Ask for a new one.',
   codeExpired: 'The sign-in has expired. Sign in again.',
@@ -39,11 +40,35 @@ export const errors = {
   noResetMail:
     'This server has no mail set up. Ask the person who runs it for a reset link.',
   mailFailed: cause => `The mail server did not take the message: ${cause}`,
+  unverified:
+    'Confirm your own address first, with the link that was mailed to you. Then retry.',
+  noReport: 'The server has no such completed report.',
+  lockedDeleted: 'A completed report cannot be deleted.',
+  completedElsewhere: 'This report was completed on another phone.',
+  wrongId: id => `id: has to be ${id}`,
+  queuedSend: 'A queued email goes to POST /reports/{id}/email.',
+  noParent: type => `Its ${type} has not reached the server.`,
   notFound: 'There is nothing at this address.',
-  internal: 'The server failed. Nothing was changed; try again.',
+  internal: 'The server failed. Try again.',
 };
 
 export const mails = {
+  reportSubject: ({result, subject}) =>
+    `Backflow test report (${result}): ${subject}`,
+  digestGauge: name => `Recalibrate gauge ${name}`,
+  digestLine: (date, overdue, name) =>
+    `${date}${overdue ? ' (overdue)' : ''}: ${name}`,
+  digest: (lines, total) => ({
+    subject: `${PRODUCT}: ${total} coming due`,
+    text: [
+      ...lines,
+      ...(total > lines.length
+        ? [`And ${total - lines.length} more. The app lists them all.`]
+        : []),
+      '',
+      'To stop these emails, turn them off in the app’s Settings.',
+    ].join('\n'),
+  }),
   verify: link => ({
     subject: `Confirm your address for ${PRODUCT}`,
     text: `Open this link to confirm your address, so that you can email reports:\n\n${link}\n\nIf you did not create an account, ignore this message.\n`,

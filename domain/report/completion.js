@@ -82,3 +82,12 @@ export function completeReport(draft, current, now) {
     frozen: {...report.frozen, number: numberOf(report), completedOn},
   };
 }
+
+/** The same report, draft or complete, as a record of its own. */
+export const withId = (report, id) => ({
+  ...report,
+  id,
+  frozen: report.frozen.number
+    ? {...report.frozen, number: numberOf({...report, id})}
+    : report.frozen,
+});

@@ -22,6 +22,7 @@ section tr { border-bottom: .5pt solid #E0E0E0 }
 .pass { color: #2E7D32; font-weight: bold }
 .fail { color: #D80001; font-weight: bold }
 .caution { margin-top: 6pt; padding: 3pt 8pt; border: 1pt solid #8A5300; background: #FFF3E0; color: #8A5300; font-weight: bold }
+.message { margin-bottom: 12pt; padding-bottom: 12pt; border-bottom: .5pt solid #E0E0E0; font-size: 11pt; white-space: pre-line }
 .statement { margin-top: 10pt }
 `;
 
@@ -47,8 +48,8 @@ const facts = ({title, rows}) => markup`
 const warningList = warnings => markup`
 <div class="caution">${printed.warnings}<ul>${warnings.map(text => markup`<li>${text}</li>`)}</ul></div>`;
 
-/** A whole page from `describeReport`'s result. It loads nothing. */
-export function reportHtml(description) {
+/** A whole page from `describeReport`'s result, under a `message` if any. It loads nothing. */
+export function reportHtml(description, message) {
   const {title, number, result, replaced, warnings} = description;
   const [test, place, device, tester] = description.sections;
   return String(markup`<!doctype html>
@@ -60,6 +61,7 @@ export function reportHtml(description) {
 <style>${STYLE}</style>
 </head>
 <body>
+${message && markup`<p class="message">${message}</p>`}
 <table role="presentation"><tr>
 <td><h1>${title}</h1><p>${printed.number}: <b>${number}</b></p></td>
 <td class="result ${result}">${labels.result}: ${terms.results[result]}${description.overridden && markup`<small>${printed.byOverride}</small>`}</td>

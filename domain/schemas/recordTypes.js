@@ -1,8 +1,8 @@
+import {emailSendSchema} from './email.js';
 import {
   authoritySchema,
   customerSchema,
   deviceSchema,
-  emailSendSchema,
   gaugeSchema,
   passRuleSchema,
   siteSchema,

@@ -104,30 +104,6 @@ export const typedLimitsSchema = unit =>
       .refine(value => value > 0, refusals.limit(MAX_PRESSURE[unit], unit)),
   );
 
-export const MAX_RECIPIENTS = 10;
-
-export const emailAddressSchema = email;
-
-/** What the tester asks for. The id makes a repeated request harmless. */
-export const emailRequestSchema = z.object({
-  id,
-  recipients: z
-    .array(email)
-    .min(1, refusals.noRecipient)
-    .max(MAX_RECIPIENTS, refusals.manyRecipients(MAX_RECIPIENTS)),
-  message: note,
-  attempt: z.int().min(1).max(1000).default(1),
-});
-
-export const emailSendSchema = emailRequestSchema.extend({
-  reportId: id,
-  status: choice(['queued', 'sent', 'failed']),
-  delivered: z.array(email),
-  error: z.string().nullable(),
-  requestedAt: z.iso.datetime(),
-  sentAt: z.iso.datetime().nullable(),
-});
-
 export const passRuleSchema = z.object({
   id: requiredLine,
   deviceType: choice(DEVICE_TYPES),

@@ -51,11 +51,16 @@ function readersFor({dates, sizes, today}) {
   };
 }
 
-const VARIANT_CHARACTERS = /[\u00a0\u202f\uff10-\uff19\uff21-\uff3a\uff41-\uff5a]/g;
+const VARIANT_CHARACTERS =
+  /[\u00a0\u202f\uff10-\uff19\uff21-\uff3a\uff41-\uff5a]/g;
 
 /** No-break spaces, and full-width letters and digits, become ordinary ones. */
 const textAt = (cells, place) =>
-  unguardText((cells[place] ?? '').replace(VARIANT_CHARACTERS, char => char.normalize('NFKC')).trim());
+  unguardText(
+    (cells[place] ?? '')
+      .replace(VARIANT_CHARACTERS, char => char.normalize('NFKC'))
+      .trim(),
+  );
 
 function readCell(column, text, reader) {
   if (text === '' || (reader && NOTHING.test(text))) {

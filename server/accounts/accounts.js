@@ -1,5 +1,5 @@
-import {randomUUID} from 'node:crypto';
 import argon2 from '@node-rs/argon2';
+import {v5} from 'uuid';
 import {Refusal} from '../refusal.js';
 import {errors} from '../wording.js';
 import {restore, spend} from './allowances.js';
@@ -8,6 +8,10 @@ import {redeemCode} from './codes.js';
 // Keyboards differ in how they compose accents. The library's default is Argon2id.
 const composed = password => password.normalize('NFKC');
 const hashPassword = password => argon2.hash(composed(password));
+
+// A phone keeps its records under the account's id. If a restore loses the
+// account, signing up again has to lead back to them.
+const idFor = email => v5(`mailto:${email}`, v5.URL);
 
 export const findAccount = (db, email) =>
   db
@@ -20,7 +24,7 @@ export async function createAccount(db, {email, password}) {
   const account = await db
     .insertInto('accounts')
     .values({
-      id: randomUUID(),
+      id: idFor(email),
       email,
       passwordHash: await hashPassword(password),
       createdAt: Date.now(),

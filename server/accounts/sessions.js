@@ -7,7 +7,8 @@ import {hashOf, newSecret} from './secrets.js';
 const eitherToken = token => eb =>
   eb.or({tokenHash: hashOf(token), previousHash: hashOf(token)});
 
-const publicPart = ({id, email, verifiedAt}) => ({
+const accountPart = ({id, email, verifiedAt, timeZone}) => ({
+  timeZone,
   id,
   email,
   verified: verifiedAt !== null,
@@ -17,7 +18,7 @@ const findSession = (db, token) =>
   db
     .selectFrom('sessions')
     .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
-    .select(['id', 'email', 'verifiedAt', 'previousHash'])
+    .select(['id', 'email', 'verifiedAt', 'timeZone', 'previousHash'])
     .where('tokenHash', '=', hashOf(token))
     .where('issuedAt', '>', Date.now() - LIFETIMES.token)
     .executeTakeFirst();
@@ -28,7 +29,7 @@ export async function startSession(db, accountId) {
     .insertInto('sessions')
     .values({tokenHash: hashOf(token), accountId, issuedAt: Date.now()})
     .execute();
-  return {token, account: publicPart(await findSession(db, token))};
+  return {token, account: accountPart(await findSession(db, token))};
 }
 
 /** The account that a token stands for, or null. */
@@ -41,7 +42,7 @@ export async function accountOf(db, token) {
       .where('tokenHash', '=', hashOf(token))
       .execute();
   }
-  return session ? publicPart(session) : null;
+  return session ? accountPart(session) : null;
 }
 
 /** Swaps a token, expired or not, for a new one. Null if the session is over. */
@@ -59,7 +60,7 @@ export async function refreshSession(db, oldToken) {
     .where('issuedAt', '>', now - LIFETIMES.idleSession)
     .execute();
   const session = await findSession(db, token);
-  return session ? {token, account: publicPart(session)} : null;
+  return session ? {token, account: accountPart(session)} : null;
 }
 
 export const endSession = (db, token) =>

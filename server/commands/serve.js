@@ -1,5 +1,6 @@
 import {buildApp} from '../app.js';
 import {openDatabase} from '../database/open.js';
+import {startJobs} from '../jobs.js';
 import {readSettings} from '../settings.js';
 import {PRODUCT} from '../wording.js';
 
@@ -8,8 +9,10 @@ export async function run() {
   const db = await openDatabase(settings);
   const app = await buildApp({settings, db});
 
+  const stopJobs = startJobs(app.context, app.log);
+
   async function stop() {
-    await app.close();
+    await Promise.all([app.close(), stopJobs()]);
     await db.destroy();
   }
 

@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 // A released migration never changes: add the next number instead.
 // Times are milliseconds since 1970. Secrets are stored only as hashes.
 
@@ -48,6 +50,85 @@ async function accounts(db) {
   await createIndex(db, 'allowances', ['expiresAt']);
 }
 
+const versionColumns = table =>
+  table
+    .addColumn('accountId', 'text', account)
+    .addColumn('type', 'text', required)
+    .addColumn('id', 'text', required)
+    .addColumn('updatedAt', 'bigint', required)
+    .addColumn('changeId', 'text', required)
+    .addColumn('deleted', 'integer', required)
+    .addColumn('source', 'text', required);
+
+async function addToAccounts(db, columns) {
+  for (const [name, type, initial] of columns) {
+    await db.schema
+      .alterTable('accounts')
+      .addColumn(name, type, column => column.notNull().defaultTo(initial))
+      .execute();
+  }
+}
+
+async function records(db) {
+  await addToAccounts(db, [['lastStamp', 'bigint', 0]]);
+  await versionColumns(db.schema.createTable('records'))
+    .addColumn('stamp', 'bigint', required)
+    .addColumn('parentId', 'text')
+    .addColumn('otherParentId', 'text')
+    .addColumn('body', 'text', required)
+    .addPrimaryKeyConstraint('records_key', ['accountId', 'type', 'id'])
+    .execute();
+  await createIndex(db, 'records', ['accountId', 'stamp']);
+  await createIndex(db, 'records', ['accountId', 'type', 'parentId']);
+  await versionColumns(db.schema.createTable('lostVersions'))
+    .addColumn('body', 'text', required)
+    .addPrimaryKeyConstraint('lostVersions_key', [
+      'accountId',
+      'id',
+      'changeId',
+      'type',
+    ])
+    .execute();
+  await db.schema
+    .createTable('history')
+    .addColumn('epoch', 'text', key)
+    .execute();
+  await db.insertInto('history').values({epoch: randomUUID()}).execute();
+}
+
+async function queues(db) {
+  await db.schema
+    .createTable('mailQueue')
+    .addColumn('accountId', 'text', account)
+    .addColumn('sendId', 'text', required)
+    .addColumn('leasedUntil', 'bigint', required)
+    .addPrimaryKeyConstraint('mailQueue_key', ['accountId', 'sendId'])
+    .execute();
+  await addToAccounts(db, [
+    ['timeZone', 'text', 'UTC'],
+    ['plannedStamp', 'bigint', 0],
+    ['plannedLeadDays', 'integer', 0],
+    ['remindedOn', 'text', ''],
+    ['leasedUntil', 'bigint', 0],
+  ]);
+  await db.schema
+    .createTable('reminders')
+    .addColumn('accountId', 'text', account)
+    .addColumn('id', 'text', required)
+    .addColumn('kind', 'text', required)
+    .addColumn('targetId', 'text', required)
+    .addColumn('dueOn', 'text', required)
+    .addColumn('fireOn', 'text', required)
+    .addColumn('sent', 'integer', required)
+    .addPrimaryKeyConstraint('reminders_key', ['accountId', 'id'])
+    .execute();
+  await createIndex(db, 'reminders', ['sent', 'fireOn', 'accountId']);
+  await createIndex(db, 'reminders', ['accountId', 'sent', 'fireOn']);
+  await createIndex(db, 'reminders', ['accountId', 'sent', 'targetId']);
+}
+
 export const migrations = {
   '001-accounts': {up: accounts},
+  '002-records': {up: records},
+  '003-queues': {up: queues},
 };

@@ -18,5 +18,6 @@ export {default as report} from './ReportView/ReportView';
 export {default as settings} from './Settings/Settings';
 export {default as site} from './SiteDetail/SiteDetail';
 export {default as siteForm} from './SiteForm/SiteForm';
+export {default as sync} from './SyncStatus/SyncStatus';
 export {default as testForm} from './TestForm/TestForm';
 export {default as yearAhead} from './YearAhead/YearAhead';

@@ -14,9 +14,10 @@ function failureOf({response}) {
 /**
  * The app's axios client. With a `session` it sends the bearer token, and
  * answers a 401 by refreshing it once; `onRefused` hears if that is refused too.
+ * Other options go to axios.
  */
-export function createClient({baseURL, session, onRenewed, onRefused}) {
-  const client = axios.create({baseURL, timeout: TIMEOUT_MS});
+export function createClient({session, onRenewed, onRefused, ...options}) {
+  const client = axios.create({timeout: TIMEOUT_MS, ...options});
   let token = session?.token;
   let renewal = null;
 

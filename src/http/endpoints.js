@@ -1,8 +1,43 @@
+import {gzipSync, strToU8} from 'fflate';
+
+// Below this many characters, compressing saves less than a packet or two.
+const WORTH_COMPRESSING = 4000;
+
+/** JSON that is text already, as the body and options of a request. */
+function jsonBody(json) {
+  const headers = {'Content-Type': 'application/json'};
+  return json.length < WORTH_COMPRESSING
+    ? {data: json, headers}
+    : {
+        data: gzipSync(strToU8(json), {level: 1}).slice().buffer,
+        headers: {...headers, 'Content-Encoding': 'gzip'},
+      };
+}
+
+const timeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
+
 /** Every call that the app makes. Each resolves with the answer's body. */
-export const endpoints = client => ({
-  health: () => client.get('/health'),
-  startSession: proof => client.post('/session', proof),
-  readSession: () => client.get('/session'),
-  endSession: () => client.delete('/session', {final: true}),
-  mailVerification: () => client.post('/account/verification', {}),
-});
+export function endpoints(client, deviceId) {
+  const sync = (since, {headers, ...request}) =>
+    client.request({
+      url: `/sync?since=${since}`,
+      headers: {...headers, 'X-Device-Id': deviceId, 'X-Time-Zone': timeZone()},
+      ...request,
+    });
+  return {
+    health: () => client.get('/health'),
+    startSession: proof => client.post('/session', proof),
+    readSession: () => client.get('/session'),
+    // It is sent after the session's other requests have been aborted.
+    endSession: () =>
+      client.delete('/session', {
+        final: true,
+        signal: new AbortController().signal,
+      }),
+    mailVerification: () => client.post('/account/verification', {}),
+    pull: since => sync(since, {method: 'GET'}),
+    push: (since, json) => sync(since, {method: 'POST', ...jsonBody(json)}),
+    emailReport: (reportId, request) =>
+      client.post(`/reports/${reportId}/email`, request),
+  };
+}

@@ -19,6 +19,7 @@ export const PATHS = {
   gauges: 'gauges',
   gaugeForm: 'gauge-form',
   importing: 'import',
+  sync: 'sync-status',
   settings: 'settings',
   passLimits: 'settings/pass-limits',
   authorities: 'settings/authorities',

@@ -3,13 +3,12 @@ import createSagaMiddleware from 'redux-saga';
 import {all} from 'redux-saga/effects';
 import {followConditions} from './conditions/sagas';
 import {conditionsSlice} from './conditions/slice';
+import {remindersSlice} from './reminders/slice';
 import {runSessions} from './session/sagas';
 import {sessionSlice} from './session/slice';
+import {syncSlice} from './sync/slice';
 
-const SLICES = [conditionsSlice, sessionSlice];
-
-/** What runs in the background for as long as an account is signed in. */
-function* accountWork() {}
+const SLICES = [conditionsSlice, remindersSlice, sessionSlice, syncSlice];
 
 /**
  * `start` runs the sagas and returns a function that stops them. Its listener
@@ -23,7 +22,7 @@ export function createStore() {
   });
 
   function start(onDatabase) {
-    const context = {dispatch: store.dispatch, onDatabase, accountWork};
+    const context = {dispatch: store.dispatch, onDatabase};
     const task = sagas.run(function* root() {
       yield all([followConditions(), runSessions(context)]);
     });

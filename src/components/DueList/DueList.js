@@ -4,7 +4,7 @@ import DeviceRow from 'common/DeviceRow/DeviceRow';
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
-import {formatDevice, formatMonth} from 'domain/index';
+import {formatDay, formatDevice, formatMonth, isDay} from 'domain/index';
 import {usePages} from 'hooks/useRead';
 import {useStartTest} from 'hooks/useStartTest';
 import {useToday} from 'hooks/useToday';
@@ -18,7 +18,14 @@ const words = strings.due;
 
 const TITLES = {...strings.home.tiles, undated: words.none};
 
-/** `list` is 'soon', 'overdue', 'failed', 'undated' or a month such as '2027-03'. */
+/** `list` is one of those names, a month such as '2027-03', or a day to be due by. */
+function titleOf(list) {
+  if (isDay(list)) {
+    return words.by(formatDay(list));
+  }
+  return isDay(`${list}-01`) ? words.inMonth(formatMonth(list)) : TITLES[list];
+}
+
 export default function DueList({navigation, route}) {
   const {list} = route.params;
   const [order, setOrder] = useState('date');
@@ -45,11 +52,7 @@ export default function DueList({navigation, route}) {
   );
   return (
     <Screen
-      title={
-        /^\d{4}-\d\d$/.test(list)
-          ? words.inMonth(formatMonth(list))
-          : TITLES[list]
-      }
+      title={titleOf(list)}
       tools={
         <ChipChoices
           label={words.order}

@@ -1,27 +1,33 @@
 import Button, {IconButton} from 'common/Button/Button';
 import Card from 'common/Card/Card';
 import EmptyState from 'common/EmptyState/EmptyState';
+import {Wrap} from 'common/Layout/Layout';
 import ListRow from 'common/List/ListRow';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
 import Unready, {isReady} from 'common/Screen/Unready';
+import {Body} from 'common/Text/Text';
 import {formatDay} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {readHomeCounts} from 'services/records/due';
+import ReminderBanner from './ReminderBanner';
+import styles from './styles';
+import SyncBadge from './SyncBadge';
 import Tiles from './Tiles';
+import {useTappedNotice} from './useTappedNotice';
 
 export default function Home({navigation}) {
   const today = useToday();
   const counts = useRead(readHomeCounts, today);
+  useTappedNotice();
   const go = route => () => navigation.navigate(route);
   return (
     <Screen
       root
       title={strings.product}
-      subtitle={formatDay(today)}
       actions={
         <IconButton
           icon="cog-outline"
@@ -39,6 +45,11 @@ export default function Home({navigation}) {
       }>
       {isReady(counts) ? (
         <Scroller>
+          <Wrap style={styles.status}>
+            <Body tone="muted">{formatDay(today)}</Body>
+            <SyncBadge />
+          </Wrap>
+          <ReminderBanner />
           {counts.data.empty ? (
             <Card>
               <EmptyState

@@ -3,12 +3,14 @@ import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
 import {Share} from 'common/Layout/Layout';
 import {Small} from 'common/Text/Text';
-import {reportHtml} from 'domain/index';
+import {printed, reportHtml} from 'domain/index';
 import {useRemoval} from 'hooks/useRemoval';
 import {useSaveFile} from 'hooks/useSaveFile';
 import {useStartTest} from 'hooks/useStartTest';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
+import {useState} from 'react';
+import SendSheet from './SendSheet';
 
 const words = strings.report;
 
@@ -34,18 +36,36 @@ export function DraftActions({report: {id: reportId, deviceId}}) {
 }
 
 /** A completed report has no Edit. */
-export function LockedActions({report: {deviceId}, current}) {
+export function LockedActions({report: {id, deviceId}, current}) {
+  const [sending, setSending] = useState(false);
   const startTest = useStartTest({replace: true});
   return (
-    <Share>
-      {!current.device.archived && (
+    <>
+      {' '}
+      <Share>
+        {!current.device.archived && (
+          <Button
+            icon="plus"
+            label={strings.newTest}
+            onPress={() => startTest({deviceId})}
+          />
+        )}
         <Button
-          icon="plus"
-          label={strings.newTest}
-          onPress={() => startTest({deviceId})}
+          kind="filled"
+          icon="email-outline"
+          label={strings.email.action}
+          onPress={() => setSending(true)}
         />
-      )}
-    </Share>
+      </Share>
+      {sending ? (
+        <SendSheet
+          reportId={id}
+          customer={current.customer}
+          authority={current.authority}
+          onClose={() => setSending(false)}
+        />
+      ) : null}
+    </>
   );
 }
 
@@ -56,7 +76,7 @@ export function LockedCard({
 }) {
   const [save, busy] = useSaveFile();
   const saveCopy = () =>
-    save(`backflow-report-${description.number}.html`, 'text/html', () =>
+    save(printed.fileName(description.number), 'text/html', () =>
       reportHtml(description),
     );
   const navigation = useNavigation();

@@ -13,6 +13,7 @@ import NextSteps from './NextSteps';
 import ReadingsCard from './ReadingsCard';
 import {DraftActions, LockedActions, LockedCard} from './ReportActions';
 import ResultBanner from './ResultBanner';
+import SendsCard from './SendsCard';
 
 const words = strings.report;
 
@@ -47,6 +48,7 @@ export default function ReportView({navigation, route}) {
           <Notice key={text} tone="caution" text={text} />
         ))}
         {isDraft ? null : <NextSteps {...view.data} />}
+        <SendsCard reportId={report.id} />
         {description.tables.map(table => (
           <ReadingsCard key={table.title} {...table} />
         ))}

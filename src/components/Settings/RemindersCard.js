@@ -1,11 +1,17 @@
 import Button from 'common/Button/Button';
 import Card, {Fact} from 'common/Card/Card';
+import {Toggle} from 'common/Choices/Choices';
 import Bound from 'common/Form/Bound';
 import FormSheet from 'common/Form/FormSheet';
+import PermissionButton from 'common/PermissionButton/PermissionButton';
+import {Small} from 'common/Text/Text';
 import {testerSchema} from 'domain/index';
+import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {useState} from 'react';
+import {useSelector} from 'react-redux';
 import {updateTester} from 'services/records/settings';
+import {selectReminders} from 'store/reminders/slice';
 
 const words = strings.reminders;
 
@@ -13,6 +19,8 @@ const schema = testerSchema.pick({leadDays: true});
 
 export default function RemindersCard({tester}) {
   const [editing, setEditing] = useState(false);
+  const {permission} = useSelector(selectReminders);
+  const write = useWrite();
   return (
     <Card
       title={words.title}
@@ -25,6 +33,18 @@ export default function RemindersCard({tester}) {
         />
       }>
       <Fact label={words.lead} value={words.leadValue(tester.leadDays)} />
+      <Fact label={words.notifications} value={words.statuses[permission]} />
+      {permission === 'unsupported' ? (
+        <Small>{words.inBrowser}</Small>
+      ) : (
+        <PermissionButton permission={permission} />
+      )}
+      <Toggle
+        label={words.digest}
+        checked={tester.emailDigest}
+        onPress={() => write(updateTester, {emailDigest: !tester.emailDigest})}
+      />
+      <Small>{words.digestHint}</Small>
       {editing ? (
         <FormSheet
           title={words.title}

@@ -87,6 +87,7 @@ export default {
     near: (date, days) =>
       days === 0 ? 'Due today' : `${date} · in ${counted(days, 'day')}`,
     late: (date, days) => `${date} · ${counted(days, 'day')} overdue`,
+    by: date => `Due by ${date}`,
     inMonth: month => `Due in ${month}`,
     order: 'Order',
     orders: {date: 'By date', suburb: 'By suburb'},
@@ -110,14 +111,6 @@ export default {
       body: 'Your records stay on this phone. Signing in again needs a connection.',
       action: 'Sign out',
     },
-  },
-  reminders: {
-    title: 'Reminders',
-    edit: 'Edit reminders',
-    leadDays: 'Reminder lead days',
-    leadDaysHint: 'How many days before a due date the first reminder comes.',
-    lead: 'First reminder',
-    leadValue: days => (days ? `${counted(days, 'day')} before` : 'On the day'),
   },
   unit: {
     title: 'Pressure unit',

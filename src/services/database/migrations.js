@@ -20,8 +20,10 @@ const MIGRATIONS = [
   [
     'CREATE TABLE meta (name TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL)',
     `CREATE TABLE unsent (
-      rank INTEGER NOT NULL, id TEXT NOT NULL, changeId TEXT NOT NULL,
-      problem TEXT, PRIMARY KEY (rank, id)) WITHOUT ROWID`,
+      id TEXT NOT NULL, type TEXT NOT NULL, changeId TEXT NOT NULL,
+      position INTEGER NOT NULL, problem TEXT, PRIMARY KEY (id, type)) WITHOUT ROWID`,
+    'CREATE INDEX unsent_order ON unsent (position, id)',
+    'CREATE TABLE conflicts (reportId TEXT PRIMARY KEY NOT NULL, message TEXT NOT NULL)',
     recordTable('testers'),
     recordTable('passRules'),
     recordTable('authorities', 'sortKey'),
@@ -70,8 +72,12 @@ const MIGRATIONS = [
     recordTable('emailSends', 'reportId', 'status'),
     'CREATE INDEX emailSends_report ON emailSends (reportId)',
     'CREATE INDEX emailSends_status ON emailSends (status)',
-    `CREATE TABLE givenReminders (
-      fireOn TEXT NOT NULL, id TEXT NOT NULL, PRIMARY KEY (fireOn, id)) WITHOUT ROWID`,
+    'CREATE TABLE notices (day TEXT PRIMARY KEY NOT NULL, at INTEGER NOT NULL, content TEXT NOT NULL)',
+    `CREATE TABLE noticeTargets (
+      day TEXT NOT NULL, targetId TEXT NOT NULL, dueOn TEXT NOT NULL,
+      PRIMARY KEY (day, targetId)) WITHOUT ROWID`,
+    `CREATE TABLE reminded (
+      targetId TEXT PRIMARY KEY NOT NULL, dueOn TEXT NOT NULL, remindedOn TEXT NOT NULL) WITHOUT ROWID`,
   ],
 ];
 

@@ -1,4 +1,4 @@
-import {DUE_SOON_DAYS, plusDays, plusMonths} from 'domain/index';
+import {DUE_SOON_DAYS, isDay, plusDays, plusMonths} from 'domain/index';
 import {pageClause, selectValue} from 'services/database/sql';
 import {readListed} from './devices';
 import {gaugeHorizon, readTester} from './settings';
@@ -9,7 +9,7 @@ const between = (from, to) => [
   [from, to],
 ];
 
-/** The condition on `devices` for a named list, or for a month such as '2027-03'. */
+/** The condition on `devices` for a named list, a month, or all that is due by a day. */
 function conditionOf(list, today) {
   switch (list) {
     case 'soon':
@@ -21,7 +21,9 @@ function conditionOf(list, today) {
     case 'failed':
       return ["lastResult = 'fail' AND listed = 1", []];
     default:
-      return between(`${list}-01`, `${list}-31`);
+      return isDay(list)
+        ? between('0', list)
+        : between(`${list}-01`, `${list}-31`);
   }
 }
 

@@ -1,10 +1,15 @@
-import {explainIssue, inSlices, isLocked, RECORD_TYPES} from 'domain/index';
+import {
+  explainIssue,
+  inSlices,
+  isLocked,
+  keyOf,
+  RECORD_TYPES,
+} from 'domain/index';
 import strings from 'localization/strings';
-import {readMeta} from 'services/database/meta';
-import {replaceRows} from 'services/database/sql';
 import {newId} from 'services/ids';
-import {rankOf} from './tables';
-import {keyOf, readVersions, versionStatements} from './versions';
+import {readLink} from 'services/sync/link';
+import {queueStatements} from 'services/sync/unsent';
+import {readVersions, versionStatements} from './versions';
 
 function checked(type, record) {
   const {data, error} = RECORD_TYPES[type].schema.safeParse(record);
@@ -19,15 +24,15 @@ function checked(type, record) {
  * for sync. Each is stamped by the server's clock as last seen, and always
  * later than the version that it edits.
  */
-export async function editStatements(db, edits) {
-  const [stored, clockOffset] = await Promise.all([
+async function editStatements(db, edits) {
+  const [stored, {clockOffset}] = await Promise.all([
     readVersions(
       db,
       edits.map(({type, record}) => ({type, id: record.id})),
     ),
-    readMeta(db, 'clockOffset'),
+    readLink(db),
   ]);
-  const now = Date.now() + (clockOffset ?? 0);
+  const now = Date.now() + clockOffset;
   const changeId = newId();
   const versions = edits.map(({type, record, deleted = false}) => {
     const previous = stored.get(keyOf(type, record.id));
@@ -37,14 +42,9 @@ export async function editStatements(db, edits) {
     const updatedAt = Math.max(now, (previous?.updatedAt ?? 0) + 1);
     return {type, record: checked(type, record), updatedAt, changeId, deleted};
   });
-  const unsent = versions.map(({type, record}) => ({
-    rank: rankOf(type),
-    id: record.id,
-    changeId,
-  }));
   return [
     ...(await versionStatements(db, versions)),
-    ...replaceRows('unsent', unsent),
+    ...queueStatements(versions),
   ];
 }
 

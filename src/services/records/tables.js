@@ -1,10 +1,4 @@
-import {
-  calibrationDueOf,
-  fold,
-  formatAddress,
-  nameKeyOf,
-  TYPE_NAMES,
-} from 'domain/index';
+import {calibrationDueOf, fold, formatAddress, nameKeyOf} from 'domain/index';
 import pick from 'lodash/pick';
 
 /** A device's `dueKey` when it has no due date. It sorts after every date. */
@@ -77,6 +71,3 @@ export const TABLES = {
     columns: ({reportId, status}) => ({reportId, status}),
   },
 };
-
-/** Unsent changes go out in this order, so parents go first. */
-export const rankOf = type => TYPE_NAMES.indexOf(type);

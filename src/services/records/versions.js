@@ -1,3 +1,4 @@
+import {keyOf, versionOf} from 'domain/index';
 import groupBy from 'lodash/groupBy';
 import {replaceRows, selectForAll} from 'services/database/sql';
 import {standingsAfter} from './standings';
@@ -5,8 +6,6 @@ import {TABLES} from './tables';
 
 // A version is a record with what sync needs to know of it:
 // {type, record, updatedAt, changeId, deleted}. A tombstone keeps its record.
-
-export const keyOf = (type, id) => `${type}/${id}`;
 
 const byType = items => Object.entries(groupBy(items, 'type'));
 
@@ -19,15 +18,9 @@ export async function readVersions(db, wanted) {
       `SELECT id, updatedAt, changeId, deleted, body FROM ${TABLES[type].name} WHERE id IN (?)`,
       items.map(item => item.id),
     );
-    for (const {id, updatedAt, changeId, deleted, body} of rows) {
-      versions.set(keyOf(type, id), {
-        type,
-        record: JSON.parse(body),
-        updatedAt,
-        changeId,
-        deleted: Boolean(deleted),
-      });
-    }
+    rows.forEach(row =>
+      versions.set(keyOf(type, row.id), versionOf({...row, type})),
+    );
   }
   return versions;
 }

@@ -4,22 +4,19 @@ import {dayOf} from 'domain/index';
 /** What the app cannot choose: the day, the network, being in front. */
 export const conditionsSlice = createSlice({
   name: 'conditions',
-  initialState: () => ({today: dayOf(new Date()), online: true}),
+  initialState: () => ({today: dayOf(new Date())}),
   reducers: {
     dayChanged(state, {payload}) {
       state.today = payload;
     },
-    networkChanged(state, {payload}) {
-      state.online = payload;
-    },
+    networkChanged() {},
     foregrounded() {},
   },
   selectors: {
     selectToday: state => state.today,
-    selectOnline: state => state.online,
   },
 });
 
 export const {dayChanged, networkChanged, foregrounded} =
   conditionsSlice.actions;
-export const {selectToday, selectOnline} = conditionsSlice.selectors;
+export const {selectToday} = conditionsSlice.selectors;

@@ -1,11 +1,13 @@
 import {createClient} from 'http/client';
 import {endpoints} from 'http/endpoints';
 import strings from 'localization/strings';
-import {call, cancel, fork, put, spawn, take} from 'redux-saga/effects';
+import {all, call, cancel, fork, put, spawn, take} from 'redux-saga/effects';
 import {openDatabase} from 'services/database/database';
 import {openDriver} from 'services/database/driver';
-import {serverAddress} from 'services/installation';
+import {installationId, serverAddress} from 'services/installation';
 import {readSecret, removeSecret, writeSecret} from 'services/keychain';
+import {cancelReminders, keepRemindersScheduled} from 'store/reminders/sagas';
+import {keepInSync} from 'store/sync/sagas';
 import {awaitSignIn} from './signingIn';
 import {
   sessionRefused,
@@ -14,6 +16,7 @@ import {
   startBlocked,
   startRetried,
 } from './slice';
+import {followVerification} from './verification';
 
 /** Repeats a step that the app cannot start without, as often as the tester asks. */
 function* insistOn(step, ...args) {
@@ -27,32 +30,46 @@ function* insistOn(step, ...args) {
   }
 }
 
-/** The API for one session. Once `close`d, a late answer changes nothing. */
-function connect(session, dispatch) {
-  let open = true;
+/** The API for one session. Once it is closed, no request or answer gets through. */
+async function connect(session, dispatch) {
+  const ending = new AbortController();
   const client = createClient({
     baseURL: serverAddress(),
+    signal: ending.signal,
     session,
-    onRenewed: renewed => open && writeSecret('session', renewed),
-    onRefused: () => open && dispatch(sessionRefused()),
+    onRenewed: renewed => writeSecret('session', renewed),
+    onRefused: () => dispatch(sessionRefused()),
   });
-  return {api: endpoints(client), close: () => (open = false)};
+  return {
+    api: endpoints(client, await installationId()),
+    close: () => ending.abort(),
+  };
+}
+
+function* accountWork(context) {
+  yield all(
+    [keepInSync, keepRemindersScheduled, followVerification].map(saga =>
+      call(saga, context),
+    ),
+  );
 }
 
 /** Runs one session to its end, and returns what Sign-in should say of it. */
-function* runSession(session, {dispatch, onDatabase, accountWork}) {
+function* runSession(session, {dispatch, onDatabase}) {
   const db = yield* insistOn(openDatabase, session.account.id, openDriver);
   const {api, close} = yield* insistOn(connect, session, dispatch);
   onDatabase(db);
   yield put(signedIn(session.account));
-  const work = yield fork(accountWork, {db, api});
+  const work = yield fork(accountWork, {db, api, dispatch});
   const ending = yield take([signOutRequested, sessionRefused]);
   close();
   yield cancel(work);
   yield* insistOn(removeSecret, 'session');
   if (sessionRefused.match(ending)) {
+    // Its reminders stay scheduled: the due dates have not gone away.
     return strings.signIn.expired;
   }
+  yield* insistOn(cancelReminders, db);
   // With no signal the token is only forgotten here, and lapses on the server.
   yield spawn(() => api.endSession().catch(() => {}));
   return null;

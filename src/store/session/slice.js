@@ -27,6 +27,12 @@ export const sessionSlice = createSlice({
     accountChanged(state, {payload}) {
       state.account = payload;
     },
+    verificationRequested(state) {
+      state.verification = null;
+    },
+    verificationAnswered(state, {payload}) {
+      state.verification = payload;
+    },
     linkArrived() {},
     signOutRequested() {},
     sessionRefused() {},
@@ -41,6 +47,8 @@ export const {
   startRetried,
   hostedPageRequested,
   accountChanged,
+  verificationRequested,
+  verificationAnswered,
   linkArrived,
   signOutRequested,
   sessionRefused,

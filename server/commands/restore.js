@@ -1,0 +1,81 @@
+import {
+  copyFileSync,
+  mkdirSync,
+  mkdtempSync,
+  renameSync,
+  rmSync,
+} from 'node:fs';
+import path from 'node:path';
+import Database from 'better-sqlite3';
+import {sqliteFileOf, withDatabase} from '../database/open.js';
+import {sqliteOnly} from '../database/sqliteFile.js';
+import {startNewEpoch} from '../sync/epoch.js';
+
+function withFile(file, problemOf, work) {
+  let database;
+  try {
+    database = new Database(file, {fileMustExist: true, timeout: 0});
+    work(database);
+  } catch (error) {
+    throw new Error(problemOf(error));
+  } finally {
+    database?.close();
+  }
+}
+
+const checkBackup = (file, name) =>
+  withFile(
+    file,
+    error => `${name} is not a whole backup of this server: ${error.message}`,
+    database => {
+      database.prepare('SELECT epoch FROM history').get();
+      const verdict = database.pragma('integrity_check', {simple: true});
+      if (verdict !== 'ok') {
+        throw new Error(verdict);
+      }
+    },
+  );
+
+/** Leaving WAL mode works only for the sole user of a file, and folds the log into it. */
+function checkStopped(file) {
+  withFile(
+    file,
+    error => `Stop the server first (${error.message}).`,
+    database => {
+      try {
+        database.pragma('journal_mode = DELETE');
+      } catch (error) {
+        // A damaged database is a reason to restore, not one to refuse.
+        if (error.code === 'SQLITE_BUSY') {
+          throw error;
+        }
+      }
+    },
+  );
+}
+
+/** The backup is made ready beside the database, which is then set aside and kept. */
+export async function run(backup) {
+  const {settings, file, exists} = sqliteOnly(
+    'use pg_restore and then mark-restored',
+  );
+  mkdirSync(settings.dataDir, {recursive: true, mode: 0o700});
+  const staging = {
+    dataDir: mkdtempSync(path.join(settings.dataDir, 'restoring-')),
+  };
+  const kept = `${file}.before-${Date.now()}`;
+  try {
+    copyFileSync(backup, sqliteFileOf(staging));
+    checkBackup(sqliteFileOf(staging), backup);
+    await withDatabase(staging, startNewEpoch);
+    if (exists) {
+      checkStopped(file);
+      renameSync(file, kept);
+    }
+    ['-wal', '-shm'].forEach(suffix => rmSync(file + suffix, {force: true}));
+    renameSync(sqliteFileOf(staging), file);
+  } finally {
+    rmSync(staging.dataDir, {recursive: true});
+  }
+  return `Restored. Phones will send what they have since saved.${exists ? ` The old database is ${kept}.` : ''}`;
+}

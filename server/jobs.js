@@ -1,0 +1,47 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import {deliverNext} from './mail/delivery.js';
+import {digestNotifier} from './reminders/digest.js';
+import {runReminderJob} from './reminders/job.js';
+
+const JOBS = [
+  {
+    // A request delivers its own send. This takes over those of a process that died.
+    everyMs: 30_000,
+    async run(context, signal) {
+      let more = true;
+      while (more && !signal.aborted) {
+        more = await deliverNext(context);
+      }
+    },
+  },
+  {
+    everyMs: 15 * 60_000,
+    async run({db, mailer}, signal) {
+      const {failures} = await runReminderJob({
+        db,
+        notifier: digestNotifier(mailer),
+        signal,
+      });
+      if (failures.length > 0) {
+        throw new Error(`Reminders were not sent. ${failures.join('; ')}`);
+      }
+    },
+  },
+];
+
+/** Runs each job now and then at its interval. Returns a function that waits them out. */
+export function startJobs(context, log) {
+  const stopping = new AbortController();
+  const {signal} = stopping;
+  const loops = JOBS.map(async ({everyMs, run}) => {
+    while (!signal.aborted) {
+      await run(context, signal).catch(error => log.error(error));
+      // Stopping ends the wait by rejecting it.
+      await sleep(everyMs, null, {signal}).catch(() => {});
+    }
+  });
+  return () => {
+    stopping.abort();
+    return Promise.all(loops);
+  };
+}

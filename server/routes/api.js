@@ -1,0 +1,18 @@
+import {ACCOUNT_REQUESTS} from '../limits.js';
+import {requireAccount} from './bearer.js';
+import {emailRoutes} from './email.js';
+import {syncRoutes} from './sync.js';
+
+/** The routes that act on a tester's records. The token is checked before a body is read. */
+export async function recordRoutes(app, context) {
+  app.addHook('onRequest', requireAccount(context.db));
+  app.addHook(
+    'onRequest',
+    app.rateLimit({
+      ...ACCOUNT_REQUESTS,
+      keyGenerator: request => request.account.id,
+    }),
+  );
+  await app.register(syncRoutes, context);
+  await app.register(emailRoutes, context);
+}

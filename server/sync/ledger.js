@@ -1,0 +1,101 @@
+import {keyOf} from '../../domain/index.js';
+
+const keyOfRef = ({type, id}) => keyOf(type, id);
+const keyOfVersion = ({type, record}) => keyOf(type, record.id);
+const keyOfChange = (type, id, changeId) => `${keyOf(type, id)}/${changeId}`;
+
+/**
+ * One push's view of an account's records: what it has read from a `store`
+ * (see store.js), with what it has written on top. A ref is `{type, id}`.
+ */
+export class Ledger {
+  #versions = new Map();
+  #states = new Map();
+  #written = new Map();
+  #setAside = new Set();
+  #newlySetAside = [];
+
+  constructor(store) {
+    this.store = store;
+  }
+
+  /** Reads at once all that most changes need, so that each costs no query. */
+  async prepare(changes, selves, parents) {
+    const stored = await this.load(selves);
+    await this.#loadStates(parents);
+    const replaced = changes.filter((change, place) => stored[place]);
+    for (const {type, id, changeId} of await this.store.readSetAside(
+      replaced,
+    )) {
+      this.#setAside.add(keyOfChange(type, id, changeId));
+    }
+  }
+
+  #hold(version) {
+    this.#versions.set(keyOfVersion(version), version);
+    this.#states.set(
+      keyOfVersion(version),
+      version.deleted ? 'deleted' : 'live',
+    );
+  }
+
+  async load(refs) {
+    const unread = refs.filter(ref => !this.get(ref));
+    (await this.store.readVersions(unread)).forEach(version =>
+      this.#hold(version),
+    );
+    return refs.map(ref => this.get(ref));
+  }
+
+  async #loadStates(refs) {
+    const unread = refs.filter(ref => !this.stateOf(ref));
+    unread.forEach(ref => this.#states.set(keyOfRef(ref), 'missing'));
+    for (const row of await this.store.readStates(unread)) {
+      this.#states.set(keyOfRef(row), row.deleted ? 'deleted' : 'live');
+    }
+  }
+
+  async loadState(ref) {
+    await this.#loadStates([ref]);
+    return this.stateOf(ref);
+  }
+
+  get(ref) {
+    return this.#versions.get(keyOfRef(ref));
+  }
+
+  /** 'live', 'deleted' or 'missing'; undefined until it is loaded. */
+  stateOf(ref) {
+    return this.#states.get(keyOfRef(ref));
+  }
+
+  put(version) {
+    this.#hold(version);
+    this.#written.set(keyOfVersion(version), version);
+  }
+
+  /** Keeps a version that lost. It also marks its change as dealt with. */
+  setAside(version) {
+    if (!this.wasSetAside(version)) {
+      this.#setAside.add(
+        keyOfChange(version.type, version.record.id, version.changeId),
+      );
+      this.#newlySetAside.push(version);
+    }
+  }
+
+  wasSetAside({type, record, changeId}) {
+    return this.#setAside.has(keyOfChange(type, record.id, changeId));
+  }
+
+  async hasChildren(ref) {
+    await this.save();
+    return this.store.hasChildren(ref);
+  }
+
+  async save() {
+    await this.store.write([...this.#written.values()], this.#newlySetAside);
+    this.#written.clear();
+    this.#newlySetAside = [];
+  }
+}

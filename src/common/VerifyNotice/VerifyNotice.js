@@ -1,0 +1,25 @@
+import Button from 'common/Button/Button';
+import Notice from 'common/Notice/Notice';
+import strings from 'localization/strings';
+import {useDispatch, useSelector} from 'react-redux';
+import {selectSession, verificationRequested} from 'store/session/slice';
+
+const words = strings.email;
+
+/** Shown for as long as the tester's own address is not confirmed. */
+export default function VerifyNotice() {
+  const dispatch = useDispatch();
+  const {account, verification} = useSelector(selectSession);
+  return account?.verified === false ? (
+    <Notice
+      tone="caution"
+      title={words.unverified}
+      text={words.unverifiedText(account.email)}>
+      {verification ? <Notice {...verification} /> : null}
+      <Button
+        label={words.sendLink}
+        onPress={() => dispatch(verificationRequested())}
+      />
+    </Notice>
+  ) : null;
+}

@@ -1,0 +1,24 @@
+import Notice from 'common/Notice/Notice';
+import PermissionButton from 'common/PermissionButton/PermissionButton';
+import {useRead} from 'hooks/useRead';
+import strings from 'localization/strings';
+import {useSelector} from 'react-redux';
+import {hasDueDates} from 'services/reminders/targets';
+import {selectReminders} from 'store/reminders/slice';
+
+const words = strings.reminders;
+
+/** Asks, with the reason, once there is a due date to be reminded of. */
+export default function ReminderBanner() {
+  const {permission, failure} = useSelector(selectReminders);
+  const {data: needed} = useRead(hasDueDates);
+  if (failure) {
+    return <Notice tone="fail" title={words.notScheduled} text={failure} />;
+  }
+  const banner = words.banners[permission];
+  return banner && (needed || permission === 'denied') ? (
+    <Notice tone="caution" icon="bell-outline" {...banner}>
+      <PermissionButton permission={permission} />
+    </Notice>
+  ) : null;
+}

@@ -1,0 +1,45 @@
+import {useNavigation} from '@react-navigation/native';
+import {Tap} from 'common/Button/Button';
+import Pill from 'common/Pill/Pill';
+import strings from 'localization/strings';
+import {ROUTES} from 'navigation/routes';
+import {useSelector} from 'react-redux';
+import {selectSync} from 'store/sync/slice';
+import styles from './styles';
+
+const words = strings.sync;
+
+function lookOf({counts, synced, received, failure}) {
+  if (counts.attention > 0) {
+    return {
+      tone: 'fail',
+      icon: 'cloud-alert-outline',
+      label: words.attention(counts.attention),
+    };
+  }
+  if (received > 0) {
+    return {icon: 'cloud-download-outline', label: words.receiving(received)};
+  }
+  if (counts.pending > 0) {
+    return {
+      tone: 'caution',
+      icon: 'cloud-upload-outline',
+      label: words.pending(counts.pending),
+    };
+  }
+  if (failure) {
+    return {icon: 'cloud-off-outline', label: words.offline};
+  }
+  return synced
+    ? {tone: 'pass', icon: 'cloud-check-outline', label: words.synced}
+    : {icon: 'cloud-sync-outline', label: words.checking};
+}
+
+export default function SyncBadge() {
+  const navigation = useNavigation();
+  return (
+    <Tap style={styles.badge} onPress={() => navigation.navigate(ROUTES.sync)}>
+      <Pill {...lookOf(useSelector(selectSync))} />
+    </Tap>
+  );
+}

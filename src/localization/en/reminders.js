@@ -1,0 +1,63 @@
+import {counted, grouped} from './numbers';
+
+const SUBJECTS = {test: 'Test', gauge: 'Gauge calibration'};
+
+const listed = parts => parts.filter(Boolean).join(', ');
+
+function when(days) {
+  if (days < 0) {
+    return 'overdue';
+  }
+  return days === 0 ? 'due today' : `due in ${counted(days, 'day')}`;
+}
+
+export default {
+  reminders: {
+    title: 'Reminders',
+    edit: 'Edit reminders',
+    leadDays: 'Reminder lead days',
+    leadDaysHint: 'How many days before a due date the first reminder comes.',
+    lead: 'First reminder',
+    leadValue: days => (days ? `${counted(days, 'day')} before` : 'On the day'),
+    notifications: 'Notifications',
+    statuses: {
+      granted: 'On, at 08:00',
+      denied: 'Off',
+      unasked: 'Not turned on',
+      unsupported: 'Not in a browser',
+    },
+    inBrowser:
+      'A browser cannot notify you. Home shows what is due, and the daily email and the phone app can remind you.',
+    allow: 'Turn on reminders',
+    openSettings: 'Open system settings',
+    notScheduled: 'Reminders could not be scheduled',
+    banners: {
+      unasked: {
+        title: 'Never miss a due date',
+        text: 'Allow notifications to hear, at most once a day, of tests and calibrations that are coming due.',
+      },
+      denied: {
+        title: 'Notifications are off',
+        text: 'This phone cannot remind you. The tiles below still show what is due.',
+      },
+    },
+    digest: 'Email me what is due',
+    digestHint: 'At most one email a day, once your address is confirmed.',
+  },
+  notices: {
+    one: (kind, days) => `${SUBJECTS[kind]} ${when(days)}`,
+    device: (device, customer, date) =>
+      `${device} at ${customer}, due ${date}.`,
+    gauge: (gauge, date) => `${gauge}, due ${date}.`,
+    many: (tests, gauges) =>
+      `${listed([tests && counted(tests, 'test'), gauges && counted(gauges, 'gauge')])} coming due`,
+    breakdown: ({overdue, today, later, gauges}, lastDate) =>
+      `${listed([
+        overdue && `${grouped(overdue)} overdue`,
+        today && `${grouped(today)} due today`,
+        later && `${grouped(later)} due by ${lastDate}`,
+        gauges && `${counted(gauges, 'gauge')} to recalibrate`,
+      ])}.`,
+    openApp: 'Open the app to keep reminders coming.',
+  },
+};

@@ -1,0 +1,46 @@
+import {keyOf} from 'domain/index';
+import {selectForAll} from 'services/database/sql';
+import {versionStatements} from 'services/records/versions';
+import {checkAnswer, linkStatements} from './link';
+
+/** A record with an unsent edit is left alone: its push will say which version won. */
+async function storePage(db, link, changes) {
+  const unsent = await selectForAll(
+    db,
+    'SELECT type, id FROM unsent WHERE id IN (?)',
+    changes.map(change => change.record.id),
+  );
+  const edited = new Set(unsent.map(({type, id}) => keyOf(type, id)));
+  const versions = changes.filter(
+    ({type, record}) => !edited.has(keyOf(type, record.id)),
+  );
+  await db.batch(
+    [...(await versionStatements(db, versions)), ...linkStatements(link)],
+    {unseen: versions.length === 0},
+  );
+}
+
+/** Pulls page after page, each stored with its cursor, so that it can stop anywhere. */
+export async function pullAll({db, api, link, onProgress}) {
+  let received = 0;
+  let page = await api.pull(link.cursor);
+  while (page) {
+    await checkAnswer(db, link, page);
+    const {changes, cursor, more} = page;
+    link.cursor = cursor;
+    // The next page travels while this one is stored. Both are waited out.
+    const [stored, next] = await Promise.allSettled([
+      db.exclusively(() => storePage(db, link, changes)),
+      more && api.pull(cursor),
+    ]);
+    const failed = [stored, next].find(({status}) => status === 'rejected');
+    if (failed) {
+      throw failed.reason;
+    }
+    received += changes.length;
+    page = next.value;
+    if (page) {
+      onProgress?.(received);
+    }
+  }
+}

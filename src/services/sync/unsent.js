@@ -1,0 +1,60 @@
+import {TYPE_NAMES} from 'domain/index';
+import {forAll, replaceRows} from 'services/database/sql';
+import {TABLES} from 'services/records/tables';
+
+// The `unsent` table has a row for each record that the server has yet to take.
+// A row leaves only when the server answers for that very change.
+
+const LAST_LIVE = TYPE_NAMES.length;
+
+/** An email goes to an endpoint of its own, after everything else. */
+export const OUTBOX = 100;
+
+/** Parents go before children, and then deleted children before deleted parents. */
+function positionOf({type, record, deleted}) {
+  if (type === 'emailSend' && record.status === 'queued') {
+    return OUTBOX;
+  }
+  const rank = TYPE_NAMES.indexOf(type);
+  return deleted ? 2 * LAST_LIVE - rank : rank;
+}
+
+export const queueStatements = versions =>
+  replaceRows(
+    'unsent',
+    versions.map(version => ({
+      type: version.type,
+      id: version.record.id,
+      changeId: version.changeId,
+      position: positionOf(version),
+    })),
+  );
+
+export const settleStatements = (type, ids) =>
+  forAll(`DELETE FROM unsent WHERE type = '${type}' AND id IN (?)`, ids);
+
+/** The statements that queue every record again, for a server that was restored. */
+export const requeueStatements = () =>
+  TYPE_NAMES.map(type => {
+    const at = (deleted, status) =>
+      positionOf({type, deleted, record: {status}});
+    const live =
+      type === 'emailSend'
+        ? `CASE status WHEN 'queued' THEN ${OUTBOX} ELSE ${at(false)} END`
+        : at(false);
+    return [
+      `INSERT OR REPLACE INTO unsent (type, id, changeId, position)
+      SELECT '${type}', id, changeId, CASE deleted WHEN 1 THEN ${at(true)} ELSE ${live} END FROM ${TABLES[type].name}`,
+      [],
+    ];
+  });
+
+/** `pending` waits its turn, `attention` waits for the tester, `sending` for a mail server. */
+export async function readSyncCounts(db) {
+  const [counts] = await db.select(
+    `SELECT (SELECT count(*) FROM unsent WHERE problem IS NULL) AS pending,
+      (SELECT count(*) FROM unsent WHERE problem IS NOT NULL) + (SELECT count(*) FROM conflicts) AS attention,
+      (SELECT count(*) FROM emailSends WHERE status = 'queued') AS sending`,
+  );
+  return counts;
+}

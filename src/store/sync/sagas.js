@@ -1,0 +1,102 @@
+import isEqual from 'lodash/isEqual';
+import {buffers} from 'redux-saga';
+import {
+  actionChannel,
+  call,
+  delay,
+  flush,
+  fork,
+  put,
+  race,
+  select,
+  take,
+} from 'redux-saga/effects';
+import {syncOnce} from 'services/sync/syncOnce';
+import {readSyncCounts} from 'services/sync/unsent';
+import {relay} from 'store/channels';
+import {foregrounded, networkChanged} from 'store/conditions/slice';
+import {
+  countsRead,
+  pullProgressed,
+  recordsChanged,
+  selectSync,
+  syncEnded,
+  syncRequested,
+} from './slice';
+
+const SECOND = 1000;
+
+/** Other phones' work is fetched this often; an email on its way, sooner. */
+const IDLE_MS = 120 * SECOND;
+const SENDING_MS = 10 * SECOND;
+
+/** A draft that is being typed goes up after this long, not at every key. */
+const TYPING_MS = 20 * SECOND;
+const SETTLE_MS = 0.3 * SECOND;
+
+/** Doubles from 2 s to 5 min, spread so that phones do not all return at once. */
+export const backoffMs = failures =>
+  Math.min(300, 2 ** failures) * SECOND * (0.75 + Math.random() / 4);
+
+const isEdit = action => recordsChanged.match(action) && action.payload.edited;
+const isTyping = action => isEdit(action) && action.payload.typing;
+
+const isUrgent = action =>
+  [syncRequested, foregrounded].some(type => type.match(action)) ||
+  (networkChanged.match(action) && action.payload) ||
+  (isEdit(action) && !isTyping(action));
+
+function* updateCounts(db) {
+  const counts = yield call(readSyncCounts, db);
+  if (!isEqual(counts, (yield select(selectSync)).counts)) {
+    yield put(countsRead(counts));
+  }
+}
+
+function* followCounts(db) {
+  const changes = yield actionChannel(
+    [recordsChanged, syncEnded],
+    buffers.sliding(1),
+  );
+  while (true) {
+    try {
+      yield call(updateCounts, db);
+    } catch (error) {
+      yield put(syncEnded(error.message));
+    }
+    yield delay(SETTLE_MS);
+    yield take(changes);
+  }
+}
+
+function* afterTyping(typed) {
+  yield take(typed);
+  yield delay(TYPING_MS);
+}
+
+export function* keepInSync({db, api, dispatch}) {
+  yield fork(relay, emit => db.subscribe(news => emit(recordsChanged(news))));
+  yield fork(followCounts, db);
+  const urgent = yield actionChannel(isUrgent, buffers.sliding(1));
+  const typed = yield actionChannel(isTyping, buffers.sliding(1));
+  const onProgress = received => dispatch(pullProgressed(received));
+  let failures = 0;
+  while (true) {
+    let wait;
+    try {
+      yield call(syncOnce, {db, api, onProgress});
+      failures = 0;
+      wait =
+        (yield call(readSyncCounts, db)).sending > 0 ? SENDING_MS : IDLE_MS;
+      yield put(syncEnded());
+    } catch (error) {
+      failures += 1;
+      wait = backoffMs(failures);
+      yield put(syncEnded(error.message));
+    }
+    yield race([take(urgent), call(afterTyping, typed), delay(wait)]);
+    yield delay(SETTLE_MS);
+    yield flush(urgent);
+    yield flush(typed);
+  }
+}
