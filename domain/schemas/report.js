@@ -4,7 +4,7 @@ import {DEVICE_TYPES, FIELDS, HAZARDS, SIZES_MM} from '../devices.js';
 import {parsePressure, UNITS} from '../pressure.js';
 import {outcomeOf, reviewReport} from '../report/review.js';
 import {refusals, terms} from '../wording.js';
-import {choice, day, id, line, NOTE_LENGTH, optional} from './fields.js';
+import {choice, day, id, line, NOTE_LENGTH, optional, text} from './fields.js';
 
 export const READING_LENGTH = 12;
 
@@ -61,7 +61,7 @@ const frozen = z.object({
   verdicts,
   computedResult: result,
   warnings: z.array(choice(Object.keys(terms.warnings))).max(20),
-  replacesNumber: line.optional(),
+  replacesNumber: text().optional(),
   before: z
     .object({
       number: line,
@@ -125,8 +125,8 @@ export function verifyReport(report, today) {
   const outcome = outcomeOf(review);
   const problems = {...review.problems};
   const pressures = {...report.readings, linePressure: report.linePressure};
-  for (const [name, {text, value}] of Object.entries(pressures)) {
-    if (parsePressure(text, report.unit).value !== value) {
+  for (const [name, typed] of Object.entries(pressures)) {
+    if (parsePressure(typed.text, report.unit).value !== typed.value) {
       problems[name] ??= refusals.notAsTyped;
     }
   }
@@ -134,6 +134,9 @@ export function verifyReport(report, today) {
     if (!isEqual(report.frozen[name], value)) {
       problems[name] = refusals.notFromReadings;
     }
+  }
+  if (Object.keys(review.fields).some(name => !(name in report.frozen.limits))) {
+    problems.limits = refusals.required;
   }
   if (report.result !== review.result) {
     problems.result = refusals.notFromReadings;

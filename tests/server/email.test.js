@@ -1,0 +1,174 @@
+import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
+import {test} from 'node:test';
+import {
+  completeReport,
+  dayOf,
+  describeReport,
+  reportHtml,
+} from '../../domain/index.js';
+import {deliverNext} from '../../server/mail/delivery.js';
+import {queueSend} from '../../server/mail/sends.js';
+import {
+  aChange,
+  aDraft,
+  aReport,
+  aWorld,
+  changesOf,
+} from '../support/samples.js';
+import {onBothDatabases, serve, serveWithMail} from '../support/server.js';
+
+const RECIPIENTS = ['office@harbor.example', 'backflow@water.example'];
+
+async function withReport(
+  server,
+  {verified = true, fields, reportOf = aReport} = {},
+) {
+  const tester = await server.signUp(undefined, {verified});
+  const world = aWorld({...fields, tester: {id: tester.account.id}});
+  const report = reportOf(world);
+  await tester.push([...changesOf(world), aChange('report', report)]);
+  const request = {
+    id: randomUUID(),
+    recipients: RECIPIENTS,
+    message: 'As agreed.',
+    attempt: 1,
+  };
+  return {
+    tester,
+    report,
+    request,
+    send: change =>
+      tester.post(`/reports/${report.id}/email`, {...request, ...change}),
+    mails: () =>
+      server.smtp.received.filter(mail =>
+        mail.subject.startsWith('Backflow test report'),
+      ),
+  };
+}
+
+onBothDatabases('email', fresh => {
+  test('the report goes out as HTML and text, once however often it is asked for', async t => {
+    const {report, send, mails} = await withReport(
+      await serveWithMail(t, await fresh()),
+    );
+    await Promise.all([send(), send(), send()]);
+    assert.equal((await send({attempt: 2})).status, 'sent');
+    const [mail, ...more] = mails();
+    assert.deepEqual([mail.recipients, more], [RECIPIENTS, []]);
+    assert.deepEqual(
+      [mail.from.value[0].address, mail.replyTo.text],
+      ['reports@firm.example', 'tester@example.com'],
+    );
+    assert.equal(
+      mail.html.trim(),
+      reportHtml(describeReport(report), 'As agreed.').trim(),
+    );
+    assert.match(
+      mail.text,
+      /^As agreed\..*Result: Pass.*Check valve 1: 6\.0 psi/s,
+    );
+  });
+
+  test('a failed send is tried again only as a new attempt', async t => {
+    const server = await serveWithMail(t, await fresh());
+    const {send, mails} = await withReport(server);
+    RECIPIENTS.forEach(address => server.smtp.refusing.add(address));
+    assert.match(
+      (await send()).error,
+      /did not take the message: 550 No such mailbox/,
+    );
+    server.smtp.refusing.clear();
+    assert.deepEqual([(await send()).status, mails().length], ['failed', 0]);
+    assert.deepEqual(
+      [(await send({attempt: 2})).status, mails().length],
+      ['sent', 1],
+    );
+  });
+
+  test('a send that a dead process left is delivered by one of two others', async t => {
+    const settings = await fresh();
+    const server = await serveWithMail(t, settings);
+    const second = await serve(t, {...settings, ...server.smtp.settings});
+    const {tester, report, request, mails} = await withReport(server);
+    await queueSend(
+      server.db,
+      {...tester.account, verified: true},
+      {...request, reportId: report.id},
+    );
+    const delivered = await Promise.all(
+      [server, second].map(({context}) => deliverNext(context)),
+    );
+    assert.deepEqual([delivered.sort(), mails().length], [[false, true], 1]);
+  });
+
+  test('an account sends to 500 addresses a day', async t => {
+    const server = await serveWithMail(t, await fresh());
+    const {send} = await withReport(server);
+    await send();
+    await server.db
+      .updateTable('allowances')
+      .set({used: 497})
+      .where('id', 'like', 'recipients:%')
+      .execute();
+    const again = async recipients =>
+      (await send({id: randomUUID(), recipients})).code;
+    assert.deepEqual(
+      [
+        await again(RECIPIENTS),
+        await again(RECIPIENTS),
+        await again(['a@b.example']),
+      ],
+      [200, 429, 200],
+    );
+  });
+});
+
+test('a send fails with its cause when the address is unconfirmed, or there is no mail', async t => {
+  const unconfirmed = await withReport(await serveWithMail(t), {
+    verified: false,
+  });
+  assert.match((await unconfirmed.send()).error, /Confirm your own address/);
+  assert.deepEqual(unconfirmed.mails(), []);
+  const {status, error} = await (await withReport(await serve(t))).send();
+  assert.match(`${status}: ${error}`, /^failed: .*SMTP_URL/);
+});
+
+test('a draft cannot be mailed', async t => {
+  const {send} = await withReport(await serveWithMail(t), {reportOf: aDraft});
+  assert.equal((await send()).code, 404);
+});
+
+test('a line break in a name adds no mail header', async t => {
+  const {send, mails} = await withReport(await serveWithMail(t), {
+    fields: {customer: {name: 'Acme\r\nBcc: spy@c.example'}},
+  });
+  await send();
+  const [mail] = mails();
+  assert.deepEqual(
+    [mail.recipients, mail.headers.has('bcc')],
+    [RECIPIENTS, false],
+  );
+  assert.match(mail.subject, /Acme Bcc: spy@c.example$/);
+});
+
+test('case 2: a test at 08:00 on 15 March in Auckland is 15 March to a server on UTC', async t => {
+  const now = new Date('2027-03-14T19:00:00Z');
+  t.mock.method(Date, 'now', () => now.getTime());
+  function reportOf(world) {
+    process.env.TZ = 'Pacific/Auckland';
+    const report = completeReport(
+      aDraft(world, {testDate: dayOf(now)}),
+      world,
+      now,
+    );
+    process.env.TZ = 'UTC';
+    return report;
+  }
+  const {send, mails} = await withReport(await serveWithMail(t), {reportOf});
+  assert.equal((await send()).status, 'sent');
+  assert.match(
+    mails()[0].text,
+    /Test date: 15 Mar 2027.*Completed 15 Mar 2027/s,
+  );
+});

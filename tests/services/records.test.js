@@ -1,0 +1,418 @@
+import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
+import {test} from 'node:test';
+import {describeReport} from 'domain/index';
+import fc from 'fast-check';
+import {findLikeCustomers, listCustomers} from 'services/records/customers';
+import {
+  findSameSerial,
+  listDevices,
+  readDevice,
+  readMakesAndModels,
+  saveDevice,
+  setArchived,
+} from 'services/records/devices';
+import {listDue, readHomeCounts, readYearAhead} from 'services/records/due';
+import {edit, saveRecord} from 'services/records/edits';
+import {removeRecord} from 'services/records/removal';
+import {listHistory, readReportView} from 'services/records/reports';
+import {
+  readLimitTable,
+  resetLimits,
+  saveLimits,
+  updateTester,
+} from 'services/records/settings';
+import {moveSite} from 'services/records/sites';
+import {
+  completeDraft,
+  readCurrent,
+  readTestStart,
+  saveDraft,
+} from 'services/records/testing';
+import {openPhoneDatabase, storeWorld, versionsOn} from '../support/phone.js';
+import {SEEDED} from '../support/random.js';
+import {aCustomer, aDevice, aDraft, aSite} from '../support/samples.js';
+
+const TODAY = '2027-01-06';
+
+async function setUp(fields) {
+  const db = await openPhoneDatabase();
+  const world = await storeWorld(db, fields);
+  async function record(draftFields, device = world.device) {
+    const draft = aDraft({...world, device}, draftFields);
+    await completeDraft(db, draft, await readCurrent(db, device.id));
+    return draft.id;
+  }
+  const addDevice = async deviceFields => {
+    const device = aDevice({siteId: world.site.id, ...deviceFields});
+    await saveDevice(db, device);
+    return device;
+  };
+  return {db, world, record, addDevice};
+}
+
+const dueOn = day => ({enteredDue: {dueOn: day, enteredOn: '2026-01-01'}});
+const serials = rows => rows.map(row => row.serial);
+
+test('an edit is stored with a change id and a rising stamp, and a delete as a tombstone', async () => {
+  const db = await openPhoneDatabase();
+  const customer = aCustomer();
+  await saveRecord(db, 'customer', customer);
+  const [first] = versionsOn(db);
+  await removeRecord(db, 'customer', customer.id);
+  const [second] = versionsOn(db);
+  assert.ok(
+    second.deleted &&
+      second.updatedAt > first.updatedAt &&
+      second.changeId !== first.changeId,
+  );
+  assert.deepEqual(await db.select('SELECT changeId FROM unsent'), [
+    {changeId: second.changeId},
+  ]);
+  assert.deepEqual(await listCustomers(db, {page: 0}), []);
+});
+
+test('the report and the due date change together or not at all', async () => {
+  const {db, world, record} = await setUp();
+  const before = versionsOn(db);
+  db.sqlite.exec(
+    "CREATE TRIGGER full BEFORE UPDATE ON devices BEGIN SELECT raise(ABORT, 'disk is full'); END",
+  );
+  await assert.rejects(record(), /disk is full/);
+  assert.deepEqual(versionsOn(db), before);
+  db.sqlite.exec('DROP TRIGGER full');
+  await record();
+  await saveDevice(db, {...world.device, make: 'Febco'});
+  assert.equal((await readDevice(db, world.device.id)).nextDue, '2027-11-02');
+});
+
+test('a completed report cannot be saved over, completed again or deleted', async () => {
+  const {db, world, record} = await setUp();
+  const id = await record();
+  await assert.rejects(saveDraft(db, aDraft(world, {id})), /cannot be changed/);
+  await assert.rejects(record({id}), /cannot be changed/);
+  await assert.rejects(removeRecord(db, 'report', id), /cannot be changed/);
+});
+
+test('no later edit changes what a completed report says', async () => {
+  const words = fc.string({minLength: 1}).map(text => `x${text}`);
+  const laterEdit = fc.oneof(
+    ...['customer', 'authority', 'site', 'device', 'gauge'].map(type =>
+      words.map(
+        text => (db, world) =>
+          saveRecord(db, type, {
+            ...world[type],
+            name: text,
+            address: text,
+            serial: text,
+            intervalMonths: 1,
+          }),
+      ),
+    ),
+    words.map(
+      text => db =>
+        updateTester(db, {
+          name: text,
+          licenceNo: text,
+          unit: 'kPa',
+          licenceExpiry: '2020-01-01',
+        }),
+    ),
+    fc
+      .integer({min: 1, max: 140})
+      .map(
+        cv1 => db =>
+          saveLimits(db, {deviceType: 'RPZ', unit: 'psi', limits: {cv1}}),
+      ),
+    words.map(name => async (db, world) => {
+      const customer = aCustomer({name});
+      await saveRecord(db, 'customer', customer);
+      await moveSite(db, world.site.id, customer.id);
+    }),
+  );
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(laterEdit, {minLength: 1, maxLength: 6}),
+      async edits => {
+        const {db, world, record} = await setUp();
+        const id = await record({gaugeCertDate: '2026-06-01'});
+        const {report} = await readReportView(db, id, TODAY);
+        for (const change of edits) {
+          await change(db, world);
+        }
+        const after = await readReportView(db, id, TODAY);
+        assert.deepEqual(
+          [after.report, after.description],
+          [report, describeReport(report)],
+        );
+      },
+    ),
+    {...SEEDED, numRuns: 60},
+  );
+});
+
+test('a new test takes today’s header and the last gauge, and nothing that was typed', async () => {
+  const {db, world, record} = await setUp();
+  const lastId = await record({
+    repairs: 'Cleaned',
+    shutOff1: 'held',
+    override: true,
+    overrideReason: 'Seen to weep after',
+  });
+  const {report, stored} = await readTestStart(db, {
+    reportId: randomUUID(),
+    deviceId: world.device.id,
+  });
+  assert.deepEqual(
+    [stored, report.copiedFromId, report.gaugeId],
+    [false, lastId, world.gauge.id],
+  );
+  const {
+    testDate,
+    gaugeCertDate,
+    readings,
+    repairs,
+    shutOff1,
+    override,
+    frozen,
+  } = report;
+  assert.deepEqual(
+    [testDate, gaugeCertDate, readings, repairs, shutOff1, override, frozen],
+    [null, null, {}, '', null, false, {}],
+  );
+});
+
+test('a correction replaces its report and moves the due date back', async () => {
+  const {db, world, record} = await setUp();
+  const deviceId = world.device.id;
+  const corrects = await record();
+  const {report} = await readTestStart(db, {
+    reportId: randomUUID(),
+    deviceId,
+    corrects,
+  });
+  await completeDraft(
+    db,
+    {...report, testDate: '2026-09-12', gaugeCertDate: '2026-06-01'},
+    await readCurrent(db, deviceId),
+  );
+  assert.deepEqual(
+    (await listHistory(db, {deviceId, page: 0})).map(it => it.replaced),
+    [true, false],
+  );
+  assert.equal((await readDevice(db, deviceId)).nextDue, '2027-09-12');
+  assert.match(
+    (await readReportView(db, corrects, TODAY)).description.replaced,
+    /Replaced by report 20260912-/,
+  );
+});
+
+test('a record with children cannot be deleted, nor a tested device change its type', async () => {
+  const {db, world, record} = await setUp();
+  await record();
+  const reasons = {
+    customer: /Remove or move the sites first/,
+    site: /devices first/,
+    device: /only be archived/,
+    gauge: /retired/,
+    authority: /site names/,
+  };
+  for (const [type, reason] of Object.entries(reasons)) {
+    await assert.rejects(removeRecord(db, type, world[type].id), reason);
+  }
+  await assert.rejects(
+    saveDevice(db, {...world.device, type: 'DC'}),
+    /type is fixed/,
+  );
+});
+
+test('case 11: a replaced device is archived, and the first report of the new one prints both serials', async () => {
+  const {db, world, record, addDevice} = await setUp({device: {serial: 'A1'}});
+  await record({testDate: '2026-01-20'});
+  const b2 = await addDevice({serial: 'B2', replacesId: world.device.id});
+  const printedSerials = async id => {
+    const {serial, replacedSerial} = (await readReportView(db, id, TODAY))
+      .report.frozen.header.device;
+    return [serial, replacedSerial];
+  };
+  assert.deepEqual(await printedSerials(await record({}, b2)), ['B2', 'A1']);
+  assert.deepEqual(await printedSerials(await record({}, b2)), ['B2', null]);
+  assert.deepEqual(serials(await listDevices(db, {archived: true, page: 0})), [
+    'A1',
+  ]);
+  assert.equal(
+    (await listHistory(db, {deviceId: world.device.id, page: 0})).length,
+    1,
+  );
+  assert.equal((await readHomeCounts(db, TODAY)).soon, 0);
+});
+
+test('one search finds customers and devices by any word, without case or accents', async () => {
+  const {db} = await setUp({
+    customer: {name: 'Café Élan', contactName: 'Zoë'},
+    device: {serial: 'R-5521', meterNo: 'M77'},
+  });
+  await storeWorld(db, {
+    customer: {name: '100% Dairy'},
+    site: {address: '80 Ridge Ln'},
+    device: {serial: 'X9'},
+  });
+  const expected = {
+    'CAFE elan': 1,
+    zoe: 1,
+    dock: 1,
+    552: 1,
+    m77: 1,
+    'élan 5521': 1,
+    eastport: 2,
+    'elan x9': 0,
+    '%': 1,
+    _: 0,
+    "'": 0,
+  };
+  for (const [search, count] of Object.entries(expected)) {
+    const found = [
+      await listDevices(db, {search, page: 0}),
+      await listCustomers(db, {search, page: 0}),
+    ];
+    assert.deepEqual(
+      found.map(rows => rows.length),
+      [count, count],
+      search,
+    );
+  }
+});
+
+test('likely duplicates are found, and makes narrow the models', async () => {
+  const {db, world, addDevice} = await setUp({
+    customer: {name: 'The Harbor Laundry, Inc.'},
+  });
+  await addDevice({make: 'Febco', model: '765', serial: 'H1'});
+  assert.equal(
+    (await findLikeCustomers(db, {id: '', name: 'harbor  laundry'})).length,
+    1,
+  );
+  assert.equal((await findLikeCustomers(db, world.customer)).length, 0);
+  assert.deepEqual(
+    serials(await findSameSerial(db, {id: '', serial: ' a4471'})),
+    ['A4471'],
+  );
+  assert.deepEqual(await readMakesAndModels(db, 'watts'), {
+    makes: ['Febco', 'Watts'],
+    models: ['009M2'],
+  });
+});
+
+test('lists come by the page, soonest due first, with no row missed', async () => {
+  const {db, world} = await setUp();
+  const devices = Array.from({length: 70}, (_, n) =>
+    aDevice({
+      siteId: world.site.id,
+      serial: `S${n}`,
+      ...dueOn(`${2100 - n}-01-01`),
+    }),
+  );
+  await edit(db, () =>
+    devices.map(device => ({type: 'device', record: device})),
+  );
+  const pages = await Promise.all(
+    [0, 1, 2].map(page => listDevices(db, {page})),
+  );
+  assert.deepEqual(
+    pages.map(page => page.length),
+    [30, 30, 11],
+  );
+  assert.deepEqual(serials(pages.flat()), [
+    ...serials(devices).reverse(),
+    'A4471',
+  ]);
+});
+
+test('Home’s counts and the due lists agree, to the day', async () => {
+  const {db, world, record, addDevice} = await setUp({
+    site: {city: 'Westfield'},
+    gauge: {lastCalibrated: '2026-02-05'},
+  });
+  const other = aSite({customerId: world.customer.id, city: 'Ashby'});
+  await saveRecord(db, 'site', other);
+  await addDevice({serial: 'yesterday', ...dueOn('2027-01-05')});
+  await addDevice({serial: 'today', ...dueOn(TODAY)});
+  await addDevice({
+    serial: 'elsewhere',
+    siteId: other.id,
+    ...dueOn('2027-01-20'),
+  });
+  await addDevice({serial: 'day 30', ...dueOn('2027-02-05')});
+  await addDevice({serial: 'day 31', ...dueOn('2027-02-06')});
+  await addDevice({serial: 'undated'});
+  await setArchived(
+    db,
+    (await addDevice({serial: 'archived', ...dueOn(TODAY)})).id,
+    true,
+  );
+  await record({typed: {cv1: '4'}});
+  await saveDraft(db, aDraft(world));
+
+  assert.deepEqual(await readHomeCounts(db, TODAY), {
+    soon: 3,
+    overdue: 1,
+    failed: 1,
+    gauges: 1,
+    drafts: 1,
+    empty: false,
+  });
+  const list = async (name, order = 'date') =>
+    serials(await listDue(db, {list: name, order, today: TODAY, page: 0}));
+  assert.deepEqual(await list('soon'), ['today', 'day 30', 'elsewhere']);
+  assert.deepEqual(await list('soon', 'suburb'), [
+    'elsewhere',
+    'today',
+    'day 30',
+  ]);
+  assert.deepEqual(
+    await Promise.all(
+      ['overdue', 'failed', 'undated', '2027-02', TODAY].map(name =>
+        list(name),
+      ),
+    ),
+    [
+      ['yesterday'],
+      ['A4471'],
+      ['undated'],
+      ['day 30', 'day 31'],
+      ['yesterday', 'today'],
+    ],
+  );
+  const {months} = await readYearAhead(db, TODAY);
+  assert.deepEqual(
+    months.map(({count}) => count),
+    [3, 2, 0, 0, 0, 0, 0, 0, 0, 0, 1, 0, 0],
+  );
+
+  await record();
+  assert.equal((await readHomeCounts(db, TODAY)).failed, 0);
+});
+
+test('limits are edited in either unit, and go back to the defaults', async () => {
+  const db = await openPhoneDatabase();
+  const rpz = async unit => (await readLimitTable(db, unit))[0].limits;
+  await saveLimits(db, {
+    deviceType: 'RPZ',
+    unit: 'kPa',
+    limits: {cv1: 35, relief: 14, cv2: 6.9},
+  });
+  await saveLimits(db, {
+    deviceType: 'RPZ',
+    unit: 'psi',
+    limits: {...(await rpz('psi')), cv2: 2},
+  });
+  assert.deepEqual(await rpz('kPa'), {cv1: 35, relief: 14, cv2: 13.8});
+  await resetLimits(db, 'RPZ');
+  assert.deepEqual(await rpz('psi'), {cv1: 5, relief: 2, cv2: 1});
+});
+
+test('a database from a newer version is refused, not opened', async () => {
+  const {sqlite} = await openPhoneDatabase();
+  sqlite.pragma('user_version = 99');
+  await assert.rejects(openPhoneDatabase(undefined, sqlite), /newer version/);
+});

@@ -1,0 +1,66 @@
+import {execFileSync} from 'node:child_process';
+import {once} from 'node:events';
+import {chownSync, realpathSync} from 'node:fs';
+import {createServer} from 'node:net';
+import path from 'node:path';
+import pg from 'pg';
+import {findProgram} from '../../scripts/programs.js';
+import {newFolder, removeFolder} from './serverProcess.js';
+
+async function freePort() {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const {port} = probe.address();
+  await once(probe.close(), 'close');
+  return port;
+}
+
+// PostgreSQL refuses to run as root.
+const idOfNobody = flag => Number(execFileSync('id', [flag, 'nobody']));
+const owner = () =>
+  process.getuid() === 0 ? {uid: idOfNobody('-u'), gid: idOfNobody('-g')} : {};
+
+/** A cluster of this process's own, on loopback, which goes when the process does. */
+async function startCluster() {
+  const folder = newFolder();
+  const user = owner();
+  if (user.uid) {
+    chownSync(folder, user.uid, user.gid);
+  }
+  const programs = path.dirname(realpathSync(findProgram('postgresql')));
+  const run = (name, ...args) =>
+    execFileSync(path.join(programs, name), ['-D', folder, ...args], {
+      ...user,
+      cwd: folder,
+      stdio: 'ignore',
+    });
+  const port = await freePort();
+  run(
+    'initdb',
+    '--username=tests',
+    '--auth=trust',
+    '--encoding=UTF8',
+    '--no-locale',
+    '--no-sync',
+  );
+  run('pg_ctl', 'start', '-w', '-o', `-p ${port} -h 127.0.0.1 -k ${folder}`);
+  process.once('exit', () => {
+    run('pg_ctl', 'stop', '-m', 'immediate');
+    removeFolder(folder);
+  });
+  return `postgres://tests@127.0.0.1:${port}`;
+}
+
+let cluster;
+let databases = 0;
+
+/** The address of a new, empty database. */
+export async function newPostgresUrl() {
+  const server = await (cluster ??= startCluster());
+  const name = `test_${++databases}`;
+  const client = new pg.Client(`${server}/postgres`);
+  await client.connect();
+  await client.query(`CREATE DATABASE ${name}`);
+  await client.end();
+  return `${server}/${name}`;
+}

@@ -1,0 +1,55 @@
+import {challengeOf} from '../../domain/index.js';
+
+export const PASSWORD = 'a long enough password';
+export const VERIFIER = 'v'.repeat(64);
+export const FROM_PHONE = `client=phone&challenge=${challengeOf(VERIFIER)}`;
+
+export const postForm = (url, fields, headers) =>
+  fetch(url, {
+    method: 'POST',
+    body: new URLSearchParams(fields),
+    redirect: 'manual',
+    headers,
+  });
+
+/** Calls the API as a phone would, and gives the status with the body's fields. */
+export async function call(url, {method = 'GET', token, body, headers} = {}) {
+  const response = await fetch(url, {
+    method,
+    body:
+      typeof body === 'object' && !ArrayBuffer.isView(body)
+        ? JSON.stringify(body)
+        : body,
+    headers: {
+      'x-device-id': 'phone',
+      ...(body && {'content-type': 'application/json'}),
+      ...(token && {authorization: `Bearer ${token}`}),
+      ...headers,
+    },
+  });
+  return {
+    code: response.status,
+    ...(response.status === 204 ? {} : await response.json()),
+  };
+}
+
+export const codeIn = response =>
+  new URL(response.headers.get('location')).searchParams.get('code');
+
+/** Goes through a hosted page and the code exchange, and gives the session. */
+export async function enter(
+  url,
+  page,
+  email = 'tester@example.com',
+  password = PASSWORD,
+) {
+  const response = await postForm(`${url}/${page}?${FROM_PHONE}`, {
+    email,
+    password,
+  });
+  const {token, account} = await call(`${url}/session`, {
+    method: 'POST',
+    body: {code: codeIn(response), verifier: VERIFIER},
+  });
+  return {token, account};
+}
