@@ -54,6 +54,7 @@ module.exports = {
       env: {node: true},
     },
     {files: ['*.cjs'], parserOptions: {ecmaVersion: 2022}},
+    {files: ['tests/app/**'], env: {jest: true}},
     {files: ['scripts/**', 'bench/**'], rules: {'no-console': 'off'}},
     {
       files: ['web/**', '*.web.js', 'tests/browser/**', 'bench/**'],

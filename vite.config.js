@@ -1,6 +1,7 @@
 import {fileURLToPath} from 'node:url';
 import {transformAsync} from '@babel/core';
 import {defineConfig} from 'vite';
+import {VitePWA} from 'vite-plugin-pwa';
 import jsconfig from './jsconfig.json' with {type: 'json'};
 
 const here = path => fileURLToPath(new URL(path, import.meta.url));
@@ -29,9 +30,26 @@ const worklets = {
   },
 };
 
+// A service worker keeps the app's files, so that it opens with no network.
+const offline = VitePWA({
+  registerType: 'autoUpdate',
+  injectRegister: 'script-defer',
+  manifest: false,
+  workbox: {
+    globPatterns: ['**/*.{html,js,css,wasm,ttf,svg}'],
+    maximumFileSizeToCacheInBytes: 4e6,
+    skipWaiting: true,
+    clientsClaim: true,
+    // The server's own pages.
+    navigateFallbackDenylist: [
+      /^\/(sign-in|sign-up|forgot|reset|verify|health|openapi)\b/,
+    ],
+  },
+});
+
 export default defineConfig({
   root: here('web'),
-  plugins: [worklets],
+  plugins: [worklets, offline],
   define: {__DEV__: 'false', global: 'globalThis'},
   resolve: {
     alias: [

@@ -15,7 +15,14 @@ const environment = z
       .default(4680),
     HOST: z.string().default('127.0.0.1'),
     PUBLIC_URL: address(/^https?$/, 'https://backflow.example.com'),
-    DATA_DIR: z.string().default('backflow-data'),
+    DATA_DIR: z
+      .string()
+      .default('backflow-data')
+      .transform(folder => path.resolve(folder))
+      .refine(
+        folder => !folder.split(path.sep).includes('node_modules'),
+        'must be outside node_modules, which an install wipes',
+      ),
     DATABASE_URL: z.string().optional(),
     SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),
     MAIL_FROM: z.string().optional(),
@@ -39,7 +46,7 @@ export function readSettings(variables = process.env) {
     port: env.PORT,
     host: env.HOST,
     publicUrl: env.PUBLIC_URL && new URL(env.PUBLIC_URL).origin,
-    dataDir: path.resolve(env.DATA_DIR),
+    dataDir: env.DATA_DIR,
     databaseUrl: env.DATABASE_URL,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,

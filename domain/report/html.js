@@ -9,21 +9,23 @@ h1 { margin: 0; font-size: 15pt }
 h2 { margin: 9pt 0 3pt; padding-bottom: 2pt; border-bottom: 1.5pt solid #F2522E; font-size: 10.5pt }
 p, ul { margin: 3pt 0 }
 table { width: 100%; border-collapse: collapse; table-layout: fixed }
-th, td { padding: 2pt 6pt 2pt 0; text-align: left; vertical-align: top }
+th, td { padding: 1.5pt 6pt 1.5pt 0; text-align: left; vertical-align: top }
 th { color: #484848; font-weight: normal }
 section { break-inside: avoid }
 section tr { border-bottom: .5pt solid #E0E0E0 }
-.facts th { width: 45mm }
+.facts th { width: 29mm }
 .facts td { white-space: pre-line }
-.pair .facts th { width: 29mm }
-.pair > tbody > tr > td + td { padding: 2pt 0 2pt 6pt }
+.pair > tbody > tr > td + td { padding: 1.5pt 0 1.5pt 6pt }
 .result { width: 52mm; text-align: right; font-size: 15pt; font-weight: bold }
 .result small { display: block; font-size: 9.5pt }
 .pass { color: #2E7D32; font-weight: bold }
 .fail { color: #D80001; font-weight: bold }
 .caution { margin-top: 6pt; padding: 3pt 8pt; border: 1pt solid #8A5300; background: #FFF3E0; color: #8A5300; font-weight: bold }
 .message { margin-bottom: 12pt; padding-bottom: 12pt; border-bottom: .5pt solid #E0E0E0; font-size: 11pt; white-space: pre-line }
+.caution ul { padding-left: 12pt; columns: 60mm 2 }
 .statement { margin-top: 10pt }
+@media screen { body { padding: 12px } }
+@media screen and (max-width: 560px) { .pair > tbody > tr > td { display: block; padding: 0 !important } .result { width: 40% } }
 `;
 
 const COLUMNS = Object.entries(printed.columns);
@@ -44,6 +46,9 @@ const fact = ({label, value}) =>
 
 const facts = ({title, rows}) => markup`
 <section><h2>${title}</h2><table class="facts">${rows.map(fact)}</table></section>`;
+
+const pair = (left, right) => markup`
+<table role="presentation" class="pair"><tr><td>${facts(left)}</td><td>${facts(right)}</td></tr></table>`;
 
 const warningList = warnings => markup`
 <div class="caution">${printed.warnings}<ul>${warnings.map(text => markup`<li>${text}</li>`)}</ul></div>`;
@@ -68,10 +73,9 @@ ${message && markup`<p class="message">${message}</p>`}
 </tr></table>
 ${replaced && markup`<p class="caution">${replaced}</p>`}
 ${warnings.length > 0 && warningList(warnings)}
-<table role="presentation" class="pair"><tr><td>${facts(place)}</td><td>${facts(device)}</td></tr></table>
+${pair(place, device)}
 ${description.tables.map(readings)}
-${facts(test)}
-${facts(tester)}
+${pair(test, tester)}
 <p class="statement">${description.statement}</p>
 </body>
 </html>

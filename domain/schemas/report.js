@@ -135,7 +135,9 @@ export function verifyReport(report, today) {
       problems[name] = refusals.notFromReadings;
     }
   }
-  if (Object.keys(review.fields).some(name => !(name in report.frozen.limits))) {
+  if (
+    Object.keys(review.fields).some(name => !(name in report.frozen.limits))
+  ) {
     problems.limits = refusals.required;
   }
   if (report.result !== review.result) {

@@ -1,6 +1,18 @@
 import {formatDay} from '../../domain/index.js';
+import {withDatabase} from '../../server/database/open.js';
+import {runReminderJob} from '../../server/reminders/job.js';
+import {readSettings} from '../../server/settings.js';
+import {linkIn} from '../support/smtp.js';
 import {expect, test} from './fixtures.js';
-import {monthsAway} from './tester.js';
+import {daysAway, monthsAway, today} from './tester.js';
+
+async function confirmAddress(context, smtp) {
+  const page = await context.newPage();
+  await page.goto(linkIn(smtp.received.pop()));
+  await page.getByRole('button', {name: 'Confirm'}).click();
+  await expect(page.getByText('Address confirmed')).toBeVisible();
+  await page.close();
+}
 
 // The specification's acceptance checks, by their numbers.
 
@@ -90,6 +102,102 @@ test('6. a gauge calibrated 13 months ago is warned of, and printed', async ({
   await tester.complete({asked: true});
   await tester.sees('Gauge out of calibration');
   await tester.sees('Result: Pass');
+});
+
+test('7. records made with no network reach a second device', async ({
+  tester,
+  context,
+  browser,
+  testerOf,
+}) => {
+  await tester.signUp();
+  await tester.setUp();
+  await tester.sees('Synced');
+  await context.setOffline(true);
+  await tester.addPlace();
+  await tester.addDevice();
+  await tester.tap('New test');
+  await tester.recordPass();
+  await tester.tap('Home');
+  await tester.sees('4 pending');
+  await context.setOffline(false);
+  await tester.sees('Synced');
+
+  const second = testerOf(await browser.newPage());
+  await second.signIn();
+  await second.tap('Customers');
+  for (const row of ['Harbor Laundry', '14 Dock St', 'A4471', 'Pass']) {
+    await second.open(row);
+  }
+  await second.sees('6.0 psi');
+  await second.page.close();
+});
+
+test('8. a report is emailed to the customer and the authority', async ({
+  tester,
+  page,
+  context,
+  smtp,
+}) => {
+  await tester.reachTestForm({
+    customer: {Email: 'office@harbor.example'},
+    authority: 'backflow@water.example',
+  });
+  await tester.recordPass();
+  await confirmAddress(context, smtp);
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await context.setOffline(true);
+  await tester.tap('Email');
+  await tester.fill({'Other addresses': 'manager@', Message: 'As agreed.'});
+  await tester.tap('Send');
+  await tester.sees('“manager@” is not an email address');
+  await tester.fill({'Other addresses': ''});
+  await tester.tap('Send');
+  await tester.sees('Queued', {exact: true});
+  await page.reload();
+  await tester.sees('Queued', {exact: true});
+
+  smtp.refusing.add('backflow@water.example');
+  await context.setOffline(false);
+  await tester.sees('No such mailbox');
+  smtp.refusing.clear();
+  await tester.tap('Retry');
+  await tester.sees('Sent', {exact: true});
+  expect(smtp.received.map(mail => mail.recipients)).toEqual([
+    ['office@harbor.example'],
+    ['backflow@water.example'],
+  ]);
+  expect(smtp.received[1].html).toMatch(
+    /As agreed.*Result: Pass.*Harbor Laundry.*6\.0 psi/s,
+  );
+});
+
+test('9. the reminder job hands over one reminder, and marks it sent', async ({
+  tester,
+  server,
+}) => {
+  await tester.signUp();
+  await tester.addPlace();
+  await tester.addDevice({'Next test due': daysAway(30)});
+  await tester.home();
+  await tester.sees('Synced');
+
+  const calls = [];
+  const notifier = {
+    getStatus: async () => 'granted',
+    schedule: async ({reminders}) => calls.push(reminders),
+  };
+  const sent = await withDatabase(readSettings(server.env), async db => {
+    await runReminderJob({db, notifier});
+    await runReminderJob({db, notifier});
+    return db
+      .selectFrom('reminders')
+      .select('fireOn')
+      .where('sent', '=', 1)
+      .execute();
+  });
+  expect(calls).toMatchObject([[{kind: 'test', fireOn: today()}]]);
+  expect(sent).toEqual([{fireOn: today()}]);
 });
 
 test('10. an override with the reason "ok" is rejected', async ({tester}) => {

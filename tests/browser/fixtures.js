@@ -1,14 +1,20 @@
 import {test as base, expect} from '@playwright/test';
 import {startServer} from '../support/serverProcess.js';
+import {startSmtp} from '../support/smtp.js';
 import {Tester} from './tester.js';
 
 export {expect};
 
 export const test = base.extend({
-  serverSettings: [{}, {option: true}],
+  // Playwright reads a fixture's needs from its first parameter.
+  async smtp({playwright: _}, provide) {
+    const smtp = await startSmtp();
+    await provide(smtp);
+    await smtp.stop();
+  },
 
-  async server({serverSettings}, provide) {
-    const server = await startServer(serverSettings);
+  async server({smtp}, provide) {
+    const server = await startServer(smtp.settings);
     await provide(server);
     await server.remove();
   },

@@ -1,7 +1,6 @@
 import {expect} from '@playwright/test';
 import {dayOf, plusDays, plusMonths} from '../../domain/index.js';
-
-export const PASSWORD = 'a long enough password';
+import {PASSWORD} from '../support/signUp.js';
 
 export const today = () => dayOf(new Date());
 export const daysAway = days => plusDays(today(), days);
@@ -79,6 +78,18 @@ export class Tester {
     }
   }
 
+  async chooseFile(buffer) {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.tap('Choose a file'),
+    ]);
+    await chooser.setFiles({
+      name: 'devices',
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(buffer),
+    });
+  }
+
   sees(text, options) {
     return expect(this.text(text, options).first()).toBeVisible();
   }
@@ -142,7 +153,7 @@ export class Tester {
   }
 
   /** From Home to the new site's screen. */
-  async addPlace({customer = {}, site = {}} = {}) {
+  async addPlace({customer = {}, site = {}, authority} = {}) {
     await this.tap('Customers');
     await this.tap('Add customer');
     await this.fill({'Customer name': 'Harbor Laundry', ...customer});
@@ -153,6 +164,13 @@ export class Tester {
       'Suburb or city': 'Eastport',
       ...site,
     });
+    if (authority) {
+      await this.tap('Add new');
+      await this.saveSheet({
+        'Authority name': 'Eastport Water',
+        'Email for reports': authority,
+      });
+    }
     await this.tap('Save');
     await expect(this.button('Add device')).toBeVisible();
   }

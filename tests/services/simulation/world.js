@@ -43,7 +43,8 @@ export async function startRestorableServer(t) {
   return {
     session: await startSession(db, account.id),
     // Started here and not lazily, so that it runs on the server's own clock.
-    inject: request => onClock(0, () => app.inject(request).then(response => response)),
+    inject: request =>
+      onClock(0, () => app.inject(request).then(response => response)),
     backUp: () => copyWhileStopped(file, `${file}.backup`),
     restore: () =>
       copyWhileStopped(`${file}.backup`, file).then(() => startNewEpoch(db)),
@@ -59,11 +60,11 @@ export function faultyWire(server, random) {
   let odds = 0.1;
   const deliver = ({method, url, headers, data}) =>
     server.inject({
-        method,
-        url,
-        headers: headers.toJSON(),
-        payload: data instanceof ArrayBuffer ? Buffer.from(data) : data,
-      });
+      method,
+      url,
+      headers: headers.toJSON(),
+      payload: data instanceof ArrayBuffer ? Buffer.from(data) : data,
+    });
   const wire = {
     async adapter(config) {
       if (late.length > 0 && random.chance(0.2)) {

@@ -1,0 +1,32 @@
+const SHIPPED_AS_SOURCE = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@notifee',
+  '@exodus',
+  '@noble',
+  '@reduxjs',
+  '@redux-saga',
+  'redux-saga',
+  'react-redux',
+  'immer',
+  'uuid',
+  'standard-navigation',
+];
+
+const projectFor = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  testEnvironment: '<rootDir>/tests/app/phone/environment.cjs',
+  setupFilesAfterEnv: ['<rootDir>/tests/app/phone/setUp.js'],
+  testMatch: ['<rootDir>/tests/app/*.test.js'],
+  transform: {'\\.m?js$': 'babel-jest'},
+  transformIgnorePatterns: [`node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`],
+});
+
+module.exports = {
+  projects: ['ios', 'android'].map(projectFor),
+  testTimeout: 180_000,
+};

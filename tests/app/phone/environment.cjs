@@ -1,0 +1,29 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const Database = require('better-sqlite3');
+
+/**
+ * The app runs in a sandbox that is stripped down to what Hermes has. What
+ * stands in for the phone's native side gets the rest of Node through `machine`.
+ */
+module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.zone = process.env.TZ;
+    this.global.machine = {
+      Database,
+      Buffer,
+      crypto,
+      fetch,
+      setTimeZone: zone => (process.env.TZ = zone),
+    };
+  }
+
+  async teardown() {
+    if (this.zone) {
+      process.env.TZ = this.zone;
+    } else {
+      delete process.env.TZ;
+    }
+    await super.teardown();
+  }
+};

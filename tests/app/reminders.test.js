@@ -1,0 +1,177 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {plusDays} from 'domain/index';
+import {AppState, Linking, Platform} from 'react-native';
+import {edit} from 'services/records/edits';
+import {notifier} from 'services/reminders/notifier';
+import {rebuildSchedule} from 'services/reminders/schedule';
+import {aDevice} from '../support/samples';
+import {fakeTheDateOnly} from './phone/clock';
+import {notifications} from './phone/notifications';
+import {launch, relaunch, sees, signedInPhone, tap} from './tester';
+
+const TODAY = '2027-01-06';
+const at = (day, hour) => new Date(`${day}T${hour}:00`).getTime();
+const dueOn = day => ({enteredDue: {dueOn: day, enteredOn: TODAY}});
+const pending = () =>
+  [...notifications.pending.values()].sort(
+    (one, other) => one.timestamp - other.timestamp,
+  );
+
+const phoneWith = (day, fields) =>
+  signedInPhone({device: dueOn(day), gauge: {intervalMonths: 60}, ...fields});
+
+function comeToFront() {
+  act(() =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+      listener('active'),
+    ),
+  );
+}
+
+beforeEach(() => {
+  fakeTheDateOnly(at(TODAY, '10'));
+  AppState.addEventListener.mockClear();
+});
+
+test('permission is asked for once there is a due date, with the reason', async () => {
+  await phoneWith('2027-03-01', {customer: {name: 'Tom & <Co>'}});
+  launch();
+  await sees('Never miss a due date');
+  expect(pending()).toEqual([]);
+  await tap('Turn on reminders');
+  await waitFor(() => expect(pending()).toHaveLength(3));
+  expect(screen.queryByText('Never miss a due date')).toBeNull();
+  const name =
+    Platform.OS === 'android' ? 'Tom &amp; &lt;Co&gt;' : 'Tom & <Co>';
+  expect(pending()).toMatchObject([
+    {
+      timestamp: at('2027-01-30', '08'),
+      notification: {
+        title: 'Test due in 30 days',
+        body: `RPZ · A4471 at ${name}, due 1 Mar 2027.`,
+      },
+    },
+    {
+      timestamp: at('2027-03-01', '08'),
+      notification: {title: 'Test due today'},
+    },
+    {
+      notification: {
+        title: 'Gauge calibration due in 30 days',
+        body: expect.stringContaining('Open the app'),
+      },
+    },
+  ]);
+});
+
+test('when it is denied, Home says so and the tiles still work', async () => {
+  notifications.willAllow = false;
+  await phoneWith('2027-01-20');
+  launch();
+  await tap('Turn on reminders');
+  await sees('Notifications are off');
+  await tap('Open system settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(screen.getByLabelText('Due in 30 days: 1')).toBeOnTheScreen();
+  notifications.allow();
+  comeToFront();
+  await waitFor(() =>
+    expect(notifications.shown).toMatchObject([{title: 'Test due in 14 days'}]),
+  );
+});
+
+test('case 8: 1,500 devices make 50 daily notices, topped up, and a second rebuild changes nothing', async () => {
+  notifications.allow();
+  const {db, world} = await phoneWith('2027-03-01');
+  await edit(db, () =>
+    Array.from({length: 1500}, (_, n) => ({
+      type: 'device',
+      record: aDevice({
+        siteId: world.site.id,
+        ...dueOn(plusDays('2027-02-06', n % 300)),
+      }),
+    })),
+  );
+  const days = first =>
+    Array.from({length: 50}, (_, n) => at(plusDays(first, n), '08'));
+  await rebuildSchedule(db, notifier);
+  expect(pending().map(it => it.timestamp)).toEqual(days('2027-01-07'));
+  expect(pending()[0].notification).toMatchObject({
+    title: '5 tests coming due',
+    body: '5 due by 6 Feb 2027.',
+  });
+  await rebuildSchedule(db, notifier);
+  expect(notifications.created).toBe(50);
+  notifications.passTimeTo(at('2027-01-16', '10'));
+  await rebuildSchedule(db, notifier);
+  expect(pending().map(it => it.timestamp)).toEqual(days('2027-01-17'));
+});
+
+test('case 9: a reminder missed while the phone was off shows once at start, and a tap opens the device', async () => {
+  notifications.allow();
+  await phoneWith('2027-02-07');
+  launch();
+  await waitFor(() => expect(pending()).toHaveLength(3));
+  screen.unmount();
+  notifications.passTimeTo(at('2027-01-10', '09'), {off: true});
+  launch();
+  await waitFor(() =>
+    expect(notifications.shown).toMatchObject([{title: 'Test due in 28 days'}]),
+  );
+  await waitFor(() => expect(pending()).toHaveLength(2));
+
+  const {created} = notifications;
+  notifications.passTimeTo(at('2027-01-11', '09'));
+  notifications.launchedBy = notifications.shown[0];
+  relaunch();
+  await sees('Test history');
+  await waitFor(() => expect(notifications.created).toBe(created + 2));
+  expect(notifications.shown).toHaveLength(1);
+});
+
+test('a tap on a counted notice opens the list, and signing out cancels them all', async () => {
+  notifications.allow();
+  const {db, world} = await phoneWith('2027-01-01');
+  await edit(db, () => [
+    {
+      type: 'device',
+      record: aDevice({
+        siteId: world.site.id,
+        serial: 'B2',
+        ...dueOn('2027-01-25'),
+      }),
+    },
+  ]);
+  launch();
+  await waitFor(() =>
+    expect(notifications.shown).toMatchObject([
+      {body: '1 overdue, 1 due by 25 Jan 2027.'},
+    ]),
+  );
+  act(() => notifications.tap(notifications.shown[0]));
+  await sees('Due by 25 Jan 2027');
+  await sees('RPZ · B2');
+  await tap('Back');
+  await tap('Settings');
+  await sees('On, at 08:00');
+  expect(pending()).toHaveLength(2);
+  await tap('Sign out');
+  await sees('Sign out?');
+  await tap('Sign out');
+  await sees('Sign in with email');
+  expect(pending()).toEqual([]);
+});
+
+test('an edit moves the schedule, and a new day moves Home’s counts', async () => {
+  notifications.allow();
+  await phoneWith('2027-02-06');
+  launch();
+  await screen.findByLabelText('Due in 30 days: 0');
+  await waitFor(() => expect(pending()).toHaveLength(3));
+  notifications.passTimeTo(at('2027-01-07', '01'));
+  comeToFront();
+  await tap('Due in 30 days: 1');
+  await tap(/^RPZ · A4471/);
+  await tap('Archive');
+  await waitFor(() => expect(pending()).toHaveLength(1));
+});

@@ -1,0 +1,166 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {Linking, Platform} from 'react-native';
+import {serverAddress} from 'services/installation';
+import {startServer} from '../support/serverProcess';
+import {storage} from './phone/storage';
+import {system} from './phone/system';
+import {launch, relaunch, sees, tap, type} from './tester';
+
+let server;
+
+beforeEach(async () => {
+  server = await startServer();
+  system.config.API_URL = server.url.replace('localhost', '127.0.0.1');
+  system.setOnline(true);
+});
+
+afterEach(() => server.remove());
+
+function onServer(sql) {
+  const database = new global.machine.Database(
+    `${server.env.DATA_DIR}/server.sqlite`,
+  );
+  const statement = database.prepare(sql);
+  const rows = statement.reader ? statement.all() : statement.run();
+  database.close();
+  return rows;
+}
+
+const stored = () => system.secrets.get('com.backflowrecorder.session');
+
+async function signUp() {
+  launch();
+  await tap('Create account');
+  await sees('Synced');
+}
+
+/** From Home, and back there. */
+async function addCustomer(name, notes = '') {
+  await tap('Add customer');
+  await type('Customer name', name);
+  await type('Notes', notes);
+  await type('Billing address', notes);
+  await tap('Save');
+  await sees('No sites yet');
+  await tap('Back');
+}
+
+async function signOut() {
+  await tap('Settings');
+  await tap('Sign out');
+  await sees('Sign out?');
+  await tap('Sign out');
+  await sees('Sign in with email');
+}
+
+test('check 1: sign-up keeps the token in the keychain, and offline the app goes straight to Home', async () => {
+  await signUp();
+  expect(
+    screen.getByText('Add your first customer to begin'),
+  ).toBeOnTheScreen();
+  expect([...system.secrets.keys()]).toEqual(['com.backflowrecorder.session']);
+  expect(stored().accessible).toBe('this device only');
+  system.setOnline(false);
+  relaunch();
+  await sees('Not connected');
+  await addCustomer('Café 株式会社', 'é'.repeat(2000));
+  await sees('1 pending');
+  system.setOnline(true);
+  await sees('Synced');
+  expect(onServer('SELECT source, body FROM records')).toEqual([
+    {source: 'jest-phone', body: expect.stringContaining('Café 株式会社')},
+  ]);
+});
+
+test('with no signal, Sign-in says so', async () => {
+  system.setOnline(false);
+  launch();
+  await tap('Sign in with email');
+  expect(await sees(/cannot be reached/)).toBeOnTheScreen();
+});
+
+test('a sign-in finishes even if the app was ended while the page was open', async () => {
+  jest
+    .spyOn(system.browser, 'openAuth')
+    .mockImplementationOnce(url => system.browser.open({url}));
+  system.killedWhileAway = true;
+  launch();
+  await tap('Create account');
+  await waitFor(async () =>
+    expect(await Linking.getInitialURL()).toMatch(/signed-in/),
+  );
+  relaunch();
+  expect(await sees('Synced')).toBeOnTheScreen();
+  system.browser.openAuth.mockRestore();
+});
+
+test('an expired token is refreshed; a refused one returns to Sign-in and keeps unsynced work', async () => {
+  await signUp();
+  const first = stored().password;
+  onServer(`UPDATE sessions SET issuedAt = ${Date.now() - 8 * 864e5}`);
+  relaunch();
+  await sees('Synced');
+  expect(stored().password).not.toBe(first);
+
+  system.setOnline(false);
+  await addCustomer('Unsynced');
+  onServer('DELETE FROM sessions');
+  system.setOnline(true);
+  await sees(/Your session has ended/);
+  expect(stored()).toBeUndefined();
+  await tap('Sign in with email');
+  await sees('Synced');
+  expect(onServer('SELECT body FROM records')).toEqual([
+    {body: expect.stringContaining('Unsynced')},
+  ]);
+});
+
+test('signing out says what is unsynced and keeps it, and another account neither sees nor sends it', async () => {
+  await signUp();
+  system.setOnline(false);
+  await addCustomer('First account’s');
+  await sees('1 pending');
+  await tap('Settings');
+  await tap('Sign out');
+  await sees(/1 change not yet synced/);
+  await tap('Sign out');
+  await sees('Sign in with email');
+
+  Object.assign(system, {online: true, email: 'second@example.com'});
+  await tap('Create account');
+  await sees('Synced');
+  await sees('Add your first customer to begin');
+  expect(onServer('SELECT body FROM records')).toEqual([]);
+  await signOut();
+  await waitFor(() =>
+    expect(onServer('SELECT * FROM sessions')).toHaveLength(1),
+  );
+
+  system.email = 'tester@example.com';
+  await tap('Sign in with email');
+  await tap('Customers');
+  await sees('First account’s');
+});
+
+test('a failed write is shown on the form, which keeps what was typed', async () => {
+  await signUp();
+  await tap('Add customer');
+  await type('Customer name', 'Harbor Laundry');
+  storage.full = true;
+  await tap('Save');
+  await sees('database or disk is full');
+  storage.full = false;
+  await tap('Save');
+  expect(await sees('Harbor Laundry')).toBeOnTheScreen();
+});
+
+test(`a release build for ${Platform.OS} talks HTTPS only`, () => {
+  global.__DEV__ = false;
+  try {
+    expect(serverAddress).toThrow(/https/);
+    system.config.API_URL = 'https://backflow.example.com/';
+    expect(serverAddress()).toBe('https://backflow.example.com');
+  } finally {
+    global.__DEV__ = true;
+  }
+});

@@ -1,0 +1,58 @@
+import {
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
+import {dayOf, plusMonths} from 'domain/index';
+import {openDatabase} from 'services/database/database';
+import {openDriver} from 'services/database/driver';
+import {writeSecret} from 'services/keychain';
+import {edit} from 'services/records/edits';
+import App from '../../src/app';
+import {aWorld, editsOf} from '../support/samples';
+
+configure({asyncUtilTimeout: 20_000});
+
+const ACCOUNT = {
+  id: '7b0e6d0a-3f5c-4a57-9a4e-0c1d2e3f4a5b',
+  email: 'tester@example.com',
+  verified: true,
+};
+
+export const today = () => dayOf(new Date());
+export const monthsAway = months => plusMonths(today(), months);
+
+export const openAccountDatabase = () => openDatabase(ACCOUNT.id, openDriver);
+
+/** A phone with no signal, a cached session and one of each record. */
+export async function signedInPhone(fields = {}) {
+  await writeSecret('session', {token: 'cached', account: ACCOUNT});
+  const db = await openAccountDatabase();
+  const world = aWorld({
+    ...fields,
+    gauge: {lastCalibrated: monthsAway(-2), ...fields.gauge},
+    tester: {id: ACCOUNT.id, ...fields.tester},
+  });
+  await edit(db, () => editsOf(world));
+  return {db, world};
+}
+
+export const launch = () => render(<App />);
+
+export function relaunch() {
+  screen.unmount();
+  launch();
+}
+
+export const sees = async text => (await screen.findAllByText(text))[0];
+
+export async function tap(name, {role = 'button', within = screen} = {}) {
+  const controls = await within.findAllByRole(role, {name});
+  fireEvent.press(controls[controls.length - 1]);
+}
+
+export async function type(label, text) {
+  const inputs = await screen.findAllByLabelText(label);
+  fireEvent.changeText(inputs[inputs.length - 1], text);
+}
