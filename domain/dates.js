@@ -2,22 +2,25 @@ import {addDays} from 'date-fns/addDays';
 import {addMonths} from 'date-fns/addMonths';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
-import {lightFormat} from 'date-fns/lightFormat';
 
 // A "day" is a calendar date as text, such as '2027-01-06'. Days compare with
 // < and >, and read the same in every time zone.
 
+const twoDigits = number => String(number).padStart(2, '0');
+
 /** The day's local noon, which no clock change skips or repeats. */
-export function noonOf(day) {
-  const [year, month, date] = day.split('-').map(Number);
-  return new Date(year, month - 1, date, 12);
-}
+export const noonOf = day =>
+  new Date(day.slice(0, 4), day.slice(5, 7) - 1, day.slice(8), 12);
 
-/** The local day on which an instant falls. */
-export const dayOf = instant => lightFormat(instant, 'yyyy-MM-dd');
+/** The local day on which a Date falls. */
+export const dayOf = date =>
+  `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
 
+const DAY = /^(19|20|21)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+
+// Every month has 28 days, so most dates need no calendar.
 export const isDay = text =>
-  /^(19|20|21)\d\d-\d\d-\d\d$/.test(text) && dayOf(noonOf(text)) === text;
+  DAY.test(text) && (text.slice(8) <= '28' || dayOf(noonOf(text)) === text);
 
 /** Stops at the month's end: 29 February + 12 months is 28 February. */
 export const plusMonths = (day, months) =>

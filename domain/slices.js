@@ -3,7 +3,7 @@ import chunk from 'lodash/chunk.js';
 const SLICE = 200;
 
 /** Lets the screen draw and answer a tap. */
-const breathe = () => new Promise(resolve => setTimeout(resolve));
+export const breathe = () => new Promise(resolve => setTimeout(resolve));
 
 /**
  * Works through a long list a slice at a time, with a pause every 25 ms.

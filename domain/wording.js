@@ -108,6 +108,7 @@ export const printed = {
   corrects: 'Corrects report',
   retestOf: 'Retest of report',
   test: 'Test',
+  remarks: 'Remarks',
   customerAndSite: 'Customer and site',
   gaugeAndTester: 'Gauge and tester',
   readings: 'Readings',

@@ -53,24 +53,27 @@ function readingsTables(report) {
   ];
 }
 
-function testSection(report) {
-  const {computedResult, replacesNumber, before} = report.frozen;
-  const override = [
-    [labels.computedResult, terms.results[computedResult]],
-    [labels.overriddenTo, terms.results[report.result]],
-    [labels.overrideReason, report.overrideReason],
-  ];
-  return section(printed.test, [
+const testSection = report =>
+  section(printed.test, [
     [labels.testDate, orMissing(dayText(report.testDate))],
-    [printed.corrects, replacesNumber],
-    [printed.retestOf, before?.number],
+    [printed.corrects, report.frozen.replacesNumber],
+    [printed.retestOf, report.frozen.before?.number],
     [
       labels.linePressure,
       orMissing(formatReading(report.linePressure, report.unit)),
     ],
     ...SHUT_OFFS.map(name => [terms.shutOffs[name], terms.marks[report[name]]]),
-    [labels.repairs, report.repairs || printed.none],
-    ...(report.result === computedResult ? [] : override),
+  ]);
+
+function remarksSection({repairs, result, overrideReason, frozen}) {
+  const override = [
+    [labels.computedResult, terms.results[frozen.computedResult]],
+    [labels.overriddenTo, terms.results[result]],
+    [labels.overrideReason, overrideReason],
+  ];
+  return section(printed.remarks, [
+    [labels.repairs, repairs || printed.none],
+    ...(result === frozen.computedResult ? [] : override),
   ]);
 }
 
@@ -126,6 +129,7 @@ export function describeReport(report, {replacedBy} = {}) {
     tables: readingsTables(report),
     sections: [
       testSection(report),
+      remarksSection(report),
       placeSection(header),
       describeDevice(header.device),
       testerSection(report),

@@ -4,7 +4,7 @@ import {labels, printed, terms} from '../wording.js';
 // Sized for the smaller of A4 and Letter each way, and plain enough for mail.
 const STYLE = markup`
 @page { margin: 12mm }
-body { margin: 0 auto; max-width: 186mm; font: 9.5pt/1.3 Helvetica, Arial, sans-serif; color: #021526; overflow-wrap: anywhere }
+body { margin: 0 auto; max-width: 186mm; font: 9pt/1.3 Helvetica, Arial, sans-serif; color: #021526; overflow-wrap: anywhere }
 h1 { margin: 0; font-size: 15pt }
 h2 { margin: 9pt 0 3pt; padding-bottom: 2pt; border-bottom: 1.5pt solid #F2522E; font-size: 10.5pt }
 p, ul { margin: 3pt 0 }
@@ -13,7 +13,7 @@ th, td { padding: 1.5pt 6pt 1.5pt 0; text-align: left; vertical-align: top }
 th { color: #484848; font-weight: normal }
 section { break-inside: avoid }
 section tr { border-bottom: .5pt solid #E0E0E0 }
-.facts th { width: 29mm }
+.facts th { width: 34mm }
 .facts td { white-space: pre-line }
 .pair > tbody > tr > td + td { padding: 1.5pt 0 1.5pt 6pt }
 .result { width: 52mm; text-align: right; font-size: 15pt; font-weight: bold }
@@ -56,7 +56,7 @@ const warningList = warnings => markup`
 /** A whole page from `describeReport`'s result, under a `message` if any. It loads nothing. */
 export function reportHtml(description, message) {
   const {title, number, result, replaced, warnings} = description;
-  const [test, place, device, tester] = description.sections;
+  const [test, remarks, place, device, tester] = description.sections;
   return String(markup`<!doctype html>
 <html lang="en">
 <head>
@@ -75,6 +75,7 @@ ${replaced && markup`<p class="caution">${replaced}</p>`}
 ${warnings.length > 0 && warningList(warnings)}
 ${pair(place, device)}
 ${description.tables.map(readings)}
+${facts(remarks)}
 ${pair(test, tester)}
 <p class="statement">${description.statement}</p>
 </body>

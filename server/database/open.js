@@ -29,6 +29,9 @@ async function sqliteDialect(settings) {
   database.pragma('journal_mode = WAL');
   // An answered request has to survive a power cut.
   database.pragma('synchronous = FULL');
+  // A large push touches many index pages; this writes each back once, not every time.
+  database.pragma('wal_autocheckpoint = 10000');
+  database.pragma('temp_store = MEMORY');
   return new AtomicSqliteDialect({database});
 }
 

@@ -4,7 +4,7 @@ import {gzipSync, strToU8} from 'fflate';
 const WORTH_COMPRESSING = 4000;
 
 /** JSON that is text already, as the body and options of a request. */
-function jsonBody(json) {
+export function jsonBody(json) {
   const headers = {'Content-Type': 'application/json'};
   return json.length < WORTH_COMPRESSING
     ? {data: json, headers}
@@ -36,7 +36,7 @@ export function endpoints(client, deviceId) {
       }),
     mailVerification: () => client.post('/account/verification', {}),
     pull: since => sync(since, {method: 'GET'}),
-    push: (since, json) => sync(since, {method: 'POST', ...jsonBody(json)}),
+    push: (since, body) => sync(since, {method: 'POST', ...body}),
     emailReport: (reportId, request) =>
       client.post(`/reports/${reportId}/email`, request),
   };

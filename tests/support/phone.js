@@ -15,6 +15,8 @@ export async function openPhoneDatabase(
   accountId = ACCOUNT_ID,
   sqlite = new Database(':memory:'),
 ) {
+  // As Android builds it.
+  sqlite.pragma('temp_store = MEMORY');
   const driver = {
     select: async (sql, params = []) => runAsOnAndroid(sqlite, sql, params),
     batch: async statements =>

@@ -21,7 +21,9 @@ expose({
       // Room for this account's file, its journal and temporary files.
       await pool.reserveMinimumCapacity(pool.getFileCount() + 4);
       const db = new pool.OpfsSAHPoolDb(`/${name}`);
-      db.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -65536');
+      db.exec(
+        'PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY',
+      );
       databases.set(name, db);
     }
   },

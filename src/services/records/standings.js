@@ -1,5 +1,6 @@
 import {isLocked, standingOf} from 'domain/index';
 import groupBy from 'lodash/groupBy';
+import isEqual from 'lodash/isEqual';
 import uniqBy from 'lodash/uniqBy';
 import {selectForAll} from 'services/database/sql';
 import {NO_DUE_DATE, REPORT_SUMMARY} from './tables';
@@ -21,9 +22,11 @@ export async function standingsAfter(db, versions) {
     newReports.map(report => report.deviceId).filter(id => !devices.has(id)),
   );
   const [storedDevices, storedReports] = await Promise.all([
-    selectForAll(db, 'SELECT id, body FROM devices WHERE id IN (?)', [
-      ...others,
-    ]),
+    selectForAll(
+      db,
+      'SELECT id, dueKey, lastResult, body FROM devices WHERE id IN (?)',
+      [...others],
+    ),
     selectForAll(
       db,
       `SELECT id, ${REPORT_SUMMARY} FROM reports WHERE deviceId IN (?)`,
@@ -35,10 +38,16 @@ export async function standingsAfter(db, versions) {
     uniqBy([...newReports, ...storedReports], 'id'),
     'deviceId',
   );
-  return new Map(
-    [...devices].map(([id, device]) => {
-      const {nextDue, lastResult} = standingOf(device, reports[id] ?? []);
-      return [id, {dueKey: nextDue ?? NO_DUE_DATE, lastResult}];
-    }),
-  );
+  const standings = new Map();
+  for (const [id, device] of devices) {
+    const {nextDue, lastResult} = standingOf(device, reports[id] ?? []);
+    standings.set(id, {dueKey: nextDue ?? NO_DUE_DATE, lastResult});
+  }
+  // An older report changes nothing, and its device need not be written.
+  for (const {id, dueKey, lastResult} of storedDevices) {
+    if (isEqual(standings.get(id), {dueKey, lastResult})) {
+      standings.delete(id);
+    }
+  }
+  return standings;
 }

@@ -38,15 +38,16 @@ const rowOf = ({type, record, updatedAt, changeId, deleted}, standing) => ({
 /** The statements that store versions, and the due dates that follow from them. */
 export async function versionStatements(db, versions) {
   const standings = await standingsAfter(db, versions);
-  function takeStanding({type, record}) {
-    const standing = type === 'device' && standings.get(record.id);
-    return standing && standings.delete(record.id) && standing;
-  }
   const inserts = byType(versions).flatMap(([type, ofType]) =>
     replaceRows(
       TABLES[type].name,
-      ofType.map(version => rowOf(version, takeStanding(version))),
+      ofType.map(version =>
+        rowOf(version, type === 'device' && standings.get(version.record.id)),
+      ),
     ),
+  );
+  versions.forEach(
+    ({type, record}) => type === 'device' && standings.delete(record.id),
   );
   const updates = [...standings].map(([id, {dueKey, lastResult}]) => [
     'UPDATE devices SET dueKey = ?, lastResult = ? WHERE id = ?',

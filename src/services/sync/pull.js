@@ -2,6 +2,7 @@ import {keyOf} from 'domain/index';
 import {selectForAll} from 'services/database/sql';
 import {versionStatements} from 'services/records/versions';
 import {checkAnswer, linkStatements} from './link';
+import {whileAway} from './whileAway';
 
 /** A record with an unsent edit is left alone: its push will say which version won. */
 async function storePage(db, link, changes) {
@@ -28,17 +29,10 @@ export async function pullAll({db, api, link, onProgress}) {
     await checkAnswer(db, link, page);
     const {changes, cursor, more} = page;
     link.cursor = cursor;
-    // The next page travels while this one is stored. Both are waited out.
-    const [stored, next] = await Promise.allSettled([
+    [page] = await whileAway(more && api.pull(cursor), () =>
       db.exclusively(() => storePage(db, link, changes)),
-      more && api.pull(cursor),
-    ]);
-    const failed = [stored, next].find(({status}) => status === 'rejected');
-    if (failed) {
-      throw failed.reason;
-    }
+    );
     received += changes.length;
-    page = next.value;
     if (page) {
       onProgress?.(received);
     }

@@ -1,8 +1,10 @@
 import {PUSH_SIZE, versionJson} from 'domain/index';
+import {jsonBody} from 'http/endpoints';
 import {TABLES} from 'services/records/tables';
 import {storeAnswers} from './answers';
 import {checkAnswer, linkStatements} from './link';
 import {OUTBOX} from './unsent';
+import {whileAway} from './whileAway';
 
 // Well under the server's limit in bytes, whatever the alphabet.
 const MAX_CHARACTERS = 2e6;
@@ -29,19 +31,32 @@ async function readBatch(db, last) {
   return batch.filter(row => (size += row.body.length) < MAX_CHARACTERS);
 }
 
+async function prepareAfter(db, last) {
+  const rows = await readBatch(db, last);
+  return {
+    rows,
+    body: jsonBody(`{"changes":[${rows.map(versionJson).join(',')}]}`),
+  };
+}
+
 /** Pushes every unsent record once, those that were refused before too. */
 export async function pushAll({db, api, link}) {
-  let batch = await readBatch(db, {position: 0, id: ''});
-  while (batch.length > 0) {
-    const sent = batch;
-    const json = `{"changes":[${sent.map(versionJson).join(',')}]}`;
-    const [answer, next] = await Promise.all([
-      api.push(link.cursor, json),
-      readBatch(db, sent[sent.length - 1]),
-    ]);
+  let batch = await prepareAfter(db, {position: 0, id: ''});
+  let storePrevious = async () => {};
+  while (batch.rows.length > 0) {
+    const {rows, body} = batch;
+    const [answer, next] = await whileAway(
+      api.push(link.cursor, body),
+      async () => {
+        await storePrevious();
+        return prepareAfter(db, rows[rows.length - 1]);
+      },
+    );
     await checkAnswer(db, link, answer);
     link.cursor = answer.cursor ?? link.cursor;
-    await storeAnswers(db, sent, answer.results, linkStatements(link));
+    storePrevious = () =>
+      storeAnswers(db, rows, answer.results, linkStatements(link));
     batch = next;
   }
+  await storePrevious();
 }
