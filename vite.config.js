@@ -58,7 +58,7 @@ export default defineConfig({
     ],
     extensions: ['.web.js', '.js', '.mjs', '.json'],
   },
-  worker: {format: 'es'},
+  worker: {format: 'es', rolldownOptions: {checks: {bundlerTimings: false}}},
   build: {
     outDir: here('dist'),
     emptyOutDir: true,

@@ -1,8 +1,11 @@
 import deburr from 'lodash/deburr.js';
 
+const withoutAccents = text =>
+  /[^ -~]/.test(text) ? deburr(text.normalize('NFKD')) : text;
+
 /** Text as it is searched and sorted: no case, accents or extra spaces. */
 export const fold = text =>
-  deburr(text.normalize('NFKD')).toLowerCase().replace(/\s+/g, ' ').trim();
+  withoutAccents(text).toLowerCase().replace(/\s+/g, ' ').trim();
 
 export const searchTermsOf = text => fold(text).split(' ').filter(Boolean);
 

@@ -56,11 +56,13 @@ const VARIANT_CHARACTERS =
 
 /** No-break spaces, and full-width letters and digits, become ordinary ones. */
 const textAt = (cells, place) =>
-  unguardText(
-    (cells[place] ?? '')
-      .replace(VARIANT_CHARACTERS, char => char.normalize('NFKC'))
-      .trim(),
-  );
+  !cells[place]
+    ? ''
+    : unguardText(
+        cells[place]
+          .replace(VARIANT_CHARACTERS, char => char.normalize('NFKC'))
+          .trim(),
+      );
 
 function readCell(column, text, reader) {
   if (text === '' || (reader && NOTHING.test(text))) {

@@ -2,7 +2,7 @@ import {fold} from '../search.js';
 import {inSlices} from '../slices.js';
 import {sheetWords} from './wording.js';
 
-const keyOf = (...parts) => fold(parts.join('\u0001'));
+const keyOf = (...parts) => fold(parts.join(' |~| '));
 
 const agree = (one, other) => !one || !other || fold(one) === fold(other);
 
@@ -169,13 +169,19 @@ export async function planImport(entries, stored, {today, newId, onProgress}) {
 
   const rows = [...rowsByKey.values()];
   const isStored = await storedTestOf(stored, rows);
-  const fresh = rows.filter(row => !isStored(row));
+  const fresh = [];
   // A place is made only for a device that is.
-  const needed = new Set(fresh.flatMap(({site}) => [site.id, site.customerId]));
-  fresh.forEach(
-    ({site}) =>
-      registers.site.made.has(siteKey(site)) && needed.add(site.authorityId),
-  );
+  const needed = new Set();
+  function keepIfNew(row) {
+    if (!isStored(row)) {
+      fresh.push(row);
+      needed
+        .add(row.site.id)
+        .add(row.site.customerId)
+        .add(row.site.authorityId);
+    }
+  }
+  await inSlices(rows, slice => slice.forEach(keepIfNew));
   const made = type =>
     [...registers[type].made.values()].filter(({id}) => needed.has(id));
   return {

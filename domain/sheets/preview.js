@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy.js';
+import {breathe} from '../slices.js';
 import {readEntries} from './entries.js';
 import {planImport} from './plan.js';
 
@@ -8,6 +9,7 @@ export async function previewImport(table, choices, stored, context) {
     ...context,
     onProgress: done => context.onProgress?.(start + done / 2),
   });
+  await breathe();
   const {entries, problems, ...reading} = await readEntries(
     table,
     choices,

@@ -1,6 +1,7 @@
 import {utf8toString} from '@exodus/bytes/utf8.js';
 import maxBy from 'lodash/maxBy.js';
 import Papa from 'papaparse';
+import {breathe} from '../slices.js';
 import {matchColumns} from './columns.js';
 import {sheetWords} from './wording.js';
 import {isWorkbook, readSheets} from './workbook.js';
@@ -79,6 +80,7 @@ export function checkFileSize(bytes) {
 export async function readTables(bytes) {
   checkFileSize(bytes.length);
   const sheets = isWorkbook(bytes) ? await readSheets(bytes) : readCsv(bytes);
+  await breathe();
   const found = sheets.map(tableOf).filter(Boolean);
   const tables = found.filter(table => table.rows.length > 0);
   if (tables.length === 0) {

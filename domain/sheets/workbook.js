@@ -1,5 +1,6 @@
 import {unzipSync, zipSync} from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
+import {breathe} from '../slices.js';
 import {sheetWords} from './wording.js';
 
 const MAX_UNPACKED_MB = 200;
@@ -34,7 +35,9 @@ const numberText = raw =>
 /** The sheets of an .xlsx file, each `{name, rows}` with every cell as text. */
 export async function readSheets(bytes) {
   try {
-    const sheets = await readWorkbook(uncompressed(bytes), {
+    const archive = uncompressed(bytes);
+    await breathe();
+    const sheets = await readWorkbook(archive, {
       parseNumber: numberText,
     });
     return sheets.map(({sheet, data}) => ({

@@ -1,9 +1,10 @@
 import {useRef} from 'react';
+import {useLatest} from './useLatest';
 
 /** Wraps an async action so that a second tap while it runs does nothing. */
 export function useOneAtATime(action) {
   const running = useRef(false);
-  return async (...args) => {
+  return useLatest(async (...args) => {
     if (running.current) {
       return;
     }
@@ -13,5 +14,5 @@ export function useOneAtATime(action) {
     } finally {
       running.current = false;
     }
-  };
+  });
 }

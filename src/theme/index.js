@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {scaled} from './textScale';
 
 export const colors = {
@@ -35,7 +36,8 @@ export const radius = {card: 8, control: 10, sheet: 16, round: 999};
 export const TARGET = 48;
 
 const font = (weight, size, lineHeight) => ({
-  fontFamily: `Poppins-${weight}`,
+  // Poppins has no Cyrillic or CJK. A phone falls back by itself; a browser would pick a serif.
+  fontFamily: `Poppins-${weight}${Platform.OS === 'web' ? ', sans-serif' : ''}`,
   fontSize: scaled(size),
   lineHeight: scaled(lineHeight),
   color: colors.ink,

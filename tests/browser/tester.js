@@ -78,16 +78,21 @@ export class Tester {
     }
   }
 
-  async chooseFile(buffer) {
+  /** Takes a path, or the file's bytes. */
+  async chooseFile(file) {
     const [chooser] = await Promise.all([
       this.page.waitForEvent('filechooser'),
       this.tap('Choose a file'),
     ]);
-    await chooser.setFiles({
-      name: 'devices',
-      mimeType: 'application/octet-stream',
-      buffer: Buffer.from(buffer),
-    });
+    await chooser.setFiles(
+      typeof file === 'string'
+        ? file
+        : {
+            name: 'devices',
+            mimeType: 'application/octet-stream',
+            buffer: Buffer.from(file),
+          },
+    );
   }
 
   sees(text, options) {

@@ -6,6 +6,7 @@ import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
 import {Small} from 'common/Text/Text';
 import strings from 'localization/strings';
+import {memo} from 'react';
 import {toast} from 'services/prompts';
 import ColumnsCard from './ColumnsCard';
 import {ProblemsCard, SummaryCard} from './Preview';
@@ -42,12 +43,28 @@ function Footer({preview, progress, open, save}) {
   );
 }
 
+// Memoised, because progress redraws the screen many times a second.
+const Findings = memo(function Findings(props) {
+  const {preview, open} = props;
+  return (
+    <>
+      <Questions {...props} />
+      {preview.questions.length === 0 ? <SummaryCard {...preview} /> : null}
+      <ProblemsCard problems={preview.problems} />
+      <ColumnsCard {...props} />
+      {preview.added.length > 0 ? (
+        <Button kind="plain" label={words.chooseAnother} onPress={open} />
+      ) : null}
+    </>
+  );
+});
+
 export default function Import({navigation}) {
   const steps = useImport(count => {
     toast(words.imported(count));
     navigation.popToTop();
   });
-  const {file, preview, failure} = steps;
+  const {file, preview, failure, open, choose, showTable} = steps;
   return (
     <Screen
       title={words.importTitle}
@@ -62,21 +79,13 @@ export default function Import({navigation}) {
       }>
       <Scroller>
         {preview ? (
-          <>
-            <Questions {...steps} />
-            {preview.questions.length === 0 ? (
-              <SummaryCard {...preview} />
-            ) : null}
-            <ProblemsCard problems={preview.problems} />
-            <ColumnsCard {...steps} />
-            {preview.added.length > 0 ? (
-              <Button
-                kind="plain"
-                label={words.chooseAnother}
-                onPress={steps.open}
-              />
-            ) : null}
-          </>
+          <Findings
+            file={file}
+            preview={preview}
+            open={open}
+            choose={choose}
+            showTable={showTable}
+          />
         ) : (
           <EmptyState icon="file-table-outline" {...words.intro} />
         )}

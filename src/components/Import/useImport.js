@@ -1,5 +1,6 @@
 import {checkFileSize, readTables} from 'domain/sheets/index';
 import {useDatabase} from 'hooks/useDatabase';
+import {useLatest} from 'hooks/useLatest';
 import {useOneAtATime} from 'hooks/useOneAtATime';
 import {useState} from 'react';
 import {pickFile} from 'services/files';
@@ -51,10 +52,11 @@ export function useImport(onImported) {
     preview,
     progress,
     failure,
-    open: () => run(open),
+    open: useLatest(() => run(open)),
     save: () => run(save),
-    showTable: table => run(() => show(table, {})),
-    choose: choice =>
+    showTable: useLatest(table => run(() => show(table, {}))),
+    choose: useLatest(choice =>
       run(() => show(preview.table, {...preview.choices, ...choice})),
+    ),
   };
 }

@@ -1,6 +1,7 @@
 import {IconButton} from 'common/Button/Button';
 import Card, {FactCard} from 'common/Card/Card';
 import Notice from 'common/Notice/Notice';
+import BelowTheFold from 'common/Screen/BelowTheFold';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
 import {isReady, UnreadyScreen} from 'common/Screen/Unready';
@@ -52,17 +53,19 @@ export default function ReportView({navigation, route}) {
         {description.tables.map(table => (
           <ReadingsCard key={table.title} {...table} />
         ))}
-        {description.sections.map(section => (
-          <FactCard key={section.title} {...section} />
-        ))}
-        {isDraft ? null : (
-          <>
-            <Card title={words.certification}>
-              <Body>{description.statement}</Body>
-            </Card>
-            <LockedCard {...view.data} />
-          </>
-        )}
+        <BelowTheFold>
+          {description.sections.map(section => (
+            <FactCard key={section.title} {...section} />
+          ))}
+          {isDraft ? null : (
+            <>
+              <Card title={words.certification}>
+                <Body>{description.statement}</Body>
+              </Card>
+              <LockedCard {...view.data} />
+            </>
+          )}
+        </BelowTheFold>
       </Scroller>
     </Screen>
   );

@@ -13,6 +13,7 @@ import {
   withRepair,
 } from 'domain/index';
 import strings from 'localization/strings';
+import pick from 'lodash/pick';
 import {memo} from 'react';
 import styles from './styles';
 
@@ -23,7 +24,7 @@ const SHUT_OFF_MARKS = [
   {value: 'leaked', label: terms.marks.leaked, tone: 'caution'},
 ];
 
-const LinePressure = memo(function LinePressure({unit, edit, ...props}) {
+function LinePressure({unit, edit, ...props}) {
   return (
     <TextField
       {...props}
@@ -34,9 +35,9 @@ const LinePressure = memo(function LinePressure({unit, edit, ...props}) {
       onChange={text => edit(draft => withLinePressure(draft, text))}
     />
   );
-});
+}
 
-const ShutOff = memo(function ShutOff({name, value, edit}) {
+function ShutOff({name, value, edit}) {
   const label = terms.shutOffs[name];
   return (
     <Field label={label}>
@@ -49,9 +50,9 @@ const ShutOff = memo(function ShutOff({name, value, edit}) {
       />
     </Field>
   );
-});
+}
 
-const Repairs = memo(function Repairs({value, edit}) {
+function Repairs({value, edit}) {
   return (
     <>
       <TextField
@@ -62,34 +63,53 @@ const Repairs = memo(function Repairs({value, edit}) {
         onChange={repairs => edit({repairs})}
       />
       <Wrap>
-        {words.repairPicks.map(pick => (
+        {words.repairPicks.map(repair => (
           <Chip
-            key={pick}
+            key={repair}
             icon="plus"
-            label={pick}
-            onPress={() => edit(draft => withRepair(draft, pick))}
+            label={repair}
+            onPress={() => edit(draft => withRepair(draft, repair))}
           />
         ))}
       </Wrap>
     </>
+  );
+}
+
+const Fields = memo(function Fields({
+  unit,
+  linePressure,
+  error,
+  anchor,
+  repairs,
+  edit,
+  ...shutOffs
+}) {
+  return (
+    <Card title={words.optional} style={styles.close}>
+      <LinePressure
+        ref={anchor}
+        value={linePressure.text}
+        unit={unit}
+        error={error}
+        edit={edit}
+      />
+      {SHUT_OFFS.map(name => (
+        <ShutOff key={name} name={name} value={shutOffs[name]} edit={edit} />
+      ))}
+      <Repairs value={repairs} edit={edit} />
+    </Card>
   );
 });
 
 /** The fields that Complete does not need. */
 export default function Extras({draft, edit, problemOf, anchorOf}) {
   return (
-    <Card title={words.optional} style={styles.close}>
-      <LinePressure
-        ref={anchorOf('linePressure')}
-        value={draft.linePressure.text}
-        unit={draft.unit}
-        error={problemOf('linePressure', true)}
-        edit={edit}
-      />
-      {SHUT_OFFS.map(name => (
-        <ShutOff key={name} name={name} value={draft[name]} edit={edit} />
-      ))}
-      <Repairs value={draft.repairs} edit={edit} />
-    </Card>
+    <Fields
+      {...pick(draft, ['unit', 'linePressure', 'repairs', ...SHUT_OFFS])}
+      error={problemOf('linePressure', true)}
+      anchor={anchorOf('linePressure')}
+      edit={edit}
+    />
   );
 }

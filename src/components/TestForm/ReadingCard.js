@@ -13,6 +13,7 @@ import {
   withMark,
   withReading,
 } from 'domain/index';
+import {useLatest} from 'hooks/useLatest';
 import strings from 'localization/strings';
 import {memo, useRef} from 'react';
 import {Keyboard, TextInput, View} from 'react-native';
@@ -24,6 +25,61 @@ const MARKS = [
   {value: true, label: terms.seals.true, tone: 'pass'},
   {value: false, label: terms.seals.false, tone: 'fail'},
 ];
+
+// A key redraws the input and its remark. These parts are left alone.
+
+const Name = memo(function Name({name, minimum}) {
+  return (
+    <Wrap style={styles.spread}>
+      <Heading>{name}</Heading>
+      <Small>{words.minimum(minimum)}</Small>
+    </Wrap>
+  );
+});
+
+const UnitAndNext = memo(function UnitAndNext({unit, label, onPress}) {
+  return (
+    <>
+      <Strong tone="muted" style={styles.unit}>
+        {unit}
+      </Strong>
+      <Button label={label} style={styles.next} onPress={onPress} />
+    </>
+  );
+});
+
+const Marks = memo(function Marks({
+  field,
+  closedTight,
+  didNotOpen,
+  invalid,
+  onMark,
+  edit,
+}) {
+  const opens = !isCheckValve(field);
+  return (
+    <>
+      <Choices
+        label={words.markOf(terms.fields[field])}
+        options={MARKS}
+        value={closedTight}
+        optional={opens}
+        invalid={invalid}
+        onChange={onMark}
+      />
+      {opens ? (
+        <Toggle
+          label={terms.marks.didNotOpen}
+          tone="fail"
+          checked={didNotOpen}
+          onPress={() =>
+            edit(draft => withDidNotOpen(draft, field, !didNotOpen))
+          }
+        />
+      ) : null}
+    </>
+  );
+});
 
 function ReadingCard({
   ref,
@@ -38,16 +94,17 @@ function ReadingCard({
   const input = useRef(null);
   const anchor = useAnchor(ref, input);
   const name = terms.fields[field];
-  const holds = isCheckValve(field);
   const minimum = formatPressure(limit, unit);
   const error =
     verdict.problem ??
     (verdict.failure && words.wouldFail[verdict.failure](minimum));
 
   // The iOS decimal pad has no return key, so "Next" and the marks go on too.
-  const goOn = () => (next ? next.current.focus() : Keyboard.dismiss());
+  const goOn = useLatest(() =>
+    next ? next.current.focus() : Keyboard.dismiss(),
+  );
 
-  function mark(closedTight) {
+  const mark = useLatest(closedTight => {
     edit(draft => withMark(draft, field, closedTight));
     // Only a first, clean answer goes on: a warning has to stay in sight.
     const clean = !error && !verdict.unusuallyHigh && !verdict.notBelowCv1;
@@ -59,7 +116,7 @@ function ReadingCard({
     ) {
       goOn();
     }
-  }
+  });
 
   return (
     <View
@@ -68,14 +125,14 @@ function ReadingCard({
       aria-label={words.cardOf(name)}
       collapsable={false}
       style={styles.reading}>
-      <Wrap style={styles.spread}>
-        <Heading>{name}</Heading>
-        <Small>{words.minimum(minimum)}</Small>
-      </Wrap>
+      <Name name={name} minimum={minimum} />
       <Row>
         <TextInput
           ref={input}
-          aria-label={strings.withUnit(words.readingOf(name, holds), unit)}
+          aria-label={strings.withUnit(
+            words.readingOf(name, isCheckValve(field)),
+            unit,
+          )}
           aria-invalid={Boolean(error)}
           inputMode="decimal"
           enterKeyHint={next ? 'next' : 'done'}
@@ -87,12 +144,9 @@ function ReadingCard({
           onSubmitEditing={goOn}
           style={[styles.pressure, error && styles.invalid]}
         />
-        <Strong tone="muted" style={styles.unit}>
-          {unit}
-        </Strong>
-        <Button
+        <UnitAndNext
+          unit={unit}
           label={next ? words.next : strings.done}
-          style={styles.next}
           onPress={goOn}
         />
       </Row>
@@ -108,24 +162,14 @@ function ReadingCard({
         hint={verdict.hint}
         reserve={field === 'relief' ? 2 : 1}
       />
-      <Choices
-        label={words.markOf(name)}
-        options={MARKS}
-        value={reading.closedTight}
-        optional={!holds}
+      <Marks
+        field={field}
+        closedTight={reading.closedTight}
+        didNotOpen={reading.didNotOpen}
         invalid={Boolean(verdict.markProblem)}
-        onChange={mark}
+        onMark={mark}
+        edit={edit}
       />
-      {holds ? null : (
-        <Toggle
-          label={terms.marks.didNotOpen}
-          tone="fail"
-          checked={reading.didNotOpen}
-          onPress={() =>
-            edit(draft => withDidNotOpen(draft, field, !reading.didNotOpen))
-          }
-        />
-      )}
     </View>
   );
 }

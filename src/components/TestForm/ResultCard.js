@@ -10,17 +10,25 @@ import {
   terms,
 } from 'domain/index';
 import strings from 'localization/strings';
+import {memo, useDeferredValue} from 'react';
 
 const words = strings.test;
 
-export default function ResultCard({draft, review, edit, problemOf, anchorOf}) {
-  const opposite = OPPOSITE_RESULT[review.computedResult];
+const Override = memo(function Override({
+  computed,
+  override,
+  reason,
+  error,
+  anchor,
+  edit,
+}) {
+  const opposite = OPPOSITE_RESULT[computed];
   return (
     <Card title={labels.result}>
       <Fact label={labels.computedResult}>
-        <ResultPill result={review.computedResult} />
+        <ResultPill result={computed} />
       </Fact>
-      {opposite || draft.override ? (
+      {opposite || override ? (
         <Toggle
           label={
             opposite
@@ -28,23 +36,37 @@ export default function ResultCard({draft, review, edit, problemOf, anchorOf}) {
               : strings.report.overridePill
           }
           tone="caution"
-          checked={draft.override}
-          onPress={() => edit({override: !draft.override})}
+          checked={override}
+          onPress={() => edit({override: !override})}
         />
       ) : null}
-      {draft.override ? (
+      {override ? (
         <TextField
-          ref={anchorOf('overrideReason')}
+          ref={anchor}
           kind="note"
           label={labels.overrideReason}
           hint={words.overrideHint(OVERRIDE_REASON_LENGTH)}
           reserve={2}
           maxLength={NOTE_LENGTH}
-          value={draft.overrideReason}
-          error={problemOf('overrideReason', draft.overrideReason)}
+          value={reason}
+          error={error}
           onChange={overrideReason => edit({overrideReason})}
         />
       ) : null}
     </Card>
+  );
+});
+
+/** It is out of sight while a reading is typed, so the warning is drawn first. */
+export default function ResultCard({draft, review, edit, problemOf, anchorOf}) {
+  return (
+    <Override
+      computed={useDeferredValue(review.computedResult)}
+      override={draft.override}
+      reason={draft.overrideReason}
+      error={problemOf('overrideReason', draft.overrideReason)}
+      anchor={anchorOf('overrideReason')}
+      edit={edit}
+    />
   );
 }

@@ -1,9 +1,11 @@
 import Button from 'common/Button/Button';
+import BelowTheFold from 'common/Screen/BelowTheFold';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
 import {basisOf, dayOf, formatDevice, reviewReport} from 'domain/index';
+import {useLatest} from 'hooks/useLatest';
 import strings from 'localization/strings';
-import {useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {Keyboard} from 'react-native';
 import DateAndGauge from './DateAndGauge';
 import Extras from './Extras';
@@ -24,6 +26,17 @@ function titleOf({replacesId, retestOfId}) {
   return retestOfId ? words.titles.retest : words.titles.test;
 }
 
+const Discard = memo(function Discard({finish}) {
+  return (
+    <Button
+      kind="danger"
+      icon="trash-can-outline"
+      label={words.discard}
+      onPress={() => finish('discard')}
+    />
+  );
+});
+
 export default function TestEditor({start, current}) {
   const drafting = useDraft(start);
   const {draft, edit} = drafting;
@@ -42,15 +55,16 @@ export default function TestEditor({start, current}) {
     blocked || entered ? review.problems[name] : undefined;
   const problems = Object.keys(review.problems);
 
-  function complete() {
+  const saveDraft = useLatest(() => finish('saveDraft'));
+  const complete = useLatest(() => {
     if (problems.length === 0) {
       finish('complete');
       return;
     }
     setBlocked(true);
     Keyboard.dismiss();
-    anchorOf(problems[0].replace(/Mark$/, '')).current.reveal();
-  }
+    anchorOf(problems[0].replace(/Mark$/, '')).current?.reveal();
+  });
 
   const form = {draft, basis, review, edit, problemOf, anchorOf};
   return (
@@ -64,7 +78,7 @@ export default function TestEditor({start, current}) {
           toFix={blocked ? problems.length : 0}
           failure={drafting.failure}
           onRetry={drafting.save}
-          onSaveDraft={() => finish('saveDraft')}
+          onSaveDraft={saveDraft}
           onComplete={complete}
         />
       }>
@@ -77,16 +91,11 @@ export default function TestEditor({start, current}) {
         />
         <DateAndGauge {...form} gauges={current.gauges} />
         <Readings {...form} lastReport={start.lastReport} />
-        <Extras {...form} />
-        <ResultCard {...form} />
-        {drafting.touched ? (
-          <Button
-            kind="danger"
-            icon="trash-can-outline"
-            label={words.discard}
-            onPress={() => finish('discard')}
-          />
-        ) : null}
+        <BelowTheFold>
+          <Extras {...form} />
+          <ResultCard {...form} />
+          {drafting.touched ? <Discard finish={finish} /> : null}
+        </BelowTheFold>
       </Scroller>
     </Screen>
   );

@@ -6,9 +6,28 @@ import Pill, {resultLook} from 'common/Pill/Pill';
 import {Strong} from 'common/Text/Text';
 import {joinParts, terms} from 'domain/index';
 import strings from 'localization/strings';
+import {memo} from 'react';
 import styles from './styles';
 
 const words = strings.test;
+
+const Actions = memo(function Actions({onSaveDraft, onComplete}) {
+  return (
+    <Row style={styles.actions}>
+      <Button
+        label={words.saveDraft}
+        style={styles.saveDraft}
+        onPress={onSaveDraft}
+      />
+      <Button
+        kind="filled"
+        label={words.complete}
+        style={styles.complete}
+        onPress={onComplete}
+      />
+    </Row>
+  );
+});
 
 export default function TestFooter({
   result,
@@ -44,19 +63,7 @@ export default function TestFooter({
           <Pill tone="fail" icon="alert-circle" label={words.toFix(toFix)} />
         ) : null}
       </Wrap>
-      <Row style={styles.actions}>
-        <Button
-          label={words.saveDraft}
-          style={styles.saveDraft}
-          onPress={onSaveDraft}
-        />
-        <Button
-          kind="filled"
-          label={words.complete}
-          style={styles.complete}
-          onPress={onComplete}
-        />
-      </Row>
+      <Actions onSaveDraft={onSaveDraft} onComplete={onComplete} />
     </>
   );
 }

@@ -1,7 +1,10 @@
 import {wrap} from 'comlink';
 import strings from 'localization/strings';
+import chunk from 'lodash/chunk';
+import uniqueId from 'lodash/uniqueId';
 
 const HANDOVER_MS = 2000;
+const STATEMENTS_A_MESSAGE = 50;
 
 /** Browser SQLite opens in one tab only. The lock ends when the page does. */
 const holdTabLock = () =>
@@ -31,6 +34,14 @@ export async function openDriver(name) {
   await sqlite.open(name);
   return {
     select: (sql, params = []) => sqlite.select(name, sql, params),
-    batch: statements => sqlite.batch(name, statements),
+    // Copying a large batch to the worker at once would hold up the screen.
+    async batch(statements) {
+      const key = uniqueId();
+      const parts = chunk(statements, STATEMENTS_A_MESSAGE);
+      for (const part of parts.slice(0, -1)) {
+        await sqlite.stage(key, part);
+      }
+      await sqlite.commit(name, key, parts.at(-1) ?? []);
+    },
   };
 }

@@ -3,7 +3,15 @@ import {expose} from 'comlink';
 
 // The browser lets only a worker write files synchronously, as SQLite needs to.
 
+// One tab holds the file, so its cache never goes stale.
+const SETTINGS = `
+  PRAGMA locking_mode = EXCLUSIVE;
+  PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -65536;
+  PRAGMA temp_store = MEMORY`;
+
 const databases = new Map();
+const staged = new Map();
 let pool;
 
 async function openPool() {
@@ -21,9 +29,7 @@ expose({
       // Room for this account's file, its journal and temporary files.
       await pool.reserveMinimumCapacity(pool.getFileCount() + 4);
       const db = new pool.OpfsSAHPoolDb(`/${name}`);
-      db.exec(
-        'PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY',
-      );
+      db.exec(SETTINGS);
       databases.set(name, db);
     }
   },
@@ -31,7 +37,14 @@ expose({
   select: (name, sql, params) =>
     databases.get(name).selectObjects(sql, bindable(params)),
 
-  batch(name, statements) {
+  /** Holds the first statements of a batch, until `commit` brings the last. */
+  stage(key, statements) {
+    staged.set(key, [...(staged.get(key) ?? []), ...statements]);
+  },
+
+  commit(name, key, last) {
+    const statements = [...(staged.get(key) ?? []), ...last];
+    staged.delete(key);
     const db = databases.get(name);
     db.transaction(() => {
       for (const [sql, params] of statements) {

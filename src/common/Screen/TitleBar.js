@@ -1,0 +1,32 @@
+import {useNavigation} from '@react-navigation/native';
+import {IconButton} from 'common/Button/Button';
+import {Grow} from 'common/Layout/Layout';
+import {Small, Title} from 'common/Text/Text';
+import strings from 'localization/strings';
+import {memo} from 'react';
+import {View} from 'react-native';
+import styles from './styles';
+
+function TitleBar({title, subtitle, root, actions}) {
+  const navigation = useNavigation();
+  return (
+    <View style={[styles.titleRow, root && styles.rootTitleRow]}>
+      {root ? null : (
+        <IconButton
+          icon="arrow-left"
+          label={strings.back}
+          onPress={navigation.goBack}
+        />
+      )}
+      <Grow>
+        <Title numberOfLines={subtitle ? 1 : 2} maxFontSizeMultiplier={1.5}>
+          {title}
+        </Title>
+        {subtitle ? <Small numberOfLines={1}>{subtitle}</Small> : null}
+      </Grow>
+      {actions}
+    </View>
+  );
+}
+
+export default memo(TitleBar);
