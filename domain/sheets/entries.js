@@ -98,7 +98,7 @@ function readRow({row, cells}, {columns, readers, width}) {
   }
   entry.nextDue ??= entry.lastTest ? dueAfter(entry.lastTest) : null;
   return problems.length > 0
-    ? {problem: {row, message: problems.join('; ')}}
+    ? {problem: {row, message: problems.join('\n')}}
     : {entry};
 }
 

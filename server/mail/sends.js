@@ -43,7 +43,7 @@ function newSend({recipients, ...request}) {
 }
 
 /** Queues a send, or a failed one's next attempt. Any other request changes nothing. */
-export const queueSend = (db, account, request) =>
+export const queueSend = ({db, mailer}, account, request) =>
   withAccountLock(db, account.id, async store => {
     const [report] = await store.readRecords('report', [request.reportId]);
     if (!report || !isLocked('report', report)) {
@@ -61,12 +61,9 @@ export const queueSend = (db, account, request) =>
       ...(previous?.record ?? newSend(request)),
       attempt: request.attempt,
     };
-    if (!account.verified) {
-      await writeSend(
-        store,
-        {...send, status: 'failed', error: errors.unverified},
-        previous,
-      );
+    if (!mailer.configured || !account.verified) {
+      const error = mailer.configured ? errors.unverified : errors.noMail;
+      await writeSend(store, {...send, status: 'failed', error}, previous);
       return;
     }
     await spend(store.db, 'recipients', account.id, waitingFor(send).length);

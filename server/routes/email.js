@@ -24,7 +24,7 @@ export async function emailRoutes(app, context) {
       },
     },
     async handler({account, params, body}) {
-      await queueSend(db, account, {...body, reportId: params.id});
+      await queueSend(context, account, {...body, reportId: params.id});
       await deliverNext(context, {accountId: account.id, sendId: body.id});
       const version = await readSend(new RecordStore(db, account.id), body.id);
       return {

@@ -9,8 +9,9 @@ import {
 import {formatDay} from 'domain/index';
 import {AccessibilityInfo, Platform} from 'react-native';
 import {readDevice, saveDevice} from 'services/records/devices';
+import {saveRecord} from 'services/records/edits';
 import {readRecords} from 'services/records/reads';
-import {aDevice} from '../support/samples';
+import {aDevice, aReport} from '../support/samples';
 import {storage} from './phone/storage';
 import {
   launch,
@@ -178,6 +179,23 @@ test('case 3: typed readings survive Back and a killed app; an untouched form le
   await tap('Discard draft');
   await tap('Discard');
   await sees('No drafts');
+});
+
+test('typing on, after another phone completed the same draft, keeps both', async () => {
+  const {db, world} = await openForm();
+  typeReading('Check valve 1', '7.7');
+  await waitFor(async () =>
+    expect(await readRecords(db, 'report')).toHaveLength(1),
+  );
+  const [{id}] = await readRecords(db, 'report');
+  await saveRecord(db, 'report', aReport(world, {id}));
+  typeReading('Relief valve', '2.2');
+  await waitFor(async () =>
+    expect(await readRecords(db, 'report', 'ORDER BY status')).toMatchObject([
+      {id, status: 'complete'},
+      {status: 'draft', readings: {cv1: {value: 7.7}, relief: {value: 2.2}}},
+    ]),
+  );
 });
 
 test('a double tap on Complete makes one report', async () => {

@@ -160,6 +160,9 @@ test('8. a report is emailed to the customer and the authority', async ({
   smtp.refusing.add('backflow@water.example');
   await context.setOffline(false);
   await tester.sees('No such mailbox');
+  await tester.tap('Home');
+  await tester.open('1 needs attention');
+  await tester.tap('Open');
   smtp.refusing.clear();
   await tester.tap('Retry');
   await tester.sees('Sent', {exact: true});

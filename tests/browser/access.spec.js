@@ -5,7 +5,7 @@ import {daysAway} from './tester.js';
 const LONG_NAME =
   'Harbor Laundry and Commercial Linen Services of Eastport, Incorporated';
 
-/** Visible controls under 48 points, and text or controls that run off the side. */
+/** Visible controls under 48 points, words that break, and whatever runs off the side. */
 function layoutFaults() {
   const front = document.querySelector('[role=dialog]') ?? document.body;
   const boxes = selector =>
@@ -15,10 +15,24 @@ function layoutFaults() {
         box: element.getBoundingClientRect(),
       }))
       .filter(({box}) => box.width > 0);
+  const isSplit = (node, {0: word, index}) => {
+    const range = new Range();
+    range.setStart(node, index);
+    range.setEnd(node, index + word.length);
+    return new Set([...range.getClientRects()].map(box => box.top)).size > 1;
+  };
+  const splitWords = [...front.querySelectorAll('[dir=auto]')]
+    .flatMap(element => [...element.childNodes].filter(node => node.data))
+    .flatMap(node =>
+      [...node.data.matchAll(/\b[a-z]{2,10}\b/gi)].filter(word =>
+        isSplit(node, word),
+      ),
+    );
   const controls = boxes(
     'button, input, textarea, [role=button], [role=radio], [role=checkbox], [role=link]',
   );
   return [
+    ...splitWords.map(([word]) => `Split across lines: ${word}`),
     ...controls
       .filter(({box}) => Math.min(box.width, box.height) < 47.9)
       .map(({name}) => `Too small: ${name}`),

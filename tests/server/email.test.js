@@ -92,7 +92,7 @@ onBothDatabases('email', fresh => {
     const second = await serve(t, {...settings, ...server.smtp.settings});
     const {tester, report, request, mails} = await withReport(server);
     await queueSend(
-      server.db,
+      server.context,
       {...tester.account, verified: true},
       {...request, reportId: report.id},
     );
@@ -130,7 +130,9 @@ test('a send fails with its cause when the address is unconfirmed, or there is n
   });
   assert.match((await unconfirmed.send()).error, /Confirm your own address/);
   assert.deepEqual(unconfirmed.mails(), []);
-  const {status, error} = await (await withReport(await serve(t))).send();
+  const {status, error} = await (
+    await withReport(await serve(t), {verified: false})
+  ).send();
   assert.match(`${status}: ${error}`, /^failed: .*SMTP_URL/);
 });
 

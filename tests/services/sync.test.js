@@ -7,7 +7,7 @@ import {edit, saveRecord} from 'services/records/edits';
 import {readRecord, readRecords} from 'services/records/reads';
 import {removeRecord} from 'services/records/removal';
 import {queueEmail, readSends, retryEmail} from 'services/sync/outbox';
-import {dismissConflict, listSyncProblems} from 'services/sync/problems';
+import {dismissProblem, listSyncProblems} from 'services/sync/problems';
 import {readSyncCounts} from 'services/sync/unsent';
 import {startNewEpoch} from '../../server/sync/epoch.js';
 import {openPhone, storeWorld, versionsOn} from '../support/phone.js';
@@ -211,7 +211,7 @@ test('a report completed on two phones is kept twice, and the email goes with th
   );
   assert.notEqual(problem.record.frozen.number, first.frozen.number);
   assert.match(server.smtp.received[0].text, /7\.7 psi/);
-  await dismissConflict(b.db, problem.record.id);
+  await dismissProblem(b.db, problem);
   assert.deepEqual(await readSyncCounts(b.db), NOTHING_WAITS);
 });
 
@@ -253,6 +253,10 @@ test('Retry goes only to those who did not get it', async t => {
     (await readSends(a.db, report.id))[0].error,
     /^bad@b.example: 550 No such mailbox/,
   );
+  const [problem] = await listSyncProblems(a.db, {page: 0});
+  assert.equal(problem.kind, 'failedSend');
+  await dismissProblem(a.db, problem);
+  assert.deepEqual(await readSyncCounts(a.db), NOTHING_WAITS);
   server.smtp.refusing.clear();
   await retryEmail(a.db, request.id);
   await a.sync();

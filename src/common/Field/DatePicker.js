@@ -2,14 +2,13 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import Button, {Tap} from 'common/Button/Button';
-import {Wrap} from 'common/Layout/Layout';
 import {dayOf, noonOf} from 'domain/index';
 import strings from 'localization/strings';
 import {useState} from 'react';
 import {Keyboard, Platform} from 'react-native';
 import {colors} from 'theme/index';
+import Beside from './Beside';
 import DateFace, {dateText} from './DateFace';
-import styles from './styles';
 
 /** The system's calendar: a dialog on Android, and under the field on iOS. */
 export default function DatePicker({label, value, invalid, beside, onChange}) {
@@ -37,15 +36,11 @@ export default function DatePicker({label, value, invalid, beside, onChange}) {
 
   return (
     <>
-      <Wrap>
-        <Tap
-          aria-label={`${label}: ${dateText(value)}`}
-          style={styles.dateRoom}
-          onPress={open}>
+      <Beside button={beside}>
+        <Tap aria-label={`${label}: ${dateText(value)}`} onPress={open}>
           <DateFace value={value} invalid={invalid} />
         </Tap>
-        {beside}
-      </Wrap>
+      </Beside>
       {unfolded ? (
         <>
           <DateTimePicker

@@ -1,10 +1,8 @@
-import {Wrap} from 'common/Layout/Layout';
 import {isDay} from 'domain/index';
 import {useState} from 'react';
-import {View} from 'react-native';
 import {radius, space, type} from 'theme/index';
+import Beside from './Beside';
 import DateFace from './DateFace';
-import styles from './styles';
 
 const overlay = visible => ({
   position: 'absolute',
@@ -33,24 +31,21 @@ export default function DatePicker({label, value, invalid, beside, onChange}) {
   }
 
   return (
-    <Wrap>
-      <View style={styles.dateRoom}>
-        <DateFace value={value} invalid={invalid} />
-        <input
-          type="date"
-          min="1900-01-01"
-          max="2199-12-31"
-          aria-label={label}
-          aria-invalid={invalid}
-          value={typed ?? value ?? ''}
-          onFocus={() => setTyped(value ?? '')}
-          onBlur={() => setTyped(null)}
-          onClick={({target}) => target.showPicker()}
-          onChange={change}
-          style={overlay(typed !== null)}
-        />
-      </View>
-      {beside}
-    </Wrap>
+    <Beside button={beside}>
+      <DateFace value={value} invalid={invalid} />
+      <input
+        type="date"
+        min="1900-01-01"
+        max="2199-12-31"
+        aria-label={label}
+        aria-invalid={invalid}
+        value={typed ?? value ?? ''}
+        onFocus={() => setTyped(value ?? '')}
+        onBlur={() => setTyped(null)}
+        onClick={({target}) => target.showPicker()}
+        onChange={change}
+        style={overlay(typed !== null)}
+      />
+    </Beside>
   );
 }

@@ -78,7 +78,7 @@ export default function DropDown({
         role: 'button',
         'aria-label': chosen ? `${label}: ${chosen.label}` : label,
       }}
-      containerStyle={compact ? styles.compactDropDown : styles.dropDownRoom}
+      containerStyle={compact && styles.compactDropDown}
       style={[
         styles.dropDown,
         invalid && styles.invalid,

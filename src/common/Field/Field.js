@@ -1,8 +1,8 @@
 import Remark from 'common/Remark/Remark';
 import {useReveal} from 'common/Screen/Scroller';
 import {Small} from 'common/Text/Text';
-import {useImperativeHandle, useRef} from 'react';
-import {View} from 'react-native';
+import {useEffect, useImperativeHandle, useRef} from 'react';
+import {Keyboard, View} from 'react-native';
 import styles from './styles';
 
 /**
@@ -12,6 +12,15 @@ import styles from './styles';
 export function useAnchor(ref, input) {
   const scrollTo = useReveal();
   const anchor = useRef(null);
+  // The keyboard may have covered the field, or the remark under it.
+  useEffect(() => {
+    const shown = Keyboard.addListener('keyboardDidShow', () => {
+      if (input?.current?.isFocused()) {
+        scrollTo(anchor.current);
+      }
+    });
+    return () => shown.remove();
+  }, [scrollTo, input]);
   useImperativeHandle(ref, () => {
     const reveal = () => scrollTo(anchor.current);
     return {

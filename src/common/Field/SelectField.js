@@ -1,5 +1,5 @@
-import {Row} from 'common/Layout/Layout';
 import strings from 'localization/strings';
+import Beside from './Beside';
 import DropDown from './DropDown';
 import Field from './Field';
 
@@ -19,7 +19,7 @@ export default function SelectField({
 }) {
   return (
     <Field ref={ref} label={label} {...remark}>
-      <Row>
+      <Beside button={beside}>
         <DropDown
           label={label}
           options={optional && value ? [...options, NOT_SET] : options}
@@ -30,8 +30,7 @@ export default function SelectField({
             onChange(chosen === NOT_SET.value ? null : chosen)
           }
         />
-        {beside}
-      </Row>
+      </Beside>
     </Field>
   );
 }

@@ -1,6 +1,6 @@
-import {Row} from 'common/Layout/Layout';
 import {useRef} from 'react';
 import {TextInput} from 'react-native';
+import Beside from './Beside';
 import Field from './Field';
 import styles from './styles';
 
@@ -31,7 +31,7 @@ export default function TextField({
   const input = useRef(null);
   return (
     <Field ref={ref} input={input} label={label} {...remark}>
-      <Row>
+      <Beside button={beside}>
         <TextInput
           ref={input}
           aria-label={label}
@@ -48,8 +48,7 @@ export default function TextField({
             remark.error && styles.invalid,
           ]}
         />
-        {beside}
-      </Row>
+      </Beside>
     </Field>
   );
 }

@@ -5,11 +5,12 @@ const hairline = {borderBottomWidth: 1, borderBottomColor: colors.line};
 
 export default StyleSheet.create({
   field: {gap: space.xs},
+  control: {flexGrow: 1, flexShrink: 1},
   text: type.body,
   placeholder: {color: colors.placeholder},
   invalid: shapes.invalid,
   fixed: {backgroundColor: colors.ground, borderColor: colors.line},
-  input: {...shapes.input, ...type.body, flex: 1, minWidth: 0},
+  input: {...shapes.input, ...type.body},
   note: {
     minHeight: 96,
     paddingTop: space.m,
@@ -17,9 +18,7 @@ export default StyleSheet.create({
     textAlignVertical: 'top',
   },
   date: {...shapes.input, ...shapes.row},
-  dateRoom: {flexGrow: 1, maxWidth: '100%'},
   dropDown: {...shapes.input, paddingVertical: space.xs},
-  dropDownRoom: {flex: 1, width: 'auto'},
   compactDropDown: {width: 52},
   loneArrow: {marginLeft: 0},
   options: {...shapes.column, flex: 1, backgroundColor: colors.surface},

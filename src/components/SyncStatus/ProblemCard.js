@@ -8,7 +8,7 @@ import {formatDevice, formatGauge, joinParts} from 'domain/index';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-import {dismissConflict} from 'services/sync/problems';
+import {dismissProblem} from 'services/sync/problems';
 
 const words = strings.sync;
 
@@ -37,23 +37,23 @@ const PLACES = {
   ],
 };
 
-export default function ProblemCard({type, record, problem, refused}) {
+export default function ProblemCard({type, record, problem, kind}) {
   const navigation = useNavigation();
   const write = useWrite();
   const [name, ...screen] = PLACES[type](record);
   return (
     <Card title={joinParts([words.types[type], name], ': ')}>
       <Notice tone="caution" text={problem} />
-      <Small>{refused ? words.refusedHelp : words.conflictHelp}</Small>
+      <Small>{words.help[kind]}</Small>
       <Share>
         <Button
           label={words.open}
           onPress={() => navigation.navigate(...screen)}
         />
-        {!refused && (
+        {kind !== 'refused' && (
           <Button
             label={words.dismiss}
-            onPress={() => write(dismissConflict, record.id)}
+            onPress={() => write(dismissProblem, {kind, record})}
           />
         )}
       </Share>

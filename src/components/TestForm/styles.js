@@ -21,5 +21,5 @@ export default StyleSheet.create({
   shrink: {flexShrink: 1},
   actions: {alignItems: 'stretch'},
   saveDraft: {flex: 1},
-  complete: {flexGrow: 0.8},
+  complete: {minWidth: '55%'},
 });

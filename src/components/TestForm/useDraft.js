@@ -1,5 +1,8 @@
+import {withId} from 'domain/index';
 import {useDatabase} from 'hooks/useDatabase';
 import {useCallback, useRef, useState} from 'react';
+import {newId} from 'services/ids';
+import {LockedError} from 'services/records/edits';
 import {saveDraft} from 'services/records/testing';
 
 /**
@@ -15,14 +18,28 @@ export function useDraft(start) {
   const writes = useRef(Promise.resolve());
   const closed = useRef(false);
 
+  const store = useCallback(async () => {
+    const wanted = latest.current;
+    try {
+      await saveDraft(db, wanted);
+      stored.current = wanted;
+    } catch (error) {
+      if (!(error instanceof LockedError)) {
+        throw error;
+      }
+      // Another phone has completed it meanwhile. What is typed here becomes a draft of its own.
+      latest.current = withId(latest.current, newId());
+      setDraft(latest.current);
+      await store();
+    }
+  }, [db]);
+
   /** Resolves with whether the latest edit is stored. */
   const save = useCallback(() => {
     writes.current = writes.current.then(async () => {
-      const wanted = latest.current;
       try {
-        if (wanted !== stored.current && !closed.current) {
-          await saveDraft(db, wanted);
-          stored.current = wanted;
+        if (latest.current !== stored.current && !closed.current) {
+          await store();
         }
         setFailure(null);
         return true;
@@ -32,7 +49,7 @@ export function useDraft(start) {
       }
     });
     return writes.current;
-  }, [db]);
+  }, [store]);
 
   /** Takes a function from the draft to the edited one, or the fields to set. */
   const edit = useCallback(

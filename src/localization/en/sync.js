@@ -16,10 +16,14 @@ export default {
       'Everything is saved on this phone first, and goes to the server whenever there is a connection.',
     now: 'Sync now',
     needsAttention: 'Needs attention',
-    refusedHelp:
-      'The server refused it. It is safe on this phone, and is sent again with every sync. Open it to put it right.',
-    conflictHelp:
-      'Both are kept. This one is yours, under a new number: compare them, and correct or discard one if need be.',
+    help: {
+      refused:
+        'The server refused it. It is safe on this phone, and is sent again with every sync. Open it to put it right.',
+      conflict:
+        'Both are kept. This one is yours, under a new number: compare them, and correct or discard one if need be.',
+      failedSend:
+        'It has not reached everyone. Open the report to retry, or to send it to another address.',
+    },
     open: 'Open',
     dismiss: 'Dismiss',
     unsentAtSignOut: count =>
@@ -53,8 +57,8 @@ export default {
       `${addresses} got it already. Retry goes to the others.`,
     unverified: 'Confirm your email address',
     unverifiedText: address =>
-      `To send email, open the link that was mailed to ${address}.`,
-    sendLink: 'Send the link again',
+      `Email can be sent once you have opened a link mailed to ${address}.`,
+    sendLink: 'Mail me the link',
     linkSent: 'The link is on its way.',
   },
 };

@@ -23,6 +23,7 @@ const MIGRATIONS = [
       id TEXT NOT NULL, type TEXT NOT NULL, changeId TEXT NOT NULL,
       position INTEGER NOT NULL, problem TEXT, PRIMARY KEY (id, type)) WITHOUT ROWID`,
     'CREATE INDEX unsent_order ON unsent (position, id)',
+    'CREATE TABLE dismissedSends (changeId TEXT PRIMARY KEY NOT NULL)',
     'CREATE TABLE conflicts (reportId TEXT PRIMARY KEY NOT NULL, message TEXT NOT NULL)',
     recordTable('testers'),
     recordTable('passRules'),

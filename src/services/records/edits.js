@@ -11,6 +11,8 @@ import {readLink} from 'services/sync/link';
 import {queueStatements} from 'services/sync/unsent';
 import {readVersions, versionStatements} from './versions';
 
+export class LockedError extends Error {}
+
 function checked(type, record) {
   const {data, error} = RECORD_TYPES[type].schema.safeParse(record);
   if (error) {
@@ -37,7 +39,7 @@ async function editStatements(db, edits) {
   const versions = edits.map(({type, record, deleted = false}) => {
     const previous = stored.get(keyOf(type, record.id));
     if (previous && isLocked(type, previous.record)) {
-      throw new Error(strings.report.locked);
+      throw new LockedError(strings.report.locked);
     }
     const updatedAt = Math.max(now, (previous?.updatedAt ?? 0) + 1);
     return {type, record: checked(type, record), updatedAt, changeId, deleted};

@@ -2,22 +2,34 @@ import {keyOf} from 'domain/index';
 import {pageClause} from 'services/database/sql';
 import {readVersions} from 'services/records/versions';
 
-/** A page of the records that need attention: `refused` by the server, or in conflict. */
+/** All that waits for the tester, each with its `kind` and its cause. */
+export const PROBLEMS = `
+  SELECT 'refused' AS kind, type, id, problem, position FROM unsent WHERE problem IS NOT NULL
+  UNION ALL SELECT 'conflict', 'report', reportId, message, -2 FROM conflicts
+  UNION ALL SELECT 'failedSend', 'emailSend', id, NULL, -1 FROM emailSends
+    WHERE status = 'failed' AND changeId NOT IN (SELECT changeId FROM dismissedSends)`;
+
 export async function listSyncProblems(db, {page}) {
-  const rows = await db.select(
-    `SELECT type, id, problem, 1 AS refused, position FROM unsent WHERE problem IS NOT NULL
-    UNION ALL SELECT 'report', reportId, message, 0, -1 FROM conflicts
-    ORDER BY 5, 2 ${pageClause(page)}`,
-  );
+  const rows = await db.select(`${PROBLEMS} ORDER BY 5, 3 ${pageClause(page)}`);
   const versions = await readVersions(db, rows);
-  return rows.map(({type, id, problem, refused}) => ({
-    id: `${keyOf(type, id)}/${refused}`,
-    type,
-    record: versions.get(keyOf(type, id)).record,
-    problem,
-    refused: Boolean(refused),
-  }));
+  return rows.map(({kind, type, id, problem}) => {
+    const {record} = versions.get(keyOf(type, id));
+    return {
+      id: `${kind}/${id}`,
+      kind,
+      type,
+      record,
+      problem: problem ?? record.error,
+    };
+  });
 }
 
-export const dismissConflict = (db, reportId) =>
-  db.batch([['DELETE FROM conflicts WHERE reportId = ?', [reportId]]]);
+const DISMISSALS = {
+  conflict: 'DELETE FROM conflicts WHERE reportId = ?',
+  failedSend:
+    'INSERT OR IGNORE INTO dismissedSends SELECT changeId FROM emailSends WHERE id = ?',
+};
+
+/** Takes a problem off the list, on this phone. A refused record cannot be dismissed. */
+export const dismissProblem = (db, {kind, record}) =>
+  db.batch([[DISMISSALS[kind], [record.id]]]);

@@ -1,6 +1,7 @@
 import {TYPE_NAMES} from 'domain/index';
 import {forAll, replaceRows} from 'services/database/sql';
 import {TABLES} from 'services/records/tables';
+import {PROBLEMS} from './problems';
 
 // The `unsent` table has a row for each record that the server has yet to take.
 // A row leaves only when the server answers for that very change.
@@ -53,7 +54,7 @@ export const requeueStatements = () =>
 export async function readSyncCounts(db) {
   const [counts] = await db.select(
     `SELECT (SELECT count(*) FROM unsent WHERE problem IS NULL) AS pending,
-      (SELECT count(*) FROM unsent WHERE problem IS NOT NULL) + (SELECT count(*) FROM conflicts) AS attention,
+      (SELECT count(*) FROM (${PROBLEMS})) AS attention,
       (SELECT count(*) FROM emailSends WHERE status = 'queued') AS sending`,
   );
   return counts;

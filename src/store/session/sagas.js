@@ -77,8 +77,14 @@ function* runSession(session, {dispatch, onDatabase}) {
 
 /** A cached session goes straight to Home: nothing here waits for the server. */
 export function* runSessions(context) {
-  let cached = yield* insistOn(readSecret, 'session');
+  let cached;
   let reason;
+  try {
+    cached = yield call(readSecret, 'session');
+  } catch (error) {
+    // A keychain entry can become unreadable for good. Signing in writes a new one.
+    reason = error.message;
+  }
   while (true) {
     const session = cached ?? (yield call(awaitSignIn, reason));
     cached = null;
