@@ -4,7 +4,7 @@ import {dayOf, noonOf, plusDays} from './dates.js';
 import {reminderDates} from './reminders.js';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
-export const MAX_PENDING_NOTICES = 50;
+const MAX_PENDING_NOTICES = 50;
 
 const NOTICE_HOUR = 8;
 

@@ -43,6 +43,7 @@ export const errors = {
   unverified:
     'Confirm your own address first, with the link that was mailed to you. Then retry.',
   noReport: 'The server has no such completed report.',
+  sendOfAnother: 'That id belongs to an email of another report.',
   lockedDeleted: 'A completed report cannot be deleted.',
   completedElsewhere: 'This report was completed on another phone.',
   wrongId: id => `id: has to be ${id}`,

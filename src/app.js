@@ -31,7 +31,9 @@ export default function App() {
     () =>
       db?.subscribe(({typing, unseen}) => {
         if (!unseen) {
-          queries.invalidateQueries({refetchType: typing ? 'none' : 'active'});
+          queries.invalidateQueries({
+            predicate: ({meta}) => !(typing && meta?.ignoresTyping),
+          });
         }
       }),
     [db, queries],

@@ -11,7 +11,7 @@ export const OVERRIDE_REASON_LENGTH = 10;
 export const OPPOSITE_RESULT = {pass: 'fail', fail: 'pass'};
 
 /** Why a typed pressure cannot be read, or null. */
-export function entryProblem(text, unit) {
+function entryProblem(text, unit) {
   if (!parsePressure(text, unit).error) {
     return null;
   }

@@ -7,7 +7,7 @@ import {sheetWords} from './wording.js';
 // Day and month order, and the unit of a bare size, belong to a whole column.
 // A cell is read both ways; one that makes sense only one way is evidence.
 
-export const DATE_COLUMNS = ['installDate', 'lastTest', 'nextDue'];
+const DATE_COLUMNS = ['installDate', 'lastTest', 'nextDue'];
 
 const sole = values => (values.length === 1 ? values[0] : null);
 

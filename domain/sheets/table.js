@@ -6,7 +6,7 @@ import {matchColumns} from './columns.js';
 import {sheetWords} from './wording.js';
 import {isWorkbook, readSheets} from './workbook.js';
 
-export const MAX_FILE_MB = 30;
+const MAX_FILE_MB = 30;
 export const MAX_ROWS = 60_000;
 
 const SEPARATORS = [',', ';', '\t', '|'];

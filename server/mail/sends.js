@@ -50,6 +50,9 @@ export const queueSend = ({db, mailer}, account, request) =>
       throw new Refusal(404, errors.noReport);
     }
     const previous = await readSend(store, request.id);
+    if (previous && previous.record.reportId !== request.reportId) {
+      throw new Refusal(400, errors.sendOfAnother);
+    }
     if (
       previous &&
       (previous.record.status !== 'failed' ||

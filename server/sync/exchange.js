@@ -4,7 +4,7 @@ import {checkChange} from './check.js';
 import {Ledger} from './ledger.js';
 import {mergeChanges} from './merge.js';
 
-export const PULL_SIZE = 1000;
+const PULL_SIZE = 1000;
 
 /** Checks pushed changes. It reads nothing, so it runs before the account is locked. */
 export function checkChanges(changes, accountId) {

@@ -40,7 +40,7 @@ test('permission is asked for once there is a due date, with the reason', async 
   expect(pending()).toEqual([]);
   await tap('Turn on reminders');
   await waitFor(() => expect(pending()).toHaveLength(3));
-  expect(screen.queryByText('Never miss a due date')).toBeNull();
+  expect(screen.queryByText('Never miss a due date')).not.toBeOnTheScreen();
   const name =
     Platform.OS === 'android' ? 'Tom &amp; &lt;Co&gt;' : 'Tom & <Co>';
   expect(pending()).toMatchObject([

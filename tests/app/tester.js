@@ -23,7 +23,7 @@ const ACCOUNT = {
 export const today = () => dayOf(new Date());
 export const monthsAway = months => plusMonths(today(), months);
 
-export const openAccountDatabase = () => openDatabase(ACCOUNT.id, openDriver);
+const openAccountDatabase = () => openDatabase(ACCOUNT.id, openDriver);
 
 /** A phone with no signal, a cached session and one of each record. */
 export async function signedInPhone(fields = {}) {

@@ -6,6 +6,7 @@ import {
   dayOf,
   describeReport,
   reportHtml,
+  withId,
 } from '../../domain/index.js';
 import {deliverNext} from '../../server/mail/delivery.js';
 import {queueSend} from '../../server/mail/sends.js';
@@ -134,6 +135,18 @@ test('a send fails with its cause when the address is unconfirmed, or there is n
     await withReport(await serve(t), {verified: false})
   ).send();
   assert.match(`${status}: ${error}`, /^failed: .*SMTP_URL/);
+});
+
+test('a send’s id cannot be turned to another report', async t => {
+  const {tester, report, request, send} = await withReport(await serve(t));
+  await send();
+  const other = withId(report, randomUUID());
+  await tester.push([aChange('report', other)]);
+  assert.equal(
+    (await tester.post(`/reports/${other.id}/email`, {...request, attempt: 2}))
+      .code,
+    400,
+  );
 });
 
 test('a draft cannot be mailed', async t => {

@@ -8,7 +8,7 @@ import {syncOnce} from 'services/sync/syncOnce';
 import {runAsOnAndroid} from './oldSqlite.js';
 import {aWorld, editsOf} from './samples.js';
 
-export const ACCOUNT_ID = '7b0e6d0a-3f5c-4a57-9a4e-0c1d2e3f4a5b';
+const ACCOUNT_ID = '7b0e6d0a-3f5c-4a57-9a4e-0c1d2e3f4a5b';
 
 /** The app's own database code on real SQLite. `db.sqlite` is the file itself. */
 export async function openPhoneDatabase(

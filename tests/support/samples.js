@@ -21,7 +21,7 @@ export const aCustomer = sample('customer', {
   name: 'Harbor Laundry',
   email: 'office@harbor.example',
 });
-export const anAuthority = sample('authority', {
+const anAuthority = sample('authority', {
   name: 'Eastport Water',
   reportEmail: 'backflow@water.example',
 });

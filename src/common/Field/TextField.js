@@ -5,7 +5,7 @@ import Field from './Field';
 import styles from './styles';
 
 /** The keyboard for each kind of text. */
-export const KEYBOARDS = {
+const KEYBOARDS = {
   name: {autoCapitalize: 'words', autoCorrect: false},
   sentence: {autoCapitalize: 'sentences'},
   note: {autoCapitalize: 'sentences', multiline: true},

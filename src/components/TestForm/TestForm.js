@@ -2,7 +2,7 @@ import UnitCard from 'common/RecordFields/UnitCard';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
 import {isReady, UnreadyScreen} from 'common/Screen/Unready';
-import {useRead} from 'hooks/useRead';
+import {useReadBesideDraft} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useEffect, useState} from 'react';
@@ -12,13 +12,13 @@ import TestEditor from './TestEditor';
 /** Finds the draft or its template, and asks for the unit before the first test. */
 export default function TestForm({navigation, route}) {
   const {reportId, deviceId = '', retestOf, corrects} = route.params;
-  const start = useRead(readTestStart, {
+  const start = useReadBesideDraft(readTestStart, {
     reportId,
     deviceId,
     retestOf,
     corrects,
   });
-  const current = useRead(readCurrent, deviceId);
+  const current = useReadBesideDraft(readCurrent, deviceId);
   // Once open, the editor holds the draft, and later reads do not disturb it.
   const [opened, setOpened] = useState(null);
   const report = start.data?.report;

@@ -80,7 +80,7 @@ export async function readTestStart(db, start) {
   return {report, stored: Boolean(stored), lastReport};
 }
 
-/** Runs on every keystroke, so the screen in front is not asked to read again. */
+/** Runs at every key, so it is marked as `typing` for those who would react too often. */
 export const saveDraft = (db, record) =>
   edit(db, () => [{type: 'report', record}], {typing: true});
 

@@ -35,7 +35,7 @@ const TYPING_MS = 20 * SECOND;
 const SETTLE_MS = 0.3 * SECOND;
 
 /** Doubles from 2 s to 5 min, spread so that phones do not all return at once. */
-export const backoffMs = failures =>
+const backoffMs = failures =>
   Math.min(300, 2 ** failures) * SECOND * (0.75 + Math.random() / 4);
 
 const isEdit = action => recordsChanged.match(action) && action.payload.edited;

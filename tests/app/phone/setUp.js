@@ -10,6 +10,10 @@ Object.assign(NativeModules, {
   SQLite: storage.native,
   NotifeeApiModule: notifications.native,
   RNInAppBrowser: system.browser,
+  RNCDatePicker: system.calendar,
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
 });
 global.XMLHttpRequest = PhoneRequest;
 

@@ -49,6 +49,11 @@ export const system = {
     },
   },
 
+  /** Android's date dialog, in which the tester accepts the day that it opens on. */
+  calendar: {
+    open: async ({value}) => ({action: 'dateSetAction', timestamp: value}),
+  },
+
   netInfo: {
     configure() {},
     addEventListener(listener) {
