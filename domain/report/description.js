@@ -121,6 +121,7 @@ export function describeReport(report, {replacedBy} = {}) {
   return {
     title: printed.title,
     number: number ?? printed.draft,
+    testDate: dayText(report.testDate),
     subject: `${formatDevice(header.device)} · ${header.customer.name}`,
     replaced: replacedBy ? printed.replacedBy(replacedBy.frozen.number) : null,
     result: report.result,

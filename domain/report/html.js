@@ -68,7 +68,7 @@ export function reportHtml(description, message) {
 <body>
 ${message && markup`<p class="message">${message}</p>`}
 <table role="presentation"><tr>
-<td><h1>${title}</h1><p>${printed.number}: <b>${number}</b></p></td>
+<td><h1>${title}</h1><p>${printed.number}: <b>${number}</b> · ${labels.testDate}: <b>${description.testDate}</b></p></td>
 <td class="result ${result}">${labels.result}: ${terms.results[result]}${description.overridden && markup`<small>${printed.byOverride}</small>`}</td>
 </tr></table>
 ${replaced && markup`<p class="caution">${replaced}</p>`}

@@ -35,6 +35,19 @@ test('a passing repeat RPZ test takes 10 taps or fewer from Home', async ({
   }
 });
 
+test('a reading tapped at the foot of the screen has its warning in view', async ({
+  tester,
+  page,
+}) => {
+  await tester.reachTestForm();
+  await tester
+    .reading('Check valve 1')
+    .evaluate(input => input.scrollIntoView({block: 'end'}));
+  await tester.reading('Check valve 1').tap();
+  await page.keyboard.type('4');
+  await expect(tester.text('Would fail')).toBeInViewport({ratio: 1});
+});
+
 for (const [type, readings] of Object.entries({
   'Double check': {'Check valve 1': '2.2', 'Check valve 2': '2.4'},
   PVB: {'Air inlet': '1.8', 'Check valve': '1.6'},

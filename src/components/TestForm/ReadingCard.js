@@ -141,6 +141,8 @@ function ReadingCard({
           maxLength={READING_LENGTH}
           value={reading.text}
           onChangeText={text => edit(draft => withReading(draft, field, text))}
+          // Brings the warning's place and the marks into view.
+          onFocus={() => ref.current.reveal()}
           onSubmitEditing={goOn}
           style={[styles.pressure, error && styles.invalid]}
         />
