@@ -24,7 +24,7 @@ function layoutFaults() {
   const splitWords = [...front.querySelectorAll('[dir=auto]')]
     .flatMap(element => [...element.childNodes].filter(node => node.data))
     .flatMap(node =>
-      [...node.data.matchAll(/\b[a-z]{2,10}\b/gi)].filter(word =>
+      [...node.data.matchAll(/(?<!\S)[a-z]{2,10}(?!\S)/gi)].filter(word =>
         isSplit(node, word),
       ),
     );

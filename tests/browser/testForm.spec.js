@@ -48,6 +48,22 @@ test('a reading tapped at the foot of the screen has its warning in view', async
   await expect(tester.text('Would fail')).toBeInViewport({ratio: 1});
 });
 
+test('a double tap on a mark does not mark the next valve', async ({
+  tester,
+  page,
+}) => {
+  await tester.reachTestForm({device: {type: 'Double check'}});
+  // So that a slow machine still makes the two taps one.
+  await page.clock.setFixedTime(Date.now());
+  await tester.reading('Check valve 1').fill('2.2');
+  await tester
+    .card('Check valve 1')
+    .getByRole('radio', {name: 'Closed tight'})
+    .dblclick({delay: 80});
+  await expect(tester.card('Check valve 1')).not.toBeInViewport({ratio: 0.5});
+  await expect(page.getByRole('radio', {checked: true})).toHaveCount(1);
+});
+
 for (const [type, readings] of Object.entries({
   'Double check': {'Check valve 1': '2.2', 'Check valve 2': '2.4'},
   PVB: {'Air inlet': '1.8', 'Check valve': '1.6'},

@@ -11,9 +11,10 @@ export const useReveal = () => useContext(RevealContext);
 export default function Scroller({children}) {
   const scroll = useRef(null);
   const content = useRef(null);
+  // At once, because a key pressed during an animated scroll stops it halfway.
   const reveal = useCallback(view => {
     view.measureLayout(content.current, (x, y) =>
-      scroll.current?.scrollTo({y: Math.max(0, y - space.s), animated: true}),
+      scroll.current?.scrollTo({y: Math.max(0, y - space.s), animated: false}),
     );
   }, []);
   return (

@@ -21,6 +21,8 @@ import styles from './styles';
 
 const words = strings.test;
 
+const DOUBLE_TAP_MS = 500;
+
 const MARKS = [
   {value: true, label: terms.seals.true, tone: 'pass'},
   {value: false, label: terms.seals.false, tone: 'fail'},
@@ -92,6 +94,7 @@ function ReadingCard({
   ...verdict
 }) {
   const input = useRef(null);
+  const arrivedAt = useRef(0);
   const anchor = useAnchor(ref, input);
   const name = terms.fields[field];
   const minimum = formatPressure(limit, unit);
@@ -104,7 +107,19 @@ function ReadingCard({
     next ? next.current.focus() : Keyboard.dismiss(),
   );
 
+  function bringIntoView() {
+    arrivedAt.current = Date.now();
+    ref.current.reveal();
+  }
+
   const mark = useLatest(closedTight => {
+    // Going on puts this card under the finger. The rest of a double tap is not meant for it.
+    if (
+      reading.text === '' &&
+      Math.abs(Date.now() - arrivedAt.current) < DOUBLE_TAP_MS
+    ) {
+      return;
+    }
     edit(draft => withMark(draft, field, closedTight));
     // Only a first, clean answer goes on: a warning has to stay in sight.
     const clean = !error && !verdict.unusuallyHigh && !verdict.notBelowCv1;
@@ -141,8 +156,7 @@ function ReadingCard({
           maxLength={READING_LENGTH}
           value={reading.text}
           onChangeText={text => edit(draft => withReading(draft, field, text))}
-          // Brings the warning's place and the marks into view.
-          onFocus={() => ref.current.reveal()}
+          onFocus={bringIntoView}
           onSubmitEditing={goOn}
           style={[styles.pressure, error && styles.invalid]}
         />
