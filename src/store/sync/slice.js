@@ -15,7 +15,12 @@ export const syncSlice = createSlice({
   initialState,
   reducers: {
     /** Carries the news of a database write; see `openDatabase`. */
-    recordsChanged() {},
+    recordsChanged({counts}, {payload: {edited}}) {
+      // The counts are read a moment later. Until then nothing may say "Synced".
+      if (edited) {
+        counts.pending ||= 1;
+      }
+    },
     syncRequested() {},
     countsRead(state, {payload}) {
       state.counts = payload;

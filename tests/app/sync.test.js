@@ -1,7 +1,27 @@
+import {waitFor} from '@testing-library/react-native';
+import {saveRecord} from 'services/records/edits';
 import {createStore} from 'store/index';
+import {selectSync} from 'store/sync/slice';
+import {aCustomer} from '../support/samples';
 import {PhoneRequest} from './phone/PhoneRequest';
 import {system} from './phone/system';
 import {signedInPhone} from './tester';
+
+test('an edit counts as pending from the instant that it is stored', async () => {
+  const {db: seeded} = await signedInPhone();
+  await seeded.batch([['DELETE FROM unsent', []]]);
+  const {store, start} = createStore();
+  const sync = () => selectSync(store.getState());
+  let db;
+  const stop = start(opened => (db = opened));
+  await waitFor(() => expect(sync().failure).toMatch(/cannot be reached/));
+  expect(sync().counts.pending).toBe(0);
+
+  await saveRecord(db, 'customer', aCustomer());
+  const {pending} = sync().counts;
+  stop();
+  expect(pending).toBe(1);
+});
 
 test('with no answer, sync backs off to five minutes, never gives up, and wakes for the network', async () => {
   await signedInPhone();
