@@ -45,7 +45,20 @@ export function relaunch() {
   launch();
 }
 
-export const sees = async text => (await screen.findAllByText(text))[0];
+/** The strings outside any Text. A browser draws them, and a phone cannot. */
+const strayText = nodes =>
+  nodes.flatMap(node => {
+    if (typeof node === 'string') {
+      return [node];
+    }
+    return node.type === 'Text' ? [] : strayText(node.children ?? []);
+  });
+
+export async function sees(text) {
+  const [found] = await screen.findAllByText(text);
+  expect(strayText([screen.toJSON()].flat())).toEqual([]);
+  return found;
+}
 
 export async function tap(name, {role = 'button', within = screen} = {}) {
   const controls = await within.findAllByRole(role, {name});

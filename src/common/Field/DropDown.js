@@ -75,7 +75,8 @@ export default function DropDown({
       disabled={disabled}
       placeholder={placeholder}
       props={{
-        role: 'button',
+        // On a phone, its TouchableOpacity drops `role`.
+        accessibilityRole: 'button',
         'aria-label': chosen ? `${label}: ${chosen.label}` : label,
       }}
       containerStyle={compact && styles.compactDropDown}

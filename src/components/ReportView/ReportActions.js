@@ -41,7 +41,6 @@ export function LockedActions({report: {id, deviceId}, current}) {
   const startTest = useStartTest({replace: true});
   return (
     <>
-      {' '}
       <Share>
         {!current.device.archived && (
           <Button
