@@ -15,7 +15,7 @@ const ALIASES = {
   email:
     'customer email, client email, contact email, email address, owner email',
   phone:
-    'customer phone, client phone, contact phone, telephone, tel, mobile, cell',
+    'customer phone, client phone, contact phone, contact number, telephone, tel, mobile, cell',
   billingAddress:
     'mailing address, postal address, customer address, billing address line 1',
   notes: 'client notes, notes, comments',
@@ -33,13 +33,13 @@ const ALIASES = {
   type: 'type of device, type of assembly',
   make: 'manufacturer, mfr, mfg, brand',
   model: '',
-  serial: 'sn, ser',
+  serial: 'serial, sn, ser',
   size: 'diameter, dn, pipe size, nominal size, line size',
   locationDesc:
     'location, location description, location of device, location of assembly',
   hazard: 'hazard, hazard level, degree of hazard, risk',
   installDate: 'installed, installed on, installation',
-  meterNo: 'water meter',
+  meterNo: 'meter, water meter',
   lastTest:
     'last tested, last tested on, of last test, tested, tested on, test',
   nextDue:
@@ -47,19 +47,25 @@ const ALIASES = {
   archived: '',
 };
 
-const IGNORED_WORDS =
-  /\b(device|assembly|backflow|number|num|no|nr|date|mm|in|inch|inches)\b/g;
+const IGNORED_WORDS = /\b(device|assembly|backflow|date|mm|in|inch|inches)\b/g;
 
-/** "Serial No.", "serial_number" and "AssemblySerial" all give "serial". */
+/** "Serial" and "Serial No." are one column; "Customer" and "Customer No." are not. */
+const NUMBERED = ['serial', 'meterNo', 'model', 'phone'];
+
+/** "Serial No.", "serial_number" and "AssemblySerial #" all give "serial#". */
 const keyOf = heading =>
   fold(heading.slice(0, 100).replace(/([a-z])([A-Z])/g, '$1 $2'))
     .replace(/\(.*?\)/g, '')
-    .replace(/[^a-z0-9]+/g, ' ')
+    .replace(/[^a-z0-9#]+/g, ' ')
+    .replace(/\b(number|num|no|nr)\b/g, '#')
     .replace(IGNORED_WORDS, '')
     .replace(/ /g, '');
 
 const keysOf = memoize(column =>
-  [headings[column], ...ALIASES[column].split(',')].map(keyOf).filter(Boolean),
+  [headings[column], ...ALIASES[column].split(',')]
+    .map(keyOf)
+    .filter(Boolean)
+    .flatMap(key => (NUMBERED.includes(column) ? [key, `${key}#`] : [key])),
 );
 
 /** The index of the cell that heads each column that a row of headings has. */

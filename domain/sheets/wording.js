@@ -39,6 +39,8 @@ export const sheetWords = {
   tooLarge: mb => `The file holds more than ${mb} MB. Split it into several.`,
   tooManyRows: max =>
     `The file has more than ${max} rows. Split it into several.`,
+  farCell: cell =>
+    `Cell ${cell} is past column ZZ or row 99,999. Clear it, or copy the table to a new workbook.`,
   notText: `The file is not UTF-8 text. ${SAVE_AS}`,
   notWorkbook: cause => `The workbook cannot be read (${cause}). ${SAVE_AS}`,
   openQuote: row =>

@@ -6,6 +6,7 @@ import {fileURLToPath} from 'node:url';
 import {zipSync} from 'fflate';
 import pick from 'lodash/pick.js';
 import {
+  matchColumns,
   MAX_ROWS,
   NOTHING_STORED,
   previewImport,
@@ -121,6 +122,10 @@ for (const [form, file] of Object.entries({
   'other headings': [
     'CLIENT NAME,site_address,Serial #,AssemblyType,DN,Date of last test',
     ...BODY,
+  ].join('\n'),
+  'numbering columns before the real ones': [
+    `Customer No.,Site #,Test Number,${HEAD.replace('Customer', 'Customer Name')}`,
+    ...BODY.map(row => `1041,2,3,${row}`),
   ].join('\n'),
   'no-break spaces and guarded text': CLEAN.replace('3 W', '3\u00a0W')
     .replace('00123', "'00123")
@@ -292,6 +297,51 @@ test('a workbook’s rows keep their numbers, and a rounded serial is a problem'
   );
 });
 
+test('a workbook’s cell reads as it shows: with its leading zeros, or as its error', async () => {
+  const {added, problems} = await preview(
+    workbookOf({
+      A: [
+        ['Customer', 'Type', 'Serial', 'Zip', 'Size', 'Next due'],
+        [
+          ...['Acme', 'RP', {number: 77, format: '"R&D-"0000'}],
+          ...[
+            {number: 2138, format: '00000'},
+            {number: 0.75, format: '0.0'},
+          ],
+        ],
+        ['Acme', 'RP', {number: 12345, format: '#,##0'}],
+        ['Acme', 'RP', 'S3', '', '', {error: '#N/A'}],
+      ],
+    }),
+  );
+  assert.deepEqual(
+    added.map(it => [it.serial, it.postcode, it.size]),
+    [
+      ['R&D-0077', '02138', 20],
+      ['12345', '', null],
+    ],
+  );
+  assert.match(
+    `${problems[0].row} ${problems[0].message}`,
+    /^4 Next due “#N\/A”/,
+  );
+});
+
+test('"number" in a heading tells a phone from a contact, and an id from a name', () => {
+  assert.deepEqual(
+    matchColumns([
+      'Contact No.',
+      'Contact',
+      'Client #',
+      'Meter',
+      'Model no',
+      'Ser. Nr',
+      'Phone 2',
+    ]),
+    {phone: 0, contactName: 1, meterNo: 3, model: 4, serial: 5},
+  );
+});
+
 for (const [why, file, message] of [
   ['Windows-1252', Buffer.from(CLEAN, 'latin1'), /not UTF-8.*CSV UTF-8/],
   ['UTF-16', Buffer.from(`\uFEFF${CLEAN}`, 'utf16le'), /not UTF-8/],
@@ -311,6 +361,11 @@ for (const [why, file, message] of [
     'too many rows',
     `${HEAD}\n${'a,b,c\n'.repeat(MAX_ROWS + 1)}`,
     /more than 60000 rows/,
+  ],
+  [
+    'a stray cell at the foot of a workbook',
+    workbookOf({A: [HEAD.split(','), ...Array(200_000).fill([]), ['x']]}),
+    /Cell A200002 is past/,
   ],
   ['too many bytes', Buffer.alloc(30e6 + 1), /more than 30 MB/],
 ]) {

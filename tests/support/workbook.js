@@ -3,10 +3,21 @@ import escape from 'lodash/escape.js';
 
 const SCHEMAS = 'http://schemas.openxmlformats.org';
 
+const FORMATS = ['00000', '"R&D-"0000', '0.0', '#,##0'];
+
+const STYLES = `<styleSheet><numFmts>${FORMATS.map((code, place) => `<numFmt numFmtId="${164 + place}" formatCode="${escape(code)}"/>`).join('')}</numFmts>
+<cellXfs><xf numFmtId="0"/><xf numFmtId="14"/>${FORMATS.map((code, place) => `<xf numFmtId="${164 + place}"/>`).join('')}</cellXfs></styleSheet>`;
+
 function cellXml(value, column, row) {
   const at = `r="${String.fromCharCode(65 + column)}${row}"`;
   if (value instanceof Date) {
     return `<c ${at} s="1"><v>${value / 864e5 + 25569}</v></c>`;
+  }
+  if (value?.error) {
+    return `<c ${at} t="e"><f>A0</f><v>${value.error}</v></c>`;
+  }
+  if (value?.format) {
+    return `<c ${at} s="${FORMATS.indexOf(value.format) + 2}"><v>${value.number}</v></c>`;
   }
   return typeof value === 'number'
     ? `<c ${at}><v>${value}</v></c>`
@@ -19,7 +30,10 @@ const rowXml = (cells, place) =>
     ? ''
     : `<row r="${place + 1}">${cells.map((cell, column) => cellXml(cell, column, place + 1)).join('')}</row>`;
 
-/** An .xlsx file from rows by sheet name. Cells are text, numbers or UTC dates. */
+/**
+ * An .xlsx file from rows by sheet name. A cell is text, a number, a UTC date,
+ * an `{error}`, or a `{number, format}` with one of `FORMATS`.
+ */
 export function workbookOf(sheets) {
   const names = Object.keys(sheets);
   const each = xmlOf =>
@@ -29,8 +43,7 @@ export function workbookOf(sheets) {
   const parts = {
     'xl/workbook.xml': `<workbook xmlns:r="${SCHEMAS}/officeDocument/2006/relationships"><sheets>${each((n, name) => `<sheet name="${name}" sheetId="${n}" r:id="r${n}"/>`)}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${each(n => relation(`r${n}`, 'worksheet', `worksheets/sheet${n}.xml`))}${relation('s', 'styles', 'styles.xml')}</Relationships>`,
-    'xl/styles.xml':
-      '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>',
+    'xl/styles.xml': STYLES,
   };
   names.forEach((name, place) => {
     parts[`xl/worksheets/sheet${place + 1}.xml`] =
