@@ -1,10 +1,8 @@
 import {fold} from '../search.js';
 import {inSlices} from '../slices.js';
+import {customerRegisterOf} from './customers.js';
+import {agree, fillIn, groupsOf, keyOf} from './grouping.js';
 import {sheetWords} from './wording.js';
-
-const keyOf = (...parts) => fold(parts.join(' |~| '));
-
-const agree = (one, other) => !one || !other || fold(one) === fold(other);
 
 const siteKey = site =>
   keyOf(site.customerId, site.address, site.city, site.label);
@@ -18,16 +16,6 @@ const deviceKey = device =>
     device.archived,
   );
 
-async function groupsOf(records, groupKey) {
-  const groups = new Map();
-  const add = record => {
-    const key = groupKey(record);
-    (groups.get(key) ?? groups.set(key, []).get(key)).push(record);
-  };
-  await inSlices(records, slice => slice.forEach(add));
-  return groups;
-}
-
 /** Finds the record that a row means, or makes one. Stored records are left as they are. */
 async function registerOf(stored, key, newId, findLike = () => undefined) {
   const known = await groupsOf(stored, key);
@@ -38,11 +26,8 @@ async function registerOf(stored, key, newId, findLike = () => undefined) {
     if (found) {
       return found;
     }
-    const record =
-      made.get(wanted) ??
-      made.set(wanted, {id: newId(), ...fields}).get(wanted);
-    // A customer's phone number may stand on only one of its rows.
-    Object.keys(fields).forEach(name => (record[name] ||= fields[name]));
+    const record = fillIn(made.get(wanted) ?? {id: newId()}, fields);
+    made.set(wanted, record);
     return record;
   }
   return {obtain, made};
@@ -50,7 +35,6 @@ async function registerOf(stored, key, newId, findLike = () => undefined) {
 
 /** Gives a function from an entry to its site, and the records that it makes. */
 async function placesOf(stored, newId) {
-  const byName = ({name}) => fold(name);
   const atAddress = site => keyOf(site.customerId, site.address || site.label);
   const storedSites = await groupsOf(stored.site, atAddress);
   const likeSite = site =>
@@ -58,8 +42,8 @@ async function placesOf(stored, newId) {
       .get(atAddress(site))
       ?.find(it => agree(it.label, site.label) && agree(it.city, site.city));
   const registers = {
-    authority: await registerOf(stored.authority, byName, newId),
-    customer: await registerOf(stored.customer, byName, newId),
+    authority: await registerOf(stored.authority, it => fold(it.name), newId),
+    customer: await customerRegisterOf(stored, newId),
     site: await registerOf(stored.site, siteKey, newId, likeSite),
   };
   function siteOf(entry) {
@@ -73,14 +57,17 @@ async function placesOf(stored, newId) {
       postcode,
       accessNotes,
     } = entry;
-    const customer = registers.customer.obtain({
-      name: entry.customer,
-      contactName,
-      email,
-      phone,
-      address: entry.billingAddress,
-      notes,
-    });
+    const customer = registers.customer.obtain(
+      {
+        name: entry.customer,
+        contactName,
+        email,
+        phone,
+        address: entry.billingAddress,
+        notes,
+      },
+      address,
+    );
     const authority =
       entry.authority &&
       registers.authority.obtain({
@@ -117,26 +104,27 @@ const deviceOf = (entry, site, today) => ({
 
 /**
  * Whether a row's device is stored already: at the same place, or anywhere
- * under the same customer, since an address can be spelled in many ways. A
+ * under the customer's name, since an address can be spelled in many ways. A
  * serial with no digit ("unknown") names no device, so it needs the same place.
  */
 async function storedTestOf(stored, rows) {
-  const customerIds = new Map(
-    stored.site.map(site => [site.id, site.customerId]),
+  const names = new Map(stored.customer.map(({id, name}) => [id, name]));
+  const namesBySite = new Map(
+    stored.site.map(site => [site.id, names.get(site.customerId)]),
   );
   const exact = await groupsOf(stored.device, deviceKey);
   const inFile = new Set(rows.map(({key}) => key));
   const unclaimed = await groupsOf(
     [...exact].flatMap(([key, devices]) => (inFile.has(key) ? [] : devices)),
-    device => keyOf(customerIds.get(device.siteId), device.serial),
+    device => keyOf(namesBySite.get(device.siteId), device.serial),
   );
-  return ({key, device, site}) => {
+  return ({key, device, entry}) => {
     if (exact.has(key)) {
       return true;
     }
     const alike =
       (/\d/.test(device.serial) &&
-        unclaimed.get(keyOf(site.customerId, device.serial))) ||
+        unclaimed.get(keyOf(entry.customer, device.serial))) ||
       [];
     const place = alike.findIndex(other => agree(other.make, device.make));
     return place >= 0 && Boolean(alike.splice(place, 1));

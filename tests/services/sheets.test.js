@@ -88,6 +88,72 @@ test('rows join the records that were entered by hand, and change none', async (
   );
 });
 
+test('namesakes whose details differ stay apart, also when imported again', async () => {
+  const db = await openPhoneDatabase();
+  const rows = [
+    'Customer,Email,Phone,Notes,Address,Serial,Type',
+    'John Smith,a@one.example,(617) 555-0100,Dog,1 Elm St,none,RP',
+    'JOHN SMITH,,555 0100,Pays late,2 Elm St,none,RP',
+    'John Smith,b@two.example,,,9 Oak Rd,none,RP',
+    'John Smith,,,,9 Oak Rd,B7,DC',
+  ];
+  const {records} = await importFile(db, rows.join('\n'));
+  const [first, second] = records.customer;
+  assert.deepEqual(
+    records.customer.map(({email, notes}) => [email, notes]),
+    [
+      ['a@one.example', 'Dog\nPays late'],
+      ['b@two.example', ''],
+    ],
+  );
+  assert.deepEqual(
+    records.site.map(site => site.customerId),
+    [first.id, first.id, second.id],
+  );
+
+  await saveRecord(db, 'customer', {...second, email: 'new@two.example'});
+  const again = await importFile(
+    db,
+    [
+      ...rows,
+      'John Smith,b@two.example,,,9 Oak Rd,B8,DC',
+      'John Smith,c@three.example,,,5 Bay Ln,C1,DC',
+    ].join('\n'),
+  );
+  assert.equal(again.alreadyThere, 4);
+  assert.equal(again.records.device[0].siteId, records.site[2].id);
+  assert.deepEqual(
+    again.records.customer.map(({email}) => email),
+    ['c@three.example'],
+  );
+});
+
+test('no contact detail of any row is lost, and a second import adds nothing', async () => {
+  const row = fc.tuple(
+    fc.constantFrom('Acme', 'ACME', 'Birch'),
+    fc.constantFrom('', 'a@x.example', 'b@x.example'),
+    fc.constantFrom('', '555 0100', '555 0101'),
+    fc.constantFrom('', '1 Elm St', '2 Elm St'),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.array(row, {minLength: 1}), async rows => {
+      const db = await openPhoneDatabase();
+      const file = csvOf([
+        ['Customer', 'Email', 'Phone', 'Address', 'Serial', 'Type'],
+        ...rows.map((cells, place) => [...cells, `S${place}`, 'RP']),
+      ]);
+      const {records} = await importFile(db, file);
+      for (const [place, [, email, phone]] of rows.entries()) {
+        const {customer} = await readDevice(db, records.device[place].id);
+        assert.ok(!email || customer.email === email);
+        assert.ok(!phone || customer.phone === phone);
+      }
+      assert.equal((await previewOf(db, file)).alreadyThere, rows.length);
+    }),
+    {...SEEDED, numRuns: 80},
+  );
+});
+
 test('the device export imports back whole, and no cell of it is a formula', async () => {
   const risky = [
     '=1+1',
