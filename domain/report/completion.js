@@ -24,6 +24,13 @@ const headerOf = ({
 });
 
 /**
+ * A correction's header with the customer, site, device and tester as they are
+ * now. The serial that the device replaced belongs to the report, and stays.
+ */
+export const currentHeaderOf = (header, current) =>
+  headerOf({...current, predecessor: {serial: header.device.replacedSerial}});
+
+/**
  * The header, gauge and limits that a draft is judged by: those it has frozen
  * already (a correction has), and otherwise the `current` records.
  */

@@ -1,4 +1,3 @@
-import omit from 'lodash/omit.js';
 import {parsePressure} from '../pressure.js';
 import {NOTE_LENGTH} from '../schemas/fields.js';
 import {BLANK_READING} from './drafts.js';
@@ -47,8 +46,7 @@ export const withRepair = (draft, repair) => ({
 export const withGauge = (draft, gaugeId) =>
   gaugeId === draft.gaugeId ? draft : {...draft, gaugeId, gaugeCertDate: null};
 
-/** Lets a correction take the customer, site, device and tester as they are now. */
-export const withCurrentHeader = draft => ({
+export const withHeader = (draft, header) => ({
   ...draft,
-  frozen: omit(draft.frozen, 'header'),
+  frozen: {...draft.frozen, header},
 });

@@ -89,6 +89,26 @@ test('a report, its email, its retest and its correction', async () => {
     ['Correct this report', /^Replaces report/],
   );
   expect(screen.getByText('Would fail: below 5.0 psi')).toBeOnTheScreen();
+  expect(screen.queryByText('Use today’s details')).not.toBeOnTheScreen();
+});
+
+test('a correction offers today’s details once they differ', async () => {
+  await openApp();
+  await follow(
+    ['Settings', 'Sample Tester'],
+    ['Edit your details', 'Licence expiry'],
+  );
+  await type('Licence number', 'BF-9');
+  await follow(
+    ['Save', 'BF-9'],
+    ['Back', 'Year ahead'],
+    ['Overdue: 1', 'RPZ · A4471'],
+    [/^RPZ · A4471/, 'Test history'],
+    [/\d{8}-/, 'Completed and locked'],
+    ['Correct this report', /Licence BF-20417/],
+    ['Use today’s details', /Licence BF-9/],
+  );
+  expect(screen.queryByText('Use today’s details')).not.toBeOnTheScreen();
 });
 
 test('Settings, and what it opens', async () => {

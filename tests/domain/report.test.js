@@ -124,7 +124,7 @@ test('the template’s gauge is the last report’s, or else the only or last us
 });
 
 test('a correction keeps the old header and limits, until today’s header is asked for', () => {
-  const report = aReport(world);
+  const report = aReport({...world, predecessor: {serial: 'OLD-1'}});
   const today = {
     ...world,
     customer: {...world.customer, name: 'New Owner'},
@@ -132,7 +132,14 @@ test('a correction keeps the old header and limits, until today’s header is as
   };
   const draft = domain.newCorrection({id: randomUUID(), report});
   const kept = completed(draft, today);
-  const refreshed = completed(domain.withCurrentHeader(draft), today);
+  const refreshed = completed(
+    domain.withHeader(
+      draft,
+      domain.currentHeaderOf(draft.frozen.header, today),
+    ),
+    today,
+  );
+  assert.equal(refreshed.frozen.header.device.replacedSerial, 'OLD-1');
   assert.deepEqual(
     [kept.frozen.header.customer.name, kept.result],
     ['Harbor Laundry', 'pass'],

@@ -83,12 +83,7 @@ export default function TestEditor({start, current}) {
         />
       }>
       <Scroller>
-        <TestHeader
-          basis={basis}
-          headerKept={Boolean(frozen.header)}
-          tester={current.tester}
-          edit={edit}
-        />
+        <TestHeader basis={basis} current={current} edit={edit} />
         <DateAndGauge {...form} gauges={current.gauges} />
         <Readings {...form} lastReport={start.lastReport} />
         <BelowTheFold>

@@ -3,15 +3,21 @@ import Card from 'common/Card/Card';
 import Notice from 'common/Notice/Notice';
 import TesterSheet from 'common/RecordFields/TesterSheet';
 import {Small, Strong} from 'common/Text/Text';
-import {formatAddress, joinParts, withCurrentHeader} from 'domain/index';
+import {
+  currentHeaderOf,
+  formatAddress,
+  joinParts,
+  withHeader,
+} from 'domain/index';
 import strings from 'localization/strings';
+import isEqual from 'lodash/isEqual';
 import {memo, useState} from 'react';
 import {View} from 'react-native';
 
 const words = strings.test;
 
 /** Who and what the test is of. Nothing here is typed again. */
-function TestHeader({basis, headerKept, tester, edit}) {
+function TestHeader({basis, current, edit}) {
   const [adding, setAdding] = useState(false);
   const {customer, site, device, tester: signer} = basis.header;
   const lines = [
@@ -25,7 +31,11 @@ function TestHeader({basis, headerKept, tester, edit}) {
       ' · ',
     ),
   ];
-  const unsigned = !headerKept && !(signer.name && signer.licenceNo);
+  const unsigned = ![signer, current.tester].some(
+    it => it.name && it.licenceNo,
+  );
+  // Only a correction's header can differ from today's.
+  const todays = currentHeaderOf(basis.header, current);
   return (
     <Card>
       <View>
@@ -50,16 +60,16 @@ function TestHeader({basis, headerKept, tester, edit}) {
       {basis.replacesNumber ? (
         <Notice text={words.corrects(basis.replacesNumber)} />
       ) : null}
-      {headerKept ? (
+      {!isEqual(todays, basis.header) ? (
         <Button
           kind="plain"
           icon="refresh"
           label={words.useCurrentHeader}
-          onPress={() => edit(withCurrentHeader)}
+          onPress={() => edit(draft => withHeader(draft, todays))}
         />
       ) : null}
       {adding ? (
-        <TesterSheet tester={tester} onClose={() => setAdding(false)} />
+        <TesterSheet tester={current.tester} onClose={() => setAdding(false)} />
       ) : null}
     </Card>
   );
