@@ -44,11 +44,6 @@ export function latestReportOf(reports) {
   );
 }
 
-export function nextDueOf(reports) {
-  const latest = latestReportOf(reports);
-  return latest && dueAfter(latest.testDate);
-}
-
 /**
  * What follows from a device's reports. A due date that was entered holds
  * until a test dated on or after the day of entry, or an older test that gives
@@ -67,3 +62,6 @@ export function standingOf({enteredDue}, reports) {
     lastResult: latest?.result ?? null,
   };
 }
+
+/** The due date that follows from reports alone. */
+export const nextDueOf = reports => standingOf({}, reports).nextDue;

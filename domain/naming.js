@@ -9,6 +9,8 @@ export const joinParts = (parts, separator = ', ') =>
 export const formatAddress = ({address, city, postcode}) =>
   joinParts([address, joinParts([city, postcode], ' ')]);
 
+export const formatSite = ({label, address}) => label || address;
+
 export const formatGauge = ({make, serial}) => joinParts([make, serial], ' · ');
 
 export const formatDevice = ({type, serial}) =>

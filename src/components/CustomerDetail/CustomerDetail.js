@@ -8,7 +8,7 @@ import {DuePill} from 'common/Pill/Pill';
 import Screen from 'common/Screen/Screen';
 import {isReady, UnreadyScreen} from 'common/Screen/Unready';
 import {Heading} from 'common/Text/Text';
-import {formatAddress, labels} from 'domain/index';
+import {formatAddress, formatSite, labels} from 'domain/index';
 import {usePages, useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
@@ -47,7 +47,7 @@ export default function CustomerDetail({navigation, route}) {
   const open = name => () => navigation.push(name, {customerId});
   const row = site => (
     <ListRow
-      title={site.label || site.address}
+      title={formatSite(site)}
       lines={[
         formatAddress(site.label ? site : {...site, address: ''}),
         strings.deviceCount(site.deviceCount),

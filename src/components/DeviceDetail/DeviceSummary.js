@@ -6,7 +6,7 @@ import ListRow from 'common/List/ListRow';
 import Notice from 'common/Notice/Notice';
 import {DuePill, ResultPill} from 'common/Pill/Pill';
 import {Heading} from 'common/Text/Text';
-import {describeDevice, formatAddress} from 'domain/index';
+import {describeDevice, formatAddress, formatSite} from 'domain/index';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
@@ -39,7 +39,7 @@ export default function DeviceSummary({device}) {
       )}
       <ListRow
         icon="map-marker-outline"
-        title={site.label || site.address}
+        title={formatSite(site)}
         lines={[formatAddress(site), site.accessNotes]}
         onPress={() => navigation.push(ROUTES.site, {siteId})}
       />

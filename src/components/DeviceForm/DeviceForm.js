@@ -5,7 +5,7 @@ import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import pick from 'lodash/pick';
 import {ROUTES} from 'navigation/routes';
-import {deviceSchema} from 'domain/index';
+import {deviceSchema, formatSite} from 'domain/index';
 import {newId} from 'services/ids';
 import {toast} from 'services/prompts';
 import {readDevice, saveDevice} from 'services/records/devices';
@@ -67,7 +67,7 @@ export default function DeviceForm({navigation, route}) {
   return (
     <FormScreen
       title={title}
-      subtitle={place.data.site.label || place.data.site.address}
+      subtitle={formatSite(place.data.site)}
       schema={deviceSchema}
       values={valuesFor(mode, siteId, source.data)}
       save={saveDevice}

@@ -6,7 +6,7 @@ import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
 import {isReady, UnreadyScreen} from 'common/Screen/Unready';
 import {Heading} from 'common/Text/Text';
-import {formatAddress, labels} from 'domain/index';
+import {formatAddress, formatSite, labels} from 'domain/index';
 import {usePages, useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
@@ -25,7 +25,7 @@ export default function SiteDetail({navigation, route}) {
   const header = (
     <>
       <Card
-        title={site.label || site.address}
+        title={formatSite(site)}
         aside={
           <Button
             kind="plain"

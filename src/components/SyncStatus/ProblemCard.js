@@ -4,7 +4,7 @@ import Card from 'common/Card/Card';
 import {Share} from 'common/Layout/Layout';
 import Notice from 'common/Notice/Notice';
 import {Small} from 'common/Text/Text';
-import {formatDevice, formatGauge, joinParts} from 'domain/index';
+import {formatDevice, formatGauge, formatSite, joinParts} from 'domain/index';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
@@ -19,7 +19,7 @@ const PLACES = {
   authority: ({name}) => [name, ROUTES.authorities],
   gauge: gauge => [formatGauge(gauge), ROUTES.gaugeForm, {gaugeId: gauge.id}],
   customer: ({id, name}) => [name, ROUTES.customer, {customerId: id}],
-  site: site => [site.label || site.address, ROUTES.site, {siteId: site.id}],
+  site: site => [formatSite(site), ROUTES.site, {siteId: site.id}],
   device: device => [
     formatDevice(device),
     ROUTES.device,

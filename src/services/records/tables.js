@@ -1,4 +1,10 @@
-import {calibrationDueOf, fold, formatAddress, nameKeyOf} from 'domain/index';
+import {
+  calibrationDueOf,
+  fold,
+  formatAddress,
+  formatSite,
+  nameKeyOf,
+} from 'domain/index';
 import pick from 'lodash/pick';
 
 /** A device's `dueKey` when it has no due date. It sorts after every date. */
@@ -46,7 +52,7 @@ export const TABLES = {
     columns: site => ({
       customerId: site.customerId,
       authorityId: site.authorityId,
-      sortKey: fold(site.label || site.address),
+      sortKey: fold(formatSite(site)),
       cityKey: searchText(site.city || '~', site.address),
       searchText: searchText(site.label, formatAddress(site)),
     }),
