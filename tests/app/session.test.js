@@ -1,10 +1,15 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {Linking, Platform} from 'react-native';
+import {openDatabase} from 'services/database/database';
+import {openDriver} from 'services/database/driver';
 import {serverAddress} from 'services/installation';
+import {saveRecord} from 'services/records/edits';
+import {aGauge} from '../support/samples';
 import {startServer} from '../support/serverProcess';
+import {notifications} from './phone/notifications';
 import {storage} from './phone/storage';
 import {system} from './phone/system';
-import {launch, relaunch, sees, tap, type} from './tester';
+import {launch, relaunch, sees, tap, today, type} from './tester';
 
 let server;
 
@@ -113,6 +118,27 @@ test('an expired token is refreshed; a refused one returns to Sign-in and keeps 
   expect(onServer('SELECT body FROM records')).toEqual([
     {body: expect.stringContaining('Unsynced')},
   ]);
+});
+
+test('reminders outlive a session, and are owed again once another account takes the phone', async () => {
+  notifications.allow();
+  await signUp();
+  const {account} = JSON.parse(stored().password);
+  const first = await openDatabase(account.id, openDriver);
+  const noted = () => first.select('SELECT day FROM notices');
+  await saveRecord(first, 'gauge', aGauge({lastCalibrated: today()}));
+  relaunch();
+  await waitFor(async () => expect(await noted()).toHaveLength(1));
+
+  onServer('DELETE FROM sessions');
+  system.setOnline(true);
+  await sees(/Your session has ended/);
+  expect(notifications.pending.size).toBe(1);
+
+  system.email = 'second@example.com';
+  await tap('Create account');
+  await waitFor(async () => expect(await noted()).toEqual([]));
+  expect(notifications.pending.size).toBe(0);
 });
 
 test('signing out says what is unsynced and keeps it, and another account neither sees nor sends it', async () => {

@@ -8,6 +8,9 @@ import {
   put,
   take,
 } from 'redux-saga/effects';
+import {openDatabase} from 'services/database/database';
+import {openDriver} from 'services/database/driver';
+import {readSecret, removeSecret, writeSecret} from 'services/keychain';
 import {notifier, watchNoticeTaps} from 'services/reminders/notifier';
 import {askPermission, readPermission} from 'services/reminders/permission';
 import {rebuildSchedule} from 'services/reminders/schedule';
@@ -40,6 +43,21 @@ function rebuildInTurn(db, options) {
 export const cancelReminders = db =>
   rebuildInTurn(db, {afresh: true, off: true});
 
+/** For a session that ended by itself: its due dates have not gone away. */
+export const leaveRemindersRunning = db => writeSecret('lapsed', db.accountId);
+
+/**
+ * A phone holds one account's notices. Those that another left running are
+ * cancelled in its own records, or it would later count them as given.
+ */
+async function takeOverNotices(db) {
+  const lapsed = await readSecret('lapsed');
+  if (lapsed && lapsed !== db.accountId) {
+    await cancelReminders(await openDatabase(lapsed, openDriver));
+  }
+  await removeSecret('lapsed');
+}
+
 export function* keepRemindersScheduled({db}) {
   yield fork(relay, emit =>
     watchNoticeTaps(opens => emit(noticeTapped(opens))),
@@ -57,6 +75,9 @@ export function* keepRemindersScheduled({db}) {
       }
       yield put(permissionRead(yield call(readPermission, db, notifier)));
       yield delay(SETTLE_MS);
+      if (afresh) {
+        yield call(takeOverNotices, db);
+      }
       yield call(rebuildInTurn, db, {afresh});
       afresh = false;
       yield put(scheduleSettled());

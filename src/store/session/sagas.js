@@ -6,7 +6,11 @@ import {openDatabase} from 'services/database/database';
 import {openDriver} from 'services/database/driver';
 import {installationId, serverAddress} from 'services/installation';
 import {readSecret, removeSecret, writeSecret} from 'services/keychain';
-import {cancelReminders, keepRemindersScheduled} from 'store/reminders/sagas';
+import {
+  cancelReminders,
+  keepRemindersScheduled,
+  leaveRemindersRunning,
+} from 'store/reminders/sagas';
 import {keepInSync} from 'store/sync/sagas';
 import {awaitSignIn} from './signingIn';
 import {
@@ -66,7 +70,7 @@ function* runSession(session, {dispatch, onDatabase}) {
   yield cancel(work);
   yield* insistOn(removeSecret, 'session');
   if (sessionRefused.match(ending)) {
-    // Its reminders stay scheduled: the due dates have not gone away.
+    yield* insistOn(leaveRemindersRunning, db);
     return strings.signIn.expired;
   }
   yield* insistOn(cancelReminders, db);
