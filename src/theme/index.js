@@ -63,6 +63,8 @@ export const shapes = {
     gap: space.s,
   },
   column: {width: '100%', maxWidth: 640, alignSelf: 'center'},
+  // As a flex box, a browser lays out all that scrolls twice at every change.
+  scrolling: Platform.select({web: {display: 'block'}, default: {}}),
   card: {
     backgroundColor: colors.surface,
     borderColor: colors.line,

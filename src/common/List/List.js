@@ -18,6 +18,7 @@ export default function List({pages, renderRow, header, empty, floating}) {
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header ? <Stack>{header}</Stack> : null}
       ListEmptyComponent={isReady(pages) ? empty : <Unready query={pages} />}
+      style={styles.scroller}
       contentContainerStyle={[styles.list, floating && styles.underFloating]}
     />
   );

@@ -2,7 +2,13 @@ import {StyleSheet} from 'react-native';
 import {radius, shapes, space} from 'theme/index';
 
 export default StyleSheet.create({
-  list: {...shapes.column, gap: space.s, padding: space.m},
+  scroller: shapes.scrolling,
+  list: {
+    ...shapes.column,
+    marginHorizontal: 'auto',
+    gap: space.s,
+    padding: space.m,
+  },
   underFloating: {paddingBottom: 120},
   card: {...shapes.card, ...shapes.row, gap: 0, padding: 0},
   row: {

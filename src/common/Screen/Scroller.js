@@ -18,7 +18,11 @@ export default function Scroller({children}) {
     );
   }, []);
   return (
-    <ScrollView ref={scroll} keyboardShouldPersistTaps="handled" tabIndex={0}>
+    <ScrollView
+      ref={scroll}
+      style={styles.scroller}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}>
       <View ref={content} collapsable={false} style={styles.content}>
         <RevealContext value={reveal}>{children}</RevealContext>
       </View>

@@ -16,6 +16,7 @@ export default StyleSheet.create({
   rootTitleRow: {paddingLeft: space.l},
   tools: {...shapes.column, gap: space.s, padding: space.m, paddingTop: 0},
   main: {flex: 1},
+  scroller: shapes.scrolling,
   content: {...shapes.column, gap: space.m, padding: space.m},
   footer: {...bar, borderTopWidth: 1},
   footerContent: {
