@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import {Platform} from 'react-native';
 import {scaled} from './textScale';
 
@@ -27,6 +28,9 @@ export const tones = {
   },
   accent: {color: colors.link, ground: colors.tint, icon: 'check'},
 };
+
+/** Text colours by `tone`: a state such as 'fail', or a colour's name such as 'muted'. */
+export const INKS = {...colors, ...mapValues(tones, 'color')};
 
 export const space = {xs: 4, s: 8, m: 12, l: 16, xl: 24};
 

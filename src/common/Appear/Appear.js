@@ -1,22 +1,19 @@
-import {useEffect} from 'react';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, {css, useReducedMotion} from 'react-native-reanimated';
+
+const styles = css.create({
+  appear: {
+    animationName: css.keyframes({
+      from: {opacity: 0.4, transform: [{translateY: -4}]},
+    }),
+    animationDuration: 160,
+  },
+});
 
 /**
  * Slides its content into the place that it already holds, so nothing around
  * it moves. Change its `key` to play it again.
  */
 export default function Appear({style, ...props}) {
-  const shown = useSharedValue(0);
-  useEffect(() => {
-    shown.value = withTiming(1, {duration: 160});
-  }, [shown]);
-  const motion = useAnimatedStyle(() => ({
-    opacity: 0.4 + 0.6 * shown.value,
-    transform: [{translateY: -4 * (1 - shown.value)}],
-  }));
-  return <Animated.View {...props} style={[style, motion]} />;
+  const still = useReducedMotion();
+  return <Animated.View {...props} style={[style, !still && styles.appear]} />;
 }

@@ -1,5 +1,5 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
-import {colorOf} from 'common/Text/Text';
+import {INKS} from 'theme/index';
 
 /** Always beside a word or inside a labelled control, so screen readers skip it. */
 export default function Icon({name, size = 24, tone = 'ink'}) {
@@ -7,7 +7,7 @@ export default function Icon({name, size = 24, tone = 'ink'}) {
     <MaterialDesignIcons
       name={name}
       size={size}
-      color={colorOf(tone)}
+      color={INKS[tone]}
       aria-hidden
     />
   );

@@ -1,19 +1,9 @@
 import {Text} from 'react-native';
-import {colors, tones} from 'theme/index';
-import styles from './styles';
-
-/** `tone` is a state such as 'fail', or a colour's name such as 'muted'. */
-export const colorOf = tone => tones[tone]?.color ?? colors[tone];
+import styles, {inks} from './styles';
 
 const named = (look, defaults) =>
   function NamedText({tone, style, ...props}) {
-    return (
-      <Text
-        {...defaults}
-        {...props}
-        style={[look, tone && {color: colorOf(tone)}, style]}
-      />
-    );
+    return <Text {...defaults} {...props} style={[look, inks[tone], style]} />;
   };
 
 export const Figure = named(styles.figure);

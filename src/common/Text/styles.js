@@ -1,8 +1,11 @@
+import mapValues from 'lodash/mapValues';
 import {StyleSheet} from 'react-native';
-import {colors, type} from 'theme/index';
+import {colors, INKS, type} from 'theme/index';
 
 // Text gives way in a row, so that a long name wraps and pushes nothing out.
 const wraps = {flexShrink: 1, minWidth: 0};
+
+export const inks = StyleSheet.create(mapValues(INKS, color => ({color})));
 
 export default StyleSheet.create({
   figure: type.figure,

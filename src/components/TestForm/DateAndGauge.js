@@ -14,20 +14,27 @@ import {
 } from 'domain/index';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
-import {memo, useState} from 'react';
+import {useState} from 'react';
 import {toast} from 'services/prompts';
 import {saveRecord} from 'services/records/edits';
+import {problemOf, useFormPart} from './formState';
 import styles from './styles';
 
 const words = strings.test;
 
-// Each field is memoised on plain values, so typing a reading redraws none of them.
+const useField = name =>
+  useFormPart(state => ({
+    value: state.draft[name],
+    error: problemOf(state, name, state.draft[name]),
+  }));
 
-const TestDate = memo(function TestDate({edit, ...props}) {
+function TestDate({ref, edit}) {
+  const field = useField('testDate');
   const set = testDate => edit({testDate});
   return (
     <DateField
-      {...props}
+      ref={ref}
+      {...field}
       label={labels.testDate}
       reserve={1}
       onChange={set}
@@ -36,14 +43,14 @@ const TestDate = memo(function TestDate({edit, ...props}) {
       }
     />
   );
-});
+}
 
-const GaugeChoice = memo(function GaugeChoice({
-  gauges,
-  chosen,
-  edit,
-  ...props
-}) {
+function GaugeChoice({ref, edit}) {
+  const field = useField('gaugeId');
+  const [gauges, chosen] = useFormPart(({current, basis}) => [
+    current.gauges,
+    basis.gauge,
+  ]);
   const [adding, setAdding] = useState(false);
   const choose = id => edit(draft => withGauge(draft, id));
   // The chosen gauge stays on offer, as the report has it, even once retired.
@@ -56,11 +63,11 @@ const GaugeChoice = memo(function GaugeChoice({
   return (
     <>
       <SelectField
-        {...props}
+        ref={ref}
+        {...field}
         label={labels.gauge}
         reserve={1}
         options={offered}
-        value={chosen?.id}
         onChange={choose}
         beside={
           <Button label={strings.addNew} onPress={() => setAdding(true)} />
@@ -76,15 +83,20 @@ const GaugeChoice = memo(function GaugeChoice({
       ) : null}
     </>
   );
-});
+}
 
-const CertDate = memo(function CertDate({gauge, lapsed, edit, ...props}) {
+function CertDate({ref, edit}) {
+  const field = useField('gaugeCertDate');
+  const {gauge, lapsed} = useFormPart(({draft, current, review}) => ({
+    gauge: current.gauges.find(({id}) => id === draft.gaugeId),
+    lapsed: review.warnings.includes('gaugeOutOfCalibration'),
+  }));
   const write = useWrite();
   const set = gaugeCertDate => edit({gaugeCertDate});
 
   async function updateGauge() {
     if (
-      await write(saveRecord, 'gauge', {...gauge, lastCalibrated: props.value})
+      await write(saveRecord, 'gauge', {...gauge, lastCalibrated: field.value})
     ) {
       toast(words.gaugeUpdated);
     }
@@ -93,7 +105,7 @@ const CertDate = memo(function CertDate({gauge, lapsed, edit, ...props}) {
   // One button in one place, so that confirming moves nothing below it.
   function offer() {
     const recorded = gauge.lastCalibrated;
-    if (props.value === recorded) {
+    if (field.value === recorded) {
       return {
         kind: 'settled',
         icon: 'check-circle',
@@ -101,7 +113,7 @@ const CertDate = memo(function CertDate({gauge, lapsed, edit, ...props}) {
         onPress: () => set(recorded),
       };
     }
-    return !props.error && props.value > recorded
+    return !field.error && field.value > recorded
       ? {icon: 'update', label: words.updateGauge, onPress: updateGauge}
       : {
           label: words.confirmCert(formatDay(recorded)),
@@ -111,42 +123,25 @@ const CertDate = memo(function CertDate({gauge, lapsed, edit, ...props}) {
 
   return (
     <DateField
-      {...props}
+      ref={ref}
+      {...field}
       label={labels.certDate}
       reserve={1}
       warnings={[
-        !props.error && lapsed && terms.warnings.gaugeOutOfCalibration,
+        !field.error && lapsed && terms.warnings.gaugeOutOfCalibration,
       ]}
       onChange={set}
       below={gauge && <Button {...offer()} />}
     />
   );
-});
+}
 
-export default function DateAndGauge({
-  draft,
-  basis,
-  review,
-  gauges,
-  edit,
-  problemOf,
-  anchorOf,
-}) {
-  const field = name => ({
-    ref: anchorOf(name),
-    error: problemOf(name, draft[name]),
-    edit,
-  });
+export default function DateAndGauge({edit, anchorOf}) {
   return (
     <Card style={styles.tight}>
-      <TestDate {...field('testDate')} value={draft.testDate} />
-      <GaugeChoice {...field('gaugeId')} gauges={gauges} chosen={basis.gauge} />
-      <CertDate
-        {...field('gaugeCertDate')}
-        value={draft.gaugeCertDate}
-        gauge={gauges.find(gauge => gauge.id === draft.gaugeId)}
-        lapsed={review.warnings.includes('gaugeOutOfCalibration')}
-      />
+      <TestDate ref={anchorOf('testDate')} edit={edit} />
+      <GaugeChoice ref={anchorOf('gaugeId')} edit={edit} />
+      <CertDate ref={anchorOf('gaugeCertDate')} edit={edit} />
     </Card>
   );
 }

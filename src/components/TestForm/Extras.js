@@ -13,8 +13,7 @@ import {
   withRepair,
 } from 'domain/index';
 import strings from 'localization/strings';
-import pick from 'lodash/pick';
-import {memo} from 'react';
+import {problemOf, useFormPart} from './formState';
 import styles from './styles';
 
 const words = strings.test;
@@ -24,10 +23,16 @@ const SHUT_OFF_MARKS = [
   {value: 'leaked', label: terms.marks.leaked, tone: 'caution'},
 ];
 
-function LinePressure({unit, edit, ...props}) {
+function LinePressure({ref, edit}) {
+  const {unit, ...typed} = useFormPart(state => ({
+    unit: state.draft.unit,
+    value: state.draft.linePressure.text,
+    error: problemOf(state, 'linePressure', true),
+  }));
   return (
     <TextField
-      {...props}
+      ref={ref}
+      {...typed}
       kind="decimal"
       label={strings.withUnit(labels.linePressure, unit)}
       maxLength={READING_LENGTH}
@@ -37,7 +42,8 @@ function LinePressure({unit, edit, ...props}) {
   );
 }
 
-function ShutOff({name, value, edit}) {
+function ShutOff({name, edit}) {
+  const value = useFormPart(({draft}) => draft[name]);
   const label = terms.shutOffs[name];
   return (
     <Field label={label}>
@@ -52,16 +58,27 @@ function ShutOff({name, value, edit}) {
   );
 }
 
-function Repairs({value, edit}) {
+function Repairs({edit}) {
   return (
-    <>
-      <TextField
-        kind="note"
-        label={labels.repairs}
-        maxLength={NOTE_LENGTH}
-        value={value}
-        onChange={repairs => edit({repairs})}
-      />
+    <TextField
+      kind="note"
+      label={labels.repairs}
+      maxLength={NOTE_LENGTH}
+      value={useFormPart(({draft}) => draft.repairs)}
+      onChange={repairs => edit({repairs})}
+    />
+  );
+}
+
+/** The fields that Complete does not need. */
+export default function Extras({edit, anchorOf}) {
+  return (
+    <Card title={words.optional} style={styles.close}>
+      <LinePressure ref={anchorOf('linePressure')} edit={edit} />
+      {SHUT_OFFS.map(name => (
+        <ShutOff key={name} name={name} edit={edit} />
+      ))}
+      <Repairs edit={edit} />
       <Wrap>
         {words.repairPicks.map(repair => (
           <Chip
@@ -72,44 +89,6 @@ function Repairs({value, edit}) {
           />
         ))}
       </Wrap>
-    </>
-  );
-}
-
-const Fields = memo(function Fields({
-  unit,
-  linePressure,
-  error,
-  anchor,
-  repairs,
-  edit,
-  ...shutOffs
-}) {
-  return (
-    <Card title={words.optional} style={styles.close}>
-      <LinePressure
-        ref={anchor}
-        value={linePressure.text}
-        unit={unit}
-        error={error}
-        edit={edit}
-      />
-      {SHUT_OFFS.map(name => (
-        <ShutOff key={name} name={name} value={shutOffs[name]} edit={edit} />
-      ))}
-      <Repairs value={repairs} edit={edit} />
     </Card>
-  );
-});
-
-/** The fields that Complete does not need. */
-export default function Extras({draft, edit, problemOf, anchorOf}) {
-  return (
-    <Fields
-      {...pick(draft, ['unit', 'linePressure', 'repairs', ...SHUT_OFFS])}
-      error={problemOf('linePressure', true)}
-      anchor={anchorOf('linePressure')}
-      edit={edit}
-    />
   );
 }

@@ -11,6 +11,7 @@ import {
 } from 'domain/index';
 import strings from 'localization/strings';
 import {memo, useDeferredValue} from 'react';
+import {problemOf, useFormPart} from './formState';
 
 const words = strings.test;
 
@@ -58,13 +59,17 @@ const Override = memo(function Override({
 });
 
 /** It is out of sight while a reading is typed, so the warning is drawn first. */
-export default function ResultCard({draft, review, edit, problemOf, anchorOf}) {
+export default function ResultCard({edit, anchorOf}) {
+  const {computed, ...override} = useFormPart(state => ({
+    computed: state.review.computedResult,
+    override: state.draft.override,
+    reason: state.draft.overrideReason,
+    error: problemOf(state, 'overrideReason', state.draft.overrideReason),
+  }));
   return (
     <Override
-      computed={useDeferredValue(review.computedResult)}
-      override={draft.override}
-      reason={draft.overrideReason}
-      error={problemOf('overrideReason', draft.overrideReason)}
+      {...override}
+      computed={useDeferredValue(computed)}
       anchor={anchorOf('overrideReason')}
       edit={edit}
     />

@@ -2,18 +2,19 @@ import Button from 'common/Button/Button';
 import BelowTheFold from 'common/Screen/BelowTheFold';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
-import {basisOf, dayOf, formatDevice, reviewReport} from 'domain/index';
-import {useLatest} from 'hooks/useLatest';
+import {FIELDS_BY_TYPE, formatDevice} from 'domain/index';
 import strings from 'localization/strings';
-import {memo, useMemo, useState} from 'react';
+import memoize from 'lodash/memoize';
+import {useLayoutEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
+import {Provider} from 'react-redux';
 import DateAndGauge from './DateAndGauge';
 import Extras from './Extras';
-import Readings from './Readings';
+import {createFormStore, FormContext, useFormPart} from './formState';
+import ReadingCard from './ReadingCard';
 import ResultCard from './ResultCard';
 import TestFooter from './TestFooter';
 import TestHeader from './TestHeader';
-import {useAnchors} from './useAnchors';
 import {useDraft} from './useDraft';
 import {useFinishing} from './useFinishing';
 
@@ -26,72 +27,80 @@ function titleOf({replacesId, retestOfId}) {
   return retestOfId ? words.titles.retest : words.titles.test;
 }
 
-const Discard = memo(function Discard({finish}) {
-  return (
+function Discard({start, onPress}) {
+  return useFormPart(({draft}) => start.stored || draft !== start.report) ? (
     <Button
       kind="danger"
       icon="trash-can-outline"
       label={words.discard}
-      onPress={() => finish('discard')}
+      onPress={onPress}
     />
-  );
-});
+  ) : null;
+}
 
-export default function TestEditor({start, current}) {
-  const drafting = useDraft(start);
-  const {draft, edit} = drafting;
-  const {frozen, unit, gaugeId} = draft;
-  const basis = useMemo(
-    () => basisOf({frozen, unit, gaugeId}, current),
-    [frozen, unit, gaugeId, current],
-  );
-  const review = reviewReport(draft, basis, dayOf(new Date()));
-  const finish = useFinishing({drafting, review, basis, current});
-  const anchorOf = useAnchors();
+function Editor({form, start}) {
+  const device = useFormPart(({basis}) => basis.header.device);
+  const drafting = useDraft(form, start);
+  const finish = useFinishing(form, drafting);
+  // Refs to the fields by name, so that the form can scroll to or focus one.
+  const [anchorOf] = useState(() => memoize(() => ({current: null})));
 
-  // What is missing is pointed out only after Complete; what is wrong, at once.
-  const [blocked, setBlocked] = useState(false);
-  const problemOf = (name, entered) =>
-    blocked || entered ? review.problems[name] : undefined;
-  const problems = Object.keys(review.problems);
-
-  const saveDraft = useLatest(() => finish('saveDraft'));
-  const complete = useLatest(() => {
-    if (problems.length === 0) {
+  function complete() {
+    const [problem] = Object.keys(form.getState().review.problems);
+    if (problem) {
+      form.set({blocked: true});
+      Keyboard.dismiss();
+      anchorOf(problem.replace(/Mark$/, '')).current?.reveal();
+    } else {
       finish('complete');
-      return;
     }
-    setBlocked(true);
-    Keyboard.dismiss();
-    anchorOf(problems[0].replace(/Mark$/, '')).current?.reveal();
-  });
+  }
 
-  const form = {draft, basis, review, edit, problemOf, anchorOf};
+  const controls = {edit: drafting.edit, anchorOf};
+  const fields = FIELDS_BY_TYPE[device.type];
   return (
     <Screen
-      title={titleOf(draft)}
-      subtitle={formatDevice(basis.header.device)}
+      title={titleOf(start.report)}
+      subtitle={formatDevice(device)}
       footer={
         <TestFooter
-          result={review.result}
-          overridden={review.result !== review.computedResult}
-          toFix={blocked ? problems.length : 0}
           failure={drafting.failure}
           onRetry={drafting.save}
-          onSaveDraft={saveDraft}
+          onSaveDraft={() => finish('saveDraft')}
           onComplete={complete}
         />
       }>
       <Scroller>
-        <TestHeader basis={basis} current={current} edit={edit} />
-        <DateAndGauge {...form} gauges={current.gauges} />
-        <Readings {...form} lastReport={start.lastReport} />
+        <TestHeader edit={drafting.edit} />
+        <DateAndGauge {...controls} />
+        {fields.map((field, place) => (
+          <ReadingCard
+            key={field}
+            ref={anchorOf(field)}
+            next={fields[place + 1] && anchorOf(fields[place + 1])}
+            field={field}
+            lastReport={start.lastReport}
+            edit={drafting.edit}
+          />
+        ))}
         <BelowTheFold>
-          <Extras {...form} />
-          <ResultCard {...form} />
-          {drafting.touched ? <Discard finish={finish} /> : null}
+          <Extras {...controls} />
+          <ResultCard {...controls} />
+          <Discard start={start} onPress={() => finish('discard')} />
         </BelowTheFold>
       </Scroller>
     </Screen>
+  );
+}
+
+export default function TestEditor({start, current}) {
+  const [form] = useState(() => createFormStore(start.report, current));
+  useLayoutEffect(() => {
+    form.set({current});
+  }, [form, current]);
+  return (
+    <Provider store={form} context={FormContext}>
+      <Editor form={form} start={start} />
+    </Provider>
   );
 }

@@ -6,39 +6,51 @@ import Pill, {resultLook} from 'common/Pill/Pill';
 import {Strong} from 'common/Text/Text';
 import {joinParts, terms} from 'domain/index';
 import strings from 'localization/strings';
-import {memo} from 'react';
+import {memo, useDeferredValue} from 'react';
+import {useFormPart} from './formState';
 import styles from './styles';
 
 const words = strings.test;
 
-const Actions = memo(function Actions({onSaveDraft, onComplete}) {
+const OutcomeLine = memo(function OutcomeLine({result, overridden, toFix}) {
+  const {tone, icon} = resultLook(result);
   return (
-    <Row style={styles.actions}>
-      <Button
-        label={words.saveDraft}
-        style={styles.saveDraft}
-        onPress={onSaveDraft}
-      />
-      <Button
-        kind="filled"
-        label={words.complete}
-        style={styles.complete}
-        onPress={onComplete}
-      />
-    </Row>
+    <Wrap aria-live="polite" style={styles.outcome}>
+      <Row style={styles.shrink}>
+        <Icon name={icon} size={22} tone={tone} />
+        <Strong tone={tone}>
+          {joinParts(
+            [
+              words.result(terms.results[result]),
+              overridden && words.overridden,
+            ],
+            ' ',
+          )}
+        </Strong>
+      </Row>
+      {toFix > 0 ? (
+        <Pill tone="fail" icon="alert-circle" label={words.toFix(toFix)} />
+      ) : null}
+    </Wrap>
   );
 });
 
+/** The warning under the finger is drawn first, and this just after. */
+function Outcome() {
+  const outcome = useFormPart(({review, blocked}) => ({
+    result: review.result,
+    overridden: review.result !== review.computedResult,
+    toFix: blocked ? Object.keys(review.problems).length : 0,
+  }));
+  return <OutcomeLine {...useDeferredValue(outcome)} />;
+}
+
 export default function TestFooter({
-  result,
-  overridden,
-  toFix,
   failure,
   onRetry,
   onSaveDraft,
   onComplete,
 }) {
-  const {tone, icon} = resultLook(result);
   return (
     <>
       {failure ? (
@@ -46,24 +58,20 @@ export default function TestFooter({
           <Button label={strings.retry} onPress={onRetry} />
         </Notice>
       ) : null}
-      <Wrap aria-live="polite" style={styles.outcome}>
-        <Row style={styles.shrink}>
-          <Icon name={icon} size={22} tone={tone} />
-          <Strong tone={tone}>
-            {joinParts(
-              [
-                words.result(terms.results[result]),
-                overridden && words.overridden,
-              ],
-              ' ',
-            )}
-          </Strong>
-        </Row>
-        {toFix > 0 ? (
-          <Pill tone="fail" icon="alert-circle" label={words.toFix(toFix)} />
-        ) : null}
-      </Wrap>
-      <Actions onSaveDraft={onSaveDraft} onComplete={onComplete} />
+      <Outcome />
+      <Row style={styles.actions}>
+        <Button
+          label={words.saveDraft}
+          style={styles.saveDraft}
+          onPress={onSaveDraft}
+        />
+        <Button
+          kind="filled"
+          label={words.complete}
+          style={styles.complete}
+          onPress={onComplete}
+        />
+      </Row>
     </>
   );
 }

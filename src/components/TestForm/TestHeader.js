@@ -11,13 +11,15 @@ import {
 } from 'domain/index';
 import strings from 'localization/strings';
 import isEqual from 'lodash/isEqual';
-import {memo, useState} from 'react';
+import {useState} from 'react';
 import {View} from 'react-native';
+import {useFormPart} from './formState';
 
 const words = strings.test;
 
 /** Who and what the test is of. Nothing here is typed again. */
-function TestHeader({basis, current, edit}) {
+export default function TestHeader({edit}) {
+  const [basis, current] = useFormPart(state => [state.basis, state.current]);
   const [adding, setAdding] = useState(false);
   const {customer, site, device, tester: signer} = basis.header;
   const lines = [
@@ -74,5 +76,3 @@ function TestHeader({basis, current, edit}) {
     </Card>
   );
 }
-
-export default memo(TestHeader);

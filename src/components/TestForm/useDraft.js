@@ -1,4 +1,4 @@
-import {withId} from 'domain/index';
+import {breathe, withId} from 'domain/index';
 import {useDatabase} from 'hooks/useDatabase';
 import {useCallback, useRef, useState} from 'react';
 import {newId} from 'services/ids';
@@ -6,62 +6,61 @@ import {LockedError} from 'services/records/edits';
 import {saveDraft} from 'services/records/testing';
 
 /**
- * Holds a draft and stores every edit at once. Edits that come while a write
+ * Edits the form's draft, and stores every edit. Edits that come while a write
  * is under way go together in the next one. An untouched draft is not stored.
  */
-export function useDraft(start) {
+export function useDraft(form, start) {
   const db = useDatabase();
-  const [draft, setDraft] = useState(start.report);
   const [failure, setFailure] = useState(null);
-  const latest = useRef(start.report);
   const stored = useRef(start.stored ? start.report : null);
   const writes = useRef(Promise.resolve());
   const closed = useRef(false);
 
   const store = useCallback(async () => {
-    const wanted = latest.current;
+    const {draft} = form.getState();
+    if (draft === stored.current || closed.current) {
+      return;
+    }
     try {
-      await saveDraft(db, wanted);
-      stored.current = wanted;
+      await saveDraft(db, draft);
+      stored.current = draft;
     } catch (error) {
       if (!(error instanceof LockedError)) {
         throw error;
       }
       // Another phone has completed it meanwhile. What is typed here becomes a draft of its own.
-      latest.current = withId(latest.current, newId());
-      setDraft(latest.current);
+      form.set({draft: withId(form.getState().draft, newId())});
       await store();
     }
-  }, [db]);
+  }, [db, form]);
 
-  /** Resolves with whether the latest edit is stored. */
+  /** Resolves with whether the latest edit is stored. The screen is drawn first. */
   const save = useCallback(() => {
-    writes.current = writes.current.then(async () => {
-      try {
-        if (latest.current !== stored.current && !closed.current) {
-          await store();
-        }
-        setFailure(null);
-        return true;
-      } catch (error) {
-        setFailure(error.message);
-        return false;
-      }
-    });
+    writes.current = writes.current
+      .then(breathe)
+      .then(store)
+      .then(
+        () => null,
+        error => error.message,
+      )
+      .then(message => {
+        setFailure(message);
+        return message === null;
+      });
     return writes.current;
   }, [store]);
 
   /** Takes a function from the draft to the edited one, or the fields to set. */
   const edit = useCallback(
     change => {
-      latest.current =
-        typeof change === 'function'
-          ? change(latest.current)
-          : {...latest.current, ...change};
-      setDraft(latest.current);
+      const {draft} = form.getState();
+      form.set({
+        draft:
+          typeof change === 'function' ? change(draft) : {...draft, ...change},
+      });
       save();
     },
-    [save],
+    [form, save],
   );
 
   /** Runs the write that completes or discards the draft; no autosave follows it. */
@@ -72,7 +71,6 @@ export function useDraft(start) {
     return closed.current;
   }, []);
 
-  const touched = start.stored || draft !== start.report;
   const isClosed = () => closed.current;
-  return {draft, touched, failure, edit, save, finish, isClosed};
+  return {failure, edit, save, finish, isClosed};
 }

@@ -21,16 +21,17 @@ function doubtsOf({result, warnings}, {name, licenceNo}) {
 }
 
 /** The three ways out of the form: 'complete', 'saveDraft' and 'discard'. */
-export function useFinishing({drafting, review, basis, current}) {
-  const {draft, failure, save, finish} = drafting;
+export function useFinishing(form, {failure, save, finish, isClosed}) {
   const navigation = useNavigation();
   const write = useWrite();
   const leave = useLeaveGuard(Boolean(failure));
+  const draftId = () => form.getState().draft.id;
   const showReport = () =>
-    leave(() => navigation.replace(ROUTES.report, {reportId: draft.id}));
+    leave(() => navigation.replace(ROUTES.report, {reportId: draftId()}));
 
   const ways = {
     async complete() {
+      const {draft, current, review, basis} = form.getState();
       const points = doubtsOf(review, basis.header.tester);
       const agreed =
         points.length === 0 ||
@@ -50,11 +51,11 @@ export function useFinishing({drafting, review, basis, current}) {
     async discard() {
       if (
         (await confirm(strings.removal.confirm.report)) &&
-        (await finish(() => write(removeRecord, 'report', draft.id)))
+        (await finish(() => write(removeRecord, 'report', draftId())))
       ) {
         leave(navigation.goBack);
       }
     },
   };
-  return useOneAtATime(way => drafting.isClosed() || ways[way]());
+  return useOneAtATime(way => isClosed() || ways[way]());
 }
