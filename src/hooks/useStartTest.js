@@ -3,8 +3,9 @@ import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {newId} from 'services/ids';
 import {ask} from 'services/prompts';
-import {findDraft} from 'services/records/testing';
+import {findDraft, readCurrent, readTestStart} from 'services/records/testing';
 import {useOneAtATime} from './useOneAtATime';
+import {readAhead} from './useRead';
 import {useWrite} from './useWrite';
 
 /**
@@ -14,17 +15,23 @@ import {useWrite} from './useWrite';
 export function useStartTest({replace = false} = {}) {
   const navigation = useNavigation();
   const write = useWrite();
-  const open = params =>
+
+  async function open(db, params) {
+    await Promise.all([
+      readAhead(db, readTestStart, params),
+      readAhead(db, readCurrent, params.deviceId),
+    ]);
     navigation[replace ? 'replace' : 'navigate'](ROUTES.testForm, params);
+  }
 
   return useOneAtATime(start =>
     write(async db => {
       const draft = await findDraft(db, start.deviceId);
       const choice = draft ? await ask(strings.test.draftExists) : 'new';
       if (choice === 'new') {
-        open({...start, reportId: newId()});
+        await open(db, {...start, reportId: newId()});
       } else if (choice === 'draft') {
-        open({deviceId: start.deviceId, reportId: draft.id});
+        await open(db, {deviceId: start.deviceId, reportId: draft.id});
       }
     }),
   );

@@ -1,15 +1,27 @@
 import {Stack} from 'common/Layout/Layout';
 import Unready, {isReady} from 'common/Screen/Unready';
+import {useLatest} from 'hooks/useLatest';
+import {memo} from 'react';
 import {FlatList} from 'react-native';
 import styles from './styles';
 
-/** A virtualised list over `usePages`. `renderRow` gets an item and the one before it. */
+const Item = memo(function Item({render, item, previous}) {
+  return render(item, previous);
+});
+
+/**
+ * A virtualised list over `usePages`. `renderRow` gets an item and the one
+ * before it, and is called again only when one of them changes.
+ */
 export default function List({pages, renderRow, header, empty, floating}) {
   const items = isReady(pages) ? pages.data : [];
+  const render = useLatest(renderRow);
   return (
     <FlatList
       data={items}
-      renderItem={({item, index}) => renderRow(item, items[index - 1])}
+      renderItem={({item, index}) => (
+        <Item render={render} item={item} previous={items[index - 1]} />
+      )}
       keyExtractor={item => item.id}
       onEndReached={pages.readMore}
       onEndReachedThreshold={2}

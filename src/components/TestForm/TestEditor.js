@@ -5,7 +5,7 @@ import Scroller from 'common/Screen/Scroller';
 import {FIELDS_BY_TYPE, formatDevice} from 'domain/index';
 import strings from 'localization/strings';
 import memoize from 'lodash/memoize';
-import {useLayoutEffect, useState} from 'react';
+import {memo, useLayoutEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {Provider} from 'react-redux';
 import DateAndGauge from './DateAndGauge';
@@ -93,7 +93,7 @@ function Editor({form, start}) {
   );
 }
 
-export default function TestEditor({start, current}) {
+function TestEditor({start, current}) {
   const [form] = useState(() => createFormStore(start.report, current));
   useLayoutEffect(() => {
     form.set({current});
@@ -104,3 +104,5 @@ export default function TestEditor({start, current}) {
     </Provider>
   );
 }
+
+export default memo(TestEditor);

@@ -11,13 +11,8 @@ import TestEditor from './TestEditor';
 
 /** Finds the draft or its template, and asks for the unit before the first test. */
 export default function TestForm({navigation, route}) {
-  const {reportId, deviceId = '', retestOf, corrects} = route.params;
-  const start = useReadBesideDraft(readTestStart, {
-    reportId,
-    deviceId,
-    retestOf,
-    corrects,
-  });
+  const {reportId, deviceId = ''} = route.params;
+  const start = useReadBesideDraft(readTestStart, {...route.params, deviceId});
   const current = useReadBesideDraft(readCurrent, deviceId);
   // Once open, the editor holds the draft, and later reads do not disturb it.
   const [opened, setOpened] = useState(null);

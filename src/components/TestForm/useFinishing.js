@@ -1,12 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {terms} from 'domain/index';
+import {useDatabase} from 'hooks/useDatabase';
 import {useLeaveGuard} from 'hooks/useLeaveGuard';
 import {useOneAtATime} from 'hooks/useOneAtATime';
+import {readAhead} from 'hooks/useRead';
+import {useToday} from 'hooks/useToday';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {confirm} from 'services/prompts';
 import {removeRecord} from 'services/records/removal';
+import {readReportView} from 'services/records/reports';
 import {completeDraft} from 'services/records/testing';
 
 const words = strings.test;
@@ -23,11 +27,16 @@ function doubtsOf({result, warnings}, {name, licenceNo}) {
 /** The three ways out of the form: 'complete', 'saveDraft' and 'discard'. */
 export function useFinishing(form, {failure, save, finish, isClosed}) {
   const navigation = useNavigation();
+  const db = useDatabase();
+  const today = useToday();
   const write = useWrite();
   const leave = useLeaveGuard(Boolean(failure));
   const draftId = () => form.getState().draft.id;
-  const showReport = () =>
+
+  async function showReport() {
+    await readAhead(db, readReportView, draftId(), today);
     leave(() => navigation.replace(ROUTES.report, {reportId: draftId()}));
+  }
 
   const ways = {
     async complete() {
@@ -40,12 +49,12 @@ export function useFinishing(form, {failure, save, finish, isClosed}) {
         agreed &&
         (await finish(() => write(completeDraft, draft, current)))
       ) {
-        showReport();
+        await showReport();
       }
     },
     async saveDraft() {
       if (await save()) {
-        showReport();
+        await showReport();
       }
     },
     async discard() {

@@ -5,7 +5,6 @@ import {pageClause} from 'services/database/sql';
 import {edit} from './edits';
 import {readFirst, readRecord} from './reads';
 import {deviceSearch} from './search';
-import {readPlace} from './sites';
 import {NO_DUE_DATE} from './tables';
 
 /**
@@ -68,20 +67,22 @@ export const hasCompletedReport = async (db, deviceId) =>
     ]),
   );
 
-/** A listed device with its authority and whether it was ever tested, or null. */
-export async function readDevice(db, id) {
+export async function readListedDevice(db, id) {
   const [device] = await readListed(
     db,
     'SELECT id FROM devices WHERE id = ? AND deleted = 0',
     [id],
   );
-  return device
-    ? {
-        ...device,
-        ...(await readPlace(db, device.siteId)),
-        tested: await hasCompletedReport(db, id),
-      }
-    : null;
+  return device ?? null;
+}
+
+/** A listed device with whether it was ever tested, or null. */
+export async function readDevice(db, id) {
+  const [device, tested] = await Promise.all([
+    readListedDevice(db, id),
+    hasCompletedReport(db, id),
+  ]);
+  return device && {...device, tested};
 }
 
 /** Earlier makes, and the models of `make` (of any make when it is blank). */

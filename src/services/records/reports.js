@@ -1,6 +1,6 @@
 import {describeReport, previewReport} from 'domain/index';
 import {pageClause} from 'services/database/sql';
-import {readDevice, readListed} from './devices';
+import {readListed, readListedDevice} from './devices';
 import {bodyOf, readFirst, readRecord} from './reads';
 import {readCurrent, readLatestReport} from './testing';
 
@@ -34,47 +34,60 @@ export async function listDrafts(db, {page}) {
 }
 
 /** The soonest due device at the site that has had no test since this one's day. */
-async function readNextDevice(db, {testDate, deviceId}, siteId) {
+async function readNextDevice(db, {testDate, deviceId}) {
   const [device] = await readListed(
     db,
-    `SELECT id FROM devices d WHERE siteId = ? AND listed = 1 AND id != ? AND NOT EXISTS (
+    `SELECT id FROM devices d WHERE siteId = (SELECT siteId FROM devices WHERE id = ?)
+    AND listed = 1 AND id != ? AND NOT EXISTS (
       SELECT 1 FROM reports WHERE deviceId = d.id AND +status = 'complete' AND testDate >= ?)
     ORDER BY dueKey, id LIMIT 1`,
-    [siteId, deviceId, testDate],
+    [deviceId, deviceId, testDate],
   );
   return device ?? null;
 }
 
-/** All that the Report view shows and offers, or null. */
-export async function readReportView(db, id, today) {
-  const report = await readRecord(db, 'report', id);
-  const current = report && (await readCurrent(db, report.deviceId));
-  if (!current) {
-    return null;
-  }
-  if (report.status === 'draft') {
-    const description = describeReport(previewReport(report, current, today));
-    return {report, current, description};
-  }
+/** Where a completed report stands among its device's others, and what comes next. */
+async function readSequel(db, report, today) {
+  const {id, deviceId} = report;
   const [replacedBy, latest, device, nextDevice] = await Promise.all([
     readFirst(
       db,
       'report',
       "AND deviceId = ? AND replacesId = ? AND +status = 'complete'",
-      [report.deviceId, id],
+      [deviceId, id],
     ),
-    readLatestReport(db, report.deviceId),
-    readDevice(db, report.deviceId),
-    readNextDevice(db, report, current.site.id),
+    readLatestReport(db, deviceId),
+    readListedDevice(db, deviceId),
+    report.frozen.completedOn === today ? readNextDevice(db, report) : null,
   ]);
   const isLatest = latest?.id === id;
   return {
-    report,
-    current,
     description: describeReport(report, {replacedBy}),
     replacedById: replacedBy?.id ?? null,
     isLatest,
-    nextDue: isLatest && !device.archived ? device.nextDue : null,
-    nextDevice: report.frozen.completedOn === today ? nextDevice : null,
+    nextDue: isLatest && device && !device.archived ? device.nextDue : null,
+    nextDevice,
   };
+}
+
+/** All that the Report view shows and offers, or null. */
+export async function readReportView(db, id, today) {
+  const report = await readRecord(db, 'report', id);
+  if (!report) {
+    return null;
+  }
+  const [current, sequel] = await Promise.all([
+    readCurrent(db, report.deviceId),
+    report.status === 'complete' && readSequel(db, report, today),
+  ]);
+  if (!current) {
+    return null;
+  }
+  return sequel
+    ? {report, current, ...sequel}
+    : {
+        report,
+        current,
+        description: describeReport(previewReport(report, current, today)),
+      };
 }
