@@ -40,7 +40,11 @@ async function addPlugins(app) {
   await app.register(helmet, {
     contentSecurityPolicy: {directives: CONTENT_POLICY},
   });
-  await app.register(compress, {encodings: ['gzip'], zlibOptions: {level: 1}});
+  await app.register(compress, {
+    encodings: ['gzip'],
+    // Each chunk is a trip to another thread and back.
+    zlibOptions: {level: 1, chunkSize: 256 * 1024},
+  });
   await app.register(rateLimit, {
     global: false,
     errorResponseBuilder: (request, {ttl}) =>

@@ -54,7 +54,11 @@ function otherWarnings(report, {gauge, header}) {
     gauge &&
       testDate &&
       certDate &&
-      isOutOfCalibration({...gauge, certDate, testDate}) &&
+      isOutOfCalibration({
+        certDate,
+        intervalMonths: gauge.intervalMonths,
+        testDate,
+      }) &&
       'gaugeOutOfCalibration',
     ...SHUT_OFFS.map(name => report[name] === 'leaked' && `${name}Leaked`),
     testDate && licenceExpiry && licenceExpiry < testDate && 'licenceExpired',

@@ -152,11 +152,11 @@ export class RecordStore {
       await this.db
         .insertInto('records')
         .values(
-          part.map(version => ({
-            ...this.#rowOf(version),
-            ...parentIdsOf(version),
-            stamp: nextStamp(),
-          })),
+          part.map(version =>
+            Object.assign(this.#rowOf(version), parentIdsOf(version), {
+              stamp: nextStamp(),
+            }),
+          ),
         )
         .onConflict(conflict =>
           conflict
