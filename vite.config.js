@@ -13,12 +13,12 @@ const aliases = Object.entries(jsconfig.compilerOptions.paths).map(
   }),
 );
 
-// Worklets are made by a Babel plugin, in our source and in reanimated's own.
+// The worklets in reanimated's own source are made by a Babel plugin.
 const worklets = {
   name: 'worklets',
   enforce: 'pre',
   transform: {
-    filter: {id: /\.js$/, code: /['"]worklet['"]|useAnimatedStyle\(/},
+    filter: {id: /\.js$/, code: /['"]worklet['"]/},
     handler: (code, filename) =>
       transformAsync(code, {
         filename,

@@ -88,6 +88,8 @@ test('5. Complete is blocked without the certification date', async ({
     'aria-invalid',
     'true',
   );
+  await tester.tap('Back');
+  await tester.sees('Draft', {exact: true});
   await tester.home();
   await expect(tester.button('Draft tests: 1')).toBeVisible();
 });

@@ -25,7 +25,8 @@ test('a report, and case 3: a draft, are there after the browser restarts with n
   await before.reading('Check valve 1').fill('6,5');
   await before.reading('Relief valve').fill('2.6');
   await before.tap('Back');
-  await before.sees('No test date');
+  await before.open('No test date');
+  await before.sees('2.6 psi');
   await before.page.context().close();
 
   const after = await launch();
