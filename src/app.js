@@ -29,10 +29,10 @@ export default function App() {
 
   useEffect(
     () =>
-      db?.subscribe(({typing, unseen}) => {
+      db?.subscribe(({ofDraft, unseen}) => {
         if (!unseen) {
           queries.invalidateQueries({
-            predicate: ({meta}) => !(typing && meta?.ignoresTyping),
+            predicate: ({meta}) => !(ofDraft && meta?.besideDraft),
           });
         }
       }),

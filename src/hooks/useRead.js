@@ -85,8 +85,8 @@ const readHook = meta =>
 /** Runs `read(db, ...args)`, and again whenever the records change. */
 export const useRead = readHook({});
 
-/** The same for the test form, which need not read again as its own draft is typed. */
-export const useReadBesideDraft = readHook({ignoresTyping: true});
+/** The same for the test form, which need not read again as its own draft is written. */
+export const useReadBesideDraft = readHook({besideDraft: true});
 
 /** The same for `list(db, {...filter, page})`, a page at a time. */
 export function usePages(list, filter = {}) {

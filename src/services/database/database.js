@@ -5,7 +5,8 @@ import {migrate} from './migrations';
  *
  * Writers read first and then send one batch, so they take turns through
  * `exclusively`. Listeners hear of each batch, with the `news` given to it:
- * `edited` by the tester, as part of `typing`, or `unseen` by any screen.
+ * `edited` by the tester, `ofDraft` in the test form, as part of `typing`, or
+ * `unseen` by any screen.
  */
 export async function openDatabase(accountId, openDriver) {
   const driver = await openDriver(`account-${accountId}.db`);

@@ -54,7 +54,7 @@ async function editStatements(db, edits) {
  * The one way in which the tester changes records. `plan` may read, and
  * returns the edits; no other write comes between. All are stored, or none.
  */
-export const edit = (db, plan, {typing, onProgress} = {}) =>
+export const edit = (db, plan, {onProgress, ...news} = {}) =>
   db.exclusively(async () => {
     const statements = [];
     await inSlices(
@@ -62,7 +62,7 @@ export const edit = (db, plan, {typing, onProgress} = {}) =>
       async edits => statements.push(...(await editStatements(db, edits))),
       onProgress,
     );
-    await db.batch(statements, {edited: true, typing});
+    await db.batch(statements, {edited: true, ...news});
   });
 
 export const saveRecord = (db, type, record) =>

@@ -82,10 +82,14 @@ export async function readTestStart(db, start) {
 
 /** Runs at every key, so it is marked as `typing` for those who would react too often. */
 export const saveDraft = (db, record) =>
-  edit(db, () => [{type: 'report', record}], {typing: true});
+  edit(db, () => [{type: 'report', record}], {ofDraft: true, typing: true});
 
 /** Locks the report and moves the due date in one write. */
 export const completeDraft = (db, draft, current) =>
-  edit(db, () => [
-    {type: 'report', record: completeReport(draft, current, new Date())},
-  ]);
+  edit(
+    db,
+    () => [
+      {type: 'report', record: completeReport(draft, current, new Date())},
+    ],
+    {ofDraft: true},
+  );
