@@ -1,5 +1,5 @@
 import findLastIndex from 'lodash/findLastIndex.js';
-import {terms} from './wording.js';
+import {terms} from './wording/index.js';
 
 // How records are named in lists, notices and reports.
 

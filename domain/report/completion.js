@@ -1,8 +1,8 @@
 import pick from 'lodash/pick.js';
 import {dayOf} from '../dates.js';
 import {FIELDS_BY_TYPE} from '../devices.js';
-import {limitsFor} from '../limits.js';
-import {outcomeOf, reviewReport} from './review.js';
+import {limitsFor} from '../testing/limits.js';
+import {outcomeOf, reviewReport} from '../testing/review.js';
 
 const headerOf = ({
   customer,

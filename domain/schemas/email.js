@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {refusals} from '../wording.js';
+import {refusals} from '../wording/index.js';
 import {choice, email, id, note} from './fields.js';
 
 const MAX_RECIPIENTS = 10;
@@ -42,3 +42,9 @@ export const emailFormSchema = z
     }
     return data;
   });
+
+export const emailSendType = {
+  schema: emailSendSchema,
+  parents: {reportId: 'report'},
+  writtenWhole: true,
+};

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {isDay} from '../dates.js';
-import {refusals} from '../wording.js';
+import {refusals} from '../wording/index.js';
 
 // The building blocks of every record. Each takes a value as a form holds it
 // or as it is stored, and gives the stored form.
@@ -33,7 +33,10 @@ export const email = text(254).pipe(z.email(refusals.email));
 export function wholeNumber(min, max) {
   const refusal = refusals.wholeNumber(min, max);
   return z.preprocess(
-    value => (/^\s*\d+\s*$/.test(value) ? Number(value) : value),
+    value =>
+      typeof value === 'string' && /^\s*\d+\s*$/.test(value)
+        ? Number(value)
+        : value,
     z.int(refusal).min(min, refusal).max(max, refusal),
   );
 }

@@ -1,38 +1,67 @@
-import {emailSendSchema} from './email.js';
-import {
-  authoritySchema,
-  customerSchema,
-  deviceSchema,
-  gaugeSchema,
-  passRuleSchema,
-  siteSchema,
-  testerSchema,
-} from './records.js';
-import {reportSchema} from './report.js';
+import mapValues from 'lodash/mapValues.js';
+import {authorityType} from './authority.js';
+import {bookingType} from './booking.js';
+import {customerType} from './customer.js';
+import {deviceType} from './device.js';
+import {emailSendType} from './email.js';
+import {filingType} from './filing.js';
+import {gaugeType} from './gauge.js';
+import {passOptionType} from './passOption.js';
+import {passRuleType} from './passRule.js';
+import {reportType} from './report.js';
+import {signatureType} from './signature.js';
+import {siteType} from './site.js';
+import {testerType} from './tester.js';
+import {visitType} from './visit.js';
+import {withdrawalType} from './withdrawal.js';
+
+// No record names its owner: that is the account whose database holds it.
 
 /**
- * Every type of record, parents before children. `parents` maps a field to the
- * type of the record that it names and that has to exist.
+ * Every type of record, parents before children. Each has a `schema`, and may have:
+ * - `parents`: by field, the type of the record that it names and that has to exist.
+ * - `goesWithParent`: it is deleted with its parent, where others prevent that.
+ * - `fixedId(record, accountId)`: the id that it has on every phone.
+ * - `fieldGroups`: fields that only make sense together, and so change as one.
+ * - `neverOverwritten`: a field of which two phones' edits are both kept, as two records.
+ * - `writtenWhole`: an edit replaces all of it.
  */
-export const RECORD_TYPES = {
-  tester: {schema: testerSchema, parents: {}},
-  passRule: {schema: passRuleSchema, parents: {}},
-  authority: {schema: authoritySchema, parents: {}},
-  gauge: {schema: gaugeSchema, parents: {}},
-  customer: {schema: customerSchema, parents: {}},
-  site: {
-    schema: siteSchema,
-    parents: {customerId: 'customer', authorityId: 'authority'},
+export const RECORD_TYPES = mapValues(
+  {
+    tester: testerType,
+    signature: signatureType,
+    passRule: passRuleType,
+    passOption: passOptionType,
+    authority: authorityType,
+    gauge: gaugeType,
+    customer: customerType,
+    site: siteType,
+    booking: bookingType,
+    device: deviceType,
+    visit: visitType,
+    report: reportType,
+    withdrawal: withdrawalType,
+    filing: filingType,
+    emailSend: emailSendType,
   },
-  device: {schema: deviceSchema, parents: {siteId: 'site'}},
-  report: {
-    schema: reportSchema,
-    parents: {deviceId: 'device', gaugeId: 'gauge'},
-  },
-  emailSend: {schema: emailSendSchema, parents: {reportId: 'report'}},
-};
+  type => ({parents: {}, fieldGroups: [], ...type}),
+);
 
 export const TYPE_NAMES = Object.keys(RECORD_TYPES);
+
+/** The `{type, id}` of each record that this one names. */
+export const listParents = ({type, record}) =>
+  Object.entries(RECORD_TYPES[type].parents)
+    .filter(([field]) => record[field])
+    .map(([field, parentType]) => ({type: parentType, id: record[field]}));
+
+/** Each `{type, field}` by which a record can name one of `parentType`. */
+export const listChildLinks = parentType =>
+  TYPE_NAMES.flatMap(type =>
+    Object.entries(RECORD_TYPES[type].parents)
+      .filter(([, named]) => named === parentType)
+      .map(([field]) => ({type, field})),
+  );
 
 export const isLocked = (type, record) =>
   type === 'report' && record.status === 'complete';

@@ -1,9 +1,9 @@
 import isEqual from 'lodash/isEqual.js';
 import * as z from 'zod';
 import {DEVICE_TYPES, FIELDS, HAZARDS, SIZES_MM} from '../devices.js';
-import {parsePressure, UNITS} from '../pressure.js';
-import {outcomeOf, reviewReport} from '../report/review.js';
-import {refusals, terms} from '../wording.js';
+import {parsePressure, UNITS} from '../testing/pressure.js';
+import {outcomeOf, reviewReport} from '../testing/review.js';
+import {refusals, terms} from '../wording/index.js';
 import {choice, day, id, line, NOTE_LENGTH, optional, text} from './fields.js';
 
 export const READING_LENGTH = 12;
@@ -94,6 +94,7 @@ const draft = z.object({
   copiedFromId: id.nullable(),
   replacesId: id.nullable(),
   retestOfId: id.nullable(),
+  signatureId: id.nullish(),
   frozen: z.object(
     Object.fromEntries(
       ['header', 'gauge', 'limits', 'replacesNumber', 'before'].map(key => [
@@ -115,6 +116,17 @@ const completed = draft.extend({
 });
 
 export const reportSchema = z.discriminatedUnion('status', [draft, completed]);
+
+export const reportType = {
+  schema: reportSchema,
+  parents: {deviceId: 'device', gaugeId: 'gauge', signatureId: 'signature'},
+  fieldGroups: [
+    ['readings', 'unit', 'linePressure'],
+    ['gaugeId', 'gaugeCertDate'],
+    ['override', 'overrideReason'],
+  ],
+  neverOverwritten: 'readings',
+};
 
 /**
  * Checks a well-formed completed report against the limits frozen in it.

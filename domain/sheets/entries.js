@@ -1,7 +1,7 @@
-import {dueAfter} from '../dueDates.js';
+import {dueAfter} from '../due/dueDates.js';
 import {email, LINE_LENGTH, NOTE_LENGTH} from '../schemas/fields.js';
 import {inSlices} from '../slices.js';
-import {refusals} from '../wording.js';
+import {refusals} from '../wording/index.js';
 import {COLUMNS, matchColumns, REQUIRED_COLUMNS} from './columns.js';
 import {settleDates, settleSizes} from './conventions.js';
 import {unguardText} from './textGuard.js';

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import {FIELDS, SHUT_OFFS} from '../devices.js';
 import {formatAddress, formatGauge} from '../naming.js';
-import {labels, printed, terms} from '../wording.js';
+import {labels, printed, terms} from '../wording/index.js';
 import {guardText} from './textGuard.js';
 import {headings, sheetWords} from './wording.js';
 

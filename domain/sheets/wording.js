@@ -1,4 +1,4 @@
-import {labels} from '../wording.js';
+import {labels} from '../wording/index.js';
 
 /** Each column's heading in an export, and its name in messages. */
 export const headings = {

@@ -1,4 +1,8 @@
 import {randomUUID} from 'node:crypto';
+import * as migration004 from './migrations/004-sync.js';
+import * as migration005 from './migrations/005-accounts.js';
+import * as migration006 from './migrations/006-reminders.js';
+import * as migration007 from './migrations/007-mail.js';
 
 // A released migration never changes: add the next number instead.
 // Times are milliseconds since 1970. Secrets are stored only as hashes.
@@ -131,4 +135,8 @@ export const migrations = {
   '001-accounts': {up: accounts},
   '002-records': {up: records},
   '003-queues': {up: queues},
+  '004-sync': migration004,
+  '005-accounts': migration005,
+  '006-reminders': migration006,
+  '007-mail': migration007,
 };

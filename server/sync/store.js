@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import uniq from 'lodash/uniq.js';
-import {RECORD_TYPES, versionOf} from '../../domain/index.js';
+import {RECORD_TYPES, parseVersion} from '../../domain/index.js';
 
 const ROWS_AT_ONCE = 1000;
 
@@ -63,7 +63,7 @@ export class RecordStore {
       'source',
       'body',
     ]);
-    return rows.map(row => ({...versionOf(row), source: row.source}));
+    return rows.map(row => ({...parseVersion(row), source: row.source}));
   }
 
   readStates(refs) {

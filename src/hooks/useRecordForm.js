@@ -5,18 +5,20 @@ import {useDatabase} from './useDatabase';
 import {useOneAtATime} from './useOneAtATime';
 
 /**
- * A form over a domain schema. `submit(then)` checks it, runs `save(db, values)`
- * and then `then(values)`. A failed write stays in `failure`, as does all input.
+ * A form over a domain schema. `submit(then)` checks it, runs
+ * `save(db, values, base)` and then `then(values)`. `base` is the values that the
+ * form opened with. A failed write stays in `failure`, as does all input.
  */
 export function useRecordForm({schema, values, save}) {
   const db = useDatabase();
   const [failure, setFailure] = useState(null);
-  const form = useForm({resolver: zodResolver(schema), defaultValues: values});
+  const [base] = useState(values);
+  const form = useForm({resolver: zodResolver(schema), defaultValues: base});
 
   const submit = useOneAtATime(then =>
     form.handleSubmit(async checked => {
       try {
-        await save(db, checked);
+        await save(db, checked, base);
       } catch (error) {
         setFailure(error.message);
         return;

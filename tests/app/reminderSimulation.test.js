@@ -2,7 +2,7 @@ import {newCorrection} from 'domain/index';
 import {newId} from 'services/ids';
 import {setArchived} from 'services/records/devices';
 import {edit} from 'services/records/edits';
-import {updateTester} from 'services/records/settings';
+import {updateTester} from 'services/records/tester';
 import {notifier} from 'services/reminders/notifier';
 import {rebuildSchedule} from 'services/reminders/schedule';
 import {randomFrom} from '../support/random';

@@ -20,8 +20,8 @@ import {
   readLimitTable,
   resetLimits,
   saveLimits,
-  updateTester,
-} from 'services/records/settings';
+} from 'services/records/passLimits';
+import {updateTester} from 'services/records/tester';
 import {moveSite} from 'services/records/sites';
 import {
   completeDraft,

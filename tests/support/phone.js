@@ -3,7 +3,7 @@ import {createClient} from 'http/client';
 import {endpoints} from 'http/endpoints';
 import {openDatabase} from 'services/database/database';
 import {edit} from 'services/records/edits';
-import {TABLES} from 'services/records/tables';
+import {TABLES} from 'services/records/tables/index';
 import {syncOnce} from 'services/sync/syncOnce';
 import {runAsOnAndroid} from './oldSqlite.js';
 import {aWorld, editsOf} from './samples.js';

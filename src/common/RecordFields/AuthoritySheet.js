@@ -12,7 +12,7 @@ export default function AuthoritySheet({authority, ...props}) {
       title={authority ? strings.authority.edit : strings.authority.add}
       schema={authoritySchema}
       values={authority ?? {id: newId(), name: '', reportEmail: ''}}
-      save={(db, record) => saveRecord(db, 'authority', record)}
+      save={(db, record, base) => saveRecord(db, 'authority', record, base)}
       {...props}>
       <Bound name="name" label={strings.authority.name} />
       <Bound name="reportEmail" label={strings.authority.email} kind="email" />

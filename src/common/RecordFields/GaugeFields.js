@@ -17,7 +17,7 @@ export const gaugeForm = gauge => ({
     intervalMonths: '12',
     active: true,
   },
-  save: (db, record) => saveRecord(db, 'gauge', record),
+  save: (db, record, base) => saveRecord(db, 'gauge', record, base),
 });
 
 export default function GaugeFields() {

@@ -3,7 +3,7 @@ import Bound from 'common/Form/Bound';
 import FormSheet from 'common/Form/FormSheet';
 import {labels, testerSchema} from 'domain/index';
 import strings from 'localization/strings';
-import {updateTester} from 'services/records/settings';
+import {updateTester} from 'services/records/tester';
 
 const schema = testerSchema.pick({
   name: true,

@@ -4,7 +4,7 @@ import {Small} from 'common/Text/Text';
 import {UNITS} from 'domain/index';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
-import {updateTester} from 'services/records/settings';
+import {updateTester} from 'services/records/tester';
 
 const OPTIONS = UNITS.map(unit => ({value: unit, label: unit}));
 

@@ -9,7 +9,7 @@ import {usePages} from 'hooks/useRead';
 import {useRemoval} from 'hooks/useRemoval';
 import strings from 'localization/strings';
 import {useState} from 'react';
-import {listAuthorities} from 'services/records/settings';
+import {listAuthorities} from 'services/records/authorities';
 
 const words = strings.authority;
 

@@ -38,7 +38,7 @@ export default function CustomerForm({navigation, route}) {
       title={title}
       schema={customerSchema}
       values={stored.data ?? {id: newId(), ...BLANK}}
-      save={(db, record) => saveRecord(db, 'customer', record)}
+      save={(db, record, base) => saveRecord(db, 'customer', record, base)}
       onSaved={showSaved}
       removable={
         customerId && {type: 'customer', label: words.remove, screens: 2}

@@ -9,7 +9,7 @@ import {usePages} from 'hooks/useRead';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-import {listGauges} from 'services/records/settings';
+import {listGauges} from 'services/records/gauges';
 
 const words = strings.gauge;
 

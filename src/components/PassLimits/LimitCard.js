@@ -12,7 +12,7 @@ import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import mapValues from 'lodash/mapValues';
 import {useState} from 'react';
-import {resetLimits, saveLimits} from 'services/records/settings';
+import {resetLimits, saveLimits} from 'services/records/passLimits';
 
 const words = strings.limits;
 

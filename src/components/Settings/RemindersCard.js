@@ -10,7 +10,7 @@ import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {updateTester} from 'services/records/settings';
+import {updateTester} from 'services/records/tester';
 import {selectReminders} from 'store/reminders/slice';
 
 const words = strings.reminders;

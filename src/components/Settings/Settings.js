@@ -11,7 +11,7 @@ import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
-import {readTester} from 'services/records/settings';
+import {readTester} from 'services/records/tester';
 import AccountCard from './AccountCard';
 import RemindersCard from './RemindersCard';
 import SheetsCard from './SheetsCard';

@@ -5,7 +5,7 @@ import {labels} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {useState} from 'react';
-import {readAuthorities} from 'services/records/settings';
+import {readAuthorities} from 'services/records/authorities';
 
 export default function AuthorityField(props) {
   const {data: authorities = [], error} = useRead(readAuthorities);

@@ -50,7 +50,7 @@ export default function SiteForm({navigation, route}) {
       subtitle={customer.data.name}
       schema={siteSchema}
       values={stored.data ?? {id: newId(), customerId, ...BLANK}}
-      save={(db, record) => saveRecord(db, 'site', record)}
+      save={(db, record, base) => saveRecord(db, 'site', record, base)}
       onSaved={({id}) =>
         siteId
           ? navigation.goBack()

@@ -16,7 +16,7 @@ import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {useState} from 'react';
 import {toast} from 'services/prompts';
-import {saveRecord} from 'services/records/edits';
+import {updateRecord} from 'services/records/edits';
 import {problemOf, useFormPart} from './formState';
 import styles from './styles';
 
@@ -96,7 +96,9 @@ function CertDate({ref, edit}) {
 
   async function updateGauge() {
     if (
-      await write(saveRecord, 'gauge', {...gauge, lastCalibrated: field.value})
+      await write(updateRecord, 'gauge', gauge.id, {
+        lastCalibrated: field.value,
+      })
     ) {
       toast(words.gaugeUpdated);
     }

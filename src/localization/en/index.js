@@ -1,14 +1,24 @@
+import account from './account';
+import due from './due';
+import email from './email';
 import general from './general';
+import printing from './printing';
 import records from './records';
 import reminders from './reminders';
+import reports from './reports';
 import sheets from './sheets';
 import sync from './sync';
 import testing from './testing';
 
 export default {
+  ...account,
+  ...due,
+  ...email,
   ...general,
+  ...printing,
   ...records,
   ...reminders,
+  ...reports,
   ...sheets,
   ...sync,
   ...testing,

@@ -124,4 +124,13 @@ export default {
       text: 'Add those that receive your reports.',
     },
   },
+  search: {
+    label: 'Search',
+    placeholder: 'Name, address or serial',
+    clear: 'Clear search',
+    nothing: {
+      title: 'Nothing matches',
+      text: 'Try part of a name, address, serial or meter number.',
+    },
+  },
 };

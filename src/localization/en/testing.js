@@ -72,23 +72,19 @@ export default {
     },
     resultIsFail: 'The result is Fail',
   },
-  report: {
-    title: 'Report',
-    locked: 'This report is completed, so it cannot be changed.',
-    lockedTitle: 'Completed and locked',
-    lockedText: 'To change it, make a correction. Both reports are kept.',
-    lockedPill: 'Locked',
-    noDate: 'No test date',
-    replaced: 'Replaced',
-    retestPill: 'Retest',
-    overridePill: 'Override',
-    openReplacement: 'Open the correction',
-    correct: 'Correct this report',
-    retest: 'Repair and retest',
-    nextDevice: 'Next device at this site',
-    openDevice: 'Open device',
-    certification: 'Certification',
-    home: 'Home',
-    saveFile: 'Save a copy to print',
+  unit: {
+    title: 'Pressure unit',
+    first:
+      'Choose the unit that your gauge shows. Readings are judged in it, so there is no default.',
+    later:
+      'For new tests. Reports and drafts keep the unit they were typed in.',
+  },
+  limits: {
+    title: 'Pass limits',
+    about:
+      'A reading passes at or above its limit. Completed reports keep the limits they were judged by.',
+    shownIn: 'Show limits in',
+    editOf: type => `Edit ${type} limits`,
+    reset: 'Restore the defaults',
   },
 };

@@ -1,3 +1,5 @@
+import {newId} from 'services/ids';
+import {updateLayout} from 'services/records/layout';
 import {migrate} from './migrations';
 
 /**
@@ -11,6 +13,7 @@ import {migrate} from './migrations';
 export async function openDatabase(accountId, openDriver) {
   const driver = await openDriver(`account-${accountId}.db`);
   await migrate(driver);
+  await updateLayout(driver);
   const listeners = new Set();
   let revision = 0;
   let lastTurn = Promise.resolve();
@@ -18,6 +21,9 @@ export async function openDatabase(accountId, openDriver) {
   return {
     accountId,
     select: driver.select,
+
+    /** Names this run of the app in the clocks of the records that it edits. */
+    writer: newId().slice(-12),
 
     /** Changes whenever the records do. */
     revision: () => revision,

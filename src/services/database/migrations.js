@@ -80,6 +80,13 @@ const MIGRATIONS = [
     `CREATE TABLE reminded (
       targetId TEXT PRIMARY KEY NOT NULL, dueOn TEXT NOT NULL, remindedOn TEXT NOT NULL) WITHOUT ROWID`,
   ],
+  // From here on, record tables follow their declarations; see records/layout.js.
+  [
+    `INSERT INTO meta SELECT 'pulledTypes',
+      '["tester","passRule","authority","gauge","customer","site","device","report","emailSend"]'
+    FROM meta WHERE name = 'link'`,
+    "UPDATE meta SET name = 'syncState' WHERE name = 'link'",
+  ],
 ];
 
 /** Brings the schema up to date, all at once or not at all. */

@@ -2,7 +2,7 @@ import {nameKeyOf} from 'domain/index';
 import {pageClause} from 'services/database/sql';
 import {bodyOf, readRecords} from './reads';
 import {customerSearch} from './search';
-import {NO_DUE_DATE} from './tables';
+import {NO_DUE_DATE} from './tables/standing';
 
 /** A page of customers by name, each with its device count and soonest due date. */
 export async function listCustomers(db, {search = '', page}) {

@@ -2,10 +2,10 @@ import {fold} from 'domain/index';
 import uniqBy from 'lodash/uniqBy';
 import strings from 'localization/strings';
 import {pageClause} from 'services/database/sql';
-import {edit} from './edits';
+import {edit, updateRecord} from './edits';
 import {readFirst, readRecord} from './reads';
 import {deviceSearch} from './search';
-import {NO_DUE_DATE} from './tables';
+import {NO_DUE_DATE} from './tables/standing';
 
 /**
  * Devices as lists show them: with their standing, site and customer. `chosen`
@@ -99,25 +99,22 @@ export async function readMakesAndModels(db, make) {
 }
 
 /** Saves a device. A new one that replaces another archives it in the same write. */
-export const saveDevice = (db, record) =>
+export const saveDevice = (db, record, base) =>
   edit(db, async () => {
     const stored = await readRecord(db, 'device', record.id);
     if (
       stored &&
-      stored.type !== record.type &&
+      (base ?? stored).type !== record.type &&
       (await hasCompletedReport(db, record.id))
     ) {
       throw new Error(strings.device.typeFixed);
     }
     const old = !stored && (await readRecord(db, 'device', record.replacesId));
-    const records = old ? [record, {...old, archived: true}] : [record];
-    return records.map(each => ({type: 'device', record: each}));
+    return [
+      {type: 'device', record, base},
+      ...(old ? [{type: 'device', record: {...old, archived: true}}] : []),
+    ];
   });
 
 export const setArchived = (db, id, archived) =>
-  edit(db, async () => [
-    {
-      type: 'device',
-      record: {...(await readRecord(db, 'device', id)), archived},
-    },
-  ]);
+  updateRecord(db, 'device', id, {archived});

@@ -1,8 +1,9 @@
 import {DUE_SOON_DAYS, isDay, plusDays, plusMonths} from 'domain/index';
 import {pageClause, selectValue} from 'services/database/sql';
 import {readListed} from './devices';
-import {gaugeHorizon, readTester} from './settings';
-import {NO_DUE_DATE} from './tables';
+import {gaugeHorizon} from './gauges';
+import {readTester} from './tester';
+import {NO_DUE_DATE} from './tables/standing';
 
 const between = (from, to) => [
   'listed = 1 AND dueKey BETWEEN ? AND ?',

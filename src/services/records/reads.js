@@ -1,4 +1,4 @@
-import {TABLES} from './tables';
+import {TABLES} from './tables/index';
 
 export const bodyOf = row => JSON.parse(row.body);
 

@@ -1,22 +1,35 @@
+import {listChildLinks, RECORD_TYPES} from 'domain/index';
 import strings from 'localization/strings';
 import {edit} from './edits';
-import {readFirst, readRecord} from './reads';
+import {readFirst, readRecord, readRecords} from './reads';
 
-/** What keeps a record from being deleted: children of a type, by a column. */
-const GUARDS = {
-  customer: ['site', 'customerId'],
-  site: ['device', 'siteId'],
-  device: ['report', 'deviceId'],
-  gauge: ['report', 'gaugeId'],
-  authority: ['site', 'authorityId'],
-};
+const goesWithParent = ({type}) => RECORD_TYPES[type].goesWithParent;
 
 /** Why a record cannot be deleted, or null. */
 export async function removalObstacle(db, type, id) {
-  const [childType, column] = GUARDS[type] ?? [];
-  const child =
-    childType && (await readFirst(db, childType, `AND ${column} = ?`, [id]));
-  return child ? strings.removal.blocked[type] : null;
+  const children = await Promise.all(
+    listChildLinks(type)
+      .filter(link => !goesWithParent(link))
+      .map(link => readFirst(db, link.type, `AND ${link.field} = ?`, [id])),
+  );
+  return children.some(Boolean) ? strings.removal.blocked[type] : null;
+}
+
+/** The edits that delete a record, and those that go with it. */
+export async function planRemoval(db, type, record) {
+  const attached = await Promise.all(
+    listChildLinks(type)
+      .filter(goesWithParent)
+      .map(async link =>
+        (
+          await readRecords(db, link.type, `AND ${link.field} = ?`, [record.id])
+        ).map(child => ({type: link.type, record: child})),
+      ),
+  );
+  return [{type, record}, ...attached.flat()].map(each => ({
+    ...each,
+    deleted: true,
+  }));
 }
 
 /** Leaves a tombstone, so that other phones learn of it. */
@@ -27,5 +40,5 @@ export const removeRecord = (db, type, id) =>
       throw new Error(obstacle);
     }
     const record = await readRecord(db, type, id);
-    return record ? [{type, record, deleted: true}] : [];
+    return record ? planRemoval(db, type, record) : [];
   });

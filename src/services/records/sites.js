@@ -1,7 +1,7 @@
 import {pageClause} from 'services/database/sql';
-import {edit} from './edits';
+import {updateRecord} from './edits';
 import {bodyOf, readRecord} from './reads';
-import {NO_DUE_DATE} from './tables';
+import {NO_DUE_DATE} from './tables/standing';
 
 export async function listSites(db, {customerId, page}) {
   const devices = 'FROM devices WHERE siteId = s.id AND listed = 1';
@@ -26,9 +26,4 @@ export async function readPlace(db, siteId) {
 }
 
 export const moveSite = (db, siteId, customerId) =>
-  edit(db, async () => [
-    {
-      type: 'site',
-      record: {...(await readRecord(db, 'site', siteId)), customerId},
-    },
-  ]);
+  updateRecord(db, 'site', siteId, {customerId});

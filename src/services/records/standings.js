@@ -3,7 +3,8 @@ import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import uniqBy from 'lodash/uniqBy';
 import {selectForAll} from 'services/database/sql';
-import {NO_DUE_DATE, REPORT_SUMMARY} from './tables';
+import {REPORT_SUMMARY} from './tables/reports';
+import {NO_DUE_DATE} from './tables/standing';
 
 /**
  * The `dueKey` and `lastResult` columns, by device id, of the devices that new

@@ -10,9 +10,9 @@ import {selectValue} from 'services/database/sql';
 import {hasCompletedReport} from './devices';
 import {edit} from './edits';
 import {readFirst, readRecord, readRecords} from './reads';
-import {readTester} from './settings';
+import {readTester} from './tester';
 import {readPlace} from './sites';
-import {REPORT_SUMMARY} from './tables';
+import {REPORT_SUMMARY} from './tables/reports';
 
 export async function readLatestReport(db, deviceId) {
   const summaries = await db.select(

@@ -1,11 +1,15 @@
-import {keyOf, versionOf} from 'domain/index';
+import {
+  fillDefaults,
+  keyOf,
+  parseVersion,
+  serializeVersion,
+} from 'domain/index';
 import groupBy from 'lodash/groupBy';
 import {replaceRows, selectForAll} from 'services/database/sql';
 import {standingsAfter} from './standings';
-import {TABLES} from './tables';
+import {TABLES} from './tables/index';
 
-// A version is a record with what sync needs to know of it:
-// {type, record, updatedAt, changeId, deleted}. A tombstone keeps its record.
+export const VERSION_COLUMNS = 'updatedAt, changeId, deleted, clock, body';
 
 const byType = items => Object.entries(groupBy(items, 'type'));
 
@@ -15,43 +19,42 @@ export async function readVersions(db, wanted) {
   for (const [type, items] of byType(wanted)) {
     const rows = await selectForAll(
       db,
-      `SELECT id, updatedAt, changeId, deleted, body FROM ${TABLES[type].name} WHERE id IN (?)`,
+      `SELECT id, ${VERSION_COLUMNS} FROM ${TABLES[type].name} WHERE id IN (?)`,
       items.map(item => item.id),
     );
     rows.forEach(row =>
-      versions.set(keyOf(type, row.id), versionOf({...row, type})),
+      versions.set(keyOf(type, row.id), parseVersion({...row, type})),
     );
   }
   return versions;
 }
 
-const rowOf = ({type, record, updatedAt, changeId, deleted}, standing) => ({
-  id: record.id,
-  updatedAt,
-  changeId,
-  deleted: Number(deleted),
-  ...TABLES[type].columns?.(record, deleted),
-  ...standing,
-  body: JSON.stringify(record),
-});
+function makeRow(version, standing) {
+  const {type, record, deleted} = version;
+  const {parentColumns, copy} = TABLES[type];
+  const row = serializeVersion(version);
+  parentColumns.forEach(column => (row[column] = record[column] ?? null));
+  return Object.assign(row, copy?.(record, deleted), standing);
+}
 
 /** The statements that store versions, and the due dates that follow from them. */
-export async function versionStatements(db, versions) {
+export async function versionStatements(db, given) {
+  const versions = given.map(fillDefaults);
   const standings = await standingsAfter(db, versions);
   const inserts = byType(versions).flatMap(([type, ofType]) =>
     replaceRows(
       TABLES[type].name,
       ofType.map(version =>
-        rowOf(version, type === 'device' && standings.get(version.record.id)),
+        makeRow(version, type === 'device' && standings.get(version.record.id)),
       ),
     ),
   );
   versions.forEach(
     ({type, record}) => type === 'device' && standings.delete(record.id),
   );
-  const updates = [...standings].map(([id, {dueKey, lastResult}]) => [
-    'UPDATE devices SET dueKey = ?, lastResult = ? WHERE id = ?',
-    [dueKey, lastResult, id],
+  const updates = [...standings].map(([id, columns]) => [
+    `UPDATE devices SET ${Object.keys(columns).map(name => `${name} = ?`)} WHERE id = ?`,
+    [...Object.values(columns), id],
   ]);
   return [...inserts, ...updates];
 }

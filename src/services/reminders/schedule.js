@@ -1,6 +1,6 @@
 import {planNotices} from 'domain/index';
 import {metaStatements, readMeta} from 'services/database/meta';
-import {readTester} from 'services/records/settings';
+import {readTester} from 'services/records/tester';
 import {wordNotices} from './noticeText';
 import {coverStatement, readGroups} from './targets';
 

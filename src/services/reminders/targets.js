@@ -1,4 +1,4 @@
-import {NO_DUE_DATE} from 'services/records/tables';
+import {NO_DUE_DATE} from 'services/records/tables/standing';
 
 // Reminders are not stored: they follow from the due dates, so they change in
 // the same write. Only what was given is kept, as one row for each target.

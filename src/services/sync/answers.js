@@ -1,4 +1,4 @@
-import {keyOf, versionOf, withId} from 'domain/index';
+import {keyOf, parseVersion, withId} from 'domain/index';
 import groupBy from 'lodash/groupBy';
 import {selectForAll} from 'services/database/sql';
 import {idFrom} from 'services/ids';
@@ -11,7 +11,7 @@ import {queueStatements, settleStatements} from './unsent';
  * the same on any phone that holds it, and its unsent emails go with it.
  */
 async function keepOwnCopy(db, row) {
-  const own = versionOf(row);
+  const own = parseVersion(row);
   const copy = {
     ...own,
     record: withId(own.record, idFrom(`${row.id}/${row.changeId}`)),

@@ -1,7 +1,7 @@
 import {keyOf} from 'domain/index';
 import {selectForAll} from 'services/database/sql';
 import {versionStatements} from 'services/records/versions';
-import {checkAnswer, linkStatements} from './link';
+import {checkAnswer, syncStateStatements} from './syncState';
 import {whileAway} from './whileAway';
 
 /** A record with an unsent edit is left alone: its push will say which version won. */
@@ -16,7 +16,7 @@ async function storePage(db, link, changes) {
     ({type, record}) => !edited.has(keyOf(type, record.id)),
   );
   await db.batch(
-    [...(await versionStatements(db, versions)), ...linkStatements(link)],
+    [...(await versionStatements(db, versions)), ...syncStateStatements(link)],
     {unseen: versions.length === 0},
   );
 }

@@ -1,8 +1,8 @@
 import {PUSH_SIZE, versionJson} from 'domain/index';
 import {jsonBody} from 'http/endpoints';
-import {TABLES} from 'services/records/tables';
+import {TABLES} from 'services/records/tables/index';
 import {storeAnswers} from './answers';
-import {checkAnswer, linkStatements} from './link';
+import {checkAnswer, syncStateStatements} from './syncState';
 import {OUTBOX} from './unsent';
 import {whileAway} from './whileAway';
 
@@ -19,7 +19,7 @@ async function readBatch(db, last) {
   for (const {position, type} of groups) {
     if (batch.length < PUSH_SIZE) {
       const rows = await db.select(
-        `SELECT position, type, u.id, r.updatedAt, r.changeId, r.deleted, r.body
+        `SELECT position, type, u.id, r.updatedAt, r.changeId, r.deleted, r.clock, r.body
         FROM unsent u CROSS JOIN ${TABLES[type].name} r ON r.id = u.id
         WHERE position = ${position} AND u.id > ? ORDER BY u.id LIMIT ${PUSH_SIZE - batch.length}`,
         [position === last.position ? last.id : ''],
@@ -55,7 +55,7 @@ export async function pushAll({db, api, link}) {
     await checkAnswer(db, link, answer);
     link.cursor = answer.cursor ?? link.cursor;
     storePrevious = () =>
-      storeAnswers(db, rows, answer.results, linkStatements(link));
+      storeAnswers(db, rows, answer.results, syncStateStatements(link));
     batch = next;
   }
   await storePrevious();

@@ -1,4 +1,4 @@
-import {readLink, Restored} from './link';
+import {readSyncState, Restored} from './syncState';
 import {sendOutbox} from './outbox';
 import {pullAll} from './pull';
 import {pushAll} from './push';
@@ -8,7 +8,7 @@ import {pushAll} from './push';
  * and be run again. Calls for one database must not overlap.
  */
 export async function syncOnce({db, api, onProgress}) {
-  const context = {db, api, onProgress, link: await readLink(db)};
+  const context = {db, api, onProgress, link: await readSyncState(db)};
   try {
     await pushAll(context);
     await pullAll(context);

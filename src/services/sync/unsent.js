@@ -1,6 +1,6 @@
 import {TYPE_NAMES} from 'domain/index';
 import {forAll, replaceRows} from 'services/database/sql';
-import {TABLES} from 'services/records/tables';
+import {TABLES} from 'services/records/tables/index';
 import {PROBLEMS} from './problems';
 
 // The `unsent` table has a row for each record that the server has yet to take.
@@ -34,21 +34,31 @@ export const queueStatements = versions =>
 export const settleStatements = (type, ids) =>
   forAll(`DELETE FROM unsent WHERE type = '${type}' AND id IN (?)`, ids);
 
+/** The SQL for `positionOf` a row of a type's table. */
+function positionSql(type) {
+  const at = (deleted, status) => positionOf({type, deleted, record: {status}});
+  const live =
+    type === 'emailSend'
+      ? `CASE status WHEN 'queued' THEN ${OUTBOX} ELSE ${at(false)} END`
+      : at(false);
+  return `CASE deleted WHEN 1 THEN ${at(true)} ELSE ${live} END`;
+}
+
 /** The statements that queue every record again, for a server that was restored. */
 export const requeueStatements = () =>
-  TYPE_NAMES.map(type => {
-    const at = (deleted, status) =>
-      positionOf({type, deleted, record: {status}});
-    const live =
-      type === 'emailSend'
-        ? `CASE status WHEN 'queued' THEN ${OUTBOX} ELSE ${at(false)} END`
-        : at(false);
-    return [
-      `INSERT OR REPLACE INTO unsent (type, id, changeId, position)
-      SELECT '${type}', id, changeId, CASE deleted WHEN 1 THEN ${at(true)} ELSE ${live} END FROM ${TABLES[type].name}`,
-      [],
-    ];
-  });
+  TYPE_NAMES.map(type => [
+    `INSERT OR REPLACE INTO unsent (type, id, changeId, position)
+    SELECT '${type}', id, changeId, ${positionSql(type)} FROM ${TABLES[type].name}`,
+    [],
+  ]);
+
+/** The statements that put the queue in order, for a release with other record types. */
+export const reorderStatements = () =>
+  TYPE_NAMES.map(type => [
+    `UPDATE unsent SET position = (SELECT ${positionSql(type)} FROM ${TABLES[type].name} r
+      WHERE r.id = unsent.id) WHERE type = '${type}'`,
+    [],
+  ]);
 
 /** `pending` waits its turn, `attention` waits for the tester, `sending` for a mail server. */
 export async function readSyncCounts(db) {

@@ -1,0 +1,3 @@
+export * from './dueDates.js';
+export * from './notices.js';
+export * from './reminders.js';

@@ -1,0 +1,42 @@
+import groupBy from 'lodash/groupBy.js';
+import uniq from 'lodash/uniq.js';
+import {dayOf, noonOf, plusDays} from '../dates.js';
+import {reminderDates} from './reminders.js';
+
+/** iOS keeps 64 pending notifications and silently drops the rest. */
+const MAX_PENDING_NOTICES = 50;
+
+const NOTICE_HOUR = 8;
+
+/**
+ * A phone's next notices: one a day at 08:00, the nearest first. A reminder
+ * whose day has passed joins the first day that has had no notice, so `at` may
+ * be in the past, which means "now".
+ *
+ * A group is the targets that share a `kind`, a `dueOn` and `remindedOn`: the
+ * day of their last notice for that due date, or ''.
+ */
+export function planNotices({groups, leadDays, lastNoticeDay, now}) {
+  const today = dayOf(now);
+  const tomorrow = plusDays(today, 1);
+  // Crossing time zones can put a past notice on tomorrow. Later than that, the clock was wrong.
+  const credible = day => (day && day <= tomorrow ? day : '');
+  const last = credible(lastNoticeDay);
+  const firstDay = last >= today ? plusDays(last, 1) : today;
+
+  const owed = groups.flatMap(group => {
+    const days = reminderDates({...group, leadDays})
+      .filter(day => day > credible(group.remindedOn))
+      .map(day => (day < firstDay ? firstDay : day));
+    return uniq(days).map(day => ({day, group}));
+  });
+  const byDay = groupBy(owed, 'day');
+  return Object.keys(byDay)
+    .sort()
+    .slice(0, MAX_PENDING_NOTICES)
+    .map(day => ({
+      day,
+      at: noonOf(day).setHours(NOTICE_HOUR),
+      groups: byDay[day].map(({group}) => group),
+    }));
+}

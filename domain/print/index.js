@@ -1,0 +1,3 @@
+export * from './description.js';
+export * from './html.js';
+export * from './text.js';

@@ -1,0 +1,2 @@
+export * from './completion.js';
+export * from './drafts.js';

@@ -1,0 +1,13 @@
+import * as z from 'zod';
+import {email, id, optional, requiredLine, wholeNumber} from './fields.js';
+
+export const authoritySchema = z.object({
+  id,
+  name: requiredLine,
+  reportEmail: optional(email),
+  fixedDueDates: z.boolean().default(false),
+  repairDays: wholeNumber(1, 365).default(14),
+  filingDays: optional(wholeNumber(1, 365)),
+});
+
+export const authorityType = {schema: authoritySchema};

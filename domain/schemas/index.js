@@ -1,0 +1,17 @@
+export {LINE_LENGTH, NOTE_LENGTH} from './fields.js';
+export * from './authority.js';
+export * from './booking.js';
+export * from './customer.js';
+export * from './device.js';
+export * from './email.js';
+export * from './filing.js';
+export * from './gauge.js';
+export * from './passOption.js';
+export * from './passRule.js';
+export * from './recordTypes.js';
+export * from './report.js';
+export * from './signature.js';
+export * from './site.js';
+export * from './tester.js';
+export * from './visit.js';
+export * from './withdrawal.js';

@@ -1,0 +1,22 @@
+import * as z from 'zod';
+import {UNITS} from '../testing/pressure.js';
+import {choice, day, id, line, note, optional, wholeNumber} from './fields.js';
+
+export const testerSchema = z.object({
+  id,
+  name: line,
+  licenceNo: line,
+  licenceExpiry: optional(day),
+  company: line,
+  companyAddress: note,
+  companyPhone: line,
+  signatureId: optional(id),
+  unit: optional(choice(UNITS)),
+  leadDays: wholeNumber(0, 180).default(30),
+  emailDigest: z.boolean().default(true),
+});
+
+export const testerType = {
+  schema: testerSchema,
+  fixedId: (record, accountId) => accountId,
+};

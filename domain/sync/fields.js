@@ -1,0 +1,85 @@
+import has from 'lodash/has.js';
+import isEqual from 'lodash/isEqual.js';
+import isPlainObject from 'lodash/isPlainObject.js';
+import memoize from 'lodash/memoize.js';
+import pickBy from 'lodash/pickBy.js';
+import union from 'lodash/union.js';
+import {RECORD_TYPES} from '../schemas/recordTypes.js';
+import {getClock, NO_WRITE} from './clock.js';
+
+/** The fields of some records, with those that change as one in a group. */
+export function groupFields(type, ...records) {
+  const {fieldGroups} = RECORD_TYPES[type];
+  const grouped = fieldGroups.flat();
+  return [
+    ...fieldGroups,
+    ...union(...records.map(Object.keys))
+      .filter(field => !grouped.includes(field))
+      .map(field => [field]),
+  ];
+}
+
+export const differIn = (fields, one, other) =>
+  fields.some(field => !isEqual(one[field], other[field]));
+
+/** The fields that differ between two records, each with the rest of its group. */
+export const listChangedFields = (type, before, after) =>
+  groupFields(type, before, after)
+    .filter(group => differIn(group, before, after))
+    .flat();
+
+/** What a tester changed from `base` to `edited`, made to the `latest` record. */
+export function applyChanges(type, {base, edited, latest}) {
+  const changed = listChangedFields(type, base, edited);
+  return {
+    ...pickBy(latest, (value, field) => !changed.includes(field)),
+    ...pickBy(edited, (value, field) => changed.includes(field)),
+  };
+}
+
+/**
+ * `record` with the fields, at any depth, that a schema took out of `sent` when
+ * it made `parsed`. They are a newer version's, and not ours to drop.
+ */
+export function keepUnknownFields(record, sent, parsed = record) {
+  if (![record, sent, parsed].every(isPlainObject)) {
+    return record;
+  }
+  let kept = record;
+  for (const [field, value] of Object.entries(sent)) {
+    const known = has(parsed, [field]);
+    const whole = known
+      ? keepUnknownFields(record[field], value, parsed[field])
+      : value;
+    if (!known || whole !== record[field]) {
+      kept = {...kept, [field]: whole};
+    }
+  }
+  return kept;
+}
+
+/** The values that a type's fields have until they are set. */
+export const getDefaults = memoize(type =>
+  Object.fromEntries(
+    Object.entries(RECORD_TYPES[type].schema.shape ?? {})
+      .map(([field, schema]) => [field, schema.safeParse(undefined).data])
+      .filter(([, value]) => value !== undefined),
+  ),
+);
+
+/** A version from an earlier release, with the defaults of the fields added since. */
+export function fillDefaults(version) {
+  const {type, record} = version;
+  const defaults = getDefaults(type);
+  const missing = Object.keys(defaults).filter(field => !(field in record));
+  if (missing.length === 0) {
+    return version;
+  }
+  const clock = getClock(version);
+  const unwritten = Object.fromEntries(missing.map(field => [field, NO_WRITE]));
+  return {
+    ...version,
+    record: {...defaults, ...record},
+    clock: {...clock, fields: {...clock.fields, ...unwritten}},
+  };
+}

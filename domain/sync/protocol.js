@@ -1,0 +1,71 @@
+import {v5} from 'uuid';
+
+// What the app and the server agree on about sync. See docs/sync.md.
+//
+// A version is a record with what sync needs to know of it:
+// {type, record, updatedAt, changeId, deleted, clock}. A tombstone keeps its
+// record, and only a record that was edited field by field has a clock.
+
+/** Rises with each release that adds a record type, a field or an allowed value. */
+export const RECORD_FORMAT = 2;
+
+/** The most changes in one push. */
+export const PUSH_SIZE = 500;
+
+/** How long a tombstone is kept for phones that have yet to hear of it. */
+export const TOMBSTONE_DAYS = 180;
+
+/** Names a record among all types. */
+export const keyOf = (type, id) => `${type}/${id}`;
+
+/** The `updatedAt` of a write at `now`: always later than the version that it replaces. */
+export const nextUpdatedAt = (previous, now) =>
+  Math.max(now, (previous?.updatedAt ?? 0) + 1);
+
+/** The id under which a version is kept beside another, the same wherever it is made. */
+export const makeCopyId = ({record, changeId}) =>
+  v5(`${record.id}/${changeId}`, v5.URL);
+
+/** A row of either database as a version's JSON. Its record need not be parsed. */
+export const versionJson = ({
+  type,
+  updatedAt,
+  changeId,
+  deleted,
+  clock,
+  body,
+}) =>
+  `{"type":"${type}","updatedAt":${updatedAt},"changeId":"${changeId}","deleted":${Boolean(deleted)},${clock ? `"clock":${clock},` : ''}"record":${body}}`;
+
+/** A row of either database as a version. */
+export const parseVersion = ({
+  type,
+  updatedAt,
+  changeId,
+  deleted,
+  clock,
+  body,
+}) => ({
+  type,
+  record: JSON.parse(body),
+  updatedAt,
+  changeId,
+  deleted: Boolean(deleted),
+  ...(clock && {clock: JSON.parse(clock)}),
+});
+
+/** The columns that both databases have for a version. */
+export const serializeVersion = ({
+  record,
+  updatedAt,
+  changeId,
+  deleted,
+  clock,
+}) => ({
+  id: record.id,
+  updatedAt,
+  changeId,
+  deleted: Number(deleted),
+  clock: clock ? JSON.stringify(clock) : null,
+  body: JSON.stringify(record),
+});

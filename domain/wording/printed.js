@@ -1,0 +1,30 @@
+/** The text of the printed report. */
+export const printed = {
+  title: 'Backflow prevention device test report',
+  fileName: number => `backflow-report-${number}.html`,
+  number: 'Report number',
+  draft: 'Draft',
+  replacedBy: number => `Replaced by report ${number}`,
+  corrects: 'Corrects report',
+  retestOf: 'Retest of report',
+  test: 'Test',
+  remarks: 'Remarks',
+  customerAndSite: 'Customer and site',
+  gaugeAndTester: 'Gauge and tester',
+  readings: 'Readings',
+  beforeRepair: (day, number) => `Before repair: ${day}, report ${number}`,
+  afterRepair: 'After repair',
+  columns: {
+    label: 'Valve',
+    value: 'Reading',
+    limit: 'Minimum',
+    mark: 'Seal',
+    verdict: 'Verdict',
+  },
+  byOverride: 'By the tester’s override',
+  warnings: 'Warnings',
+  notRecorded: 'Not recorded',
+  none: 'None',
+  statement: (name, day) =>
+    `${name || 'The tester'} certifies that this device was tested as recorded above and that this report is true and complete. Completed ${day}.`,
+};

@@ -1,0 +1,21 @@
+export default {
+  report: {
+    title: 'Report',
+    locked: 'This report is completed, so it cannot be changed.',
+    lockedTitle: 'Completed and locked',
+    lockedText: 'To change it, make a correction. Both reports are kept.',
+    lockedPill: 'Locked',
+    noDate: 'No test date',
+    replaced: 'Replaced',
+    retestPill: 'Retest',
+    overridePill: 'Override',
+    openReplacement: 'Open the correction',
+    correct: 'Correct this report',
+    retest: 'Repair and retest',
+    nextDevice: 'Next device at this site',
+    openDevice: 'Open device',
+    certification: 'Certification',
+    home: 'Home',
+    saveFile: 'Save a copy to print',
+  },
+};

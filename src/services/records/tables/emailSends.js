@@ -1,0 +1,5 @@
+export const emailSends = {
+  columns: ['status'],
+  copy: ({status}) => ({status}),
+  indexes: {report: 'reportId', status: 'status'},
+};

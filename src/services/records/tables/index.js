@@ -1,0 +1,39 @@
+import {RECORD_TYPES} from 'domain/index';
+import mapValues from 'lodash/mapValues';
+import {authorities} from './authorities';
+import {customers} from './customers';
+import {devices} from './devices';
+import {emailSends} from './emailSends';
+import {gauges} from './gauges';
+import {reports} from './reports';
+import {sites} from './sites';
+
+const DECLARED = {
+  authority: authorities,
+  customer: customers,
+  device: devices,
+  emailSend: emailSends,
+  gauge: gauges,
+  report: reports,
+  site: sites,
+};
+
+/**
+ * Each record type's table. A record is the JSON in `body`, and every other
+ * column is a copy for queries. A type needs no entry above unless it wants more
+ * than a column for each parent and an index on the first. An entry may have:
+ * - `columns`: names, each TEXT unless it gives its type.
+ * - `copy(record, deleted)`: the values of those columns.
+ * - `indexes`: by name, the columns of each.
+ * - `revision`: raise it when `copy` changes, so that stored rows are made again.
+ */
+export const TABLES = mapValues(RECORD_TYPES, ({parents}, type) => {
+  const parentColumns = Object.keys(parents);
+  return {
+    name: `${type}s`,
+    parentColumns,
+    columns: [],
+    indexes: parentColumns.length > 0 ? {parent: parentColumns[0]} : {},
+    ...DECLARED[type],
+  };
+});
