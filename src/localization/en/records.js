@@ -5,6 +5,7 @@ const deleting = (title, body = 'This cannot be undone.') => ({
 });
 
 export default {
+  moreDetails: 'More details',
   removal: {
     cannot: 'This cannot be deleted',
     blocked: {
