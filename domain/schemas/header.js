@@ -1,0 +1,70 @@
+import pick from 'lodash/pick.js';
+import * as z from 'zod';
+import {DEVICE_TYPES, HAZARDS, SIZES_MM} from '../devices.js';
+import {choice, day, line, NOTE_LENGTH, optional, text} from './fields.js';
+
+// A stored report never changes, so a field that some reports lack has no default.
+const laterLine = text().optional();
+const laterNote = text(NOTE_LENGTH).optional();
+
+const assembly = z.object({
+  make: line,
+  model: line,
+  serial: line,
+  sizeMm: choice(SIZES_MM).nullable(),
+});
+
+const PARTS = {
+  customer: z.object({
+    name: line,
+    contactName: line,
+    phone: line,
+    address: laterNote,
+  }),
+  site: z.object({
+    label: line,
+    address: line,
+    city: line,
+    region: laterLine,
+    postcode: line,
+    accountNo: laterLine,
+  }),
+  authority: z.object({name: line}),
+  device: assembly.extend({
+    type: choice(DEVICE_TYPES),
+    replacedSerial: optional(line),
+    locationDesc: line,
+    hazard: choice(HAZARDS).nullable(),
+    installDate: day.nullable(),
+    meterNo: line,
+    bypass: assembly.nullish(),
+    protects: laterLine,
+    authorityRef: laterLine,
+  }),
+  tester: z.object({
+    name: line,
+    company: line,
+    companyAddress: laterNote,
+    companyPhone: laterLine,
+    licenceNo: line,
+    licenceExpiry: day.nullable(),
+  }),
+};
+
+/** What a report keeps of the records that it is about. */
+export const headerSchema = z.object({
+  ...PARTS,
+  authority: PARTS.authority.nullable(),
+});
+
+/** Copies the header's fields from the current records. */
+export function buildHeader({predecessor, ...records}) {
+  const copy = part => pick(records[part], Object.keys(PARTS[part].shape));
+  return {
+    customer: copy('customer'),
+    site: copy('site'),
+    authority: records.authority ? copy('authority') : null,
+    device: {...copy('device'), replacedSerial: predecessor?.serial ?? null},
+    tester: copy('tester'),
+  };
+}
