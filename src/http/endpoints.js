@@ -1,17 +1,20 @@
-import {gzipSync, strToU8} from 'fflate';
+import {gzipBody} from './gzipBody';
 
 // Below this many characters, compressing saves less than a packet or two.
 const WORTH_COMPRESSING = 4000;
 
 /** JSON that is text already, as the body and options of a request. */
 export function jsonBody(json) {
-  const headers = {'Content-Type': 'application/json'};
-  return json.length < WORTH_COMPRESSING
-    ? {data: json, headers}
-    : {
-        data: gzipSync(strToU8(json), {level: 1}).slice().buffer,
-        headers: {...headers, 'Content-Encoding': 'gzip'},
-      };
+  const compressed = json.length >= WORTH_COMPRESSING;
+  return {
+    data: compressed ? gzipBody(json) : json,
+    headers: {
+      'Content-Type': 'application/json',
+      ...(compressed && {'Content-Encoding': 'gzip'}),
+    },
+    // Otherwise axios parses the text, only to check that it is JSON.
+    transformRequest: [],
+  };
 }
 
 const timeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
