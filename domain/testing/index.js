@@ -4,3 +4,4 @@ export * from './editing.js';
 export * from './limits.js';
 export * from './pressure.js';
 export * from './review.js';
+export * from './verification.js';

@@ -63,6 +63,7 @@ export function aWorld(fields = {}) {
     device,
     gauges: [gauge],
     passRules: [],
+    passOptions: [],
   };
 }
 
@@ -79,6 +80,9 @@ const PASSING = {
   cv2: '1.4',
   airInlet: '1.8',
   cv: '1.6',
+  bypassCv1: '6.2',
+  bypassRelief: '2.4',
+  bypassCv2: '1.5',
 };
 
 /** A draft that is ready to complete. It passes in psi, unless `typed` says otherwise. */
