@@ -3,39 +3,14 @@ import {dayOf} from '../dates.js';
 import {FIELDS_BY_TYPE} from '../devices.js';
 import {limitsFor} from '../testing/limits.js';
 import {outcomeOf, reviewReport} from '../testing/review.js';
-
-const headerOf = ({
-  customer,
-  site,
-  authority,
-  device,
-  predecessor,
-  tester,
-}) => ({
-  customer: pick(customer, ['name', 'contactName', 'phone']),
-  site: pick(site, ['label', 'address', 'city', 'postcode']),
-  authority: authority ? pick(authority, ['name']) : null,
-  device: {
-    ...pick(device, ['type', 'make', 'model', 'serial', 'sizeMm', 'meterNo']),
-    ...pick(device, ['locationDesc', 'hazard', 'installDate']),
-    replacedSerial: predecessor?.serial ?? null,
-  },
-  tester: pick(tester, ['name', 'company', 'licenceNo', 'licenceExpiry']),
-});
-
-/**
- * A correction's header with the customer, site, device and tester as they are
- * now. The serial that the device replaced belongs to the report, and stays.
- */
-export const currentHeaderOf = (header, current) =>
-  headerOf({...current, predecessor: {serial: header.device.replacedSerial}});
+import {makeHeader} from './header.js';
 
 /**
  * The header, gauge and limits that a draft is judged by: those it has frozen
  * already (a correction has), and otherwise the `current` records.
  */
 export function basisOf({frozen, unit, gaugeId}, current) {
-  const header = frozen.header ?? headerOf(current);
+  const header = frozen.header ?? makeHeader(current);
   const gauge = [frozen.gauge, ...current.gauges].find(
     each => each?.id === gaugeId,
   );

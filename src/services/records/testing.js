@@ -1,7 +1,6 @@
 import {
   asRetestOf,
   completeReport,
-  latestReportOf,
   newCorrection,
   newTest,
   suggestGauge,
@@ -9,18 +8,13 @@ import {
 import {selectValue} from 'services/database/sql';
 import {hasCompletedReport} from './devices';
 import {edit} from './edits';
+import {readHistory} from './history';
 import {readFirst, readRecord, readRecords} from './reads';
 import {readTester} from './tester';
 import {readPlace} from './sites';
-import {REPORT_SUMMARY} from './tables/reports';
 
-export async function readLatestReport(db, deviceId) {
-  const summaries = await db.select(
-    `SELECT id, ${REPORT_SUMMARY} FROM reports WHERE deviceId = ?`,
-    [deviceId],
-  );
-  return readRecord(db, 'report', latestReportOf(summaries)?.id);
-}
+export const readLatestReport = async (db, deviceId) =>
+  (await readHistory(db, deviceId)).latest;
 
 /** The records that a draft of this device reads until it is completed. */
 export async function readCurrent(db, deviceId) {

@@ -1,6 +1,6 @@
 import pick from 'lodash/pick';
 
-const COLUMNS = [
+const COPIED = [
   'status',
   'testDate',
   'completedAt',
@@ -9,11 +9,15 @@ const COLUMNS = [
   'retestOfId',
 ];
 
-/** What `standingOf` needs of a report. */
-export const REPORT_SUMMARY = ['deviceId', ...COLUMNS];
+/** What a history and a due date need of a report. */
+export const REPORT_SUMMARY = ['deviceId', 'state', ...COPIED];
 
 export const reports = {
-  columns: COLUMNS,
-  copy: report => pick(report, COLUMNS),
+  // `state` is what `getReportState` says; history.js keeps it up to date.
+  columns: [...COPIED, 'state'],
+  copy: report => ({
+    ...pick(report, COPIED),
+    state: report.status === 'draft' ? 'draft' : 'standing',
+  }),
   indexes: {device: 'deviceId', status: 'status, deleted, completedAt'},
 };

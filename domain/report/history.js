@@ -1,0 +1,137 @@
+import groupBy from 'lodash/groupBy.js';
+import last from 'lodash/last.js';
+import sortBy from 'lodash/sortBy.js';
+
+/**
+ * Places each item after the parent that it names, whatever a phone's clock
+ * said: it takes its parent's key where that is the later one. Gives each
+ * item's `{rootId, key, depth}` by id. A parent that is absent is a root.
+ */
+function placeAfterParents(items, getParentId, getKey) {
+  const byId = new Map(items.map(item => [item.id, item]));
+  const places = new Map();
+  for (const item of items) {
+    const path = new Set();
+    let id = item.id;
+    while (byId.has(id) && !places.has(id) && !path.has(id)) {
+      path.add(id);
+      id = getParentId(byId.get(id));
+    }
+    let above = places.get(id) ?? {rootId: id, key: '', depth: 0};
+    for (const each of [...path].reverse()) {
+      const key = getKey(byId.get(each));
+      above = {
+        rootId: above.rootId ?? each,
+        key: key > above.key ? key : above.key,
+        depth: above.depth + 1,
+      };
+      places.set(each, above);
+    }
+  }
+  return places;
+}
+
+const sortByPlace = (items, places) =>
+  sortBy(items, [
+    item => places.get(item.id).key,
+    item => places.get(item.id).depth,
+    'id',
+  ]);
+
+/** A report and its corrections are one test, and the last completed stands. */
+function groupIntoTests(completed) {
+  const places = placeAfterParents(
+    completed,
+    report => report.replacesId,
+    report => report.completedAt ?? '',
+  );
+  const groups = groupBy(
+    sortByPlace(completed, places),
+    report => places.get(report.id).rootId,
+  );
+  return Object.entries(groups).map(([id, versions]) => ({
+    id,
+    versions,
+    report: last(versions),
+    withdrawal: null,
+  }));
+}
+
+/** By test date, then by when the first version was completed. */
+function sortTests(tests, findTest) {
+  const places = placeAfterParents(
+    tests,
+    ({report}) => {
+      const failed = findTest(report.retestOfId);
+      return failed?.withdrawal ? null : failed?.id;
+    },
+    ({report, versions}) => `${report.testDate} ${versions[0].completedAt}`,
+  );
+  return sortByPlace(tests, places);
+}
+
+/**
+ * What one device's reports and withdrawals amount to. They may come in any
+ * order, and drafts are left out. Of a report it reads only `id`, `status`,
+ * `testDate`, `completedAt`, `replacesId` and `retestOfId`.
+ *
+ * - `tests`: every test, oldest first, as `{versions, report, withdrawal}`.
+ *   `report` is the last of its `versions`. To withdraw one is to withdraw all.
+ * - `standing`: the reports that count, oldest first, one for a test at most.
+ * - `latest`: the last of those, which gives the device its result, or null.
+ * - `findTest(reportId)`: the test of which that report is a version.
+ */
+export function buildHistory(reports, withdrawals = []) {
+  const unsorted = groupIntoTests(
+    reports.filter(report => report.status === 'complete'),
+  );
+  const byReportId = new Map(
+    unsorted.flatMap(test => test.versions.map(({id}) => [id, test])),
+  );
+  const findTest = reportId => byReportId.get(reportId);
+  for (const withdrawal of sortBy(withdrawals, ['withdrawnAt', 'id'])) {
+    const test = findTest(withdrawal.reportId);
+    if (test) {
+      test.withdrawal ??= withdrawal;
+    }
+  }
+  const tests = sortTests(unsorted, findTest);
+  const standing = tests.filter(it => !it.withdrawal).map(it => it.report);
+  return {tests, standing, latest: last(standing) ?? null, findTest};
+}
+
+/** 'standing', 'replaced' or 'withdrawn', and 'draft' for any other report. */
+export function getReportState(history, reportId) {
+  const test = history.findTest(reportId);
+  if (!test) {
+    return 'draft';
+  }
+  if (test.withdrawal) {
+    return 'withdrawn';
+  }
+  return test.report.id === reportId ? 'standing' : 'replaced';
+}
+
+/** The failed report that a new test of the device would follow, or null. */
+export const findOpenFailure = ({latest}) =>
+  latest?.result === 'fail' ? latest : null;
+
+/** The earliest standing retest of a report's test, or null. */
+export function findRetest({standing, findTest}, reportId) {
+  const test = findTest(reportId);
+  const follows = report => findTest(report.retestOfId) === test;
+  return (test && standing.find(follows)) ?? null;
+}
+
+/** The standing failures between the last pass and a report's test, oldest first. */
+export function listFailuresBefore({tests, findTest}, reportId) {
+  const failures = [];
+  const earlier = tests.slice(0, tests.indexOf(findTest(reportId)));
+  for (const {report} of earlier.filter(it => !it.withdrawal).reverse()) {
+    if (report.result !== 'fail') {
+      break;
+    }
+    failures.push(report);
+  }
+  return failures.reverse();
+}

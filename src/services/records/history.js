@@ -1,0 +1,97 @@
+import {buildHistory, getReportState, isLocked} from 'domain/index';
+import groupBy from 'lodash/groupBy';
+import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
+import {forAll, selectForAll} from 'services/database/sql';
+import {bodyOf, readRecords} from './reads';
+import {REPORT_SUMMARY} from './tables/reports';
+
+/** One device's history (see `buildHistory`), with its reports whole. */
+export async function readHistory(db, deviceId) {
+  const [reports, withdrawals] = await Promise.all([
+    readRecords(db, 'report', "AND deviceId = ? AND +status = 'complete'", [
+      deviceId,
+    ]),
+    readRecords(db, 'withdrawal', 'AND deviceId = ?', [deviceId]),
+  ]);
+  return buildHistory(reports, withdrawals);
+}
+
+const changesHistory = ({type, record}) =>
+  type === 'withdrawal' || isLocked(type, record);
+
+/** The devices whose history these versions change. */
+const listChangedHistories = versions =>
+  uniq(versions.filter(changesHistory).map(({record}) => record.deviceId));
+
+/**
+ * The histories of many devices, by id, as they will be once `versions` are
+ * stored. A stored report has only the fields of `REPORT_SUMMARY`.
+ */
+export async function readHistories(db, deviceIds, versions = []) {
+  const [storedReports, storedWithdrawals] = await Promise.all([
+    selectForAll(
+      db,
+      `SELECT id, ${REPORT_SUMMARY} FROM reports WHERE deviceId IN (?)`,
+      deviceIds,
+    ),
+    selectForAll(
+      db,
+      'SELECT deleted, body FROM withdrawals WHERE deviceId IN (?)',
+      deviceIds,
+    ),
+  ]);
+  const added = groupBy(versions.filter(changesHistory), 'type');
+  const reports = groupBy(
+    uniqBy(
+      [...(added.report ?? []).map(it => it.record), ...storedReports],
+      'id',
+    ),
+    'deviceId',
+  );
+  const withdrawals = groupBy(
+    uniqBy(
+      [
+        ...(added.withdrawal ?? []),
+        ...storedWithdrawals.map(row => ({...row, record: bodyOf(row)})),
+      ],
+      'record.id',
+    )
+      .filter(it => !it.deleted)
+      .map(it => it.record),
+    'deviceId',
+  );
+  return new Map(
+    deviceIds.map(id => [id, buildHistory(reports[id] ?? [], withdrawals[id])]),
+  );
+}
+
+/** The statements that bring `reports.state` in line, once the versions are stored. */
+export function reportStateStatements(histories) {
+  const outdated = {standing: [], replaced: [], withdrawn: []};
+  for (const history of histories.values()) {
+    // A report that is about to be stored has no column yet, and starts as standing.
+    for (const {id, state: stored = 'standing'} of history.tests.flatMap(
+      test => test.versions,
+    )) {
+      const state = getReportState(history, id);
+      if (state !== stored) {
+        outdated[state].push(id);
+      }
+    }
+  }
+  return Object.entries(outdated).flatMap(([state, ids]) =>
+    forAll(`UPDATE reports SET state = '${state}' WHERE id IN (?)`, ids),
+  );
+}
+
+/** The histories that storing `versions` bears on, as they will then be. */
+export const readHistoriesAfter = (db, versions) =>
+  readHistories(
+    db,
+    uniq([
+      ...versions.filter(it => it.type === 'device').map(it => it.record.id),
+      ...listChangedHistories(versions),
+    ]),
+    versions,
+  );
