@@ -1,0 +1,4 @@
+export const testers = {
+  columns: ['licenceExpiry'],
+  copy: ({licenceExpiry}) => ({licenceExpiry}),
+};

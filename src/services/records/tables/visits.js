@@ -1,0 +1,5 @@
+export const visits = {
+  columns: ['visitedOn'],
+  copy: ({visitedOn}) => ({visitedOn}),
+  indexes: {device: 'deviceId, visitedOn', day: 'visitedOn'},
+};
