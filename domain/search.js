@@ -3,18 +3,46 @@ import deburr from 'lodash/deburr.js';
 const withoutAccents = text =>
   /[^ -~]/.test(text) ? deburr(text.normalize('NFKD')) : text;
 
-/** Text as it is searched and sorted: no case, accents or extra spaces. */
+/** Text as it is compared and sorted: no case, accents or extra spaces. */
 export const fold = text =>
   withoutAccents(text).toLowerCase().replace(/\s+/g, ' ').trim();
 
-export const searchTermsOf = text => fold(text).split(' ').filter(Boolean);
+const PUNCTUATION = /[ -/:-@[-`{-~¡-¿ʹ-ʿ\u2000-\u206f\u2212、。]/g;
+
+/** Letters and digits alone, so that "O’Brien" is "obrien" and "H-20 179" is "h20179". */
+export const toSearchKey = text => fold(text).replace(PUNCTUATION, '');
+
+/** The text that a record is found by. No word of a search matches across two values. */
+export const toSearchText = values =>
+  values.filter(Boolean).map(toSearchKey).join(' ');
+
+/** A whole phone number. Eight digits and a dash start a report number. */
+export const isPhoneNumber = text =>
+  /^\d{10,15}$/.test(toSearchKey(text)) && !/\d{8}-/.test(text);
+
+// A caller's number shows country and area codes that the record may lack.
+const LOCAL_DIGITS = 7;
+
+/** The words of a search, each of which has to be somewhere in a search text. */
+export function splitSearch(text) {
+  if (isPhoneNumber(text)) {
+    return [toSearchKey(text).slice(-LOCAL_DIGITS)];
+  }
+  const words = text
+    .split(/[\s,;]/)
+    .map(toSearchKey)
+    .filter(Boolean);
+  // "Smith and Sons" may be stored with "&".
+  return words.filter((word, place) => word !== 'and' || place === 0);
+}
+
+/** Whether a word of a search could be a report number, its start or its second half. */
+export const mayBeReportNumber = word =>
+  /^(\d{8}[\da-f]{0,8}|[\da-f]{8})$/.test(word);
 
 const COMPANY_WORDS =
   /\b(the|and|inc|incorporated|llc|ltd|limited|pty|co|company|corp|corporation)\b/g;
 
 /** Equal for names that differ only in case, punctuation or words like "Ltd". */
-export const nameKeyOf = name =>
-  fold(name)
-    .replace(/[.'’]/g, '')
-    .replace(COMPANY_WORDS, '')
-    .replace(/[\s,&()/-]/g, '');
+export const toNameKey = name =>
+  toSearchKey(fold(name).replace(/[.'’]/g, '').replace(COMPANY_WORDS, ''));

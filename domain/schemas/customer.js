@@ -1,15 +1,32 @@
+import uniqBy from 'lodash/uniqBy.js';
 import * as z from 'zod';
 import {email, id, line, note, optional, requiredLine} from './fields.js';
+
+export const MAX_OTHER_EMAILS = 9;
 
 export const customerSchema = z.object({
   id,
   name: requiredLine,
   contactName: line,
   email: optional(email),
-  otherEmails: z.array(email).max(9).default([]),
+  otherEmails: z.array(email).max(MAX_OTHER_EMAILS).default([]),
   phone: line,
   address: note,
   notes: note,
 });
+
+/** All of a customer's email addresses, the main one first. */
+export const listEmails = customer =>
+  uniqBy([customer.email, ...customer.otherEmails].filter(Boolean), address =>
+    address.toLowerCase(),
+  );
+
+/** In the form a further address may be blank, or repeat another. Neither is stored. */
+export const customerFormSchema = customerSchema
+  .extend({otherEmails: z.array(optional(email)).max(MAX_OTHER_EMAILS)})
+  .transform(customer => {
+    const [first = null, ...otherEmails] = listEmails(customer);
+    return {...customer, email: first, otherEmails};
+  });
 
 export const customerType = {schema: customerSchema};

@@ -1,4 +1,4 @@
-import {nameKeyOf} from 'domain/index';
+import {toNameKey} from 'domain/index';
 import {pageClause} from 'services/database/sql';
 import {bodyOf, readRecords} from './reads';
 import {customerSearch} from './search';
@@ -22,7 +22,7 @@ export async function listCustomers(db, {search = '', page}) {
 
 /** Other customers whose name differs only in case, punctuation or "Inc". */
 export async function findLikeCustomers(db, {id, name}) {
-  const key = nameKeyOf(name);
+  const key = toNameKey(name);
   return key
     ? readRecords(db, 'customer', 'AND nameKey = ? AND id != ? LIMIT 3', [
         key,

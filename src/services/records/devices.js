@@ -1,4 +1,4 @@
-import {fold} from 'domain/index';
+import {fold, toSearchKey} from 'domain/index';
 import uniqBy from 'lodash/uniqBy';
 import strings from 'localization/strings';
 import {pageClause} from 'services/database/sql';
@@ -57,7 +57,7 @@ export const findSameSerial = (db, {id, serial}) =>
   readListed(
     db,
     'SELECT id FROM devices WHERE serialKey = ? AND id != ? AND +deleted = 0 LIMIT 3',
-    [fold(serial), id],
+    [toSearchKey(serial), id],
   );
 
 export const hasCompletedReport = async (db, deviceId) =>

@@ -1,4 +1,4 @@
-import {searchTermsOf} from 'domain/index';
+import {splitSearch} from 'domain/index';
 
 const MAX_TERMS = 8;
 
@@ -8,7 +8,7 @@ const MAX_TERMS = 8;
  * ids. The others only `confirm` the rows that are left, one by one.
  */
 function everyTerm(search, {sifts, confirms}) {
-  const terms = searchTermsOf(search)
+  const terms = splitSearch(search)
     .slice(0, MAX_TERMS)
     .sort((one, other) => other.length - one.length);
   const conditions = terms.map((term, place) =>

@@ -1,11 +1,18 @@
-import {fold, nameKeyOf} from 'domain/index';
+import {fold, listEmails, toNameKey, toSearchText} from 'domain/index';
 
 export const customers = {
+  revision: 2,
   columns: ['sortKey', 'nameKey', 'searchText'],
-  copy: ({name, contactName, address}) => ({
-    sortKey: fold(name),
-    nameKey: nameKeyOf(name),
-    searchText: fold([name, contactName, address].join(' ')),
+  copy: customer => ({
+    sortKey: fold(customer.name),
+    nameKey: toNameKey(customer.name),
+    searchText: toSearchText([
+      customer.name,
+      customer.contactName,
+      customer.phone,
+      customer.address,
+      ...listEmails(customer),
+    ]),
   }),
   indexes: {
     name: 'nameKey, deleted',

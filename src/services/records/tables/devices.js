@@ -1,4 +1,4 @@
-import {fold} from 'domain/index';
+import {toSearchKey, toSearchText} from 'domain/index';
 import {standing} from './standing';
 
 export const devices = {
@@ -7,20 +7,33 @@ export const devices = {
     'serialKey',
     'make',
     'model',
+    'replacesId',
     'searchText',
     ...standing.columns,
   ],
   copy: (device, deleted) => ({
     listed: Number(!deleted && !device.archived),
-    serialKey: fold(device.serial),
+    serialKey: toSearchKey(device.serial),
     make: device.make,
     model: device.model,
-    searchText: fold(`${device.serial} ${device.meterNo}`),
+    replacesId: device.replacesId,
+    searchText: toSearchText([
+      device.serial,
+      device.meterNo,
+      device.authorityRef,
+      device.make,
+      device.model,
+      device.locationDesc,
+      device.bypass?.serial,
+      device.bypass?.make,
+      device.bypass?.model,
+    ]),
   }),
   indexes: {
     due: 'listed, dueKey, id, siteId, searchText',
     site: 'siteId, listed, dueKey',
     serial: 'serialKey',
+    replaces: 'replacesId',
     make: 'deleted, make, model',
     ...standing.indexes,
   },

@@ -1,11 +1,28 @@
-import {fold, formatAddress, formatSite} from 'domain/index';
+import {fold, formatSite, toSearchKey, toSearchText} from 'domain/index';
+
+const SEARCHED = [
+  'label',
+  'address',
+  'city',
+  'region',
+  'postcode',
+  'accountNo',
+  'contactName',
+  'contactPhone',
+  'contactEmail',
+];
 
 export const sites = {
-  columns: ['sortKey', 'cityKey', 'searchText'],
+  columns: ['sortKey', 'cityKey', 'townKey', 'regionKey', 'searchText'],
   copy: site => ({
     sortKey: fold(formatSite(site)),
     cityKey: fold(`${site.city || '~'} ${site.address}`),
-    searchText: fold(`${site.label} ${formatAddress(site)}`),
+    townKey: toSearchKey(site.city),
+    regionKey: toSearchKey(site.region),
+    searchText: toSearchText(SEARCHED.map(field => site[field])),
   }),
-  indexes: {customer: 'customerId, deleted, id, searchText'},
+  indexes: {
+    customer: 'customerId, deleted, id, searchText',
+    town: 'townKey, deleted, regionKey, authorityId',
+  },
 };
