@@ -41,7 +41,13 @@ export const deviceSchema = z.object({
       result: optional(choice(['pass', 'fail'])),
     }),
   ),
-  enteredDue: optional(z.object({dueOn: day, enteredOn: day})),
+  enteredDue: optional(
+    z.object({
+      dueOn: day,
+      enteredOn: day,
+      enteredAt: z.iso.datetime().optional(),
+    }),
+  ),
   replacesId: optional(id),
   archived: z.boolean().default(false),
 });

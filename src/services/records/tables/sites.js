@@ -13,10 +13,11 @@ const SEARCHED = [
 ];
 
 export const sites = {
+  revision: 2,
   columns: ['sortKey', 'cityKey', 'townKey', 'regionKey', 'searchText'],
   copy: site => ({
     sortKey: fold(formatSite(site)),
-    cityKey: fold(`${site.city || '~'} ${site.address}`),
+    cityKey: `${fold(site.city) || '~'}\t${fold(site.address)}`,
     townKey: toSearchKey(site.city),
     regionKey: toSearchKey(site.region),
     searchText: toSearchText(SEARCHED.map(field => site[field])),
