@@ -3,6 +3,9 @@ import isEqual from 'lodash/isEqual.js';
 import {addToSeen, covers, findWrite, getClock, hasSeen} from './clock.js';
 import {differIn, groupFields} from './fields.js';
 
+/** Stands for the fields that no write has changed since the base. */
+const UNCHANGED = Symbol('unchanged');
+
 /** One version as the merge sees it. No write counts as later than its version. */
 function makeSide(version) {
   const clock = getClock(version);
@@ -53,7 +56,8 @@ export function pickLater(stored, change) {
 
 function mergeClocks([stored, change], writes) {
   const [older, newer] =
-    stored.knows(change) || !isLater(change, stored)
+    stored.knows(change, UNCHANGED) ||
+    !(change.knows(stored, UNCHANGED) || isLater(change, stored, UNCHANGED))
       ? [change, stored]
       : [stored, change];
   const {base} = newer.clock;

@@ -1,6 +1,7 @@
 import {LIFETIMES} from '../limits.js';
 import {Refusal} from '../refusal.js';
-import {RecordStore, withAccountLock} from '../sync/store.js';
+import {withAccountLock} from '../sync/accountLock.js';
+import {RecordStore} from '../sync/store.js';
 import {reportMail} from './reportMail.js';
 import {readSend, waitingFor, writeSend} from './sends.js';
 

@@ -4,7 +4,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import {isLocked} from '../../domain/index.js';
 import {spend} from '../accounts/allowances.js';
 import {Refusal} from '../refusal.js';
-import {withAccountLock} from '../sync/store.js';
+import {withAccountLock} from '../sync/accountLock.js';
 import {errors} from '../wording.js';
 
 // A send is a record like any other, so every phone learns how it went.

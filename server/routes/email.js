@@ -3,6 +3,7 @@ import {emailRequestSchema, emailSendSchema} from '../../domain/index.js';
 import {deliverNext} from '../mail/delivery.js';
 import {queueSend, readSend} from '../mail/sends.js';
 import {changeSchema} from '../sync/check.js';
+import {presentVersion} from '../sync/exchange.js';
 import {RecordStore} from '../sync/store.js';
 import {BEARER} from './bearer.js';
 
@@ -30,7 +31,7 @@ export async function emailRoutes(app, context) {
       return {
         status: version.record.status,
         error: version.record.error,
-        version,
+        version: presentVersion(version, 1),
       };
     },
   });

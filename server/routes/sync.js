@@ -1,11 +1,16 @@
 import * as z from 'zod';
-import {PUSH_SIZE} from '../../domain/index.js';
+import {PUSH_SIZE, RECORD_FORMAT} from '../../domain/index.js';
 import {PUSH_BYTES} from '../limits.js';
+import {Refusal} from '../refusal.js';
 import {noteTimeZone} from '../reminders/timeZone.js';
+import {withAccountLock} from '../sync/accountLock.js';
 import {changeSchema} from '../sync/check.js';
+import {knowsCheckpoint, readCheckpoint} from '../sync/checkpoints.js';
 import {readEpoch} from '../sync/epoch.js';
-import {checkChanges, pullJson, push} from '../sync/exchange.js';
-import {RecordStore, withAccountLock} from '../sync/store.js';
+import {checkChanges, pageJson, pull, push} from '../sync/exchange.js';
+import {MAX_NESTING, nestsTooDeep} from '../sync/nesting.js';
+import {RecordStore} from '../sync/store.js';
+import {refusals} from '../sync/wording.js';
 import {BEARER} from './bearer.js';
 
 const headers = z.looseObject({
@@ -18,20 +23,38 @@ const headers = z.looseObject({
     .max(100)
     .optional()
     .describe('An IANA name; the reminder job goes by it'),
-});
-
-const querystring = z.object({
-  since: z.coerce
+  'x-record-format': z.coerce
     .number()
     .int()
-    .nonnegative()
-    .default(0)
-    .describe('The last cursor that the phone has stored'),
+    .min(1)
+    .default(1)
+    .describe('The newest record format that the caller knows'),
 });
+
+const stamp = z.coerce.number().int().nonnegative().default(0);
+
+const querystring = z.object({
+  since: stamp.describe('The last cursor that the phone has stored'),
+  checkpoint: stamp.describe('The last checkpoint that it was given'),
+});
+
+const types = z
+  .string()
+  .regex(/^[\w,]{1,2000}$/)
+  .default(
+    'tester,passRule,authority,gauge,customer,site,device,report,emailSend',
+  )
+  .describe('The record types that the caller wants, with commas between');
 
 const state = {
   epoch: z.string().describe('Changes when the server is restored'),
   now: z.int().describe('The server’s clock, in milliseconds'),
+  format: z.int().optional().describe('The server’s record format'),
+  checkpoint: z.int().optional(),
+  restored: z
+    .boolean()
+    .optional()
+    .describe('The server has lost writes that the phone’s checkpoint covers'),
 };
 
 const pushAnswer = z.object({
@@ -55,25 +78,54 @@ const pullAnswer = z.object({
   changes: z.array(changeSchema),
 });
 
+/** Refuses deep nesting before Fastify's own parser gets the body. */
+function limitNesting(app) {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser(
+    'application/json',
+    {parseAs: 'buffer'},
+    (request, bytes, done) =>
+      nestsTooDeep(bytes)
+        ? done(new Refusal(413, refusals.tooDeep(MAX_NESTING)))
+        : parseJson(request, bytes.toString(), done),
+  );
+}
+
 export async function syncRoutes(app, {db}) {
-  const stateNow = async () => ({epoch: await readEpoch(db), now: Date.now()});
+  limitNesting(app);
+
+  /** Read after the records, so that the checkpoint covers them. */
+  async function readState({account, query, headers: sent}) {
+    const always = {epoch: await readEpoch(db), now: Date.now()};
+    return sent['x-record-format'] === 1
+      ? always
+      : {
+          ...always,
+          format: RECORD_FORMAT,
+          checkpoint: await readCheckpoint(db, account.id),
+          restored: !(await knowsCheckpoint(db, account.id, query.checkpoint)),
+        };
+  }
 
   app.get('/sync', {
     schema: {
       summary: 'Pull a page of changes',
       security: BEARER,
       headers,
-      querystring,
+      querystring: querystring.extend({types}),
       response: {200: pullAnswer},
     },
-    async handler({account, query, headers: sent}, reply) {
+    async handler(request, reply) {
+      const {account, query, headers: sent} = request;
       await noteTimeZone(db, account, sent['x-time-zone']);
-      const json = await pullJson(
-        new RecordStore(db, account.id),
-        query.since,
-        await stateNow(),
-      );
-      return reply.type('application/json; charset=utf-8').send(json);
+      const page = await pull(new RecordStore(db, account.id), {
+        since: query.since,
+        types: query.types.split(','),
+        format: sent['x-record-format'],
+      });
+      return reply
+        .type('application/json; charset=utf-8')
+        .send(pageJson(page, await readState(request)));
     },
   });
 
@@ -90,16 +142,22 @@ export async function syncRoutes(app, {db}) {
       }),
       response: {200: pushAnswer},
     },
-    async handler({account, query, body, headers: sent}) {
-      const request = {
-        checked: checkChanges(body.changes, account.id),
-        since: query.since,
-        source: sent['x-device-id'],
-      };
+    async handler(request) {
+      const {account, query, body, headers: sent} = request;
+      const format = sent['x-record-format'];
+      const checked = checkChanges(body.changes, {
+        accountId: account.id,
+        format,
+      });
       const answer = await withAccountLock(db, account.id, store =>
-        push(store, request),
+        push(store, {
+          checked,
+          format,
+          since: query.since,
+          installationId: sent['x-device-id'],
+        }),
       );
-      return {...answer, ...(await stateNow())};
+      return {...answer, ...(await readState(request))};
     },
   });
 }

@@ -6,9 +6,13 @@ import {mergeChanges} from './merge.js';
 
 const PULL_SIZE = 1000;
 
+/** A version or a row as a caller of that record format gets it. */
+export const presentVersion = (version, format) =>
+  omit(version, ['source', 'stamp', ...(format > 1 ? [] : ['clock'])]);
+
 /** Checks pushed changes. It reads nothing, so it runs before the account is locked. */
-export function checkChanges(changes, accountId) {
-  const context = {accountId, today: latestDayOnEarth(Date.now())};
+export function checkChanges(changes, {accountId, format}) {
+  const context = {accountId, format, today: latestDayOnEarth(Date.now())};
   return changes.map(change => checkChange(change, context));
 }
 
@@ -16,41 +20,47 @@ export function checkChanges(changes, accountId) {
  * Applies checked changes to a locked store. A phone that was up to date at
  * `since` gets a `cursor` past its own changes, and so need not pull them back.
  */
-export async function push(store, {checked, since, source}) {
+export async function push(store, {checked, since, installationId, format}) {
   const wasCurrent = store.lastStamp === since;
   const {results, sideEffects} = await mergeChanges(
     new Ledger(store),
     checked,
-    source,
+    {installationId, since},
   );
   return {
     results: results.map(result =>
       result.version
-        ? {...result, version: omit(result.version, 'source')}
+        ? {...result, version: presentVersion(result.version, format)}
         : result,
     ),
     cursor: wasCurrent && !sideEffects ? store.lastStamp : null,
   };
 }
 
-/** A page of what changed after `since`, as JSON, with the `extra` fields. */
-export async function pullJson(store, since, extra) {
-  const rows = await store.readAfter(since, PULL_SIZE);
+/** A page of what changed after `since`. Its `changes` are JSON already. */
+export async function pull(store, {since, types, format}) {
+  const rows = await store.readAfter(since, PULL_SIZE, types);
   const more = rows.length === PULL_SIZE;
-  const head = JSON.stringify({
-    ...extra,
-    more,
-    cursor: rows.at(-1)?.stamp ?? since,
-  });
-  const versions = rows.map(versionJson);
-  // Settings come first too, so that a new phone never edits blank ones.
-  if (since === 0 && more && !rows.some(row => row.type === 'tester')) {
+  const changes = rows.map(row =>
+    versionJson(format > 1 ? row : {...row, clock: null}),
+  );
+  // Settings come first too, so that a new phone never asks for what is known.
+  if (
+    since === 0 &&
+    more &&
+    types.includes('tester') &&
+    !rows.some(row => row.type === 'tester')
+  ) {
     const settings = await store.readVersions([
       {type: 'tester', id: store.accountId},
     ]);
-    versions.push(
-      ...settings.map(version => JSON.stringify(omit(version, 'source'))),
+    changes.push(
+      ...settings.map(each => JSON.stringify(presentVersion(each, format))),
     );
   }
-  return `${head.slice(0, -1)},"changes":[${versions.join(',')}]}`;
+  return {more, cursor: rows.at(-1)?.stamp ?? since, changes};
 }
+
+/** A pulled page as JSON, with the fields of `state`. */
+export const pageJson = ({changes, ...page}, state) =>
+  `${JSON.stringify({...state, ...page}).slice(0, -1)},"changes":[${changes.join(',')}]}`;

@@ -48,7 +48,7 @@ export class Ledger {
   }
 
   async #loadStates(refs) {
-    const unread = refs.filter(ref => !this.stateOf(ref));
+    const unread = refs.filter(ref => !this.getState(ref));
     unread.forEach(ref => this.#states.set(keyOfRef(ref), 'missing'));
     for (const row of await this.store.readStates(unread)) {
       this.#states.set(keyOfRef(row), row.deleted ? 'deleted' : 'live');
@@ -57,7 +57,7 @@ export class Ledger {
 
   async loadState(ref) {
     await this.#loadStates([ref]);
-    return this.stateOf(ref);
+    return this.getState(ref);
   }
 
   get(ref) {
@@ -65,7 +65,7 @@ export class Ledger {
   }
 
   /** 'live', 'deleted' or 'missing'; undefined until it is loaded. */
-  stateOf(ref) {
+  getState(ref) {
     return this.#states.get(keyOfRef(ref));
   }
 

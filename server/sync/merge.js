@@ -1,47 +1,48 @@
-import {randomUUID} from 'node:crypto';
-import {isDeepStrictEqual} from 'node:util';
-import {isLocked, RECORD_TYPES} from '../../domain/index.js';
-import {errors} from '../wording.js';
+import {isLocked, listParents, nextUpdatedAt} from '../../domain/index.js';
+import {resolve, revive} from './resolve.js';
+import {refusals} from './wording.js';
 
-const parentsOf = ({type, record}) =>
-  Object.entries(RECORD_TYPES[type].parents)
-    .filter(([field]) => record[field])
-    .map(([field, parentType]) => ({type: parentType, id: record[field]}));
+const getRef = ({type, record}) => ({type, id: record.id});
 
-const selfOf = ({type, record}) => ({type, id: record.id});
+/** A change from a clock that runs ahead counts as made at `latest`. */
+function capTime(change, latest) {
+  if (change.updatedAt <= latest) {
+    return change;
+  }
+  const {clock} = change;
+  const [time, writer] = clock?.base ?? [];
+  return {
+    ...change,
+    updatedAt: latest,
+    ...(clock && {clock: {...clock, base: [Math.min(time, latest), writer]}}),
+  };
+}
 
 /**
- * Decides each change of one push against one account's records. It knows no
+ * Applies each change of one push to one account's records. It knows no
  * database: the `ledger` (see ledger.js) reads and writes for it.
  */
 class Merge {
   /** Whether records changed that no answer tells the phone of. */
   sideEffects = false;
 
-  constructor(ledger, source) {
+  constructor(ledger, {installationId, since}) {
     this.ledger = ledger;
-    this.source = source;
+    this.source = installationId;
+    this.since = since;
     this.now = Date.now();
   }
 
-  #revive(version) {
-    const updatedAt = Math.max(this.now, version.updatedAt + 1);
-    const revived = {
-      ...version,
-      deleted: false,
-      changeId: randomUUID(),
-      updatedAt,
-    };
-    this.ledger.put(revived);
+  #putAlongside(version) {
+    this.ledger.put(version);
     this.sideEffects = true;
-    return revived;
   }
 
   /** Brings back deleted ancestors. Returns the type of one that is not here at all. */
   async #restoreParents(version) {
-    for (const parent of parentsOf(version)) {
+    for (const parent of listParents(version)) {
       const state =
-        this.ledger.stateOf(parent) ?? (await this.ledger.loadState(parent));
+        this.ledger.getState(parent) ?? (await this.ledger.loadState(parent));
       if (state === 'missing') {
         return parent.type;
       }
@@ -51,95 +52,89 @@ class Merge {
         if (missing) {
           return missing;
         }
-        this.#revive(tombstone);
+        this.#putAlongside(
+          revive(tombstone, nextUpdatedAt(tombstone, this.now)),
+        );
       }
     }
     return null;
   }
 
-  /** The answer to a change that does not replace the stored version, or null. */
-  #turnDown(change, stored) {
-    if (stored.changeId === change.changeId) {
-      return stored.updatedAt === change.updatedAt
-        ? {status: 200}
-        : {status: 200, version: stored};
-    }
-    if (isLocked(stored.type, stored.record)) {
-      if (isDeepStrictEqual(stored.record, change.record)) {
-        return {status: 200, version: stored};
-      }
-      if (
-        this.ledger.wasSetAside(change) &&
-        !isLocked(change.type, change.record)
-      ) {
-        return {status: 200, version: stored};
-      }
-      return {status: 409, message: errors.completedElsewhere, version: stored};
-    }
-    if (isLocked(change.type, change.record)) {
-      return null;
-    }
-    const later =
-      change.updatedAt - stored.updatedAt ||
-      (change.changeId > stored.changeId ? 1 : -1);
-    if (later > 0 && !this.ledger.wasSetAside(change)) {
-      return null;
-    }
-    this.ledger.setAside({...change, source: this.source});
-    return {status: 200, version: stored};
-  }
-
-  async answer(change) {
-    const stored = this.ledger.get(selfOf(change));
-    const refusal = stored && this.#turnDown(change, stored);
-    if (refusal) {
-      return refusal;
+  /** An outcome, as in resolve.js. */
+  async #decide(stored, change, given) {
+    if (!stored) {
+      return {version: change};
     }
     if (
-      change.deleted &&
-      stored &&
-      (await this.ledger.hasChildren(selfOf(change)))
+      this.ledger.wasSetAside(change) &&
+      !isLocked(change.type, change.record)
     ) {
-      // Another phone has put work under it, so it stays.
-      this.ledger.setAside({...change, source: this.source});
-      return {status: 200, version: stored};
+      return {};
     }
-    const missing = !change.deleted && (await this.#restoreParents(change));
-    if (missing) {
-      return {status: 422, message: errors.noParent(missing)};
+    const outcome = resolve(stored, change, given);
+    // Where another phone has put work under a record, it stays.
+    return outcome.version?.deleted &&
+      !stored.deleted &&
+      (await this.ledger.hasChildren(getRef(change)))
+      ? {losers: [change]}
+      : outcome;
+  }
+
+  #keepLosers(losers, stored, change) {
+    // With no clock to go by, a phone knew what it wrote itself or had pulled.
+    const wasKnown =
+      !change.clock &&
+      (stored?.source === this.source || stored?.stamp <= this.since);
+    losers
+      .filter(loser => !(loser === stored && wasKnown))
+      .forEach(loser => this.ledger.setAside({source: this.source, ...loser}));
+  }
+
+  async answer({change: sent, given}) {
+    const stored = this.ledger.get(getRef(sent));
+    const change = capTime(sent, nextUpdatedAt(stored, this.now));
+    const outcome = await this.#decide(stored, change, given);
+    const {version, conflict, copy, losers = []} = outcome;
+    if (conflict) {
+      return {status: 409, message: conflict, version: stored};
     }
-    const latest = Math.max(this.now, (stored?.updatedAt ?? 0) + 1);
-    const version = {
-      ...change,
-      updatedAt: Math.min(change.updatedAt, latest),
-      source: this.source,
-    };
-    if (stored && stored.source !== this.source) {
-      this.ledger.setAside(stored);
+    for (const written of [version, copy].filter(it => it && !it.deleted)) {
+      const missing = await this.#restoreParents(written);
+      if (missing) {
+        return {status: 422, message: refusals.noParent(missing)};
+      }
     }
-    this.ledger.put(version);
-    if (version.updatedAt === change.updatedAt) {
-      return {status: 200};
+    if (copy) {
+      this.#putAlongside(copy);
     }
-    // Sent again, a stamp from the future would win again, so it is remembered.
-    this.ledger.setAside({...change, source: this.source});
-    return {status: 200, version};
+    if (version) {
+      this.ledger.put({...version, source: this.source});
+    }
+    // Sent again, a whole write from the future would win again, so it is remembered.
+    const remembered = change !== sent && !change.clock ? [change] : [];
+    this.#keepLosers([...losers, ...remembered], stored, change);
+    const held = version ?? stored;
+    return held.changeId === sent.changeId && held.updatedAt === sent.updatedAt
+      ? {status: 200}
+      : {status: 200, version: held};
   }
 }
 
 /** One answer for each of `checked` (see check.js), in order. */
-export async function mergeChanges(ledger, checked, source) {
+export async function mergeChanges(ledger, checked, sender) {
   const changes = checked.flatMap(({change}) => change ?? []);
   await ledger.prepare(
     changes,
-    changes.map(selfOf),
-    changes.flatMap(parentsOf),
+    changes.map(getRef),
+    changes.flatMap(listParents),
   );
-  const merge = new Merge(ledger, source);
+  const merge = new Merge(ledger, sender);
   const results = [];
-  for (const {change, problem} of checked) {
+  for (const each of checked) {
     results.push(
-      change ? await merge.answer(change) : {status: 422, message: problem},
+      each.change
+        ? await merge.answer(each)
+        : {status: 422, message: each.problem},
     );
   }
   await ledger.save();

@@ -1,11 +1,19 @@
+import {sql} from 'kysely';
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import uniq from 'lodash/uniq.js';
-import {RECORD_TYPES, parseVersion} from '../../domain/index.js';
+import {
+  getDefaults,
+  listChildLinks,
+  parseVersion,
+  RECORD_TYPES,
+  serializeVersion,
+  TYPE_NAMES,
+} from '../../domain/index.js';
 
 const ROWS_AT_ONCE = 1000;
 
-// A record has at most two parents. The first is indexed.
+// For a record's first two parents. A further one must never be deleted.
 const PARENT_COLUMNS = ['parentId', 'otherParentId'];
 
 const REPLACED_COLUMNS = [
@@ -14,11 +22,12 @@ const REPLACED_COLUMNS = [
   'changeId',
   'deleted',
   'source',
+  'clock',
   ...PARENT_COLUMNS,
   'body',
 ];
 
-const parentIdsOf = ({type, record}) => {
+const getParentIds = ({type, record}) => {
   const [parentId = null, otherParentId = null] = Object.keys(
     RECORD_TYPES[type].parents,
   ).map(field => record[field]);
@@ -61,9 +70,15 @@ export class RecordStore {
       'changeId',
       'deleted',
       'source',
+      'stamp',
+      'clock',
       'body',
     ]);
-    return rows.map(row => ({...parseVersion(row), source: row.source}));
+    return rows.map(row => ({
+      ...parseVersion(row),
+      source: row.source,
+      stamp: row.stamp,
+    }));
   }
 
   readStates(refs) {
@@ -77,7 +92,10 @@ export class RecordStore {
       ['deleted', 'body'],
       column,
     );
-    return rows.filter(row => !row.deleted).map(row => JSON.parse(row.body));
+    const defaults = getDefaults(type);
+    return rows
+      .filter(row => !row.deleted)
+      .map(row => ({...defaults, ...JSON.parse(row.body)}));
   }
 
   async readSetAside(changes) {
@@ -96,8 +114,9 @@ export class RecordStore {
   }
 
   async hasChildren({type, id}) {
-    for (const [childType, {parents}] of Object.entries(RECORD_TYPES)) {
-      const column = PARENT_COLUMNS[Object.values(parents).indexOf(type)];
+    for (const {type: childType, field} of listChildLinks(type)) {
+      const fields = Object.keys(RECORD_TYPES[childType].parents);
+      const column = PARENT_COLUMNS[fields.indexOf(field)];
       const query =
         column &&
         this.#from('records')
@@ -111,36 +130,35 @@ export class RecordStore {
   }
 
   /** The rows written after a stamp, oldest first. */
-  readAfter(stamp, limit) {
-    return this.#from('records')
-      .select([
-        'type',
-        'id',
-        'parentId',
-        'stamp',
-        'updatedAt',
-        'changeId',
-        'deleted',
-        'body',
-      ])
-      .where('stamp', '>', stamp)
-      .orderBy('stamp')
-      .limit(limit)
-      .execute();
+  readAfter(stamp, limit, types = TYPE_NAMES) {
+    return (
+      this.#from('records')
+        .select([
+          'type',
+          'id',
+          'parentId',
+          'stamp',
+          'updatedAt',
+          'changeId',
+          'deleted',
+          'clock',
+          'body',
+        ])
+        .where('stamp', '>', stamp)
+        // As an expression, it cannot tempt the planner away from the index on stamps.
+        .where(sql`type || ''`, 'in', types)
+        .orderBy('stamp')
+        .limit(limit)
+        .execute()
+    );
   }
 
-  #rowOf({type, record, updatedAt, changeId, deleted, source}) {
-    const {accountId} = this;
-    return {
-      accountId,
-      type,
-      id: record.id,
-      updatedAt,
-      changeId,
-      deleted: Number(deleted),
-      source,
-      body: JSON.stringify(record),
-    };
+  #makeRow(version, columns) {
+    return Object.assign(serializeVersion(version), columns, {
+      accountId: this.accountId,
+      type: version.type,
+      source: version.source,
+    });
   }
 
   /** Only inside `withAccountLock`, which is what keeps stamps in order. */
@@ -153,7 +171,8 @@ export class RecordStore {
         .insertInto('records')
         .values(
           part.map(version =>
-            Object.assign(this.#rowOf(version), parentIdsOf(version), {
+            this.#makeRow(version, {
+              ...getParentIds(version),
               stamp: nextStamp(),
             }),
           ),
@@ -175,28 +194,13 @@ export class RecordStore {
     for (const part of chunk(lost, ROWS_AT_ONCE)) {
       await this.db
         .insertInto('lostVersions')
-        .values(part.map(version => this.#rowOf(version)))
+        .values(
+          part.map(version => this.#makeRow(version, {lostAt: Date.now()})),
+        )
         .onConflict(conflict => conflict.doNothing())
         .execute();
     }
   }
 }
 
-/**
- * Runs `work(store)` in a transaction that holds the account's row. Writers of
- * one account so commit in stamp order, and a reader never skips a row.
- */
-export const withAccountLock = (db, accountId, work) =>
-  db.transaction().execute(async trx => {
-    const account = trx.updateTable('accounts').where('id', '=', accountId);
-    const {lastStamp} = await account
-      .set(eb => ({lastStamp: eb.ref('lastStamp')}))
-      .returning('lastStamp')
-      .executeTakeFirstOrThrow();
-    const store = new RecordStore(trx, accountId, lastStamp);
-    const result = await work(store);
-    if (store.lastStamp !== lastStamp) {
-      await account.set({lastStamp: store.lastStamp}).execute();
-    }
-    return result;
-  });
+export {withAccountLock} from './accountLock.js';

@@ -1,14 +1,25 @@
 import axios from 'axios';
 import strings from 'localization/strings';
+import isPlainObject from 'lodash/isPlainObject';
 
 const TIMEOUT_MS = 30_000;
 
-/** `status` is undefined when no answer came. */
-function failureOf({response}) {
-  const message = response
-    ? (response.data?.message ?? strings.network.answered(response.status))
-    : strings.network.unreachable;
-  return Object.assign(new Error(message), {status: response?.status});
+/** Our server answers in JSON. Anything else is from a Wi-Fi portal or a proxy. */
+const isOurs = response =>
+  response?.status === 204 || isPlainObject(response?.data);
+
+/** An error with the server's `status`, or with the code 'offline' if it did not answer. */
+function makeFailure(response) {
+  if (isOurs(response)) {
+    const {status, data} = response;
+    const message = data.message ?? strings.network.answered(status);
+    return Object.assign(new Error(message), {status});
+  }
+  const message =
+    response?.status >= 400
+      ? strings.network.answered(response.status)
+      : strings.network.unreachable;
+  return Object.assign(new Error(message), {code: 'offline'});
 }
 
 /**
@@ -43,11 +54,17 @@ export function createClient({session, onRenewed, onRefused, ...options}) {
   });
 
   client.interceptors.response.use(
-    response => response.data,
+    response =>
+      isOurs(response) ? response.data : Promise.reject(makeFailure(response)),
     async error => {
       const {config, response} = error;
-      if (response?.status !== 401 || !token || config.final) {
-        throw failureOf(error);
+      if (
+        !isOurs(response) ||
+        response.status !== 401 ||
+        !token ||
+        config.final
+      ) {
+        throw makeFailure(response);
       }
       if (config.headers.Authorization === `Bearer ${token}`) {
         renewal ??= renew();

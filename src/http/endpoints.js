@@ -1,3 +1,4 @@
+import {RECORD_FORMAT} from 'domain/index';
 import {gzipBody} from './gzipBody';
 
 // Below this many characters, compressing saves less than a packet or two.
@@ -20,11 +21,16 @@ export function jsonBody(json) {
 const timeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** Every call that the app makes. Each resolves with the answer's body. */
-export function endpoints(client, deviceId) {
-  const sync = (since, {headers, ...request}) =>
+export function endpoints(client, installationId) {
+  const sync = ({cursor, checkpoint}, {headers, query = '', ...request}) =>
     client.request({
-      url: `/sync?since=${since}`,
-      headers: {...headers, 'X-Device-Id': deviceId, 'X-Time-Zone': timeZone()},
+      url: `/sync?since=${cursor}&checkpoint=${checkpoint}${query}`,
+      headers: {
+        ...headers,
+        'X-Device-Id': installationId,
+        'X-Time-Zone': timeZone(),
+        'X-Record-Format': RECORD_FORMAT,
+      },
       ...request,
     });
   return {
@@ -38,8 +44,9 @@ export function endpoints(client, deviceId) {
         signal: new AbortController().signal,
       }),
     mailVerification: () => client.post('/account/verification', {}),
-    pull: since => sync(since, {method: 'GET'}),
-    push: (since, body) => sync(since, {method: 'POST', ...body}),
+    pull: (state, types) =>
+      sync(state, {method: 'GET', query: `&types=${types}`}),
+    push: (state, body) => sync(state, {method: 'POST', ...body}),
     emailReport: (reportId, request) =>
       client.post(`/reports/${reportId}/email`, request),
   };

@@ -21,7 +21,13 @@ import {
 import {serveWithMail, until} from '../support/server.js';
 
 const HOUR = 3600_000;
-const NOTHING_WAITS = {pending: 0, attention: 0, sending: 0};
+const NOTHING_WAITS = {
+  pending: 0,
+  attention: 0,
+  sending: 0,
+  changes: 0,
+  emails: 0,
+};
 const overHttp = axios.getAdapter('http');
 
 /** Two phones that share one device. `afterAnswer` runs once the server has acted. */
@@ -277,12 +283,12 @@ test('a first sync shows progress, brings settings first, and resumes where it s
   await a.sync();
   b.db.sqlite.exec('DELETE FROM meta; DELETE FROM testers');
   b.requests.length = 0;
-  b.afterAnswer = () => assert.ok(b.requests.length !== 2, 'The signal went');
+  b.afterAnswer = () => assert.ok(b.requests.length !== 3, 'The signal went');
   await assert.rejects(b.sync());
   assert.equal((await readRecords(b.db, 'tester'))[0].company, 'Newest');
   const progress = [];
   await b.sync(received => progress.push(received));
-  assert.deepEqual([b.requests.length, progress], [4, [1000]]);
+  assert.deepEqual([b.requests.length, progress], [5, [1000]]);
   assert.deepEqual(versionsOn(b.db), versionsOn(a.db));
 });
 

@@ -1,5 +1,15 @@
-import {keyOf, RECORD_TYPES} from '../../domain/index.js';
-import {checkChanges, pullJson, push} from '../../server/sync/exchange.js';
+import {
+  keyOf,
+  listParents,
+  serializeVersion,
+  TYPE_NAMES,
+} from '../../domain/index.js';
+import {
+  checkChanges,
+  pageJson,
+  pull,
+  push,
+} from '../../server/sync/exchange.js';
 
 /** The stand-in: it keeps records by id, and returns those newer than `since`. */
 class MemoryStore {
@@ -14,7 +24,8 @@ class MemoryStore {
   #find = refs =>
     refs.flatMap(({type, id}) => this.#versions.get(keyOf(type, id)) ?? []);
 
-  readVersions = async refs => this.#find(refs).map(({version}) => version);
+  readVersions = async refs =>
+    this.#find(refs).map(({version, stamp}) => ({...version, stamp}));
 
   readStates = async refs =>
     this.#find(refs).map(({version: {type, record, deleted}}) => ({
@@ -32,11 +43,8 @@ class MemoryStore {
 
   hasChildren = async ({id}) =>
     [...this.#versions.values()].some(
-      ({version: {type, record, deleted}}) =>
-        !deleted &&
-        Object.keys(RECORD_TYPES[type].parents).some(
-          field => record[field] === id,
-        ),
+      ({version}) =>
+        !version.deleted && listParents(version).some(it => it.id === id),
     );
 
   readAfter = async (since, limit) =>
@@ -45,9 +53,9 @@ class MemoryStore {
       .sort((one, other) => one.stamp - other.stamp)
       .slice(0, limit)
       .map(({stamp, version}) => ({
-        ...version,
+        ...serializeVersion(version),
+        type: version.type,
         stamp,
-        body: JSON.stringify(version.record),
       }));
 
   async write(versions, lost) {
@@ -66,7 +74,15 @@ export function memoryAccount(id) {
   return {
     account: {id},
     push: (changes, {since = 0, from = 'phone'} = {}) =>
-      push(store, {checked: checkChanges(changes, id), since, source: from}),
-    pull: async (since = 0) => JSON.parse(await pullJson(store, since)),
+      push(store, {
+        checked: checkChanges(changes, {accountId: id, format: 1}),
+        since,
+        installationId: from,
+        format: 1,
+      }),
+    pull: async (since = 0) =>
+      JSON.parse(
+        pageJson(await pull(store, {since, types: TYPE_NAMES, format: 1})),
+      ),
   };
 }

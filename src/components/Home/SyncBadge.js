@@ -9,13 +9,16 @@ import styles from './styles';
 
 const words = strings.sync;
 
-function lookOf({counts, synced, received, failure}) {
+/** Failures that waiting will not cure. */
+const BLOCKING = ['storageFull', 'olderServer'];
+
+function chooseLook({counts, synced, received, failure}) {
+  const alert = label => ({tone: 'fail', icon: 'cloud-alert-outline', label});
+  if (BLOCKING.includes(failure?.code)) {
+    return alert(words.failure(failure.code));
+  }
   if (counts.attention > 0) {
-    return {
-      tone: 'fail',
-      icon: 'cloud-alert-outline',
-      label: words.attention(counts.attention),
-    };
+    return alert(words.attention(counts.attention));
   }
   if (received > 0) {
     return {icon: 'cloud-download-outline', label: words.receiving(received)};
@@ -28,7 +31,7 @@ function lookOf({counts, synced, received, failure}) {
     };
   }
   if (failure) {
-    return {icon: 'cloud-off-outline', label: words.offline};
+    return {icon: 'cloud-off-outline', label: words.failure(failure.code)};
   }
   return synced
     ? {tone: 'pass', icon: 'cloud-check-outline', label: words.synced}
@@ -39,7 +42,7 @@ export default function SyncBadge() {
   const navigation = useNavigation();
   return (
     <Tap style={styles.badge} onPress={() => navigation.navigate(ROUTES.sync)}>
-      <Pill {...lookOf(useSelector(selectSync))} />
+      <Pill {...chooseLook(useSelector(selectSync))} />
     </Tap>
   );
 }

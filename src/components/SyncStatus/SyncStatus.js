@@ -4,6 +4,8 @@ import List from 'common/List/List';
 import Notice from 'common/Notice/Notice';
 import Screen from 'common/Screen/Screen';
 import {Heading, Small} from 'common/Text/Text';
+import {format} from 'date-fns/format';
+import {useClockWarning} from 'hooks/useClockWarning';
 import {usePages} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {useDispatch, useSelector} from 'react-redux';
@@ -13,22 +15,28 @@ import ProblemCard from './ProblemCard';
 
 const words = strings.sync;
 
+const formatTime = time =>
+  time ? format(time, 'd MMM yyyy, HH:mm') : words.never;
+
 export default function SyncStatus() {
   const dispatch = useDispatch();
-  const {counts, failure} = useSelector(selectSync);
+  const {counts, failure, running, serverClock} = useSelector(selectSync);
   const problems = usePages(listSyncProblems);
+  const clockWarning = useClockWarning();
   const header = (
     <>
       {failure ? (
         <Notice
           tone="caution"
           icon="cloud-off-outline"
-          title={words.offline}
-          text={failure}
+          title={words.failure(failure.code)}
+          text={failure.message}
         />
       ) : null}
+      {clockWarning ? <Notice tone="caution" text={clockWarning} /> : null}
       <Card>
-        <Fact label={words.waiting} value={strings.count(counts.pending)} />
+        <Fact label={words.last} value={formatTime(serverClock.serverTime)} />
+        <Fact label={words.waiting} value={strings.count(counts.changes)} />
         <Fact label={words.sending} value={strings.count(counts.sending)} />
         <Small>{words.about}</Small>
       </Card>
@@ -44,7 +52,8 @@ export default function SyncStatus() {
         <Button
           kind="filled"
           icon="sync"
-          label={words.now}
+          label={running ? words.checking : words.now}
+          disabled={running}
           onPress={() => dispatch(syncRequested())}
         />
       }>

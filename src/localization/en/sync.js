@@ -1,11 +1,28 @@
 import {counted, grouped} from './numbers';
 
+const FAILURES = {
+  offline: 'Not connected',
+  storageFull: 'Storage is full',
+  olderServer: 'Update the server',
+};
+
 export default {
   sync: {
     title: 'Sync',
     synced: 'Synced',
     checking: 'Syncing',
-    offline: 'Not connected',
+    failure: code => FAILURES[code] ?? 'Sync failed',
+    olderServer:
+      'The server is older than this app, and would drop part of your records. They wait on this phone until it is updated.',
+    wrongDate: (phone, server) =>
+      `This phone’s date is ${phone}, but by the server’s clock it is ${server}. Check the test date, and the date in the phone’s settings.`,
+    first: {
+      waiting: 'Getting your records',
+      failed: 'Your records have not arrived yet',
+      meanwhile: 'Whatever you enter in the meantime is kept.',
+    },
+    last: 'Last contact',
+    never: 'Not yet',
     pending: count => `${grouped(count)} pending`,
     receiving: count => `Receiving: ${counted(count, 'record')}`,
     attention: count =>

@@ -6,6 +6,7 @@ import {readVersions} from 'services/records/versions';
 export const PROBLEMS = `
   SELECT 'refused' AS kind, type, id, problem, position FROM unsent WHERE problem IS NOT NULL
   UNION ALL SELECT 'conflict', 'report', reportId, message, -2 FROM conflicts
+    WHERE EXISTS (SELECT 1 FROM reports WHERE id = reportId AND deleted = 0)
   UNION ALL SELECT 'failedSend', 'emailSend', id, NULL, -1 FROM emailSends
     WHERE status = 'failed' AND changeId NOT IN (SELECT changeId FROM dismissedSends)`;
 

@@ -1,11 +1,16 @@
-import {keyOf} from 'domain/index';
+import {keyOf, TYPE_NAMES} from 'domain/index';
+import difference from 'lodash/difference';
+import {metaStatements, readMeta} from 'services/database/meta';
 import {selectForAll} from 'services/database/sql';
 import {versionStatements} from 'services/records/versions';
+import {overlap} from './overlap';
 import {checkAnswer, syncStateStatements} from './syncState';
-import {whileAway} from './whileAway';
 
-/** A record with an unsent edit is left alone: its push will say which version won. */
-async function storePage(db, link, changes) {
+/** The types of which this phone has had every record, or null before its first whole pull. */
+export const readPulledTypes = db => readMeta(db, 'pulledTypes');
+
+/** A record with an unsent edit is left alone: its push will bring the merged version. */
+async function storePage(db, state, changes) {
   const unsent = await selectForAll(
     db,
     'SELECT type, id FROM unsent WHERE id IN (?)',
@@ -16,25 +21,50 @@ async function storePage(db, link, changes) {
     ({type, record}) => !edited.has(keyOf(type, record.id)),
   );
   await db.batch(
-    [...(await versionStatements(db, versions)), ...syncStateStatements(link)],
+    [...(await versionStatements(db, versions)), ...syncStateStatements(state)],
     {unseen: versions.length === 0},
   );
 }
 
-/** Pulls page after page, each stored with its cursor, so that it can stop anywhere. */
-export async function pullAll({db, api, link, onProgress}) {
+/** Pulls page after page. `onCursor` hears of each page's cursor before it is stored. */
+async function pullPages(
+  {db, api, state, onProgress},
+  {types, since, onCursor},
+) {
+  const request = cursor => api.pull({...state, cursor}, types);
   let received = 0;
-  let page = await api.pull(link.cursor);
+  let page = await request(since);
   while (page) {
-    await checkAnswer(db, link, page);
+    await checkAnswer(db, state, page);
     const {changes, cursor, more} = page;
-    link.cursor = cursor;
-    [page] = await whileAway(more && api.pull(cursor), () =>
-      db.exclusively(() => storePage(db, link, changes)),
+    onCursor?.(cursor);
+    [page] = await overlap(more && request(cursor), () =>
+      db.exclusively(() => storePage(db, state, changes)),
     );
     received += changes.length;
     if (page) {
       onProgress?.(received);
     }
+  }
+}
+
+/** Each page is stored with its cursor, so that a pull can stop anywhere. */
+export async function pullAll(context) {
+  const {db, state} = context;
+  const pulled = await readPulledTypes(db);
+  const added = difference(TYPE_NAMES, pulled ?? TYPE_NAMES);
+  // The cursor has passed the records of types that an earlier release did not ask for.
+  if (added.length > 0) {
+    await pullPages(context, {types: added, since: 0});
+  }
+  await pullPages(context, {
+    types: TYPE_NAMES,
+    since: state.cursor,
+    onCursor: cursor => (state.cursor = cursor),
+  });
+  if (!pulled || added.length > 0) {
+    await db.exclusively(() =>
+      db.batch(metaStatements('pulledTypes', TYPE_NAMES)),
+    );
   }
 }

@@ -4,7 +4,7 @@ import {TABLES} from 'services/records/tables/index';
 import {storeAnswers} from './answers';
 import {checkAnswer, syncStateStatements} from './syncState';
 import {OUTBOX} from './unsent';
-import {whileAway} from './whileAway';
+import {overlap} from './overlap';
 
 // Well under the server's limit in bytes, whatever the alphabet.
 const MAX_CHARACTERS = 2e6;
@@ -40,22 +40,19 @@ async function prepareAfter(db, last) {
 }
 
 /** Pushes every unsent record once, those that were refused before too. */
-export async function pushAll({db, api, link}) {
+export async function pushAll({db, api, state}) {
   let batch = await prepareAfter(db, {position: 0, id: ''});
   let storePrevious = async () => {};
   while (batch.rows.length > 0) {
     const {rows, body} = batch;
-    const [answer, next] = await whileAway(
-      api.push(link.cursor, body),
-      async () => {
-        await storePrevious();
-        return prepareAfter(db, rows[rows.length - 1]);
-      },
-    );
-    await checkAnswer(db, link, answer);
-    link.cursor = answer.cursor ?? link.cursor;
+    const [answer, next] = await overlap(api.push(state, body), async () => {
+      await storePrevious();
+      return prepareAfter(db, rows[rows.length - 1]);
+    });
+    await checkAnswer(db, state, answer);
+    state.cursor = answer.cursor ?? state.cursor;
     storePrevious = () =>
-      storeAnswers(db, rows, answer.results, syncStateStatements(link));
+      storeAnswers(db, rows, answer.results, syncStateStatements(state));
     batch = next;
   }
   await storePrevious();

@@ -1,15 +1,25 @@
-import {readSyncState, Restored} from './syncState';
+import {RECORD_FORMAT} from 'domain/index';
 import {sendOutbox} from './outbox';
 import {pullAll} from './pull';
 import {pushAll} from './push';
+import {checkAnswer, readSyncState, Restored} from './syncState';
+
+/** A server of an older format would take a push and drop part of it, so it is asked first. */
+async function checkServer({db, api, state}) {
+  if (state.serverFormat < RECORD_FORMAT) {
+    const pastEverything = {...state, cursor: Number.MAX_SAFE_INTEGER};
+    await checkAnswer(db, state, await api.pull(pastEverything, ['tester']));
+  }
+}
 
 /**
  * One whole exchange with the server. It may fail or be killed at any point
  * and be run again. Calls for one database must not overlap.
  */
 export async function syncOnce({db, api, onProgress}) {
-  const context = {db, api, onProgress, link: await readSyncState(db)};
+  const context = {db, api, onProgress, state: await readSyncState(db)};
   try {
+    await checkServer(context);
     await pushAll(context);
     await pullAll(context);
     await sendOutbox(context);

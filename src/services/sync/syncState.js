@@ -1,40 +1,60 @@
+import {RECORD_FORMAT} from 'domain/index';
+import strings from 'localization/strings';
 import {metaStatements, readMeta} from 'services/database/meta';
 import {requeueStatements} from './unsent';
 
 /** Thrown to start a sync over, once the phone has seen that the server was restored. */
 export class Restored extends Error {}
 
-/** How far this phone has come with the server: its `cursor`, within an `epoch`; and how far the server's clock is ahead. */
-export async function readSyncState(db) {
-  return (
-    (await readMeta(db, 'syncState')) ?? {
-      epoch: null,
-      cursor: 0,
-      clockOffset: 0,
-    }
-  );
-}
+const NEVER_SYNCED = {
+  epoch: null,
+  cursor: 0,
+  checkpoint: 0,
+  serverFormat: null,
+  /** The server's time at its last answer, and how far that was ahead of the phone's. */
+  serverTime: null,
+  clockOffset: 0,
+};
+
+/** How far this phone has come with the server. See docs/sync.md. */
+export const readSyncState = async db => ({
+  ...NEVER_SYNCED,
+  ...(await readMeta(db, 'syncState')),
+});
+
+/** The statements that store the state, to go in one batch with what it covers. */
+export const syncStateStatements = state => metaStatements('syncState', state);
 
 /**
- * Takes note of an answer's epoch and clock. Under a new epoch the answer is of
- * no use: everything is queued again, and nothing on the phone is removed.
+ * Takes note of an answer in `state`. If the server was restored, the answer is
+ * of no use: everything is queued again, and nothing on the phone is removed.
  */
-export async function checkAnswer(db, link, {epoch, now}) {
-  if (link.epoch && link.epoch !== epoch) {
+export async function checkAnswer(db, state, answer) {
+  const {epoch, now, format = 1, checkpoint, restored} = answer;
+  if (typeof epoch !== 'string') {
+    throw Object.assign(new Error(strings.network.unreachable), {
+      code: 'offline',
+    });
+  }
+  if (format < RECORD_FORMAT) {
+    throw Object.assign(new Error(strings.sync.olderServer), {
+      code: 'olderServer',
+    });
+  }
+  if (restored || (state.epoch && state.epoch !== epoch)) {
+    const restart = {...state, epoch, cursor: 0, checkpoint: 0};
     await db.exclusively(() =>
-      db.batch(
-        [
-          ...requeueStatements(),
-          ...metaStatements('syncState', {...link, epoch, cursor: 0}),
-        ],
-        {unseen: true},
-      ),
+      db.batch([...requeueStatements(), ...syncStateStatements(restart)], {
+        unseen: true,
+      }),
     );
     throw new Restored();
   }
-  link.epoch = epoch;
-  link.clockOffset = now - Date.now();
+  Object.assign(state, {
+    epoch,
+    checkpoint,
+    serverFormat: format,
+    serverTime: now,
+    clockOffset: now - Date.now(),
+  });
 }
-
-/** The statements that store the link, to go in one batch with what it covers. */
-export const syncStateStatements = link => metaStatements('syncState', link);

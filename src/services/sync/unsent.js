@@ -60,12 +60,17 @@ export const reorderStatements = () =>
     [],
   ]);
 
-/** `pending` waits its turn, `attention` waits for the tester, `sending` for a mail server. */
+/**
+ * `pending` waits its turn, `attention` waits for the tester, `sending` for a
+ * mail server. `changes` and `emails` are what only this phone holds.
+ */
 export async function readSyncCounts(db) {
   const [counts] = await db.select(
     `SELECT (SELECT count(*) FROM unsent WHERE problem IS NULL) AS pending,
       (SELECT count(*) FROM (${PROBLEMS})) AS attention,
-      (SELECT count(*) FROM emailSends WHERE status = 'queued') AS sending`,
+      (SELECT count(*) FROM emailSends WHERE status = 'queued') AS sending,
+      (SELECT count(*) FROM unsent WHERE position < ${OUTBOX}) AS changes,
+      (SELECT count(*) FROM unsent WHERE position = ${OUTBOX}) AS emails`,
   );
   return counts;
 }

@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
 import {buffers} from 'redux-saga';
 import {
   actionChannel,
@@ -12,6 +13,7 @@ import {
   take,
 } from 'redux-saga/effects';
 import {syncOnce} from 'services/sync/syncOnce';
+import {readSyncState} from 'services/sync/syncState';
 import {readSyncCounts} from 'services/sync/unsent';
 import {relay} from 'store/channels';
 import {foregrounded, networkChanged} from 'store/conditions/slice';
@@ -20,8 +22,10 @@ import {
   pullProgressed,
   recordsChanged,
   selectSync,
+  serverClockRead,
   syncEnded,
   syncRequested,
+  syncStarted,
 } from './slice';
 
 const SECOND = 1000;
@@ -46,23 +50,32 @@ const isUrgent = action =>
   (networkChanged.match(action) && action.payload) ||
   (isEdit(action) && !isTyping(action));
 
-function* updateCounts(db) {
+function* updateStatus(db) {
   const counts = yield call(readSyncCounts, db);
-  if (!isEqual(counts, (yield select(selectSync)).counts)) {
+  const clock = pick(
+    yield call(readSyncState, db),
+    'serverTime',
+    'clockOffset',
+  );
+  const shown = yield select(selectSync);
+  if (!isEqual(counts, shown.counts)) {
     yield put(countsRead(counts));
+  }
+  if (!isEqual(clock, shown.serverClock)) {
+    yield put(serverClockRead(clock));
   }
 }
 
-function* followCounts(db) {
+function* followStatus(db) {
   const changes = yield actionChannel(
     [recordsChanged, syncEnded],
     buffers.sliding(1),
   );
   while (true) {
     try {
-      yield call(updateCounts, db);
+      yield call(updateStatus, db);
     } catch (error) {
-      yield put(syncEnded(error.message));
+      yield put(syncEnded(pick(error, 'message', 'code')));
     }
     yield delay(SETTLE_MS);
     yield take(changes);
@@ -76,7 +89,7 @@ function* afterTyping(typed) {
 
 export function* keepInSync({db, api, dispatch}) {
   yield fork(relay, emit => db.subscribe(news => emit(recordsChanged(news))));
-  yield fork(followCounts, db);
+  yield fork(followStatus, db);
   const urgent = yield actionChannel(isUrgent, buffers.sliding(1));
   const typed = yield actionChannel(isTyping, buffers.sliding(1));
   const onProgress = received => dispatch(pullProgressed(received));
@@ -84,6 +97,7 @@ export function* keepInSync({db, api, dispatch}) {
   while (true) {
     let wait;
     try {
+      yield put(syncStarted());
       yield call(syncOnce, {db, api, onProgress});
       failures = 0;
       wait =
@@ -92,7 +106,7 @@ export function* keepInSync({db, api, dispatch}) {
     } catch (error) {
       failures += 1;
       wait = backoffMs(failures);
-      yield put(syncEnded(error.message));
+      yield put(syncEnded(pick(error, 'message', 'code')));
     }
     yield race([take(urgent), call(afterTyping, typed), delay(wait)]);
     yield delay(SETTLE_MS);

@@ -2,11 +2,16 @@ import {createSlice} from '@reduxjs/toolkit';
 import {signedOut} from 'store/session/slice';
 
 const initialState = {
-  counts: {pending: 0, attention: 0, sending: 0},
+  /** See `readSyncCounts`. */
+  counts: {pending: 0, attention: 0, sending: 0, changes: 0, emails: 0},
+  /** As in `readSyncState`. */
+  serverClock: {serverTime: null, clockOffset: 0},
+  running: false,
   /** Whether an exchange has ever finished in this session. */
   synced: false,
   /** How many records a long pull has brought so far. */
   received: 0,
+  /** The `message` and `code` of the error that ended the last exchange. */
   failure: null,
 };
 
@@ -21,9 +26,17 @@ export const syncSlice = createSlice({
         counts.pending ||= 1;
       }
     },
-    syncRequested() {},
+    syncRequested(state) {
+      state.running = true;
+    },
+    syncStarted(state) {
+      state.running = true;
+    },
     countsRead(state, {payload}) {
       state.counts = payload;
+    },
+    serverClockRead(state, {payload}) {
+      state.serverClock = payload;
     },
     pullProgressed(state, {payload}) {
       state.received = payload;
@@ -31,20 +44,26 @@ export const syncSlice = createSlice({
     syncEnded(state, {payload: failure = null}) {
       Object.assign(state, {
         failure,
+        running: false,
         received: 0,
         synced: state.synced || !failure,
       });
     },
   },
   extraReducers: builder => builder.addCase(signedOut, () => initialState),
-  selectors: {selectSync: state => state},
+  selectors: {
+    selectSync: state => state,
+    selectServerClock: state => state.serverClock,
+  },
 });
 
 export const {
   recordsChanged,
   syncRequested,
+  syncStarted,
   countsRead,
+  serverClockRead,
   pullProgressed,
   syncEnded,
 } = syncSlice.actions;
-export const {selectSync} = syncSlice.selectors;
+export const {selectSync, selectServerClock} = syncSlice.selectors;
