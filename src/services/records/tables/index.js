@@ -1,21 +1,27 @@
 import {RECORD_TYPES} from 'domain/index';
 import mapValues from 'lodash/mapValues';
 import {authorities} from './authorities';
+import {bookings} from './bookings';
 import {customers} from './customers';
 import {devices} from './devices';
 import {emailSends} from './emailSends';
 import {gauges} from './gauges';
 import {reports} from './reports';
 import {sites} from './sites';
+import {testers} from './testers';
+import {visits} from './visits';
 
 const DECLARED = {
   authority: authorities,
+  booking: bookings,
   customer: customers,
   device: devices,
   emailSend: emailSends,
   gauge: gauges,
   report: reports,
   site: sites,
+  tester: testers,
+  visit: visits,
 };
 
 /**
