@@ -1,36 +1,115 @@
-import {plusMonths} from '../dates.js';
+import last from 'lodash/last.js';
+import takeRightWhile from 'lodash/takeRightWhile.js';
+import {latestDayOnEarth, plusDays} from '../dates.js';
 import {buildHistory} from '../report/history.js';
-
-const TEST_INTERVAL_MONTHS = 12;
+import {
+  DEFAULT_INTERVAL_MONTHS,
+  halfIntervalBefore,
+  nextDueAfter,
+} from './nextDue.js';
 
 /** Home counts a test as coming due this many days ahead. */
 export const DUE_SOON_DAYS = 30;
 
-export const dueAfter = testDate => plusMonths(testDate, TEST_INTERVAL_MONTHS);
+const DEFAULT_REPAIR_DAYS = 14;
+
+/** @deprecated Ask `standingOf(device, [])`. */
+export const dueAfter = testDate => nextDueAfter({testDate});
+
+/** What an authority, if there is one, decides about its devices' dates. */
+export const getDueRules = authority => ({
+  fixedDate: authority?.fixedDueDates ?? false,
+  repairDays: authority?.repairDays ?? DEFAULT_REPAIR_DAYS,
+});
 
 /**
- * What follows from a device's history. A due date that was entered holds
- * until a test dated on or after the day of entry, or an older test that gives
- * a later date.
+ * A device's tests, oldest first, the imported one among them. A corrected test
+ * was completed when its first version was.
  */
-export function getStanding({enteredDue}, {latest}) {
-  const fromTests = latest && dueAfter(latest.testDate);
-  const enteredHolds =
-    enteredDue &&
-    (!latest ||
-      (latest.testDate < enteredDue.enteredOn &&
-        fromTests <= enteredDue.dueOn));
+function listTests({importedTest}, {standing, findTest}) {
+  const tests = standing.map(({id, testDate, result}) => ({
+    testDate,
+    result,
+    completedAt: findTest(id).versions[0].completedAt,
+  }));
+  if (importedTest) {
+    const earlier = tests.filter(it => it.testDate < importedTest.testDate);
+    tests.splice(earlier.length, 0, importedTest);
+  }
+  return tests;
+}
+
+/** A date from 0.1.0 has only its day of entry, in a time zone that is not known. */
+const isCompletedAfter = ({completedAt}, {enteredAt, enteredOn}) =>
+  Boolean(completedAt) &&
+  (enteredAt
+    ? completedAt >= enteredAt
+    : latestDayOnEarth(new Date(completedAt)) >= enteredOn);
+
+const wasTypedInLate = ({testDate, completedAt}, intervalMonths) =>
+  Boolean(completedAt) &&
+  testDate < halfIntervalBefore(completedAt.slice(0, 10), intervalMonths);
+
+/** Starts from the entered date, if any, and lets each test since then move it. */
+function findNextDue(device, tests, fixedDate) {
+  const {enteredDue, intervalMonths = DEFAULT_INTERVAL_MONTHS} = device;
+  const since = enteredDue
+    ? takeRightWhile(tests, test => isCompletedAfter(test, enteredDue))
+    : tests.filter(test => test.testDate);
+  let dueOn = enteredDue?.dueOn ?? null;
+  let firstDueOn = dueOn;
+  for (const test of since) {
+    const next = nextDueAfter({
+      testDate: test.testDate,
+      dueOn,
+      firstDueOn,
+      intervalMonths,
+      fixedDate,
+    });
+    const keepsLaterDate =
+      dueOn && dueOn > next && wasTypedInLate(test, intervalMonths);
+    dueOn = keepsLaterDate ? dueOn : next;
+    firstDueOn ??= dueOn;
+  }
+  return dueOn;
+}
+
+/**
+ * What follows from a device's history and its authority's rules. `retestBy` is
+ * null unless its last test failed.
+ */
+export function getStanding(device, history, authority) {
+  const {fixedDate, repairDays} = getDueRules(authority);
+  const tests = listTests(device, history);
+  const {testDate = null, result = null} = last(tests) ?? {};
   return {
-    nextDue: enteredHolds ? enteredDue.dueOn : fromTests,
-    lastResult: latest?.result ?? null,
+    nextDue: findNextDue(device, tests, fixedDate),
+    lastResult: result,
+    lastTestedOn: testDate,
+    retestBy:
+      result === 'fail' && testDate ? plusDays(testDate, repairDays) : null,
   };
 }
 
-export const standingOf = (device, reports, withdrawals) =>
-  getStanding(device, buildHistory(reports, withdrawals));
+export const standingOf = (device, reports, withdrawals, authority) =>
+  getStanding(device, buildHistory(reports, withdrawals), authority);
 
-/** @deprecated Ask `buildHistory(reports).latest`. */
-export const latestReportOf = reports => buildHistory(reports).latest;
-
-/** The due date that follows from reports alone. */
-export const nextDueOf = reports => standingOf({}, reports).nextDue;
+/**
+ * The `{nextDue, retestBy}` that a newly completed report sets, whatever was
+ * tested after it. `history` is the device's without that report.
+ */
+export function getDueSetBy(report, {device, authority, history}) {
+  const earlier = history?.tests ?? [];
+  const {standing, findTest} = buildHistory(
+    [...earlier.flatMap(test => test.versions), report],
+    earlier.flatMap(test => test.withdrawal ?? []),
+  );
+  const before = standing.slice(0, Math.max(0, standing.indexOf(report)));
+  const isImportLater = device.importedTest?.testDate > report.testDate;
+  const {nextDue, retestBy} = getStanding(
+    isImportLater ? {...device, importedTest: null} : device,
+    {standing: [...before, report], findTest},
+    authority,
+  );
+  return {nextDue, retestBy};
+}

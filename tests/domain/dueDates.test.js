@@ -1,81 +1,160 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {latestReportOf, remindersFor, standingOf} from '../../domain/index.js';
+import {
+  buildHistory,
+  getDueSetBy,
+  makeEnteredDue,
+  nextDueAfter,
+  plusDays,
+  plusMonths,
+  standingOf,
+} from '../../domain/index.js';
 import {SEEDED} from '../support/random.js';
 
-const report = (id, testDate, hour, fields) => ({
-  id,
+/** A passed test, completed at 10:00 UTC on its own day. */
+const report = (testDate, fields) => ({
+  id: testDate,
   status: 'complete',
   testDate,
-  completedAt: `2026-12-01T${hour}:00:00.000Z`,
+  completedAt: `${testDate}T10:00:00.000Z`,
   result: 'pass',
   replacesId: null,
   retestOfId: null,
   ...fields,
 });
 
-const DAY = '2026-11-02';
+const entered = (dueOn, at = '2027-01-06T09:00Z') => ({
+  enteredDue: makeEnteredDue(dueOn, new Date(at)),
+});
+const TYPED_TODAY = {completedAt: '2027-01-06T10:00:00.000Z'};
+const FIXED = {fixedDueDates: true};
 
-test('a retest follows its failed test, whatever the clocks said, in any order', () => {
-  const reports = [
-    report('failed', DAY, 12, {result: 'fail'}),
-    report('retest', DAY, 10, {retestOfId: 'failed'}),
-    report('failed, corrected', DAY, 15, {
-      result: 'fail',
-      replacesId: 'failed',
-    }),
-    report('older', '2025-11-02', 20),
-    report('draft', '2026-12-01', 21, {status: 'draft', replacesId: 'retest'}),
-  ];
+const nextDue = (device, reports, authority) =>
+  standingOf(device, reports, [], authority).nextDue;
+
+test('a failed test moves the due date too, and gives a retest deadline', () => {
+  const failed = [report('2027-01-06', {result: 'fail'})];
+  assert.deepEqual(standingOf({}, failed), {
+    nextDue: '2028-01-06',
+    lastResult: 'fail',
+    lastTestedOn: '2027-01-06',
+    retestBy: '2027-01-20',
+  });
+  assert.equal(
+    standingOf({}, failed, [], {repairDays: 7}).retestBy,
+    '2027-01-13',
+  );
+  assert.equal(
+    standingOf({}, [...failed, report('2027-01-08')]).retestBy,
+    null,
+  );
+});
+
+test('a date of 2072, entered by mistake, does not outlive a test dated the day before', () => {
+  const reports = [report('2027-01-05', TYPED_TODAY)];
+  assert.equal(nextDue(entered('2072-01-06'), reports), '2028-01-05');
+  const fromFirstRelease = {dueOn: '2072-01-06', enteredOn: '2027-01-06'};
+  assert.equal(nextDue({enteredDue: fromFirstRelease}, reports), '2028-01-05');
+});
+
+test('a date entered after a test holds, on the same day and through a correction', () => {
+  const device = entered('2027-06-01', '2027-01-06T11:00Z');
+  const reports = [report('2027-01-06')];
+  assert.equal(nextDue(device, reports), '2027-06-01');
+  reports.push(report('2027-01-07', {replacesId: '2027-01-06'}));
+  assert.equal(nextDue(device, reports), '2027-06-01');
+  reports.push(report('2027-05-20'));
+  assert.equal(nextDue(device, reports), '2028-05-20');
+});
+
+test('typing in a test more than half an interval old never moves the date back', () => {
+  const after = (dueOn, testDate) =>
+    nextDue(entered(dueOn), [report(testDate, TYPED_TODAY)]);
+  assert.equal(after('2027-03-01', '2025-06-01'), '2027-03-01');
+  assert.equal(after('2027-03-01', '2026-06-01'), '2027-06-01');
+  assert.equal(after('2027-12-01', '2026-07-05'), '2027-12-01');
+  assert.equal(after('2027-12-01', '2026-07-06'), '2027-07-06');
+});
+
+test('an imported test is the last one until a report follows it', () => {
+  const device = {
+    intervalMonths: 24,
+    importedTest: {testDate: '2026-12-30', result: 'fail'},
+  };
+  const imported = {
+    nextDue: '2028-12-30',
+    lastResult: 'fail',
+    lastTestedOn: '2026-12-30',
+    retestBy: '2027-01-13',
+  };
+  assert.deepEqual(standingOf(device, []), imported);
+  assert.deepEqual(
+    standingOf(device, [report('2025-01-01', TYPED_TODAY)]),
+    imported,
+  );
+  assert.equal(standingOf(device, [report('2026-12-30')]).lastResult, 'pass');
+  assert.deepEqual(
+    standingOf({importedTest: {testDate: null, result: 'fail'}}, []),
+    {nextDue: null, lastResult: 'fail', lastTestedOn: null, retestBy: null},
+  );
+});
+
+test('a fixed date does not drift when it is met a few days early, three years running', () => {
+  const reports = ['2027-01-08', '2028-01-03', '2029-01-10'].map(day =>
+    report(day),
+  );
+  assert.equal(nextDue(entered('2027-01-12'), reports, FIXED), '2030-01-12');
+  assert.equal(nextDue(entered('2027-01-12'), reports), '2030-01-10');
+});
+
+test('a fixed date comes back to the 31st after a short month', () => {
+  const device = {...entered('2027-08-31'), intervalMonths: 6};
+  const reports = [report('2027-08-20'), report('2028-02-20')];
+  assert.equal(nextDue(device, reports.slice(0, 1), FIXED), '2028-02-29');
+  assert.equal(nextDue(device, reports, FIXED), '2028-08-31');
+});
+
+test('a fixed date is met from exactly half an interval before it', () => {
+  const after = testDate =>
+    nextDueAfter({testDate, dueOn: '2027-07-12', fixedDate: true});
+  assert.equal(after('2027-01-11'), '2027-07-12');
+  assert.equal(after('2027-01-12'), '2028-07-12');
+  assert.equal(after('2029-07-12'), '2030-07-12');
+});
+
+test('a fixed date moves by whole intervals, to the first one after the test', () => {
   fc.assert(
     fc.property(
-      fc.shuffledSubarray(reports, {minLength: reports.length}),
-      shuffled => {
-        assert.equal(latestReportOf(shuffled).id, 'retest');
+      fc.integer({min: 0, max: 2000}),
+      fc.integer({min: 1, max: 60}),
+      (daysLate, intervalMonths) => {
+        const dueOn = '2027-01-12';
+        const testDate = plusDays(dueOn, daysLate);
+        const next = nextDueAfter({
+          testDate,
+          dueOn,
+          intervalMonths,
+          fixedDate: true,
+        });
+        const months = (next.slice(0, 4) - 2027) * 12 + (next.slice(5, 7) - 1);
+        assert.deepEqual([next.slice(8), months % intervalMonths], ['12', 0]);
+        assert.ok(next > testDate);
+        assert.ok(plusMonths(next, -intervalMonths) <= testDate);
       },
     ),
     SEEDED,
   );
 });
 
-test('a later test on the same day comes after a retest', () => {
-  const reports = [
-    report('failed', DAY, 10),
-    report('retest', DAY, 11, {retestOfId: 'failed'}),
-    report('again', DAY, 12),
-  ];
-  assert.equal(latestReportOf(reports).id, 'again');
-});
-
-test('a failed test moves the due date too, and stays the last result', () => {
-  assert.deepEqual(standingOf({}, [report('a', DAY, 10, {result: 'fail'})]), {
-    nextDue: '2027-11-02',
-    lastResult: 'fail',
-  });
-});
-
-test('an entered due date holds until a test overtakes it', () => {
-  const dueAfterTest = (dueOn, testDate) =>
-    standingOf(
-      {enteredDue: {dueOn, enteredOn: DAY}},
-      testDate ? [report('a', testDate, 10)] : [],
-    ).nextDue;
-  assert.equal(dueAfterTest('2027-03-01'), '2027-03-01');
-  assert.equal(dueAfterTest('2027-03-01', '2025-06-01'), '2027-03-01');
-  assert.equal(dueAfterTest('2027-03-01', '2026-06-01'), '2027-06-01');
-  assert.equal(dueAfterTest('2028-06-01', DAY), '2027-11-02');
-});
-
-test('a reminder’s id comes from its kind, target and date', () => {
-  const reminders = remindersFor({
-    kind: 'test',
-    targetId: 'd',
-    dueOn: '2027-02-05',
-    leadDays: 30,
-  });
+test('a report says which dates it set, whatever was tested after it', () => {
+  const current = {
+    device: entered('2027-01-12', '2026-06-01'),
+    authority: {...FIXED, repairDays: 21},
+    history: buildHistory([report('2028-01-02')]),
+  };
   assert.deepEqual(
-    reminders.map(({id}) => id),
-    ['test.d.2027-01-06', 'test.d.2027-02-05'],
+    getDueSetBy(report('2027-01-06', {result: 'fail'}), current),
+    {nextDue: '2028-01-12', retestBy: '2027-01-27'},
   );
 });

@@ -1,10 +1,14 @@
+import Button from 'common/Button/Button';
 import ListRow from 'common/List/ListRow';
-import Pill, {DraftPill, DuePill, ResultPill} from 'common/Pill/Pill';
+import DevicePills from 'common/Pill/DevicePills';
 import {formatAddress, formatDevice, joinParts} from 'domain/index';
 import strings from 'localization/strings';
 
-/** A listed device. `atSite` leaves out the place, where the screen gives it. */
-export default function DeviceRow({device, atSite, ...props}) {
+/**
+ * A listed device. `atSite` leaves out the place, where the screen gives it.
+ * With `onTest`, a device in service has a Test button.
+ */
+export default function DeviceRow({device, atSite, onTest, ...props}) {
   const {site, customer, locationDesc} = device;
   const text = atSite
     ? {
@@ -18,15 +22,16 @@ export default function DeviceRow({device, atSite, ...props}) {
           joinParts([formatDevice(device), locationDesc], ' · '),
         ],
       };
+  const test = onTest && !device.archived && (
+    <Button
+      label={strings.due.test}
+      aria-label={strings.due.testDevice(formatDevice(device))}
+      onPress={onTest}
+    />
+  );
   return (
-    <ListRow {...text} {...props}>
-      {device.archived ? (
-        <Pill label={strings.device.archived} icon="archive-outline" />
-      ) : (
-        <DuePill dueOn={device.nextDue} />
-      )}
-      <ResultPill result={device.lastResult} />
-      {device.hasDraft ? <DraftPill /> : null}
+    <ListRow {...text} action={test} {...props}>
+      <DevicePills device={device} />
     </ListRow>
   );
 }

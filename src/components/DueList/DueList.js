@@ -43,7 +43,7 @@ export default function DueList({navigation, route}) {
         action={
           <Button
             label={words.test}
-            aria-label={words.testOf(formatDevice(device))}
+            aria-label={words.testDevice(formatDevice(device))}
             onPress={() => startTest({deviceId: device.id})}
           />
         }

@@ -18,12 +18,16 @@ export default {
     near: (date, days) =>
       days === 0 ? 'Due today' : `${date} · in ${counted(days, 'day')}`,
     late: (date, days) => `${date} · ${counted(days, 'day')} overdue`,
+    retestBy: (failedOn, date) => `Failed ${failedOn} · retest by ${date}`,
+    retestLate: (failedOn, date) =>
+      `Failed ${failedOn} · retest overdue since ${date}`,
+    testedOn: date => `Tested ${date}`,
     by: date => `Due by ${date}`,
     inMonth: month => `Due in ${month}`,
     order: 'Order',
     orders: {date: 'By date', suburb: 'By suburb'},
     test: 'Test',
-    testOf: device => `Test ${device}`,
+    testDevice: device => `Test ${device}`,
     empty: {
       title: 'No devices here',
       text: 'Nothing on this list needs a test.',

@@ -1,35 +1,125 @@
-import {getStanding} from 'domain/index';
+import {getDueRules, getStanding} from 'domain/index';
 import isEqual from 'lodash/isEqual';
+import isMatch from 'lodash/isMatch';
+import uniq from 'lodash/uniq';
 import {selectForAll} from 'services/database/sql';
-import {readHistoriesAfter} from './history';
-import {NO_DUE_DATE} from './tables/standing';
+import {readHistories, readHistoriesAfter} from './history';
+import {bodyOf} from './reads';
+import {standing} from './tables/standing';
 
-/**
- * The `dueKey` and `lastResult` columns, by device id, of the devices that new
- * versions touch, as they will be once the versions are stored.
- */
-export async function standingsAfter(db, versions, known) {
-  const histories = known ?? (await readHistoriesAfter(db, versions));
-  const devices = new Map(
+const pickRecords = (versions, wanted) =>
+  new Map(
     versions
-      .filter(({type}) => type === 'device')
+      .filter(({type}) => type === wanted)
       .map(({record}) => [record.id, record]),
   );
-  const storedDevices = await selectForAll(
+
+async function readAuthorityIds(db, siteIds) {
+  const rows = await selectForAll(
     db,
-    'SELECT id, dueKey, lastResult, body FROM devices WHERE id IN (?)',
-    [...histories.keys()].filter(id => !devices.has(id)),
+    'SELECT id, authorityId FROM sites WHERE id IN (?)',
+    siteIds,
   );
-  storedDevices.forEach(({id, body}) => devices.set(id, JSON.parse(body)));
+  return new Map(rows.map(row => [row.id, row]));
+}
+
+async function readAuthorities(db, ids) {
+  const rows = await selectForAll(
+    db,
+    'SELECT id, body FROM authorities WHERE id IN (?)',
+    ids,
+  );
+  return new Map(rows.map(row => [row.id, bodyOf(row)]));
+}
+
+/** The ids of the stored devices that new sites and authorities put under other rules. */
+async function listDevicesWithNewRules(db, versions) {
+  const sites = pickRecords(versions, 'site');
+  const authorities = pickRecords(versions, 'authority');
+  const [oldSites, oldAuthorities] = await Promise.all([
+    readAuthorityIds(db, [...sites.keys()]),
+    readAuthorities(db, [...authorities.keys()]),
+  ]);
+  const movedSites = [...sites.values()].filter(
+    ({id, authorityId}) =>
+      authorityId !== (oldSites.get(id)?.authorityId ?? null),
+  );
+  const changedAuthorities = [...authorities.values()].filter(
+    it => !isEqual(getDueRules(it), getDueRules(oldAuthorities.get(it.id))),
+  );
+  const found = await Promise.all([
+    selectForAll(
+      db,
+      'SELECT id FROM devices WHERE siteId IN (?)',
+      movedSites.map(site => site.id),
+    ),
+    selectForAll(
+      db,
+      'SELECT d.id FROM sites s CROSS JOIN devices d ON d.siteId = s.id WHERE s.authorityId IN (?)',
+      changedAuthorities.map(authority => authority.id),
+    ),
+  ]);
+  return found.flat().map(row => row.id);
+}
+
+/** Gives a function from a device to its authority. An unstored record comes before a stored one. */
+async function readAuthorityFinder(db, devices, unstored) {
+  const sites = await readAuthorityIds(db, uniq(devices.map(it => it.siteId)));
+  const getAuthorityId = ({siteId}) =>
+    (unstored.get(siteId) ?? sites.get(siteId))?.authorityId;
+  const authorities = await readAuthorities(
+    db,
+    uniq(devices.map(getAuthorityId)).filter(Boolean),
+  );
+  return device => {
+    const id = getAuthorityId(device);
+    return unstored.get(id) ?? authorities.get(id);
+  };
+}
+
+/**
+ * The columns of `standing`, by device id, of the devices that new versions
+ * bear on, as they will be once the versions are stored. Calls that prepare
+ * one batch share `unstored`, in which its sites and authorities collect by id.
+ */
+export async function standingsAfter(
+  db,
+  versions,
+  known,
+  unstored = new Map(),
+) {
+  versions
+    .filter(({type}) => type === 'site' || type === 'authority')
+    .forEach(({record}) => unstored.set(record.id, record));
+  const changed = known ?? (await readHistoriesAfter(db, versions));
+  const underNewRules = await listDevicesWithNewRules(db, versions);
+  const histories = new Map([
+    ...(await readHistories(db, underNewRules)),
+    ...changed,
+  ]);
+  const added = pickRecords(versions, 'device');
+  const stored = await selectForAll(
+    db,
+    `SELECT ${standing.columns}, body FROM devices WHERE id IN (?)`,
+    [...histories.keys()].filter(id => !added.has(id)),
+  );
+  const rows = [
+    ...[...added.values()].map(device => ({device})),
+    ...stored.map(row => ({...row, device: bodyOf(row)})),
+  ];
+  const findAuthority = await readAuthorityFinder(
+    db,
+    rows.map(row => row.device),
+    unstored,
+  );
   const standings = new Map();
-  for (const [id, device] of devices) {
-    const {nextDue, lastResult} = getStanding(device, histories.get(id));
-    standings.set(id, {dueKey: nextDue ?? NO_DUE_DATE, lastResult});
-  }
-  // An older report changes nothing, and its device need not be written.
-  for (const {id, dueKey, lastResult} of storedDevices) {
-    if (isEqual(standings.get(id), {dueKey, lastResult})) {
-      standings.delete(id);
+  for (const {device, ...before} of rows) {
+    const columns = standing.copy(
+      getStanding(device, histories.get(device.id), findAuthority(device)),
+    );
+    // An older report changes nothing, and its device need not be written.
+    if (!isMatch(before, columns)) {
+      standings.set(device.id, columns);
     }
   }
   return standings;

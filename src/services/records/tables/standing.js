@@ -1,8 +1,28 @@
 /** A device's `dueKey` when it has no due date. It sorts after every date. */
 export const NO_DUE_DATE = 'none';
 
-/** The part of `devices` that follows from other records; see standings.js. */
+/** What `getStanding` gives. Each is a column of `devices`. */
+export const STANDING_FIELDS = [
+  'nextDue',
+  'lastResult',
+  'lastTestedOn',
+  'retestBy',
+];
+
+/**
+ * The part of `devices` that follows from other records; see standings.js.
+ * Lists go by `dueKey`: the retest deadline, where that is before the due date.
+ */
 export const standing = {
-  columns: ['dueKey', 'lastResult'],
-  indexes: {result: 'lastResult, listed'},
+  columns: ['dueKey', ...STANDING_FIELDS],
+  copy: fields => ({
+    ...fields,
+    dueKey: [fields.nextDue ?? NO_DUE_DATE, fields.retestBy]
+      .filter(Boolean)
+      .sort()[0],
+  }),
+  indexes: {
+    result: 'lastResult, listed',
+    tested: 'lastTestedOn',
+  },
 };

@@ -1,0 +1,56 @@
+import {formatDay, formatShortDay, terms} from 'domain/index';
+import {useToday} from 'hooks/useToday';
+import strings from 'localization/strings';
+import Pill, {DraftPill, DuePill} from './Pill';
+
+const words = strings.due;
+
+/** A failed device is shown by its retest deadline, not by next year's date. */
+function RetestPill({device: {lastTestedOn, retestBy}}) {
+  const today = useToday();
+  const describe = retestBy < today ? words.retestLate : words.retestBy;
+  return (
+    <Pill
+      tone="fail"
+      label={describe(
+        formatShortDay(lastTestedOn, today),
+        formatShortDay(retestBy, today),
+      )}
+    />
+  );
+}
+
+function LastTestPill({device: {lastResult, lastTestedOn}}) {
+  if (lastResult) {
+    return <Pill label={terms.results[lastResult]} tone={lastResult} />;
+  }
+  return lastTestedOn ? (
+    <Pill label={words.testedOn(formatDay(lastTestedOn))} icon="history" />
+  ) : null;
+}
+
+function StandingPills({device}) {
+  if (device.retestBy && !device.archived) {
+    return <RetestPill device={device} />;
+  }
+  return (
+    <>
+      {device.archived ? (
+        <Pill label={strings.device.archived} icon="archive-outline" />
+      ) : (
+        <DuePill dueOn={device.nextDue} />
+      )}
+      <LastTestPill device={device} />
+    </>
+  );
+}
+
+/** Where a listed device stands: when it is due, its last test, and any draft. */
+export default function DevicePills({device}) {
+  return (
+    <>
+      <StandingPills device={device} />
+      {device.hasDraft ? <DraftPill /> : null}
+    </>
+  );
+}
