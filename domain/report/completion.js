@@ -1,22 +1,40 @@
+import isUndefined from 'lodash/isUndefined.js';
+import omit from 'lodash/omit.js';
+import omitBy from 'lodash/omitBy.js';
 import pick from 'lodash/pick.js';
 import {dayOf} from '../dates.js';
 import {FIELDS_BY_TYPE} from '../devices.js';
+import {buildHeader} from '../schemas/header.js';
 import {limitsFor} from '../testing/limits.js';
 import {outcomeOf, reviewReport} from '../testing/review.js';
-import {makeHeader} from './header.js';
+import {addToHistory, EMPTY_HISTORY} from './history.js';
+import {copyFailures, linkDraft} from './links.js';
 
 /**
- * The header, gauge and limits that a draft is judged by: those it has frozen
- * already (a correction has), and otherwise the `current` records.
+ * A correction's header with the customer, site, device and tester as they are
+ * now. The serial that the device replaced belongs to the report, and stays.
  */
-export function basisOf({frozen, unit, gaugeId}, current) {
-  const header = frozen.header ?? makeHeader(current);
+export const currentHeaderOf = (header, current) =>
+  buildHeader({
+    ...current,
+    predecessor: {serial: header.device.replacedSerial},
+  });
+
+/**
+ * What a draft is judged by. The header, gauge and limits are those that it has
+ * frozen already (a correction has), and otherwise the `current` records'. Its
+ * links to other reports (see `linkDraft`) always follow the current history.
+ */
+export function basisOf(draft, current) {
+  const {frozen, unit, gaugeId} = draft;
+  const {passRules, history = EMPTY_HISTORY} = current;
+  const header = frozen.header ?? buildHeader(current);
   const gauge = [frozen.gauge, ...current.gauges].find(
     each => each?.id === gaugeId,
   );
-  const {passRules} = current;
-  return {
+  const basis = {
     ...frozen,
+    ...linkDraft(draft, history),
     header,
     gauge: gauge
       ? pick(gauge, ['id', 'make', 'serial', 'intervalMonths'])
@@ -25,34 +43,55 @@ export function basisOf({frozen, unit, gaugeId}, current) {
       frozen.limits ??
       limitsFor({deviceType: header.device.type, unit, passRules}),
   };
+  return omitBy(basis, isUndefined);
 }
 
-function settle(draft, current, today) {
-  const basis = basisOf(draft, current);
-  const review = reviewReport(draft, basis, today);
+/** A retest also keeps the failures that come before it, wherever its date puts it. */
+function addFailures(report, history, now) {
+  const {before} = report.frozen;
+  if (!before) {
+    return report;
+  }
+  const failures = copyFailures(
+    addToHistory(history, {
+      ...report,
+      status: 'complete',
+      testDate: report.testDate ?? dayOf(now),
+      completedAt: now.toISOString(),
+    }),
+    report.id,
+  );
+  return {...report, frozen: {...report.frozen, before: {...before, failures}}};
+}
+
+function settle(draft, current, now) {
+  const {history = EMPTY_HISTORY} = current;
+  const {replacesId, retestOfId, ...basis} = basisOf(draft, current);
+  const review = reviewReport(draft, basis, dayOf(now));
   const report = {
     ...draft,
+    replacesId,
+    retestOfId,
     readings: pick(draft.readings, FIELDS_BY_TYPE[basis.header.device.type]),
     repairs: draft.repairs.trim(),
     result: review.result,
     overrideReason: draft.override ? draft.overrideReason.trim() : '',
-    frozen: {...basis, ...outcomeOf(review)},
+    frozen: {...omit(basis, 'retestedOn'), ...outcomeOf(review)},
   };
-  return {report, problems: review.problems};
+  return {report: addFailures(report, history, now), problems: review.problems};
 }
 
 /** A draft in the shape of a completed report, for showing only. */
 export const previewReport = (draft, current, today) =>
-  settle(draft, current, today).report;
+  settle(draft, current, new Date(`${today}T23:59:59`)).report;
 
 /** Made from the id, so that phones with no signal never hand out the same one. */
-const numberOf = ({id, testDate}) =>
+const makeNumber = ({id, testDate}) =>
   `${testDate.replace(/-/g, '')}-${id.slice(0, 8).toUpperCase()}`;
 
 /** Locks a draft with everything that it shows. Throws if it is not ready. */
 export function completeReport(draft, current, now) {
-  const completedOn = dayOf(now);
-  const {report, problems} = settle(draft, current, completedOn);
+  const {report, problems} = settle(draft, current, now);
   const [problem] = Object.values(problems);
   if (problem) {
     throw new Error(problem);
@@ -61,7 +100,12 @@ export function completeReport(draft, current, now) {
     ...report,
     status: 'complete',
     completedAt: now.toISOString(),
-    frozen: {...report.frozen, number: numberOf(report), completedOn},
+    signatureId: current.tester.signatureId ?? null,
+    frozen: {
+      ...report.frozen,
+      number: makeNumber(report),
+      completedOn: dayOf(now),
+    },
   };
 }
 
@@ -70,6 +114,6 @@ export const withId = (report, id) => ({
   ...report,
   id,
   frozen: report.frozen.number
-    ? {...report.frozen, number: numberOf({...report, id})}
+    ? {...report.frozen, number: makeNumber({...report, id})}
     : report.frozen,
 });

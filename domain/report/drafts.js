@@ -1,4 +1,6 @@
+import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
+import {copyFailedTest} from './links.js';
 
 export const BLANK_READING = {
   text: '',
@@ -19,23 +21,34 @@ export function suggestGauge({activeGauges, lastReport, lastUsedGaugeId}) {
   return ids.includes(lastUsedGaugeId) ? lastUsedGaugeId : null;
 }
 
+function suggestInstallation(device, lastReport) {
+  if (lastReport || device?.importedTest) {
+    return 'existing';
+  }
+  return device?.replacesId ? 'replacement' : null;
+}
+
 /**
  * A test from the template. Its header is not copied but read afresh until it
  * is completed, so that a new address or licence is not lost.
  */
-export const newTest = ({id, deviceId, unit, gaugeId, lastReport}) => ({
+export const newTest = ({id, deviceId, device, unit, gaugeId, lastReport}) => ({
   id,
   deviceId,
   status: 'draft',
   unit,
   testDate: null,
+  testTime: null,
   gaugeId,
   gaugeCertDate: null,
   readings: {},
   linePressure: {text: '', value: null},
   shutOff1: null,
   shutOff2: null,
+  installation: suggestInstallation(device, lastReport),
+  properlyInstalled: lastReport?.properlyInstalled ?? null,
   repairs: '',
+  comments: '',
   result: null,
   override: false,
   overrideReason: '',
@@ -49,25 +62,30 @@ export const newTest = ({id, deviceId, unit, gaugeId, lastReport}) => ({
 /** Turns a new test into the retest of a failed report. */
 export const asRetestOf = (failed, test) => ({
   ...test,
+  installation: failed.installation ?? test.installation,
   retestOfId: failed.id,
-  frozen: {
-    before: {
-      ...pick(failed, ['testDate', 'unit', 'readings']),
-      ...pick(failed.frozen, ['number', 'limits', 'verdicts']),
-    },
-  },
+  frozen: {before: copyFailedTest(failed)},
 });
 
-/** A correction starts from all that the locked report shows. */
+/** Turns a retest back into a test of its own, such as an older one that is typed in. */
+export const asPlainTest = retest => ({
+  ...retest,
+  retestOfId: null,
+  frozen: omit(retest.frozen, 'before'),
+});
+
+/** A correction starts from all that the locked report shows, and is signed afresh. */
 export const newCorrection = ({id, report}) => ({
   ...report,
   id,
   status: 'draft',
   result: null,
+  overrideTo: report.override ? report.result : null,
   completedAt: null,
+  signatureId: null,
   replacesId: report.id,
   frozen: {
-    ...pick(report.frozen, ['header', 'gauge', 'limits', 'before']),
+    ...pick(report.frozen, ['header', 'gauge', 'limits', 'options', 'before']),
     replacesNumber: report.frozen.number,
   },
 });

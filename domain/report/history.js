@@ -1,6 +1,9 @@
 import groupBy from 'lodash/groupBy.js';
 import last from 'lodash/last.js';
 import sortBy from 'lodash/sortBy.js';
+import takeRightWhile from 'lodash/takeRightWhile.js';
+import takeWhile from 'lodash/takeWhile.js';
+import uniq from 'lodash/uniq.js';
 
 /**
  * Places each item after the parent that it names, whatever a phone's clock
@@ -89,7 +92,7 @@ export function buildHistory(reports, withdrawals = []) {
     unsorted.flatMap(test => test.versions.map(({id}) => [id, test])),
   );
   const findTest = reportId => byReportId.get(reportId);
-  for (const withdrawal of sortBy(withdrawals, ['withdrawnAt', 'id'])) {
+  for (const withdrawal of sortBy(withdrawals, ['withdrawnOn', 'id'])) {
     const test = findTest(withdrawal.reportId);
     if (test) {
       test.withdrawal ??= withdrawal;
@@ -99,6 +102,8 @@ export function buildHistory(reports, withdrawals = []) {
   const standing = tests.filter(it => !it.withdrawal).map(it => it.report);
   return {tests, standing, latest: last(standing) ?? null, findTest};
 }
+
+export const EMPTY_HISTORY = buildHistory([]);
 
 /** 'standing', 'replaced' or 'withdrawn', and 'draft' for any other report. */
 export function getReportState(history, reportId) {
@@ -116,22 +121,42 @@ export function getReportState(history, reportId) {
 export const findOpenFailure = ({latest}) =>
   latest?.result === 'fail' ? latest : null;
 
-/** The earliest standing retest of a report's test, or null. */
-export function findRetest({standing, findTest}, reportId) {
+/** The history as it would be with one more completed report. */
+export const addToHistory = ({tests}, report) =>
+  buildHistory(
+    [...tests.flatMap(test => test.versions), report],
+    tests.flatMap(test => test.withdrawal ?? []),
+  );
+
+/** The standing retests of a report's test. */
+export function listRetests({standing, findTest}, reportId) {
   const test = findTest(reportId);
-  const follows = report => findTest(report.retestOfId) === test;
-  return (test && standing.find(follows)) ?? null;
+  return test ? standing.filter(it => findTest(it.retestOfId) === test) : [];
 }
 
-/** The standing failures between the last pass and a report's test, oldest first. */
-export function listFailuresBefore({tests, findTest}, reportId) {
-  const failures = [];
-  const earlier = tests.slice(0, tests.indexOf(findTest(reportId)));
-  for (const {report} of earlier.filter(it => !it.withdrawal).reverse()) {
-    if (report.result !== 'fail') {
-      break;
-    }
-    failures.push(report);
-  }
-  return failures.reverse();
+/** The standing reports of the tests before a report's own, oldest first. */
+export const listReportsBefore = ({tests, findTest}, reportId) =>
+  takeWhile(tests, test => test !== findTest(reportId))
+    .filter(test => !test.withdrawal)
+    .map(test => test.report);
+
+/** Those of them that came after the last pass. */
+export const listFailuresBefore = (history, reportId) =>
+  takeRightWhile(
+    listReportsBefore(history, reportId),
+    report => report.result === 'fail',
+  );
+
+/** The corrections that lost to another, which was made without knowing of them. */
+export function listOvertaken({versions, report}) {
+  const corrected = new Set(versions.map(it => it.replacesId));
+  return versions.filter(it => it !== report && !corrected.has(it.id));
+}
+
+/** The earlier reports that a retest prints and that no longer stand. */
+export function listOutdatedSources(history, {retestOfId, frozen}) {
+  const failures = frozen.before?.failures ?? [];
+  return uniq([retestOfId, ...failures.map(it => it.id)]).filter(id =>
+    ['replaced', 'withdrawn'].includes(getReportState(history, id)),
+  );
 }

@@ -1,4 +1,5 @@
 export * from './completion.js';
 export * from './drafts.js';
-export * from './header.js';
 export * from './history.js';
+export * from './historyDescription.js';
+export * from './links.js';

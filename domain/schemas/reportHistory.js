@@ -1,7 +1,18 @@
 import * as z from 'zod';
+import {DEVICE_TYPES} from '../devices.js';
 import {UNITS} from '../testing/pressure.js';
-import {choice, day, line, text} from './fields.js';
-import {limits, options, readings, verdicts} from './reportParts.js';
+import {choice, day, id, line, NOTE_LENGTH, text} from './fields.js';
+import {gauge, limits, options, readings, verdicts, warnings} from './reportParts.js';
+
+/** A retest prints the repairs of at most this many failed tests before it. */
+export const MAX_FAILURES = 50;
+
+const failure = z.object({
+  id,
+  number: line,
+  testDate: day,
+  repairs: z.string().max(NOTE_LENGTH),
+});
 
 /** What a draft or a completed report freezes of the reports before it. */
 export const historyFields = {
@@ -15,6 +26,11 @@ export const historyFields = {
       limits,
       options: options.optional(),
       verdicts,
+      deviceType: choice(DEVICE_TYPES).optional(),
+      gauge: gauge.optional(),
+      gaugeCertDate: day.optional(),
+      warnings: warnings.optional(),
+      failures: z.array(failure).max(MAX_FAILURES).optional(),
     })
     .optional(),
 };

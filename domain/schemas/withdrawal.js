@@ -1,13 +1,14 @@
 import * as z from 'zod';
-import {id, note} from './fields.js';
+import {refusals} from '../wording/index.js';
+import {day, id, NOTE_LENGTH, text} from './fields.js';
 
-/** Takes a completed report back, which itself never changes. */
+/** Takes a test back, with all its corrections. The reports themselves never change. */
 export const withdrawalSchema = z.object({
   id,
   deviceId: id,
   reportId: id,
-  reason: note,
-  withdrawnAt: z.iso.datetime(),
+  reason: text(NOTE_LENGTH).min(1, refusals.required),
+  withdrawnOn: day,
 });
 
 export const withdrawalType = {

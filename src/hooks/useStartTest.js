@@ -26,7 +26,7 @@ export function useStartTest({replace = false} = {}) {
 
   return useOneAtATime(start =>
     write(async db => {
-      const draft = await findDraft(db, start.deviceId);
+      const draft = await findDraft(db, start);
       const choice = draft ? await ask(strings.test.draftExists) : 'new';
       if (choice === 'new') {
         await open(db, {...start, reportId: newId()});

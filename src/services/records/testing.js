@@ -1,56 +1,75 @@
 import {
   asRetestOf,
   completeReport,
+  findOpenFailure,
+  listReportsBefore,
   newCorrection,
   newTest,
   suggestGauge,
 } from 'domain/index';
+import last from 'lodash/last';
 import {selectValue} from 'services/database/sql';
-import {hasCompletedReport} from './devices';
 import {edit} from './edits';
 import {readHistory} from './history';
-import {readFirst, readRecord, readRecords} from './reads';
+import {readRecord, readRecords} from './reads';
 import {readTester} from './tester';
 import {readPlace} from './sites';
 
 export const readLatestReport = async (db, deviceId) =>
   (await readHistory(db, deviceId)).latest;
 
-/** The records that a draft of this device reads until it is completed. */
-export async function readCurrent(db, deviceId) {
-  const device = await readRecord(db, 'device', deviceId);
-  const [place, tester, gauges, passRules, tested] = await Promise.all([
-    readPlace(db, device?.siteId),
+/** The part of `readCurrent` that is the same for every device. */
+export async function readTestSettings(db) {
+  const [tester, gauges, passRules, passOptions] = await Promise.all([
     readTester(db),
     readRecords(db, 'gauge', 'ORDER BY sortKey, id'),
     readRecords(db, 'passRule'),
-    hasCompletedReport(db, deviceId),
+    readRecords(db, 'passOption'),
   ]);
-  // Only a device's first report names the one that it replaced.
-  const predecessor = tested
-    ? null
-    : await readRecord(db, 'device', device?.replacesId);
-  return place && {...place, device, predecessor, tester, gauges, passRules};
+  return {tester, gauges, passRules, passOptions};
 }
 
-export const findDraft = (db, deviceId) =>
-  readFirst(
+/** The records that a draft of this device reads until it is completed. */
+export async function readCurrent(db, deviceId) {
+  const device = await readRecord(db, 'device', deviceId);
+  const [place, settings, history] = await Promise.all([
+    readPlace(db, device?.siteId),
+    readTestSettings(db),
+    readHistory(db, deviceId),
+  ]);
+  // Only a device's first report names the one that it replaced.
+  const predecessor = history.latest
+    ? null
+    : await readRecord(db, 'device', device?.replacesId);
+  return place && {...place, ...settings, device, predecessor, history};
+}
+
+/** The last edited draft of the same work: a test of the device, or a correction of that test. */
+export async function findDraft(db, {deviceId, corrects}) {
+  const drafts = await readRecords(
     db,
     'report',
     "AND deviceId = ? AND +status = 'draft' ORDER BY updatedAt DESC",
     [deviceId],
   );
-
-async function readTemplate(
-  db,
-  {reportId: id, deviceId, retestOf, corrects},
-  lastReport,
-) {
-  const earlier = await readRecord(db, 'report', corrects ?? retestOf);
-  if (earlier && corrects) {
-    return newCorrection({id, report: earlier});
+  if (!corrects) {
+    return drafts.find(draft => !draft.replacesId) ?? null;
   }
-  const [{unit}, activeGauges, lastUsedGaugeId] = await Promise.all([
+  const {findTest} = await readHistory(db, deviceId);
+  return (
+    drafts.find(draft => findTest(draft.replacesId) === findTest(corrects)) ??
+    null
+  );
+}
+
+/** A correction if one is asked for, the retest of a failed device, or else a plain test. */
+async function readTemplate(db, {reportId: id, deviceId, corrects}, history) {
+  const corrected = history.findTest(corrects);
+  if (corrected) {
+    return newCorrection({id, report: corrected.report});
+  }
+  const [device, {unit}, activeGauges, lastUsedGaugeId] = await Promise.all([
+    readRecord(db, 'device', deviceId),
     readTester(db),
     readRecords(db, 'gauge', 'AND active = 1'),
     selectValue(
@@ -59,31 +78,39 @@ async function readTemplate(
       ORDER BY completedAt DESC LIMIT 1`,
     ),
   ]);
+  const lastReport = history.latest;
   const gaugeId = suggestGauge({activeGauges, lastReport, lastUsedGaugeId});
-  const test = newTest({id, deviceId, unit, gaugeId, lastReport});
-  return earlier ? asRetestOf(earlier, test) : test;
+  const test = newTest({id, deviceId, device, unit, gaugeId, lastReport});
+  const failed = findOpenFailure(history);
+  return failed ? asRetestOf(failed, test) : test;
 }
 
-/** The stored report with this id or, until one is saved, its template. */
+/**
+ * The stored report with this id or, until one is saved, its template.
+ * `lastReport` is that of the test before it.
+ */
 export async function readTestStart(db, start) {
-  const [stored, lastReport] = await Promise.all([
+  const [stored, history] = await Promise.all([
     readRecord(db, 'report', start.reportId),
-    readLatestReport(db, start.deviceId),
+    readHistory(db, start.deviceId),
   ]);
-  const report = stored ?? (await readTemplate(db, start, lastReport));
-  return {report, stored: Boolean(stored), lastReport};
+  const report = stored ?? (await readTemplate(db, start, history));
+  const lastReport = last(listReportsBefore(history, report.replacesId));
+  return {report, stored: Boolean(stored), lastReport: lastReport ?? null};
 }
 
 /** Runs at every key, so it is marked as `typing` for those who would react too often. */
 export const saveDraft = (db, record) =>
   edit(db, () => [{type: 'report', record}], {ofDraft: true, typing: true});
 
-/** Locks the report and moves the due date in one write. */
+/** Locks the report and moves the due date in one write, against the history as it then is. */
 export const completeDraft = (db, draft, current) =>
   edit(
     db,
-    () => [
-      {type: 'report', record: completeReport(draft, current, new Date())},
-    ],
+    async () => {
+      const history = await readHistory(db, draft.deviceId);
+      const record = completeReport(draft, {...current, history}, new Date());
+      return [{type: 'report', record}];
+    },
     {ofDraft: true},
   );

@@ -1,3 +1,4 @@
+import {toSearchKey} from 'domain/index';
 import pick from 'lodash/pick';
 
 const COPIED = [
@@ -14,10 +15,12 @@ export const REPORT_SUMMARY = ['deviceId', 'state', ...COPIED];
 
 export const reports = {
   // `state` is what `getReportState` says; history.js keeps it up to date.
-  columns: [...COPIED, 'state'],
+  columns: [...COPIED, 'state', 'numberKey'],
   copy: report => ({
     ...pick(report, COPIED),
     state: report.status === 'draft' ? 'draft' : 'standing',
+    numberKey: report.frozen.number ? toSearchKey(report.frozen.number) : null,
   }),
-  indexes: {device: 'deviceId', status: 'status, deleted, completedAt'},
+  indexes: {
+device: 'deviceId', status: 'status, deleted, completedAt', state: 'state, completedAt', number: 'numberKey, deviceId'},
 };

@@ -1,0 +1,19 @@
+/** What a report says of the reports around it. */
+export const historyWords = {
+  withdrawn: (day, reason) => `Withdrawn on ${day}: ${reason}`,
+  replacedBy: number => `Replaced by report ${number}`,
+  sourceCorrected: (number, standing) =>
+    `The earlier report ${number} has been corrected since this retest: see report ${standing}`,
+  sourceWithdrawn: number =>
+    `The earlier report ${number} has been withdrawn since this retest`,
+  corrects: 'Corrects report',
+  alsoReplaces: 'Also replaces report',
+  retestOf: 'Retest of report',
+  readings: 'Readings',
+  beforeRepair: (day, number) => `Before repair: ${day}, report ${number}`,
+  afterRepair: 'After repair',
+  beforeRetest: (day, number) => `Earlier test: ${day}, report ${number}`,
+  retest: 'Retest',
+  gauge: (gauge, day) => `Gauge ${gauge}, certified ${day}`,
+  earlierRepairs: day => `Repairs on ${day}`,
+};
