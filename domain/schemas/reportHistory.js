@@ -2,7 +2,14 @@ import * as z from 'zod';
 import {DEVICE_TYPES} from '../devices.js';
 import {UNITS} from '../testing/pressure.js';
 import {choice, day, id, line, NOTE_LENGTH, text} from './fields.js';
-import {gauge, limits, options, readings, verdicts, warnings} from './reportParts.js';
+import {
+  gauge,
+  limits,
+  options,
+  readings,
+  verdicts,
+  warnings,
+} from './reportParts.js';
 
 /** A retest prints the repairs of at most this many failed tests before it. */
 export const MAX_FAILURES = 50;

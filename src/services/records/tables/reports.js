@@ -22,5 +22,9 @@ export const reports = {
     numberKey: report.frozen.number ? toSearchKey(report.frozen.number) : null,
   }),
   indexes: {
-device: 'deviceId', status: 'status, deleted, completedAt', state: 'state, completedAt', number: 'numberKey, deviceId'},
+    device: 'deviceId',
+    status: 'status, deleted, completedAt',
+    state: 'state, completedAt',
+    number: 'numberKey, deviceId',
+  },
 };
