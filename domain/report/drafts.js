@@ -2,6 +2,8 @@ import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import {copyFailedTest} from './links.js';
 
+const KEPT_BY_DRAFT = ['header', 'gauge', 'limits', 'options', 'before', 'replacesNumber'];
+
 export const BLANK_READING = {
   text: '',
   value: null,
@@ -74,18 +76,31 @@ export const asPlainTest = retest => ({
   frozen: omit(retest.frozen, 'before'),
 });
 
-/** A correction starts from all that the locked report shows, and is signed afresh. */
-export const newCorrection = ({id, report}) => ({
+/** A completed report as a draft that keeps all that it showed, and is signed afresh. */
+export const reopenReport = report => ({
   ...report,
-  id,
   status: 'draft',
   result: null,
   overrideTo: report.override ? report.result : null,
   completedAt: null,
   signatureId: null,
-  replacesId: report.id,
-  frozen: {
-    ...pick(report.frozen, ['header', 'gauge', 'limits', 'options', 'before']),
-    replacesNumber: report.frozen.number,
-  },
+  frozen: pick(report.frozen, KEPT_BY_DRAFT),
 });
+
+export function newCorrection({id, report}) {
+  const draft = reopenReport(report);
+  return {
+    ...draft,
+    id,
+    replacesId: report.id,
+    frozen: {...draft.frozen, replacesNumber: report.frozen.number},
+  };
+}
+
+/** 'correction', 'retest' or 'test'. */
+export function getReportKind({replacesId, retestOfId}) {
+  if (replacesId) {
+    return 'correction';
+  }
+  return retestOfId ? 'retest' : 'test';
+}

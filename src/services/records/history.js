@@ -17,8 +17,8 @@ export async function readHistory(db, deviceId) {
   return buildHistory(reports, withdrawals);
 }
 
-const changesHistory = ({type, record}) =>
-  type === 'withdrawal' || isLocked(type, record);
+const changesHistory = ({type, record, reopened}) =>
+  type === 'withdrawal' || reopened || isLocked(type, record);
 
 /** The devices whose history these versions change. */
 const listChangedHistories = versions =>

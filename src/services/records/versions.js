@@ -6,6 +6,7 @@ import {
 } from 'domain/index';
 import groupBy from 'lodash/groupBy';
 import {replaceRows, selectForAll} from 'services/database/sql';
+import {readHistoriesAfter, reportStateStatements} from './history';
 import {standingsAfter} from './standings';
 import {TABLES} from './tables/index';
 
@@ -37,10 +38,11 @@ function makeRow(version, standing) {
   return Object.assign(row, copy?.(record, deleted), standing);
 }
 
-/** The statements that store versions, and the due dates that follow from them. */
+/** The statements that store versions, and the due dates and report states that follow from them. */
 export async function versionStatements(db, given) {
   const versions = given.map(fillDefaults);
-  const standings = await standingsAfter(db, versions);
+  const histories = await readHistoriesAfter(db, versions);
+  const standings = await standingsAfter(db, versions, histories);
   const inserts = byType(versions).flatMap(([type, ofType]) =>
     replaceRows(
       TABLES[type].name,
@@ -56,5 +58,5 @@ export async function versionStatements(db, given) {
     `UPDATE devices SET ${Object.keys(columns).map(name => `${name} = ?`)} WHERE id = ?`,
     [...Object.values(columns), id],
   ]);
-  return [...inserts, ...updates];
+  return [...inserts, ...updates, ...reportStateStatements(histories)];
 }
