@@ -3,3 +3,4 @@ export * from './drafts.js';
 export * from './history.js';
 export * from './historyDescription.js';
 export * from './links.js';
+export * from './siteRound.js';

@@ -1,0 +1,15 @@
+import {plusDays} from '../dates.js';
+import {fold} from '../search.js';
+
+/** A large site takes days, so a device counts as done for this long after its test. */
+const ROUND_DAYS = 30;
+
+/** The first day of the round of tests that is under way on `day`. */
+export const getRoundStart = day => plusDays(day, -ROUND_DAYS);
+
+const padNumbers = text =>
+  fold(text).replace(/\d+/g, digits => digits.padStart(9, '0'));
+
+/** Sorts a site's devices as they are walked: Room 2 before Room 10, and no location last. */
+export const toLocationKey = ({locationDesc, serial}) =>
+  `${locationDesc ? 0 : 1}${padNumbers(locationDesc)}  ${padNumbers(serial)}`;
