@@ -95,4 +95,8 @@ export const INCHES_BY_MM = {
 
 export const SIZES_MM = Object.keys(INCHES_BY_MM).map(Number);
 
-export const formatSize = mm => `${mm} mm (${INCHES_BY_MM[mm]}")`;
+/** Inches come first for a tester who works in psi. */
+export const formatSize = (mm, unit) =>
+  unit === 'psi'
+    ? `${INCHES_BY_MM[mm]}" (${mm} mm)`
+    : `${mm} mm (${INCHES_BY_MM[mm]}")`;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {PAST_CALIBRATIONS_KEPT} from '../testing/calibration.js';
 import {refusals} from '../wording/index.js';
 import {day, id, line, requiredLine, wholeNumber} from './fields.js';
 
@@ -7,6 +8,7 @@ export const gaugeSchema = z.object({
   make: line,
   serial: requiredLine,
   lastCalibrated: day,
+  pastCalibrations: z.array(day).max(PAST_CALIBRATIONS_KEPT).default([]),
   intervalMonths: wholeNumber(1, 60).default(12),
   active: z.boolean().default(true),
 });
@@ -17,4 +19,7 @@ export const gaugeSchemaOn = today =>
     lastCalibrated: day.refine(date => date <= today, refusals.future),
   });
 
-export const gaugeType = {schema: gaugeSchema};
+export const gaugeType = {
+  schema: gaugeSchema,
+  fieldGroups: [['lastCalibrated', 'pastCalibrations']],
+};

@@ -37,7 +37,7 @@ const draft = z.object({
   status: z.literal('draft'),
   unit: choice(UNITS),
   testDate: day.nullable(),
-  testTime: z.iso.time({precision: -1}).nullish(),
+  testTime: typed(LINE_LENGTH).nullish(),
   gaugeId: id.nullable(),
   gaugeCertDate: day.nullable(),
   readings,
@@ -52,6 +52,7 @@ const draft = z.object({
   result: z.null(),
   override: z.boolean(),
   overrideTo: result.nullish(),
+  overrideFor: typed(NOTE_LENGTH).optional(),
   overrideReason: typed(NOTE_LENGTH),
   completedAt: z.null(),
   copiedFromId: id.nullable(),
@@ -64,6 +65,7 @@ const draft = z.object({
 const completed = draft.extend({
   status: z.literal('complete'),
   testDate: day,
+  testTime: z.iso.time({precision: -1}).nullish(),
   gaugeId: id,
   gaugeCertDate: day,
   result,
@@ -88,7 +90,7 @@ export const reportType = {
     ['readings', 'unit', 'linePressure'],
     ['testDate', 'testTime'],
     ['gaugeId', 'gaugeCertDate'],
-    ['override', 'overrideTo', 'overrideReason'],
+    ['override', 'overrideTo', 'overrideFor', 'overrideReason'],
   ],
   neverOverwritten: 'readings',
 };

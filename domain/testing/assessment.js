@@ -1,65 +1,109 @@
-import {FIELDS_BY_TYPE, isCheckValve} from '../devices.js';
-import {limitsFor} from './limits.js';
+import {getField, hasReliefCheck, VALVES_BY_TYPE} from '../devices.js';
+import {BLANK_READING} from '../report/drafts.js';
+import {doubtReading} from './doubts.js';
+import {criteriaFor, isMarkOnly} from './limits.js';
 import {GAUGE_SCALE} from './pressure.js';
 
-function failureOf({value, closedTight, didNotOpen}, limit) {
+/**
+ * A valve's reading as it counts. A draft holds on to a number behind
+ * "Did not open", or on a valve that is only marked, in case it is wanted back.
+ */
+function getCountedReading(readings, valve, options) {
+  const reading = {...BLANK_READING, ...readings[valve.field]};
+  return reading.didNotOpen || isMarkOnly(valve, options)
+    ? {...reading, text: '', value: null}
+    : reading;
+}
+
+/** How far an assembly's check valve 1 is above its relief valve, once both are read. */
+function measureMargin(readings, assembly) {
+  const [cv1, relief] = ['cv1', 'relief'].map(
+    role => readings[getField(assembly, role)].value,
+  );
+  // To the hundredth, as they are typed: 5.1 - 2.1 is a hair under 3 in binary.
+  return cv1 === null || relief === null
+    ? null
+    : Math.round((cv1 - relief) * 100) / 100;
+}
+
+function findFailure(
+  {value, closedTight, didNotOpen},
+  {limit, margin, buffer},
+) {
   if (didNotOpen) {
     return 'didNotOpen';
   }
   if (value !== null && value < limit) {
     return 'belowLimit';
   }
-  return closedTight === false ? 'leaked' : null;
+  if (closedTight === false) {
+    return 'leaked';
+  }
+  return margin !== null && margin < buffer ? 'belowBuffer' : null;
 }
 
-function assessField(field, typed, limit, unit) {
-  const reading = {value: null, closedTight: null, ...typed};
-  const failure = failureOf(reading, limit);
-  const needsValue = reading.value === null && !reading.didNotOpen;
-  const needsMark = isCheckValve(field) && reading.closedTight === null;
+function assessValve(
+  valve,
+  readings,
+  {deviceType, unit, criteria: {limits, options}, lastReadings},
+) {
+  const {field, role, assembly, kind, defaultPsi} = valve;
+  const reading = readings[field];
+  const margin =
+    role === 'cv1' && hasReliefCheck(deviceType)
+      ? measureMargin(readings, assembly)
+      : null;
+  const failure = findFailure(reading, {
+    limit: limits[field],
+    margin,
+    buffer: options?.buffer,
+  });
+  const needsValue =
+    reading.value === null &&
+    !reading.didNotOpen &&
+    !isMarkOnly(valve, options);
+  const needsMark = kind === 'holds' && reading.closedTight === null;
   const unfailed = needsValue || needsMark ? 'incomplete' : 'pass';
+  const last = lastReadings?.[field]?.value;
   return {
+    reading,
     verdict: failure ? 'fail' : unfailed,
     failure,
     needsValue,
     needsMark,
+    notAboveRelief: margin !== null && margin <= 0,
     unusuallyHigh: reading.value > GAUGE_SCALE[unit],
+    doubt: doubtReading(reading, {defaultPsi, unit, last}),
   };
 }
 
-function cv1NotAboveRelief({cv1, relief}) {
-  const values = [cv1?.value, relief?.value];
-  return values.every(Number.isFinite) && values[0] <= values[1];
-}
-
 /**
- * Judges the readings in the unit they were typed in. The limits come from
- * `passRules`, unless a report's own frozen `limits` are given.
+ * Judges the readings in the unit they were typed in, by `passRules` and
+ * `passOptions`, unless a report's own frozen `criteria` are given.
+ * `lastReadings` are the device's last ones, if they were in the same unit.
  */
-export function assessTest({
-  deviceType,
-  unit,
-  readings,
-  passRules,
-  limits = limitsFor({deviceType, unit, passRules}),
-}) {
-  const names = FIELDS_BY_TYPE[deviceType];
-  const fields = Object.fromEntries(
-    names.map(name => [
-      name,
-      assessField(name, readings[name], limits[name], unit),
-    ]),
+export function assessTest(test) {
+  const {deviceType, criteria = criteriaFor(test)} = test;
+  const valves = VALVES_BY_TYPE[deviceType];
+  const byField = make =>
+    Object.fromEntries(valves.map(valve => [valve.field, make(valve)]));
+  const readings = byField(valve =>
+    getCountedReading(test.readings, valve, criteria.options),
   );
-  const verdicts = names.map(name => fields[name].verdict);
+  const fields = byField(valve =>
+    assessValve(valve, readings, {...test, criteria}),
+  );
+  const listFields = key =>
+    Object.keys(fields).filter(field => fields[field][key]);
+  const verdicts = Object.values(fields).map(field => field.verdict);
   return {
     result: ['fail', 'incomplete', 'pass'].find(it => verdicts.includes(it)),
-    wouldFail: names.filter(name => fields[name].failure),
+    wouldFail: listFields('failure'),
+    doubted: listFields('doubt'),
     warnings: [
-      deviceType === 'RPZ' &&
-        cv1NotAboveRelief(readings) &&
-        'cv1NotAboveRelief',
-      names.some(name => fields[name].unusuallyHigh) && 'unusuallyHigh',
-    ].filter(Boolean),
+      ...listFields('notAboveRelief').map(field => `${field}NotAboveRelief`),
+      ...(listFields('unusuallyHigh').length > 0 ? ['unusuallyHigh'] : []),
+    ],
     fields,
   };
 }

@@ -1,38 +1,90 @@
-import {parsePressure} from './pressure.js';
-import {NOTE_LENGTH} from '../schemas/fields.js';
+import isEqual from 'lodash/isEqual.js';
+import mapValues from 'lodash/mapValues.js';
+import omit from 'lodash/omit.js';
+import pickBy from 'lodash/pickBy.js';
+import {dayOf} from '../dates.js';
+import {FIELDS} from '../devices.js';
 import {BLANK_READING} from '../report/drafts.js';
+import {NOTE_LENGTH} from '../schemas/fields.js';
+import {convertCriteria, criteriaFor} from './limits.js';
+import {formatDecimal, readEntry} from './pressure.js';
+import {formatTimeOfDay} from './time.js';
 
 // Each function returns the draft with one edit made.
 
-const typed = (text, unit) => ({
-  text,
-  value: parsePressure(text, unit).value ?? null,
-});
+/** The same text for any two drafts whose readings and marks say the same. */
+const summarizeReadings = ({unit, readings}) =>
+  [
+    unit,
+    ...FIELDS.map(field => {
+      const {value, closedTight, didNotOpen} = readings[field] ?? BLANK_READING;
+      return [value, closedTight, didNotOpen].join();
+    }),
+  ].join(';');
 
-/** An override speaks of particular readings, so a change to one clears it. */
-const changeReading = (draft, field, change) => ({
-  ...draft,
-  readings: {
-    ...draft.readings,
-    [field]: {...BLANK_READING, ...draft.readings[field], ...change},
-  },
-  override: false,
-  overrideReason: '',
+/** An override speaks of particular readings, so it is on only while they stand. */
+function changeReadings(draft, change) {
+  const edited = {...draft, ...change};
+  const overrideFor = draft.override
+    ? summarizeReadings(draft)
+    : draft.overrideFor;
+  return overrideFor
+    ? {
+        ...edited,
+        overrideFor,
+        override: summarizeReadings(edited) === overrideFor,
+      }
+    : edited;
+}
+
+const changeReading = (draft, field, change) =>
+  changeReadings(draft, {
+    readings: {
+      ...draft.readings,
+      [field]: change(draft.readings[field] ?? BLANK_READING),
+    },
+  });
+
+/** What was answered about a doubt holds only for the entry that it was asked of. */
+const retype = (entry, text, unit) => ({
+  ...omit(entry, 'kept'),
+  ...readEntry(text, unit),
 });
 
 export const withReading = (draft, field, text) =>
-  changeReading(draft, field, {...typed(text, draft.unit), didNotOpen: false});
+  changeReading(draft, field, reading => ({
+    ...retype(reading, text, draft.unit),
+    didNotOpen: false,
+  }));
 
 export const withMark = (draft, field, closedTight) =>
-  changeReading(draft, field, {closedTight});
+  changeReading(draft, field, reading => ({...reading, closedTight}));
 
-/** "Did not open" stands in place of the reading. */
 export const withDidNotOpen = (draft, field, didNotOpen) =>
-  changeReading(draft, field, {text: '', value: null, didNotOpen});
+  changeReading(draft, field, reading => ({...reading, didNotOpen}));
 
 export const withLinePressure = (draft, text) => ({
   ...draft,
-  linePressure: typed(text, draft.unit),
+  linePressure: readEntry(text, draft.unit),
+});
+
+/** Settles the doubt about a reading or 'linePressure': it becomes `value`, or without one stays as typed. */
+export function withDoubtAnswered(draft, field, value) {
+  const answer = entry => ({
+    ...entry,
+    ...(value === undefined ? {} : readEntry(formatDecimal(value), draft.unit)),
+    kept: true,
+  });
+  return field === 'linePressure'
+    ? {...draft, linePressure: answer(draft.linePressure)}
+    : changeReading(draft, field, answer);
+}
+
+/** Sets the result to `overrideTo`, or with null leaves it as computed. The reason stays typed. */
+export const withOverride = (draft, overrideTo) => ({
+  ...omit(draft, 'overrideFor'),
+  override: overrideTo !== null,
+  overrideTo,
 });
 
 export const withRepair = (draft, repair) => ({
@@ -42,11 +94,72 @@ export const withRepair = (draft, repair) => ({
     .slice(0, NOTE_LENGTH),
 });
 
+/** A time belongs to its day, so another date clears it. */
+export const withTestDate = (draft, testDate) =>
+  testDate === draft.testDate ? draft : {...draft, testDate, testTime: null};
+
+export function withToday(draft, now) {
+  const dated = withTestDate(draft, dayOf(now));
+  return {...dated, testTime: dated.testTime || formatTimeOfDay(now)};
+}
+
 /** A certification date belongs to one gauge, so another has to be confirmed. */
 export const withGauge = (draft, gaugeId) =>
   gaugeId === draft.gaugeId ? draft : {...draft, gaugeId, gaugeCertDate: null};
 
-export const withHeader = (draft, header) => ({
+const unfreeze = (draft, keys) => ({
   ...draft,
-  frozen: {...draft.frozen, header},
+  frozen: omit(draft.frozen, keys),
 });
+
+/** A correction takes the gauge's details as they are now. */
+export const withCurrentGauge = draft => unfreeze(draft, ['gauge']);
+
+/** A correction takes the limits and options as they are now. */
+export const withCurrentCriteria = draft =>
+  unfreeze(draft, ['limits', 'options']);
+
+/** Another type of device has other limits. */
+export function withHeader(draft, header) {
+  const {frozen} =
+    header.device.type === draft.frozen.header?.device.type
+      ? draft
+      : withCurrentCriteria(draft);
+  return {...draft, frozen: {...frozen, header}};
+}
+
+/** Whether a draft is judged by the limits and options that are set now. */
+export function hasCurrentCriteria({unit, frozen}, {passRules, passOptions}) {
+  const {limits, options, header} = frozen;
+  return (
+    !limits ||
+    isEqual(
+      pickBy({limits, options}),
+      criteriaFor({
+        deviceType: header.device.type,
+        unit,
+        passRules,
+        passOptions,
+      }),
+    )
+  );
+}
+
+/**
+ * For numbers that were typed under the wrong unit: they stay as they are. A
+ * correction's own limits are converted, unless they are the `current` ones.
+ */
+export function withUnit(draft, unit, current) {
+  if (unit === draft.unit) {
+    return draft;
+  }
+  const reread = entry => retype(entry, entry.text, unit);
+  return changeReadings(draft, {
+    unit,
+    readings: mapValues(draft.readings, reread),
+    linePressure: reread(draft.linePressure),
+    frozen: hasCurrentCriteria(draft, current)
+      ? withCurrentCriteria(draft).frozen
+      : {...draft.frozen, ...convertCriteria(draft.frozen, draft.unit, unit)},
+  });
+}

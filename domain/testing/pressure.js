@@ -3,7 +3,7 @@ export const UNITS = ['kPa', 'psi'];
 /** Above this, an entry is refused. */
 export const MAX_PRESSURE = {kPa: 1000, psi: 145};
 
-/** The end of a usual test gauge's scale. Above it, an entry is doubted. */
+/** The end of a usual test gauge's scale. Above it, a report carries a warning. */
 export const GAUGE_SCALE = {kPa: 103.4, psi: 15};
 
 const KPA_PER_PSI = 6.894757;
@@ -23,13 +23,19 @@ export function parsePressure(text, unit) {
     : {error: 'checkEntry'};
 }
 
-/** For limits only: a reading is never converted. */
+/** A typed pressure as a draft holds it. One that cannot be read has no value. */
+export const readEntry = (text, unit) => ({
+  text,
+  value: parsePressure(text, unit).value ?? null,
+});
+
+/** For limits only: a reading is never converted. It never gives zero, which every reading would pass. */
 export function convertLimit(value, from, to) {
   if (from === to) {
     return value;
   }
   const converted = to === 'kPa' ? value * KPA_PER_PSI : value / KPA_PER_PSI;
-  return Math.round(converted * 10) / 10;
+  return Math.max(Math.round(converted * 10), 1) / 10;
 }
 
 export const formatDecimal = value =>

@@ -2,8 +2,11 @@ import mapValues from 'lodash/mapValues.js';
 import pickBy from 'lodash/pickBy.js';
 import {assessTest} from './assessment.js';
 import {isOutOfCalibration} from './calibration.js';
+import {formatDay} from '../dates.js';
 import {SHUT_OFFS} from '../devices.js';
+import {doubtLinePressure} from './doubts.js';
 import {MAX_PRESSURE, parsePressure} from './pressure.js';
+import {parseTime} from './time.js';
 import {refusals} from '../wording/index.js';
 
 export const OVERRIDE_REASON_LENGTH = 10;
@@ -20,12 +23,15 @@ function entryProblem(text, unit) {
     : refusals.checkEntryFormat;
 }
 
-function testDateProblem({testDate}, before, today) {
+function testDateProblem({testDate}, {before, retestDate}, today) {
   if (!testDate) {
     return refusals.testDate;
   }
   if (testDate > today) {
     return refusals.future;
+  }
+  if (retestDate && testDate > retestDate) {
+    return refusals.afterRetest(formatDay(retestDate));
   }
   return before && testDate < before.testDate && refusals.beforeFailedTest;
 }
@@ -37,11 +43,11 @@ function certDateProblem({gaugeCertDate, testDate}, today) {
   return gaugeCertDate > (testDate ?? today) && refusals.certAfterTest;
 }
 
-const readingProblems = ({readings, unit}, fields) =>
+const readingProblems = (fields, unit) =>
   Object.entries(fields).flatMap(([name, field]) => [
     [
       name,
-      entryProblem(readings[name]?.text ?? '', unit) ??
+      entryProblem(field.reading.text, unit) ??
         (field.needsValue && refusals.reading),
     ],
     [`${name}Mark`, field.needsMark && refusals.mark],
@@ -65,34 +71,48 @@ function otherWarnings(report, {gauge, header}) {
   ].filter(Boolean);
 }
 
+/** The result that the override sets, or null: it lapses once the computed result is another. */
+function findOverride({override, overrideTo}, computedResult) {
+  const opposite = OPPOSITE_RESULT[computedResult] ?? null;
+  return override && (overrideTo ?? opposite) === opposite ? opposite : null;
+}
+
 /**
- * Judges a whole report against its basis (see `basisOf`). `problems` block
- * Complete and are listed in form order; `warnings` do not, and are printed.
+ * Judges a whole report against its basis: its header, gauge, limits and history.
+ * `problems` block Complete and `doubts` are asked about; both are by field, in
+ * form order. `warnings` are printed. `lastReadings` are as for `assessTest`.
  */
-export function reviewReport(report, basis, today) {
-  const assessment = assessTest({
+export function reviewReport(report, basis, today, lastReadings) {
+  const {unit, readings, linePressure, testTime} = report;
+  const {fields, result, warnings} = assessTest({
     deviceType: basis.header.device.type,
-    unit: report.unit,
-    readings: report.readings,
-    limits: basis.limits,
+    unit,
+    readings,
+    criteria: basis,
+    lastReadings,
   });
+  const overrideTo = findOverride(report, result);
   const reasonGiven =
     [...report.overrideReason.trim()].length >= OVERRIDE_REASON_LENGTH;
-  const overridden = report.override && reasonGiven;
   return {
-    fields: assessment.fields,
-    computedResult: assessment.result,
-    result:
-      (overridden && OPPOSITE_RESULT[assessment.result]) || assessment.result,
-    warnings: [...assessment.warnings, ...otherWarnings(report, basis)],
+    fields,
+    computedResult: result,
+    overrideTo,
+    result: (reasonGiven && overrideTo) || result,
+    warnings: [...warnings, ...otherWarnings(report, basis)],
+    doubts: pickBy({
+      ...mapValues(fields, 'doubt'),
+      linePressure: doubtLinePressure(linePressure, unit),
+    }),
     problems: pickBy({
-      testDate: testDateProblem(report, basis.before, today),
+      testDate: testDateProblem(report, basis, today),
       gaugeId: !basis.gauge && refusals.gauge,
       gaugeCertDate: certDateProblem(report, today),
-      ...Object.fromEntries(readingProblems(report, assessment.fields)),
-      linePressure: entryProblem(report.linePressure.text, report.unit),
+      ...Object.fromEntries(readingProblems(fields, unit)),
+      linePressure: entryProblem(linePressure.text, unit),
+      testTime: testTime?.trim() && !parseTime(testTime) && refusals.time,
       overrideReason:
-        report.override &&
+        overrideTo &&
         !reasonGiven &&
         refusals.overrideReason(OVERRIDE_REASON_LENGTH),
     }),

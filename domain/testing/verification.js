@@ -1,34 +1,99 @@
+import intersection from 'lodash/intersection.js';
 import isEqual from 'lodash/isEqual.js';
+import mapValues from 'lodash/mapValues.js';
+import omit from 'lodash/omit.js';
+import pickBy from 'lodash/pickBy.js';
+import {VALVES_BY_TYPE} from '../devices.js';
 import {refusals} from '../wording/index.js';
+import {isMarkOnly} from './limits.js';
 import {parsePressure} from './pressure.js';
-import {outcomeOf, reviewReport} from './review.js';
+import {reviewReport} from './review.js';
+import {parseTime} from './time.js';
+
+const FIRST_WARNINGS = [
+  'cv1NotAboveRelief',
+  'gaugeOutOfCalibration',
+  'shutOff1Leaked',
+  'shutOff2Leaked',
+  'licenceExpired',
+];
 
 /**
- * Checks a well-formed completed report against the limits frozen in it.
- * Returns the reason for refusing it, by field; empty when it is sound.
+ * By version of the rules, the warnings that a report has to carry when its own
+ * facts call for them. A warning that rests on a threshold of ours, such as
+ * 'unusuallyHigh', is in no list, so the threshold can change. A new check, or
+ * a change to how a result is reached, needs a new version.
+ */
+const CHECKED_WARNINGS = {
+  1: FIRST_WARNINGS,
+  2: [...FIRST_WARNINGS, 'bypassCv1NotAboveRelief'],
+};
+
+export const RULES_VERSION = 2;
+
+/** A report that names no version was completed under the first. */
+const getRulesVersion = report => report?.frozen?.rulesVersion ?? 1;
+
+/** Takes a report in any shape, since one from a newer app may not fit this schema. */
+export function hasNewerRules(report) {
+  const version = getRulesVersion(report);
+  return Number.isInteger(version) && version > RULES_VERSION;
+}
+
+/** A reviewed draft with its entries tidied, and its basis and outcome frozen. */
+export const settleEntries = (draft, basis, review) => ({
+  ...omit(draft, 'overrideFor'),
+  testTime: parseTime(draft.testTime ?? ''),
+  readings: mapValues(review.fields, 'reading'),
+  repairs: draft.repairs.trim(),
+  result: review.result,
+  override: review.overrideTo !== null,
+  overrideTo: review.overrideTo,
+  overrideReason: review.overrideTo ? draft.overrideReason.trim() : '',
+  frozen: {
+    ...basis,
+    rulesVersion: RULES_VERSION,
+    verdicts: mapValues(review.fields, 'verdict'),
+    computedResult: review.computedResult,
+    warnings: review.warnings,
+  },
+});
+
+/**
+ * Checks a well-formed completed report by the limits frozen in it and the rules
+ * it was completed under. Returns the reason for refusing it, by field; empty when it is sound.
  */
 export function verifyReport(report, today) {
-  const review = reviewReport(report, report.frozen, today);
-  const outcome = outcomeOf(review);
-  const problems = {...review.problems};
-  const pressures = {...report.readings, linePressure: report.linePressure};
-  for (const [name, typed] of Object.entries(pressures)) {
-    if (parsePressure(typed.text, report.unit).value !== typed.value) {
-      problems[name] ??= refusals.notAsTyped;
-    }
+  if (hasNewerRules(report)) {
+    return {rulesVersion: refusals.newerRules};
   }
-  for (const [name, value] of Object.entries(outcome)) {
-    if (!isEqual(report.frozen[name], value)) {
-      problems[name] = refusals.notFromReadings;
-    }
-  }
-  if (
-    Object.keys(review.fields).some(name => !(name in report.frozen.limits))
-  ) {
-    problems.limits = refusals.required;
-  }
-  if (report.result !== review.result) {
-    problems.result = refusals.notFromReadings;
-  }
-  return problems;
+  const {frozen} = report;
+  const review = reviewReport(report, frozen, today);
+  const settled = settleEntries(report, frozen, review);
+  const checked = warnings =>
+    intersection(CHECKED_WARNINGS[getRulesVersion(report)], warnings);
+  const differs = (ours, theirs) =>
+    !isEqual(ours, theirs) && refusals.notFromReadings;
+  const entries = {...report.readings, linePressure: report.linePressure};
+  const lacksLimit = valve =>
+    !isMarkOnly(valve, frozen.options) && !(valve.field in frozen.limits);
+  return {
+    ...pickBy({
+      ...mapValues(
+        entries,
+        ({text, value}) =>
+          parsePressure(text, report.unit).value !== value &&
+          refusals.notAsTyped,
+      ),
+      verdicts: differs(settled.frozen.verdicts, frozen.verdicts),
+      computedResult: differs(review.computedResult, frozen.computedResult),
+      warnings: differs(checked(review.warnings), checked(frozen.warnings)),
+      limits:
+        VALVES_BY_TYPE[frozen.header.device.type].some(lacksLimit) &&
+        refusals.required,
+      result: differs(review.result, report.result),
+      override: differs(settled.override, report.override),
+    }),
+    ...review.problems,
+  };
 }

@@ -13,6 +13,9 @@ export const refusals = {
   checkEntryFormat: 'Check entry: a number like 6.25',
   testDate: 'Enter the test date',
   beforeFailedTest: 'This is before the failed test',
+  afterRetest: day => `This is after the retest of ${day}`,
+  time: 'Enter a time such as 14:30 or 1430',
+  unanswered: 'Answer the question first',
   gauge: 'Choose the gauge',
   certDate: 'Confirm the certification date',
   certAfterTest: 'After the test date: is it the expiry?',
@@ -23,5 +26,7 @@ export const refusals = {
   noRecipient: 'Choose or enter at least one address',
   manyRecipients: max => `Send to ${max} addresses or fewer`,
   notAsTyped: 'The value is not what was typed',
+  newerRules:
+    'This report was completed by a newer app. Please update the server.',
   notFromReadings: 'This does not follow from the readings and limits',
 };
