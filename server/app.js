@@ -12,14 +12,14 @@ import {PHONE_SCHEME} from '../domain/index.js';
 import manifest from '../package.json' with {type: 'json'};
 import {BODY_BYTES} from './limits.js';
 import {createMailer} from './mail/mailer.js';
-import {Refusal} from './refusal.js';
 import {recordRoutes} from './routes/api.js';
 import {browserAppRoutes} from './routes/browserApp.js';
 import {answerTo} from './routes/errors.js';
+import {addHealthRoute} from './routes/health.js';
 import {pageRoutes} from './routes/pages.js';
 import {sessionRoutes} from './routes/session.js';
-import {publicUrlOf} from './settings.js';
-import {errors, PRODUCT} from './wording.js';
+import {getPublicUrl} from './settings.js';
+import {PRODUCT} from './wording.js';
 
 const CONTENT_POLICY = {
   // SQLite runs as WebAssembly in the browser app.
@@ -45,11 +45,7 @@ async function addPlugins(app) {
     // Each chunk is a trip to another thread and back.
     zlibOptions: {level: 1, chunkSize: 256 * 1024},
   });
-  await app.register(rateLimit, {
-    global: false,
-    errorResponseBuilder: (request, {ttl}) =>
-      new Refusal(429, errors.tooOften(Math.ceil(ttl / 6e4))),
-  });
+  await app.register(rateLimit, {global: false});
   await app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {
@@ -61,7 +57,7 @@ async function addPlugins(app) {
 }
 
 /** Work that outlives its request. Closing the server waits for it. */
-function backgroundOf(app) {
+function trackBackgroundWork(app) {
   const running = new Set();
   app.addHook('onClose', () => Promise.all(running));
   return work => {
@@ -95,15 +91,14 @@ export async function buildApp({
   const context = {
     db,
     mailer,
-    inBackground: backgroundOf(app),
-    publicUrl: () => publicUrlOf(settings, app.server.address()?.port),
+    settings,
+    log: app.log,
+    inBackground: trackBackgroundWork(app),
+    publicUrl: () => getPublicUrl(settings, app.server.address()?.port),
   };
   app.decorate('context', context);
 
-  app.get('/health', {schema: {summary: 'Is the server up'}}, async () => {
-    await db.selectFrom('accounts').select('id').limit(1).execute();
-    return {status: 'ok'};
-  });
+  addHealthRoute(app, context);
   app.get('/openapi.json', {schema: {hide: true}}, () => app.swagger());
   await app.register(async dynamic => {
     dynamic.addHook('onRequest', async (request, reply) => {

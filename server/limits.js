@@ -1,4 +1,5 @@
-const MINUTE = 60 * 1000;
+const SECOND = 1000;
+const MINUTE = 60 * SECOND;
 const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
 
@@ -12,20 +13,30 @@ export const LIFETIMES = {
   lease: 10 * MINUTE,
 };
 
-/** Counted for each client address, by each server process. */
-export const ADDRESS_LIMITS = {
-  accountForms: {max: 60, timeWindow: 10 * MINUTE},
+// A limit allows `max` of `what` in each `window`.
+
+/** Counted by each server process. */
+export const RATE_LIMITS = {
+  forms: {max: 60, window: 10 * MINUTE, what: 'tries from one network address'},
+  requests: {max: 1200, window: MINUTE, what: 'requests for one account'},
 };
 
-/** Counted for each account in the database, so all processes share them. */
+/** Counted in the database, so all processes share them. */
 export const ALLOWANCES = {
-  signIn: {max: 10, window: 15 * MINUTE},
-  accountMail: {max: 5, window: HOUR},
-  recipients: {max: 500, window: DAY},
+  signIn: {max: 10, window: 15 * MINUTE, what: 'wrong passwords'},
+  linkMail: {max: 5, window: HOUR, what: 'links mailed to one mailbox'},
+  recipients: {max: 500, window: DAY, what: 'recipients for one sender'},
+  // MAIL_PER_DAY sets another `max`.
+  serverMail: {max: 1000, window: DAY, what: 'recipients for this server'},
 };
 
-/** Sync and email requests of one account, counted by each server process. */
-export const ACCOUNT_REQUESTS = {max: 1200, timeWindow: MINUTE};
+export const DATABASE_WAITS = {
+  connection: 5 * SECOND,
+  lock: 3 * SECOND,
+  // Behind the same account's other writers.
+  turn: 10 * SECOND,
+  statement: 30 * SECOND,
+};
 
 export const PASSWORD_LENGTH = {min: 10, max: 200};
 

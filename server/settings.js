@@ -1,6 +1,7 @@
 import path from 'node:path';
 import pickBy from 'lodash/pickBy.js';
 import * as z from 'zod';
+import {ALLOWANCES} from './limits.js';
 
 const address = (protocol, example) =>
   z.url({protocol, error: `must be an address such as ${example}`}).optional();
@@ -26,6 +27,22 @@ const environment = z
     DATABASE_URL: z.string().optional(),
     SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),
     MAIL_FROM: z.string().optional(),
+    MAIL_PER_DAY: z.coerce
+      .number('must be a number of recipients')
+      .int()
+      .positive()
+      .default(ALLOWANCES.serverMail.max),
+    SIGN_UP: z
+      .string()
+      .toLowerCase()
+      .default('open')
+      .transform(list => list.split(/[\s,]+/).filter(Boolean))
+      .refine(
+        list =>
+          ['open', 'closed'].includes(list.join()) ||
+          list.every(entry => /^[^@]*@[^@]+$/.test(entry)),
+        'must be open, closed, or a list such as pat@example.com,@firm.example',
+      ),
     TRUST_PROXY: z.string().optional(),
     LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('warn'),
   })
@@ -50,11 +67,17 @@ export function readSettings(variables = process.env) {
     databaseUrl: env.DATABASE_URL,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
+    mailPerDay: env.MAIL_PER_DAY,
+    signUpClosed: env.SIGN_UP[0] === 'closed',
+    // Addresses and @domains, or null for any.
+    allowedAddresses: ['open', 'closed'].includes(env.SIGN_UP[0])
+      ? null
+      : env.SIGN_UP,
     trustProxy: env.TRUST_PROXY ?? false,
     logLevel: env.LOG_LEVEL,
   };
 }
 
 /** The start of every link we hand out. Never taken from a request's Host. */
-export const publicUrlOf = (settings, port = settings.port) =>
+export const getPublicUrl = (settings, port = settings.port) =>
   settings.publicUrl ?? `http://localhost:${port}`;

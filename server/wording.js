@@ -1,4 +1,11 @@
+import {formatDistanceStrict} from 'date-fns/formatDistanceStrict';
+
 // Every sentence that the server shows or mails, the report aside.
+
+const formatTime = ms => formatDistanceStrict(0, ms, {roundingMethod: 'ceil'});
+
+const formatBytes = bytes =>
+  bytes < 2 ** 20 ? `${bytes / 2 ** 10} KB` : `${bytes / 2 ** 20} MB`;
 
 export const PRODUCT = 'Backflow Recorder';
 
@@ -30,8 +37,10 @@ export const errors = {
   passwordLength: ({min, max}) => `Use ${min} to ${max} characters`,
   taken: 'This address already has an account. Sign in instead.',
   wrongPassword: 'The email or password is wrong',
-  tooOften: minutes =>
-    `That is over the limit for now. Try again in ${minutes} min.`,
+  overLimit: ({max, what, window}, wait) =>
+    `The limit is ${max} ${what} in ${formatTime(window)}. Try again in ${formatTime(wait)}.`,
+  tooLarge: bytes =>
+    `The request is too large. The limit is ${formatBytes(bytes)}.`,
   startFromApp: 'Open the app and start signing in from there.',
   linkExpired: 'This link was used already or has expired. Ask for a new one.',
   codeExpired: 'The sign-in has expired. Sign in again.',
@@ -40,6 +49,9 @@ export const errors = {
   noResetMail:
     'This server has no mail set up. Ask the person who runs it for a reset link.',
   mailFailed: cause => `The mail server did not take the message: ${cause}`,
+  mailUnanswered: cause =>
+    `It may have arrived. The mail server got the message, but gave no answer: ${cause}`,
+  linkNotSent: 'The email could not be sent. Try again later.',
   unverified:
     'Confirm your own address first, with the link that was mailed to you. Then retry.',
   noReport: 'The server has no such completed report.',
@@ -50,6 +62,8 @@ export const errors = {
   queuedSend: 'A queued email goes to POST /reports/{id}/email.',
   noParent: type => `Its ${type} has not reached the server.`,
   notFound: 'There is nothing at this address.',
+  diskFull: 'The server’s disk is full. Tell the person who runs it.',
+  databaseBusy: 'The server’s database is busy or down. Try again shortly.',
   internal: 'The server failed. Try again.',
 };
 

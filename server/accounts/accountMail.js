@@ -1,10 +1,21 @@
-import {mails} from '../wording.js';
-import {spend} from './allowances.js';
+import {MailError} from '../mail/mailer.js';
+import {Refusal} from '../refusal.js';
+import {errors, mails} from '../wording.js';
 import {issueLink} from './codes.js';
+import {sendLinkMail} from './mailAllowances.js';
 
 /** Mails an account its 'reset' or 'verify' link. */
-export async function mailLink({db, mailer, publicUrl}, purpose, account) {
-  await spend(db, 'accountMail', account.id);
+export async function mailLink(context, purpose, account) {
+  const {db, log, publicUrl} = context;
   const link = await issueLink(db, purpose, account.id, publicUrl());
-  await mailer.send({to: [account.email], ...mails[purpose](link)});
+  try {
+    await sendLinkMail(context, account.email, mails[purpose](link));
+  } catch (error) {
+    if (error instanceof MailError) {
+      // Anyone can ask for a link, and the relay's reply is not theirs to read.
+      log.error(error);
+      throw new Refusal(502, errors.linkNotSent);
+    }
+    throw error;
+  }
 }

@@ -1,8 +1,9 @@
 import argon2 from '@node-rs/argon2';
 import {v5} from 'uuid';
+import {ALLOWANCES} from '../limits.js';
 import {Refusal} from '../refusal.js';
 import {errors} from '../wording.js';
-import {restore, spend} from './allowances.js';
+import {clearAllowances, spendAllowance} from './allowances.js';
 import {redeemCode} from './codes.js';
 
 // Keyboards differ in how they compose accents. The library's default is Argon2id.
@@ -12,6 +13,8 @@ const hashPassword = password => argon2.hash(composed(password));
 // A phone keeps its records under the account's id. If a restore loses the
 // account, signing up again has to lead back to them.
 const idFor = email => v5(`mailto:${email}`, v5.URL);
+
+const tries = email => ({...ALLOWANCES.signIn, id: `signIn:${email}`});
 
 export const findAccount = (db, email) =>
   db
@@ -39,7 +42,7 @@ export async function createAccount(db, {email, password}) {
 }
 
 export async function checkPassword(db, {email, password}) {
-  await spend(db, 'signIn', email);
+  await spendAllowance(db, tries(email));
   const account = await findAccount(db, email);
   if (
     !account ||
@@ -47,7 +50,7 @@ export async function checkPassword(db, {email, password}) {
   ) {
     throw new Refusal(401, errors.wrongPassword, {field: 'password'});
   }
-  await restore(db, 'signIn', email);
+  await clearAllowances(db, [tries(email)]);
   return account;
 }
 
@@ -75,7 +78,7 @@ export async function resetPassword(db, {code, password}) {
       .where('accountId', '=', id)
       .where('purpose', '!=', 'verify')
       .execute();
-    await restore(trx, 'signIn', email);
+    await clearAllowances(trx, [tries(email)]);
   });
 }
 

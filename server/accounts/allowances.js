@@ -2,16 +2,40 @@ import {ALLOWANCES} from '../limits.js';
 import {Refusal} from '../refusal.js';
 import {errors} from '../wording.js';
 
-const idOf = (name, who) => `${name}:${who}`;
+// An allowance is one of `ALLOWANCES` (see limits.js) with the `id` under which
+// it is counted. Its window starts with its first use.
 
-/** Counts a use against one of `ALLOWANCES`, and refuses with 429 past it. */
-export async function spend(db, name, who, amount = 1) {
-  const {max, window} = ALLOWANCES[name];
+/** A 429 that names the limit. `retryAt` is when there is room again. */
+export class OverLimit extends Refusal {
+  constructor(limit, retryAt) {
+    super(429, errors.overLimit(limit, retryAt - Date.now()));
+    this.retryAt = retryAt;
+  }
+}
+
+/** Refuses as `spendAllowance` would, but counts nothing. */
+export async function checkRoom(db, allowance, amount) {
+  const now = Date.now();
+  const {used = 0, expiresAt = now + allowance.window} =
+    (await db
+      .selectFrom('allowances')
+      .selectAll()
+      .where('id', '=', allowance.id)
+      .where('expiresAt', '>', now)
+      .executeTakeFirst()) ?? {};
+  if (used + amount > allowance.max) {
+    throw new OverLimit(allowance, expiresAt);
+  }
+}
+
+/** Counts a use, or refuses it uncounted. Gives a function that takes some of it back. */
+export async function spendAllowance(db, allowance, amount = 1) {
+  const {id, max, window} = allowance;
   const now = Date.now();
   await db.deleteFrom('allowances').where('expiresAt', '<=', now).execute();
   const {used, expiresAt} = await db
     .insertInto('allowances')
-    .values({id: idOf(name, who), used: amount, expiresAt: now + window})
+    .values({id, used: amount, expiresAt: now + window})
     .onConflict(conflict =>
       conflict
         .column('id')
@@ -19,10 +43,28 @@ export async function spend(db, name, who, amount = 1) {
     )
     .returning(['used', 'expiresAt'])
     .executeTakeFirstOrThrow();
+  const refund = unused =>
+    db
+      .updateTable('allowances')
+      .set(eb => ({used: eb('used', '-', unused)}))
+      .where(eb => eb.and({id, expiresAt}))
+      .execute();
   if (used > max) {
-    throw new Refusal(429, errors.tooOften(Math.ceil((expiresAt - now) / 6e4)));
+    await refund(amount);
+    throw new OverLimit(allowance, expiresAt);
   }
+  return refund;
 }
 
-export const restore = (db, name, who) =>
-  db.deleteFrom('allowances').where('id', '=', idOf(name, who)).execute();
+export const clearAllowances = (db, allowances) =>
+  db
+    .deleteFrom('allowances')
+    .where(
+      'id',
+      'in',
+      allowances.map(it => it.id),
+    )
+    .execute();
+
+export const spend = (db, name, who, amount) =>
+  spendAllowance(db, {...ALLOWANCES[name], id: `${name}:${who}`}, amount);

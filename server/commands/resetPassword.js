@@ -1,7 +1,7 @@
 import {findAccount} from '../accounts/accounts.js';
 import {issueLink} from '../accounts/codes.js';
 import {withDatabase} from '../database/open.js';
-import {publicUrlOf, readSettings} from '../settings.js';
+import {getPublicUrl, readSettings} from '../settings.js';
 
 export function run(email) {
   const settings = readSettings();
@@ -14,7 +14,7 @@ export function run(email) {
       db,
       'reset',
       account.id,
-      publicUrlOf(settings),
+      getPublicUrl(settings),
     );
     return `Give this link to ${account.email}. It works once, for an hour:\n${link}`;
   });

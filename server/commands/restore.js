@@ -7,7 +7,8 @@ import {
 } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import {sqliteFileOf, withDatabase} from '../database/open.js';
+import {withDatabase} from '../database/open.js';
+import {getSqliteFile} from '../database/sqlite.js';
 import {sqliteOnly} from '../database/sqliteFile.js';
 import {startNewEpoch} from '../sync/epoch.js';
 
@@ -65,15 +66,15 @@ export async function run(backup) {
   };
   const kept = `${file}.before-${Date.now()}`;
   try {
-    copyFileSync(backup, sqliteFileOf(staging));
-    checkBackup(sqliteFileOf(staging), backup);
+    copyFileSync(backup, getSqliteFile(staging));
+    checkBackup(getSqliteFile(staging), backup);
     await withDatabase(staging, startNewEpoch);
     if (exists) {
       checkStopped(file);
       renameSync(file, kept);
     }
     ['-wal', '-shm'].forEach(suffix => rmSync(file + suffix, {force: true}));
-    renameSync(sqliteFileOf(staging), file);
+    renameSync(getSqliteFile(staging), file);
   } finally {
     rmSync(staging.dataDir, {recursive: true});
   }

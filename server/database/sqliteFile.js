@@ -1,6 +1,6 @@
 import {existsSync} from 'node:fs';
 import {readSettings} from '../settings.js';
-import {sqliteFileOf} from './open.js';
+import {getSqliteFile} from './sqlite.js';
 
 /** The settings and the database file, for a command that works on SQLite alone. */
 export function sqliteOnly(instead) {
@@ -8,6 +8,6 @@ export function sqliteOnly(instead) {
   if (settings.databaseUrl) {
     throw new Error(`DATABASE_URL is set. For PostgreSQL, ${instead}.`);
   }
-  const file = sqliteFileOf(settings);
+  const file = getSqliteFile(settings);
   return {settings, file, exists: existsSync(file)};
 }

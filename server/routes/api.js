@@ -1,6 +1,7 @@
-import {ACCOUNT_REQUESTS} from '../limits.js';
+import {RATE_LIMITS} from '../limits.js';
 import {requireAccount} from './bearer.js';
 import {emailRoutes} from './email.js';
+import {toRateLimit} from './rateLimit.js';
 import {syncRoutes} from './sync.js';
 
 /** The routes that act on a tester's records. The token is checked before a body is read. */
@@ -9,7 +10,7 @@ export async function recordRoutes(app, context) {
   app.addHook(
     'onRequest',
     app.rateLimit({
-      ...ACCOUNT_REQUESTS,
+      ...toRateLimit(RATE_LIMITS.requests),
       keyGenerator: request => request.account.id,
     }),
   );

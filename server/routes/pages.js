@@ -1,11 +1,12 @@
 import formbody from '@fastify/formbody';
 import * as z from 'zod';
-import {ADDRESS_LIMITS} from '../limits.js';
+import {RATE_LIMITS} from '../limits.js';
 import {FORMS} from '../pages/forms.js';
 import {formPage, messagePage} from '../pages/layout.js';
 import {Refusal} from '../refusal.js';
 import {pages} from '../wording.js';
 import {answerTo} from './errors.js';
+import {toRateLimit} from './rateLimit.js';
 
 const show = (reply, status, page) =>
   reply.code(status).type('text/html; charset=utf-8').send(page);
@@ -32,7 +33,7 @@ function addForm(app, context, path, form) {
   const schema = {hide: true};
   app.get(path, {schema}, (request, reply) => show(reply, 200, page(request)));
 
-  const config = {rateLimit: ADDRESS_LIMITS.accountForms};
+  const config = {rateLimit: toRateLimit(RATE_LIMITS.forms)};
   app.post(path, {schema, config}, async (request, reply) => {
     const query = queryOf(request);
     const {data, error} = fields.safeParse({...request.body});

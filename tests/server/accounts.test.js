@@ -152,7 +152,7 @@ onBothDatabases('accounts', fresh => {
     await assertPage(
       await submit(url, 'sign-in', {email: EMAIL, password: PASSWORD}),
       429,
-      /Try again in 15 min/,
+      /10 wrong passwords in 15 minutes. Try again in 15 min/,
     );
     assert.ok((await enter(url, 'sign-in', 'other@example.com')).token);
   });

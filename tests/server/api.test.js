@@ -2,47 +2,11 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {gzipSync} from 'node:zlib';
-import {RECORD_TYPES, TYPE_NAMES} from '../../domain/index.js';
-import {
-  aChange,
-  aCustomer,
-  aDraft,
-  aReport,
-  aWorld,
-  changesOf,
-} from '../support/samples.js';
+import {RECORD_TYPES} from '../../domain/index.js';
+import {everyType} from '../support/everyType.js';
+import {aChange, aCustomer, aDraft, aWorld} from '../support/samples.js';
 import {onBothDatabases, serve, serveWithMail} from '../support/server.js';
 import {call} from '../support/signUp.js';
-
-function everyType(accountId) {
-  const world = aWorld({tester: {id: accountId}});
-  const report = aReport(world);
-  const send = {
-    id: randomUUID(),
-    reportId: report.id,
-    recipients: ['a@b.example'],
-    delivered: [],
-    status: 'failed',
-    error: 'x',
-    requestedAt: report.completedAt,
-    sentAt: null,
-  };
-  const rule = {
-    id: 'RPZ.cv1',
-    deviceType: 'RPZ',
-    field: 'cv1',
-    minValue: 6,
-    unit: 'psi',
-  };
-  const changes = [
-    ...changesOf(world),
-    aChange('passRule', rule),
-    aChange('report', report),
-    aChange('emailSend', send),
-  ];
-  assert.deepEqual(changes.map(it => it.type).sort(), [...TYPE_NAMES].sort());
-  return {changes, report, send};
-}
 
 onBothDatabases('the API', fresh => {
   test('one tester cannot read, change, attach to or mail another’s records', async t => {
@@ -178,8 +142,8 @@ test('a malformed or oversized request gets a 4xx that names the cause', async t
       /Unsupported Media Type/,
     ],
     [post('/sync', Buffer.from('not gzip'), gzip), 400, /decompress/],
-    [post('/sync', gzipSync(' '.repeat(9e6)), gzip), 413, /too large/],
-    [mail({message: ' '.repeat(70_000)}), 413, /too large/],
+    [post('/sync', gzipSync(' '.repeat(9e6)), gzip), 413, /limit is 8 MB/],
+    [mail({message: ' '.repeat(70_000)}), 413, /limit is 64 KB/],
     [
       mail({recipients: ['a@b.example\r\nBcc: c@d.example']}),
       400,

@@ -1,4 +1,5 @@
 import {describe} from 'node:test';
+import {TYPE_NAMES} from '../../domain/index.js';
 import {buildApp} from '../../server/app.js';
 import {openDatabase} from '../../server/database/open.js';
 import {readSettings} from '../../server/settings.js';
@@ -40,7 +41,10 @@ export async function serve(t, variables = {}) {
       push: (changes, {since = 0, from = 'phone'} = {}) =>
         post(`/sync?since=${since}`, {changes}, {'x-device-id': from}),
       pull: (since = 0, headers) =>
-        call(`${url}/sync?since=${since}`, {token, headers}),
+        call(`${url}/sync?since=${since}&types=${TYPE_NAMES}`, {
+          token,
+          headers,
+        }),
     };
   }
 
