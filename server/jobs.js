@@ -2,6 +2,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {deliverNext} from './mail/delivery.js';
 import {digestNotifier} from './reminders/digest.js';
 import {runReminderJob} from './reminders/job.js';
+import {pruneSyncData} from './sync/pruning.js';
 
 const JOBS = [
   {
@@ -27,6 +28,7 @@ const JOBS = [
       }
     },
   },
+  {everyMs: 24 * 3600_000, run: ({db}) => pruneSyncData(db)},
 ];
 
 /** Runs each job now and then at its interval. Returns a function that waits them out. */

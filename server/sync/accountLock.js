@@ -1,3 +1,4 @@
+import {lockAccount} from '../database/lockAccount.js';
 import {passCheckpoint} from './checkpoints.js';
 import {RecordStore} from './store.js';
 
@@ -6,16 +7,15 @@ import {RecordStore} from './store.js';
  * one account so commit in stamp order, and a reader never skips a row.
  */
 export const withAccountLock = (db, accountId, work) =>
-  db.transaction().execute(async trx => {
-    const account = trx.updateTable('accounts').where('id', '=', accountId);
-    const {lastStamp} = await account
-      .set(eb => ({lastStamp: eb.ref('lastStamp')}))
-      .returning('lastStamp')
-      .executeTakeFirstOrThrow();
+  lockAccount(db, accountId, async (trx, {lastStamp}) => {
     const store = new RecordStore(trx, accountId, lastStamp);
     const result = await work(store);
     if (store.lastStamp !== lastStamp) {
-      await account.set({lastStamp: store.lastStamp}).execute();
+      await trx
+        .updateTable('accounts')
+        .set({lastStamp: store.lastStamp})
+        .where('id', '=', accountId)
+        .execute();
       await passCheckpoint(trx, accountId, lastStamp);
     }
     return result;
