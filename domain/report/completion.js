@@ -3,10 +3,11 @@ import omit from 'lodash/omit.js';
 import omitBy from 'lodash/omitBy.js';
 import pick from 'lodash/pick.js';
 import {dayOf} from '../dates.js';
-import {FIELDS_BY_TYPE} from '../devices.js';
+import {getDueSetBy} from '../due/dueDates.js';
 import {buildHeader} from '../schemas/header.js';
-import {limitsFor} from '../testing/limits.js';
-import {outcomeOf, reviewReport} from '../testing/review.js';
+import {criteriaFor} from '../testing/limits.js';
+import {reviewReport} from '../testing/review.js';
+import {settleEntries} from '../testing/verification.js';
 import {addToHistory, EMPTY_HISTORY} from './history.js';
 import {copyFailures, linkDraft} from './links.js';
 
@@ -27,7 +28,7 @@ export const currentHeaderOf = (header, current) =>
  */
 export function basisOf(draft, current) {
   const {frozen, unit, gaugeId} = draft;
-  const {passRules, history = EMPTY_HISTORY} = current;
+  const {passRules, passOptions, history = EMPTY_HISTORY} = current;
   const header = frozen.header ?? buildHeader(current);
   const gauge = [frozen.gauge, ...current.gauges].find(
     each => each?.id === gaugeId,
@@ -39,9 +40,13 @@ export function basisOf(draft, current) {
     gauge: gauge
       ? pick(gauge, ['id', 'make', 'serial', 'intervalMonths'])
       : null,
-    limits:
-      frozen.limits ??
-      limitsFor({deviceType: header.device.type, unit, passRules}),
+    ...(!frozen.limits &&
+      criteriaFor({
+        deviceType: header.device.type,
+        unit,
+        passRules,
+        passOptions,
+      })),
   };
   return omitBy(basis, isUndefined);
 }
@@ -68,16 +73,11 @@ function settle(draft, current, now) {
   const {history = EMPTY_HISTORY} = current;
   const {replacesId, retestOfId, ...basis} = basisOf(draft, current);
   const review = reviewReport(draft, basis, dayOf(now));
-  const report = {
-    ...draft,
-    replacesId,
-    retestOfId,
-    readings: pick(draft.readings, FIELDS_BY_TYPE[basis.header.device.type]),
-    repairs: draft.repairs.trim(),
-    result: review.result,
-    overrideReason: draft.override ? draft.overrideReason.trim() : '',
-    frozen: {...omit(basis, 'retestedOn'), ...outcomeOf(review)},
-  };
+  const report = settleEntries(
+    {...draft, replacesId, retestOfId},
+    omit(basis, 'retestedOn'),
+    review,
+  );
   return {report: addFailures(report, history, now), problems: review.problems};
 }
 
@@ -96,7 +96,7 @@ export function completeReport(draft, current, now) {
   if (problem) {
     throw new Error(problem);
   }
-  return {
+  const locked = {
     ...report,
     status: 'complete',
     completedAt: now.toISOString(),
@@ -106,6 +106,10 @@ export function completeReport(draft, current, now) {
       number: makeNumber(report),
       completedOn: dayOf(now),
     },
+  };
+  return {
+    ...locked,
+    frozen: {...locked.frozen, due: getDueSetBy(locked, current)},
   };
 }
 

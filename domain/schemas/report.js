@@ -73,7 +73,7 @@ const completed = draft.extend({
   frozen: basis.extend({
     number: line,
     completedOn: day,
-    nextDue: day.nullish(),
+    due: z.object({nextDue: day, retestBy: day.nullable()}).optional(),
     rulesVersion: z.int().positive().optional(),
     verdicts,
     computedResult: result,

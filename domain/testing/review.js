@@ -23,15 +23,15 @@ function entryProblem(text, unit) {
     : refusals.checkEntryFormat;
 }
 
-function testDateProblem({testDate}, {before, retestDate}, today) {
+function testDateProblem({testDate}, {before, retestedOn}, today) {
   if (!testDate) {
     return refusals.testDate;
   }
   if (testDate > today) {
     return refusals.future;
   }
-  if (retestDate && testDate > retestDate) {
-    return refusals.afterRetest(formatDay(retestDate));
+  if (retestedOn && testDate > retestedOn) {
+    return refusals.afterRetest(formatDay(retestedOn));
   }
   return before && testDate < before.testDate && refusals.beforeFailedTest;
 }
@@ -118,10 +118,3 @@ export function reviewReport(report, basis, today, lastReadings) {
     }),
   };
 }
-
-/** The part of a review that a completed report keeps. */
-export const outcomeOf = ({fields, computedResult, warnings}) => ({
-  verdicts: mapValues(fields, 'verdict'),
-  computedResult,
-  warnings,
-});

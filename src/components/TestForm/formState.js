@@ -13,9 +13,12 @@ const selectBasis = createSelector(
     ({draft}) => draft.frozen,
     ({draft}) => draft.unit,
     ({draft}) => draft.gaugeId,
+    ({draft}) => draft.replacesId,
+    ({draft}) => draft.retestOfId,
     ({current}) => current,
   ],
-  (frozen, unit, gaugeId, current) => basisOf({frozen, unit, gaugeId}, current),
+  (frozen, unit, gaugeId, replacesId, retestOfId, current) =>
+    basisOf({frozen, unit, gaugeId, replacesId, retestOfId}, current),
 );
 
 function judged(state) {
