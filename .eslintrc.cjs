@@ -28,7 +28,7 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native', 'plugin:react/jsx-runtime'],
   env: {es2022: true},
-  ignorePatterns: ['dist', 'android', 'ios', 'test-results'],
+  ignorePatterns: ['dist', 'android', 'ios', 'test-results', 'fontData.js'],
   rules: {
     'no-console': 'error',
     'react-native/no-color-literals': 'error',

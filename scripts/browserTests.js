@@ -3,5 +3,5 @@ import {setUp} from './setUp.js';
 import {mustRun} from './shell.js';
 
 setUp();
-ensurePrograms('chromium');
+ensurePrograms('chromium', 'poppler-utils');
 mustRun('npx', ['playwright', 'test', ...process.argv.slice(2)]);

@@ -25,6 +25,10 @@ const PROGRAMS = {
       '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
     ],
   },
+  'poppler-utils': {
+    variable: 'PDFTOTEXT_PATH',
+    places: () => onPath('pdftotext'),
+  },
   postgresql: {
     variable: 'INITDB_PATH',
     places: () => [...debianInitdb(), ...onPath('initdb')],

@@ -47,7 +47,7 @@ const STAGES = [
 ];
 
 setUp();
-ensurePrograms('chromium', 'postgresql');
+ensurePrograms('chromium', 'postgresql', 'poppler-utils');
 
 let passed = 0;
 let failed = 0;

@@ -14,7 +14,9 @@ test('an edit counts as pending from the instant that it is stored', async () =>
   const sync = () => selectSync(store.getState());
   let db;
   const stop = start(opened => (db = opened));
-  await waitFor(() => expect(sync().failure).toMatch(/cannot be reached/));
+  await waitFor(() =>
+    expect(sync().failure?.message).toMatch(/cannot be reached/),
+  );
   expect(sync().counts.pending).toBe(0);
 
   await saveRecord(db, 'customer', aCustomer());

@@ -1,54 +1,55 @@
-import {breathe, withId} from 'domain/index';
+import {useNavigation} from '@react-navigation/native';
+import {breathe} from 'domain/index';
 import {useDatabase} from 'hooks/useDatabase';
-import {useCallback, useRef, useState} from 'react';
-import {newId} from 'services/ids';
-import {LockedError} from 'services/records/edits';
-import {saveDraft} from 'services/records/testing';
+import strings from 'localization/strings';
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {openDraft} from 'services/records/openDraft';
 
 /**
  * Edits the form's draft, and stores every edit. Edits that come while a write
  * is under way go together in the next one. An untouched draft is not stored.
+ * `news` says what another phone has done to the draft since it was opened.
  */
 export function useDraft(form, start) {
   const db = useDatabase();
+  const navigation = useNavigation();
   const [failure, setFailure] = useState(null);
-  const stored = useRef(start.stored ? start.report : null);
+  const [news, setNews] = useState(null);
   const writes = useRef(Promise.resolve());
   const closed = useRef(false);
 
-  const store = useCallback(async () => {
-    const {draft} = form.getState();
-    if (draft === stored.current || closed.current) {
-      return;
+  const [record] = useState(() => {
+    const getDraft = () => form.getState().draft;
+    function replaceDraft(draft, kind) {
+      form.set({draft});
+      setNews(strings.sync.draftNews[kind]);
+      navigation.setParams({reportId: draft.id});
     }
-    try {
-      await saveDraft(db, draft);
-      stored.current = draft;
-    } catch (error) {
-      if (!(error instanceof LockedError)) {
-        throw error;
-      }
-      // Another phone has completed it meanwhile. What is typed here becomes a draft of its own.
-      form.set({draft: withId(form.getState().draft, newId())});
-      await store();
-    }
-  }, [db, form]);
+    return openDraft(db, {getDraft, replaceDraft}, start.stored);
+  });
 
-  /** Resolves with whether the latest edit is stored. The screen is drawn first. */
-  const save = useCallback(() => {
-    writes.current = writes.current
-      .then(breathe)
-      .then(store)
-      .then(
-        () => null,
-        error => error.message,
-      )
-      .then(message => {
-        setFailure(message);
-        return message === null;
-      });
-    return writes.current;
-  }, [store]);
+  useEffect(() => record.follow(error => setFailure(error.message)), [record]);
+
+  const store = useCallback(
+    options => {
+      writes.current = writes.current
+        .then(breathe)
+        .then(() => closed.current || record.save(options))
+        .then(
+          () => null,
+          error => error.message,
+        )
+        .then(message => {
+          setFailure(message);
+          return message === null;
+        });
+      return writes.current;
+    },
+    [record],
+  );
+
+  /** Resolves with whether the draft is stored as the form shows it. */
+  const save = useCallback(() => store({evenUnchanged: true}), [store]);
 
   /** Takes a function from the draft to the edited one, or the fields to set. */
   const edit = useCallback(
@@ -58,19 +59,28 @@ export function useDraft(form, start) {
         draft:
           typeof change === 'function' ? change(draft) : {...draft, ...change},
       });
-      save();
+      store();
     },
-    [form, save],
+    [form, store],
   );
 
-  /** Runs the write that completes or discards the draft; no autosave follows it. */
-  const finish = useCallback(async write => {
-    await writes.current;
-    closed.current = true;
-    closed.current = await write();
-    return closed.current;
-  }, []);
+  /**
+   * Runs the write that completes or discards the draft; no autosave follows it.
+   * It does nothing if the draft is no longer the one that the tester `agreed` to.
+   */
+  const finish = useCallback(
+    async (write, agreed = form.getState().draft) => {
+      await writes.current;
+      if (agreed !== form.getState().draft) {
+        return false;
+      }
+      closed.current = true;
+      closed.current = await write();
+      return closed.current;
+    },
+    [form],
+  );
 
   const isClosed = () => closed.current;
-  return {failure, edit, save, finish, isClosed};
+  return {failure, news, edit, save, finish, isClosed};
 }

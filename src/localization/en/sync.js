@@ -21,6 +21,14 @@ export default {
       failed: 'Your records have not arrived yet',
       meanwhile: 'Whatever you enter in the meantime is kept.',
     },
+    draftNews: {
+      updated: 'Another phone has changed this draft. Its changes are shown.',
+      split:
+        'Another phone has other readings for this test. Yours are kept here, as a draft of their own.',
+      completed:
+        'Another phone has completed this test. Anything that you enter here is kept as a separate draft.',
+    },
+    moved: cause => `${cause} The one shown here is yours, and both are kept.`,
     last: 'Last contact',
     never: 'Not yet',
     pending: count => `${grouped(count)} pending`,

@@ -18,8 +18,6 @@ import {queueStatements} from 'services/sync/unsent';
 import {readRecord} from './reads';
 import {readVersions, versionStatements} from './versions';
 
-export class LockedError extends Error {}
-
 function check(type, record) {
   const {data, error} = RECORD_TYPES[type].schema.safeParse(record);
   if (error) {
@@ -59,21 +57,21 @@ function editRecord({type, record, base}, previous) {
 
 /** The version that an edit makes, or none if it changes nothing. */
 function makeVersions(change, stored, {now, changeId, writer}) {
-  const {type, deleted = false} = change;
+  const {type, deleted = false, reopened} = change;
   const previous = stored ?? makeUnwritten(type);
   const updatedAt = nextUpdatedAt(previous, now);
-  const stamps = {type, updatedAt, changeId, deleted};
+  const stamps = {type, updatedAt, changeId, deleted, reopened};
   if (!previous) {
     return [{...stamps, record: check(type, change.record)}];
   }
-  if (isLocked(type, previous.record)) {
-    throw new LockedError(strings.report.locked);
+  if (isLocked(type, previous.record) && !reopened) {
+    throw new Error(strings.report.locked);
   }
   const version = {...stamps, record: editRecord(change, previous)};
   const changed = listChangedFields(
     type,
-    // What was deleted and is entered again keeps nothing of its past.
-    previous.deleted && !change.base ? {} : previous.record,
+    // What is entered again, or unlocked, is written in every field.
+    (previous.deleted && !change.base) || reopened ? {} : previous.record,
     version.record,
   );
   return changed.length === 0 && deleted === previous.deleted
@@ -81,8 +79,8 @@ function makeVersions(change, stored, {now, changeId, writer}) {
     : [{...version, clock: advanceClock(previous, version, changed, writer)}];
 }
 
-/** The statements that store edits and queue them for sync, stamped by the server's clock as last seen. */
-async function editStatements(db, edits) {
+/** The versions that edits make, stamped by the server's clock as last seen. */
+async function stampEdits(db, edits) {
   const [stored, {clockOffset}] = await Promise.all([
     readVersions(
       db,
@@ -95,37 +93,45 @@ async function editStatements(db, edits) {
     changeId: newId(),
     writer: db.writer,
   };
-  const versions = edits.flatMap(change =>
+  return edits.flatMap(change =>
     makeVersions(
       change,
       stored.get(keyOf(change.type, change.record.id)),
       context,
     ),
   );
-  return [
-    ...(await versionStatements(db, versions)),
-    ...queueStatements(versions),
-  ];
 }
 
 /**
  * The one way in which the tester changes records. `plan` may read, and returns
- * the edits; no other write comes between. All are stored, or none.
+ * the edits; no other write comes between. All are stored and queued for sync,
+ * or none. It resolves with the new versions.
  *
- * An edit is `{type, record, base, deleted}`. `base` is the record as the tester
- * first saw it, if that was before `plan` ran: only what differs from it is written.
+ * An edit is `{type, record, base, deleted, reopened}`. `base` is the record as
+ * the tester first saw it, if that was before `plan` ran: only what differs from
+ * it is written. `reopened` replaces a locked record, which the server has refused.
+ * `alongside` gives further statements for the same batch, once `plan` has run.
  */
-export const edit = (db, plan, {onProgress, ...news} = {}) =>
+export const edit = (db, plan, {onProgress, alongside, ...news} = {}) =>
   db.exclusively(async () => {
+    const written = [];
     const statements = [];
-    await inSlices(
-      await plan(),
-      async edits => statements.push(...(await editStatements(db, edits))),
-      onProgress,
-    );
-    if (statements.length > 0) {
-      await db.batch(statements, {edited: true, ...news});
+    async function prepare(edits) {
+      const versions = await stampEdits(db, edits);
+      written.push(...versions);
+      statements.push(
+        ...(await versionStatements(db, versions)),
+        ...queueStatements(versions),
+      );
     }
+    await inSlices(await plan(), prepare, onProgress);
+    if (written.length > 0) {
+      await db.batch([...statements, ...(alongside?.() ?? [])], {
+        edited: true,
+        ...news,
+      });
+    }
+    return written;
   });
 
 export const saveRecord = (db, type, record, base) =>
