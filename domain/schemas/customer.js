@@ -13,6 +13,8 @@ export const customerSchema = z.object({
   phone: line,
   address: note,
   notes: note,
+  /** How the spreadsheet that it came from named it, whatever is edited later. */
+  importKey: line,
 });
 
 /** All of a customer's email addresses, the main one first. */

@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import {DEVICE_TYPES, HAZARDS, SIZES_MM} from '../devices.js';
+import {DEVICE_TYPES, hasBypass, HAZARDS, SIZES_MM} from '../devices.js';
+import {refusals} from '../wording/index.js';
 import {
   choice,
   day,
@@ -35,6 +36,8 @@ export const deviceSchema = z.object({
   authorityRef: line,
   notes: note,
   intervalMonths: wholeNumber(1, 120).default(12),
+  /** How the spreadsheet that it came from named it, whatever is edited later. */
+  importKey: line,
   importedTest: optional(
     z.object({
       testDate: optional(day),
@@ -51,5 +54,20 @@ export const deviceSchema = z.object({
   replacesId: optional(id),
   archived: z.boolean().default(false),
 });
+
+/** A form also refuses a future install date, and keeps a bypass only where there is one. */
+export const makeDeviceFormSchema = today =>
+  deviceSchema
+    .extend({
+      installDate: optional(
+        day.refine(installed => installed <= today, refusals.future),
+      ),
+    })
+    .transform(device => {
+      const kept =
+        hasBypass(device.type) &&
+        Object.values(device.bypass ?? {}).some(Boolean);
+      return kept ? device : {...device, bypass: null};
+    });
 
 export const deviceType = {schema: deviceSchema, parents: {siteId: 'site'}};

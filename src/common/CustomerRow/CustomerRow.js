@@ -1,16 +1,24 @@
 import ListRow from 'common/List/ListRow';
 import {DuePill} from 'common/Pill/Pill';
-import {joinParts} from 'domain/index';
+import {formatAddress, joinParts} from 'domain/index';
 import strings from 'localization/strings';
 
+/** A listed customer, at one of its sites or else at its billing address. */
 export default function CustomerRow({customer, onPress}) {
-  const {name, contactName, deviceCount, nextDue} = customer;
+  const {name, contactName, address, site, siteCount, deviceCount, nextDue} =
+    customer;
+  const place = site
+    ? formatAddress(site) || site.label
+    : joinParts(address.split(/\s*\n\s*/));
+  const holdings = [
+    contactName,
+    siteCount > 1 && strings.customer.siteCount(siteCount),
+    strings.deviceCount(deviceCount),
+  ];
   return (
     <ListRow
       title={name}
-      lines={[
-        joinParts([contactName, strings.deviceCount(deviceCount)], ' · '),
-      ]}
+      lines={[place, joinParts(holdings, ' · ')]}
       onPress={onPress}>
       {nextDue && <DuePill dueOn={nextDue} />}
     </ListRow>

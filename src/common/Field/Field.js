@@ -1,6 +1,7 @@
 import Remark from 'common/Remark/Remark';
 import {useReveal} from 'common/Screen/Scroller';
 import {Small} from 'common/Text/Text';
+import strings from 'localization/strings';
 import {useEffect, useImperativeHandle, useRef} from 'react';
 import {Keyboard, View} from 'react-native';
 import styles from './styles';
@@ -35,11 +36,21 @@ export function useAnchor(ref, input) {
 }
 
 /** A label, a control, and the control's `Remark` under it. */
-export default function Field({ref, input, label, children, ...remark}) {
+export default function Field({
+  ref,
+  input,
+  label,
+  required,
+  children,
+  ...remark
+}) {
   const anchor = useAnchor(ref, input);
   return (
     <View ref={anchor} collapsable={false} style={styles.field}>
-      <Small>{label}</Small>
+      <View style={styles.labels}>
+        <Small>{label}</Small>
+        {required ? <Small tone="placeholder">{strings.required}</Small> : null}
+      </View>
       {children}
       <Remark {...remark} />
     </View>

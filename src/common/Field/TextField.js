@@ -4,6 +4,12 @@ import Beside from './Beside';
 import Field from './Field';
 import styles from './styles';
 
+const SECRET = {
+  secureTextEntry: true,
+  autoCapitalize: 'none',
+  autoCorrect: false,
+};
+
 /** The keyboard for each kind of text. */
 const KEYBOARDS = {
   name: {autoCapitalize: 'words', autoCorrect: false},
@@ -14,9 +20,11 @@ const KEYBOARDS = {
   phone: {inputMode: 'tel'},
   whole: {inputMode: 'numeric'},
   decimal: {inputMode: 'decimal'},
+  password: {...SECRET, autoComplete: 'current-password'},
+  newPassword: {...SECRET, autoComplete: 'new-password'},
 };
 
-/** `beside` is a control at the end of the line, such as a button. */
+/** `beside` is a control at the end of the line, such as a button; `below` goes under it. */
 export default function TextField({
   ref,
   label,
@@ -25,7 +33,9 @@ export default function TextField({
   onChange,
   onBlur,
   maxLength,
+  autoFocus,
   beside,
+  below,
   ...remark
 }) {
   const input = useRef(null);
@@ -36,10 +46,12 @@ export default function TextField({
           ref={input}
           aria-label={label}
           aria-invalid={Boolean(remark.error)}
+          aria-required={remark.required}
           value={String(value ?? '')}
           onChangeText={onChange}
           onBlur={onBlur}
           maxLength={maxLength}
+          autoFocus={autoFocus}
           autoComplete="off"
           {...KEYBOARDS[kind]}
           style={[
@@ -49,6 +61,7 @@ export default function TextField({
           ]}
         />
       </Beside>
+      {below}
     </Field>
   );
 }

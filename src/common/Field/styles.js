@@ -5,6 +5,8 @@ const hairline = {borderBottomWidth: 1, borderBottomColor: colors.line};
 
 export default StyleSheet.create({
   field: {gap: space.xs},
+  labels: {...shapes.wrap, rowGap: 0, justifyContent: 'space-between'},
+  pair: {alignItems: 'flex-start', gap: space.m},
   control: {flexGrow: 1, flexShrink: 1},
   text: type.body,
   placeholder: {color: colors.placeholder},
@@ -36,5 +38,5 @@ export default StyleSheet.create({
     paddingVertical: space.m,
     paddingHorizontal: space.l,
   },
-  chosenOption: {backgroundColor: colors.tint},
+  chosenOption: {backgroundColor: colors.ground},
 });

@@ -1,9 +1,11 @@
 import TextField from 'common/Field/TextField';
 import {useController} from 'react-hook-form';
+import {useFieldPath} from './FieldScope';
 
 /** Ties a field (`as`, a text field by default) to a value of the form around it. */
 export default function Bound({name, as: Control = TextField, ...props}) {
-  const {field, fieldState} = useController({name});
+  const toPath = useFieldPath();
+  const {field, fieldState} = useController({name: toPath(name)});
   return (
     <Control
       ref={field.ref}

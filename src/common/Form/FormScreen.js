@@ -8,6 +8,7 @@ import {useLeaveGuard} from 'hooks/useLeaveGuard';
 import {useRecordForm} from 'hooks/useRecordForm';
 import {useRemoval} from 'hooks/useRemoval';
 import strings from 'localization/strings';
+import {closeScreensFor} from 'navigation/actions';
 import {FormProvider} from 'react-hook-form';
 
 export function SaveFailure({form}) {
@@ -18,13 +19,13 @@ export function SaveFailure({form}) {
 
 /**
  * A screen of `Bound` fields (see `useRecordForm`). It asks before a changed
- * form is left. `also` is a second way to save: `{label, onSaved}`. `removable`
- * offers to delete the record: `{type, label, screens}`, the last being how many
- * screens show the record and so have to close.
+ * form is left. `action` labels the main button, and `also` is a second way to
+ * save: `{label, onSaved}`. `removable` offers to delete the record: `{type, label}`.
  */
 export default function FormScreen({
   title,
   subtitle,
+  action = strings.save,
   onSaved,
   also,
   removable,
@@ -36,20 +37,18 @@ export default function FormScreen({
   const form = useRecordForm(record);
   const leave = useLeaveGuard(form.formState.isDirty);
   const saveThen = next => () => form.submit(saved => leave(() => next(saved)));
-  const removeRecord = () =>
-    remove(removable.type, record.values.id, () =>
-      leave(() => navigation.pop(removable.screens)),
+  const removeRecord = () => {
+    const {id} = record.values;
+    remove(removable.type, id, () =>
+      leave(() => navigation.dispatch(closeScreensFor(id))),
     );
+  };
   const footer = (
     <>
       <SaveFailure form={form} />
       <Share>
         {also && <Button label={also.label} onPress={saveThen(also.onSaved)} />}
-        <Button
-          kind="filled"
-          label={strings.save}
-          onPress={saveThen(onSaved)}
-        />
+        <Button kind="filled" label={action} onPress={saveThen(onSaved)} />
       </Share>
     </>
   );

@@ -1,21 +1,88 @@
+import {Toggle} from 'common/Choices/Choices';
 import Bound from 'common/Form/Bound';
+import {useFieldValues} from 'common/Form/FieldScope';
+import FoldedFields from 'common/Form/FoldedFields';
 import FormSheet from 'common/Form/FormSheet';
-import {authoritySchema} from 'domain/index';
+import ListRow from 'common/List/ListRow';
+import Notice from 'common/Notice/Notice';
+import {Small} from 'common/Text/Text';
+import {authoritySchema, getDefaults, labels} from 'domain/index';
+import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {newId} from 'services/ids';
+import {findLikeAuthorities} from 'services/records/authorities';
 import {saveRecord} from 'services/records/edits';
 
-/** Edits `authority`, or adds one. */
-export default function AuthoritySheet({authority, ...props}) {
+const words = strings.authority;
+
+/** Points out a namesake, which `onPick` can take in its place. It does not block the save. */
+function LikeAuthorities({onPick}) {
+  const [id, name] = useFieldValues('id', 'name');
+  const {data: alike = []} = useRead(findLikeAuthorities, {id, name});
+  return alike.length > 0 ? (
+    <Notice tone="caution" text={words.alike}>
+      {onPick &&
+        alike.map(other => (
+          <ListRow
+            key={other.id}
+            title={words.use(other.name)}
+            lines={[other.reportEmail]}
+            onPress={() => onPick(other)}
+          />
+        ))}
+    </Notice>
+  ) : null;
+}
+
+function FixedDatesField({value, onChange}) {
+  return (
+    <>
+      <Toggle
+        label={labels.fixedDueDates}
+        checked={value}
+        onPress={() => onChange(!value)}
+      />
+      <Small>{words.fixedHint}</Small>
+    </>
+  );
+}
+
+/** Edits `authority`, or adds one. `onSaved` may get a stored namesake instead. */
+export default function AuthoritySheet({authority, onSaved, onClose}) {
+  function pickInstead(other) {
+    onSaved(other);
+    onClose();
+  }
   return (
     <FormSheet
-      title={authority ? strings.authority.edit : strings.authority.add}
+      title={authority ? words.edit : words.add}
       schema={authoritySchema}
-      values={authority ?? {id: newId(), name: '', reportEmail: ''}}
+      values={authority ?? {...getDefaults('authority'), id: newId(), name: ''}}
       save={(db, record, base) => saveRecord(db, 'authority', record, base)}
-      {...props}>
-      <Bound name="name" label={strings.authority.name} />
-      <Bound name="reportEmail" label={strings.authority.email} kind="email" />
+      onSaved={onSaved}
+      onClose={onClose}>
+      <Bound name="name" label={words.name} required />
+      <LikeAuthorities onPick={onSaved && pickInstead} />
+      <Bound name="reportEmail" label={words.email} kind="email" />
+      <FoldedFields
+        inline
+        names={['repairDays', 'filingDays']}
+        title={words.rules}
+        summary={words.rulesSummary}>
+        <Bound name="fixedDueDates" as={FixedDatesField} />
+        <Bound
+          name="repairDays"
+          label={labels.repairDays}
+          kind="whole"
+          required
+        />
+        <Bound
+          name="filingDays"
+          label={labels.filingDays}
+          kind="whole"
+          hint={words.filingHint}
+        />
+      </FoldedFields>
     </FormSheet>
   );
 }

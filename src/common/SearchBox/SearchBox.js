@@ -5,7 +5,7 @@ import {TextInput, View} from 'react-native';
 import {colors} from 'theme/index';
 import styles from './styles';
 
-export default function SearchBox({value, onChange}) {
+export default function SearchBox({value, onChange, autoFocus}) {
   return (
     <View style={styles.box}>
       <TextInput
@@ -14,6 +14,7 @@ export default function SearchBox({value, onChange}) {
         placeholderTextColor={colors.placeholder}
         value={value}
         onChangeText={onChange}
+        autoFocus={autoFocus}
         maxLength={200}
         autoCapitalize="none"
         autoCorrect={false}

@@ -9,6 +9,7 @@ export default StyleSheet.create({
     paddingHorizontal: TARGET - space.xs,
     backgroundColor: colors.ground,
   },
+  entry: {...shapes.input, ...shapes.row, backgroundColor: colors.ground},
   icon: {position: 'absolute', left: space.m, pointerEvents: 'none'},
   clear: {position: 'absolute', right: 0},
 });

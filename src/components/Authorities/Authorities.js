@@ -26,7 +26,7 @@ export default function Authorities() {
         <IconButton
           icon="trash-can-outline"
           tone="muted"
-          label={words.removeOf(authority.name)}
+          label={words.remove(authority.name)}
           onPress={() => remove('authority', authority.id)}
         />
       }

@@ -1,6 +1,4 @@
 import Button from 'common/Button/Button';
-import Card, {Fact} from 'common/Card/Card';
-import ContactButton from 'common/ContactButton/ContactButton';
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
 import ListRow from 'common/List/ListRow';
@@ -8,34 +6,13 @@ import {DuePill} from 'common/Pill/Pill';
 import Screen from 'common/Screen/Screen';
 import {isReady, UnreadyScreen} from 'common/Screen/Unready';
 import {Heading} from 'common/Text/Text';
-import {formatAddress, formatSite, labels} from 'domain/index';
+import {formatSite, formatSiteDetail, labels} from 'domain/index';
 import {usePages, useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {readRecord} from 'services/records/reads';
 import {listSites} from 'services/records/sites';
-
-function ContactCard({customer, onEdit}) {
-  return (
-    <Card
-      title={customer.name}
-      aside={<Button kind="plain" label={strings.edit} onPress={onEdit} />}>
-      <Fact
-        label={labels.contact}
-        value={customer.contactName || strings.notSet}
-      />
-      {['phone', 'email'].map(way =>
-        customer[way] ? (
-          <Fact key={way} label={labels[way]}>
-            <ContactButton way={way} value={customer[way]} />
-          </Fact>
-        ) : null,
-      )}
-      <Fact label={labels.billingAddress} value={customer.address} />
-      <Fact label={strings.customer.notes} value={customer.notes} />
-    </Card>
-  );
-}
+import ContactCard from './ContactCard';
 
 export default function CustomerDetail({navigation, route}) {
   const {customerId} = route.params;
@@ -48,10 +25,7 @@ export default function CustomerDetail({navigation, route}) {
   const row = site => (
     <ListRow
       title={formatSite(site)}
-      lines={[
-        formatAddress(site.label ? site : {...site, address: ''}),
-        strings.deviceCount(site.deviceCount),
-      ]}
+      lines={[formatSiteDetail(site), strings.deviceCount(site.deviceCount)]}
       onPress={() => navigation.push(ROUTES.site, {siteId: site.id})}>
       {site.nextDue && <DuePill dueOn={site.nextDue} />}
     </ListRow>
@@ -74,6 +48,7 @@ export default function CustomerDetail({navigation, route}) {
           <>
             <ContactCard
               customer={customer.data}
+              sites={sites.data}
               onEdit={open(ROUTES.customerForm)}
             />
             <Heading>{strings.site.list}</Heading>

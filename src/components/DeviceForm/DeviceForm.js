@@ -1,57 +1,48 @@
+import {newDevice} from 'common/DeviceFields/DeviceFields';
 import FormScreen from 'common/Form/FormScreen';
 import Notice from 'common/Notice/Notice';
 import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import {formatSite, makeDeviceFormSchema} from 'domain/index';
 import {useRead} from 'hooks/useRead';
+import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import pick from 'lodash/pick';
 import {ROUTES} from 'navigation/routes';
-import {deviceSchema, formatSite} from 'domain/index';
-import {newId} from 'services/ids';
 import {toast} from 'services/prompts';
 import {readDevice, saveDevice} from 'services/records/devices';
 import {readPlace} from 'services/records/sites';
-import DeviceFields from './DeviceFields';
+import DeviceCards from './DeviceCards';
 
 const words = strings.device;
 
-const BLANK = {
-  type: null,
-  make: '',
-  model: '',
-  serial: '',
-  sizeMm: null,
-  locationDesc: '',
-  hazard: null,
-  installDate: null,
-  meterNo: '',
-  enteredDue: null,
-};
-
 /** What a new device takes from the one just added, or from the one it replaces. */
 const KEPT = {
-  like: ['type', 'make', 'model', 'sizeMm'],
-  replace: ['type', 'sizeMm', 'locationDesc', 'hazard', 'meterNo'],
+  like: ['type', 'make', 'model', 'sizeMm', 'intervalMonths'],
+  replace: [
+    'type',
+    'sizeMm',
+    'locationDesc',
+    'hazard',
+    'meterNo',
+    'protects',
+    'intervalMonths',
+  ],
 };
 
 const TITLES = {edit: words.edit, replace: words.replaceTitle};
 
-function valuesFor(mode, siteId, source) {
+function makeValues(mode, siteId, source) {
   if (mode === 'edit') {
     return source;
   }
   const replacesId = mode === 'replace' ? source.id : null;
-  return {
-    id: newId(),
-    siteId,
-    ...BLANK,
-    ...pick(source, KEPT[mode]),
-    replacesId,
-  };
+  return newDevice({...pick(source, KEPT[mode]), siteId, replacesId});
 }
 
 /** With a `deviceId`, `mode` says what to do with it: 'edit', 'like' or 'replace'. */
 export default function DeviceForm({navigation, route}) {
   const {siteId, deviceId = '', mode} = route.params ?? {};
+  const today = useToday();
   const place = useRead(readPlace, siteId);
   const source = useRead(readDevice, deviceId);
   const title = TITLES[mode] ?? words.add;
@@ -60,6 +51,7 @@ export default function DeviceForm({navigation, route}) {
     return <UnreadyScreen title={title} query={waiting} />;
   }
   const editing = mode === 'edit';
+  const nextDue = {edit: source.data?.nextDue, replace: today}[mode];
   const addAnother = ({id}) => {
     toast(words.saved);
     navigation.replace(ROUTES.deviceForm, {siteId, deviceId: id, mode: 'like'});
@@ -68,8 +60,8 @@ export default function DeviceForm({navigation, route}) {
     <FormScreen
       title={title}
       subtitle={formatSite(place.data.site)}
-      schema={deviceSchema}
-      values={valuesFor(mode, siteId, source.data)}
+      schema={makeDeviceFormSchema(today)}
+      values={makeValues(mode, siteId, source.data)}
       save={saveDevice}
       onSaved={({id}) =>
         editing
@@ -77,11 +69,11 @@ export default function DeviceForm({navigation, route}) {
           : navigation.replace(ROUTES.device, {deviceId: id})
       }
       also={!TITLES[mode] && {label: words.saveAndAdd, onSaved: addAnother}}
-      removable={editing && {type: 'device', label: words.remove, screens: 2}}>
+      removable={editing && {type: 'device', label: words.remove}}>
       {mode === 'replace' ? (
         <Notice text={words.replacing(source.data.serial)} />
       ) : null}
-      <DeviceFields tested={editing && source.data.tested} />
+      <DeviceCards tested={editing && source.data.tested} nextDue={nextDue} />
     </FormScreen>
   );
 }

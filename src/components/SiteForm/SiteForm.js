@@ -1,27 +1,25 @@
 import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
 import Bound from 'common/Form/Bound';
+import FoldedFields from 'common/Form/FoldedFields';
 import FormScreen from 'common/Form/FormScreen';
 import {isReady, UnreadyScreen} from 'common/Screen/Unready';
-import {siteSchema, splitAddress} from 'domain/index';
+import {AddressFields, newSite} from 'common/SiteFields/SiteFields';
+import {labels, siteSchema, splitAddress} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useFormContext} from 'react-hook-form';
-import {newId} from 'services/ids';
 import {saveRecord} from 'services/records/edits';
 import {readRecord} from 'services/records/reads';
-import AuthorityField from './AuthorityField';
 
 const words = strings.site;
 
-const BLANK = {
-  label: '',
-  address: '',
-  city: '',
-  postcode: '',
-  authorityId: null,
-  accessNotes: '',
+const FOLDED = {
+  accountNo: {label: labels.accountNo, kind: 'code', hint: words.accountHint},
+  contactName: {label: labels.siteContact},
+  contactPhone: {label: labels.sitePhone, kind: 'phone'},
+  contactEmail: {label: labels.siteEmail, kind: 'email'},
 };
 
 function UseBillingAddress({address}) {
@@ -49,14 +47,14 @@ export default function SiteForm({navigation, route}) {
       title={title}
       subtitle={customer.data.name}
       schema={siteSchema}
-      values={stored.data ?? {id: newId(), customerId, ...BLANK}}
+      values={stored.data ?? newSite({customerId})}
       save={(db, record, base) => saveRecord(db, 'site', record, base)}
       onSaved={({id}) =>
         siteId
           ? navigation.goBack()
           : navigation.replace(ROUTES.site, {siteId: id})
       }
-      removable={siteId && {type: 'site', label: words.remove, screens: 2}}>
+      removable={siteId && {type: 'site', label: words.remove}}>
       <Card>
         <Bound
           name="label"
@@ -65,12 +63,14 @@ export default function SiteForm({navigation, route}) {
           kind="sentence"
         />
         <UseBillingAddress address={customer.data.address} />
-        <Bound name="address" label={words.address} />
-        <Bound name="city" label={words.city} />
-        <Bound name="postcode" label={words.postcode} kind="code" />
-        <Bound name="authorityId" as={AuthorityField} />
+        <AddressFields isNew={!siteId} />
         <Bound name="accessNotes" label={words.accessNotes} kind="note" />
       </Card>
+      <FoldedFields names={Object.keys(FOLDED)} summary={words.more}>
+        {Object.entries(FOLDED).map(([name, props]) => (
+          <Bound key={name} name={name} {...props} />
+        ))}
+      </FoldedFields>
     </FormScreen>
   );
 }

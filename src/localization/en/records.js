@@ -1,3 +1,5 @@
+import {counted} from './numbers';
+
 const deleting = (title, body = 'This cannot be undone.') => ({
   title,
   body,
@@ -6,6 +8,7 @@ const deleting = (title, body = 'This cannot be undone.') => ({
 
 export default {
   moreDetails: 'More details',
+  required: 'Required',
   removal: {
     cannot: 'This cannot be deleted',
     blocked: {
@@ -15,6 +18,8 @@ export default {
       gauge: 'A gauge that is on a report can only be retired.',
       authority: 'A site names this authority. Change the site first.',
     },
+    onlyDraft:
+      'It has a draft test. Open the draft under Test history and tap Discard draft. Then the device can be deleted.',
     confirm: {
       customer: deleting('Delete this customer?'),
       site: deleting('Delete this site?'),
@@ -38,7 +43,12 @@ export default {
     name: 'Customer name',
     contactName: 'Contact name',
     notes: 'Notes',
-    alike: 'You have a customer with a like name',
+    alike: 'You have a customer with a similar name',
+    addEmail: 'Add another email',
+    otherEmail: number => `Email ${number}`,
+    removeEmail: number => `Remove email ${number}`,
+    billedAtSite: 'Same as the site',
+    siteCount: count => counted(count, 'site'),
     empty: {
       title: 'No customers yet',
       text: 'Add one, then its sites and devices.',
@@ -56,7 +66,15 @@ export default {
     postcode: 'Postcode',
     accessNotes: 'Access notes',
     useBilling: 'Use billing address',
+    more: 'Account number, and a contact at the site',
+    accountHint: 'As the water authority knows this site',
+    suggested: town => `Suggested from your other sites in ${town}`,
     move: 'Move to another customer',
+    moveTitle: 'Move site',
+    addOwner: 'Add the new owner',
+    addAndMove: 'Add and move',
+    moveNote: 'The site’s devices and their history go with it.',
+    noOtherCustomer: {title: 'No other customers'},
     confirmMove: name => ({
       title: `Move this site to ${name}?`,
       body: 'Its devices and their history go with it. Completed reports keep the name they were made with.',
@@ -74,7 +92,25 @@ export default {
     earlierMakes: 'Earlier makes',
     earlierModels: 'Earlier models',
     nextDue: 'Next test due',
-    nextDueHint: 'Optional. Completing a test sets it.',
+    nextDueHint: 'Completing a test sets the next one.',
+    more: 'What it protects, test interval, authority’s ID, notes',
+    services: ['Domestic', 'Irrigation', 'Fire'],
+    interval: 'Test interval',
+    everyMonths: months => counted(months, 'month'),
+    replaces: 'Replaces',
+    replacedBy: 'Replaced by',
+    confirmArchive: {
+      failed: {
+        title: 'Archive a failed device?',
+        body: 'It has not passed a retest. Archiving takes it off your lists and stops its reminders. If a new device took its place, use Replace.',
+        action: 'Archive',
+      },
+      overdue: {
+        title: 'Archive an overdue device?',
+        body: 'Its test is overdue. Archiving takes it off your lists and stops its reminders. If a new device took its place, use Replace.',
+        action: 'Archive',
+      },
+    },
     typeFixed: 'The type is fixed once a device has a completed report.',
     sameSerial: 'Another device has this serial number',
     archived: 'Archived',
@@ -83,7 +119,7 @@ export default {
     restore: 'Restore',
     replace: 'Replace',
     replacing: serial =>
-      `Saving archives ${serial}. This device’s first report prints both serial numbers.`,
+      `Saving archives ${serial}. This device is due for a test now, and its first report prints both serial numbers.`,
     replaceTitle: 'Replace device',
     history: 'Test history',
     noTests: {title: 'No tests yet', text: 'Tap New test to record the first.'},
@@ -117,7 +153,15 @@ export default {
     list: 'Water authorities',
     add: 'Add authority',
     edit: 'Edit authority',
-    removeOf: name => `Delete ${name}`,
+    remove: name => `Delete ${name}`,
+    alike: 'You already have an authority of this name',
+    use: name => `Use ${name}`,
+    rules: 'Due dates and deadlines',
+    rulesSummary: 'Fixed due dates, days to repair and to file',
+    fixedHint:
+      'A device stays due in the same month, even if it is tested early or late.',
+    filingHint:
+      'Counted from the test. Leave it blank if there is no deadline.',
     name: 'Authority name',
     email: 'Email for reports',
     empty: {
@@ -125,13 +169,30 @@ export default {
       text: 'Add those that receive your reports.',
     },
   },
+  quickEntry: {
+    title: 'New customer',
+    start: 'Start test',
+    contact: 'Contact details',
+    contactSummary: 'Name, phone and email',
+  },
   search: {
     label: 'Search',
-    placeholder: 'Name, address or serial',
+    placeholder: 'Name, address, phone, serial',
     clear: 'Clear search',
     nothing: {
       title: 'Nothing matches',
-      text: 'Try part of a name, address, serial or meter number.',
+      text: 'Try part of a name, address, phone number or serial.',
     },
+    start: {
+      title: 'Find anything',
+      text: 'Type a name, address, phone number, email, serial, make, model, location or report number.',
+    },
+    onlyArchived: count =>
+      count === 1
+        ? 'The only match is archived'
+        : 'The only matches are archived',
+    allArchived: 'Show all archived matches',
+    allCustomers: 'Show all matching customers',
+    reports: 'Reports',
   },
 };

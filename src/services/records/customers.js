@@ -1,32 +1,65 @@
-import {toNameKey} from 'domain/index';
+import {formatAddress, toNameKey} from 'domain/index';
 import {pageClause} from 'services/database/sql';
-import {bodyOf, readRecords} from './reads';
-import {customerSearch} from './search';
+import {edit} from './edits';
+import {bodyOf} from './reads';
+import {customerSearch, siteRanking} from './search';
 import {NO_DUE_DATE} from './tables/standing';
 
-/** A page of customers by name, each with its device count and soonest due date. */
-export async function listCustomers(db, {search = '', page}) {
-  const match = customerSearch(search);
+/**
+ * Customers as lists show them, by name: each with its counts, its soonest due
+ * date, and the `site` that fits `search` best. `match` and `limit` choose them.
+ */
+export async function readListedCustomers(db, {search, match, limit}) {
+  const ranking = siteRanking(search);
+  const sites = 'FROM sites WHERE customerId = c.id AND deleted = 0';
   const devices = `FROM sites s CROSS JOIN devices d ON d.siteId = s.id
     WHERE s.customerId = c.id AND +d.listed = 1`;
   const rows = await db.select(
-    `SELECT c.body, (SELECT count(*) ${devices}) AS deviceCount,
+    `SELECT c.body, (SELECT count(*) ${sites}) AS siteCount,
+      (SELECT body ${sites} ORDER BY ${ranking.sql}, sortKey, id LIMIT 1) AS site,
+      (SELECT count(*) ${devices}) AS deviceCount,
       (SELECT nullif(min(dueKey), '${NO_DUE_DATE}') ${devices}) AS nextDue
     FROM (SELECT id FROM customers WHERE deleted = 0 ${match.sql}
-      ORDER BY sortKey, id ${pageClause(page)}) p
+      ORDER BY sortKey, id ${limit}) p
     CROSS JOIN customers c ON c.id = p.id ORDER BY c.sortKey, c.id`,
-    match.params,
+    [...ranking.params, ...match.params],
   );
-  return rows.map(({body, ...counts}) => ({...bodyOf({body}), ...counts}));
+  return rows.map(({body, site, ...counts}) => ({
+    ...bodyOf({body}),
+    ...counts,
+    site: site ? JSON.parse(site) : null,
+  }));
+}
+
+/** A page of the customers that `search` finds, without the one whose id is `except`. */
+export function listCustomers(db, {search = '', except = '', page}) {
+  const {sql, params} = customerSearch(search);
+  return readListedCustomers(db, {
+    search,
+    match: {sql: `AND id != ? ${sql}`, params: [except, ...params]},
+    limit: pageClause(page),
+  });
 }
 
 /** Other customers whose name differs only in case, punctuation or "Inc". */
 export async function findLikeCustomers(db, {id, name}) {
   const key = toNameKey(name);
   return key
-    ? readRecords(db, 'customer', 'AND nameKey = ? AND id != ? LIMIT 3', [
-        key,
-        id,
-      ])
+    ? readListedCustomers(db, {
+        search: '',
+        match: {
+          sql: 'AND id IN (SELECT id FROM customers WHERE nameKey = ?) AND id != ?',
+          params: [key, id],
+        },
+        limit: 'LIMIT 3',
+      })
     : [];
 }
+
+/** Stores a new customer with a site and a device, all or none. They are billed at the site. */
+export const addCustomerWithDevice = (db, {customer, site, device}) =>
+  edit(db, () => [
+    {type: 'customer', record: {...customer, address: formatAddress(site)}},
+    {type: 'site', record: site},
+    {type: 'device', record: device},
+  ]);

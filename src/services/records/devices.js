@@ -1,11 +1,11 @@
-import {fold, toSearchKey} from 'domain/index';
+import {dayOf, fold, makeEnteredDue, toSearchKey} from 'domain/index';
 import uniqBy from 'lodash/uniqBy';
 import strings from 'localization/strings';
 import {pageClause} from 'services/database/sql';
 import {edit, updateRecord} from './edits';
 import {readFirst, readRecord} from './reads';
 import {deviceSearch} from './search';
-import {NO_DUE_DATE} from './tables/standing';
+import {STANDING_FIELDS} from './tables/standing';
 
 /**
  * Devices as lists show them: with their standing, site and customer. `chosen`
@@ -13,8 +13,8 @@ import {NO_DUE_DATE} from './tables/standing';
  */
 export async function readListed(db, chosen, params, order = 'd.dueKey, d.id') {
   const rows = await db.select(
-    `SELECT d.body, s.body AS site, c.body AS customer, d.lastResult,
-      nullif(d.dueKey, '${NO_DUE_DATE}') AS nextDue,
+    `SELECT d.body, s.body AS site, c.body AS customer, 
+      ${STANDING_FIELDS.map(name => `d.${name}`)},
       EXISTS (SELECT 1 FROM reports
         WHERE deviceId = d.id AND +status = 'draft' AND deleted = 0) AS hasDraft
     FROM (${chosen}) p CROSS JOIN devices d ON d.id = p.id
@@ -22,12 +22,11 @@ export async function readListed(db, chosen, params, order = 'd.dueKey, d.id') {
     CROSS JOIN customers c ON c.id = s.customerId ORDER BY ${order}`,
     params,
   );
-  return rows.map(({body, site, customer, lastResult, nextDue, hasDraft}) => ({
+  return rows.map(({body, site, customer, hasDraft, ...standing}) => ({
     ...JSON.parse(body),
     site: JSON.parse(site),
     customer: JSON.parse(customer),
-    lastResult,
-    nextDue,
+    ...standing,
     hasDraft: Boolean(hasDraft),
   }));
 }
@@ -76,13 +75,17 @@ export async function readListedDevice(db, id) {
   return device ?? null;
 }
 
-/** A listed device with whether it was ever tested, or null. */
+/** A listed device with whether it was ever tested, and the devices before and after it. Or null. */
 export async function readDevice(db, id) {
-  const [device, tested] = await Promise.all([
+  const [device, tested, replacedBy] = await Promise.all([
     readListedDevice(db, id),
     hasCompletedReport(db, id),
+    readFirst(db, 'device', 'AND replacesId = ? ORDER BY listed DESC, id', [
+      id,
+    ]),
   ]);
-  return device && {...device, tested};
+  const replaces = await readRecord(db, 'device', device?.replacesId);
+  return device && {...device, tested, replaces, replacedBy};
 }
 
 /** Earlier makes, and the models of `make` (of any make when it is blank). */
@@ -98,7 +101,18 @@ export async function readMakesAndModels(db, make) {
   };
 }
 
-/** Saves a device. A new one that replaces another archives it in the same write. */
+/** A replacement is due at once, unless it was given a date. The old device is archived. */
+const planReplacement = (old, record) => [
+  {
+    type: 'device',
+    record: {
+      ...record,
+      enteredDue: record.enteredDue ?? makeEnteredDue(dayOf(new Date())),
+    },
+  },
+  {type: 'device', record: {...old, archived: true}},
+];
+
 export const saveDevice = (db, record, base) =>
   edit(db, async () => {
     const stored = await readRecord(db, 'device', record.id);
@@ -110,10 +124,9 @@ export const saveDevice = (db, record, base) =>
       throw new Error(strings.device.typeFixed);
     }
     const old = !stored && (await readRecord(db, 'device', record.replacesId));
-    return [
-      {type: 'device', record, base},
-      ...(old ? [{type: 'device', record: {...old, archived: true}}] : []),
-    ];
+    return old
+      ? planReplacement(old, record)
+      : [{type: 'device', record, base}];
   });
 
 export const setArchived = (db, id, archived) =>

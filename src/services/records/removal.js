@@ -1,9 +1,16 @@
 import {listChildLinks, RECORD_TYPES} from 'domain/index';
 import strings from 'localization/strings';
+import {hasCompletedReport} from './devices';
 import {edit} from './edits';
 import {readFirst, readRecord, readRecords} from './reads';
 
 const goesWithParent = ({type}) => RECORD_TYPES[type].goesWithParent;
+
+/** A draft stands in a device's way too, but can be discarded. */
+const explainChildren = async (db, type, id) =>
+  type === 'device' && !(await hasCompletedReport(db, id))
+    ? strings.removal.onlyDraft
+    : strings.removal.blocked[type];
 
 /** Why a record cannot be deleted, or null. */
 export async function removalObstacle(db, type, id) {
@@ -12,7 +19,7 @@ export async function removalObstacle(db, type, id) {
       .filter(link => !goesWithParent(link))
       .map(link => readFirst(db, link.type, `AND ${link.field} = ?`, [id])),
   );
-  return children.some(Boolean) ? strings.removal.blocked[type] : null;
+  return children.some(Boolean) ? explainChildren(db, type, id) : null;
 }
 
 /** The edits that delete a record, and those that go with it. */

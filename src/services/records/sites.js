@@ -1,5 +1,5 @@
 import {pageClause} from 'services/database/sql';
-import {updateRecord} from './edits';
+import {edit, updateRecord} from './edits';
 import {bodyOf, readRecord} from './reads';
 import {NO_DUE_DATE} from './tables/standing';
 
@@ -24,6 +24,19 @@ export async function readPlace(db, siteId) {
   ]);
   return customer && {site, customer, authority};
 }
+
+/** Adds a customer and gives them the site, in one write. */
+export const moveSiteToNew = (db, siteId, customer) =>
+  edit(db, async () => [
+    {type: 'customer', record: customer},
+    {
+      type: 'site',
+      record: {
+        ...(await readRecord(db, 'site', siteId)),
+        customerId: customer.id,
+      },
+    },
+  ]);
 
 export const moveSite = (db, siteId, customerId) =>
   updateRecord(db, 'site', siteId, {customerId});

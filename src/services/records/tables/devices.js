@@ -1,4 +1,4 @@
-import {toSearchKey, toSearchText} from 'domain/index';
+import {toLocationKey, toSearchKey, toSearchText} from 'domain/index';
 import {standing} from './standing';
 
 export const devices = {
@@ -7,6 +7,7 @@ export const devices = {
     'serialKey',
     'make',
     'model',
+    'locationKey',
     'replacesId',
     'searchText',
     ...standing.columns,
@@ -16,6 +17,7 @@ export const devices = {
     serialKey: toSearchKey(device.serial),
     make: device.make,
     model: device.model,
+    locationKey: toLocationKey(device),
     replacesId: device.replacesId,
     searchText: toSearchText([
       device.serial,
@@ -32,6 +34,7 @@ export const devices = {
   indexes: {
     due: 'listed, dueKey, id, siteId, searchText',
     site: 'siteId, listed, dueKey',
+    location: 'siteId, listed, locationKey',
     serial: 'serialKey',
     replaces: 'replacesId',
     make: 'deleted, make, model',

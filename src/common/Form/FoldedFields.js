@@ -1,0 +1,11 @@
+import Folded from 'common/Folded/Folded';
+import has from 'lodash/has';
+import {useFormState} from 'react-hook-form';
+import {useFieldPath} from './FieldScope';
+
+/** Folds fields away. It opens when one of them, as listed in `names`, is refused. */
+export default function FoldedFields({names, ...props}) {
+  const paths = names.map(useFieldPath());
+  const {errors} = useFormState({name: paths});
+  return <Folded {...props} keepOpen={paths.some(path => has(errors, path))} />;
+}

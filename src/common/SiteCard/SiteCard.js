@@ -1,0 +1,60 @@
+import {useNavigation} from '@react-navigation/native';
+import Button from 'common/Button/Button';
+import Card, {Fact} from 'common/Card/Card';
+import ContactFact from 'common/ContactFact/ContactFact';
+import {formatSite, formatSiteDetail, labels} from 'domain/index';
+import strings from 'localization/strings';
+import {ROUTES} from 'navigation/routes';
+
+const words = strings.site;
+
+/** All that is known of a site, with the ways to change it. */
+export default function SiteCard({site, customer, authority}) {
+  const navigation = useNavigation();
+  const ids = {siteId: site.id, customerId: customer.id};
+  const open = (route, params) => () => navigation.push(route, params);
+  return (
+    <Card
+      title={formatSite(site)}
+      aside={
+        <Button
+          kind="plain"
+          label={strings.edit}
+          onPress={open(ROUTES.siteForm, ids)}
+        />
+      }>
+      <Fact label={labels.address} value={formatSiteDetail(site)} />
+      <Fact label={labels.customer}>
+        <Button
+          kind="plain"
+          role="link"
+          label={customer.name}
+          onPress={open(ROUTES.customer, {customerId: customer.id})}
+        />
+      </Fact>
+      <Fact
+        label={labels.authority}
+        value={authority?.name ?? strings.notSet}
+      />
+      <Fact label={labels.accountNo} value={site.accountNo} />
+      <Fact label={labels.siteContact} value={site.contactName} />
+      <ContactFact
+        label={labels.sitePhone}
+        way="phone"
+        value={site.contactPhone}
+      />
+      <ContactFact
+        label={labels.siteEmail}
+        way="email"
+        value={site.contactEmail}
+      />
+      <Fact label={words.accessNotes} value={site.accessNotes} />
+      <Button
+        kind="plain"
+        icon="swap-horizontal"
+        label={words.move}
+        onPress={open(ROUTES.moveSite, {siteId: site.id})}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import Pair from 'common/Field/Pair';
+import Bound from 'common/Form/Bound';
+import {useFieldValues} from 'common/Form/FieldScope';
+import {getDefaults, labels} from 'domain/index';
+import strings from 'localization/strings';
+import {newId} from 'services/ids';
+import AuthorityField from './AuthorityField';
+
+const words = strings.site;
+
+export const newSite = fields => ({
+  ...getDefaults('site'),
+  id: newId(),
+  ...fields,
+});
+
+/** A site's address and the authority that serves it, which is suggested if the site `isNew`. */
+export function AddressFields({isNew, autoFocus}) {
+  const [label] = useFieldValues('label');
+  return (
+    <>
+      <Bound
+        name="address"
+        label={words.address}
+        required={!label.trim()}
+        autoFocus={autoFocus}
+      />
+      <Bound name="city" label={words.city} />
+      <Pair>
+        <Bound name="region" label={labels.region} />
+        <Bound name="postcode" label={words.postcode} kind="code" />
+      </Pair>
+      <Bound name="authorityId" as={AuthorityField} suggest={isNew} />
+    </>
+  );
+}

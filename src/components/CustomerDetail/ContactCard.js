@@ -1,0 +1,43 @@
+import Button from 'common/Button/Button';
+import Card, {Fact} from 'common/Card/Card';
+import ContactFact from 'common/ContactFact/ContactFact';
+import {formatAddress, labels, listEmails, toSearchKey} from 'domain/index';
+import strings from 'localization/strings';
+
+const words = strings.customer;
+
+/** The only site's address is listed below, and is not written twice. */
+function describeBilling({address}, sites) {
+  const atSite =
+    address &&
+    sites.length === 1 &&
+    toSearchKey(address) === toSearchKey(formatAddress(sites[0]));
+  return atSite ? words.billedAtSite : address;
+}
+
+export default function ContactCard({customer, sites = [], onEdit}) {
+  return (
+    <Card
+      title={customer.name}
+      aside={<Button kind="plain" label={strings.edit} onPress={onEdit} />}>
+      <Fact
+        label={labels.contact}
+        value={customer.contactName || strings.notSet}
+      />
+      <ContactFact label={labels.phone} way="phone" value={customer.phone} />
+      {listEmails(customer).map((address, place) => (
+        <ContactFact
+          key={address}
+          label={place === 0 ? labels.email : words.otherEmail(place + 1)}
+          way="email"
+          value={address}
+        />
+      ))}
+      <Fact
+        label={labels.billingAddress}
+        value={describeBilling(customer, sites)}
+      />
+      <Fact label={words.notes} value={customer.notes} />
+    </Card>
+  );
+}

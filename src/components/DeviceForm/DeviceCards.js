@@ -1,0 +1,90 @@
+import Card from 'common/Card/Card';
+import {Chip} from 'common/Choices/Choices';
+import BypassCard from 'common/DeviceFields/BypassCard';
+import {
+  listTypeOptions,
+  NameplateFields,
+} from 'common/DeviceFields/DeviceFields';
+import DateField from 'common/Field/DateField';
+import SelectField from 'common/Field/SelectField';
+import TextField from 'common/Field/TextField';
+import Bound from 'common/Form/Bound';
+import FoldedFields from 'common/Form/FoldedFields';
+import {Wrap} from 'common/Layout/Layout';
+import {HAZARDS, labels, terms} from 'domain/index';
+import strings from 'localization/strings';
+import DueField from './DueField';
+
+const words = strings.device;
+
+const TYPE_OPTIONS = listTypeOptions(terms.deviceTypes);
+const HAZARD_OPTIONS = HAZARDS.map(value => ({
+  value,
+  label: terms.hazards[value],
+}));
+
+/** Free text, with the usual answers a tap away. */
+function ProtectsField(props) {
+  const picks = words.services.map(service => (
+    <Chip
+      key={service}
+      role="radio"
+      label={service}
+      checked={props.value === service}
+      onPress={() => props.onChange(service)}
+    />
+  ));
+  return <TextField {...props} kind="sentence" below={<Wrap>{picks}</Wrap>} />;
+}
+
+/** `nextDue` is the date that the device has if the form leaves it alone. */
+export default function DeviceCards({tested, nextDue}) {
+  return (
+    <>
+      <Card>
+        <Bound
+          name="type"
+          label={labels.type}
+          as={SelectField}
+          options={TYPE_OPTIONS}
+          required={!tested}
+          disabled={tested}
+          hint={tested && words.typeFixed}
+        />
+        <NameplateFields />
+      </Card>
+      <BypassCard />
+      <Card>
+        <Bound name="locationDesc" label={labels.location} kind="sentence" />
+        <Bound
+          name="hazard"
+          label={labels.hazard}
+          as={SelectField}
+          options={HAZARD_OPTIONS}
+          optional
+        />
+        <Bound
+          name="installDate"
+          label={labels.installDate}
+          as={DateField}
+          optional
+        />
+        <Bound name="meterNo" label={labels.meterNo} kind="code" />
+        <DueField nextDue={nextDue} />
+      </Card>
+      <FoldedFields
+        names={['protects', 'intervalMonths', 'authorityRef', 'notes']}
+        summary={words.more}>
+        <Bound name="protects" label={labels.protects} as={ProtectsField} />
+        <Bound
+          name="intervalMonths"
+          label={labels.intervalMonths}
+          kind="whole"
+          required
+        />
+        <Bound name="authorityRef" label={labels.authorityRef} kind="code" />
+        <Bound name="notes" label={labels.deviceNotes} kind="note" />
+      </FoldedFields>
+    </>
+  );
+}

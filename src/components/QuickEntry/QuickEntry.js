@@ -1,0 +1,95 @@
+import Card from 'common/Card/Card';
+import {
+  CONTACT_FIELDS,
+  ContactFields,
+  CustomerNameField,
+  newCustomer,
+} from 'common/CustomerFields/CustomerFields';
+import BypassCard from 'common/DeviceFields/BypassCard';
+import {
+  listTypeOptions,
+  NameplateFields,
+  newDevice,
+} from 'common/DeviceFields/DeviceFields';
+import ChoiceField from 'common/Field/ChoiceField';
+import Bound from 'common/Form/Bound';
+import FieldScope from 'common/Form/FieldScope';
+import FoldedFields from 'common/Form/FoldedFields';
+import FormScreen from 'common/Form/FormScreen';
+import {AddressFields, newSite} from 'common/SiteFields/SiteFields';
+import {
+  guessFromSearch,
+  labels,
+  makeQuickEntrySchema,
+  terms,
+} from 'domain/index';
+import {useStartTest} from 'hooks/useStartTest';
+import {useToday} from 'hooks/useToday';
+import strings from 'localization/strings';
+import {ROUTES} from 'navigation/routes';
+import {useState} from 'react';
+import {addCustomerWithDevice} from 'services/records/customers';
+
+const words = strings.quickEntry;
+
+const TYPE_OPTIONS = listTypeOptions(terms.shortDeviceTypes);
+
+function makeValues(search) {
+  const guess = guessFromSearch(search);
+  const customer = newCustomer(guess.customer);
+  const site = newSite({...guess.site, customerId: customer.id});
+  const device = newDevice({...guess.device, siteId: site.id});
+  return {customer, site, device};
+}
+
+/** A customer met on site, their address and their device, in one form that leads to the test. */
+export default function QuickEntry({navigation, route}) {
+  const today = useToday();
+  const startTest = useStartTest({replace: true});
+  const [values] = useState(() => makeValues(route.params?.search ?? ''));
+  const {name, phone, email} = values.customer;
+  const showDevice = ({device}) =>
+    navigation.replace(ROUTES.device, {deviceId: device.id});
+  return (
+    <FormScreen
+      title={words.title}
+      schema={makeQuickEntrySchema(today)}
+      values={values}
+      save={addCustomerWithDevice}
+      action={words.start}
+      onSaved={({device}) => startTest({deviceId: device.id})}
+      also={{label: strings.save, onSaved: showDevice}}>
+      <Card>
+        <FieldScope name="customer">
+          <CustomerNameField autoFocus={!name} />
+        </FieldScope>
+        <FieldScope name="site">
+          <AddressFields isNew autoFocus={Boolean(name)} />
+        </FieldScope>
+      </Card>
+      <FieldScope name="device">
+        <Card>
+          <Bound
+            name="type"
+            label={labels.type}
+            as={ChoiceField}
+            options={TYPE_OPTIONS}
+            required
+          />
+          <NameplateFields />
+          <Bound name="locationDesc" label={labels.location} kind="sentence" />
+        </Card>
+        <BypassCard />
+      </FieldScope>
+      <FieldScope name="customer">
+        <FoldedFields
+          names={CONTACT_FIELDS}
+          title={words.contact}
+          summary={words.contactSummary}
+          startOpen={Boolean(phone || email)}>
+          <ContactFields />
+        </FoldedFields>
+      </FieldScope>
+    </FormScreen>
+  );
+}
