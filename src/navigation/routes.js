@@ -2,6 +2,7 @@
 export const PATHS = {
   signIn: 'welcome',
   home: '',
+  search: 'search',
   customers: 'customers',
   customerForm: 'customer-form',
   customer: 'customers/:customerId',
@@ -11,6 +12,7 @@ export const PATHS = {
   deviceForm: 'device-form',
   device: 'devices/:deviceId',
   pickDevice: 'new-test',
+  quickEntry: 'new-test/customer',
   testForm: 'test-form/:reportId',
   report: 'reports/:reportId',
   drafts: 'drafts',

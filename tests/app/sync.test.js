@@ -3,7 +3,6 @@ import {saveRecord} from 'services/records/edits';
 import {createStore} from 'store/index';
 import {selectSync} from 'store/sync/slice';
 import {aCustomer} from '../support/samples';
-import {PhoneRequest} from './phone/PhoneRequest';
 import {system} from './phone/system';
 import {signedInPhone} from './tester';
 
@@ -37,7 +36,7 @@ test('with no answer, sync backs off to five minutes, never gives up, and wakes 
   }
   const tries = [];
   jest
-    .spyOn(PhoneRequest.prototype, 'open')
+    .spyOn(XMLHttpRequest.prototype, 'open')
     .mockImplementation(() => tries.push(Date.now()));
   const stop = createStore().start(() => {});
 

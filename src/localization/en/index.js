@@ -2,6 +2,7 @@ import account from './account';
 import due from './due';
 import email from './email';
 import general from './general';
+import phone from './phone';
 import printing from './printing';
 import records from './records';
 import reminders from './reminders';
@@ -15,6 +16,7 @@ export default {
   ...due,
   ...email,
   ...general,
+  ...phone,
   ...printing,
   ...records,
   ...reminders,
