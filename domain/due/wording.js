@@ -1,5 +1,48 @@
+import sumBy from 'lodash/sumBy.js';
 import {formatDay} from '../dates.js';
+import {joinParts} from '../naming.js';
+import {getUrgency, URGENCIES} from './reminders.js';
+
+// What a notification and the emailed digest both say.
 
 /** A day without its year, unless that differs from today's. */
 export const formatShortDay = (day, today) =>
   formatDay(day).replace(` ${today.slice(0, 4)}`, '');
+
+const URGENCY_WORDS = {
+  overdue: 'overdue',
+  today: 'due today',
+  coming: 'coming up',
+};
+
+/** Such as "2 overdue, 1 due today". An item is a `{dueOn}`, or a `count` of them. */
+export function summarizeReminders(items, today) {
+  return joinParts(
+    URGENCIES.map(urgency => {
+      const count = sumBy(
+        items.filter(({dueOn}) => getUrgency(dueOn, today) === urgency),
+        item => item.count ?? 1,
+      );
+      return count > 0 && `${count} ${URGENCY_WORDS[urgency]}`;
+    }),
+  );
+}
+
+const DEADLINES = {
+  test: (name, date) => `${name}, due ${date}`,
+  retest: (name, date) => `${name} failed, retest by ${date}`,
+  gauge: (name, date) => `Gauge ${name}, calibration due ${date}`,
+  licence: (name, date) => `Your tester licence, valid until ${date}`,
+};
+
+/** One reminder in words. `name` is that of its device or gauge. */
+export const describeReminder = ({kind, dueOn}, name) =>
+  DEADLINES[kind](name, formatDay(dueOn));
+
+/** How to reach a site's contact, or '' if there is no way. */
+export function describeContact({name, phone, email}) {
+  if (phone) {
+    return name ? `Call ${name} on ${phone}` : `Call ${phone}`;
+  }
+  return email ? `Email ${email}` : '';
+}

@@ -1,38 +1,81 @@
-import keyBy from 'lodash/keyBy.js';
+import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
-import uniqBy from 'lodash/uniqBy.js';
 import {
-  formatAddress,
-  formatDay,
+  describeContact,
+  describeReminder,
   formatDevice,
   formatGauge,
+  formatSiteInFull,
+  getSiteContact,
+  getUrgency,
+  isAboutDevice,
   joinParts,
+  summarizeReminders,
+  URGENCIES,
 } from '../../domain/index.js';
-import {mails} from '../wording.js';
+import {readById, readParents} from './records.js';
+import {digestWords as words} from './wording.js';
 
-const MAX_LINES = 100;
+const MAX_DEVICES_PER_SECTION = 50;
 
-/** A function that names the target of each of these reminders. */
-async function namesOf(store, reminders) {
-  const read = async (type, ids) =>
-    keyBy(await store.readRecords(type, ids), 'id');
-  const above = (records, field) =>
-    Object.values(records).map(record => record[field]);
-  const ids = reminders.map(it => it.targetId);
-  const gauges = await read('gauge', ids);
-  const devices = await read('device', ids);
-  const sites = await read('site', above(devices, 'siteId'));
-  const customers = await read('customer', above(sites, 'customerId'));
-  return ({kind, targetId}) => {
-    if (kind === 'gauge') {
-      return mails.digestGauge(formatGauge(gauges[targetId]));
-    }
-    const site = sites[devices[targetId].siteId];
-    return joinParts([
-      formatDevice(devices[targetId]),
-      customers[site.customerId].name,
-      formatAddress(site),
-    ]);
+const listTargetIds = reminders => reminders.map(it => it.targetId);
+
+/** A paragraph for each gauge, and for the licence. */
+async function describeOwn(store, reminders) {
+  const gauges = await readById(store, 'gauge', listTargetIds(reminders));
+  return reminders.map(it =>
+    describeReminder(it, formatGauge(gauges[it.targetId] ?? {})),
+  );
+}
+
+/** A paragraph for each site: where it is, whom to call, and its devices. */
+async function describeSites(store, reminders) {
+  const devices = await readById(store, 'device', listTargetIds(reminders));
+  const sites = await readParents(store, 'site', devices, 'siteId');
+  const customers = await readParents(store, 'customer', sites, 'customerId');
+  // A device may have been deleted in the moment since it was planned.
+  const bySite = groupBy(
+    reminders.filter(it => devices[it.targetId]),
+    it => devices[it.targetId].siteId,
+  );
+  return Object.entries(bySite).map(([siteId, atSite]) => {
+    const site = sites[siteId];
+    const customer = customers[site.customerId];
+    const lines = [
+      joinParts([customer.name, formatSiteInFull(site)]),
+      describeContact(getSiteContact(site, customer)),
+      ...atSite.map(
+        it => `- ${describeReminder(it, formatDevice(devices[it.targetId]))}`,
+      ),
+    ];
+    return joinParts(lines, '\n');
+  });
+}
+
+async function writeSection(store, urgency, reminders) {
+  const [ofDevices, own] = partition(sortBy(reminders, 'dueOn'), isAboutDevice);
+  const more = ofDevices.length - MAX_DEVICES_PER_SECTION;
+  return [
+    words.headings[urgency],
+    ...(await describeOwn(store, own)),
+    ...(await describeSites(
+      store,
+      ofDevices.slice(0, MAX_DEVICES_PER_SECTION),
+    )),
+    ...(more > 0 ? [words.more(more)] : []),
+  ];
+}
+
+async function writeDigest(store, reminders, today) {
+  const sections = groupBy(reminders, it => getUrgency(it.dueOn, today));
+  const paragraphs = [];
+  for (const urgency of URGENCIES.filter(it => sections[it])) {
+    paragraphs.push(...(await writeSection(store, urgency, sections[urgency])));
+  }
+  return {
+    subject: words.subject(summarizeReminders(reminders, today)),
+    text: [...paragraphs, words.footer].join('\n\n'),
   };
 }
 
@@ -44,15 +87,14 @@ export const digestNotifier = mailer => ({
       : 'denied',
 
   async schedule({account, reminders, today, store}) {
-    const due = sortBy(uniqBy(reminders, 'targetId'), 'dueOn');
-    const listed = due.slice(0, MAX_LINES);
-    const nameOf = await namesOf(store, listed);
-    const lines = listed.map(it =>
-      mails.digestLine(formatDay(it.dueOn), it.dueOn < today, nameOf(it)),
-    );
-    await mailer.send({
-      to: [account.email],
-      ...mails.digest(lines, due.length),
-    });
+    const digest = await writeDigest(store, reminders, today);
+    try {
+      await mailer.send({...digest, to: [account.email]});
+    } catch (error) {
+      // A relay that took all of it and then hung up would deliver a second one too.
+      if (!error.mayHaveArrived) {
+        throw error;
+      }
+    }
   },
 });

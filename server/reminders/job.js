@@ -1,12 +1,37 @@
+import {setImmediate as yieldToRequests} from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
+import times from 'lodash/times.js';
+import uniqBy from 'lodash/uniqBy.js';
 import {latestDayOnEarth} from '../../domain/index.js';
 import {LIFETIMES} from '../limits.js';
 import {RecordStore} from '../sync/store.js';
-import {planReminders, readTester} from './planning.js';
+import {listUnplannedAccounts, planAccount} from './planning.js';
+import {readTester} from './records.js';
 import {dayIn} from './timeZone.js';
+
+const TESTERS_AT_ONCE = 10;
+
+/** The wait after the first failure in a row, the second, and so on. */
+const RETRY_HOURS = [0.5, 2, 8, 24];
 
 const dueBy = (db, day) =>
   db.selectFrom('reminders').where('sent', '=', 0).where('fireOn', '<=', day);
+
+async function markSent(db, accountId, reminders) {
+  for (const part of chunk(reminders, 1000)) {
+    await db
+      .updateTable('reminders')
+      .set({sent: 1})
+      .where('accountId', '=', accountId)
+      .where(
+        'id',
+        'in',
+        part.map(it => it.id),
+      )
+      .execute();
+    await yieldToRequests();
+  }
+}
 
 /** Hands over all that is due, and only then marks it sent. Returns how many. */
 async function remind({db, notifier}, account, today) {
@@ -15,34 +40,25 @@ async function remind({db, notifier}, account, today) {
   if ((await notifier.getStatus(recipient)) !== 'granted') {
     return 0;
   }
-  const reminders = await dueBy(db, today)
-    .selectAll()
+  const due = await dueBy(db, today)
+    .select(['id', 'kind', 'targetId', 'dueOn', 'fireOn'])
     .where('accountId', '=', account.id)
     .execute();
-  if (reminders.length === 0) {
-    return 0;
+  // An early reminder that comes no sooner than the one on the day is not said twice.
+  const reminders = uniqBy(due, it => it.kind + it.targetId);
+  if (reminders.length > 0) {
+    await notifier.schedule({...recipient, reminders, today, store});
+    await markSent(db, account.id, due);
   }
-  await notifier.schedule({...recipient, reminders, today, store});
-  await db.transaction().execute(async trx => {
-    for (const part of chunk(reminders, 1000)) {
-      await trx
-        .updateTable('reminders')
-        .set({sent: 1})
-        .where('accountId', '=', account.id)
-        .where(
-          'id',
-          'in',
-          part.map(it => it.id),
-        )
-        .execute();
-    }
-    await trx
-      .updateTable('accounts')
-      .set({remindedOn: today})
-      .where('id', '=', account.id)
-      .execute();
-  });
   return reminders.length;
+}
+
+function backOff({digestFailures}, now) {
+  const hours = RETRY_HOURS[digestFailures] ?? RETRY_HOURS.at(-1);
+  return {
+    digestFailures: digestFailures + 1,
+    digestRetryAt: Number(now) + hours * 3600 * 1000,
+  };
 }
 
 /** Reminds an account unless it was today already, or another process is doing so. */
@@ -56,42 +72,67 @@ async function remindOnce(context, account, now) {
     .set({leasedUntil: Date.now() + LIFETIMES.lease})
     .where('leasedUntil', '<=', Date.now())
     .where('remindedOn', '!=', today)
-    .returning('id')
+    .where('digestRetryAt', '<=', Number(now))
+    .returning('digestFailures')
     .executeTakeFirst();
   if (!leased) {
     return 0;
   }
+  const release = fields => row.set({...fields, leasedUntil: 0}).execute();
   try {
-    return await remind(context, account, today);
-  } finally {
-    await row.set({leasedUntil: 0}).execute();
+    const count = await remind(context, account, today);
+    await release(count > 0 ? {remindedOn: today, digestFailures: 0} : {});
+    return count;
+  } catch (error) {
+    await release(backOff(leased, now));
+    throw error;
   }
 }
+
+/** Those whose last digest failed come last, since theirs may hang again. */
+const listAccountsToRemind = (db, now) =>
+  db
+    .selectFrom('accounts')
+    .select(['id', 'email', 'verifiedAt', 'timeZone', 'remindedOn'])
+    // One that is half planned waits for the next run.
+    .whereRef('lastStamp', '=', 'plannedStamp')
+    .where('digestRetryAt', '<=', Number(now))
+    .where('id', 'in', dueBy(db, latestDayOnEarth(now)).select('accountId'))
+    .orderBy('digestFailures')
+    .execute();
 
 /**
  * Gives each tester every reminder that is due in their time zone, missed ones
  * too, in one call to the notifier a day. One tester's failure stops no other's.
  */
 export async function runReminderJob({db, notifier, signal, now = new Date()}) {
-  await planReminders(db, signal);
-  const accounts = await db
-    .selectFrom('accounts')
-    .select(['id', 'email', 'verifiedAt', 'timeZone', 'remindedOn'])
-    // One that is half planned waits for the next run.
-    .whereRef('lastStamp', '=', 'plannedStamp')
-    .where('id', 'in', dueBy(db, latestDayOnEarth(now)).select('accountId'))
-    .execute();
   const outcome = {reminders: 0, testers: 0, failures: []};
-  for (const account of accounts) {
-    try {
-      const count = signal?.aborted
-        ? 0
-        : await remindOnce({db, notifier}, account, now);
-      outcome.reminders += count;
-      outcome.testers += Math.sign(count);
-    } catch (error) {
-      outcome.failures.push(`${account.email}: ${error.message}`);
+
+  async function workThrough(accounts, work) {
+    for (const account of accounts) {
+      if (signal?.aborted) {
+        return;
+      }
+      await work(account).catch(error =>
+        outcome.failures.push(`${account.email}: ${error.message}`),
+      );
+      await yieldToRequests();
     }
   }
+
+  await workThrough(await listUnplannedAccounts(db), account =>
+    planAccount(db, account, signal),
+  );
+  // The workers share one iterator, so each takes the next tester when it is free.
+  const waiting = (await listAccountsToRemind(db, now)).values();
+  await Promise.all(
+    times(TESTERS_AT_ONCE, () =>
+      workThrough(waiting, async account => {
+        const count = await remindOnce({db, notifier}, account, now);
+        outcome.reminders += count;
+        outcome.testers += Math.sign(count);
+      }),
+    ),
+  );
   return outcome;
 }

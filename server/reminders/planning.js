@@ -1,121 +1,117 @@
+import {setImmediate as yieldToRequests} from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
-import groupBy from 'lodash/groupBy.js';
-import uniq from 'lodash/uniq.js';
-import {
-  calibrationDueOf,
-  remindersFor,
-  standingOf,
-  testerSchema,
-} from '../../domain/index.js';
-import {withAccountLock} from '../sync/store.js';
+import {remindersFor} from '../../domain/index.js';
+import {withAccountLock} from '../sync/accountLock.js';
+import {readTester} from './records.js';
+import {readDueDates} from './targets.js';
 
-// Reminder rows follow the records, a page of changes at a time. This runs in
-// the job and not in a push, so that sync does not wait for it.
+// Reminder rows follow the records. This runs in the job and not in a push, so
+// that sync does not wait for it. SQLite never waits, so it goes in short steps
+// and gives other requests their turn after each.
 
-const PAGE = 1000;
+const ROWS_PER_STEP = 2000;
+const TARGETS_PER_STEP = 100;
 
-export async function readTester(store) {
-  const [tester] = await store.readRecords('tester', [store.accountId]);
-  return tester ?? testerSchema.parse({id: store.accountId});
+/** For a changed record of each type, the column that names the target that it bears on. */
+const TARGET_COLUMNS = {
+  tester: 'id',
+  gauge: 'id',
+  device: 'id',
+  report: 'parentId',
+  withdrawal: 'parentId',
+};
+
+/** The lead days and an authority's rules can move any reminder. */
+const movesAll = ({type}) => type === 'tester' || type === 'authority';
+
+const selectRecords = (db, accountId) =>
+  db.selectFrom('records').where('accountId', '=', accountId);
+
+/** Yields the rows written after a stamp, without their bodies, a page at a time. */
+async function* readChanges(db, {id, lastStamp}, since) {
+  for (let after = since; after < lastStamp;) {
+    const rows = await selectRecords(db, id)
+      .select(['type', 'id', 'parentId', 'stamp'])
+      .where('stamp', '>', after)
+      .orderBy('stamp')
+      .limit(ROWS_PER_STEP)
+      .execute();
+    yield rows;
+    after = rows.at(-1)?.stamp ?? lastStamp;
+    await yieldToRequests();
+  }
 }
 
-async function dueDatesOf(store, rows) {
-  const idsOf = (type, column) =>
-    rows.filter(row => row.type === type).map(row => row[column]);
-  const deviceIds = uniq([
-    ...idsOf('device', 'id'),
-    ...idsOf('report', 'parentId'),
-  ]);
-  const gaugeIds = idsOf('gauge', 'id');
-  const devices = (await store.readRecords('device', deviceIds)).filter(
-    it => !it.archived,
-  );
-  const reports = groupBy(
-    await store.readRecords('report', deviceIds, 'parentId'),
-    'deviceId',
-  );
-  const gauges = (await store.readRecords('gauge', gaugeIds)).filter(
-    it => it.active,
-  );
-  const targets = [
-    ...devices.map(it => ({
-      kind: 'test',
-      targetId: it.id,
-      dueOn: standingOf(it, reports[it.id] ?? []).nextDue,
-    })),
-    ...gauges.map(it => ({
-      kind: 'gauge',
-      targetId: it.id,
-      dueOn: calibrationDueOf(it),
-    })),
-  ];
-  return {
-    touched: [...deviceIds, ...gaugeIds],
-    targets: targets.filter(it => it.dueOn),
-  };
+const readDevicesAt = (db, accountId, sites) =>
+  selectRecords(db, accountId)
+    .select(['type', 'id'])
+    .where('type', '=', 'device')
+    .where(
+      'parentId',
+      'in',
+      sites.map(site => site.id),
+    )
+    .execute();
+
+/** The ids of the targets whose reminders the changes after a stamp may have moved. */
+async function listChangedTargets(db, account, since) {
+  const ids = new Set();
+  for await (const rows of readChanges(db, account, since)) {
+    if (since > 0 && rows.some(movesAll)) {
+      return listChangedTargets(db, account, 0);
+    }
+    // A site may have gone to another authority.
+    const sites = since > 0 ? rows.filter(row => row.type === 'site') : [];
+    const devices =
+      sites.length > 0 ? await readDevicesAt(db, account.id, sites) : [];
+    [...rows, ...devices]
+      .filter(row => TARGET_COLUMNS[row.type])
+      .forEach(row => ids.add(row[TARGET_COLUMNS[row.type]]));
+  }
+  return [...ids];
 }
 
 /** Replaces the targets' pending reminders. One that was sent stays sent. */
-async function replan(store, rows, leadDays) {
+async function replan(store, targetIds) {
   const {db, accountId} = store;
-  const {touched, targets} = await dueDatesOf(store, rows);
-  if (touched.length === 0) {
-    return;
-  }
+  const tester = await readTester(store);
+  const wanted = (await readDueDates(store, targetIds, tester))
+    .flatMap(target => remindersFor({...target, leadDays: tester.leadDays}))
+    .map(reminder => ({...reminder, accountId, sent: 0}));
   await db
     .deleteFrom('reminders')
     .where(eb => eb.and({accountId, sent: 0}))
-    .where('targetId', 'in', touched)
+    .where('targetId', 'in', targetIds)
     .execute();
-  const wanted = targets.flatMap(target =>
-    remindersFor({...target, leadDays}).map(reminder => ({
-      ...reminder,
-      accountId,
-      dueOn: target.dueOn,
-      sent: 0,
-    })),
-  );
-  for (const part of chunk(wanted, PAGE)) {
+  if (wanted.length > 0) {
     await db
       .insertInto('reminders')
-      .values(part)
+      .values(wanted)
       .onConflict(conflict => conflict.doNothing())
       .execute();
   }
 }
 
-/** Plans one page of an account's changes. Returns whether there may be more. */
-async function planPage(store) {
-  const {db, accountId} = store;
-  const {leadDays} = await readTester(store);
-  const planned = await db
+export const listUnplannedAccounts = db =>
+  db
     .selectFrom('accounts')
-    .select(['plannedStamp', 'plannedLeadDays'])
-    .where('id', '=', accountId)
-    .executeTakeFirstOrThrow();
-  // New lead days move every reminder.
-  const from = planned.plannedLeadDays === leadDays ? planned.plannedStamp : 0;
-  const rows = await store.readAfter(from, PAGE);
-  await replan(store, rows, leadDays);
-  await db
-    .updateTable('accounts')
-    .set({plannedStamp: rows.at(-1)?.stamp ?? from, plannedLeadDays: leadDays})
-    .where('id', '=', accountId)
-    .execute();
-  return rows.length === PAGE;
-}
-
-/** Brings the reminders of every account that has changed up to date. */
-export async function planReminders(db, signal) {
-  const changed = await db
-    .selectFrom('accounts')
-    .select('id')
+    .select(['id', 'email', 'lastStamp', 'plannedStamp'])
     .whereRef('lastStamp', '>', 'plannedStamp')
     .execute();
-  for (const {id} of changed) {
-    while (!signal?.aborted && (await withAccountLock(db, id, planPage))) {
-      // SQLite never waits, so requests get their turn only if it is given.
-      await new Promise(setImmediate);
+
+/** Brings an account's reminders up to date. If it is stopped, the next run starts over. */
+export async function planAccount(db, account, signal) {
+  const targetIds = await listChangedTargets(db, account, account.plannedStamp);
+  for (const ids of chunk(targetIds, TARGETS_PER_STEP)) {
+    if (signal?.aborted) {
+      return;
     }
+    await withAccountLock(db, account.id, store => replan(store, ids));
+    await yieldToRequests();
   }
+  await db
+    .updateTable('accounts')
+    .set({plannedStamp: account.lastStamp})
+    .where('id', '=', account.id)
+    .execute();
 }

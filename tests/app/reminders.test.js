@@ -34,7 +34,9 @@ beforeEach(() => {
 });
 
 test('permission is asked for once there is a due date, with the reason', async () => {
-  await phoneWith('2027-03-01', {customer: {name: 'Tom & <Co>'}});
+  await phoneWith('2027-03-01', {
+    customer: {name: 'Tom & <Co>', contactName: 'Dana', phone: '555-0100'},
+  });
   launch();
   await sees('Never miss a due date');
   expect(pending()).toEqual([]);
@@ -48,7 +50,7 @@ test('permission is asked for once there is a due date, with the reason', async 
       timestamp: at('2027-01-30', '08'),
       notification: {
         title: 'Test due in 30 days',
-        body: `RPZ · A4471 at ${name}, due 1 Mar 2027.`,
+        body: `${name}, 14 Dock St. RPZ · A4471, due 1 Mar 2027. Call Dana on 555-0100.`,
       },
     },
     {
@@ -80,7 +82,7 @@ test('when it is denied, Home says so and the tiles still work', async () => {
   );
 });
 
-test('case 8: 1,500 devices make 50 daily notices, topped up, and a second rebuild changes nothing', async () => {
+test('1,500 devices make 50 daily notifications, topped up, and a second rebuild changes nothing', async () => {
   notifications.allow();
   const {db, world} = await phoneWith('2027-03-01');
   await edit(db, () =>
@@ -97,8 +99,8 @@ test('case 8: 1,500 devices make 50 daily notices, topped up, and a second rebui
   await rebuildSchedule(db, notifier);
   expect(pending().map(it => it.timestamp)).toEqual(days('2027-01-07'));
   expect(pending()[0].notification).toMatchObject({
-    title: '5 tests coming due',
-    body: '5 due by 6 Feb 2027.',
+    title: '5 coming up',
+    body: 'First: Harbor Laundry, 14 Dock St. Email office@harbor.example.',
   });
   await rebuildSchedule(db, notifier);
   expect(notifications.created).toBe(50);
@@ -107,7 +109,7 @@ test('case 8: 1,500 devices make 50 daily notices, topped up, and a second rebui
   expect(pending().map(it => it.timestamp)).toEqual(days('2027-01-17'));
 });
 
-test('case 9: a reminder missed while the phone was off shows once at start, and a tap opens the device', async () => {
+test('a reminder missed while the phone was off shows once at start, and a tap opens the device', async () => {
   notifications.allow();
   await phoneWith('2027-02-07');
   launch();
@@ -129,7 +131,7 @@ test('case 9: a reminder missed while the phone was off shows once at start, and
   expect(notifications.shown).toHaveLength(1);
 });
 
-test('a tap on a counted notice opens the list, and signing out cancels them all', async () => {
+test('a tap on a counted notification opens the list, and signing out cancels them all', async () => {
   notifications.allow();
   const {db, world} = await phoneWith('2027-01-01');
   await edit(db, () => [
@@ -145,7 +147,7 @@ test('a tap on a counted notice opens the list, and signing out cancels them all
   launch();
   await waitFor(() =>
     expect(notifications.shown).toMatchObject([
-      {body: '1 overdue, 1 due by 25 Jan 2027.'},
+      {title: '1 overdue, 1 coming up'},
     ]),
   );
   act(() => notifications.tap(notifications.shown[0]));

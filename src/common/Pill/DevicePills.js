@@ -6,7 +6,7 @@ import Pill, {DraftPill, DuePill} from './Pill';
 const words = strings.due;
 
 /** A failed device is shown by its retest deadline, not by next year's date. */
-function RetestPill({device: {lastTestedOn, retestBy}}) {
+export function RetestPill({device: {lastTestedOn, retestBy}}) {
   const today = useToday();
   const describe = retestBy < today ? words.retestLate : words.retestBy;
   return (

@@ -17,12 +17,12 @@ import ReminderBanner from './ReminderBanner';
 import styles from './styles';
 import SyncBadge from './SyncBadge';
 import Tiles from './Tiles';
-import {useTappedNotice} from './useTappedNotice';
+import {useTappedNotification} from './useTappedNotification';
 
 export default function Home({navigation}) {
   const today = useToday();
   const counts = useRead(readHomeCounts, today);
-  useTappedNotice();
+  useTappedNotification();
   const go = route => () => navigation.navigate(route);
   return (
     <Screen

@@ -1,8 +1,11 @@
-import {counted, grouped} from './numbers';
+import {counted} from './numbers';
 
-const SUBJECTS = {test: 'Test', gauge: 'Gauge calibration'};
-
-const listed = parts => parts.filter(Boolean).join(', ');
+const SUBJECTS = {
+  test: 'Test',
+  retest: 'Retest',
+  gauge: 'Gauge calibration',
+  licence: 'Licence renewal',
+};
 
 function when(days) {
   if (days < 0) {
@@ -44,20 +47,11 @@ export default {
     digest: 'Email me what is due',
     digestHint: 'At most one email a day, once your address is confirmed.',
   },
-  notices: {
+  notifications: {
     one: (kind, days) => `${SUBJECTS[kind]} ${when(days)}`,
-    device: (device, customer, date) =>
-      `${device} at ${customer}, due ${date}.`,
-    gauge: (gauge, date) => `${gauge}, due ${date}.`,
-    many: (tests, gauges) =>
-      `${listed([tests && counted(tests, 'test'), gauges && counted(gauges, 'gauge')])} coming due`,
-    breakdown: ({overdue, today, later, gauges}, lastDate) =>
-      `${listed([
-        overdue && `${grouped(overdue)} overdue`,
-        today && `${grouped(today)} due today`,
-        later && `${grouped(later)} due by ${lastDate}`,
-        gauges && `${counted(gauges, 'gauge')} to recalibrate`,
-      ])}.`,
-    openApp: 'Open the app to keep reminders coming.',
+    first: place => `First: ${place}`,
+    gauges: count => `${counted(count, 'gauge')} to recalibrate`,
+    retests: count => `${counted(count, 'failed device')} to retest`,
+    openApp: 'Open the app to keep reminders coming',
   },
 };

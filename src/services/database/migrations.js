@@ -16,6 +16,18 @@ const recordTable = (name, ...columns) =>
     'body TEXT NOT NULL',
   ].join(', ')})`;
 
+/** Makes a table of reminders again, with the kind of each and a new key. */
+const addReminderKind = (table, dayColumn, key) => [
+  `ALTER TABLE ${table} RENAME TO old`,
+  `CREATE TABLE ${table} (
+    kind TEXT NOT NULL, targetId TEXT NOT NULL, dueOn TEXT NOT NULL,
+    ${dayColumn} TEXT NOT NULL, PRIMARY KEY (${key})) WITHOUT ROWID`,
+  `INSERT INTO ${table} SELECT
+    CASE WHEN targetId IN (SELECT id FROM gauges) THEN 'gauge' ELSE 'test' END,
+    targetId, dueOn, ${dayColumn} FROM old`,
+  'DROP TABLE old',
+];
+
 const MIGRATIONS = [
   [
     'CREATE TABLE meta (name TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL)',
@@ -86,6 +98,9 @@ const MIGRATIONS = [
       '["tester","passRule","authority","gauge","customer","site","device","report","emailSend"]'
     FROM meta WHERE name = 'link'`,
     "UPDATE meta SET name = 'syncState' WHERE name = 'link'",
+    // A device can now have a retest deadline beside its due date.
+    ...addReminderKind('noticeTargets', 'day', 'day, kind, targetId'),
+    ...addReminderKind('reminded', 'remindedOn', 'targetId, kind, dueOn'),
   ],
 ];
 

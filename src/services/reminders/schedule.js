@@ -1,10 +1,10 @@
-import {planNotices} from 'domain/index';
+import {planNotifications} from 'domain/index';
 import {metaStatements, readMeta} from 'services/database/meta';
 import {readTester} from 'services/records/tester';
-import {wordNotices} from './noticeText';
+import {wordNotifications} from './notificationText';
 import {coverStatement, readGroups} from './targets';
 
-const idOf = day => `notice-${day}`;
+const toId = day => `notice-${day}`;
 
 const write = (db, statements) =>
   statements.length > 0 && db.batch(statements, {unseen: true});
@@ -14,19 +14,19 @@ const forget = day => [
   ['DELETE FROM noticeTargets WHERE day = ?', [day]],
 ];
 
-const readNotices = db => db.select('SELECT * FROM notices ORDER BY day');
+const readScheduled = db => db.select('SELECT * FROM notices ORDER BY day');
 
 /**
- * Settles the notices whose time has passed. One that the system still holds
+ * Settles the notifications whose time has passed. One that the system still holds
  * never showed (the phone was off), so its reminders are owed again.
  */
 async function settlePast(db, notifier, allowed) {
   const now = Date.now();
-  for (const {day} of (await readNotices(db)).filter(({at}) => at <= now)) {
-    const missed = await notifier.cancel(idOf(day));
+  for (const {day} of (await readScheduled(db)).filter(({at}) => at <= now)) {
+    const missed = await notifier.cancel(toId(day));
     const given = [
       [
-        'INSERT OR REPLACE INTO reminded SELECT targetId, dueOn, day FROM noticeTargets WHERE day = ?',
+        'INSERT OR REPLACE INTO reminded SELECT kind, targetId, dueOn, day FROM noticeTargets WHERE day = ?',
         [day],
       ],
       ...metaStatements('lastNoticeDay', day),
@@ -36,23 +36,23 @@ async function settlePast(db, notifier, allowed) {
 }
 
 async function planFor(db) {
-  const [groups, {leadDays}, lastNoticeDay] = await Promise.all([
+  const [groups, {leadDays}, lastShownOn] = await Promise.all([
     readGroups(db),
     readTester(db),
     readMeta(db, 'lastNoticeDay'),
   ]);
-  const notices = planNotices({
+  const planned = planNotifications({
     groups,
     leadDays,
-    lastNoticeDay,
+    lastShownOn,
     now: new Date(),
   });
-  return wordNotices(db, notices);
+  return wordNotifications(db, planned);
 }
 
 /**
- * Makes the phone's pending notices match the records. It touches only those
- * that differ, unless `afresh`: the system can lose notices that it still lists.
+ * Makes the phone's pending notifications match the records. It touches only those
+ * that differ, unless `afresh`: the system can lose notifications that it still lists.
  * Calls for one database must not overlap.
  */
 export async function rebuildSchedule(
@@ -63,7 +63,7 @@ export async function rebuildSchedule(
   const allowed = (await notifier.getStatus()) === 'granted';
   await settlePast(db, notifier, allowed);
   const wanted = allowed && !off ? await planFor(db) : [];
-  const held = await readNotices(db);
+  const held = await readScheduled(db);
   if (afresh) {
     await notifier.cancel();
   }
@@ -71,20 +71,20 @@ export async function rebuildSchedule(
   for (const {day} of held.filter(
     old => !wanted.some(it => it.day === old.day),
   )) {
-    await notifier.cancel(idOf(day));
+    await notifier.cancel(toId(day));
     statements.push(...forget(day));
   }
   // The system first, then our note of it: a crash between may repeat a reminder, but loses none.
-  for (const notice of wanted) {
-    const {day, at, groups} = notice;
-    const content = JSON.stringify(notice);
+  for (const notification of wanted) {
+    const {day, at, groups} = notification;
+    const content = JSON.stringify(notification);
     const before = held.find(old => old.day === day);
     if (before && at <= Date.now()) {
       // A change of time zone has brought its hour forward.
-      await notifier.cancel(idOf(day));
+      await notifier.cancel(toId(day));
     }
     if (afresh || before?.content !== content) {
-      await notifier.schedule({...notice, id: idOf(day)});
+      await notifier.schedule({...notification, id: toId(day)});
     }
     if (before?.content !== content) {
       statements.push(

@@ -18,7 +18,7 @@ import {relay} from 'store/channels';
 import {dayChanged, foregrounded} from 'store/conditions/slice';
 import {recordsChanged} from 'store/sync/slice';
 import {
-  noticeTapped,
+  notificationTapped,
   permissionRead,
   permissionRequested,
   scheduleSettled,
@@ -47,10 +47,10 @@ export const cancelReminders = db =>
 export const leaveRemindersRunning = db => writeSecret('lapsed', db.accountId);
 
 /**
- * A phone holds one account's notices. Those that another left running are
+ * A phone holds one account's notifications. Those that another left running are
  * cancelled in its own records, or it would later count them as given.
  */
-async function takeOverNotices(db) {
+async function takeOverNotifications(db) {
   const lapsed = await readSecret('lapsed');
   if (lapsed && lapsed !== db.accountId) {
     await cancelReminders(await openDatabase(lapsed, openDriver));
@@ -60,7 +60,7 @@ async function takeOverNotices(db) {
 
 export function* keepRemindersScheduled({db}) {
   yield fork(relay, emit =>
-    watchNoticeTaps(opens => emit(noticeTapped(opens))),
+    watchNoticeTaps(opens => emit(notificationTapped(opens))),
   );
   const causes = yield actionChannel(
     [movesDates, foregrounded, dayChanged, permissionRequested],
@@ -76,7 +76,7 @@ export function* keepRemindersScheduled({db}) {
       yield put(permissionRead(yield call(readPermission, db, notifier)));
       yield delay(SETTLE_MS);
       if (afresh) {
-        yield call(takeOverNotices, db);
+        yield call(takeOverNotifications, db);
       }
       yield call(rebuildInTurn, db, {afresh});
       afresh = false;

@@ -14,8 +14,8 @@ export const remindersSlice = createSlice({
     scheduleSettled(state, {payload: failure = null}) {
       state.failure = failure;
     },
-    /** Holds what a tapped notice opens, until a screen has opened it. */
-    noticeTapped(state, {payload}) {
+    /** Holds what a tapped notification opens, until a screen has opened it. */
+    notificationTapped(state, {payload}) {
       state.tapped = payload;
     },
     tapHandled(state) {
@@ -30,7 +30,7 @@ export const {
   permissionRequested,
   permissionRead,
   scheduleSettled,
-  noticeTapped,
+  notificationTapped,
   tapHandled,
 } = remindersSlice.actions;
 export const {selectReminders} = remindersSlice.selectors;

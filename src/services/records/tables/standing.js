@@ -23,6 +23,6 @@ export const standing = {
   }),
   indexes: {
     result: 'lastResult, listed',
-    tested: 'lastTestedOn',
+    nextDue: 'nextDue, listed, id',
   },
 };

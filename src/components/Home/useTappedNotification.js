@@ -4,15 +4,18 @@ import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {selectReminders, tapHandled} from 'store/reminders/slice';
 
-function screenFor({deviceId, dueBy}) {
+function screenFor({deviceId, dueBy, licence}) {
   if (deviceId) {
     return [ROUTES.device, {deviceId}];
   }
-  return dueBy ? [ROUTES.due, {list: dueBy}] : [ROUTES.gauges];
+  if (dueBy) {
+    return [ROUTES.due, {list: dueBy}];
+  }
+  return [licence ? ROUTES.settings : ROUTES.gauges];
 }
 
-/** Opens what a tapped notice is about, on top of whatever is open. */
-export function useTappedNotice() {
+/** Opens what a tapped notification is about, on top of whatever is open. */
+export function useTappedNotification() {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const {tapped} = useSelector(selectReminders);

@@ -4,39 +4,40 @@ import {dayOf, noonOf, plusDays} from '../dates.js';
 import {reminderDates} from './reminders.js';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
-const MAX_PENDING_NOTICES = 50;
+const MAX_PENDING = 50;
 
-const NOTICE_HOUR = 8;
+const NOTIFICATION_HOUR = 8;
 
 /**
- * A phone's next notices: one a day at 08:00, the nearest first. A reminder
- * whose day has passed joins the first day that has had no notice, so `at` may
- * be in the past, which means "now".
+ * A phone's next notifications: one a day at 08:00, the nearest first. A
+ * reminder whose day has passed joins the first day that has had none, so `at`
+ * may be in the past, which means "now".
  *
  * A group is the targets that share a `kind`, a `dueOn` and `remindedOn`: the
- * day of their last notice for that due date, or ''.
+ * day of their last reminder of that due date, or ''.
  */
-export function planNotices({groups, leadDays, lastNoticeDay, now}) {
+export function planNotifications({groups, leadDays, lastShownOn, now}) {
   const today = dayOf(now);
   const tomorrow = plusDays(today, 1);
-  // Crossing time zones can put a past notice on tomorrow. Later than that, the clock was wrong.
+  // Crossing time zones can put a past notification on tomorrow. Later than that, the clock was wrong.
   const credible = day => (day && day <= tomorrow ? day : '');
-  const last = credible(lastNoticeDay);
+  const last = credible(lastShownOn);
   const firstDay = last >= today ? plusDays(last, 1) : today;
 
   const owed = groups.flatMap(group => {
-    const days = reminderDates({...group, leadDays})
-      .filter(day => day > credible(group.remindedOn))
-      .map(day => (day < firstDay ? firstDay : day));
+    const remindedOn = credible(group.remindedOn);
+    const days = reminderDates({...group, remindedOn, leadDays}).map(day =>
+      day < firstDay ? firstDay : day,
+    );
     return uniq(days).map(day => ({day, group}));
   });
   const byDay = groupBy(owed, 'day');
   return Object.keys(byDay)
     .sort()
-    .slice(0, MAX_PENDING_NOTICES)
+    .slice(0, MAX_PENDING)
     .map(day => ({
       day,
-      at: noonOf(day).setHours(NOTICE_HOUR),
+      at: noonOf(day).setHours(NOTIFICATION_HOUR),
       groups: byDay[day].map(({group}) => group),
     }));
 }
