@@ -217,40 +217,6 @@ test('a replaced device is archived, and the first report of the new one prints 
   );
 });
 
-test('one search finds customers and devices by any word, without case or accents', async () => {
-  const {db} = await setUp({
-    customer: {name: 'Café Élan', contactName: 'Zoë'},
-    device: {serial: 'R-5521', meterNo: 'M77'},
-  });
-  await storeWorld(db, {
-    customer: {name: '100% Dairy'},
-    site: {address: '80 Ridge Ln'},
-    device: {serial: 'X9'},
-  });
-  const expected = {
-    'CAFE elan': 1,
-    zoe: 1,
-    dock: 1,
-    552: 1,
-    m77: 1,
-    'élan 5521': 1,
-    eastport: 2,
-    'elan x9': 0,
-    '100%': 1,
-  };
-  for (const [search, count] of Object.entries(expected)) {
-    const found = [
-      await listDevices(db, {search, page: 0}),
-      await listCustomers(db, {search, page: 0}),
-    ];
-    assert.deepEqual(
-      found.map(rows => rows.length),
-      [count, count],
-      search,
-    );
-  }
-});
-
 test('likely duplicates are found, and makes narrow the models', async () => {
   const {db, world, addDevice} = await setUp({
     customer: {name: 'The Harbor Laundry, Inc.'},

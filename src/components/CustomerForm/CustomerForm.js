@@ -1,29 +1,24 @@
 import Card from 'common/Card/Card';
+import {
+  ContactFields,
+  CustomerNameField,
+  newCustomer,
+} from 'common/CustomerFields/CustomerFields';
 import Bound from 'common/Form/Bound';
 import FormScreen from 'common/Form/FormScreen';
 import {isReady, UnreadyScreen} from 'common/Screen/Unready';
-import {customerSchema, labels} from 'domain/index';
+import {customerFormSchema, guessFromSearch, labels} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-import {newId} from 'services/ids';
 import {saveRecord} from 'services/records/edits';
 import {readRecord} from 'services/records/reads';
-import LikeCustomers from './LikeCustomers';
 
 const words = strings.customer;
 
-const BLANK = {
-  name: '',
-  contactName: '',
-  email: '',
-  phone: '',
-  address: '',
-  notes: '',
-};
-
+/** Edits `customerId`, or adds a customer that starts from a `search` that did not find it. */
 export default function CustomerForm({navigation, route}) {
-  const {customerId} = route.params ?? {};
+  const {customerId, search = ''} = route.params ?? {};
   const stored = useRead(readRecord, 'customer', customerId);
   const title = customerId ? words.edit : words.add;
   if (customerId && !isReady(stored)) {
@@ -36,19 +31,14 @@ export default function CustomerForm({navigation, route}) {
   return (
     <FormScreen
       title={title}
-      schema={customerSchema}
-      values={stored.data ?? {id: newId(), ...BLANK}}
+      schema={customerFormSchema}
+      values={stored.data ?? newCustomer(guessFromSearch(search).customer)}
       save={(db, record, base) => saveRecord(db, 'customer', record, base)}
       onSaved={showSaved}
-      removable={
-        customerId && {type: 'customer', label: words.remove, screens: 2}
-      }>
+      removable={customerId && {type: 'customer', label: words.remove}}>
       <Card>
-        <Bound name="name" label={words.name} />
-        <LikeCustomers />
-        <Bound name="contactName" label={words.contactName} />
-        <Bound name="email" label={labels.email} kind="email" />
-        <Bound name="phone" label={labels.phone} kind="phone" />
+        <CustomerNameField />
+        <ContactFields />
         <Bound name="address" label={labels.billingAddress} kind="note" />
         <Bound name="notes" label={words.notes} kind="note" />
       </Card>

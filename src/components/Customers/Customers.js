@@ -5,6 +5,7 @@ import EmptyState from 'common/EmptyState/EmptyState';
 import FloatingButton from 'common/List/FloatingButton';
 import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
+import NoMatches from 'common/SearchBox/NoMatches';
 import SearchBox from 'common/SearchBox/SearchBox';
 import {usePages} from 'hooks/useRead';
 import strings from 'localization/strings';
@@ -29,30 +30,29 @@ function Results({view, search, navigation}) {
     ofCustomers ? (
       <CustomerRow
         customer={item}
-        onPress={() =>
-          navigation.navigate(ROUTES.customer, {customerId: item.id})
-        }
+        onPress={() => navigation.push(ROUTES.customer, {customerId: item.id})}
       />
     ) : (
       <DeviceRow
         device={item}
-        onPress={() => navigation.navigate(ROUTES.device, {deviceId: item.id})}
+        onPress={() => navigation.push(ROUTES.device, {deviceId: item.id})}
       />
     );
-  const empty = search ? strings.search.nothing : EMPTY[view];
-  return (
-    <List
-      floating
-      pages={pages}
-      renderRow={row}
-      empty={<EmptyState icon="account-search-outline" {...empty} />}
-    />
-  );
+  const empty =
+    search && view !== 'archived' ? (
+      <NoMatches search={search} />
+    ) : (
+      <EmptyState
+        icon="account-search-outline"
+        {...(search ? strings.search.nothing : EMPTY[view])}
+      />
+    );
+  return <List floating pages={pages} renderRow={row} empty={empty} />;
 }
 
-export default function Customers({navigation}) {
-  const [search, setSearch] = useState('');
-  const [view, setView] = useState('customers');
+export default function Customers({navigation, route: {params}}) {
+  const [search, setSearch] = useState(params?.search ?? '');
+  const [view, setView] = useState(params?.view ?? 'customers');
   const {list, show, views, add} = strings.customer;
   const tools = (
     <>
@@ -70,7 +70,7 @@ export default function Customers({navigation}) {
       <Results key={view} view={view} search={search} navigation={navigation} />
       <FloatingButton
         label={add}
-        onPress={() => navigation.navigate(ROUTES.customerForm)}
+        onPress={() => navigation.navigate(ROUTES.customerForm, {search})}
       />
     </Screen>
   );

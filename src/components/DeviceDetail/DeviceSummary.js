@@ -1,74 +1,54 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
-import {FactCard} from 'common/Card/Card';
-import {Share, Wrap} from 'common/Layout/Layout';
+import {Wrap} from 'common/Layout/Layout';
 import ListRow from 'common/List/ListRow';
 import Notice from 'common/Notice/Notice';
-import {DuePill, ResultPill} from 'common/Pill/Pill';
+import DevicePills from 'common/Pill/DevicePills';
 import {Heading} from 'common/Text/Text';
-import {describeDevice, formatAddress, formatSite} from 'domain/index';
+import {formatSite, formatSiteDetail} from 'domain/index';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {setArchived} from 'services/records/devices';
+import DeviceCard from './DeviceCard';
 
 const words = strings.device;
+
+function ArchivedNotice({deviceId}) {
+  const write = useWrite();
+  return (
+    <Notice
+      icon="archive-outline"
+      title={words.archived}
+      text={words.archivedText}>
+      <Button
+        label={words.restore}
+        onPress={() => write(setArchived, deviceId, false)}
+      />
+    </Notice>
+  );
+}
 
 /** All that the device's screen shows above its test history. */
 export default function DeviceSummary({device}) {
   const navigation = useNavigation();
-  const write = useWrite();
-  const {id: deviceId, siteId, site, archived} = device;
-  const openForm = mode => () =>
-    navigation.push(ROUTES.deviceForm, {siteId, deviceId, mode});
-  const toggleArchived = () => write(setArchived, deviceId, !archived);
+  const {id, siteId, site, archived} = device;
   return (
     <>
       {archived ? (
-        <Notice
-          icon="archive-outline"
-          title={words.archived}
-          text={words.archivedText}>
-          <Button label={words.restore} onPress={toggleArchived} />
-        </Notice>
+        <ArchivedNotice deviceId={id} />
       ) : (
         <Wrap>
-          <DuePill dueOn={device.nextDue} />
-          <ResultPill result={device.lastResult} />
+          <DevicePills device={device} />
         </Wrap>
       )}
       <ListRow
         icon="map-marker-outline"
         title={formatSite(site)}
-        lines={[formatAddress(site), site.accessNotes]}
+        lines={[formatSiteDetail(site), site.accessNotes]}
         onPress={() => navigation.push(ROUTES.site, {siteId})}
       />
-      <FactCard
-        {...describeDevice(device)}
-        aside={
-          <Button
-            kind="plain"
-            label={strings.edit}
-            onPress={openForm('edit')}
-          />
-        }>
-        {archived ? null : (
-          <Share>
-            <Button
-              kind="plain"
-              icon="swap-horizontal"
-              label={words.replace}
-              onPress={openForm('replace')}
-            />
-            <Button
-              kind="plain"
-              icon="archive-outline"
-              label={words.archive}
-              onPress={toggleArchived}
-            />
-          </Share>
-        )}
-      </FactCard>
+      <DeviceCard device={device} />
       <Heading>{words.history}</Heading>
     </>
   );

@@ -1,45 +1,79 @@
+import Button from 'common/Button/Button';
 import CustomerRow from 'common/CustomerRow/CustomerRow';
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
+import {isReady, UnreadyScreen} from 'common/Screen/Unready';
 import SearchBox from 'common/SearchBox/SearchBox';
+import {formatSite} from 'domain/index';
 import {useOneAtATime} from 'hooks/useOneAtATime';
-import {usePages} from 'hooks/useRead';
+import {usePages, useRead} from 'hooks/useRead';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {useState} from 'react';
 import {confirm} from 'services/prompts';
 import {listCustomers} from 'services/records/customers';
+import {readRecord} from 'services/records/reads';
 import {moveSite} from 'services/records/sites';
+import NewOwnerSheet from './NewOwnerSheet';
 
-export default function MoveSite({navigation, route}) {
+const words = strings.site;
+
+function OwnerPicker({site, onMoved}) {
   const [search, setSearch] = useState('');
-  const customers = usePages(listCustomers, {search});
+  const [adding, setAdding] = useState(false);
+  const customers = usePages(listCustomers, {search, except: site.customerId});
   const write = useWrite();
   const moveTo = useOneAtATime(async ({id, name}) => {
     if (
-      (await confirm(strings.site.confirmMove(name))) &&
-      (await write(moveSite, route.params.siteId, id))
+      (await confirm(words.confirmMove(name))) &&
+      (await write(moveSite, site.id, id))
     ) {
-      navigation.goBack();
+      onMoved();
     }
   });
+  function showInList({name}) {
+    setAdding(false);
+    setSearch(name);
+  }
+  const empty = search ? strings.search.nothing : words.noOtherCustomer;
   return (
     <Screen
-      title={strings.site.move}
-      tools={<SearchBox value={search} onChange={setSearch} />}>
+      title={words.moveTitle}
+      subtitle={formatSite(site)}
+      tools={<SearchBox value={search} onChange={setSearch} />}
+      footer={
+        <Button
+          icon="plus"
+          label={words.addOwner}
+          onPress={() => setAdding(true)}
+        />
+      }>
       <List
         pages={customers}
         renderRow={customer => (
           <CustomerRow customer={customer} onPress={() => moveTo(customer)} />
         )}
-        empty={
-          <EmptyState
-            icon="account-search-outline"
-            {...strings.search.nothing}
-          />
-        }
+        empty={<EmptyState icon="account-search-outline" {...empty} />}
       />
+      {adding ? (
+        <NewOwnerSheet
+          siteId={site.id}
+          search={search}
+          onPickLike={showInList}
+          onSaved={onMoved}
+          onClose={() => setAdding(false)}
+        />
+      ) : null}
     </Screen>
+  );
+}
+
+export default function MoveSite({navigation, route}) {
+  const site = useRead(readRecord, 'site', route.params.siteId);
+  return isReady(site) ? (
+    <OwnerPicker site={site.data} onMoved={navigation.goBack} />
+  ) : (
+    <UnreadyScreen title={words.moveTitle} query={site} />
   );
 }

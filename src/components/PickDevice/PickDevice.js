@@ -3,6 +3,7 @@ import DeviceRow from 'common/DeviceRow/DeviceRow';
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
+import NoMatches from 'common/SearchBox/NoMatches';
 import SearchBox from 'common/SearchBox/SearchBox';
 import {usePages} from 'hooks/useRead';
 import {useStartTest} from 'hooks/useStartTest';
@@ -17,11 +18,27 @@ export default function PickDevice({navigation}) {
   const startTest = useStartTest();
   const addCustomer = {
     label: strings.customer.add,
-    onPress: () => navigation.navigate(ROUTES.customerForm),
+    onPress: () => navigation.navigate(ROUTES.quickEntry, {search}),
   };
-  const empty = search
-    ? strings.search.nothing
-    : {...strings.device.empty, text: strings.test.noDevices};
+  const waysOn = (
+    <>
+      <Button kind="filled" {...addCustomer} />
+      <Button
+        label={strings.test.pickCustomer}
+        onPress={() => navigation.navigate(ROUTES.customers)}
+      />
+    </>
+  );
+  const empty = search ? (
+    <NoMatches search={search}>{waysOn}</NoMatches>
+  ) : (
+    <EmptyState
+      icon="pipe-valve"
+      title={strings.device.empty.title}
+      text={strings.test.noDevices}>
+      {waysOn}
+    </EmptyState>
+  );
   return (
     <Screen
       title={strings.newTest}
@@ -40,15 +57,7 @@ export default function PickDevice({navigation}) {
             onPress={() => startTest({deviceId: device.id})}
           />
         )}
-        empty={
-          <EmptyState icon="pipe-valve" {...empty}>
-            <Button kind="filled" {...addCustomer} />
-            <Button
-              label={strings.test.pickCustomer}
-              onPress={() => navigation.navigate(ROUTES.customers)}
-            />
-          </EmptyState>
-        }
+        empty={empty}
       />
     </Screen>
   );

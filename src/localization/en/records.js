@@ -96,7 +96,7 @@ export default {
     more: 'What it protects, test interval, authority’s ID, notes',
     services: ['Domestic', 'Irrigation', 'Fire'],
     interval: 'Test interval',
-    everyMonths: months => counted(months, 'month'),
+    months: months => counted(months, 'month'),
     replaces: 'Replaces',
     replacedBy: 'Replaced by',
     confirmArchive: {

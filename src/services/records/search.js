@@ -49,19 +49,30 @@ const DEVICE = {
 /** Narrows `devices` by their own text, their site's, their customer's or a report's number. */
 export const deviceSearch = search => matchEveryWord(search, DEVICE);
 
-/** Narrows `reports` by their number, or by the text of their device, site or customer. */
-export const reportSearch = search =>
-  matchEveryWord(search, {
-    sifts: `+deviceId IN (SELECT id FROM devices WHERE listed IN (0, 1) AND (${DEVICE.sifts}))`,
-    confirms: `EXISTS (SELECT 1 FROM devices WHERE id = reports.deviceId AND (${DEVICE.confirms}))`,
-    byNumber: `+id IN (${selectByNumber('id')})`,
-  });
+const REPORT = {
+  sifts: `+deviceId IN (SELECT id FROM devices WHERE listed IN (0, 1) AND (${DEVICE.sifts}))`,
+  confirms: `EXISTS (SELECT 1 FROM devices WHERE id = reports.deviceId AND (${DEVICE.confirms}))`,
+  byNumber: `+id IN (${selectByNumber('id')})`,
+};
 
-/** Narrows `reports` to those with a number that is a word of `search`; null if none can be. */
+/** Narrows `reports` by their number, or by the text of their device, site or customer. */
+export const reportSearch = search => matchEveryWord(search, REPORT);
+
+/** The same, but one word has to be a number. Null if none can be. */
 export function reportNumberSearch(search) {
-  const word = splitSearch(search).find(mayBeReportNumber);
-  const sql = `AND id IN (${selectByNumber('id')})`;
-  return word ? {sql, params: repeatFor(sql, word)} : null;
+  const number = splitSearch(search).find(mayBeReportNumber);
+  if (!number) {
+    return null;
+  }
+  const byNumber = `AND id IN (${selectByNumber('id')})`;
+  const {sql, params} = matchEveryWord(search, {
+    ...REPORT,
+    sifts: REPORT.confirms,
+  });
+  return {
+    sql: `${byNumber} ${sql}`,
+    params: [...repeatFor(byNumber, number), ...params],
+  };
 }
 
 const OWNERS_OF_MATCHING_SITES =

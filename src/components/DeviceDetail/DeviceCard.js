@@ -1,0 +1,89 @@
+import {useNavigation} from '@react-navigation/native';
+import Button from 'common/Button/Button';
+import {Fact, FactCard} from 'common/Card/Card';
+import {Share} from 'common/Layout/Layout';
+import {
+  describeDevice,
+  formatDevice,
+  getArchiveConcern,
+  getDefaults,
+  labels,
+} from 'domain/index';
+import {useOneAtATime} from 'hooks/useOneAtATime';
+import {useRead} from 'hooks/useRead';
+import {useToday} from 'hooks/useToday';
+import {useWrite} from 'hooks/useWrite';
+import strings from 'localization/strings';
+import {ROUTES} from 'navigation/routes';
+import {confirm} from 'services/prompts';
+import {setArchived} from 'services/records/devices';
+import {readTester} from 'services/records/tester';
+
+const words = strings.device;
+
+function DeviceLink({label, device}) {
+  const navigation = useNavigation();
+  return device ? (
+    <Fact label={label}>
+      <Button
+        kind="plain"
+        role="link"
+        label={formatDevice(device)}
+        onPress={() => navigation.push(ROUTES.device, {deviceId: device.id})}
+      />
+    </Fact>
+  ) : null;
+}
+
+function ArchiveButton({device}) {
+  const write = useWrite();
+  const concern = getArchiveConcern(device, useToday());
+  const archive = useOneAtATime(async () => {
+    if (!concern || (await confirm(words.confirmArchive[concern]))) {
+      await write(setArchived, device.id, true);
+    }
+  });
+  return (
+    <Button
+      kind="plain"
+      icon="archive-outline"
+      label={words.archive}
+      onPress={archive}
+    />
+  );
+}
+
+/** A device's specifications, with the ways to change it. */
+export default function DeviceCard({device}) {
+  const navigation = useNavigation();
+  const unit = useRead(readTester).data?.unit;
+  const {id: deviceId, siteId, intervalMonths} = device;
+  const openForm = mode => () =>
+    navigation.push(ROUTES.deviceForm, {siteId, deviceId, mode});
+  const isYearly = intervalMonths === getDefaults('device').intervalMonths;
+  return (
+    <FactCard
+      {...describeDevice(device, unit)}
+      aside={
+        <Button kind="plain" label={strings.edit} onPress={openForm('edit')} />
+      }>
+      {isYearly ? null : (
+        <Fact label={words.interval} value={words.months(intervalMonths)} />
+      )}
+      <Fact label={labels.deviceNotes} value={device.notes} />
+      <DeviceLink label={words.replaces} device={device.replaces} />
+      <DeviceLink label={words.replacedBy} device={device.replacedBy} />
+      {device.archived ? null : (
+        <Share>
+          <Button
+            kind="plain"
+            icon="swap-horizontal"
+            label={words.replace}
+            onPress={openForm('replace')}
+          />
+          <ArchiveButton device={device} />
+        </Share>
+      )}
+    </FactCard>
+  );
+}

@@ -1,0 +1,28 @@
+import {
+  ContactFields,
+  CustomerNameField,
+  newCustomer,
+} from 'common/CustomerFields/CustomerFields';
+import FormSheet from 'common/Form/FormSheet';
+import {Small} from 'common/Text/Text';
+import {customerFormSchema, guessFromSearch} from 'domain/index';
+import strings from 'localization/strings';
+import {moveSiteToNew} from 'services/records/sites';
+
+const words = strings.site;
+
+export default function NewOwnerSheet({siteId, search, onPickLike, ...props}) {
+  return (
+    <FormSheet
+      {...props}
+      title={words.addOwner}
+      action={words.addAndMove}
+      schema={customerFormSchema}
+      values={newCustomer(guessFromSearch(search).customer)}
+      save={(db, customer) => moveSiteToNew(db, siteId, customer)}>
+      <Small>{words.moveNote}</Small>
+      <CustomerNameField onPickLike={onPickLike} />
+      <ContactFields />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,172 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {listCustomers} from 'services/records/customers';
+import {listDevices, setArchived} from 'services/records/devices';
+import {saveRecord} from 'services/records/edits';
+import {readTopMatches} from 'services/records/matches';
+import {readRecords} from 'services/records/reads';
+import {reportSearch} from 'services/records/search';
+import {openPhoneDatabase, storeWorld} from '../support/phone.js';
+import {aDraft, aReport, aSite} from '../support/samples.js';
+
+const REPORT_ID = '1a2b3c4d-0000-4000-8000-000000000001';
+
+async function setUp() {
+  const db = await openPhoneDatabase();
+  const hospital = await storeWorld(db, {
+    customer: {
+      name: 'St. Mary’s Hospital & Clinic',
+      contactName: "Zoë O'Brien",
+      phone: '555-010-2200 / Dana, (555) 010 7731',
+      email: 'plant@marys.example',
+      otherEmails: ['ap@billing.example'],
+    },
+    site: {
+      label: 'East wing',
+      region: 'MA',
+      accountNo: '88-40412',
+      contactName: 'Ruiz',
+      contactPhone: '0412 345 678',
+    },
+    device: {
+      type: 'RPDA',
+      serial: 'H-20 179',
+      meterNo: 'M77',
+      make: 'Zurn Wilkins',
+      model: '975-XL2',
+      locationDesc: 'Boiler room',
+      authorityRef: 'BF/9001',
+      bypass: {serial: 'BP 310'},
+    },
+  });
+  const dairy = await storeWorld(db, {
+    customer: {name: '100% Dairy'},
+    site: {address: '80 Ridge Ln'},
+    device: {serial: 'X9'},
+  });
+  await saveRecord(db, 'report', aReport(hospital, {id: REPORT_ID}));
+  await saveRecord(db, 'report', aReport(dairy, {testDate: '2026-03-04'}));
+  return {db, hospital, dairy};
+}
+
+/** The serials that a search finds. Customers and reports have to agree with them. */
+async function find(db, search) {
+  const devices = await listDevices(db, {search, page: 0});
+  const customers = await listCustomers(db, {search, page: 0});
+  const {sql, params} = reportSearch(search);
+  const reports = await readRecords(db, 'report', sql, params);
+  const sorted = (rows, pick) => rows.map(pick).sort();
+  assert.deepEqual(
+    [sorted(customers, it => it.id), sorted(reports, it => it.deviceId)],
+    [sorted(devices, it => it.customer.id), sorted(devices, it => it.id)],
+    search,
+  );
+  return sorted(devices, it => it.serial);
+}
+
+const FINDS_THE_HOSPITAL = {
+  'a name, whatever its case, accents and punctuation': [
+    'obrien',
+    'o’brien',
+    'O Brien',
+    'ZOE',
+    'st marys',
+    'hospital and clinic',
+  ],
+  'a serial, meter or reference number, however it is spaced': [
+    'H20179',
+    'h-20179',
+    '20 179',
+    'm77',
+    'bf9001',
+    'bp310',
+    '8840412',
+  ],
+  'a caller’s number, with or without its country code': [
+    '5550102200',
+    '+1 (555) 010-2200',
+    '\u202a+1 555‑010‑7731\u202c',
+    '010-7731',
+    '+61 412 345 678',
+  ],
+  'any of its email addresses': ['plant@marys.example', 'ap@billing'],
+  'its location, make and model': [
+    'hospital boiler',
+    'wilkins 975xl2',
+    'boiler east ruiz',
+  ],
+  'a report’s number, its start or its second half': [
+    '20261102-1A2B3C4D',
+    '20261102-1',
+    '20261102',
+    '1a2b3c4d',
+    'hospital 20261102',
+  ],
+};
+
+for (const [what, searches] of Object.entries(FINDS_THE_HOSPITAL)) {
+  test(`a record is found by ${what}`, async () => {
+    const {db} = await setUp();
+    for (const search of searches) {
+      assert.deepEqual(await find(db, search), ['H-20 179'], search);
+    }
+  });
+}
+
+test('every word has to match, within one value, and SQL’s wildcards are only punctuation', async () => {
+  const {db} = await setUp();
+  for (const search of [
+    'dairy boiler',
+    'dairy 1a2b3c4d',
+    'm77bf',
+    'd_iry',
+    'd%y',
+    "x' OR 1=1 --",
+  ]) {
+    assert.deepEqual(await find(db, search), [], search);
+  }
+  assert.deepEqual(await find(db, '100%'), ['X9']);
+  assert.deepEqual(await find(db, 'eastport'), ['H-20 179', 'X9']);
+  assert.deepEqual(await find(db, ' - '), ['H-20 179', 'X9']);
+  assert.equal((await find(db, '20261102 '.repeat(22))).length, 1);
+});
+
+test('an archived device is found only among the archived', async () => {
+  const {db, dairy} = await setUp();
+  await setArchived(db, dairy.device.id, true);
+  const count = async archived =>
+    (await listDevices(db, {search: 'x9', archived, page: 0})).length;
+  assert.deepEqual([await count(false), await count(true)], [0, 1]);
+});
+
+test('a customer’s row has the site that was searched for', async () => {
+  const {db, dairy} = await setUp();
+  const customerId = dairy.customer.id;
+  await saveRecord(db, 'site', aSite({customerId, address: '9 Quarry Rd'}));
+  const row = async search => {
+    const [{site, siteCount}] = await listCustomers(db, {search, page: 0});
+    return [site.address, siteCount];
+  };
+  assert.deepEqual(await row(''), ['80 Ridge Ln', 2]);
+  assert.deepEqual(await row('dairy quarry'), ['9 Quarry Rd', 2]);
+});
+
+test('the top matches are completed reports by number, and customers by their own or their sites’ text', async () => {
+  const {db, hospital} = await setUp();
+  const id = '1a2b3c4d-0000-4000-8000-000000000002';
+  await saveRecord(db, 'report', aDraft(hospital, {id}));
+  const count = async search => {
+    const {reports, customers, moreCustomers} = await readTopMatches(
+      db,
+      search,
+    );
+    return [reports.length, customers.length, moreCustomers];
+  };
+  assert.deepEqual(await count('1A2B3C4D'), [1, 0, false]);
+  assert.deepEqual(await count('dairy 1A2B3C4D'), [0, 0, false]);
+  assert.deepEqual(await count('marys dock'), [0, 1, false]);
+  assert.deepEqual(await count('h20179'), [0, 0, false]);
+  await storeWorld(db);
+  await storeWorld(db);
+  assert.deepEqual(await count('eastport'), [0, 3, true]);
+});
