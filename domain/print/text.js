@@ -1,25 +1,42 @@
 import {joinParts} from '../naming.js';
 import {labels, printed, terms} from '../wording/index.js';
 
-const block = (title, lines) => [title.toUpperCase(), ...lines].join('\n');
+const block = (title, lines) =>
+  joinParts([title.toUpperCase(), ...lines], '\n');
 
 const reading = ({label, value, limit, mark, verdict}) =>
-  `${label}: ${joinParts([value, `${printed.columns.limit.toLowerCase()} ${limit}`, mark, terms.results[verdict]])}`;
+  `${label}: ${joinParts([
+    value,
+    limit && `${printed.readingColumns.limit.toLowerCase()} ${limit}`,
+    mark,
+    terms.results[verdict],
+  ])}`;
+
+const readings = ({title, rows, note, warnings}) =>
+  block(title, [...rows.map(reading), note, ...warnings]);
+
+const facts = ({title, rows}) =>
+  block(
+    title,
+    rows.map(row => `${row.label}: ${row.value}`),
+  );
 
 /** `describeReport`'s result as plain text, for mail readers that show no HTML. */
 export const reportText = ({
+  letterhead,
   title,
   number,
   result,
   overridden,
-  replaced,
+  notices,
   warnings,
   tables,
   sections,
-  statement,
+  certification,
 }) =>
   joinParts(
     [
+      joinParts([letterhead.name, letterhead.contact], '\n'),
       block(title, [
         `${printed.number}: ${number}`,
         joinParts(
@@ -30,16 +47,12 @@ export const reportText = ({
           '. ',
         ),
       ]),
-      replaced,
+      ...notices,
       warnings.length > 0 && block(printed.warnings, warnings),
-      ...tables.map(table => block(table.title, table.rows.map(reading))),
-      ...sections.map(section =>
-        block(
-          section.title,
-          section.rows.map(row => `${row.label}: ${row.value}`),
-        ),
-      ),
-      statement,
+      ...tables.map(readings),
+      ...Object.values(sections).map(facts),
+      certification?.statement,
+      certification?.signed,
     ],
     '\n\n',
   );

@@ -1,6 +1,11 @@
 import * as z from 'zod';
+import {SIGNATURE_LENGTH, SIGNATURE_PATH} from '../print/signature.js';
 import {id} from './fields.js';
 
-export const signatureSchema = z.object({id, path: z.string().max(20_000)});
+/** Never changes: to sign differently is to add another, so old reports keep theirs. */
+export const signatureSchema = z.object({
+  id,
+  path: z.string().max(SIGNATURE_LENGTH, {abort: true}).regex(SIGNATURE_PATH),
+});
 
 export const signatureType = {schema: signatureSchema};

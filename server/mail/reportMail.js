@@ -1,32 +1,77 @@
+import {setImmediate as yieldToRequests} from 'node:timers/promises';
+import groupBy from 'lodash/groupBy.js';
+import keyBy from 'lodash/keyBy.js';
+import mapValues from 'lodash/mapValues.js';
 import {
+  buildHistory,
   describeReport,
-  printed,
+  formatMailSubject,
+  joinParts,
+  listFileNames,
   reportHtml,
   reportText,
+  summaryHtml,
+  summaryText,
 } from '../../domain/index.js';
-import {mails} from '../wording.js';
 
-/** The report in the body, as HTML and as text, under the tester's message. */
-export async function reportMail(store, {reportId, message}) {
-  const [report] = await store.readRecords('report', [reportId]);
-  const siblings = await store.readRecords(
-    'report',
-    [report.deviceId],
-    'parentId',
+async function readDescriptions(store, reportIds) {
+  const byId = keyBy(await store.readRecords('report', reportIds), 'id');
+  const reports = reportIds.map(id => byId[id]);
+  const readByDevice = async type =>
+    groupBy(
+      await store.readRecords(
+        type,
+        reports.map(it => it.deviceId),
+        'parentId',
+      ),
+      'deviceId',
+    );
+  const withdrawals = await readByDevice('withdrawal');
+  const histories = mapValues(await readByDevice('report'), (all, deviceId) =>
+    buildHistory(all, withdrawals[deviceId]),
   );
-  const replacedBy = siblings.find(
-    it => it.status === 'complete' && it.replacesId === reportId,
+  const signatureIds = reports.map(it => it.signatureId).filter(Boolean);
+  const signatures = keyBy(
+    await store.readRecords('signature', signatureIds),
+    'id',
   );
-  const description = describeReport(report, {replacedBy});
+  return reports.map(report =>
+    describeReport(report, {
+      history: histories[report.deviceId],
+      signature: signatures[report.signatureId],
+    }),
+  );
+}
+
+async function makeAttachments(descriptions) {
+  const {reportPdf} = await import('../../domain/print/pdf/index.js');
+  const attachments = [];
+  for (const [i, filename] of listFileNames(descriptions).entries()) {
+    const content = Buffer.from(await reportPdf(descriptions[i]));
+    attachments.push({filename, content, contentType: 'application/pdf'});
+    await yieldToRequests();
+  }
+  return attachments;
+}
+
+/**
+ * One mail with each completed report attached as a PDF, in the order given.
+ * Under the tester's message, its body is the report itself, or a summary of several.
+ */
+export async function reportMail(
+  store,
+  {reportId, reportIds = [reportId], message},
+) {
+  const descriptions = await readDescriptions(store, reportIds);
+  const [first] = descriptions;
+  const [html, text] =
+    descriptions.length === 1
+      ? [reportHtml(first, message), reportText(first)]
+      : [summaryHtml(descriptions, message), summaryText(descriptions)];
   return {
-    subject: mails.reportSubject(description).replace(/\s+/g, ' '),
-    html: reportHtml(description, message),
-    text: [message, reportText(description)].filter(Boolean).join('\n\n'),
-    attachments: [
-      {
-        filename: printed.fileName(description.number),
-        content: reportHtml(description),
-      },
-    ],
+    subject: formatMailSubject(descriptions),
+    html,
+    text: joinParts([message, text], '\n\n'),
+    attachments: await makeAttachments(descriptions),
   };
 }

@@ -1,7 +1,7 @@
 import DateField from 'common/Field/DateField';
 import Bound from 'common/Form/Bound';
 import FormSheet from 'common/Form/FormSheet';
-import {labels, testerSchema} from 'domain/index';
+import {labels, printed, testerSchema} from 'domain/index';
 import strings from 'localization/strings';
 import {updateTester} from 'services/records/tester';
 
@@ -10,6 +10,8 @@ const schema = testerSchema.pick({
   licenceNo: true,
   licenceExpiry: true,
   company: true,
+  companyAddress: true,
+  companyPhone: true,
 });
 
 export default function TesterSheet({tester, ...props}) {
@@ -29,6 +31,8 @@ export default function TesterSheet({tester, ...props}) {
         optional
       />
       <Bound name="company" label={labels.company} />
+      <Bound name="companyAddress" label={printed.companyAddress} kind="note" />
+      <Bound name="companyPhone" label={printed.companyPhone} kind="phone" />
     </FormSheet>
   );
 }

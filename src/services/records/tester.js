@@ -1,4 +1,5 @@
 import {testerSchema} from 'domain/index';
+import {newId} from 'services/ids';
 import {edit} from './edits';
 import {readRecord} from './reads';
 
@@ -12,4 +13,19 @@ export const updateTester = (db, values, base) =>
     const tester = await readTester(db);
     const before = {...tester, ...base};
     return [{type: 'tester', record: {...before, ...values}, base: before}];
+  });
+
+/** The signature that new reports get, or null. */
+export const readSignature = async db =>
+  readRecord(db, 'signature', (await readTester(db)).signatureId);
+
+/** Adds a signature for new reports. The one before stays, for the reports that name it. */
+export const saveSignature = (db, path) =>
+  edit(db, async () => {
+    const tester = await readTester(db);
+    const id = newId();
+    return [
+      {type: 'signature', record: {id, path}},
+      {type: 'tester', record: {...tester, signatureId: id}, base: tester},
+    ];
   });

@@ -1,0 +1,111 @@
+import {fromBase64} from '@exodus/bytes/base64.js';
+import {PDFDocument} from 'pdfkit';
+import {toBytes} from 'pdfkit/output';
+import {PRINT_COLORS} from '../colors.js';
+import {formatMailSubject} from '../names.js';
+import {getSignatureBounds, SIGNATURE_STROKE} from '../signature.js';
+import {tidyText, toDrawableText} from './characters.js';
+import fontData from './fontData.js';
+import {layOutPages, PRINT_AREA} from './pages.js';
+
+const FONTS = {
+  regular: fromBase64(fontData.regular),
+  bold: fromBase64(fontData.bold),
+};
+
+/** Each character's width at a size of 1, by font, as far as it has been needed. */
+const widths = {regular: new Map(), bold: new Map()};
+
+/** Letter's. On the taller A4, the room that is over stays at the bottom. */
+const TOP_MARGIN = 31;
+
+/** A small signature is not blown up past this. */
+const SIGNATURE_SCALE = 0.3;
+
+function measureText(doc, text, {font, size}) {
+  let width = 0;
+  for (const character of text) {
+    if (!widths[font].has(character)) {
+      const drawn = toDrawableText(tidyText(character));
+      widths[font].set(character, doc.font(font, 1).widthOfString(drawn));
+    }
+    width += widths[font].get(character);
+  }
+  return width * size;
+}
+
+function drawText(doc, {text, x, y, style, color}) {
+  const drawn = toDrawableText(text);
+  // Copying and searching find the true characters behind their marks.
+  if (drawn !== text) {
+    doc.markContent('Span', {actual: text});
+  }
+  doc
+    .font(style.font, style.size)
+    .fillColor(color)
+    .text(drawn, x, y, {lineBreak: false, baseline: 'middle'});
+  if (drawn !== text) {
+    doc.endMarkedContent();
+  }
+}
+
+function drawSignature(doc, {signature, x, y, width, height}) {
+  const ink = getSignatureBounds(signature);
+  const scale = Math.min(
+    width / ink.width,
+    height / ink.height,
+    SIGNATURE_SCALE,
+  );
+  doc
+    .save()
+    .translate(x, y + height - ink.height * scale)
+    .scale(scale)
+    .translate(-ink.x, -ink.y)
+    .path(signature)
+    .lineWidth(SIGNATURE_STROKE)
+    .lineCap('round')
+    .lineJoin('round')
+    .stroke(PRINT_COLORS.ink)
+    .restore();
+}
+
+function drawMark(doc, mark) {
+  const {x, y, width, height} = mark;
+  if (mark.text) {
+    drawText(doc, mark);
+  } else if (mark.fill) {
+    doc.rect(x, y, width, height).fill(mark.fill);
+  } else if (mark.frame) {
+    doc.lineWidth(mark.thickness).roundedRect(x, y, width, height, 3);
+    doc.stroke(mark.frame);
+  } else if (mark.signature) {
+    drawSignature(doc, mark);
+  }
+}
+
+/** Resolves with the bytes of a PDF, from `describeReport`'s result for a completed report. */
+export function reportPdf(description) {
+  const doc = new PDFDocument({
+    size: description.paper,
+    autoFirstPage: false,
+    font: null,
+    pdfVersion: '1.5',
+    lang: 'en',
+    info: {Title: formatMailSubject([description])},
+  });
+  const bytes = toBytes(doc);
+  for (const [name, font] of Object.entries(FONTS)) {
+    doc.registerFont(name, font);
+  }
+  const {scale, pages} = layOutPages(description, (text, style) =>
+    measureText(doc, text, style),
+  );
+  for (const marks of pages) {
+    doc.addPage();
+    doc.translate((doc.page.width - PRINT_AREA.width) / 2, TOP_MARGIN);
+    doc.scale(scale);
+    marks.forEach(mark => drawMark(doc, mark));
+  }
+  doc.end();
+  return bytes;
+}

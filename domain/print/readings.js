@@ -1,0 +1,63 @@
+import {VALVES_BY_TYPE} from '../devices.js';
+import {joinParts} from '../naming.js';
+import {BLANK_READING} from '../report/drafts.js';
+import {formatPressure} from '../testing/pressure.js';
+import {printed, terms} from '../wording/index.js';
+
+/** A reading in words, or '' when there is none. */
+export function formatReading({value, didNotOpen}, unit) {
+  if (didNotOpen) {
+    return terms.marks.didNotOpen;
+  }
+  return value === null ? '' : formatPressure(value, unit);
+}
+
+const formatDifferential = (value, unit) =>
+  formatPressure(value, printed.differentialUnits[unit]);
+
+function describeValue({value, didNotOpen, closedTight}, kind, unit) {
+  if (didNotOpen) {
+    return terms.marks.didNotOpen;
+  }
+  if (value === null) {
+    return printed.notRecorded;
+  }
+  const pressure = formatDifferential(value, unit);
+  // A check valve that leaked did not hold.
+  return kind === 'holds' && closedTight === false
+    ? pressure
+    : printed.readingByKind[kind](pressure);
+}
+
+function describeValve({field, kind}, {readings, unit, limits, verdicts}) {
+  const reading = readings[field] ?? BLANK_READING;
+  const measured = field in limits;
+  return {
+    label: terms.fields[field],
+    value: measured ? describeValue(reading, kind, unit) : printed.markOnly,
+    limit: measured ? formatDifferential(limits[field], unit) : '',
+    mark: terms.seals[reading.closedTight] ?? '',
+    verdict: verdicts[field],
+  };
+}
+
+/**
+ * One test's readings as a table. Its `note` gives the rules and the gauge
+ * that the rows do not, and its `warnings` are those of a failed earlier test.
+ */
+export function describeReadings(test) {
+  const {title, note, warnings = [], deviceType, unit, options} = test;
+  return {
+    title,
+    rows: VALVES_BY_TYPE[deviceType].map(valve => describeValve(valve, test)),
+    note: joinParts(
+      [
+        options?.buffer &&
+          `${terms.options.buffer} ${formatDifferential(options.buffer, unit)}.`,
+        note,
+      ],
+      ' ',
+    ),
+    warnings,
+  };
+}

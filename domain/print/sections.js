@@ -1,0 +1,118 @@
+import {formatDay} from '../dates.js';
+import {formatSize, hasBypass, SHUT_OFFS} from '../devices.js';
+import {formatAddress, formatGauge, joinParts} from '../naming.js';
+import {labels, printed, terms} from '../wording/index.js';
+import {formatReading} from './readings.js';
+
+const dayText = day => day && formatDay(day);
+
+/** An address that was typed on several lines, on one. */
+const joinLines = (text = '') =>
+  joinParts(text.split('\n').map(line => line.trim().replace(/,$/, '')));
+
+/** For the rows that an authority looks for even when they are empty. */
+const orMissing = value => value || printed.notRecorded;
+
+const section = (title, rows) => ({
+  title,
+  rows: rows
+    .filter(([, value]) => value)
+    .map(([label, value]) => ({label, value})),
+});
+
+const describePlace = ({customer, site, authority}) =>
+  section(printed.customerAndSite, [
+    [labels.customer, customer.name],
+    [labels.contact, customer.contactName],
+    [labels.phone, customer.phone],
+    [printed.mailingAddress, joinLines(customer.address)],
+    [labels.site, site.label],
+    [printed.serviceAddress, orMissing(formatAddress(site))],
+    [labels.authority, orMissing(authority?.name)],
+    [labels.accountNo, site.accountNo],
+  ]);
+
+/** A device's specifications, as the report and the device's screen list them. */
+export function describeDevice(device, unit) {
+  const bypass = (hasBypass(device.type) && device.bypass) || {};
+  const size = ({sizeMm}) => sizeMm && formatSize(sizeMm, unit);
+  return section(labels.device, [
+    [labels.type, terms.deviceTypes[device.type]],
+    [labels.make, device.make],
+    [labels.model, device.model],
+    [labels.serial, device.serial],
+    [labels.size, size(device)],
+    [labels.replacedSerial, device.replacedSerial],
+    [labels.authorityRef, device.authorityRef],
+    [labels.meterNo, device.meterNo],
+    [labels.location, device.locationDesc],
+    [labels.protects, device.protects],
+    [labels.hazard, terms.hazards[device.hazard]],
+    [labels.installDate, dayText(device.installDate)],
+    [labels.bypassMake, bypass.make],
+    [labels.bypassModel, bypass.model],
+    [labels.bypassSerial, bypass.serial],
+    [labels.bypassSize, size(bypass)],
+  ]);
+}
+
+const describeTest = (report, {links, due}) =>
+  section(printed.test, [
+    [labels.testDate, orMissing(dayText(report.testDate))],
+    [printed.testTime, report.testTime],
+    due?.retestBy
+      ? [printed.retestBy, dayText(due.retestBy)]
+      : [printed.nextDue, dayText(due?.nextDue)],
+    [printed.installation, printed.installations[report.installation]],
+    [printed.properlyInstalled, printed.yesNo[report.properlyInstalled]],
+    [
+      labels.linePressure,
+      orMissing(formatReading(report.linePressure, report.unit)),
+    ],
+    ...SHUT_OFFS.map(name => [terms.shutOffs[name], terms.marks[report[name]]]),
+    [printed.bypassMeterReading, report.bypassMeterReading],
+    ...links,
+  ]);
+
+function describeRemarks(report, {earlierRepairs}) {
+  const {repairs, comments, result, overrideReason, frozen} = report;
+  const override = [
+    [labels.computedResult, terms.results[frozen.computedResult]],
+    [labels.overriddenTo, terms.results[result]],
+    [labels.overrideReason, overrideReason],
+  ];
+  return section(printed.remarks, [
+    ...earlierRepairs,
+    [labels.repairs, repairs || printed.none],
+    [printed.comments, comments],
+    ...(result === frozen.computedResult ? [] : override),
+  ]);
+}
+
+const describeTester = ({gaugeCertDate, frozen: {gauge, header}}) =>
+  section(printed.gaugeAndTester, [
+    [labels.gauge, orMissing(gauge && formatGauge(gauge))],
+    [labels.certDate, orMissing(dayText(gaugeCertDate))],
+    [labels.tester, orMissing(header.tester.name)],
+    [labels.company, header.tester.company],
+    [labels.licenceNo, orMissing(header.tester.licenceNo)],
+    [labels.licenceExpiry, dayText(header.tester.licenceExpiry)],
+  ]);
+
+/** A report's facts by section, each as `{title, rows: [{label, value}]}`. */
+export const describeSections = (report, context) => ({
+  test: describeTest(report, context),
+  remarks: describeRemarks(report, context),
+  place: describePlace(report.frozen.header),
+  device: describeDevice(report.frozen.header.device, report.unit),
+  tester: describeTester(report),
+});
+
+/** The head of the page: the company's name over its address and phone. */
+export const describeLetterhead = tester => ({
+  name: tester.company || tester.name,
+  contact: joinParts(
+    [joinLines(tester.companyAddress), tester.companyPhone],
+    ' · ',
+  ),
+});

@@ -1,0 +1,46 @@
+import {continueStroke, SIGNATURE_PAD, startStroke} from 'domain/index';
+import strings from 'localization/strings';
+import {useRef} from 'react';
+import {View} from 'react-native';
+import {Ink} from './Signature';
+import styles from './styles';
+
+const VIEW_BOX = `0 0 ${SIGNATURE_PAD.width} ${SIGNATURE_PAD.height}`;
+
+/** `onChange` gets a function from the path so far to the new one. */
+export default function SignaturePad({path, onChange}) {
+  const frame = useRef({left: 0, top: 0, scale: 1});
+
+  // By page position, because `locationX` jumps once a finger leaves the pad.
+  const draw = (stroke, {pageX, pageY}) => {
+    const {left, top, scale} = frame.current;
+    const position = {x: (pageX - left) * scale, y: (pageY - top) * scale};
+    onChange(drawn => stroke(drawn, position));
+  };
+
+  function start({nativeEvent: touch}) {
+    frame.current.left = touch.pageX - touch.locationX;
+    frame.current.top = touch.pageY - touch.locationY;
+    draw(startStroke, touch);
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={strings.signature.pad}
+      style={styles.pad}
+      onLayout={({nativeEvent: {layout}}) => {
+        frame.current.scale = SIGNATURE_PAD.width / layout.width;
+      }}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={start}
+      onResponderMove={({nativeEvent}) => draw(continueStroke, nativeEvent)}>
+      <View style={styles.overlay}>
+        <View style={styles.baseline} />
+        {path ? <Ink path={path} viewBox={VIEW_BOX} /> : null}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+/** Loads the PDF code, which is too slow to load at every start. */
+export async function loadPdf() {
+  // The font's tables are read with a TextDecoder, which Hermes may lack.
+  global.TextDecoder ??= require('@exodus/bytes/encoding-lite.js').TextDecoder;
+  return require('domain/print/pdf/index');
+}
