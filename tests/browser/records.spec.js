@@ -23,10 +23,9 @@ test('a bad entry is explained beside its field, and leaving asks first', async 
   await tester.sees('Add your first customer to begin');
 });
 
-test('New test leads from no customer to a device, with little typing', async ({
+test('a customer, a site and two devices are added with little typing', async ({
   tester,
 }) => {
-  await tester.tap('New test');
   await tester.tap('Add customer');
   await tester.fill({
     'Customer name': 'Harbor Laundry',
@@ -39,7 +38,7 @@ test('New test leads from no customer to a device, with little typing', async ({
   await tester.saveSheet({'Authority name': 'Eastport Water'});
   await expect(tester.button('Water authority: Eastport Water')).toBeVisible();
   await tester.tap('Save');
-  await tester.sees('14 Dock St, Eastport 02138');
+  await tester.sees('Eastport 02138', {exact: true});
 
   await tester.tap('Add device');
   await tester.choose('Device type', 'PVB');
@@ -72,7 +71,7 @@ test('a like name is pointed out, a site moves, and only then can its customer g
   await tester.tap('Customers');
   await tester.tap('Add customer');
   await tester.fill({'Customer name': 'HARBOR LAUNDRY Ltd'});
-  await tester.sees('a customer with a like name');
+  await tester.sees('a customer with a similar name');
   await tester.tap('Save');
   await tester.sees('No sites yet');
   await tester.tap('Back');
