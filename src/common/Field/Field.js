@@ -23,11 +23,12 @@ export function useAnchor(ref, input) {
     return () => shown.remove();
   }, [scrollTo, input]);
   useImperativeHandle(ref, () => {
-    const reveal = () => scrollTo(anchor.current);
+    // A form keeps this handle after the field has been folded away.
+    const reveal = () => anchor.current && scrollTo(anchor.current);
     return {
       reveal,
       focus() {
-        input?.current.focus();
+        input?.current?.focus();
         reveal();
       },
     };
