@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {formatReportTitle} from 'localization/reportTitle';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {newId} from 'services/ids';
@@ -8,9 +9,15 @@ import {useOneAtATime} from './useOneAtATime';
 import {readAhead} from './useRead';
 import {useWrite} from './useWrite';
 
+const words = strings.report.draftExists;
+
+const askAboutDraft = draft =>
+  ask({...words, body: words.body(formatReportTitle(draft))});
+
 /**
- * Gives a function that opens the test form for `{deviceId}`, with `retestOf`
- * or `corrects` where it applies. If the device has a draft, it offers that.
+ * Gives a function that opens the test form for `{deviceId}`, for a retest if
+ * the device has failed, or for a correction of the report that `corrects` names.
+ * If that work has a draft already, it offers the draft.
  */
 export function useStartTest({replace = false} = {}) {
   const navigation = useNavigation();
@@ -27,7 +34,7 @@ export function useStartTest({replace = false} = {}) {
   return useOneAtATime(start =>
     write(async db => {
       const draft = await findDraft(db, start);
-      const choice = draft ? await ask(strings.test.draftExists) : 'new';
+      const choice = draft ? await askAboutDraft(draft) : 'new';
       if (choice === 'new') {
         await open(db, {...start, reportId: newId()});
       } else if (choice === 'draft') {

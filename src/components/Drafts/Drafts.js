@@ -1,6 +1,6 @@
-import DeviceRow from 'common/DeviceRow/DeviceRow';
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
+import ReportRow from 'common/ReportRow/ReportRow';
 import Screen from 'common/Screen/Screen';
 import {usePages} from 'hooks/useRead';
 import strings from 'localization/strings';
@@ -9,15 +9,12 @@ import {listDrafts} from 'services/records/reports';
 
 export default function Drafts({navigation}) {
   const drafts = usePages(listDrafts);
+  const open = ({id: reportId, deviceId}) =>
+    navigation.navigate(ROUTES.testForm, {reportId, deviceId});
   // During a first sync, a draft can arrive before its device does.
-  const row = ({id: reportId, deviceId, device}) =>
-    device ? (
-      <DeviceRow
-        device={device}
-        onPress={() =>
-          navigation.navigate(ROUTES.testForm, {reportId, deviceId})
-        }
-      />
+  const row = draft =>
+    draft.device ? (
+      <ReportRow report={draft} onPress={() => open(draft)} />
     ) : null;
   return (
     <Screen title={strings.home.tiles.drafts}>

@@ -5,17 +5,63 @@ export default {
     lockedTitle: 'Completed and locked',
     lockedText: 'To change it, make a correction. Both reports are kept.',
     lockedPill: 'Locked',
-    noDate: 'No test date',
-    replaced: 'Replaced',
-    retestPill: 'Retest',
-    overridePill: 'Override',
+    kinds: {test: 'Test', retest: 'Retest', correction: 'Correction'},
+    states: {replaced: 'Replaced', withdrawn: 'Withdrawn'},
+    draftResults: {
+      pass: 'Would pass',
+      fail: 'Would fail',
+      incomplete: 'Incomplete',
+    },
+    noDate: 'No date yet',
+    outdated: 'Earlier test changed',
+    imported: 'From your imported list',
     openReplacement: 'Open the correction',
+    updateRetest: 'Update this retest',
     correct: 'Correct this report',
     retest: 'Repair and retest',
-    nextDevice: 'Next device at this site',
+    nextDevice: 'Next device',
+    nextAtSite: 'Next at this site',
+    siteDone: 'No other device is waiting at this site',
+    progress: (done, total) => `${done} of ${total} done`,
     openDevice: 'Open device',
     certification: 'Certification',
     home: 'Home',
     saveFile: 'Save a copy to print',
+    withdrawal: {
+      open: 'Withdraw this report',
+      title: 'Withdraw this report?',
+      text: 'Use this for a test on the wrong device. The report and its corrections are kept, marked Withdrawn, and no longer set the device’s result or due date. This cannot be undone.',
+      reason: 'Reason',
+      reasonHint: 'It is printed on the report',
+      action: 'Withdraw',
+      resend: 'If you have sent or filed it, tell those who have it.',
+    },
+    draftExists: {
+      title: 'This device has a draft',
+      choices: [
+        {label: 'Continue draft', value: 'draft'},
+        {label: 'Start a new one', value: 'new'},
+      ],
+      body: draft => `${draft}. Go on with it, or leave it and start afresh.`,
+    },
+    form: {
+      corrects: number => `Corrects report ${number}`,
+      retestOf: number => `Retest of report ${number}`,
+      notRetest: 'Record it as a separate test',
+      correctedMeanwhile: number =>
+        `Report ${number} has corrected this test since you began. This draft does not have its changes, and will replace it.`,
+      withdrawnMeanwhile:
+        'This test has been withdrawn, so its correction will count for nothing.',
+      failureWithdrawn:
+        'The failed test has been withdrawn, so this is no longer a retest.',
+      failureCorrected: number =>
+        `The failed test has been corrected. This takes its readings from report ${number}.`,
+    },
+    overtaken: {
+      title: device => `${device} was corrected on two phones`,
+      text: (standing, replaced) =>
+        `Report ${standing} was completed last, so it stands. Report ${replaced} is replaced.`,
+      open: 'Check the report',
+    },
   },
 };

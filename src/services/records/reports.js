@@ -1,93 +1,132 @@
-import {describeReport, previewReport} from 'domain/index';
+import {
+  dayOf,
+  describeReport,
+  getReportState,
+  previewReport,
+} from 'domain/index';
+import last from 'lodash/last';
 import {pageClause} from 'services/database/sql';
-import {readListed, readListedDevice} from './devices';
-import {bodyOf, readFirst, readRecord} from './reads';
-import {readCurrent, readLatestReport} from './testing';
+import {newId} from 'services/ids';
+import {readListedDevice} from './devices';
+import {saveRecord} from './edits';
+import {readHistory} from './history';
+import {readRecord, readRecords} from './reads';
+import {toReportRows} from './reportRows';
+import {readNextDevice, readSiteProgress} from './siteRound';
+import {readCurrent} from './testing';
 
 /** Whether a correction stands in place of the report `r`. */
 export const REPLACED = `EXISTS (SELECT 1 FROM reports WHERE deviceId = r.deviceId
   AND replacesId = r.id AND +status = 'complete')`;
 
-/** A page of a device's reports: drafts, then the newest test first. */
-export async function listHistory(db, {deviceId, page}) {
-  const rows = await db.select(
-    `SELECT body, ${REPLACED} AS replaced
-    FROM reports r WHERE deviceId = ? AND deleted = 0
-    ORDER BY status DESC, testDate DESC, completedAt DESC, id ${pageClause(page)}`,
-    [deviceId],
-  );
-  return rows.map(row => ({...bodyOf(row), replaced: Boolean(row.replaced)}));
-}
-
-/** A page of drafts, the last edited first, each with its listed device. */
-export async function listDrafts(db, {page}) {
-  const chosen = `FROM reports WHERE status = 'draft' AND deleted = 0
-    ORDER BY updatedAt DESC, reports.id ${pageClause(page)}`;
-  const [rows, devices] = await Promise.all([
-    db.select(`SELECT body ${chosen}`),
-    readListed(db, `SELECT deviceId AS id ${chosen}`, []),
+/** A device's reports as rows: drafts, then the newest test first, each above what it replaced. */
+export async function listHistory(db, {deviceId}) {
+  const [drafts, {tests}] = await Promise.all([
+    readRecords(
+      db,
+      'report',
+      "AND deviceId = ? AND +status = 'draft' ORDER BY updatedAt DESC, id",
+      [deviceId],
+    ),
+    readHistory(db, deviceId),
   ]);
-  return rows.map(bodyOf).map(draft => ({
-    ...draft,
-    device: devices.find(device => device.id === draft.deviceId),
-  }));
+  const completed = tests.flatMap(test => test.versions).reverse();
+  return toReportRows(db, [...drafts, ...completed]);
 }
 
-/** The soonest due device at the site that has had no test since this one's day. */
-async function readNextDevice(db, {testDate, deviceId}) {
-  const [device] = await readListed(
+/** The same with the visits on which it could not be tested, each `{id, report}` or `{id, visit}`. */
+export async function listHistoryWithVisits(db, deviceId) {
+  const [reports, visits] = await Promise.all([
+    listHistory(db, {deviceId}),
+    readRecords(db, 'visit', 'AND deviceId = ? ORDER BY visitedOn, id', [
+      deviceId,
+    ]),
+  ]);
+  const entries = [];
+  const addVisitsAfter = day => {
+    while (last(visits)?.visitedOn > day) {
+      const visit = visits.pop();
+      entries.push({id: visit.id, visit});
+    }
+  };
+  for (const report of reports) {
+    if (['standing', 'withdrawn'].includes(report.state)) {
+      addVisitsAfter(report.testDate);
+    }
+    entries.push({id: report.id, report});
+  }
+  addVisitsAfter('');
+  return entries;
+}
+
+/** A page of drafts as rows, the last edited first. */
+export const listDrafts = async (db, {page}) =>
+  toReportRows(
     db,
-    `SELECT id FROM devices d WHERE siteId = (SELECT siteId FROM devices WHERE id = ?)
-    AND listed = 1 AND id != ? AND NOT EXISTS (
-      SELECT 1 FROM reports WHERE deviceId = d.id AND +status = 'complete' AND testDate >= ?)
-    ORDER BY dueKey, id LIMIT 1`,
-    [deviceId, deviceId, testDate],
+    await readRecords(
+      db,
+      'report',
+      `AND status = 'draft' ORDER BY updatedAt DESC, id ${pageClause(page)}`,
+    ),
   );
-  return device ?? null;
+
+/** Where the tester goes from a test that was completed today: on round its site. */
+async function readRound(db, {testDate}, device) {
+  const [progress, nextDevice] = await Promise.all([
+    readSiteProgress(db, device.siteId, testDate),
+    readNextDevice(db, device, testDate),
+  ]);
+  return {...progress, nextDevice};
 }
 
 /** Where a completed report stands among its device's others, and what comes next. */
-async function readSequel(db, report, today) {
-  const {id, deviceId} = report;
-  const [replacedBy, latest, device, nextDevice] = await Promise.all([
-    readFirst(
-      db,
-      'report',
-      "AND deviceId = ? AND replacesId = ? AND +status = 'complete'",
-      [deviceId, id],
-    ),
-    readLatestReport(db, deviceId),
-    readListedDevice(db, deviceId),
-    report.frozen.completedOn === today ? readNextDevice(db, report) : null,
+async function readFollowUp(db, report, {device, history}, today) {
+  const state = getReportState(history, report.id);
+  const isFresh =
+    state === 'standing' &&
+    !report.replacesId &&
+    report.frozen.completedOn === today;
+  const isLatest = history.latest?.id === report.id && !device.archived;
+  const [signature, listedDevice, round] = await Promise.all([
+    readRecord(db, 'signature', report.signatureId),
+    isLatest ? readListedDevice(db, device.id) : null,
+    isFresh ? readRound(db, report, device) : null,
   ]);
-  const isLatest = latest?.id === id;
   return {
-    description: describeReport(report, {replacedBy}),
-    replacedById: replacedBy?.id ?? null,
-    isLatest,
-    nextDue: isLatest && device && !device.archived ? device.nextDue : null,
-    nextDevice,
+    description: describeReport(report, {history, signature}),
+    state,
+    listedDevice,
+    round,
   };
 }
 
-/** All that the Report view shows and offers, or null. */
+/**
+ * All that the Report view shows and offers, or null. `listedDevice` is there
+ * while the report gives a device in service its result, and `round` on the day
+ * that a test is completed.
+ */
 export async function readReportView(db, id, today) {
   const report = await readRecord(db, 'report', id);
-  if (!report) {
-    return null;
-  }
-  const [current, sequel] = await Promise.all([
-    readCurrent(db, report.deviceId),
-    report.status === 'complete' && readSequel(db, report, today),
-  ]);
+  const current = report && (await readCurrent(db, report.deviceId));
   if (!current) {
     return null;
   }
-  return sequel
-    ? {report, current, ...sequel}
-    : {
-        report,
-        current,
-        description: describeReport(previewReport(report, current, today)),
-      };
+  if (report.status === 'complete') {
+    return {report, current, ...(await readFollowUp(db, report, current, today))};
+  }
+  const preview = previewReport(report, current, today);
+  const description = describeReport(preview, {history: current.history});
+  return {report, current, description, state: 'draft'};
 }
+
+/** A withdrawal of the report's test, which still needs its reason. */
+export const newWithdrawal = ({id: reportId, deviceId}) => ({
+  id: newId(),
+  deviceId,
+  reportId,
+  reason: '',
+  withdrawnOn: dayOf(new Date()),
+});
+
+export const saveWithdrawal = (db, withdrawal) =>
+  saveRecord(db, 'withdrawal', withdrawal);

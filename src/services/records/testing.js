@@ -15,9 +15,6 @@ import {readRecord, readRecords} from './reads';
 import {readTester} from './tester';
 import {readPlace} from './sites';
 
-export const readLatestReport = async (db, deviceId) =>
-  (await readHistory(db, deviceId)).latest;
-
 /** The part of `readCurrent` that is the same for every device. */
 export async function readTestSettings(db) {
   const [tester, gauges, passRules, passOptions] = await Promise.all([

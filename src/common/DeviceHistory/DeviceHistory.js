@@ -1,0 +1,43 @@
+import {useNavigation} from '@react-navigation/native';
+import VisitRow from 'common/CouldNotTest/VisitRow';
+import EmptyState from 'common/EmptyState/EmptyState';
+import List from 'common/List/List';
+import ReportRow from 'common/ReportRow/ReportRow';
+import {useRead} from 'hooks/useRead';
+import strings from 'localization/strings';
+import {ROUTES} from 'navigation/routes';
+import {listHistoryWithVisits} from 'services/records/reports';
+import ImportedTestRow from './ImportedTestRow';
+
+/** Under `header`: a device's drafts, tests and visits, newest first, and its imported test. */
+export default function DeviceHistory({device, header}) {
+  const navigation = useNavigation();
+  const {data, error, refetch} = useRead(listHistoryWithVisits, device.id);
+  const {importedTest} = device;
+  const entries =
+    data && importedTest ? [...data, {id: 'imported', importedTest}] : data;
+
+  function renderRow({report, visit, importedTest: imported}) {
+    if (!report) {
+      return visit ? <VisitRow visit={visit} /> : <ImportedTestRow {...imported} />;
+    }
+    return (
+      <ReportRow
+        atDevice
+        report={report}
+        onPress={() => navigation.push(ROUTES.report, {reportId: report.id})}
+      />
+    );
+  }
+
+  return (
+    <List
+      pages={{data: entries, error, refetch}}
+      header={header}
+      renderRow={renderRow}
+      empty={
+        <EmptyState icon="clipboard-text-outline" {...strings.device.noTests} />
+      }
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import ListRow from 'common/List/ListRow';
+import {formatAddress, formatDevice, joinParts} from 'domain/index';
+import {formatReportTitle} from 'localization/reportTitle';
+import ReportPills from './ReportPills';
+
+/**
+ * A report from `toReportRows`. `atDevice` leaves out the device and its place,
+ * where the screen gives them. `children` are further pills.
+ */
+export default function ReportRow({report, atDevice, children, ...props}) {
+  const {device} = report;
+  const title = formatReportTitle(report);
+  const text = atDevice
+    ? {title, lines: [report.frozen.number]}
+    : {
+        title: device.customer.name,
+        lines: [
+          formatAddress(device.site) || device.site.label,
+          joinParts([formatDevice(device), device.locationDesc], ' · '),
+          title,
+        ],
+      };
+  return (
+    <ListRow {...text} {...props}>
+      <ReportPills report={report} />
+      {children}
+    </ListRow>
+  );
+}
