@@ -1,11 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
-import Card from 'common/Card/Card';
 import {Share} from 'common/Layout/Layout';
 import {Small} from 'common/Text/Text';
-import {printed, reportHtml} from 'domain/index';
+import {formatDevice, joinParts} from 'domain/index';
 import {useRemoval} from 'hooks/useRemoval';
-import {useSaveFile} from 'hooks/useSaveFile';
 import {useStartTest} from 'hooks/useStartTest';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
@@ -35,74 +33,67 @@ export function DraftActions({report: {id: reportId, deviceId}}) {
   );
 }
 
-/** A completed report has no Edit. */
-export function LockedActions({report: {id, deviceId}, current}) {
-  const [sending, setSending] = useState(false);
+/** Starts another test of the report's device. */
+export function NewTestButton({device}) {
   const startTest = useStartTest({replace: true});
   return (
+    <Button
+      icon="plus"
+      label={strings.newTest}
+      onPress={() => startTest({deviceId: device.id})}
+    />
+  );
+}
+
+/** Starts the test of the site's next device or, when there is none, opens the picker. */
+function NextDeviceButton({device}) {
+  const navigation = useNavigation();
+  const startTest = useStartTest({replace: true});
+  function pickDevice() {
+    navigation.popToTop();
+    navigation.navigate(ROUTES.pickDevice);
+  }
+  return (
+    <Button
+      kind="filled"
+      icon="arrow-right"
+      label={words.nextDevice}
+      onPress={device ? () => startTest({deviceId: device.id}) : pickDevice}
+    />
+  );
+}
+
+/** A completed report has no Edit. On the day of the test, its main action leads on. */
+export function LockedActions({report, current, round}) {
+  const [sending, setSending] = useState(false);
+  const next = round?.nextDevice;
+  return (
     <>
+      {next ? (
+        <Small numberOfLines={2}>
+          {words.next(joinParts([next.locationDesc, formatDevice(next)], ' · '))}
+        </Small>
+      ) : null}
       <Share>
-        {!current.device.archived && (
-          <Button
-            icon="plus"
-            label={strings.newTest}
-            onPress={() => startTest({deviceId})}
-          />
+        {!round && !current.device.archived && (
+          <NewTestButton device={current.device} />
         )}
         <Button
-          kind="filled"
+          kind={round ? 'outlined' : 'filled'}
           icon="email-outline"
           label={strings.email.action}
           onPress={() => setSending(true)}
         />
+        {round ? <NextDeviceButton device={next} /> : null}
       </Share>
       {sending ? (
         <SendSheet
-          reportId={id}
+          reportId={report.id}
           customer={current.customer}
           authority={current.authority}
           onClose={() => setSending(false)}
         />
       ) : null}
     </>
-  );
-}
-
-export function LockedCard({
-  report: {id, deviceId},
-  description,
-  replacedById,
-}) {
-  const [save, busy] = useSaveFile();
-  const saveCopy = () =>
-    save(printed.fileName(description.number), 'text/html', () =>
-      reportHtml(description),
-    );
-  const navigation = useNavigation();
-  const startTest = useStartTest({replace: true});
-  return (
-    <Card title={words.lockedTitle}>
-      {replacedById ? null : (
-        <>
-          <Small>{words.lockedText}</Small>
-          <Button
-            icon="file-replace-outline"
-            label={words.correct}
-            onPress={() => startTest({deviceId, corrects: id})}
-          />
-        </>
-      )}
-      <Button
-        icon="printer-outline"
-        label={words.saveFile}
-        disabled={busy}
-        onPress={saveCopy}
-      />
-      <Button
-        icon="pipe-valve"
-        label={words.openDevice}
-        onPress={() => navigation.push(ROUTES.device, {deviceId})}
-      />
-    </Card>
   );
 }

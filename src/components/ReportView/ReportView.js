@@ -10,9 +10,12 @@ import {useRead} from 'hooks/useRead';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {readReportView} from 'services/records/reports';
+import HistoryBanners from './HistoryBanners';
+import LockedCard from './LockedCard';
+import MovedBanner from './MovedBanner';
 import NextSteps from './NextSteps';
 import ReadingsCard from './ReadingsCard';
-import {DraftActions, LockedActions, LockedCard} from './ReportActions';
+import {DraftActions, LockedActions} from './ReportActions';
 import ResultBanner from './ResultBanner';
 import SendsCard from './SendsCard';
 
@@ -44,11 +47,13 @@ export default function ReportView({navigation, route}) {
         )
       }>
       <Scroller>
+        <MovedBanner reportId={route.params.reportId} />
         <ResultBanner {...view.data} />
+        <HistoryBanners {...view.data} />
         {description.warnings.map(text => (
           <Notice key={text} tone="caution" text={text} />
         ))}
-        {isDraft ? null : <NextSteps {...view.data} />}
+        <NextSteps {...view.data} />
         <SendsCard reportId={report.id} />
         {description.tables.map(table => (
           <ReadingsCard key={table.title} {...table} />

@@ -5,18 +5,20 @@ import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
 import {isReady, UnreadyScreen} from 'common/Screen/Unready';
-import {Heading} from 'common/Text/Text';
 import {formatAddress, formatSite, labels} from 'domain/index';
 import {usePages, useRead} from 'hooks/useRead';
+import {useStartTest} from 'hooks/useStartTest';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-import {listSiteDevices} from 'services/records/devices';
+import {listDevicesByLocation} from 'services/records/siteRound';
 import {readPlace} from 'services/records/sites';
+import SiteProgress from './SiteProgress';
 
 export default function SiteDetail({navigation, route}) {
   const {siteId} = route.params;
   const place = useRead(readPlace, siteId);
-  const devices = usePages(listSiteDevices, {siteId});
+  const devices = usePages(listDevicesByLocation, {siteId});
+  const startTest = useStartTest();
   if (!isReady(place)) {
     return <UnreadyScreen title={labels.site} query={place} />;
   }
@@ -54,7 +56,7 @@ export default function SiteDetail({navigation, route}) {
           onPress={open(ROUTES.moveSite, {siteId})}
         />
       </Card>
-      <Heading>{strings.device.list}</Heading>
+      <SiteProgress siteId={siteId} />
     </>
   );
   return (
@@ -76,6 +78,7 @@ export default function SiteDetail({navigation, route}) {
             atSite
             device={device}
             onPress={open(ROUTES.device, {deviceId: device.id})}
+            onTest={() => startTest({deviceId: device.id})}
           />
         )}
         empty={<EmptyState icon="pipe-valve" {...strings.device.empty} />}

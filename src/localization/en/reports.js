@@ -20,8 +20,7 @@ export default {
     correct: 'Correct this report',
     retest: 'Repair and retest',
     nextDevice: 'Next device',
-    nextAtSite: 'Next at this site',
-    siteDone: 'No other device is waiting at this site',
+    next: device => `Next: ${device}`,
     progress: (done, total) => `${done} of ${total} done`,
     openDevice: 'Open device',
     certification: 'Certification',
@@ -34,6 +33,7 @@ export default {
       reason: 'Reason',
       reasonHint: 'It is printed on the report',
       action: 'Withdraw',
+      done: 'Report withdrawn',
       resend: 'If you have sent or filed it, tell those who have it.',
     },
     draftExists: {

@@ -1,0 +1,63 @@
+import {useNavigation} from '@react-navigation/native';
+import Button from 'common/Button/Button';
+import Card from 'common/Card/Card';
+import {Small} from 'common/Text/Text';
+import {printed, reportHtml} from 'domain/index';
+import {useSaveFile} from 'hooks/useSaveFile';
+import {useStartTest} from 'hooks/useStartTest';
+import strings from 'localization/strings';
+import {ROUTES} from 'navigation/routes';
+import {useState} from 'react';
+import {NewTestButton} from './ReportActions';
+import WithdrawSheet from './WithdrawSheet';
+
+const words = strings.report;
+
+/** What can still be done about a completed report. */
+export default function LockedCard({report, current, description, state, round}) {
+  const {id, deviceId} = report;
+  const navigation = useNavigation();
+  const startTest = useStartTest({replace: true});
+  const [withdrawing, setWithdrawing] = useState(false);
+  const [save, busy] = useSaveFile();
+  const saveCopy = () =>
+    save(printed.fileName(description.number), 'text/html', () =>
+      reportHtml(description),
+    );
+  return (
+    <Card title={words.lockedTitle}>
+      {state === 'standing' ? (
+        <>
+          <Small>{words.lockedText}</Small>
+          <Button
+            icon="file-replace-outline"
+            label={words.correct}
+            onPress={() => startTest({deviceId, corrects: id})}
+          />
+          <Button
+            icon="cancel"
+            label={words.withdrawal.open}
+            onPress={() => setWithdrawing(true)}
+          />
+        </>
+      ) : null}
+      {round && !current.device.archived ? (
+        <NewTestButton device={current.device} />
+      ) : null}
+      <Button
+        icon="printer-outline"
+        label={words.saveFile}
+        disabled={busy}
+        onPress={saveCopy}
+      />
+      <Button
+        icon="pipe-valve"
+        label={words.openDevice}
+        onPress={() => navigation.push(ROUTES.device, {deviceId})}
+      />
+      {withdrawing ? (
+        <WithdrawSheet report={report} onClose={() => setWithdrawing(false)} />
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,26 @@
+import Bound from 'common/Form/Bound';
+import FormSheet from 'common/Form/FormSheet';
+import {Body, Small} from 'common/Text/Text';
+import {withdrawalSchema} from 'domain/index';
+import strings from 'localization/strings';
+import {toast} from 'services/prompts';
+import {newWithdrawal, saveWithdrawal} from 'services/records/reports';
+
+const words = strings.report.withdrawal;
+
+export default function WithdrawSheet({report, onClose}) {
+  return (
+    <FormSheet
+      title={words.title}
+      action={words.action}
+      schema={withdrawalSchema}
+      values={newWithdrawal(report)}
+      save={saveWithdrawal}
+      onSaved={() => toast(words.done)}
+      onClose={onClose}>
+      <Body>{words.text}</Body>
+      <Bound name="reason" label={words.reason} hint={words.reasonHint} />
+      <Small>{words.resend}</Small>
+    </FormSheet>
+  );
+}
