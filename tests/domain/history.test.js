@@ -53,7 +53,10 @@ test('a retest follows its failed test, whatever its clock or a later redating s
 
 test('two corrections are of one test even before their report has arrived', () => {
   assertStanding(
-    [report('a', 10, {replacesId: 'absent'}), report('b', 11, {replacesId: 'absent'})],
+    [
+      report('a', 10, {replacesId: 'absent'}),
+      report('b', 11, {replacesId: 'absent'}),
+    ],
     ['b'],
   );
 });

@@ -281,7 +281,10 @@ test('each draft of a device has its own result, and only that of the same work 
 
   const unfinished = await begin({readings: {}});
   await saveDraft(db, unfinished);
-  const results = (await listDrafts(db, {page: 0})).map(it => [it.id, it.result]);
+  const results = (await listDrafts(db, {page: 0})).map(it => [
+    it.id,
+    it.result,
+  ]);
   assert.deepEqual(Object.fromEntries(results), {
     [correction.id]: 'fail',
     [unfinished.id]: 'incomplete',
@@ -305,6 +308,13 @@ test('visits stand among a device’s tests by their date', async () => {
   const entries = await listHistoryWithVisits(db, deviceId);
   assert.deepEqual(
     entries.map(({report, visit}) => report?.state ?? visit.visitedOn),
-    ['2026-10-15', 'standing', 'replaced', '2026-09-30', 'standing', '2026-06-30'],
+    [
+      '2026-10-15',
+      'standing',
+      'replaced',
+      '2026-09-30',
+      'standing',
+      '2026-06-30',
+    ],
   );
 });

@@ -166,7 +166,10 @@ async function checkDevice({db, deviceId}, tests) {
   assert.deepEqual(
     [lastResult, nextDue],
     latest
-      ? [getStanding(latest).result, plusMonths(getStanding(latest).testDate, 12)]
+      ? [
+          getStanding(latest).result,
+          plusMonths(getStanding(latest).testDate, 12),
+        ]
       : [null, null],
   );
   const standing = await db.select(

@@ -38,7 +38,13 @@ async function setUp(locations) {
 }
 
 test('a site’s devices go by location, with numbers in their order and archived ones last', async () => {
-  const {db, siteId} = await setUp(['Room 10', '', 'room 2', 'Éast pit', 'Room']);
+  const {db, siteId} = await setUp([
+    'Room 10',
+    '',
+    'room 2',
+    'Éast pit',
+    'Room',
+  ]);
   assert.deepEqual(
     map(await listDevicesByLocation(db, {siteId, page: 0}), 'locationDesc'),
     ['Éast pit', 'Room', 'room 2', 'Room 10', '', 'Attic'],

@@ -19,7 +19,11 @@ export default function DeviceHistory({device, header}) {
 
   function renderRow({report, visit, importedTest: imported}) {
     if (!report) {
-      return visit ? <VisitRow visit={visit} /> : <ImportedTestRow {...imported} />;
+      return visit ? (
+        <VisitRow visit={visit} />
+      ) : (
+        <ImportedTestRow {...imported} />
+      );
     }
     return (
       <ReportRow

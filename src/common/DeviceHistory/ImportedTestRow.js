@@ -14,7 +14,10 @@ export default function ImportedTestRow({testDate, result}) {
     <Card>
       <View>
         <Strong>
-          {joinParts([words.kinds.test, testDate && formatDay(testDate)], ' · ')}
+          {joinParts(
+            [words.kinds.test, testDate && formatDay(testDate)],
+            ' · ',
+          )}
         </Strong>
         <Small>{words.imported}</Small>
       </View>

@@ -9,7 +9,11 @@ const STATE_ICONS = {replaced: 'file-replace-outline', withdrawn: 'cancel'};
 /** Says that a report is replaced or withdrawn. */
 export function StatePill({state}) {
   return (
-    <Pill tone="caution" icon={STATE_ICONS[state]} label={words.states[state]} />
+    <Pill
+      tone="caution"
+      icon={STATE_ICONS[state]}
+      label={words.states[state]}
+    />
   );
 }
 

@@ -14,7 +14,13 @@ import WithdrawSheet from './WithdrawSheet';
 const words = strings.report;
 
 /** What can still be done about a completed report. */
-export default function LockedCard({report, current, description, state, round}) {
+export default function LockedCard({
+  report,
+  current,
+  description,
+  state,
+  round,
+}) {
   const {id, deviceId} = report;
   const navigation = useNavigation();
   const startTest = useStartTest({replace: true});

@@ -14,5 +14,7 @@ export default function MovedBanner({reportId}) {
       navigation.setParams({reportId: move.to});
     }
   });
-  return cause ? <Notice tone="caution" text={strings.sync.moved(cause)} /> : null;
+  return cause ? (
+    <Notice tone="caution" text={strings.sync.moved(cause)} />
+  ) : null;
 }

@@ -71,7 +71,9 @@ export function LockedActions({report, current, round}) {
     <>
       {next ? (
         <Small numberOfLines={2}>
-          {words.next(joinParts([next.locationDesc, formatDevice(next)], ' · '))}
+          {words.next(
+            joinParts([next.locationDesc, formatDevice(next)], ' · '),
+          )}
         </Small>
       ) : null}
       <Share>

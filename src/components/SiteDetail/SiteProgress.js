@@ -10,13 +10,16 @@ import styles from './styles';
 
 /** The heading of a site's devices and, once a round has begun, how far it has come. */
 export default function SiteProgress({siteId}) {
-  const {done, total} = useRead(readSiteProgress, siteId, useToday()).data ?? {};
+  const {done, total} =
+    useRead(readSiteProgress, siteId, useToday()).data ?? {};
   const hasBegun = total > 1 && done > 0;
   return (
     <View style={styles.progress}>
       <Wrap style={styles.spread}>
         <Heading>{strings.device.list}</Heading>
-        {hasBegun ? <Strong>{strings.report.progress(done, total)}</Strong> : null}
+        {hasBegun ? (
+          <Strong>{strings.report.progress(done, total)}</Strong>
+        ) : null}
       </Wrap>
       {hasBegun ? <Meter share={done / total} aria-hidden /> : null}
     </View>

@@ -30,7 +30,8 @@ const selectBanner = state => {
   return {
     corrects: basis.replacesNumber,
     retestOf: basis.before?.number,
-    isBeforeFailure: Boolean(draft.testDate) && draft.testDate < basis.before?.testDate,
+    isBeforeFailure:
+      Boolean(draft.testDate) && draft.testDate < basis.before?.testDate,
     correctionWarning: getCorrectionWarning(state),
     retestWarning: getRetestWarning(state),
   };
@@ -38,8 +39,13 @@ const selectBanner = state => {
 
 /** Names the report that the draft corrects or follows. */
 export default function HistoryBanner({edit}) {
-  const {corrects, retestOf, isBeforeFailure, correctionWarning, retestWarning} =
-    useFormPart(selectBanner);
+  const {
+    corrects,
+    retestOf,
+    isBeforeFailure,
+    correctionWarning,
+    retestWarning,
+  } = useFormPart(selectBanner);
   return (
     <>
       {retestOf ? (

@@ -45,8 +45,9 @@ export default {
       body: draft => `${draft}. Go on with it, or leave it and start afresh.`,
     },
     form: {
-      corrects: number => `Corrects report ${number}`,
-      retestOf: number => `Retest of report ${number}`,
+      corrects: number => `Replaces report ${number}. Both are kept.`,
+      retestOf: number =>
+        `After the failed test ${number}. Both sets of readings are printed.`,
       notRetest: 'Record it as a separate test',
       correctedMeanwhile: number =>
         `Report ${number} has corrected this test since you began. This draft does not have its changes, and will replace it.`,

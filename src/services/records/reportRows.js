@@ -45,8 +45,7 @@ export async function toReportRows(db, reports) {
       device,
       state,
       result:
-        report.result ??
-        (device && getDraftResult(report, device, settings)),
+        report.result ?? (device && getDraftResult(report, device, settings)),
       outdated:
         state === 'standing' && listOutdatedSources(history, report).length > 0,
     };

@@ -112,7 +112,11 @@ export async function readReportView(db, id, today) {
     return null;
   }
   if (report.status === 'complete') {
-    return {report, current, ...(await readFollowUp(db, report, current, today))};
+    return {
+      report,
+      current,
+      ...(await readFollowUp(db, report, current, today)),
+    };
   }
   const preview = previewReport(report, current, today);
   const description = describeReport(preview, {history: current.history});
