@@ -8,7 +8,7 @@ import uniq from 'lodash/uniq.js';
 /**
  * Places each item after the parent that it names, whatever a phone's clock
  * said: it takes its parent's key where that is the later one. Gives each
- * item's `{rootId, key, depth}` by id. A parent that is absent is a root.
+ * item's `{rootId, key, depth, ownKey}` by id. A parent that is absent is a root.
  */
 function placeAfterParents(items, getParentId, getKey) {
   const byId = new Map(items.map(item => [item.id, item]));
@@ -22,11 +22,12 @@ function placeAfterParents(items, getParentId, getKey) {
     }
     let above = places.get(id) ?? {rootId: id, key: '', depth: 0};
     for (const each of [...path].reverse()) {
-      const key = getKey(byId.get(each));
+      const ownKey = getKey(byId.get(each));
       above = {
         rootId: above.rootId ?? each,
-        key: key > above.key ? key : above.key,
+        key: ownKey > above.key ? ownKey : above.key,
         depth: above.depth + 1,
+        ownKey,
       };
       places.set(each, above);
     }
@@ -38,6 +39,7 @@ const sortByPlace = (items, places) =>
   sortBy(items, [
     item => places.get(item.id).key,
     item => places.get(item.id).depth,
+    item => places.get(item.id).ownKey,
     'id',
   ]);
 

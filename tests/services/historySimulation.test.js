@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import {asPlainTest, plusMonths, reportText} from 'domain/index';
 import last from 'lodash/last.js';
 import map from 'lodash/map.js';
-import maxBy from 'lodash/maxBy.js';
+import sortBy from 'lodash/sortBy.js';
 import {readDevice} from 'services/records/devices';
 import {saveRecord} from 'services/records/edits';
 import {listHistory} from 'services/records/reports';
@@ -152,16 +152,16 @@ async function checkPrints(phone, tests, seen) {
 
 async function checkDevice({db, deviceId}, tests) {
   const counted = tests.filter(it => !it.withdrawn);
+  const getTime = each =>
+    `${getStanding(each).testDate} ${each.versions[0].completedAt}`;
   // Where an offline phone redated a failure past its retest, the retest still follows.
-  function rank(each) {
-    const {testDate, retestOfId} = getStanding(each);
-    const own = `${testDate} ${each.versions[0].completedAt}`;
-    const failed = findTest(counted, retestOfId);
-    return failed && rank(failed) > own ? `${rank(failed)}+` : own;
+  function getRank(each) {
+    const failed = findTest(counted, getStanding(each).retestOfId);
+    return failed && getRank(failed) > getTime(each)
+      ? `${getRank(failed)}+`
+      : getTime(each);
   }
-  const ranks = counted.map(rank).sort();
-  const candidates = counted.filter(it => rank(it) === last(ranks));
-  const latest = maxBy(candidates, it => it.versions[0].id);
+  const latest = last(sortBy(counted, [getRank, getTime]));
   const {lastResult, nextDue} = await readDevice(db, deviceId);
   assert.deepEqual(
     [lastResult, nextDue],

@@ -2,8 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
 import {Small} from 'common/Text/Text';
-import {printed, reportHtml} from 'domain/index';
-import {useSaveFile} from 'hooks/useSaveFile';
 import {useStartTest} from 'hooks/useStartTest';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
@@ -14,22 +12,11 @@ import WithdrawSheet from './WithdrawSheet';
 const words = strings.report;
 
 /** What can still be done about a completed report. */
-export default function LockedCard({
-  report,
-  current,
-  description,
-  state,
-  round,
-}) {
+export default function LockedCard({report, current, state, round}) {
   const {id, deviceId} = report;
   const navigation = useNavigation();
   const startTest = useStartTest({replace: true});
   const [withdrawing, setWithdrawing] = useState(false);
-  const [save, busy] = useSaveFile();
-  const saveCopy = () =>
-    save(printed.fileName(description.number), 'text/html', () =>
-      reportHtml(description),
-    );
   return (
     <Card title={words.lockedTitle}>
       {state === 'standing' ? (
@@ -50,12 +37,6 @@ export default function LockedCard({
       {round && !current.device.archived ? (
         <NewTestButton device={current.device} />
       ) : null}
-      <Button
-        icon="printer-outline"
-        label={words.saveFile}
-        disabled={busy}
-        onPress={saveCopy}
-      />
       <Button
         icon="pipe-valve"
         label={words.openDevice}

@@ -1,5 +1,6 @@
 import Card from 'common/Card/Card';
 import {Wrap} from 'common/Layout/Layout';
+import Notice from 'common/Notice/Notice';
 import {ResultPill} from 'common/Pill/Pill';
 import {Body, Small, Title} from 'common/Text/Text';
 import {joinParts} from 'domain/index';
@@ -7,7 +8,7 @@ import strings from 'localization/strings';
 import {View} from 'react-native';
 import styles from './styles';
 
-export default function ReadingsCard({title, rows}) {
+export default function ReadingsCard({title, rows, note, warnings}) {
   return (
     <Card title={title}>
       {rows.map(({label, value, limit, mark, verdict}) => (
@@ -18,11 +19,15 @@ export default function ReadingsCard({title, rows}) {
           </Wrap>
           <Wrap style={styles.spread}>
             <Small>
-              {joinParts([strings.test.minimum(limit), mark], ' · ')}
+              {joinParts([limit && strings.test.minimum(limit), mark], ' · ')}
             </Small>
             <ResultPill result={verdict} />
           </Wrap>
         </View>
+      ))}
+      {note ? <Small>{note}</Small> : null}
+      {warnings.map(text => (
+        <Notice key={text} tone="caution" text={text} />
       ))}
     </Card>
   );

@@ -1,11 +1,12 @@
 import {IconButton} from 'common/Button/Button';
-import Card, {FactCard} from 'common/Card/Card';
+import {FactCard} from 'common/Card/Card';
 import Notice from 'common/Notice/Notice';
 import BelowTheFold from 'common/Screen/BelowTheFold';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
 import {isReady, UnreadyScreen} from 'common/Screen/Unready';
-import {Body} from 'common/Text/Text';
+import ShareButton from 'common/ShareButton/ShareButton';
+import CertificationCard from 'common/Signature/CertificationCard';
 import {useRead} from 'hooks/useRead';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
@@ -33,11 +34,14 @@ export default function ReportView({navigation, route}) {
       title={words.title}
       subtitle={description.number}
       actions={
-        <IconButton
-          icon="home-outline"
-          label={words.home}
-          onPress={navigation.popToTop}
-        />
+        <>
+          {isDraft ? null : <ShareButton reportId={report.id} />}
+          <IconButton
+            icon="home-outline"
+            label={words.home}
+            onPress={navigation.popToTop}
+          />
+        </>
       }
       footer={
         isDraft ? (
@@ -59,14 +63,12 @@ export default function ReportView({navigation, route}) {
           <ReadingsCard key={table.title} {...table} />
         ))}
         <BelowTheFold>
-          {description.sections.map(section => (
+          {Object.values(description.sections).map(section => (
             <FactCard key={section.title} {...section} />
           ))}
           {isDraft ? null : (
             <>
-              <Card title={words.certification}>
-                <Body>{description.statement}</Body>
-              </Card>
+              <CertificationCard {...description.certification} />
               <LockedCard {...view.data} />
             </>
           )}

@@ -25,7 +25,6 @@ export default {
     openDevice: 'Open device',
     certification: 'Certification',
     home: 'Home',
-    saveFile: 'Save a copy to print',
     withdrawal: {
       open: 'Withdraw this report',
       title: 'Withdraw this report?',

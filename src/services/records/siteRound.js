@@ -2,10 +2,6 @@ import {getRoundStart, plusMonths} from 'domain/index';
 import {pageClause} from 'services/database/sql';
 import {readListed} from './devices';
 
-/** Whether the device `d` has a standing test on or after the day that is bound. */
-const IS_DONE = `EXISTS (SELECT 1 FROM reports
-  WHERE deviceId = d.id AND +state = 'standing' AND testDate >= ?)`;
-
 /** Devices that are due later than this are left until the others are done. */
 const DUE_WITHIN_MONTHS = 6;
 
@@ -22,11 +18,11 @@ export const listDevicesByLocation = (db, {siteId, page}) =>
 /** Of a site's `total` devices in service, how many are `done` in the round of `day`. */
 export async function readSiteProgress(db, siteId, day) {
   const [{total, done}] = await db.select(
-    `SELECT count(*) AS total, total(${IS_DONE}) AS done
-    FROM devices d WHERE siteId = ? AND listed = 1`,
+    `SELECT count(*) AS total, sum(lastTestedOn >= ?) AS done
+    FROM devices WHERE siteId = ? AND listed = 1`,
     [getRoundStart(day), siteId],
   );
-  return {total, done};
+  return {total, done: done ?? 0};
 }
 
 /**
@@ -36,7 +32,7 @@ export async function readSiteProgress(db, siteId, day) {
 export async function readNextDevice(db, {id, siteId}, day) {
   const [device] = await readListed(
     db,
-    `SELECT id FROM devices d WHERE siteId = ? AND listed = 1 AND NOT ${IS_DONE}
+    `SELECT id FROM devices d WHERE siteId = ? AND listed = 1 AND ifnull(lastTestedOn, '') < ?
     AND NOT EXISTS (SELECT 1 FROM visits WHERE deviceId = d.id AND deleted = 0 AND visitedOn = ?)
     ORDER BY dueKey BETWEEN ? AND '9999',
       locationKey < (SELECT locationKey FROM devices WHERE id = ?), locationKey, id LIMIT 1`,
