@@ -3,7 +3,10 @@ import {formatDay} from '../dates.js';
 import {joinParts} from '../naming.js';
 import {getUrgency, URGENCIES} from './reminders.js';
 
-// What a notification and the emailed digest both say.
+export const dueRefusals = {
+  pastDay: 'Choose today or a later day',
+  noReason: 'Choose or type a reason',
+};
 
 /** A day without its year, unless that differs from today's. */
 export const formatShortDay = (day, today) =>

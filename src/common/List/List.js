@@ -13,7 +13,14 @@ const Item = memo(function Item({render, item, previous}) {
  * A virtualised list over `usePages`. `renderRow` gets an item and the one
  * before it, and is called again only when one of them changes.
  */
-export default function List({pages, renderRow, header, empty, floating}) {
+export default function List({
+  pages,
+  renderRow,
+  header,
+  footer,
+  empty,
+  floating,
+}) {
   const items = isReady(pages) ? pages.data : [];
   const render = useLatest(renderRow);
   return (
@@ -29,6 +36,7 @@ export default function List({pages, renderRow, header, empty, floating}) {
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header ? <Stack>{header}</Stack> : null}
+      ListFooterComponent={footer || null}
       ListEmptyComponent={isReady(pages) ? empty : <Unready query={pages} />}
       style={styles.scroller}
       contentContainerStyle={[styles.list, floating && styles.underFloating]}

@@ -5,7 +5,7 @@ import {Small, Strong} from 'common/Text/Text';
 import {View} from 'react-native';
 import styles from './styles';
 
-/** A card that opens something. `children` are its pills; `action` sits beside it. */
+/** A card that opens something, if it has `onPress`. `children` are its pills; `action` sits beside it. */
 export default function ListRow({
   icon,
   title,
@@ -14,10 +14,11 @@ export default function ListRow({
   onPress,
   children,
 }) {
+  const Content = onPress ? Tap : View;
   return (
     <View style={styles.card}>
-      <Tap style={styles.row} onPress={onPress}>
-        {icon ? <Icon name={icon} tone="link" /> : null}
+      <Content style={styles.row} onPress={onPress}>
+        {icon ? <Icon name={icon} /> : null}
         <Grow>
           <Strong numberOfLines={3}>{title}</Strong>
           {lines.filter(Boolean).map((line, place) => (
@@ -28,7 +29,7 @@ export default function ListRow({
           {children ? <Wrap style={styles.pills}>{children}</Wrap> : null}
         </Grow>
         {action ? null : <Icon name="chevron-right" tone="placeholder" />}
-      </Tap>
+      </Content>
       {action ? <View style={styles.action}>{action}</View> : null}
     </View>
   );

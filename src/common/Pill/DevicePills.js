@@ -6,7 +6,7 @@ import Pill, {DraftPill, DuePill} from './Pill';
 const words = strings.due;
 
 /** A failed device is shown by its retest deadline, not by next year's date. */
-export function RetestPill({device: {lastTestedOn, retestBy}}) {
+export function RetestPill({device: {lastTestedOn, retestBy}, ...props}) {
   const today = useToday();
   const describe = retestBy < today ? words.retestLate : words.retestBy;
   return (
@@ -16,6 +16,7 @@ export function RetestPill({device: {lastTestedOn, retestBy}}) {
         formatShortDay(lastTestedOn, today),
         formatShortDay(retestBy, today),
       )}
+      {...props}
     />
   );
 }

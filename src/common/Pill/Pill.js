@@ -1,20 +1,31 @@
 import Icon from 'common/Icon/Icon';
 import {Small} from 'common/Text/Text';
-import {daysUntil, DUE_SOON_DAYS, formatDay, terms} from 'domain/index';
+import {
+  daysUntil,
+  DUE_SOON_DAYS,
+  formatDay,
+  formatShortDay,
+  terms,
+} from 'domain/index';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {View} from 'react-native';
 import {tones} from 'theme/index';
 import styles from './styles';
 
-/** A state, always as an icon and a word as well as a colour. */
+/** A state, always as an icon and a word as well as a colour. A `bare` one has no ground. */
 export default function Pill({
   label,
   tone = 'neutral',
   icon = tones[tone].icon,
+  bare,
 }) {
   return (
-    <View style={[styles.pill, {backgroundColor: tones[tone].ground}]}>
+    <View
+      style={[
+        styles.label,
+        !bare && [styles.pill, {backgroundColor: tones[tone].ground}],
+      ]}>
       <Icon name={icon} size={16} tone={tone} />
       <Small tone={tone}>{label}</Small>
     </View>
@@ -33,33 +44,24 @@ export function ResultPill({result}) {
 }
 
 export function DraftPill() {
-  return <Pill label={strings.draft} tone="accent" icon="pencil" />;
+  return <Pill label={strings.draft} icon="pencil" />;
+}
+
+function getDueLook(dueOn, today) {
+  if (!dueOn) {
+    return {label: strings.due.none, icon: 'calendar-blank-outline'};
+  }
+  const days = daysUntil(dueOn, today);
+  if (days > DUE_SOON_DAYS) {
+    return {label: strings.due.on(formatDay(dueOn)), icon: 'calendar-outline'};
+  }
+  const date = formatShortDay(dueOn, today);
+  return days < 0
+    ? {label: strings.due.late(date, -days), tone: 'caution'}
+    : {label: strings.due.near(date, days), icon: 'calendar-clock'};
 }
 
 /** A due date; counted in days once it is near or past. */
-export function DuePill({dueOn}) {
-  const today = useToday();
-  if (!dueOn) {
-    return <Pill label={strings.due.none} icon="calendar-blank-outline" />;
-  }
-  const days = daysUntil(dueOn, today);
-  const date = formatDay(dueOn);
-  if (days < 0) {
-    return (
-      <Pill
-        label={strings.due.late(date, -days)}
-        tone="fail"
-        icon="calendar-alert"
-      />
-    );
-  }
-  return days <= DUE_SOON_DAYS ? (
-    <Pill
-      label={strings.due.near(date, days)}
-      tone="caution"
-      icon="calendar-clock"
-    />
-  ) : (
-    <Pill label={strings.due.on(date)} icon="calendar-outline" />
-  );
+export function DuePill({dueOn, ...props}) {
+  return <Pill {...getDueLook(dueOn, useToday())} {...props} />;
 }

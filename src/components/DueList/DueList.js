@@ -1,70 +1,95 @@
-import Button from 'common/Button/Button';
-import {ChipChoices} from 'common/Choices/Choices';
-import DeviceRow from 'common/DeviceRow/DeviceRow';
+import {Chip, ChipChoices} from 'common/Choices/Choices';
 import EmptyState from 'common/EmptyState/EmptyState';
+import {Wrap} from 'common/Layout/Layout';
 import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
-import {formatDay, formatDevice, formatMonth, isDay} from 'domain/index';
-import {usePages} from 'hooks/useRead';
-import {useStartTest} from 'hooks/useStartTest';
+import SearchBox from 'common/SearchBox/SearchBox';
+import {Heading} from 'common/Text/Text';
+import {fold, formatDay, formatMonth, isDay} from 'domain/index';
+import {useRead} from 'hooks/useRead';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
-import {listDue} from 'services/records/due';
-import SiteHeading from './SiteHeading';
+import {countDue, isBookingList} from 'services/records/dueLists';
+import SiteRow from './SiteRow';
+import styles from './styles';
+import {useDueSites} from './useDueSites';
 
 const words = strings.due;
 
-const TITLES = {...strings.home.tiles, undated: words.none};
-
-/** `list` is one of those names, a month such as '2027-03', or a day to be due by. */
-function titleOf(list) {
+/** `list` is the name of one of Home's tiles, a month such as '2027-03', or a day to be due by. */
+function getTitle(list) {
   if (isDay(list)) {
     return words.by(formatDay(list));
   }
-  return isDay(`${list}-01`) ? words.inMonth(formatMonth(list)) : TITLES[list];
+  return isDay(`${list}-01`)
+    ? words.inMonth(formatMonth(list))
+    : strings.home.tiles[list];
 }
+
+const startsSuburb = ({suburb}, previous) =>
+  suburb !== null && (!previous || fold(previous.suburb) !== fold(suburb));
 
 export default function DueList({navigation, route}) {
   const {list} = route.params;
   const [order, setOrder] = useState('date');
-  const devices = usePages(listDue, {list, order, today: useToday()});
-  const startTest = useStartTest();
-  const row = (device, previous) => (
+  const [search, setSearch] = useState('');
+  const [hideBooked, setHideBooked] = useState(false);
+  const filter = {list, search, hideBooked, today: useToday()};
+  const {pages, keepPlace} = useDueSites({...filter, order});
+  const {data: counts} = useRead(countDue, filter);
+
+  function open(row) {
+    keepPlace(row);
+    navigation.navigate(ROUTES.dueSite, {list, siteId: row.id});
+  }
+
+  const renderRow = (row, previous) => (
     <>
-      {device.siteId === previous?.siteId ? null : <SiteHeading {...device} />}
-      <DeviceRow
-        atSite
-        device={device}
-        onPress={() =>
-          navigation.navigate(ROUTES.device, {deviceId: device.id})
-        }
-        action={
-          <Button
-            label={words.test}
-            aria-label={words.testDevice(formatDevice(device))}
-            onPress={() => startTest({deviceId: device.id})}
-          />
-        }
-      />
+      {startsSuburb(row, previous) ? (
+        <Heading style={styles.suburb}>{row.suburb || words.noSuburb}</Heading>
+      ) : null}
+      <SiteRow row={row} onPress={() => open(row)} />
     </>
   );
-  return (
-    <Screen
-      title={titleOf(list)}
-      tools={
+  const tools = (
+    <>
+      <SearchBox value={search} onChange={setSearch} />
+      <Wrap style={styles.filters}>
         <ChipChoices
           label={words.order}
           options={words.orders}
           value={order}
           onChange={setOrder}
         />
-      }>
+        {isBookingList(list) ? null : (
+          <Chip
+            role="checkbox"
+            label={words.notBooked}
+            checked={hideBooked}
+            onPress={() => setHideBooked(!hideBooked)}
+          />
+        )}
+      </Wrap>
+    </>
+  );
+  return (
+    <Screen
+      title={getTitle(list)}
+      subtitle={counts ? words.count(counts) : strings.loading}
+      tools={tools}>
       <List
-        pages={devices}
-        renderRow={row}
-        empty={<EmptyState icon="calendar-check-outline" {...words.empty} />}
+        // A new order or filter starts at the top.
+        key={`${order} ${hideBooked} ${search}`}
+        pages={pages}
+        renderRow={renderRow}
+        empty={
+          <EmptyState
+            icon="calendar-check-outline"
+            {...(search || hideBooked ? words.noMatch : words.empty)}
+          />
+        }
       />
     </Screen>
   );

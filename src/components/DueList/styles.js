@@ -1,6 +1,10 @@
 import {StyleSheet} from 'react-native';
-import {space} from 'theme/index';
+import {shapes, space} from 'theme/index';
 
 export default StyleSheet.create({
-  site: {padding: space.xs, paddingTop: space.s},
+  suburb: {padding: space.xs, paddingTop: space.s},
+  filters: {justifyContent: 'space-between'},
+  row: {...shapes.card, paddingVertical: 7, paddingHorizontal: space.m},
+  line: {justifyContent: 'space-between', rowGap: 0},
+  aside: {flexShrink: 0, maxWidth: '45%'},
 });

@@ -5,17 +5,18 @@ import ListRow from 'common/List/ListRow';
 import Pill, {DuePill} from 'common/Pill/Pill';
 import Screen from 'common/Screen/Screen';
 import {calibrationDueOf, formatDay, formatGauge} from 'domain/index';
-import {usePages} from 'hooks/useRead';
+import {usePages, useRead} from 'hooks/useRead';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-import {listGauges} from 'services/records/gauges';
+import {hasGaugeInUse, listGauges} from 'services/records/gauges';
 
 const words = strings.gauge;
 
 export default function Gauges({navigation, route}) {
   const dueOnly = route.params?.only === 'due';
   const gauges = usePages(listGauges, {dueOnly, today: useToday()});
+  const {data: anyInUse} = useRead(hasGaugeInUse);
   const row = gauge => (
     <ListRow
       title={formatGauge(gauge)}
@@ -39,7 +40,7 @@ export default function Gauges({navigation, route}) {
         empty={
           <EmptyState
             icon="gauge"
-            {...(dueOnly ? words.noneDue : words.empty)}
+            {...(dueOnly && anyInUse ? words.noneDue : words.empty)}
           />
         }
       />

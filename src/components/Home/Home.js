@@ -1,27 +1,31 @@
 import Button, {IconButton} from 'common/Button/Button';
-import Card from 'common/Card/Card';
-import EmptyState from 'common/EmptyState/EmptyState';
 import {Wrap} from 'common/Layout/Layout';
 import ListRow from 'common/List/ListRow';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
 import Unready, {isReady} from 'common/Screen/Unready';
+import SearchEntry from 'common/SearchBox/SearchEntry';
 import {Body} from 'common/Text/Text';
+import VerifyNotice from 'common/VerifyNotice/VerifyNotice';
 import {formatDay} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-import {readHomeCounts} from 'services/records/due';
+import {readHome} from 'services/records/due';
+import LicenceBanner from './LicenceBanner';
 import ReminderBanner from './ReminderBanner';
 import styles from './styles';
 import SyncBadge from './SyncBadge';
 import Tiles from './Tiles';
+import TodaysVisits from './TodaysVisits';
 import {useTappedNotification} from './useTappedNotification';
+import Welcome from './Welcome';
 
 export default function Home({navigation}) {
   const today = useToday();
-  const counts = useRead(readHomeCounts, today);
+  const home = useRead(readHome, today);
+  const {counts, visits, licenceExpiry, hasReports} = home.data ?? {};
   useTappedNotification();
   const go = route => () => navigation.navigate(route);
   return (
@@ -35,40 +39,27 @@ export default function Home({navigation}) {
           onPress={go(ROUTES.settings)}
         />
       }
+      tools={counts && !counts.empty && <SearchEntry />}
       footer={
         <Button
-          kind={counts.data?.empty ? 'outlined' : 'filled'}
+          kind={counts?.empty ? 'outlined' : 'filled'}
           icon="plus"
           label={strings.newTest}
           onPress={go(ROUTES.pickDevice)}
         />
       }>
-      {isReady(counts) ? (
+      {isReady(home) ? (
         <Scroller>
           <Wrap style={styles.status}>
             <Body tone="muted">{formatDay(today)}</Body>
             <SyncBadge />
           </Wrap>
           <ReminderBanner />
-          {counts.data.empty ? (
-            <Card>
-              <EmptyState
-                icon="account-plus-outline"
-                title={strings.home.empty}
-                text={strings.home.emptyText}>
-                <Button
-                  kind="filled"
-                  label={strings.customer.add}
-                  onPress={go(ROUTES.customerForm)}
-                />
-                <Button
-                  label={strings.sheets.fromHome}
-                  onPress={go(ROUTES.importing)}
-                />
-              </EmptyState>
-            </Card>
-          ) : null}
-          <Tiles counts={counts.data} />
+          {counts.empty ? <Welcome /> : null}
+          <TodaysVisits visits={visits} />
+          <Tiles counts={counts} />
+          {licenceExpiry ? <LicenceBanner expiry={licenceExpiry} /> : null}
+          {hasReports ? <VerifyNotice /> : null}
           <ListRow
             icon="account-group-outline"
             title={strings.customer.list}
@@ -86,7 +77,7 @@ export default function Home({navigation}) {
           />
         </Scroller>
       ) : (
-        <Unready query={counts} />
+        <Unready query={home} />
       )}
     </Screen>
   );

@@ -5,66 +5,97 @@ import Icon from 'common/Icon/Icon';
 import {Row} from 'common/Layout/Layout';
 import {Figure, Small} from 'common/Text/Text';
 import strings from 'localization/strings';
+import partition from 'lodash/partition';
 import {ROUTES} from 'navigation/routes';
 import {View} from 'react-native';
 import {tones} from 'theme/index';
 import {useTextScale} from 'theme/textScale';
 import styles from './styles';
 
+const dueList = list => [ROUTES.due, {list}];
+
+/** A tile is large if it has a `tone` and counts something. An `optional` one is hidden at zero. */
 const TILES = {
-  overdue: {
-    icon: 'calendar-alert',
-    tone: 'fail',
-    to: [ROUTES.due, {list: 'overdue'}],
-  },
-  soon: {
-    icon: 'calendar-clock',
+  overdue: {icon: 'calendar-alert', tone: 'caution', to: dueList('overdue')},
+  soon: {icon: 'calendar-clock', tone: 'neutral', to: dueList('soon')},
+  failed: {icon: 'wrench-outline', tone: 'fail', to: dueList('failed')},
+  missed: {
+    icon: 'calendar-remove',
     tone: 'caution',
-    to: [ROUTES.due, {list: 'soon'}],
+    to: dueList('missed'),
+    optional: true,
   },
-  failed: {
-    icon: 'wrench-outline',
-    tone: 'fail',
-    to: [ROUTES.due, {list: 'failed'}],
-  },
-  drafts: {icon: 'pencil-outline', tone: 'accent', to: [ROUTES.drafts]},
+  drafts: {icon: 'pencil-outline', tone: 'neutral', to: [ROUTES.drafts]},
   gauges: {icon: 'gauge', tone: 'caution', to: [ROUTES.gauges, {only: 'due'}]},
+  booked: {to: dueList('booked'), optional: true},
+  undated: {to: dueList('undated'), optional: true},
 };
 
-function Tile({name, count}) {
+function TileTap({name, count, ...props}) {
   const navigation = useNavigation();
-  const flexBasis = 140 * useTextScale();
-  const {icon, to} = TILES[name];
-  const tone = count > 0 ? TILES[name].tone : 'neutral';
-  const label = strings.home.tiles[name];
   return (
     <Tap
-      aria-label={`${label}: ${count}`}
-      style={[styles.tile, {flexBasis}]}
-      onPress={() => navigation.navigate(...to)}>
-      <Row style={styles.tileTop}>
+      aria-label={`${strings.home.tiles[name]}: ${count}`}
+      onPress={() => navigation.navigate(...TILES[name].to)}
+      {...props}
+    />
+  );
+}
+
+function LargeTile({name, count}) {
+  const flexBasis = 140 * useTextScale();
+  const {icon, tone} = TILES[name];
+  return (
+    <TileTap name={name} count={count} style={[styles.tile, {flexBasis}]}>
+      <Row style={styles.spread}>
         <Appear key={count}>
-          <Figure tone={tone}>{strings.count(count)}</Figure>
+          <Figure tone={tone === 'neutral' ? 'ink' : tone}>
+            {strings.count(count)}
+          </Figure>
         </Appear>
         <View style={[styles.disc, {backgroundColor: tones[tone].ground}]}>
           <Icon name={icon} size={22} tone={tone} />
         </View>
       </Row>
-      <Small tone="ink">{label}</Small>
-    </Tap>
+      <Small tone="ink">{strings.home.tiles[name]}</Small>
+    </TileTap>
   );
 }
 
-/** With no customers yet, only a tile that counts something is shown. */
-export default function Tiles({counts}) {
-  const names = Object.keys(TILES).filter(
-    name => !counts.empty || counts[name] > 0,
+function SmallTile({name, count}) {
+  return (
+    <TileTap name={name} count={count} style={styles.smallTile}>
+      <Small>{strings.home.tiles[name]}</Small>
+      <Small tone={count > 0 ? 'ink' : 'muted'}>{strings.count(count)}</Small>
+    </TileTap>
   );
-  return names.length > 0 ? (
-    <Appear style={styles.tiles}>
-      {names.map(name => (
-        <Tile key={name} name={name} count={counts[name]} />
-      ))}
-    </Appear>
-  ) : null;
+}
+
+/** What needs doing comes first. With no customers yet, nothing at zero is shown. */
+export default function Tiles({counts}) {
+  const shown = Object.keys(TILES).filter(
+    name => counts[name] > 0 || !(counts.empty || TILES[name].optional),
+  );
+  const [large, small] = partition(
+    shown,
+    name => counts[name] > 0 && TILES[name].tone,
+  );
+  return (
+    <>
+      {large.length > 0 ? (
+        <Appear style={styles.tiles}>
+          {large.map(name => (
+            <LargeTile key={name} name={name} count={counts[name]} />
+          ))}
+        </Appear>
+      ) : null}
+      {small.length > 0 ? (
+        <View style={styles.smallTiles}>
+          {small.map(name => (
+            <SmallTile key={name} name={name} count={counts[name]} />
+          ))}
+        </View>
+      ) : null}
+    </>
+  );
 }

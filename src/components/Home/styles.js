@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {radius, shapes, space} from 'theme/index';
+import {colors, radius, shapes, space} from 'theme/index';
 
 export default StyleSheet.create({
   status: {
@@ -11,6 +11,18 @@ export default StyleSheet.create({
   badge: {justifyContent: 'center', maxWidth: '100%'},
   tiles: {...shapes.wrap, alignItems: 'stretch', gap: space.m},
   tile: {...shapes.card, flexGrow: 1, flexShrink: 1, padding: space.m},
-  tileTop: {justifyContent: 'space-between'},
+  spread: {justifyContent: 'space-between'},
+  smallTiles: shapes.wrap,
+  smallTile: {
+    ...shapes.row,
+    flexGrow: 1,
+    maxWidth: '100%',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.m,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.card,
+  },
+  visit: {...shapes.row, gap: space.m},
   disc: {padding: 7, borderRadius: radius.round},
 });

@@ -38,12 +38,18 @@ export default function YearAhead({navigation}) {
   if (!isReady(year)) {
     return <UnreadyScreen title={strings.due.yearAhead} query={year} />;
   }
-  const {months, undated} = year.data;
+  const {months, overdue, undated} = year.data;
   const most = Math.max(1, ...months.map(({count}) => count));
   const open = list => () => navigation.navigate(ROUTES.due, {list});
   return (
     <Screen title={strings.due.yearAhead} subtitle={strings.due.byMonth}>
       <Scroller>
+        <ListRow
+          icon="calendar-alert"
+          title={strings.home.tiles.overdue}
+          lines={[strings.deviceCount(overdue)]}
+          onPress={open('overdue')}
+        />
         <ListRow
           icon="calendar-blank-outline"
           title={strings.due.none}

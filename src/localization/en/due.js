@@ -1,4 +1,21 @@
-import {counted} from './numbers';
+import {counted, grouped} from './numbers';
+
+const CONTACTED = {call: 'Called', text: 'Texted', email: 'Emailed'};
+
+/** What a due notice says is needed, of one device or of several. */
+const NEEDS = {
+  coming: (one, date) =>
+    one ? `is due for testing on ${date}` : `are due for testing from ${date}`,
+  overdue: (one, date) =>
+    one
+      ? `was due for testing on ${date}`
+      : `need testing, and the first was due on ${date}`,
+  retest: (one, date) =>
+    one
+      ? `failed its test, and its retest deadline is ${date}`
+      : `need testing, including a retest with a deadline of ${date}`,
+  undated: one => (one ? 'needs testing' : 'need testing'),
+};
 
 export default {
   home: {
@@ -8,9 +25,21 @@ export default {
       soon: 'Due in 30 days',
       overdue: 'Overdue',
       failed: 'Failed, needs retest',
+      missed: 'Missed visits',
+      booked: 'Booked visits',
+      undated: 'No due date',
       drafts: 'Draft tests',
       gauges: 'Gauges due',
     },
+    visits: 'Today’s visits',
+    visitsDone: (done, all) => `${grouped(done)} of ${grouped(all)} done`,
+    tested: (tested, all) => `${grouped(tested)} of ${grouped(all)} tested`,
+    skipped: count => `${grouped(count)} couldn’t be tested`,
+    showAll: count => `Show all ${grouped(count)}`,
+    showFewer: 'Show fewer',
+    licenceExpires: date => `Your licence expires on ${date}`,
+    licenceExpired: date => `Your licence expired on ${date}`,
+    licenceRenewed: 'Enter the new date',
   },
   due: {
     none: 'No due date',
@@ -20,19 +49,73 @@ export default {
     late: (date, days) => `${date} · ${counted(days, 'day')} overdue`,
     retestBy: (failedOn, date) => `Failed ${failedOn} · retest by ${date}`,
     retestLate: (failedOn, date) =>
-      `Failed ${failedOn} · retest overdue since ${date}`,
+      `Failed ${failedOn} · retest was due ${date}`,
     testedOn: date => `Tested ${date}`,
     by: date => `Due by ${date}`,
     inMonth: month => `Due in ${month}`,
+    count: ({devices, sites}) =>
+      `${counted(devices, 'device')} at ${counted(sites, 'site')}`,
     order: 'Order',
     orders: {date: 'By date', suburb: 'By suburb'},
+    noSuburb: 'No suburb',
+    notBooked: 'Not booked',
     test: 'Test',
     testDevice: device => `Test ${device}`,
     empty: {
       title: 'No devices here',
       text: 'Nothing on this list needs a test.',
     },
+    noMatch: {
+      title: 'No devices match',
+      text: 'Clear the search or “Not booked” to see the whole list.',
+    },
     byMonth: 'Tests due, by month',
     yearAhead: 'Year ahead',
+  },
+  booking: {
+    ways: {call: 'Call', text: 'Text', email: 'Email'},
+    contact: 'Contact',
+    noContact: 'No phone number or email yet.',
+    addContact: 'Add contact details',
+    contacted: (way, date) => `${CONTACTED[way] ?? 'Contacted'} ${date}`,
+    bookedFor: 'Booked for',
+    booked: date => `Booked ${date}`,
+    missed: date => `Missed ${date}`,
+    quickDays: {0: 'Today', 1: 'Tomorrow', 7: 'In a week'},
+    devices: 'To test',
+    nothingDue: {
+      title: 'Nothing is due here',
+      text: 'The site’s devices are up to date.',
+    },
+    openSite: 'Site details',
+  },
+  dueNotice: {
+    subject: place => `Backflow test due at ${place}`,
+    due: ({count, place, need, date}) =>
+      `Hello, the ${counted(count, 'backflow prevention device').replace(/^1 /, '')} at ${place} ${NEEDS[need](count === 1, date)}.`,
+    question: 'Which day would suit you?',
+    booked: date => `The visit is booked for ${date}.`,
+    more: count => `and ${grouped(count)} more`,
+  },
+  couldNotTest: {
+    title: 'Couldn’t test',
+    several: count => `For the ${counted(count, 'device')} not tested today.`,
+    reason: 'Reason',
+    reasons: [
+      'No access',
+      'Water can’t be shut off',
+      'Device not found',
+      'Unsafe to reach',
+    ],
+    returnOn: 'Return on',
+    returnHint: 'Books the site for that day. The due date stays as it is.',
+    planned: date => `Return on ${date}`,
+    saved: 'Noted in the test history',
+    remove: date => `Delete the visit of ${date}`,
+    removeQuestion: {
+      title: 'Delete this visit?',
+      body: 'A booking to return stays.',
+      action: 'Delete',
+    },
   },
 };

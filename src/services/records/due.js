@@ -1,92 +1,69 @@
-import {DUE_SOON_DAYS, isDay, plusDays, plusMonths} from 'domain/index';
-import {pageClause, selectValue} from 'services/database/sql';
-import {readListed} from './devices';
-import {gaugeHorizon} from './gauges';
+import {plusMonths} from 'domain/index';
+import zipObject from 'lodash/zipObject';
+import {selectValue} from 'services/database/sql';
+import {countBookings, listTodaysVisits} from './bookings';
+import {getListCondition} from './dueConditions';
+import {getRenewalHorizon} from './gauges';
 import {readTester} from './tester';
-import {NO_DUE_DATE} from './tables/standing';
 
-const between = (from, to) => [
-  'listed = 1 AND dueKey BETWEEN ? AND ?',
-  [from, to],
-];
-
-/** The condition on `devices` for a named list, a month, or all that is due by a day. */
-function conditionOf(list, today) {
-  switch (list) {
-    case 'soon':
-      return between(today, plusDays(today, DUE_SOON_DAYS));
-    case 'overdue':
-      return between('0', plusDays(today, -1));
-    case 'undated':
-      return between(NO_DUE_DATE, NO_DUE_DATE);
-    case 'failed':
-      return ["lastResult = 'fail' AND listed = 1", []];
-    default:
-      return isDay(list)
-        ? between('0', list)
-        : between(`${list}-01`, `${list}-31`);
-  }
+/** How many devices are on each of the lists, by name. */
+async function countDevices(db, lists, today) {
+  const counts = lists.map(list => {
+    const {sql, params} = getListCondition(list, today);
+    return selectValue(db, `SELECT count(*) FROM devices WHERE ${sql}`, params);
+  });
+  return zipObject(lists, await Promise.all(counts));
 }
 
-function countDevices(db, list, today) {
-  const [condition, params] = conditionOf(list, today);
-  return selectValue(
-    db,
-    `SELECT count(*) FROM devices WHERE ${condition}`,
-    params,
-  );
-}
-
+/** What Home's tiles count. `empty` means that there is no customer yet. */
 export async function readHomeCounts(db, today) {
-  const tester = await readTester(db);
-  const [soon, overdue, failed, gauges, drafts, anyCustomer] =
-    await Promise.all([
-      ...['soon', 'overdue', 'failed'].map(list =>
-        countDevices(db, list, today),
-      ),
-      selectValue(
-        db,
-        'SELECT count(*) FROM gauges WHERE deleted = 0 AND active = 1 AND calDue <= ?',
-        [gaugeHorizon(tester, today)],
-      ),
-      selectValue(
-        db,
-        "SELECT count(*) FROM reports WHERE status = 'draft' AND deleted = 0",
-      ),
-      selectValue(db, 'SELECT 1 FROM customers WHERE deleted = 0 LIMIT 1'),
-    ]);
-  return {soon, overdue, failed, gauges, drafts, empty: !anyCustomer};
+  const horizon = getRenewalHorizon(await readTester(db), today);
+  const [devices, bookings, [{hasCustomers, ...others}]] = await Promise.all([
+    countDevices(db, ['soon', 'overdue', 'failed', 'undated'], today),
+    countBookings(db, today),
+    db.select(
+      `SELECT
+        (SELECT count(*) FROM gauges WHERE deleted = 0 AND active = 1 AND calDue <= ?) AS gauges,
+        (SELECT count(*) FROM reports WHERE status = 'draft' AND deleted = 0) AS drafts,
+        EXISTS (SELECT 1 FROM customers WHERE deleted = 0) AS hasCustomers`,
+      [horizon],
+    ),
+  ]);
+  return {...devices, ...bookings, ...others, empty: !hasCustomers};
 }
 
-/** How many devices fall due in this month and each of the next 12, or never. */
+/** All that Home shows, in one read so that nothing moves after it is drawn. */
+export async function readHome(db, today) {
+  const [counts, visits, tester, tested] = await Promise.all([
+    readHomeCounts(db, today),
+    listTodaysVisits(db, today),
+    readTester(db),
+    selectValue(db, "SELECT 1 FROM reports WHERE status = 'complete' LIMIT 1"),
+  ]);
+  const expiring =
+    tester.licenceExpiry &&
+    tester.licenceExpiry <= getRenewalHorizon(tester, today);
+  return {
+    counts,
+    visits,
+    licenceExpiry: expiring ? tester.licenceExpiry : null,
+    hasReports: Boolean(tested),
+  };
+}
+
+/** How many devices are overdue, fall due in this month and each of the next 12, or never. */
 export async function readYearAhead(db, today) {
   const months = Array.from({length: 13}, (_, ahead) =>
     plusMonths(today, ahead).slice(0, 7),
   );
-  const [undated, ...counts] = await Promise.all(
-    ['undated', ...months].map(list => countDevices(db, list, today)),
+  const {overdue, undated, ...byMonth} = await countDevices(
+    db,
+    ['overdue', 'undated', ...months],
+    today,
   );
   return {
+    overdue,
     undated,
-    months: months.map((month, i) => ({month, count: counts[i]})),
+    months: months.map(month => ({month, count: byMonth[month]})),
   };
-}
-
-const SITE_ORDER = {
-  date: 'min(dueKey)',
-  suburb: '(SELECT cityKey FROM sites WHERE id = siteId)',
-};
-
-/** A page of a due list. A site's devices stay together, in `order` of sites. */
-export function listDue(db, {list, order, today, page}) {
-  const [condition, params] = conditionOf(list, today);
-  return readListed(
-    db,
-    `SELECT id, siteKey FROM (SELECT siteId AS dueSite, ${SITE_ORDER[order]} AS siteKey
-      FROM devices WHERE ${condition} GROUP BY +siteId)
-    CROSS JOIN devices INDEXED BY devices_site ON siteId = dueSite WHERE ${condition}
-    ORDER BY siteKey, siteId, dueKey, id ${pageClause(page)}`,
-    [...params, ...params],
-    'p.siteKey, d.siteId, d.dueKey, d.id',
-  );
 }

@@ -1,10 +1,10 @@
 import {DUE_SOON_DAYS, plusDays} from 'domain/index';
 import {pageClause} from 'services/database/sql';
-import {readRecords} from './reads';
+import {readFirst, readRecords} from './reads';
 import {readTester} from './tester';
 
-/** A gauge counts as due when its calibration runs out by this day. */
-export const gaugeHorizon = ({leadDays}, today) =>
+/** A calibration or a licence counts as due when it runs out by this day. */
+export const getRenewalHorizon = ({leadDays}, today) =>
   plusDays(today, Math.max(leadDays, DUE_SOON_DAYS));
 
 /** A page of gauges: those in use first, soonest due first. */
@@ -12,7 +12,10 @@ export async function listGauges(db, {dueOnly, today, page}) {
   const order = `ORDER BY active DESC, calDue, sortKey, id ${pageClause(page)}`;
   return dueOnly
     ? readRecords(db, 'gauge', `AND active = 1 AND calDue <= ? ${order}`, [
-        gaugeHorizon(await readTester(db), today),
+        getRenewalHorizon(await readTester(db), today),
       ])
     : readRecords(db, 'gauge', order);
 }
+
+export const hasGaugeInUse = async db =>
+  Boolean(await readFirst(db, 'gauge', 'AND active = 1'));

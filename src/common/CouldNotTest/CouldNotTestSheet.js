@@ -1,0 +1,59 @@
+import {Chip} from 'common/Choices/Choices';
+import TextField from 'common/Field/TextField';
+import Bound from 'common/Form/Bound';
+import FormSheet from 'common/Form/FormSheet';
+import {Wrap} from 'common/Layout/Layout';
+import {Small} from 'common/Text/Text';
+import VisitDayField from 'common/VisitDayField/VisitDayField';
+import {couldNotTestSchemaOn} from 'domain/index';
+import {useToday} from 'hooks/useToday';
+import strings from 'localization/strings';
+import {toast} from 'services/prompts';
+import {saveCouldNotTest} from 'services/records/visits';
+
+const words = strings.couldNotTest;
+
+function ReasonField(field) {
+  return (
+    <>
+      <Wrap>
+        {words.reasons.map(reason => (
+          <Chip
+            key={reason}
+            role="radio"
+            label={reason}
+            checked={reason === field.value}
+            onPress={() => field.onChange(reason)}
+          />
+        ))}
+      </Wrap>
+      <TextField kind="sentence" {...field} />
+    </>
+  );
+}
+
+export default function CouldNotTestSheet({siteId, deviceIds, onClose}) {
+  const today = useToday();
+  const save = (db, values) =>
+    saveCouldNotTest(db, {...values, siteId, deviceIds, visitedOn: today});
+  return (
+    <FormSheet
+      title={words.title}
+      schema={couldNotTestSchemaOn(today)}
+      values={{reason: '', returnOn: null}}
+      save={save}
+      onSaved={() => toast(words.saved)}
+      onClose={onClose}>
+      {deviceIds.length > 1 ? (
+        <Small>{words.several(deviceIds.length)}</Small>
+      ) : null}
+      <Bound name="reason" as={ReasonField} label={words.reason} />
+      <Bound
+        name="returnOn"
+        as={VisitDayField}
+        label={words.returnOn}
+        hint={words.returnHint}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,34 @@
+import {Chip} from 'common/Choices/Choices';
+import DateField from 'common/Field/DateField';
+import {Wrap} from 'common/Layout/Layout';
+import {plusDays} from 'domain/index';
+import {useToday} from 'hooks/useToday';
+import strings from 'localization/strings';
+
+/** The day of a visit to come, with the usual ones a tap away. */
+export default function VisitDayField({value, onChange, ...props}) {
+  const today = useToday();
+  const chips = Object.entries(strings.booking.quickDays).map(
+    ([ahead, label]) => {
+      const day = plusDays(today, Number(ahead));
+      return (
+        <Chip
+          key={label}
+          role="radio"
+          label={label}
+          checked={day === value}
+          onPress={() => onChange(day)}
+        />
+      );
+    },
+  );
+  return (
+    <DateField
+      optional
+      value={value}
+      onChange={onChange}
+      below={<Wrap>{chips}</Wrap>}
+      {...props}
+    />
+  );
+}

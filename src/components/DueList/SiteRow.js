@@ -1,0 +1,42 @@
+import {Tap} from 'common/Button/Button';
+import {Row, Wrap} from 'common/Layout/Layout';
+import BookingPill from 'common/Pill/BookingPill';
+import {RetestPill} from 'common/Pill/DevicePills';
+import {DuePill} from 'common/Pill/Pill';
+import {Small, Strong} from 'common/Text/Text';
+import {formatSite, getSiteContact, joinParts} from 'domain/index';
+import strings from 'localization/strings';
+import styles from './styles';
+
+/** A site on a due list, in three lines: who, where and when. */
+export default function SiteRow({row, onPress}) {
+  const {count, first, booking, suburb} = row;
+  const {site, customer} = first;
+  const {name, phone} = getSiteContact(site, customer);
+  return (
+    <Tap style={styles.row} onPress={onPress}>
+      <Row style={styles.line}>
+        <Strong numberOfLines={1}>{customer.name}</Strong>
+        <Small tone="ink" style={styles.aside}>
+          {strings.deviceCount(count)}
+        </Small>
+      </Row>
+      <Row style={styles.line}>
+        <Small numberOfLines={1}>
+          {joinParts([formatSite(site), !suburb && site.city])}
+        </Small>
+        <Small numberOfLines={1} style={styles.aside}>
+          {name || phone}
+        </Small>
+      </Row>
+      <Wrap style={styles.line}>
+        {first.retestBy ? (
+          <RetestPill bare device={first} />
+        ) : (
+          <DuePill bare dueOn={first.nextDue} />
+        )}
+        <BookingPill bare booking={booking} />
+      </Wrap>
+    </Tap>
+  );
+}

@@ -1,0 +1,75 @@
+import {IconButton} from 'common/Button/Button';
+import CouldNotTestButton from 'common/CouldNotTest/CouldNotTestButton';
+import DeviceRow from 'common/DeviceRow/DeviceRow';
+import EmptyState from 'common/EmptyState/EmptyState';
+import List from 'common/List/List';
+import Screen from 'common/Screen/Screen';
+import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import {formatSiteInFull} from 'domain/index';
+import {usePages, useRead} from 'hooks/useRead';
+import {useStartTest} from 'hooks/useStartTest';
+import {useToday} from 'hooks/useToday';
+import strings from 'localization/strings';
+import {ROUTES} from 'navigation/routes';
+import {listVisitDevices, readDueSite} from 'services/records/dueSite';
+import BookingCard from './BookingCard';
+import ContactCard from './ContactCard';
+
+const words = strings.booking;
+
+/** One site of a due list: contact the customer, book the visit, and test. */
+export default function DueSite({navigation, route}) {
+  const {list, siteId} = route.params;
+  const filter = {list, siteId, today: useToday()};
+  const visit = useRead(readDueSite, filter);
+  const devices = usePages(listVisitDevices, filter);
+  const startTest = useStartTest();
+  if (!isReady(visit)) {
+    return <UnreadyScreen title={words.devices} query={visit} />;
+  }
+  const {site, customer, wanted} = visit.data;
+  const untested = wanted.filter(it => it.lastTestedOn !== filter.today);
+  const renderRow = device => (
+    <DeviceRow
+      atSite
+      device={device}
+      onPress={() => navigation.navigate(ROUTES.device, {deviceId: device.id})}
+      onTest={() => startTest({deviceId: device.id})}
+    />
+  );
+  return (
+    <Screen
+      title={customer.name}
+      subtitle={formatSiteInFull(site)}
+      actions={
+        <IconButton
+          icon="map-marker-outline"
+          label={words.openSite}
+          onPress={() => navigation.navigate(ROUTES.site, {siteId})}
+        />
+      }>
+      <List
+        pages={devices}
+        renderRow={renderRow}
+        header={
+          <>
+            <ContactCard visit={visit.data} />
+            <BookingCard visit={visit.data} />
+          </>
+        }
+        footer={
+          untested.length > 0 && (
+            <CouldNotTestButton
+              kind="plain"
+              siteId={siteId}
+              deviceIds={untested.map(device => device.id)}
+            />
+          )
+        }
+        empty={
+          <EmptyState icon="calendar-check-outline" {...words.nothingDue} />
+        }
+      />
+    </Screen>
+  );
+}

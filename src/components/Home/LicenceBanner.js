@@ -1,0 +1,26 @@
+import {useNavigation} from '@react-navigation/native';
+import Button from 'common/Button/Button';
+import Notice from 'common/Notice/Notice';
+import {formatDay} from 'domain/index';
+import {useToday} from 'hooks/useToday';
+import strings from 'localization/strings';
+import {ROUTES} from 'navigation/routes';
+
+const words = strings.home;
+
+export default function LicenceBanner({expiry}) {
+  const navigation = useNavigation();
+  const describe =
+    expiry < useToday() ? words.licenceExpired : words.licenceExpires;
+  return (
+    <Notice
+      tone="caution"
+      icon="card-account-details-outline"
+      title={describe(formatDay(expiry))}>
+      <Button
+        label={words.licenceRenewed}
+        onPress={() => navigation.navigate(ROUTES.settings)}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,83 @@
+import {useNavigation} from '@react-navigation/native';
+import Button, {Tap} from 'common/Button/Button';
+import Card from 'common/Card/Card';
+import Icon from 'common/Icon/Icon';
+import {Grow} from 'common/Layout/Layout';
+import {Small, Strong} from 'common/Text/Text';
+import {formatSite, joinParts} from 'domain/index';
+import strings from 'localization/strings';
+import partition from 'lodash/partition';
+import {ROUTES} from 'navigation/routes';
+import {useState} from 'react';
+import styles from './styles';
+
+const words = strings.home;
+
+const SHOWN_AT_FIRST = 3;
+
+function getLook({tested, skipped, remaining}) {
+  if (remaining > 0) {
+    const started = tested + skipped > 0;
+    return {
+      name: started ? 'circle-half-full' : 'circle-outline',
+      tone: 'muted',
+    };
+  }
+  return skipped > 0
+    ? {name: 'cancel', tone: 'muted'}
+    : {name: 'check-circle', tone: 'pass'};
+}
+
+function Visit({site, customer, ...progress}) {
+  const navigation = useNavigation();
+  const {tested, skipped, remaining} = progress;
+  const open = () =>
+    navigation.navigate(ROUTES.dueSite, {list: 'booked', siteId: site.id});
+  return (
+    <Tap style={styles.visit} onPress={open}>
+      <Icon {...getLook(progress)} />
+      <Grow>
+        <Strong numberOfLines={1}>{customer.name}</Strong>
+        <Small numberOfLines={1}>
+          {joinParts([formatSite(site), site.city])}
+        </Small>
+        <Small tone="ink">
+          {joinParts([
+            words.tested(tested, tested + skipped + remaining),
+            skipped > 0 && words.skipped(skipped),
+          ])}
+        </Small>
+      </Grow>
+      <Icon name="chevron-right" tone="placeholder" />
+    </Tap>
+  );
+}
+
+/** Today's bookings and how far along each is, the unfinished ones first. */
+export default function TodaysVisits({visits}) {
+  const [showsAll, setShowsAll] = useState(false);
+  if (visits.length === 0) {
+    return null;
+  }
+  const [open, done] = partition(visits, visit => visit.remaining > 0);
+  const shown = [...open, ...done].slice(
+    0,
+    showsAll ? visits.length : SHOWN_AT_FIRST,
+  );
+  return (
+    <Card
+      title={words.visits}
+      aside={<Small>{words.visitsDone(done.length, visits.length)}</Small>}>
+      {shown.map(visit => (
+        <Visit key={visit.site.id} {...visit} />
+      ))}
+      {visits.length > SHOWN_AT_FIRST ? (
+        <Button
+          kind="plain"
+          label={showsAll ? words.showFewer : words.showAll(visits.length)}
+          onPress={() => setShowsAll(!showsAll)}
+        />
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import {toDialable} from 'domain/index';
+import strings from 'localization/strings';
+import {Linking, Platform} from 'react-native';
+import {tell} from './prompts';
+
+// iOS takes a text's body after "&" and Android after "?". A browser may be on either.
+const BEFORE_BODY = Platform.select({ios: '&', android: '?', default: '?&'});
+
+function toMailUrl(address, {subject, body}) {
+  const url = `mailto:${encodeURIComponent(address).replace('%40', '@')}`;
+  return body
+    ? `${url}?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body.replace(/\n/g, '\r\n'))}`
+    : url;
+}
+
+const URLS = {
+  call: phone => `tel:${toDialable(phone)}`,
+  text: (phone, {body}) =>
+    `sms:${toDialable(phone)}${BEFORE_BODY}body=${encodeURIComponent(body)}`,
+  email: toMailUrl,
+};
+
+/**
+ * Opens the phone's own app to 'call', 'text' or 'email', with a message of
+ * `{subject, body}` ready to send. Resolves with whether it opened.
+ */
+export async function openContact(way, address, message = {}) {
+  try {
+    await Linking.openURL(URLS[way](address, message));
+    return true;
+  } catch (error) {
+    await tell(strings.notOpened, error.message);
+    return false;
+  }
+}

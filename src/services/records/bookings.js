@@ -1,0 +1,106 @@
+import {DUE_SOON_DAYS, getDefaults, plusDays} from 'domain/index';
+import keyBy from 'lodash/keyBy';
+import max from 'lodash/max';
+import {selectForAll} from 'services/database/sql';
+import {AWAITED_DEVICES, getBookingRanges} from './dueConditions';
+import {edit} from './edits';
+import {bodyOf, readRecord} from './reads';
+import {NO_DUE_DATE} from './tables/standing';
+
+// A site has one booking, under the site's own id. Whether it was kept is not
+// stored: that follows from the tests of the devices that it is for.
+
+const IS_OPEN = `EXISTS (SELECT 1 FROM ${AWAITED_DEVICES})`;
+
+/** How many visits are `booked` from today on, and how many were `missed`. */
+export async function countBookings(db, today) {
+  const {booked, missed} = getBookingRanges(today);
+  const count = `(SELECT count(*) FROM bookings b WHERE bookedFor BETWEEN ? AND ? AND ${IS_OPEN})`;
+  const [counts] = await db.select(
+    `SELECT ${count} AS booked, ${count} AS missed`,
+    [...booked, ...missed],
+  );
+  return counts;
+}
+
+const findState = (day, today) =>
+  Object.entries(getBookingRanges(today)).find(
+    ([, [from, to]]) => from <= day && day <= to,
+  )?.[0] ?? null;
+
+/**
+ * The bookings of these devices' sites, by site id. Each has a `state`, 'booked'
+ * or 'missed', if it still waits for that device.
+ */
+export async function readBookings(db, deviceIds, today) {
+  const rows = await selectForAll(
+    db,
+    `SELECT b.body, EXISTS (SELECT 1 FROM ${AWAITED_DEVICES} AND d.id = given.id) AS waits
+    FROM devices given CROSS JOIN bookings b ON b.id = given.siteId
+    WHERE given.id IN (?) AND b.deleted = 0`,
+    deviceIds,
+  );
+  const bookings = rows.map(row => {
+    const booking = bodyOf(row);
+    const state = row.waits ? findState(booking.bookedFor, today) : null;
+    return {...booking, state};
+  });
+  return keyBy(bookings, 'siteId');
+}
+
+/**
+ * Today's visits, each with how many devices are `tested`, `skipped` (they could
+ * not be tested) and `remaining`. One that got a day to return today is still today's.
+ */
+export async function listTodaysVisits(db, today) {
+  const visited =
+    'SELECT deviceId FROM visits WHERE visitedOn = ? AND deleted = 0';
+  const atSite =
+    'devices d INDEXED BY devices_site WHERE siteId = b.siteId AND listed = 1';
+  const untested = 'd.lastTestedOn IS NOT ?';
+  const sql = `SELECT s.body AS site, c.body AS customer,
+      (SELECT count(*) FROM ${atSite} AND d.lastTestedOn = ?) AS tested,
+      (SELECT count(*) FROM ${atSite} AND ${untested} AND d.id IN (${visited})) AS skipped,
+      (SELECT count(*) FROM ${AWAITED_DEVICES} AND ${untested} AND d.id NOT IN (${visited})) AS remaining
+    FROM (SELECT siteId FROM bookings WHERE bookedFor = ?
+      UNION SELECT siteId FROM devices WHERE id IN (${visited})) p
+    CROSS JOIN bookings b ON b.id = p.siteId AND b.bookedFor >= ?
+    CROSS JOIN sites s ON s.id = b.siteId CROSS JOIN customers c ON c.id = s.customerId
+    ORDER BY s.cityKey, s.id`;
+  const rows = await db.select(sql, sql.match(/\?/g).fill(today));
+  return rows
+    .filter(({tested, skipped, remaining}) => tested + skipped + remaining > 0)
+    .map(({site, customer, ...counts}) => ({
+      ...counts,
+      site: JSON.parse(site),
+      customer: JSON.parse(customer),
+    }));
+}
+
+/** The edit that sets some fields of a site's booking, which may not be stored yet. */
+async function planChange(db, siteId, fields) {
+  const stored = await readRecord(db, 'booking', siteId);
+  const before = stored ?? {...getDefaults('booking'), id: siteId, siteId};
+  return {type: 'booking', record: {...before, ...fields}};
+}
+
+/** The edit that books a day for devices with these `dueKeys`, and for all that are due soon. */
+export const planBooking = (db, {siteId, bookedFor, dueKeys, today}) =>
+  planChange(db, siteId, {
+    bookedFor,
+    dueBy: max([
+      plusDays(today, DUE_SOON_DAYS),
+      ...dueKeys.filter(key => key !== NO_DUE_DATE),
+    ]),
+    includesUndated: dueKeys.includes(NO_DUE_DATE),
+  });
+
+/** Books a site's visit. A `bookedFor` of null cancels it. */
+export const bookVisit = (db, booking) =>
+  edit(db, async () => [await planBooking(db, booking)]);
+
+/** `way` is 'call', 'text' or 'email'. */
+export const noteContact = (db, {siteId, way, today}) =>
+  edit(db, async () => [
+    await planChange(db, siteId, {contactedOn: today, contactedBy: way}),
+  ]);

@@ -1,0 +1,36 @@
+import {newId} from 'services/ids';
+import {selectForAll} from 'services/database/sql';
+import {planBooking} from './bookings';
+import {AWAITED_DEVICES} from './dueConditions';
+import {edit} from './edits';
+
+/** A return is for the devices that could not be tested, and those that a standing booking waits for. */
+async function planReturn(db, {siteId, deviceIds, visitedOn, returnOn}) {
+  const found = await Promise.all([
+    selectForAll(db, 'SELECT dueKey FROM devices WHERE id IN (?)', deviceIds),
+    db.select(
+      `SELECT d.dueKey FROM bookings b CROSS JOIN ${AWAITED_DEVICES}
+      AND b.id = ? AND b.bookedFor >= ?`,
+      [siteId, visitedOn],
+    ),
+  ]);
+  return planBooking(db, {
+    siteId,
+    bookedFor: returnOn,
+    dueKeys: found.flat().map(row => row.dueKey),
+    today: visitedOn,
+  });
+}
+
+/** Notes that some of a site's devices could not be tested. A day to return books the site. */
+export const saveCouldNotTest = (db, visit) =>
+  edit(db, async () => {
+    const {deviceIds, visitedOn, reason, returnOn} = visit;
+    return [
+      ...deviceIds.map(deviceId => ({
+        type: 'visit',
+        record: {id: newId(), deviceId, visitedOn, reason, returnOn},
+      })),
+      ...(returnOn ? [await planReturn(db, visit)] : []),
+    ];
+  });
