@@ -7,11 +7,6 @@ import {printed, terms} from '../wording/index.js';
 import {describeReadings} from './readings.js';
 import {describeLetterhead, describeSections} from './sections.js';
 
-const withMap = sections =>
-  Object.defineProperty(sections, 'map', {
-    value: draw => Object.values(sections).map(draw),
-  });
-
 const PAPER_BY_UNIT = {psi: 'Letter', kPa: 'A4'};
 
 /** What tells one report from another in a file's name, a subject or a summary. */
@@ -69,12 +64,10 @@ export function describeReport(
     tables: [before, {...own, title, warnings: []}]
       .filter(Boolean)
       .map(describeReadings),
-    sections: withMap(
-      describeSections(report, {
-        ...rows,
-        due: state ? null : frozen.due,
-      }),
-    ),
+    sections: describeSections(report, {
+      ...rows,
+      due: state ? null : frozen.due,
+    }),
     certification: frozen.completedOn
       ? describeCertification(report, signature)
       : null,

@@ -2,7 +2,6 @@
 export const printed = {
   title: 'Backflow prevention device test report',
   number: 'Report number',
-  fileName: number => `backflow-report-${number}.html`,
   corrects: 'Corrects report',
   retestOf: 'Retest of report',
   columns: {limit: 'Minimum', mark: 'Seal'},
@@ -50,7 +49,7 @@ export const printed = {
   signHere: 'Tester’s signature and date',
   page: (number, count) => `Page ${number} of ${count}`,
   undrawn: mark =>
-    `${mark} stands for a character that this PDF cannot draw. Copy the text, or see the emailed report, to read it.`,
+    `${mark} stands for a character that this PDF cannot draw. The tester’s record has the full text.`,
   fileKinds: {
     test: 'backflow-test',
     retest: 'backflow-retest',

@@ -1,4 +1,5 @@
 import {execFileSync} from 'node:child_process';
+import {inflateSync} from 'node:zlib';
 
 const PDFTOTEXT = process.env.PDFTOTEXT_PATH || 'pdftotext';
 
@@ -36,3 +37,13 @@ export const readPdfLayout = bytes =>
         ([, tag, text]) => ({...readNumbers(tag), text}),
       ),
     }));
+
+/** A PDF’s packed streams, which hold its drawing commands. */
+export const readPdfContent = bytes =>
+  [
+    ...Buffer.from(bytes)
+      .toString('latin1')
+      .matchAll(/FlateDecode\n>>\nstream\n(.*?)\nendstream/gs),
+  ]
+    .map(([, packed]) => inflateSync(Buffer.from(packed, 'latin1')))
+    .join('\n');

@@ -11,7 +11,8 @@ export const tidyText = text =>
     .normalize()
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
     .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
-    .replace(/[^\S\n]/g, ' ');
+    .replace(/[^\S\n]/g, ' ')
+    .replace(/\n\s+\n/g, '\n\n');
 
 const toDrawable = character => (DRAWABLE.has(character) ? character : UNDRAWN);
 

@@ -1,3 +1,4 @@
+import last from 'lodash/last.js';
 import sumBy from 'lodash/sumBy.js';
 import {printed, terms} from '../../wording/index.js';
 import {PRINT_COLORS} from '../colors.js';
@@ -31,19 +32,19 @@ const COLUMN_SHARES = {
 
 const SIGNATURE = {width: 230, height: 36};
 
-const wideRow = (paragraphs, {width, measure}, look) =>
-  boxRow([{width, paragraphs}], measure, look);
+const wideRow = (paragraph, {width, measure}, look) =>
+  boxRow([{width, paragraph}], measure, look);
 
 const heading = (text, sheet) => [
   gap(SECTION_GAP),
-  ...wideRow([{text, style: STYLES.heading}], sheet, {
+  ...wideRow({text, style: STYLES.heading}, sheet, {
     ground: PRINT_COLORS.shade,
     inset: 1.5,
   }).map(strip => ({...strip, keepWithNext: true})),
 ];
 
 const caution = (text, sheet) =>
-  wideRow([{text, style: STYLES.strong, color: PRINT_COLORS.caution}], sheet, {
+  wideRow({text, style: STYLES.strong, color: PRINT_COLORS.caution}, sheet, {
     ground: PRINT_COLORS.cautionGround,
     border: PRINT_COLORS.caution,
   });
@@ -63,10 +64,10 @@ function packFacts(rows, {width, measure}) {
       GRID,
       Math.ceil(((needed + 2 * PADDING) * GRID) / width),
     );
-    if (sumBy(packed[packed.length - 1], 'span') + span > GRID) {
+    if (sumBy(last(packed), 'span') + span > GRID) {
       packed.push([]);
     }
-    packed[packed.length - 1].push({label, value, span});
+    last(packed).push({label, value, span});
   }
   return packed.map(row => {
     const spare = GRID - sumBy(row, 'span');
@@ -83,10 +84,8 @@ const facts = ({title, rows}, sheet) => [
     boxRow(
       row.map(({label, value, span}) => ({
         width: (sheet.width * span) / GRID,
-        paragraphs: [
-          {text: label, style: STYLES.label},
-          {text: value, style: STYLES.body},
-        ],
+        label,
+        paragraph: {text: value, style: STYLES.body},
       })),
       sheet.measure,
     ),
@@ -97,7 +96,7 @@ const tableRow = (makeParagraph, {width, measure}) =>
   boxRow(
     Object.entries(COLUMN_SHARES).map(([key, share]) => ({
       width: width * share,
-      paragraphs: [makeParagraph(key)],
+      paragraph: makeParagraph(key),
     })),
     measure,
     {inset: 1.25},
@@ -120,7 +119,7 @@ const readings = ({title, rows, note, warnings}, sheet) =>
       sheet,
     ),
     ...rows.flatMap(row => tableRow(key => readingCell(row, key), sheet)),
-    ...(note ? wideRow([{text: note, style: STYLES.note}], sheet) : []),
+    ...(note ? wideRow({text: note, style: STYLES.note}, sheet) : []),
     ...listWarnings(warnings).flatMap(text => caution(text, sheet)),
   ]);
 

@@ -1,11 +1,13 @@
+import last from 'lodash/last.js';
 import range from 'lodash/range.js';
-import sum from 'lodash/sum.js';
+import sumBy from 'lodash/sumBy.js';
+import zip from 'lodash/zip.js';
 import {PRINT_COLORS} from '../colors.js';
 import {wrapText} from './wrap.js';
 
 // The page is a stack of strips, each `{height, marks, keepWithNext}`, and can
-// break between any two. A mark is `{text}`, `{fill}`, `{frame}` or `{signature}`, placed
-// within its strip. Lengths are in points.
+// break between any two. A mark is `{text}`, `{fill}`, `{frame}` or
+// `{signature}`, placed within its strip. Lengths are in points.
 
 export const STYLES = {
   company: {size: 14, leading: 18, font: 'bold'},
@@ -27,7 +29,7 @@ export const gap = height => ({height, marks: [], keepWithNext: true});
 export const keepTogether = strips =>
   strips.map((strip, i) => ({...strip, keepWithNext: i < strips.length - 1}));
 
-export const sumHeights = items => sum(items.map(it => it.height));
+export const sumHeights = items => sumBy(items, 'height');
 
 /** A paragraph `{text, style, color, align}` as lines, each with its mark. */
 export function setLines({text, style, color, align}, {x, width}, measure) {
@@ -54,68 +56,79 @@ export function stackLines(lines, top = 0) {
   });
 }
 
+/** A box's lines, in the parts between which a page may break. A label stays with the first. */
+function setBox({label, paragraph}, room, measure) {
+  const [first, ...rest] = setLines(paragraph, room, measure);
+  const labelLines = label
+    ? setLines({text: label, style: STYLES.label}, room, measure)
+    : [];
+  return [[...labelLines, first], ...rest.map(line => [line])];
+}
+
 /**
- * A row of boxes, each `{width, paragraphs}`. Every line is a strip of its own,
- * so that a long text runs on to the next page.
+ * A row of boxes, each `{width, label, paragraph}`. Every line is a strip of
+ * its own, so that a long text runs on to the next page.
  */
-export function boxRow(cells, measure, look = {}) {
+export function boxRow(boxes, measure, look = {}) {
   const {ground, border = PRINT_COLORS.rule, inset = 2} = look;
-  const edges = range(cells.length + 1).map(i =>
-    sum(cells.slice(0, i).map(cell => cell.width)),
+  const edges = range(boxes.length + 1).map(i =>
+    sumBy(boxes.slice(0, i), 'width'),
   );
-  const width = edges[cells.length];
-  const columns = cells.map((cell, i) =>
-    cell.paragraphs.flatMap(paragraph =>
-      setLines(
-        paragraph,
-        {x: edges[i] + PADDING, width: cell.width - 2 * PADDING},
-        measure,
-      ),
+  const width = edges[boxes.length];
+  const columns = boxes.map((box, i) =>
+    setBox(
+      box,
+      {x: edges[i] + PADDING, width: box.width - 2 * PADDING},
+      measure,
     ),
   );
-  const count = Math.max(...columns.map(lines => lines.length));
-  return range(count).map(i => {
-    const lines = columns.map(column => column[i]).filter(Boolean);
-    const [isFirst, isLast] = [i === 0, i === count - 1];
+  const across = y => ({fill: border, x: 0, y, width, height: HAIRLINE});
+  return zip(...columns).map((row, i, rows) => {
+    const parts = row.filter(Boolean);
+    const [isFirst, isLast] = [i === 0, i === rows.length - 1];
     const top = isFirst ? inset : 0;
     const height =
-      top + Math.max(...lines.map(it => it.height)) + (isLast ? inset : 0);
-    const across = y => ({fill: border, x: 0, y, width, height: HAIRLINE});
+      top + Math.max(...parts.map(sumHeights)) + (isLast ? inset : 0);
     return {
       height,
-      keepWithNext: isFirst && !isLast,
       marks: [
         ground && {fill: ground, x: 0, y: 0, width, height},
         ...edges.map(x => ({fill: border, x, y: 0, width: HAIRLINE, height})),
         isFirst && across(0),
         isLast && across(height),
-        ...lines.flatMap(line => stackLines([line], top)),
+        ...parts.flatMap(lines => stackLines(lines, top)),
       ].filter(Boolean),
     };
   });
 }
 
-/** Deals strips out to pages. Those that keep together move as one, if a page can hold them. */
+/** Splits strips into the runs that keep together. One that no page could hold comes apart. */
+function listRuns(strips, pageHeight) {
+  const runs = [[]];
+  for (const strip of strips) {
+    last(runs).push(strip);
+    if (!strip.keepWithNext) {
+      runs.push([]);
+    }
+  }
+  return runs.flatMap(run =>
+    sumHeights(run) > pageHeight ? run.map(strip => [strip]) : [run],
+  );
+}
+
+/** Deals strips out to pages, and gives each its `top`. */
 export function paginate(strips, pageHeight) {
   const pages = [[]];
-  let used = 0;
-  let kept = 0;
-  strips.forEach((strip, i) => {
-    if (!strips[i - 1]?.keepWithNext) {
-      let end = i;
-      while (strips[end].keepWithNext && end < strips.length - 1) {
-        end += 1;
-      }
-      kept = sumHeights(strips.slice(i, end + 1));
-    }
-    const needed = kept <= pageHeight ? kept : strip.height;
-    if (used + needed > pageHeight) {
+  let top = 0;
+  for (const run of listRuns(strips, pageHeight)) {
+    if (top + sumHeights(run) > pageHeight) {
       pages.push([]);
-      used = 0;
+      top = 0;
     }
-    pages[pages.length - 1].push({...strip, top: used});
-    used += strip.height;
-    kept -= strip.height;
-  });
+    for (const strip of run) {
+      last(pages).push({...strip, top});
+      top += strip.height;
+    }
+  }
   return pages;
 }
