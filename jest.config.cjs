@@ -2,6 +2,7 @@ const SHIPPED_AS_SOURCE = [
   '(jest-)?react-native',
   '@react-native',
   '@react-navigation',
+  '@dr.pogodin',
   '@notifee',
   '@exodus',
   '@noble',
@@ -11,6 +12,13 @@ const SHIPPED_AS_SOURCE = [
   'react-redux',
   'immer',
   'uuid',
+  'pdfkit',
+  'fontkit',
+  'restructure',
+  'linebreak',
+  'png-js',
+  'unicode-',
+  'dfa',
   'standard-navigation',
 ];
 

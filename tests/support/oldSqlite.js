@@ -1,26 +1,60 @@
 import memoize from 'lodash/memoize.js';
 
-const NEWER_THAN_3_9 =
-  /\bON CONFLICT\b|\bRETURNING\b|\bOVER\s*\(|\bFILTER\s*\(|\bjson\w*\(|->>?|\bfts5\b|\biif\(|\bconcat\w*\(|\bNULLS (FIRST|LAST)\b|\b(TRUE|FALSE)\b|\bSTRICT\b|\bGENERATED\b|\b(RIGHT|FULL) JOIN\b|\b(DROP|RENAME) COLUMN\b|^UPDATE [^(]*\bFROM\b|\bMATERIALIZED\b/i;
+// Android 7, the oldest that the app runs on, has SQLite 3.9.
+const NEWER_THAN_3_9 = [
+  /\b(ON CONFLICT|RETURNING|NULLS (FIRST|LAST)|TRUE|FALSE|STRICT|GENERATED)\b/i,
+  /\b((RIGHT|FULL) JOIN|(DROP|RENAME) COLUMN|MATERIALIZED|DISTINCT FROM)\b/i,
+  /\b(OVER|FILTER)\s*\(|->|\b(fts5|sqlite_schema)\b|^UPDATE [^(]*\bFROM\b/i,
+  /\b(json\w*|pragma_\w+|iif|concat\w*|format|unixepoch|string_agg|octet_length|floor|ceil\w*|sign)\(/i,
+  /\bgroup_concat\([^()]*\bORDER BY\b/i,
+  // Row values, such as (a, b) > (?, ?).
+  /(?<!\w)\(\s*[\w.]+\s*,[^()]*\)\s*([<>=]|(NOT )?IN\b)/i,
+];
 
-const isTooNew = memoize(sql => NEWER_THAN_3_9.test(sql));
+const MAX_PARAMETERS = 999;
+
+// Android reads rows through a window of this size.
+const MAX_ROW_LENGTH = 2 * 1024 * 1024;
+
+const isTooNew = memoize(sql => NEWER_THAN_3_9.some(it => it.test(sql)));
 
 // Android keeps a cache of prepared statements too.
-const statementsOf = memoize(database => memoize(sql => database.prepare(sql)));
-statementsOf.cache = new WeakMap();
+const statementCache = memoize(database =>
+  memoize(sql => database.prepare(sql)),
+);
+statementCache.cache = new WeakMap();
 
-/**
- * Runs a statement on real SQLite as the phone library's Android side would:
- * with the features and limits of SQLite 3.9, and a query's parameters as text.
- */
-export function runAsOnAndroid(database, sql, params) {
-  if (isTooNew(sql) || params.length > 999) {
-    throw new Error(`SQLite 3.9 cannot run this: ${sql.slice(0, 200)}`);
-  }
-  const statement = statementsOf(database)(sql);
+function run(database, sql, params) {
+  const statement = statementCache(database)(sql);
   if (statement.reader) {
-    return statement.all(params.map(param => String(param ?? '')));
+    return statement.all(params);
   }
   statement.run(params);
   return [];
+}
+
+/** Runs a statement on real SQLite as the phone library's iOS side would: every number is a REAL. */
+export const runAsOnIos = run;
+
+const asText = param => String(param ?? '');
+const asTyped = param => (Number.isInteger(param) ? BigInt(param) : param);
+
+const measureRow = row =>
+  Object.values(row).reduce((sum, value) => sum + (value?.length ?? 8), 0);
+
+/**
+ * Runs a statement on real SQLite as the phone library's Android side would:
+ * with the features and limits of SQLite 3.9, and with its parameters as text
+ * unless its first word is INSERT, UPDATE or DELETE.
+ */
+export function runAsOnAndroid(database, sql, params = []) {
+  if (isTooNew(sql) || params.length > MAX_PARAMETERS) {
+    throw new Error(`SQLite 3.9 cannot run this: ${sql.slice(0, 200)}`);
+  }
+  const typed = /^\s*(INSERT|UPDATE|DELETE)\s/i.test(sql);
+  const rows = run(database, sql, params.map(typed ? asTyped : asText));
+  if (rows.some(row => measureRow(row) > MAX_ROW_LENGTH)) {
+    throw new Error('Row too big to fit into CursorWindow');
+  }
+  return rows;
 }

@@ -1,3 +1,5 @@
+const {randomBytes} = require('node:crypto');
+const {gzipSync} = require('node:zlib');
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const Database = require('better-sqlite3');
 
@@ -10,10 +12,14 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     await super.setup();
     this.zone = process.env.TZ;
     this.global.machine = {
-      Database,
+      AbortController,
       Buffer,
-      crypto,
+      Database,
       fetch,
+      gzipSync,
+      randomBytes,
+      startSmtp: async () =>
+        (await import('../../support/smtp.js')).startSmtp(),
       setTimeZone: zone => (process.env.TZ = zone),
     };
   }

@@ -2,11 +2,31 @@ import {DeviceEventEmitter, Platform} from 'react-native';
 
 const [NOT_DETERMINED, DENIED, AUTHORIZED] = [-1, 0, 1];
 const PRESS = 1;
+const ALARM_WHILE_IDLE = 1;
+const DOZE_MS = 4 * 3600_000;
 
 const pending = new Map();
+const channels = new Set();
 const settings = async () => ({authorizationStatus: notifications.status});
-const show = notification =>
-  notifications.shown.push({...notification, at: Date.now()});
+
+// Both platforms drop in silence what is not allowed, and Android what has no channel.
+function show(notification) {
+  if (
+    notifications.status === AUTHORIZED &&
+    (Platform.OS === 'ios' || channels.has(notification.android.channelId))
+  ) {
+    notifications.shown.push({...notification, at: Date.now()});
+  }
+}
+
+/** When a trigger fires on an idle phone that has no permission for exact alarms. */
+function findFiringTime({timestamp, alarmManager}) {
+  if (Platform.OS === 'ios' || alarmManager?.type === ALARM_WHILE_IDLE) {
+    return timestamp;
+  }
+  const exact = alarmManager?.type > ALARM_WHILE_IDLE;
+  return exact ? Infinity : timestamp + DOZE_MS;
+}
 
 const cancel = async ids => ids.forEach(id => pending.delete(id));
 
@@ -18,7 +38,7 @@ export const notifications = {
     ANDROID_API_LEVEL: 36,
     addListener() {},
     removeListeners() {},
-    createChannel: async () => {},
+    createChannel: async ({id}) => channels.add(id),
     isChannelBlocked: async () => false,
     getNotificationSettings: settings,
     getInitialNotification: async () =>
@@ -33,7 +53,7 @@ export const notifications = {
       return settings();
     },
 
-    async createTriggerNotification(notification, {timestamp}) {
+    async createTriggerNotification(notification, trigger) {
       notifications.created += 1;
       if (Platform.OS === 'android' && pending.size >= 500) {
         throw new Error('Maximum limit of concurrent alarms 500 reached');
@@ -44,6 +64,7 @@ export const notifications = {
         pending.size < 64 ||
         pending.has(notification.id)
       ) {
+        const timestamp = findFiringTime(trigger);
         pending.set(notification.id, {notification, timestamp});
       }
     },
@@ -76,6 +97,7 @@ export const notifications = {
 
   reset() {
     pending.clear();
+    channels.clear();
     // Android says "denied" before anyone was asked.
     const status = Platform.OS === 'android' ? DENIED : NOT_DETERMINED;
     Object.assign(notifications, {

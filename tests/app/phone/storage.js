@@ -1,16 +1,32 @@
-import {runAsOnAndroid} from '../../support/oldSqlite';
+import {Platform} from 'react-native';
+import {runAsOnAndroid, runAsOnIos} from '../../support/oldSqlite';
+
+const WRITE =
+  /^\s*(INSERT|REPLACE|UPDATE|DELETE|CREATE|DROP|ALTER|WITH.*\bINSERT)\b/is;
+
+const FULL = {
+  android: 'database or disk is full (code 13 SQLITE_FULL)',
+  ios: 'database or disk is full',
+};
 
 const files = new Map();
 
+const hasRoom = params =>
+  !storage.full && params.join('').length <= storage.freeBytes;
+
 function run(database, {sql, params}) {
   try {
-    if (storage.full && /^INSERT/.test(sql)) {
-      throw new Error('database or disk is full');
+    if (WRITE.test(sql) && !hasRoom(params)) {
+      // SQLite gives up the whole transaction, so what follows commits by itself.
+      if (database.inTransaction) {
+        database.exec('ROLLBACK');
+      }
+      throw new Error(FULL[Platform.OS]);
     }
-    return {
-      type: 'success',
-      result: {rows: runAsOnAndroid(database, sql, params)},
-    };
+    const runAs = Platform.OS === 'android' ? runAsOnAndroid : runAsOnIos;
+    // The bridge turns undefined into null.
+    const values = params.map(param => param ?? null);
+    return {type: 'success', result: {rows: runAs(database, sql, values)}};
   } catch ({message}) {
     return {type: 'error', result: {message}};
   }
@@ -25,10 +41,16 @@ function fileNamed(name) {
 
 /** react-native-sqlite-storage's native module, on real SQLite. Files outlive the app. */
 export const storage = {
+  /** Whether every write fails. */
   full: false,
+  /** A write fails if its values are longer than this. */
+  freeBytes: Infinity,
+  /** Whether a file that the app has not opened before fails to open. */
+  unopenable: false,
 
   native: {
-    open: (options, done) => setImmediate(done),
+    open: (options, done, fail) =>
+      setImmediate(storage.unopenable ? fail : done),
 
     // As the native side does, it goes on with a batch after a statement fails.
     backgroundExecuteSqlBatch({dbargs, executes}, done) {
@@ -39,6 +61,10 @@ export const storage = {
 
   reset() {
     files.clear();
-    storage.full = false;
+    Object.assign(storage, {
+      full: false,
+      freeBytes: Infinity,
+      unopenable: false,
+    });
   },
 };

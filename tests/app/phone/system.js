@@ -1,8 +1,8 @@
 import {Linking} from 'react-native';
+import {network} from './network';
 
 const secrets = new Map();
 const linkListeners = new Set();
-const networkListeners = new Set();
 
 /** Fills in the hosted page on the real server, and gives where it sends the browser. */
 async function submitHostedPage(url) {
@@ -17,17 +17,50 @@ async function submitHostedPage(url) {
   return response.headers.get('location');
 }
 
-/** The rest of the phone: keychain, browser, links, network and build settings. */
+async function openLink(url) {
+  if (!/^[a-z]+:/.test(url)) {
+    throw new Error(`Unable to open URL: ${url}`);
+  }
+}
+
+/** The rest of the phone: keychain, browser, links, its id and build settings. */
 export const system = {
   secrets,
   config: {},
+  setOnline: network.setOnline,
+
+  set online(online) {
+    network.online = online;
+  },
 
   keychain: {
-    ACCESSIBLE: {AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device only'},
-    getGenericPassword: async ({service}) => secrets.get(service) ?? false,
-    setGenericPassword: async (username, password, {service, accessible}) =>
-      secrets.set(service, {username, password, accessible}),
-    resetGenericPassword: async ({service}) => secrets.delete(service),
+    getGenericPasswordForOptions: async ({service}) =>
+      secrets.get(service) ?? false,
+    async setGenericPasswordForOptions(options, username, password) {
+      if (!username || !password) {
+        throw new Error('you passed empty or null username/password');
+      }
+      const {service, accessible} = options;
+      secrets.set(service, {service, username, password, accessible});
+      return {service};
+    },
+    async resetGenericPasswordForOptions({service}) {
+      secrets.delete(service);
+      return true;
+    },
+  },
+
+  deviceInfo: {
+    addListener() {},
+    removeListeners() {},
+    appVersion: '3.2.1',
+    buildNumber: '45',
+    getUniqueId: async () => 'jest-phone',
+  },
+
+  random: {
+    getRandomBase64: length =>
+      global.machine.randomBytes(length).toString('base64'),
   },
 
   browser: {
@@ -40,9 +73,9 @@ export const system = {
     }),
     async open({url}) {
       const returned = await submitHostedPage(url);
-      if (system.killedWhileAway) {
-        Linking.getInitialURL.mockResolvedValue(returned);
-      } else {
+      // MainActivity keeps the latest link, for an app that has yet to start.
+      Linking.getInitialURL.mockResolvedValue(returned);
+      if (!system.killedWhileAway) {
         [...linkListeners].forEach(listener => listener({url: returned}));
       }
       return {type: 'cancel'};
@@ -54,28 +87,16 @@ export const system = {
     open: async ({value}) => ({action: 'dateSetAction', timestamp: value}),
   },
 
-  netInfo: {
-    configure() {},
-    addEventListener(listener) {
-      networkListeners.add(listener);
-      return () => networkListeners.delete(listener);
-    },
-  },
-
-  setOnline(online) {
-    system.online = online;
-    networkListeners.forEach(listener => listener({isConnected: online}));
-  },
-
   reset() {
     secrets.clear();
     Object.assign(system, {
-      online: false,
       email: 'tester@example.com',
       killedWhileAway: false,
     });
-    system.config.API_URL = 'http://127.0.0.1:1';
+    system.config.API_URL = 'http://server.invalid';
     Linking.getInitialURL.mockResolvedValue(null);
+    Linking.openSettings.mockResolvedValue();
+    Linking.openURL.mockImplementation(openLink);
     Linking.addEventListener.mockImplementation((event, listener) => {
       linkListeners.add(listener);
       return {remove: () => linkListeners.delete(listener)};
