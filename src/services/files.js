@@ -1,6 +1,8 @@
 import {fromBase64} from '@exodus/bytes/base64.js';
 import {
   CachesDirectoryPath,
+  getFSInfo,
+  mkdir,
   readFile,
   unlink,
   writeFile,
@@ -11,11 +13,33 @@ import {
   pick,
   saveDocuments,
 } from '@react-native-documents/picker';
+import {storageFullError} from './storageFull';
+
+const LOW_SPACE_BYTES = 50e6;
 
 const isCancel = error => error.code === errorCodes.OPERATION_CANCELED;
 
 /** The file system takes plain paths, and the picker takes and gives URLs. */
-const pathOf = url => decodeURIComponent(url.replace('file://', ''));
+const toPath = url => decodeURIComponent(url.replace('file://', ''));
+const toUrl = path =>
+  `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+
+const getFolder = path => path.slice(0, path.lastIndexOf('/'));
+
+/** iOS reports a full disk as a missing file, so this asks how much is free. */
+async function explainWriteFailure(error) {
+  const {freeSpace} = await getFSInfo();
+  throw freeSpace < LOW_SPACE_BYTES ? storageFullError() : error;
+}
+
+/** Writes a file at a path within the cache folder, and resolves with its URL. */
+export async function writeCacheFile(name, content, encoding) {
+  const path = `${CachesDirectoryPath}/${name}`;
+  await mkdir(getFolder(path))
+    .then(() => writeFile(path, content, encoding))
+    .catch(explainWriteFailure);
+  return toUrl(path);
+}
 
 async function readPicked(uri) {
   const [copy] = await keepLocalCopy({
@@ -23,13 +47,14 @@ async function readPicked(uri) {
     destination: 'cachesDirectory',
   });
   if (copy.status !== 'success') {
-    throw new Error(copy.copyError);
+    await explainWriteFailure(new Error(copy.copyError));
   }
-  const path = pathOf(copy.localUri);
+  const path = toPath(copy.localUri);
   try {
     return fromBase64(await readFile(path, 'base64'));
   } finally {
-    await unlink(path);
+    // The picker makes a folder for each copy.
+    await unlink(getFolder(path));
   }
 }
 
@@ -46,11 +71,10 @@ export async function pickFile() {
 
 /** Lets the tester choose where a text file goes. */
 export async function saveFile({name, type, text}) {
-  const path = `${CachesDirectoryPath}/${name}`;
-  await writeFile(path, text, 'utf8');
+  const url = await writeCacheFile(name, text, 'utf8');
   try {
     const [{error}] = await saveDocuments({
-      sourceUris: [`file://${encodeURI(path)}`],
+      sourceUris: [url],
       fileName: name,
       mimeType: type,
       copy: true,
@@ -63,6 +87,6 @@ export async function saveFile({name, type, text}) {
       throw error;
     }
   } finally {
-    await unlink(path);
+    await unlink(toPath(url));
   }
 }

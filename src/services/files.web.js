@@ -15,8 +15,12 @@ export const pickFile = () =>
 
 const DOWNLOAD_MS = 60_000;
 
-export async function saveFile({name, type, text}) {
-  const href = URL.createObjectURL(new Blob([text], {type}));
+/** Hands the browser a file to download, whose `content` is text or bytes. */
+export function download({name, type, content}) {
+  const href = URL.createObjectURL(new Blob([content], {type}));
   Object.assign(document.createElement('a'), {href, download: name}).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);
 }
+
+export const saveFile = async ({text, ...file}) =>
+  download({...file, content: text});

@@ -1,5 +1,6 @@
 import loadSqlite from '@sqlite.org/sqlite-wasm';
 import {expose} from 'comlink';
+import mapValues from 'lodash/mapValues';
 
 // The browser lets only a worker write files synchronously, as SQLite needs to.
 
@@ -14,6 +15,21 @@ const databases = new Map();
 const staged = new Map();
 let pool;
 
+// A failed write reaches us as a bare "disk I/O error". Only the library's log has its cause.
+let fileError;
+self.sqlite3ApiConfig = {error: (...parts) => (fileError = parts.at(-1))};
+
+const withCause =
+  method =>
+  async (...args) => {
+    fileError = undefined;
+    try {
+      return await method(...args);
+    } catch (error) {
+      throw fileError instanceof Error ? fileError : error;
+    }
+  };
+
 async function openPool() {
   const sqlite = await loadSqlite();
   return sqlite.installOpfsSAHPoolVfs({forceReinitIfPreviouslyFailed: true});
@@ -22,7 +38,7 @@ async function openPool() {
 // The library refuses an empty list for a statement with no parameters.
 const bindable = params => (params.length > 0 ? params : undefined);
 
-expose({
+const methods = {
   async open(name) {
     pool ??= await openPool();
     if (!databases.has(name)) {
@@ -52,4 +68,6 @@ expose({
       }
     });
   },
-});
+};
+
+expose(mapValues(methods, withCause));
