@@ -1,4 +1,5 @@
 import notifee, {
+  AlarmType,
   AuthorizationStatus,
   EventType,
   TriggerType,
@@ -51,6 +52,8 @@ export const notifier = {
       : notifee.createTriggerNotification(notification, {
           type: TriggerType.TIMESTAMP,
           timestamp: at,
+          // Doze can hold other kinds for hours, and an exact alarm needs a permission.
+          alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
         }));
   },
 
@@ -91,6 +94,7 @@ async function hear({type, detail}) {
 }
 
 notifee.onBackgroundEvent(hear);
+notifee.onForegroundEvent(hear);
 
 /** Calls back with what a tapped notice `opens`, from a cold start too. */
 export function watchNoticeTaps(onTap) {
@@ -102,9 +106,7 @@ export function watchNoticeTaps(onTap) {
   notifee
     .getInitialNotification()
     .then(first => first && tapped(first.notification));
-  const stop = notifee.onForegroundEvent(hear);
   return () => {
     listener = null;
-    stop();
   };
 }
