@@ -42,7 +42,7 @@ const offline = VitePWA({
     clientsClaim: true,
     // The server's own pages.
     navigateFallbackDenylist: [
-      /^\/(sign-in|sign-up|forgot|reset|verify|health|openapi)\b/,
+      /^\/(sign-in|sign-up|forgot|reset|verify|privacy|delete-account|health|openapi)\b/,
     ],
   },
 });
@@ -63,7 +63,7 @@ export default defineConfig({
     outDir: here('dist'),
     emptyOutDir: true,
     assetsInlineLimit: 0,
-    // One bundle, so that the whole app is at hand once the network is gone.
+    // Every screen is in one bundle, so that all are at hand once the network is gone.
     chunkSizeWarningLimit: 3000,
     rolldownOptions: {
       // "use client" means nothing outside React Server Components.

@@ -1,4 +1,5 @@
 import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
+import ErrorBoundary from 'common/ErrorBoundary/ErrorBoundary';
 import PromptDialog from 'common/PromptDialog/PromptDialog';
 import Toasts from 'common/Toasts/Toasts';
 import {DatabaseContext} from 'hooks/useDatabase';
@@ -45,9 +46,11 @@ export default function App() {
         <DatabaseContext value={db}>
           <SafeAreaProvider>
             <StatusBar barStyle="dark-content" />
-            <AppStack />
-            <PromptDialog />
-            <Toasts />
+            <ErrorBoundary>
+              <AppStack />
+              <PromptDialog />
+              <Toasts />
+            </ErrorBoundary>
           </SafeAreaProvider>
         </DatabaseContext>
       </QueryClientProvider>

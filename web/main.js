@@ -2,10 +2,18 @@ import './withoutEval';
 import {AppRegistry, InteractionManager} from 'react-native';
 import {name} from '../app.json';
 import App from '../src/app';
+import {reloadApp} from '../src/services/installation';
 
 // Lists draw further rows through this. Without a deadline it waits for an idle
 // callback, which Chromium withholds after a scroll that moved nothing.
 InteractionManager.setDeadline(10);
+
+// After an upgrade the service worker has the new version's chunks, and no longer this one's.
+window.addEventListener('vite:preloadError', () => {
+  if (navigator.serviceWorker.controller) {
+    reloadApp();
+  }
+});
 
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, {rootTag: document.getElementById('root')});

@@ -1,5 +1,6 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import ErrorBoundary from 'common/ErrorBoundary/ErrorBoundary';
 import * as screens from 'components/index';
 import SignIn from 'components/SignIn/SignIn';
 import Starting from 'components/Starting/Starting';
@@ -24,6 +25,14 @@ const linkingFor = first => ({
   config: {initialRouteName: first, screens: PATHS},
 });
 
+// Each screen has its own boundary, so those under it keep what was typed in them.
+const screenLayout = ({navigation, children}) => (
+  <ErrorBoundary
+    onGoHome={() => navigation.canGoBack() && navigation.popToTop()}>
+    {children}
+  </ErrorBoundary>
+);
+
 export default function AppStack() {
   const {status} = useSelector(selectSession);
   if (status === 'starting' || status === 'blocked') {
@@ -39,6 +48,7 @@ export default function AppStack() {
       documentTitle={{formatter: () => strings.product}}>
       <Stack.Navigator
         initialRouteName={first}
+        screenLayout={screenLayout}
         screenOptions={{headerShown: false}}>
         {Object.entries(signedIn ? screens : {signIn: SignIn}).map(
           ([name, screen]) => (

@@ -1,6 +1,10 @@
 import strings from 'localization/strings';
 import Config from 'react-native-config';
-import {getUniqueId} from 'react-native-device-info';
+import {
+  getBuildNumber,
+  getUniqueId,
+  getVersion,
+} from 'react-native-device-info';
 
 /** The server that this build talks to. A release build talks HTTPS only. */
 export function serverAddress() {
@@ -13,3 +17,9 @@ export function serverAddress() {
 
 /** Names this phone in sync, so that the server can say where a version came from. */
 export const installationId = () => getUniqueId();
+
+/** The version as the store shows it, with its build number. */
+export const appVersion = () => `${getVersion()} (${getBuildNumber()})`;
+
+/** Only a browser can load the app anew. */
+export const reloadApp = undefined;

@@ -1,3 +1,4 @@
+import {version} from '../../package.json';
 import {newId} from './ids';
 
 export const serverAddress = () => window.location.origin;
@@ -7,3 +8,8 @@ export async function installationId() {
   localStorage.setItem('installation', id);
   return id;
 }
+
+export const appVersion = () => version;
+
+/** An upgrade removes the files of the version that an open page has yet to load. */
+export const reloadApp = () => window.location.reload();

@@ -3,6 +3,7 @@ import EmptyState from 'common/EmptyState/EmptyState';
 import strings from 'localization/strings';
 import {ActivityIndicator, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
+import {reloadApp} from 'services/installation';
 import {selectSession, startRetried} from 'store/session/slice';
 import {colors} from 'theme/index';
 import styles from './styles';
@@ -21,7 +22,7 @@ export default function Starting() {
           <Button
             kind="filled"
             label={strings.retry}
-            onPress={() => dispatch(startRetried())}
+            onPress={reloadApp ?? (() => dispatch(startRetried()))}
           />
         </EmptyState>
       ) : (
