@@ -26,6 +26,7 @@ for (const name of [
 delete Array.prototype.toSorted;
 
 // XMLHttpRequest, and the narrower URL and AbortController that come with it.
+// eslint-disable-next-line @react-native/no-deep-imports
 require('react-native/Libraries/Core/setUpXHR');
 
 // `crypto` has getRandomValues alone, which calls its native side where it finds this hook.
