@@ -7,6 +7,7 @@ export * from './print/index.js';
 export * from './report/index.js';
 export * from './schemas/index.js';
 export * from './search.js';
+export * from './sending/index.js';
 export * from './signIn.js';
 export * from './slices.js';
 export * from './sync/index.js';

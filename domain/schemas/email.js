@@ -1,11 +1,18 @@
 import * as z from 'zod';
 import {refusals} from '../wording/index.js';
-import {choice, email, id, note} from './fields.js';
+import {choice, email, id, note, optional} from './fields.js';
 
-const MAX_RECIPIENTS = 10;
+export const MAX_RECIPIENTS = 10;
 
-/** What the tester asks for. The id makes a repeated request harmless. */
-export const emailRequestSchema = z.object({
+/** So many PDFs stay well under the size that any mail server takes. */
+export const MAX_REPORTS_AN_EMAIL = 25;
+
+/** How many of a send's latest requests are remembered. */
+export const MAX_REQUEST_IDS = 20;
+
+const addresses = z.array(email).max(MAX_RECIPIENTS);
+
+const messageSchema = z.object({
   id,
   recipients: z
     .array(email)
@@ -15,22 +22,41 @@ export const emailRequestSchema = z.object({
   attempt: z.int().min(1).max(1000).default(1),
 });
 
-export const emailSendSchema = emailRequestSchema.extend({
+/** What the tester asks for. The id makes a repeated request harmless. */
+export const emailRequestSchema = messageSchema.extend({
+  requestId: id
+    .optional()
+    .describe('A new one retries a failed send, whatever its attempt'),
+  batchId: id.nullish().describe('The same for all the sends of one email'),
+  alongside: z
+    .array(z.object({id, reportId: id}))
+    .max(MAX_REPORTS_AN_EMAIL - 1)
+    .default([])
+    .describe('Further reports for the same email, each with a send’s id'),
+});
+
+/** One report in one email. Those that share a `batchId` go together. */
+export const emailSendSchema = messageSchema.extend({
   reportId: id,
+  batchId: optional(id),
+  requestIds: z.array(id).max(MAX_REQUEST_IDS).default([]),
   status: choice(['queued', 'sent', 'failed']),
-  delivered: z.array(email).max(MAX_RECIPIENTS),
+  failureKind: optional(choice(['mayHaveArrived', 'cancelled', 'superseded'])),
+  /** Which recipients stood for whom when the server took it. */
+  roles: optional(z.object({customer: addresses, authority: addresses})),
+  delivered: addresses,
   error: z.string().max(10_000).nullable(),
   requestedAt: z.iso.datetime(),
   sentAt: z.iso.datetime().nullable(),
 });
 
-/** The send sheet: addresses that were `chosen`, and `others` as typed. Gives a request. */
+/** The send sheet: addresses that were `chosen`, and `others` as typed. */
 export const emailFormSchema = z
   .object({id, chosen: z.array(email), others: z.string(), message: note})
   .transform(({chosen, others, ...rest}, context) => {
     const typed = others.split(/[\s,;]+/).filter(Boolean);
     const invalid = typed.find(address => email.safeParse(address).error);
-    const {data, error} = emailRequestSchema.safeParse({
+    const {data, error} = messageSchema.safeParse({
       ...rest,
       recipients: [...chosen, ...typed],
     });
@@ -43,8 +69,20 @@ export const emailFormSchema = z
     return data;
   });
 
+/** The sheet that sends many reports: to whom, and with what message. */
+export const bulkEmailFormSchema = z.object({
+  roles: z.array(z.string()).min(1, refusals.choose),
+  message: note,
+});
+
 export const emailSendType = {
   schema: emailSendSchema,
   parents: {reportId: 'report'},
   writtenWhole: true,
+  // A phone that gives a send up may not have heard that it went.
+  outranks: (stored, sent) =>
+    stored.status === 'sent' ||
+    (stored.status === 'failed' &&
+      sent.status === 'failed' &&
+      stored.attempt >= sent.attempt),
 };

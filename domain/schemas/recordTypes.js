@@ -24,12 +24,13 @@ import {withdrawalType} from './withdrawal.js';
  * - `fixedId(record, accountId)`: the id that it has on every phone.
  * - `fieldGroups`: fields that only make sense together, and so change as one.
  * - `neverOverwritten`: a field of which two phones' edits are both kept, as two records.
+ * - `outranks(stored, sent)`: whether the server's record stays, however late the other.
  * - `writtenWhole`: an edit replaces all of it.
  */
 export const RECORD_TYPES = mapValues(
   {
-    tester: testerType,
     signature: signatureType,
+    tester: testerType,
     passRule: passRuleType,
     passOption: passOptionType,
     authority: authorityType,

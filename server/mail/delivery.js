@@ -1,11 +1,13 @@
+import {includesAddress, makesUpFor} from '../../domain/index.js';
+import {sendForAccount} from '../accounts/mailAllowances.js';
 import {LIFETIMES} from '../limits.js';
 import {Refusal} from '../refusal.js';
 import {withAccountLock} from '../sync/accountLock.js';
 import {RecordStore} from '../sync/store.js';
 import {reportMail} from './reportMail.js';
-import {readSend, waitingFor, writeSend} from './sends.js';
+import {listWaiting, readSends, writeSends} from './sends.js';
 
-/** Takes a queued send for this process alone. A dead process's lease runs out. */
+/** Takes a queued email for this process alone. A dead process's lease runs out. */
 async function lease(db, only = {}) {
   const now = Date.now();
   const free = eb => eb.and([eb('leasedUntil', '<=', now), eb.and(only)]);
@@ -23,68 +25,104 @@ async function lease(db, only = {}) {
       .returningAll()
       .executeTakeFirst();
     if (won) {
-      return candidate;
+      return won;
     }
   }
   return null;
 }
 
-/** Hands a send to the mail server, and returns what became of it. */
-async function attempt({db, mailer}, accountId, send) {
-  const to = waitingFor(send);
-  const {email} = await db
+const explainRefusals = refused =>
+  refused.map(({address, cause}) => `${address}: ${cause}`).join('\n');
+
+/** Hands an email to the mail server. Gives those who `got` it and, unless that is all, the failure. */
+async function attempt(context, accountId, sends) {
+  const {db} = context;
+  const to = listWaiting(sends);
+  const account = await db
     .selectFrom('accounts')
     .select('email')
     .where('id', '=', accountId)
     .executeTakeFirstOrThrow();
-  const mail = await reportMail(new RecordStore(db, accountId), send);
+  const mail = await reportMail(new RecordStore(db, accountId), {
+    reportIds: sends.map(send => send.reportId),
+    message: sends[0].message,
+  });
   try {
-    const refused = await mailer.send({...mail, to, replyTo: email});
-    const isRefused = address =>
-      refused.some(it => it.address.toLowerCase() === address.toLowerCase());
-    const delivered = [
-      ...send.delivered,
-      ...to.filter(address => !isRefused(address)),
-    ];
-    return refused.length === 0
-      ? {status: 'sent', delivered, sentAt: new Date().toISOString()}
-      : {
-          status: 'failed',
-          delivered,
-          error: refused.map(it => `${it.address}: ${it.cause}`).join('\n'),
-        };
+    const refused = await sendForAccount(context, account, {
+      ...mail,
+      to,
+      replyTo: account.email,
+    });
+    const addresses = refused.map(({address}) => address);
+    return {
+      got: to.filter(address => !includesAddress(addresses, address)),
+      error: explainRefusals(refused),
+    };
   } catch (error) {
-    if (error instanceof Refusal) {
-      return {status: 'failed', error: error.message};
+    if (!(error instanceof Refusal)) {
+      throw error;
     }
-    throw error;
+    return {
+      got: [],
+      error: explainRefusals(error.refused ?? []) || error.message,
+      failureKind: error.mayHaveArrived ? 'mayHaveArrived' : null,
+    };
   }
 }
 
-/** Delivers one queued send, or the one that `only` names. False if there was none. */
+function applyOutcome(send, {got, error, failureKind = null}) {
+  const delivered = send.recipients.filter(
+    address => send.delivered.includes(address) || got.includes(address),
+  );
+  return delivered.length === send.recipients.length
+    ? {...send, delivered, status: 'sent', sentAt: new Date().toISOString()}
+    : {...send, delivered, status: 'failed', error, failureKind};
+}
+
+/** The failed sends of the same reports that these have made up for, marked so. */
+async function findSuperseded(store, sends) {
+  const others = await store.readRecords(
+    'emailSend',
+    sends.map(send => send.reportId),
+    'parentId',
+  );
+  return others
+    .filter(
+      other =>
+        other.status === 'failed' &&
+        !['cancelled', 'superseded'].includes(other.failureKind) &&
+        sends.some(
+          send =>
+            send.reportId === other.reportId &&
+            send.id !== other.id &&
+            makesUpFor(send, other),
+        ),
+    )
+    .map(other => ({...other, failureKind: 'superseded'}));
+}
+
+/** Delivers one queued email, or the one that `only` names. False if there was none. */
 export async function deliverNext(context, only) {
-  const leased = await lease(context.db, only);
+  const {db} = context;
+  const leased = await lease(db, only);
   if (!leased) {
     return false;
   }
-  const {accountId, sendId} = leased;
-  const {record} = await readSend(
-    new RecordStore(context.db, accountId),
-    sendId,
-  );
+  const {accountId, sendId, otherSendIds} = leased;
+  const ids = [sendId, ...JSON.parse(otherSendIds)];
+  const stored = await readSends(new RecordStore(db, accountId), ids);
+  const queued = ids
+    .map(id => stored[id]?.record)
+    .filter(send => send?.status === 'queued');
   const outcome =
-    record.status === 'queued' && (await attempt(context, accountId, record));
-  await withAccountLock(context.db, accountId, async store => {
-    if (outcome) {
-      await writeSend(
-        store,
-        {...record, ...outcome},
-        await readSend(store, sendId),
-      );
-    }
+    queued.length > 0 && (await attempt(context, accountId, queued));
+  await withAccountLock(db, accountId, async store => {
+    const sends = queued.map(send => applyOutcome(send, outcome));
+    await writeSends(store, sends);
+    await writeSends(store, await findSuperseded(store, sends));
     await store.db
       .deleteFrom('mailQueue')
-      .where(eb => eb.and(leased))
+      .where(eb => eb.and({accountId, sendId}))
       .execute();
   });
   return true;

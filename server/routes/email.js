@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {emailRequestSchema, emailSendSchema} from '../../domain/index.js';
 import {deliverNext} from '../mail/delivery.js';
-import {queueSend, readSend} from '../mail/sends.js';
+import {queueEmail, readSends} from '../mail/sends.js';
 import {changeSchema} from '../sync/check.js';
 import {presentVersion} from '../sync/exchange.js';
 import {RecordStore} from '../sync/store.js';
@@ -21,18 +21,19 @@ export async function emailRoutes(app, context) {
           status: emailSendSchema.shape.status,
           error: z.string().nullable(),
           version: changeSchema,
+          alongside: z.array(changeSchema).optional(),
         }),
       },
     },
     async handler({account, params, body}) {
-      await queueSend(context, account, {...body, reportId: params.id});
+      const items = [{id: body.id, reportId: params.id}, ...body.alongside];
+      const ids = items.map(({id}) => id);
+      await queueEmail(context, account, {...body, items});
       await deliverNext(context, {accountId: account.id, sendId: body.id});
-      const version = await readSend(new RecordStore(db, account.id), body.id);
-      return {
-        status: version.record.status,
-        error: version.record.error,
-        version: presentVersion(version, 1),
-      };
+      const sends = await readSends(new RecordStore(db, account.id), ids);
+      const [version, ...alongside] = ids.map(id => presentVersion(sends[id], 1));
+      const {status, error} = version.record;
+      return {status, error, version, ...(alongside.length > 0 && {alongside})};
     },
   });
 }

@@ -2,6 +2,7 @@ import memoize from 'lodash/memoize.js';
 import * as z from 'zod';
 import {
   explainIssue,
+  hasNewerRules,
   isLocked,
   keepUnknownFields,
   MAX_WRITERS,
@@ -44,7 +45,7 @@ export const changeSchema = wholeChangeSchema.extend({
 // A compiled schema gives the same answers in half the time.
 const compile = memoize(schema => z.compile(schema));
 
-/** A record in its stored form, with the fields that we do not know, or the `error`. */
+/** A record in its stored form, with the fields that we do not know, or the `problem`. */
 export function parseRecord(type, sent) {
   const {data, error} = compile(RECORD_TYPES[type].schema).safeParse(sent);
   if (error) {
@@ -88,7 +89,7 @@ function parseChange(sent, format) {
 export function checkChange(sent, context) {
   const {change, problem} = parseChange(sent, context.format);
   if (problem) {
-    const newer = context.format > RECORD_FORMAT;
+    const newer = context.format > RECORD_FORMAT || hasNewerRules(sent?.record);
     return {problem: newer ? refusals.newerApp(problem) : problem};
   }
   const objection = findObjection(change, context);

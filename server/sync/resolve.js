@@ -114,7 +114,8 @@ function resolveEdit(stored, change, given) {
 
 /** `given` names the fields that the change's sender wrote out. */
 export function resolve(stored, change, given) {
-  if (stored.changeId === change.changeId) {
+  const {outranks} = RECORD_TYPES[change.type];
+  if (stored.changeId === change.changeId || outranks?.(stored.record, change.record)) {
     return {};
   }
   if (isLocked(stored.type, stored.record)) {

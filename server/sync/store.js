@@ -202,5 +202,3 @@ export class RecordStore {
     }
   }
 }
-
-export {withAccountLock} from './accountLock.js';

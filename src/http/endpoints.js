@@ -1,4 +1,5 @@
 import {RECORD_FORMAT} from 'domain/index';
+import {accountEndpoints} from './accountEndpoints';
 import {gzipBody} from './gzipBody';
 
 // Below this many characters, compressing saves less than a packet or two.
@@ -34,16 +35,7 @@ export function endpoints(client, installationId) {
       ...request,
     });
   return {
-    health: () => client.get('/health'),
-    startSession: proof => client.post('/session', proof),
-    readSession: () => client.get('/session'),
-    // It is sent after the session's other requests have been aborted.
-    endSession: () =>
-      client.delete('/session', {
-        final: true,
-        signal: new AbortController().signal,
-      }),
-    mailVerification: () => client.post('/account/verification', {}),
+    ...accountEndpoints(client),
     pull: (state, types) =>
       sync(state, {method: 'GET', query: `&types=${types}`}),
     push: (state, body) => sync(state, {method: 'POST', ...body}),

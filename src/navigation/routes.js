@@ -14,9 +14,13 @@ export const PATHS = {
   pickDevice: 'new-test',
   quickEntry: 'new-test/customer',
   testForm: 'test-form/:reportId',
+  reports: 'reports',
   report: 'reports/:reportId',
+  toFile: 'to-file',
+  toFileWith: 'to-file/:authorityId',
   drafts: 'drafts',
   due: 'due/:list',
+  dueSite: 'due/:list/:siteId',
   yearAhead: 'year-ahead',
   gauges: 'gauges',
   gaugeForm: 'gauge-form',
@@ -24,6 +28,7 @@ export const PATHS = {
   sync: 'sync-status',
   settings: 'settings',
   passLimits: 'settings/pass-limits',
+  deleteAccount: 'settings/delete-account',
   authorities: 'settings/authorities',
 };
 

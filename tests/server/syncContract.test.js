@@ -142,6 +142,8 @@ function contract(open) {
         result: 'pass',
       }),
       aChange('tester', aTester()),
+      aChange('tester', {...world.tester, leadDays: {toString: 1}}),
+      aChange('customer', {...aCustomer(), extra: 'x'.repeat(100_000)}),
       aChange('customer', aCustomer()),
     ]);
     const causes = [
@@ -151,6 +153,8 @@ function contract(open) {
       /customer has not reached/,
       /^result:/,
       /^id:/,
+      /^leadDays:/,
+      /at most 100000 characters/,
     ];
     causes.forEach((cause, place) =>
       assert.match(
@@ -184,4 +188,60 @@ describe('the sync contract, on the in-memory stand-in', () =>
 
 onBothDatabases('the sync contract', fresh =>
   contract(async t => (await serve(t, await fresh())).signUp()),
+);
+
+test('no value of any kind in any field fails a whole push', async t => {
+  const {push, account} = await (await serve(t)).signUp();
+  const world = aWorld({tester: {id: account.id}});
+  const odd = [{toString: 1}, {valueOf: 1}, [[]], null, -1, 1e308, true, ''];
+  for (const {type, record} of [
+    ...changesOf(world),
+    aChange('report', aReport(world)),
+  ]) {
+    const changes = Object.keys(record).flatMap(field =>
+      odd.map(value => aChange(type, {...record, [field]: value})),
+    );
+    assert.equal((await push(changes)).results?.length, changes.length, type);
+  }
+});
+
+test('a push that nests too deep is refused, and names the limit', async t => {
+  const {push} = await (await serve(t)).signUp();
+  const nest = depth => JSON.parse('['.repeat(depth) + ']'.repeat(depth));
+  const pushNested = depth =>
+    push([
+      aChange('customer', {
+        ...aCustomer({notes: '"[['.repeat(50)}),
+        extra: nest(depth),
+      }),
+    ]);
+  assert.deepEqual(statuses(await pushNested(20)), [200]);
+  const {code, message} = await pushNested(21);
+  assert.deepEqual(
+    [code, message],
+    [413, 'A push can nest at most 24 levels deep.'],
+  );
+});
+
+onBothDatabases('whole records', fresh =>
+  test('written in turn by two programs leave no lost versions', async t => {
+    const server = await serve(t, await fresh());
+    const {push, pull} = await server.signUp();
+    const customer = aCustomer();
+    for (let turn = 0; turn < 6; turn++) {
+      const change = aChange(
+        'customer',
+        {...customer, notes: `${turn}`},
+        {updatedAt: turn},
+      );
+      await push([change], {
+        since: (await pull()).cursor,
+        from: `phone${turn % 2}`,
+      });
+    }
+    assert.deepEqual(
+      await server.db.selectFrom('lostVersions').selectAll().execute(),
+      [],
+    );
+  }),
 );

@@ -3,11 +3,13 @@ import {readdirSync, readFileSync} from 'node:fs';
 import {test} from 'node:test';
 import Database from 'better-sqlite3';
 import {describeReport, reportText} from 'domain/index';
+import sortBy from 'lodash/sortBy.js';
 import {listDevices} from 'services/records/devices';
 import {readRecords} from 'services/records/reads';
 import {readSyncCounts} from 'services/sync/unsent';
-import {sqliteFileOf} from '../../server/database/open.js';
+import {getSqliteFile} from '../../server/database/sqlite.js';
 import {openPhone, versionsOn} from '../support/phone.js';
+import {listLostLines} from '../support/releasedText.js';
 import {serve} from '../support/server.js';
 import {newFolder} from '../support/serverProcess.js';
 import {enter} from '../support/signUp.js';
@@ -22,7 +24,7 @@ for (const release of readdirSync(RELEASES)) {
 
   test(`what release ${release} stored opens whole, and goes on syncing`, async t => {
     const DATA_DIR = newFolder();
-    new Database(sqliteFileOf({dataDir: DATA_DIR}))
+    new Database(getSqliteFile({dataDir: DATA_DIR}))
       .exec(read('server.sql'))
       .close();
     const {url} = await serve(t, {DATA_DIR});
@@ -47,17 +49,21 @@ for (const release of readdirSync(RELEASES)) {
       );
       assert.equal(versionsOn(db).length, expected.records);
       assert.deepEqual(
-        devices.map(({serial, nextDue, hasDraft}) => ({
+        sortBy(devices, 'serial').map(({serial, nextDue, hasDraft}) => ({
           serial,
           nextDue,
           hasDraft,
         })),
-        expected.devices,
+        sortBy(expected.devices, 'serial'),
       );
+      const descriptions = reports.map(report => describeReport(report));
       assert.deepEqual(
-        reports.map(report => reportText(describeReport(report))),
-        expected.reports,
+        expected.reports.map((old, place) =>
+          listLostLines(old, reportText(descriptions[place])),
+        ),
+        reports.map(() => []),
       );
+      assert.ok(descriptions.every(it => !it.certification.signed));
     }
   });
 }

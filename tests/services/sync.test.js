@@ -1,16 +1,20 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
-import axios from 'axios';
 import {readDevice, saveDevice} from 'services/records/devices';
 import {edit, saveRecord} from 'services/records/edits';
 import {readRecord, readRecords} from 'services/records/reads';
 import {removeRecord} from 'services/records/removal';
-import {queueEmail, readSends, retryEmail} from 'services/sync/outbox';
-import {dismissProblem, listSyncProblems} from 'services/sync/problems';
+import {queueEmail} from 'services/records/sending';
+import {readHoldUp} from 'services/sync/outbox';
+import {
+  dismissProblem,
+  listSyncProblems,
+  reopenRefusedReport,
+} from 'services/sync/problems';
 import {readSyncCounts} from 'services/sync/unsent';
 import {startNewEpoch} from '../../server/sync/epoch.js';
-import {openPhone, storeWorld, versionsOn} from '../support/phone.js';
+import {versionsOn} from '../support/phone.js';
 import {
   aCustomer,
   aDevice,
@@ -18,59 +22,21 @@ import {
   aReport,
   aSite,
 } from '../support/samples.js';
-import {serveWithMail, until} from '../support/server.js';
+import {
+  NOTHING_WAITS,
+  twoPhones as openTwoPhones,
+} from '../support/twoPhones.js';
 
 const HOUR = 3600_000;
-const NOTHING_WAITS = {
-  pending: 0,
-  attention: 0,
-  sending: 0,
-  changes: 0,
-  emails: 0,
-};
-const overHttp = axios.getAdapter('http');
 
-/** Two phones that share one device. `afterAnswer` runs once the server has acted. */
 async function twoPhones(t) {
-  const server = await serveWithMail(t);
-  const {session} = await server.signUp(undefined, {verified: true});
-  await until(() => server.smtp.received.pop());
-  const [a, b] = await Promise.all(
-    ['a', 'b'].map(async name => {
-      const wire = {requests: []};
-      async function adapter(config) {
-        wire.requests.push(`${config.method} ${config.url.split('?')[0]}`);
-        const response = await overHttp(config);
-        await wire.afterAnswer?.(config);
-        return response;
-      }
-      return Object.assign(
-        wire,
-        await openPhone(session, name, {baseURL: server.url, adapter}),
-      );
-    }),
-  );
-  const world = await storeWorld(a.db);
-  const settle = async () => {
-    for (const phone of [a, b, a, b]) {
-      await phone.sync();
-    }
-    assert.deepEqual(versionsOn(a.db), versionsOn(b.db));
-  };
-  await settle();
-  const rename = (phone, name) =>
-    saveRecord(phone.db, 'customer', {...world.customer, name});
-  const nameOn = async phone =>
-    (await readRecord(phone.db, 'customer', world.customer.id)).name;
-  return {server, a, b, world, settle, rename, nameOn};
-}
-
-function loseReplyOnce(phone, path) {
-  phone.afterAnswer = ({method, url}) => {
-    if (method === 'post' && url.includes(path)) {
-      phone.afterAnswer = null;
-      throw new Error('The reply was lost');
-    }
+  const phones = await openTwoPhones(t);
+  const {customer} = phones.world;
+  return {
+    ...phones,
+    rename: ({db}, name) => saveRecord(db, 'customer', {...customer, name}),
+    nameOn: async ({db}) =>
+      (await readRecord(db, 'customer', customer.id)).name,
   };
 }
 
@@ -102,26 +68,7 @@ test('ten changes sync in two requests, and do not come back', async t => {
   );
 });
 
-test('case 5: a lost reply makes one report and one email', async t => {
-  const {server, a, b, world, settle} = await twoPhones(t);
-  const report = aReport(world);
-  await saveRecord(a.db, 'report', report);
-  await queueEmail(a.db, report.id, email());
-  for (const path of ['/sync', '/email']) {
-    loseReplyOnce(a, path);
-    await assert.rejects(a.sync(), /cannot be reached/);
-  }
-  await settle();
-  assert.deepEqual(await readRecords(b.db, 'report'), [report]);
-  assert.deepEqual(
-    (await readSends(b.db, report.id)).map(send => send.status),
-    ['sent'],
-  );
-  assert.equal(server.smtp.received.length, 1);
-  assert.deepEqual(await readSyncCounts(a.db), NOTHING_WAITS);
-});
-
-test('case 6: an edit made before another phone’s last sync still reaches it', async t => {
+test('an edit made before another phone’s last sync still reaches it', async t => {
   const {a, b, rename, nameOn} = await twoPhones(t);
   await rename(a, 'Edited at 09:00');
   await saveRecord(b.db, 'customer', aCustomer());
@@ -131,7 +78,7 @@ test('case 6: an edit made before another phone’s last sync still reaches it',
   assert.equal(await nameOn(b), 'Edited at 09:00');
 });
 
-test('case 7: an edit on a slow clock survives, and a fast clock does not win for ever', async t => {
+test('an edit on a slow clock survives, and a fast clock does not win for ever', async t => {
   const {a, b, settle, rename, nameOn} = await twoPhones(t);
   await withClockOff(t, -HOUR, () => rename(b, 'Slow'));
   await settle();
@@ -200,10 +147,18 @@ test('a report completed on two phones is kept twice, and the email goes with th
   const {server, a, b, world, settle} = await twoPhones(t);
   const {id} = aDraft(world);
   await saveRecord(a.db, 'report', aReport(world, {id}));
-  await saveRecord(b.db, 'report', aReport(world, {id, typed: {cv1: '7.7'}}));
-  await queueEmail(b.db, id, email());
+  const own = {
+    ...aReport(world, {id, typed: {cv1: '7.7'}}),
+    completedAt: '2026-11-02T15:00:01.000Z',
+  };
+  await saveRecord(b.db, 'report', own);
+  await queueEmail(b.db, own, email());
+  const moves = [];
+  b.db.subscribe(({moved = []}) => moves.push(...moved));
   await a.sync();
   await b.sync();
+  // From a sheet that was opened before the signal came back.
+  await queueEmail(b.db, own, email(['later@harbor.example']));
   await settle();
   const [problem] = await listSyncProblems(b.db, {page: 0});
   const first = await readRecord(b.db, 'report', id);
@@ -216,7 +171,14 @@ test('a report completed on two phones is kept twice, and the email goes with th
     [6, 7.7, 'complete'],
   );
   assert.notEqual(problem.record.frozen.number, first.frozen.number);
-  assert.match(server.smtp.received[0].text, /7\.7 psi/);
+  assert.deepEqual(
+    moves.map(({from, to}) => [from, to]),
+    [[id, problem.record.id]],
+  );
+  assert.deepEqual(
+    server.smtp.received.map(({text}) => /7\.7 psi/.test(text)),
+    [true, true],
+  );
   await dismissProblem(b.db, problem);
   assert.deepEqual(await readSyncCounts(b.db), NOTHING_WAITS);
 });
@@ -231,7 +193,7 @@ test('a refused record needs attention, holds up no other, and is never dropped'
     {type: 'report', record: report},
     {type: 'customer', record: aCustomer()},
   ]);
-  await queueEmail(a.db, report.id, email());
+  await queueEmail(a.db, report, email());
   await a.sync();
   await b.sync();
   const problems = async () =>
@@ -244,34 +206,51 @@ test('a refused record needs attention, holds up no other, and is never dropped'
   await saveRecord(a.db, 'site', site);
   await a.sync();
   assert.equal((await problems()).length, 1);
-  assert.equal((await readSends(a.db, report.id))[0].status, 'queued');
+  const [send] = await readRecords(a.db, 'emailSend');
+  assert.equal(await readHoldUp(a.db, send), 'report');
 });
 
-test('Retry goes only to those who did not get it', async t => {
-  const {server, a, world} = await twoPhones(t);
-  const report = aReport(world);
-  const request = email(['good@a.example', 'bad@b.example']);
-  server.smtp.refusing.add('bad@b.example');
+test('a report that was refused for its date can be reopened, put right and synced', async t => {
+  const {server, a, b, world, settle} = await twoPhones(t);
+  const report = aReport(world, {testDate: '2099-01-01'});
   await saveRecord(a.db, 'report', report);
-  await queueEmail(a.db, report.id, request);
-  await a.sync();
-  assert.match(
-    (await readSends(a.db, report.id))[0].error,
-    /^bad@b.example: 550 No such mailbox/,
+  await queueEmail(a.db, report, email());
+  await reopenRefusedReport(a.db, report.id);
+  assert.equal(
+    (await readRecord(a.db, 'report', report.id)).status,
+    'complete',
   );
-  const [problem] = await listSyncProblems(a.db, {page: 0});
-  assert.equal(problem.kind, 'failedSend');
-  await dismissProblem(a.db, problem);
-  assert.deepEqual(await readSyncCounts(a.db), NOTHING_WAITS);
-  server.smtp.refusing.clear();
-  await retryEmail(a.db, request.id);
   await a.sync();
+  await reopenRefusedReport(a.db, report.id);
+  await settle();
+  const draft = await readRecord(b.db, 'report', report.id);
+  assert.deepEqual([draft.status, draft.readings], ['draft', report.readings]);
+  assert.equal((await readDevice(a.db, world.device.id)).nextDue, null);
+  await saveRecord(a.db, 'report', aReport(world, {id: report.id}));
+  await settle();
+  assert.equal((await readDevice(b.db, world.device.id)).nextDue, '2027-11-02');
   assert.deepEqual(
-    server.smtp.received.map(mail => mail.recipients),
-    [['good@a.example'], ['bad@b.example']],
+    [await readSyncCounts(a.db), server.smtp.received],
+    [NOTHING_WAITS, []],
   );
-  assert.equal((await readSends(a.db, report.id))[0].status, 'sent');
 });
+
+const PORTAL_ANSWERS = {
+  'a page': {status: 200, data: '<html>Log in to Wi-Fi</html>'},
+  nothing: {status: 200, data: ''},
+  'JSON of its own': {status: 200, data: '{"portal":true}'},
+};
+
+for (const [what, answer] of Object.entries(PORTAL_ANSWERS)) {
+  test(`a Wi-Fi portal that answers with ${what} is no connection`, async t => {
+    const {a, rename} = await twoPhones(t);
+    a.afterAnswer = (config, response) => Object.assign(response, answer);
+    await assert.rejects(a.sync(), {code: 'offline'});
+    await rename(a, 'Unsent');
+    await assert.rejects(a.sync(), {code: 'offline'});
+    assert.equal((await readSyncCounts(a.db)).pending, 1);
+  });
+}
 
 test('a first sync shows progress, brings settings first, and resumes where it stopped', async t => {
   const {a, b, world} = await twoPhones(t);
@@ -296,7 +275,7 @@ test('after a restore the phones send everything again, and no email twice', asy
   const {server, a, world, settle} = await twoPhones(t);
   const report = aReport(world);
   await saveRecord(a.db, 'report', report);
-  await queueEmail(a.db, report.id, email());
+  await queueEmail(a.db, report, email());
   await settle();
   const before = versionsOn(a.db);
   await server.db.deleteFrom('records').execute();
@@ -308,4 +287,30 @@ test('after a restore the phones send everything again, and no email twice', asy
     before.length,
   );
   assert.equal(server.smtp.received.length, 1);
+});
+
+test('a restore that nobody announced is noticed, even after another phone has pushed', async t => {
+  const {server, a, b, settle} = await twoPhones(t);
+  const {db} = server;
+  const account = await db
+    .selectFrom('accounts')
+    .select('lastStamp')
+    .executeTakeFirst();
+  const lost = aCustomer({name: 'After the snapshot'});
+  await saveRecord(a.db, 'customer', lost);
+  await a.sync();
+  await db
+    .deleteFrom('records')
+    .where('stamp', '>', account.lastStamp)
+    .execute();
+  await db
+    .deleteFrom('checkpoints')
+    .where('stamp', '>=', account.lastStamp)
+    .execute();
+  await db.updateTable('accounts').set(account).execute();
+
+  await saveRecord(b.db, 'customer', aCustomer());
+  await b.sync();
+  await settle();
+  assert.deepEqual(await readRecord(b.db, 'customer', lost.id), lost);
 });

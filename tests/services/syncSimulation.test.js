@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {isLocked, keyOf} from 'domain/index';
+import difference from 'lodash/difference.js';
 import omit from 'lodash/omit.js';
 import {readSyncCounts} from 'services/sync/unsent';
 import {
@@ -10,7 +11,7 @@ import {
   versionsOn,
 } from '../support/phone.js';
 import {randomFrom} from '../support/random.js';
-import {doSomething} from './simulation/tester.js';
+import {createLog, doSomething} from './simulation/tester.js';
 import {
   faultyWire,
   onClock,
@@ -34,14 +35,13 @@ async function simulate(t, seed) {
     openPhone(server.session, name, {adapter: wire.adapter, sqlite});
   const phones = await Promise.all(['a', 'b', 'c'].map(name => connect(name)));
   const clocks = [0, 0, 0];
-  const completedReports = new Set();
+  const log = createLog();
   await storeWorld(phones[0].db);
 
   const act = place =>
-    onClock(clocks[place], async () => {
-      const report = await doSomething(phones[place].db, random);
-      return report && completedReports.add(contentOf(report));
-    });
+    onClock(clocks[place], () =>
+      doSomething({db: phones[place].db, random, place, log}),
+    );
   const sync = place => onClock(clocks[place], () => phones[place].sync());
 
   for (let step = 0; step < STEPS; step++) {
@@ -95,8 +95,15 @@ async function simulate(t, seed) {
   assert.ok(locked.every(({deleted}) => !deleted));
   assert.deepEqual(
     locked.map(({record}) => contentOf(record)).sort(),
-    [...completedReports].sort(),
+    log.completed.map(contentOf).sort(),
   );
+  for (const {id, field, value} of log.ownEdits.values()) {
+    assert.equal(onServer.find(it => it.id === id).record[field], value);
+  }
+  const readings = onServer
+    .filter(({type, deleted}) => type === 'report' && !deleted)
+    .map(({record}) => record.readings.relief.text);
+  assert.deepEqual(difference([...log.readings], readings), []);
 
   const live = new Set(
     onServer.filter(it => !it.deleted).map(it => keyOf(it.type, it.id)),
@@ -114,6 +121,6 @@ async function simulate(t, seed) {
 }
 
 for (let seed = FIRST_SEED; seed < FIRST_SEED + SEEDS; seed++) {
-  test(`three phones and the server end equal, with every report: seed ${seed}`, t =>
+  test(`three phones and the server end equal, with every report, reading and unopposed edit: seed ${seed}`, t =>
     simulate(t, seed));
 }

@@ -3,27 +3,57 @@ import Field from 'common/Field/Field';
 import Bound from 'common/Form/Bound';
 import FormSheet from 'common/Form/FormSheet';
 import {Wrap} from 'common/Layout/Layout';
+import Notice from 'common/Notice/Notice';
 import VerifyNotice from 'common/VerifyNotice/VerifyNotice';
-import {emailFormSchema, labels} from 'domain/index';
+import {
+  emailFormSchema,
+  listOwedAddresses,
+  listUsualAddresses,
+  ROLES,
+} from 'domain/index';
+import {useRead} from 'hooks/useRead';
+import {useReportMoves} from 'hooks/useReportMoves';
 import strings from 'localization/strings';
+import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import xor from 'lodash/xor';
+import {useState} from 'react';
 import {newId} from 'services/ids';
 import {toast} from 'services/prompts';
-import {queueEmail} from 'services/sync/outbox';
+import {readDelivery} from 'services/records/deliveries';
+import {queueEmail} from 'services/records/sending';
 
 const words = strings.email;
 
-function Recipients({known, value, onChange, ...field}) {
+/** Each address that can be ticked, with its label. */
+function listChoices({parties, sends}) {
+  const usual = listUsualAddresses(parties);
+  const delivered = sends.flatMap(send => send.delivered);
+  const named = [
+    ...ROLES.flatMap(role =>
+      usual[role].map(address => [words.roles[role], address]),
+    ),
+    [words.siteContact, parties.site.contactEmail],
+  ].filter(([, address]) => address);
+  return uniqBy(named, 1).map(([name, address]) => {
+    const label = `${name}: ${address}`;
+    return {
+      address,
+      label: delivered.includes(address) ? words.hasIt(label) : label,
+    };
+  });
+}
+
+function Recipients({choices, value, onChange, ...field}) {
   return (
     <Field label={words.to} {...field}>
       <Wrap>
-        {known.map(({role, address}) => (
+        {choices.map(({label, address}) => (
           <Chip
             key={address}
             role="checkbox"
             icon={value.includes(address) ? 'check-circle' : 'circle-outline'}
-            label={`${role}: ${address}`}
+            label={label}
             checked={value.includes(address)}
             onPress={() => onChange(xor(value, [address]))}
           />
@@ -33,14 +63,15 @@ function Recipients({known, value, onChange, ...field}) {
   );
 }
 
-export default function SendSheet({reportId, customer, authority, onClose}) {
-  const known = uniqBy(
-    [
-      {role: labels.customer, address: customer.email},
-      {role: words.authority, address: authority?.reportEmail},
-    ].filter(({address}) => address),
-    'address',
+function SendForm({onClose, ...props}) {
+  // It is for the report that it opened on, whatever sync brings meanwhile.
+  const [item] = useState(props.item);
+  const [news, setNews] = useState(null);
+  useReportMoves(
+    ({from, cause}) =>
+      from === item.report.id && setNews(strings.sync.moved(cause)),
   );
+  const choices = listChoices(item);
   return (
     <FormSheet
       title={words.title}
@@ -48,24 +79,30 @@ export default function SendSheet({reportId, customer, authority, onClose}) {
       schema={emailFormSchema}
       values={{
         id: newId(),
-        chosen: known.map(({address}) => address),
+        chosen: uniq(ROLES.flatMap(role => listOwedAddresses(item, role))),
         others: '',
         message: '',
       }}
-      save={(db, request) => queueEmail(db, reportId, request)}
+      save={(db, request) => queueEmail(db, item.report, request)}
       onSaved={() => toast(words.queued)}
       onClose={onClose}>
+      {news ? <Notice tone="caution" text={news} /> : null}
       <VerifyNotice />
-      {known.length > 0 ? (
-        <Bound name="chosen" as={Recipients} known={known} />
+      {choices.length > 0 ? (
+        <Bound name="chosen" as={Recipients} choices={choices} />
       ) : null}
       <Bound
         name="others"
         kind="email"
-        label={known.length > 0 ? words.others : words.to}
+        label={choices.length > 0 ? words.others : words.to}
         hint={words.othersHint}
       />
       <Bound name="message" kind="note" label={words.message} />
     </FormSheet>
   );
+}
+
+export default function SendSheet({reportId, onClose}) {
+  const {data: item} = useRead(readDelivery, reportId);
+  return item ? <SendForm item={item} onClose={onClose} /> : null;
 }

@@ -1,53 +1,64 @@
 import Button from 'common/Button/Button';
-import Card from 'common/Card/Card';
-import {Stack, Wrap} from 'common/Layout/Layout';
-import Notice from 'common/Notice/Notice';
-import Pill from 'common/Pill/Pill';
-import {Body, Small} from 'common/Text/Text';
-import {dayOf, formatDay} from 'domain/index';
+import Card, {Fact} from 'common/Card/Card';
+import {Wrap} from 'common/Layout/Layout';
+import DeliveryPills from 'common/Sending/DeliveryPills';
+import MarkFiledSheet from 'common/Sending/MarkFiledSheet';
+import {formatDay, isLocked} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
-import {readSends, retryEmail} from 'services/sync/outbox';
-import styles from './styles';
+import {useState} from 'react';
+import {confirm} from 'services/prompts';
+import {readDelivery} from 'services/records/deliveries';
+import {removeRecord} from 'services/records/removal';
+import SendRow from './SendRow';
 
-const words = strings.email;
+const words = strings.filing;
 
-const LOOKS = {
-  queued: {tone: 'caution', icon: 'clock-outline'},
-  sent: {tone: 'pass'},
-  failed: {tone: 'fail'},
-};
-
-function Send({id, status, recipients, delivered, error, sentAt, requestedAt}) {
+function Filing({filing}) {
   const write = useWrite();
+  const unmark = async () =>
+    (await confirm(words.confirmUnmark)) &&
+    write(removeRecord, 'filing', filing.id);
   return (
-    <Stack style={styles.send}>
-      <Wrap style={styles.spread}>
-        <Pill label={words.statuses[status]} {...LOOKS[status]} />
-        <Small>{formatDay(dayOf(new Date(sentAt ?? requestedAt)))}</Small>
-      </Wrap>
-      <Body>{recipients.join(', ')}</Body>
-      {status === 'queued' ? <Small>{words.waits}</Small> : null}
-      {status === 'failed' ? (
-        <Notice tone="fail" text={error}>
-          {delivered.length > 0 ? (
-            <Small tone="ink">{words.partly(delivered.join(', '))}</Small>
-          ) : null}
-          <Button label={strings.retry} onPress={() => write(retryEmail, id)} />
-        </Notice>
-      ) : null}
-    </Stack>
+    <>
+      <Fact label={words.filedOn} value={formatDay(filing.filedOn)} />
+      <Fact label={words.confirmation} value={filing.confirmation} />
+      <Button kind="plain" label={words.unmark} onPress={unmark} />
+    </>
   );
 }
 
+/** Who has a completed report, and each of its emails. */
 export default function SendsCard({reportId}) {
-  const {data: sends = []} = useRead(readSends, reportId);
-  return sends.length > 0 ? (
-    <Card title={words.sends}>
+  const {data: item} = useRead(readDelivery, reportId);
+  const [marking, setMarking] = useState(false);
+  if (!item || !isLocked('report', item.report)) {
+    return null;
+  }
+  const {report, delivery, sends, filing} = item;
+  return (
+    <Card
+      title={words.title}
+      aside={
+        delivery.authority === 'none' && (
+          <Button
+            kind="plain"
+            label={words.mark}
+            onPress={() => setMarking(true)}
+          />
+        )
+      }>
+      <Wrap>
+        <DeliveryPills delivery={delivery} />
+      </Wrap>
+      {filing ? <Filing filing={filing} /> : null}
       {sends.map(send => (
-        <Send key={send.id} {...send} />
+        <SendRow key={send.id} send={send} item={item} />
       ))}
+      {marking ? (
+        <MarkFiledSheet reports={[report]} onClose={() => setMarking(false)} />
+      ) : null}
     </Card>
-  ) : null;
+  );
 }

@@ -4,52 +4,79 @@ import Card from 'common/Card/Card';
 import {Share} from 'common/Layout/Layout';
 import Notice from 'common/Notice/Notice';
 import {Small} from 'common/Text/Text';
-import {formatDevice, formatGauge, formatSite, joinParts} from 'domain/index';
+import {
+  formatDevice,
+  formatGauge,
+  formatSite,
+  isLocked,
+  joinParts,
+  listParents,
+} from 'domain/index';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
+import startCase from 'lodash/startCase';
 import {ROUTES} from 'navigation/routes';
-import {dismissProblem} from 'services/sync/problems';
+import {confirm} from 'services/prompts';
+import {dismissProblem, reopenRefusedReport} from 'services/sync/problems';
 
 const words = strings.sync;
 
-/** For each type: a record's name, and the screen on which it is put right. */
-const PLACES = {
-  tester: ({name}) => [name, ROUTES.settings],
-  passRule: ({id}) => [id, ROUTES.passLimits],
-  authority: ({name}) => [name, ROUTES.authorities],
-  gauge: gauge => [formatGauge(gauge), ROUTES.gaugeForm, {gaugeId: gauge.id}],
-  customer: ({id, name}) => [name, ROUTES.customer, {customerId: id}],
-  site: site => [formatSite(site), ROUTES.site, {siteId: site.id}],
-  device: device => [
-    formatDevice(device),
-    ROUTES.device,
-    {deviceId: device.id},
-  ],
-  report: ({id, frozen}) => [
-    frozen.number ?? strings.draft,
-    ROUTES.report,
-    {reportId: id},
-  ],
-  emailSend: ({reportId, recipients}) => [
-    recipients.join(', '),
-    ROUTES.report,
-    {reportId},
-  ],
+const NAMES = {
+  gauge: formatGauge,
+  site: formatSite,
+  device: formatDevice,
+  report: ({frozen}) => frozen.number ?? strings.draft,
+  emailSend: ({recipients}) => recipients.join(', '),
 };
+
+const SCREENS = {
+  passRule: () => [ROUTES.passLimits],
+  passOption: () => [ROUTES.passLimits],
+  authority: () => [ROUTES.authorities],
+  gauge: gaugeId => [ROUTES.gaugeForm, {gaugeId}],
+  customer: customerId => [ROUTES.customer, {customerId}],
+  site: siteId => [ROUTES.site, {siteId}],
+  device: deviceId => [ROUTES.device, {deviceId}],
+  report: reportId => [ROUTES.report, {reportId}],
+};
+
+/** Where a record is put right: on its own screen, on its parent's, or in Settings. */
+function findScreen(type, record) {
+  const shown = [{type, id: record.id}, ...listParents({type, record})].find(
+    each => SCREENS[each.type],
+  );
+  return shown ? SCREENS[shown.type](shown.id) : [ROUTES.settings];
+}
 
 export default function ProblemCard({type, record, problem, kind}) {
   const navigation = useNavigation();
   const write = useWrite();
-  const [name, ...screen] = PLACES[type](record);
+  const refusedReport = kind === 'refused' && isLocked(type, record);
+  const title = joinParts(
+    [words.types[type] ?? startCase(type), NAMES[type]?.(record) ?? record.name],
+    ': ',
+  );
+
+  async function reopen() {
+    const {id: reportId, deviceId} = record;
+    if (
+      (await confirm(words.confirmReopen)) &&
+      (await write(reopenRefusedReport, reportId))
+    ) {
+      navigation.navigate(ROUTES.testForm, {reportId, deviceId});
+    }
+  }
+
   return (
-    <Card title={joinParts([words.types[type], name], ': ')}>
+    <Card title={title}>
       <Notice tone="caution" text={problem} />
-      <Small>{words.help[kind]}</Small>
+      <Small>{words.help[refusedReport ? 'refusedReport' : kind]}</Small>
       <Share>
         <Button
           label={words.open}
-          onPress={() => navigation.navigate(...screen)}
+          onPress={() => navigation.navigate(...findScreen(type, record))}
         />
+        {refusedReport && <Button label={words.reopen} onPress={reopen} />}
         {kind !== 'refused' && (
           <Button
             label={words.dismiss}

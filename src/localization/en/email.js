@@ -1,17 +1,46 @@
+import {counted, grouped} from './numbers';
+
 export default {
   email: {
     action: 'Email',
     title: 'Email this report',
     to: 'To',
-    authority: 'Authority',
+    roles: {customer: 'Customer', authority: 'Authority'},
+    siteContact: 'Site contact',
+    hasIt: label => `${label} (has it)`,
     others: 'Other addresses',
     othersHint: 'Separate addresses with commas.',
     message: 'Message',
     send: 'Send',
     queued: 'Email queued',
-    sends: 'Emails',
-    statuses: {queued: 'Queued', sent: 'Sent', failed: 'Failed'},
-    waits: 'It goes out as soon as there is a connection.',
+    statuses: {
+      queued: 'Queued',
+      sent: 'Sent',
+      failed: 'Failed',
+      mayHaveArrived: 'May have arrived',
+      cancelled: 'Cancelled',
+      superseded: 'Replaced by a later email',
+    },
+    waitsFor: {
+      confirmation: 'It goes out once you have confirmed your own address.',
+      report: 'The server has refused this report. Open Sync to put it right.',
+      connection: 'It goes out as soon as there is a connection.',
+      mailServer: 'The server is sending it.',
+    },
+    withOthers: 'In one email with other reports.',
+    cancel: 'Cancel email',
+    sendAgain: 'Send again',
+    sendTo: address => `Send to ${address}`,
+    many: {
+      title: count => `Email ${counted(count, 'report')}`,
+      atSite: 'Those at this site that have not been sent',
+      roles: {customer: 'To the customer', authority: 'To the water authority'},
+      plan: (reports, emails) =>
+        `${counted(reports, 'report')} in ${counted(emails, 'email')}`,
+      others: count => `and ${grouped(count)} more`,
+      nobody: 'Everyone with an email address has these reports already.',
+      queued: 'Emails queued',
+    },
     partly: addresses =>
       `${addresses} got it already. Retry goes to the others.`,
     unverified: 'Confirm your email address',
@@ -19,5 +48,56 @@ export default {
       `Email can be sent once you have opened a link mailed to ${address}.`,
     sendLink: 'Mail me the link',
     linkSent: 'The link is on its way.',
+  },
+  filing: {
+    title: 'Who has it',
+    states: {
+      customer: {
+        sent: 'Customer has it',
+        waiting: 'Customer: queued',
+        none: 'Not sent to customer',
+      },
+      authority: {
+        sent: 'Authority has it',
+        filed: 'Filed',
+        waiting: 'Authority: queued',
+        none: 'Not filed',
+      },
+    },
+    toFile: 'To file',
+    noAuthority: 'No water authority set',
+    owed: count => counted(count, 'report'),
+    oldest: (shown, total) =>
+      `The oldest ${grouped(shown)} of ${grouped(total)}. The rest follow once these are filed.`,
+    deadline(days) {
+      if (days < 0) {
+        return `${counted(-days, 'day')} late`;
+      }
+      return days === 0 ? 'File today' : `${counted(days, 'day')} left`;
+    },
+    chosen: count => `${grouped(count)} chosen`,
+    chooseAll: 'Choose all',
+    chooseNone: 'Choose none',
+    mark: 'Mark filed',
+    markTitle: count => `Mark ${counted(count, 'report')} filed`,
+    filedOn: 'Filed on',
+    confirmation: 'Confirmation number',
+    confirmationHint: 'From the authority’s portal, if it gave one.',
+    marked: 'Marked filed',
+    unmark: 'Mark not filed',
+    confirmUnmark: {
+      title: 'Mark this report not filed?',
+      body: 'Its confirmation number is removed.',
+      action: 'Mark not filed',
+    },
+    allFiled: {
+      title: 'Nothing to file',
+      text: 'A completed report waits here until its water authority has it.',
+    },
+    reports: 'Reports',
+    noReports: {
+      title: 'No reports yet',
+      text: 'Every test that you complete is listed here.',
+    },
   },
 };

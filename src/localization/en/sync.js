@@ -44,6 +44,8 @@ export default {
     help: {
       refused:
         'The server refused it. It is safe on this phone, and is sent again with every sync. Open it to put it right.',
+      refusedReport:
+        'The server refused it, so it has gone to no one. Reopen it, put it right, and complete it again.',
       conflict:
         'Both are kept. This one is yours, under a new number: compare them, and correct or discard one if need be.',
       failedSend:
@@ -52,18 +54,19 @@ export default {
     newerRecord:
       'This record was saved by a newer version. Update the app to change it.',
     open: 'Open',
+    reopen: 'Reopen as a draft',
+    confirmReopen: {
+      title: 'Reopen this report?',
+      body: 'It keeps all that you entered, and its waiting emails are cancelled. A new test date gives it a new number.',
+      action: 'Reopen',
+    },
     dismiss: 'Dismiss',
     unsentAtSignOut: count =>
       `${counted(count, 'change')} not yet synced. They stay on this phone and go up when you sign in again.`,
     types: {
       tester: 'Your details',
       passRule: 'Pass limit',
-      authority: 'Authority',
-      gauge: 'Gauge',
-      customer: 'Customer',
-      site: 'Site',
-      device: 'Device',
-      report: 'Report',
+      passOption: 'Pass limit',
       emailSend: 'Email',
     },
   },

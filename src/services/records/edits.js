@@ -116,11 +116,12 @@ export const edit = (db, plan, {onProgress, alongside, ...news} = {}) =>
   db.exclusively(async () => {
     const written = [];
     const statements = [];
+    const unstored = new Map();
     async function prepare(edits) {
       const versions = await stampEdits(db, edits);
       written.push(...versions);
       statements.push(
-        ...(await versionStatements(db, versions)),
+        ...(await versionStatements(db, versions, unstored)),
         ...queueStatements(versions),
       );
     }

@@ -9,6 +9,7 @@ import {replaceRows, selectForAll} from 'services/database/sql';
 import {readHistoriesAfter, reportStateStatements} from './history';
 import {standingsAfter} from './standings';
 import {TABLES} from './tables/index';
+import {unfiledStatements} from './unfiled';
 
 export const VERSION_COLUMNS = 'updatedAt, changeId, deleted, clock, body';
 
@@ -38,11 +39,14 @@ function makeRow(version, standing) {
   return Object.assign(row, copy?.(record, deleted), standing);
 }
 
-/** The statements that store versions, and the due dates and report states that follow from them. */
-export async function versionStatements(db, given) {
+/**
+ * The statements that store versions, and the columns that follow from them.
+ * Calls that prepare one batch share `unstored`; see `standingsAfter`.
+ */
+export async function versionStatements(db, given, unstored) {
   const versions = given.map(fillDefaults);
   const histories = await readHistoriesAfter(db, versions);
-  const standings = await standingsAfter(db, versions, histories);
+  const standings = await standingsAfter(db, versions, histories, unstored);
   const inserts = byType(versions).flatMap(([type, ofType]) =>
     replaceRows(
       TABLES[type].name,
@@ -58,5 +62,5 @@ export async function versionStatements(db, given) {
     `UPDATE devices SET ${Object.keys(columns).map(name => `${name} = ?`)} WHERE id = ?`,
     [...Object.values(columns), id],
   ]);
-  return [...inserts, ...updates, ...reportStateStatements(histories)];
+  return [...inserts, ...updates, ...reportStateStatements(histories), ...unfiledStatements(versions)];
 }

@@ -1,77 +1,80 @@
-import {emailRequestSchema} from 'domain/index';
-import {edit} from 'services/records/edits';
-import {readRecord, readRecords} from 'services/records/reads';
+import groupBy from 'lodash/groupBy';
+import last from 'lodash/last';
+import pick from 'lodash/pick';
+import {changeSends} from 'services/records/sending';
 import {storeAnswers} from './answers';
 import {OUTBOX} from './unsent';
-
-// A send waits in `unsent` as a queued record, so it survives a restart. Its id
-// and attempt number make a repeated request harmless.
-
-export const queueEmail = (db, reportId, request) =>
-  edit(db, () => [
-    {
-      type: 'emailSend',
-      record: {
-        ...request,
-        reportId,
-        status: 'queued',
-        delivered: [],
-        error: null,
-        requestedAt: new Date().toISOString(),
-        sentAt: null,
-      },
-    },
-  ]);
-
-const changeSend = (db, id, change) =>
-  edit(db, async () => {
-    const send = await readRecord(db, 'emailSend', id);
-    return [{type: 'emailSend', record: {...send, ...change(send)}}];
-  });
-
-export const retryEmail = (db, id) =>
-  changeSend(db, id, ({attempt}) => ({
-    status: 'queued',
-    error: null,
-    attempt: attempt + 1,
-  }));
-
-/** A report's sends, the newest first. */
-export async function readSends(db, reportId) {
-  const sends = await readRecords(db, 'emailSend', 'AND reportId = ?', [
-    reportId,
-  ]);
-  return sends.sort((one, other) =>
-    one.requestedAt < other.requestedAt ? 1 : -1,
-  );
-}
 
 /** Refusals that waiting will not cure. The tester sees them, with Retry. */
 const FINAL = [400, 404, 429];
 
-/** Asks the server for each queued send whose report it has. */
-export async function sendOutbox({db, api}) {
-  const rows = await db.select(
-    `SELECT type, u.id, u.changeId, s.body FROM unsent u CROSS JOIN emailSends s ON s.id = u.id
+async function requestEmail({db, api}, rows) {
+  const sends = rows.map(row => JSON.parse(row.body));
+  const [first, ...others] = sends;
+  try {
+    const {version, alongside = []} = await api.emailReport(first.reportId, {
+      ...pick(first, ['id', 'recipients', 'message', 'attempt', 'batchId']),
+      requestId: last(first.requestIds),
+      alongside: others.map(send => pick(send, ['id', 'reportId'])),
+    });
+    const results = [version, ...alongside].map(each => ({
+      status: 200,
+      version: each,
+    }));
+    await storeAnswers(db, rows, results);
+  } catch (error) {
+    if (!FINAL.includes(error.status)) {
+      throw error;
+    }
+    await changeSends(db, first, 'queued', () => ({
+      status: 'failed',
+      error: error.message,
+    }));
+  }
+}
+
+const readWaiting = db =>
+  db.select(
+    `SELECT type, u.id, u.changeId, s.emailId, s.body
+    FROM unsent u CROSS JOIN emailSends s ON s.id = u.id
     WHERE position = ${OUTBOX} AND s.reportId NOT IN (SELECT id FROM unsent WHERE type = 'report')
-    ORDER BY s.updatedAt`,
+    ORDER BY s.updatedAt, s.rowid`,
   );
-  for (const row of rows) {
-    const send = JSON.parse(row.body);
-    try {
-      const {version} = await api.emailReport(
-        send.reportId,
-        emailRequestSchema.parse(send),
-      );
-      await storeAnswers(db, [row], [{status: 200, version}]);
-    } catch (error) {
-      if (!FINAL.includes(error.status)) {
-        throw error;
-      }
-      await changeSend(db, send.id, () => ({
-        status: 'failed',
-        error: error.message,
-      }));
+
+/**
+ * Asks the server for each waiting email, with those of its reports that the
+ * server has. Emails wait here until the tester's own address is confirmed.
+ */
+export async function sendOutbox(context) {
+  const {db, api} = context;
+  const emails = Object.values(groupBy(await readWaiting(db), 'emailId'));
+  if (emails.length === 0) {
+    return;
+  }
+  const {account, canMail} = await api.readSession();
+  if (canMail && !account.verified) {
+    return;
+  }
+  for (const rows of emails) {
+    // The tester may have cancelled it while those before it went.
+    const [stillWaits] = await db.select(
+      'SELECT 1 FROM unsent WHERE id = ? AND changeId = ?',
+      [rows[0].id, rows[0].changeId],
+    );
+    if (stillWaits) {
+      await requestEmail(context, rows);
     }
   }
+}
+
+/** What a queued send is waiting for: a refused 'report', a 'connection' or the 'mailServer'. */
+export async function readHoldUp(db, {id, reportId}) {
+  const rows = await db.select(
+    'SELECT id, problem FROM unsent WHERE id IN (?, ?)',
+    [id, reportId],
+  );
+  if (!rows.some(row => row.id === id)) {
+    return 'mailServer';
+  }
+  return rows.some(row => row.problem) ? 'report' : 'connection';
 }

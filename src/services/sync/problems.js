@@ -1,14 +1,10 @@
-import {keyOf} from 'domain/index';
-import {pageClause} from 'services/database/sql';
+import {keyOf, listChildLinks, reopenReport} from 'domain/index';
+import {pageClause, selectValue} from 'services/database/sql';
+import {edit} from 'services/records/edits';
+import {readRecord, readRecords} from 'services/records/reads';
+import {CANCELLED} from 'services/records/sending';
 import {readVersions} from 'services/records/versions';
-
-/** All that waits for the tester, each with its `kind` and its cause. */
-export const PROBLEMS = `
-  SELECT 'refused' AS kind, type, id, problem, position FROM unsent WHERE problem IS NOT NULL
-  UNION ALL SELECT 'conflict', 'report', reportId, message, -2 FROM conflicts
-    WHERE EXISTS (SELECT 1 FROM reports WHERE id = reportId AND deleted = 0)
-  UNION ALL SELECT 'failedSend', 'emailSend', id, NULL, -1 FROM emailSends
-    WHERE status = 'failed' AND changeId NOT IN (SELECT changeId FROM dismissedSends)`;
+import {PROBLEMS} from './unsent';
 
 export async function listSyncProblems(db, {page}) {
   const rows = await db.select(`${PROBLEMS} ORDER BY 5, 3 ${pageClause(page)}`);
@@ -27,10 +23,41 @@ export async function listSyncProblems(db, {page}) {
 
 const DISMISSALS = {
   conflict: 'DELETE FROM conflicts WHERE reportId = ?',
-  failedSend:
-    'INSERT OR IGNORE INTO dismissedSends SELECT changeId FROM emailSends WHERE id = ?',
+  failedSend: `INSERT OR IGNORE INTO dismissedSends SELECT changeId FROM emailSends
+    WHERE status = 'failed' AND emailId = (SELECT emailId FROM emailSends WHERE id = ?)`,
 };
 
 /** Takes a problem off the list, on this phone. A refused record cannot be dismissed. */
 export const dismissProblem = (db, {kind, record}) =>
   db.batch([[DISMISSALS[kind], [record.id]]]);
+
+/** The edits that end what was done with a report: its emails, its filing, its withdrawal. */
+async function planUndoing(db, reportId) {
+  const edits = await Promise.all(
+    listChildLinks('report').map(async ({type, field}) =>
+      (await readRecords(db, type, `AND ${field} = ?`, [reportId])).map(
+        record => ({
+          type,
+          record: type === 'emailSend' ? {...record, ...CANCELLED} : record,
+          deleted: true,
+        }),
+      ),
+    ),
+  );
+  return edits.flat();
+}
+
+/** Makes a draft of a completed report that the server has refused, and so has never held. */
+export const reopenRefusedReport = (db, id) =>
+  edit(db, async () => {
+    const problem = await selectValue(
+      db,
+      "SELECT problem FROM unsent WHERE id = ? AND type = 'report'",
+      [id],
+    );
+    if (!problem) {
+      return [];
+    }
+    const record = reopenReport(await readRecord(db, 'report', id));
+    return [{type: 'report', record, reopened: true}, ...(await planUndoing(db, id))];
+  });

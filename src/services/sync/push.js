@@ -39,8 +39,9 @@ async function prepareAfter(db, last) {
   };
 }
 
-/** Pushes every unsent record once, those that were refused before too. */
-export async function pushAll({db, api, state}) {
+/** Pushes every unsent record once, those that were refused before too. Says whether one conflicted. */
+async function pushOnce({db, api, state}) {
+  let conflicted = false;
   let batch = await prepareAfter(db, {position: 0, id: ''});
   let storePrevious = async () => {};
   while (batch.rows.length > 0) {
@@ -50,10 +51,19 @@ export async function pushAll({db, api, state}) {
       return prepareAfter(db, rows[rows.length - 1]);
     });
     await checkAnswer(db, state, answer);
+    conflicted ||= answer.results.some(({status}) => status === 409);
     state.cursor = answer.cursor ?? state.cursor;
     storePrevious = () =>
       storeAnswers(db, rows, answer.results, syncStateStatements(state));
     batch = next;
   }
   await storePrevious();
+  return conflicted;
+}
+
+export async function pushAll(context) {
+  // A conflict leaves this phone's version as a new record, which goes up in its turn.
+  if (await pushOnce(context)) {
+    await pushOnce(context);
+  }
 }

@@ -1,7 +1,6 @@
 import {TYPE_NAMES} from 'domain/index';
 import {forAll, replaceRows} from 'services/database/sql';
 import {TABLES} from 'services/records/tables/index';
-import {PROBLEMS} from './problems';
 
 // The `unsent` table has a row for each record that the server has yet to take.
 // A row leaves only when the server answers for that very change.
@@ -60,17 +59,27 @@ export const reorderStatements = () =>
     [],
   ]);
 
+/** All that waits for the tester, each with its `kind` and its cause. */
+export const PROBLEMS = `
+  SELECT 'refused' AS kind, type, id, problem, position FROM unsent WHERE problem IS NOT NULL
+  UNION ALL SELECT 'conflict', 'report', reportId, message, -2 FROM conflicts
+    WHERE EXISTS (SELECT 1 FROM reports WHERE id = reportId AND deleted = 0)
+  UNION ALL SELECT 'failedSend', 'emailSend', min(id), NULL, -1 FROM emailSends
+    WHERE status = 'failed' AND (failureKind IS NULL OR failureKind = 'mayHaveArrived')
+    AND changeId NOT IN (SELECT changeId FROM dismissedSends) GROUP BY emailId`;
+
 /**
  * `pending` waits its turn, `attention` waits for the tester, `sending` for a
  * mail server. `changes` and `emails` are what only this phone holds.
  */
 export async function readSyncCounts(db) {
-  const [counts] = await db.select(
-    `SELECT (SELECT count(*) FROM unsent WHERE problem IS NULL) AS pending,
-      (SELECT count(*) FROM (${PROBLEMS})) AS attention,
-      (SELECT count(*) FROM emailSends WHERE status = 'queued') AS sending,
-      (SELECT count(*) FROM unsent WHERE position < ${OUTBOX}) AS changes,
-      (SELECT count(*) FROM unsent WHERE position = ${OUTBOX}) AS emails`,
+  const [{refused, ...counts}] = await db.select(
+    `SELECT (SELECT count(*) FROM unsent WHERE position < ${OUTBOX}) AS changes,
+      (SELECT count(*) FROM unsent WHERE problem IS NOT NULL) AS refused,
+      (SELECT count(DISTINCT emailId) FROM unsent u CROSS JOIN emailSends s ON s.id = u.id
+        WHERE position = ${OUTBOX}) AS emails,
+      (SELECT count(DISTINCT emailId) FROM emailSends WHERE status = 'queued') AS sending,
+      (SELECT count(*) FROM (${PROBLEMS})) AS attention`,
   );
-  return counts;
+  return {...counts, pending: counts.changes - refused + counts.emails};
 }

@@ -100,8 +100,8 @@ export function* keepInSync({db, api, dispatch}) {
       yield put(syncStarted());
       yield call(syncOnce, {db, api, onProgress});
       failures = 0;
-      wait =
-        (yield call(readSyncCounts, db)).sending > 0 ? SENDING_MS : IDLE_MS;
+      const {sending, emails} = yield call(readSyncCounts, db);
+      wait = sending > emails ? SENDING_MS : IDLE_MS;
       yield put(syncEnded());
     } catch (error) {
       failures += 1;

@@ -1,16 +1,23 @@
 import {randomUUID} from 'node:crypto';
-import {saveRecord} from 'services/records/edits';
+import {saveRecord, updateRecord} from 'services/records/edits';
 import {readRecord, readRecords} from 'services/records/reads';
 import {removalObstacle, removeRecord} from 'services/records/removal';
-import {completeDraft, readCurrent, saveDraft} from 'services/records/testing';
+import {completeDraft, readCurrent} from 'services/records/testing';
 import {aCustomer, aDevice, aDraft, aSite} from '../../support/samples.js';
 
 let counter = 0;
 const unique = () => `text ${++counter}`;
 
 // Ids come from the seed and lists are sorted, so that a seed always plays alike.
-const idFrom = random =>
+const makeId = random =>
   `${String(random.below(1e8)).padStart(8, '0')}${randomUUID().slice(8)}`;
+
+/** For each type, a field that only one phone edits, by that phone's place; and one that all do. */
+const FIELDS = {
+  customer: {own: ['contactName', 'phone', 'address'], shared: 'notes'},
+  site: {own: ['city', 'postcode', 'accountNo'], shared: 'accessNotes'},
+  device: {own: ['model', 'meterNo', 'locationDesc'], shared: 'make'},
+};
 
 const ACTIONS = {
   addCustomer: ({save, id}) =>
@@ -28,22 +35,21 @@ const ACTIONS = {
     );
   },
 
-  async change({any, save, random}) {
-    const type = random.pick(['customer', 'site', 'device']);
+  async change({db, any, random, place, log}) {
+    const type = random.pick(Object.keys(FIELDS));
     const [record, customer] = [await any(type), await any('customer')];
-    return (
-      record &&
-      customer &&
-      save(type, {
-        ...record,
-        notes: unique(),
-        make: unique(),
-        customerId: customer.id,
-      })
-    );
+    if (record && customer) {
+      const {own, shared} = FIELDS[type];
+      const value = unique();
+      await updateRecord(db, type, record.id, {
+        [own[place]]: value,
+        ...(random.chance(0.5) && {[shared]: value, customerId: customer.id}),
+      });
+      log.ownEdit({id: record.id, field: own[place], value});
+    }
   },
 
-  async remove({db, any, random}) {
+  async remove({db, any, random, log}) {
     const type = random.pick(['customer', 'site', 'device', 'report']);
     const record = await any(
       type,
@@ -51,11 +57,12 @@ const ACTIONS = {
     );
     if (record && !(await removalObstacle(db, type, record.id))) {
       await removeRecord(db, type, record.id);
+      log.replaced(record);
     }
   },
 
   /** Starts or goes on with a draft, which other phones may hold too, and may complete it. */
-  async test({db, any, random, id}) {
+  async test({db, any, save, random, id, log}) {
     const stored =
       random.chance(0.7) && (await any('report', "AND status = 'draft'"));
     const current = await readCurrent(
@@ -63,34 +70,58 @@ const ACTIONS = {
       stored?.deviceId ?? (await any('device'))?.id,
     );
     if (!current?.gauges[0]) {
-      return null;
+      return;
     }
     const world = {...current, gauge: current.gauges[0], tester: {unit: 'psi'}};
-    const testDate = `2026-0${1 + random.below(9)}-15`;
     const draft = aDraft(world, {
       id: stored?.id ?? id,
-      testDate,
+      testDate: `2026-0${1 + random.below(9)}-15`,
       repairs: unique(),
-      typed: {cv1: random.pick(['4', '6'])},
+      typed: {cv1: random.pick(['4', '6']), relief: log.nextReading()},
     });
-    if (random.chance(0.55)) {
-      return saveDraft(db, draft);
-    }
-    await completeDraft(db, draft, current);
-    return readRecord(db, 'report', draft.id);
+    await (random.chance(0.55)
+      ? save('report', draft)
+      : completeDraft(db, draft, current));
+    log.replaced(stored);
+    log.tested(await readRecord(db, 'report', draft.id));
   },
 };
 
-const CHOICES = [...Object.keys(ACTIONS), 'test', 'test', 'test', 'remove'];
+const CHOICES = [
+  ...Object.keys(ACTIONS),
+  ...['test', 'test', 'test', 'change', 'change', 'remove'],
+];
 
-/** Does one thing that a tester might. Gives the report if that completed one. */
-export function doSomething(db, random) {
-  return ACTIONS[random.pick(CHOICES)]({
+/** What the testers have done that no sync may undo. */
+export function createLog() {
+  let readings = 200;
+  const getReading = report => report?.readings?.relief.text;
+  const log = {
+    /** The last value of each field that one phone alone edits. */
+    ownEdits: new Map(),
+    completed: [],
+    /** The readings that no tester has typed over or discarded. Each is typed once. */
+    readings: new Set(),
+    nextReading: () => (++readings / 100).toFixed(2),
+    ownEdit: edit => log.ownEdits.set(`${edit.id} ${edit.field}`, edit),
+    replaced: report => log.readings.delete(getReading(report)),
+    tested(report) {
+      log.readings.add(getReading(report));
+      log.completed.push(...(report.status === 'complete' ? [report] : []));
+    },
+  };
+  return log;
+}
+
+/** Does one thing that a tester might, on the phone at `place`. */
+export const doSomething = ({db, random, place, log}) =>
+  ACTIONS[random.pick(CHOICES)]({
     db,
     random,
-    id: idFrom(random),
+    place,
+    log,
+    id: makeId(random),
     save: (type, record) => saveRecord(db, type, record),
     any: async (type, rest = '') =>
       random.pick(await readRecords(db, type, `${rest} ORDER BY id`)),
   });
-}

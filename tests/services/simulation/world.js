@@ -3,7 +3,8 @@ import {copyFileSync} from 'node:fs';
 import {createAccount} from '../../../server/accounts/accounts.js';
 import {startSession} from '../../../server/accounts/sessions.js';
 import {buildApp} from '../../../server/app.js';
-import {openDatabase, sqliteFileOf} from '../../../server/database/open.js';
+import {openDatabase} from '../../../server/database/open.js';
+import {getSqliteFile} from '../../../server/database/sqlite.js';
 import {readSettings} from '../../../server/settings.js';
 import {startNewEpoch} from '../../../server/sync/epoch.js';
 import {newFolder, removeFolder} from '../../support/serverProcess.js';
@@ -18,7 +19,7 @@ export const onClock = (ms, work) => clockError.run(ms, work);
 /** The real server with one account. It restarts to be backed up or restored. */
 export async function startRestorableServer(t) {
   const settings = readSettings({DATA_DIR: newFolder()});
-  const file = sqliteFileOf(settings);
+  const file = getSqliteFile(settings);
   let db;
   let app;
   async function start() {

@@ -1,4 +1,4 @@
-import {toSearchKey} from 'domain/index';
+import {toSearchKey, tracksFiling} from 'domain/index';
 import pick from 'lodash/pick';
 
 const COPIED = [
@@ -15,16 +15,18 @@ export const REPORT_SUMMARY = ['deviceId', 'state', ...COPIED];
 
 export const reports = {
   // `state` is what `getReportState` says; history.js keeps it up to date.
-  columns: [...COPIED, 'state', 'numberKey'],
+  columns: [...COPIED, 'state', 'numberKey', 'unfiled INTEGER'],
   copy: report => ({
     ...pick(report, COPIED),
     state: report.status === 'draft' ? 'draft' : 'standing',
+    unfiled: tracksFiling(report) ? 1 : null,
     numberKey: report.frozen.number ? toSearchKey(report.frozen.number) : null,
   }),
   indexes: {
     device: 'deviceId',
     status: 'status, deleted, completedAt',
     state: 'state, completedAt',
+    unfiled: 'unfiled, state',
     number: 'numberKey, deviceId',
   },
 };

@@ -1,0 +1,86 @@
+import chunk from 'lodash/chunk.js';
+import groupBy from 'lodash/groupBy.js';
+import {plusDays} from '../dates.js';
+import {MAX_REPORTS_AN_EMAIL} from '../schemas/index.js';
+import {toNameKey} from '../search.js';
+import {
+  findRoles,
+  hasReached,
+  includesAddress,
+  listUsualAddresses,
+  ROLES,
+} from './recipients.js';
+
+/** A send with its roles: those that the server gave it or, until then, today's. */
+export const withRoles = (send, parties) => ({
+  ...send,
+  roles: send.roles ?? findRoles(send.recipients, parties),
+});
+
+/**
+ * Whether a report's `customer` and `authority` have it: each 'sent', 'filed',
+ * 'waiting' or 'none'. `sends` have their roles.
+ */
+export function summarizeDelivery(sends, filing) {
+  function byEmail(role) {
+    if (sends.some(send => hasReached(send, role))) {
+      return 'sent';
+    }
+    return sends.some(it => it.status === 'queued' && it.roles[role].length > 0)
+      ? 'waiting'
+      : 'none';
+  }
+  return {
+    customer: byEmail('customer'),
+    authority: filing ? 'filed' : byEmail('authority'),
+  };
+}
+
+/** A site can change hands, and a report is for the customer that it names. */
+const namesCustomer = (report, customer) =>
+  toNameKey(report.frozen.header.customer.name) === toNameKey(customer.name);
+
+/** The addresses of one role that have yet to get a report. */
+export const listOwedAddresses = ({report, parties, delivery}, role) =>
+  delivery[role] === 'none' &&
+  (role === 'authority' || namesCustomer(report, parties.customer))
+    ? listUsualAddresses(parties)[role]
+    : [];
+
+/**
+ * The emails, as `{address, reportIds}`, that bring many reports to one role.
+ * Each holds the reports of one customer or authority alone.
+ */
+export function planEmails(items, role) {
+  const owed = items.flatMap(item =>
+    listOwedAddresses(item, role).map(address => ({
+      address,
+      reportId: item.report.id,
+      key: `${item.parties[role].id} ${address}`,
+    })),
+  );
+  return Object.values(groupBy(owed, 'key'))
+    .flatMap(group => chunk(group, MAX_REPORTS_AN_EMAIL))
+    .map(part => ({
+      address: part[0].address,
+      reportIds: part.map(({reportId}) => reportId),
+    }));
+}
+
+/** The last day for filing a report, if its authority sets one. A correction's days start again. */
+export const getFilingDeadline = ({testDate, replacesId, frozen}, authority) =>
+  authority?.filingDays
+    ? plusDays(replacesId ? frozen.completedOn : testDate, authority.filingDays)
+    : null;
+
+/** Where a failed send went to an address that has since been put right: the new ones. */
+export const listCorrectedAddresses = (failed, item) =>
+  ROLES.filter(role => failed.roles[role].length > 0).flatMap(role =>
+    listOwedAddresses(item, role).filter(
+      address => !includesAddress(failed.recipients, address),
+    ),
+  );
+
+/** The reports of 0.1.0, which have no rules version, were filed without the app knowing. */
+export const tracksFiling = ({status, frozen}) =>
+  status === 'complete' && Boolean(frozen.rulesVersion);

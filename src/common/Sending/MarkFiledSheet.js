@@ -1,0 +1,32 @@
+import DateField from 'common/Field/DateField';
+import Bound from 'common/Form/Bound';
+import FormSheet from 'common/Form/FormSheet';
+import {filingFormSchemaOn} from 'domain/index';
+import {useToday} from 'hooks/useToday';
+import strings from 'localization/strings';
+import {toast} from 'services/prompts';
+import {markFiled} from 'services/records/filing';
+
+const words = strings.filing;
+
+export default function MarkFiledSheet({reports, onClose}) {
+  const today = useToday();
+  return (
+    <FormSheet
+      title={words.markTitle(reports.length)}
+      action={words.mark}
+      schema={filingFormSchemaOn(today)}
+      values={{filedOn: today, confirmation: ''}}
+      save={(db, values) => markFiled(db, reports, values)}
+      onSaved={() => toast(words.marked)}
+      onClose={onClose}>
+      <Bound
+        name="confirmation"
+        kind="code"
+        label={words.confirmation}
+        hint={words.confirmationHint}
+      />
+      <Bound name="filedOn" as={DateField} label={words.filedOn} />
+    </FormSheet>
+  );
+}

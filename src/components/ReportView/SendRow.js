@@ -1,0 +1,86 @@
+import Button from 'common/Button/Button';
+import {Stack, Wrap} from 'common/Layout/Layout';
+import Notice from 'common/Notice/Notice';
+import Pill from 'common/Pill/Pill';
+import {Body, Small} from 'common/Text/Text';
+import {dayOf, formatDay, listCorrectedAddresses} from 'domain/index';
+import {useRead} from 'hooks/useRead';
+import {useWrite} from 'hooks/useWrite';
+import strings from 'localization/strings';
+import {useSelector} from 'react-redux';
+import {cancelEmail, queueEmail, retryEmail} from 'services/records/sending';
+import {readHoldUp} from 'services/sync/outbox';
+import {selectSession} from 'store/session/slice';
+import styles from './styles';
+
+const words = strings.email;
+
+const LOOKS = {
+  queued: {tone: 'caution', icon: 'clock-outline'},
+  sent: {tone: 'pass'},
+  failed: {tone: 'fail'},
+  mayHaveArrived: {tone: 'caution', icon: 'help-circle-outline'},
+  cancelled: {icon: 'cancel'},
+  superseded: {icon: 'email-sync-outline'},
+};
+
+function Waiting({send}) {
+  const write = useWrite();
+  const {account} = useSelector(selectSession);
+  const {data: holdUp} = useRead(readHoldUp, send);
+  const unconfirmed = holdUp === 'connection' && account?.verified === false;
+  return holdUp ? (
+    <>
+      <Small>{words.waitsFor[unconfirmed ? 'confirmation' : holdUp]}</Small>
+      {holdUp === 'mailServer' ? null : (
+        <Button label={words.cancel} onPress={() => write(cancelEmail, send)} />
+      )}
+    </>
+  ) : null;
+}
+
+function Failure({send, item}) {
+  const write = useWrite();
+  const {error, delivered, failureKind, message} = send;
+  const recipients = listCorrectedAddresses(send, item);
+  return (
+    <Notice tone={LOOKS[failureKind ?? 'failed'].tone} text={error}>
+      {delivered.length > 0 ? (
+        <Small tone="ink">{words.partly(delivered.join(', '))}</Small>
+      ) : null}
+      {recipients.length > 0 ? (
+        <Button
+          label={words.sendTo(recipients.join(', '))}
+          onPress={() => write(queueEmail, item.report, {recipients, message})}
+        />
+      ) : (
+        <Button
+          label={failureKind ? words.sendAgain : strings.retry}
+          onPress={() => write(retryEmail, send)}
+        />
+      )}
+    </Notice>
+  );
+}
+
+/** One email of a report. `item` is as `readDelivery` gives it. */
+export default function SendRow({send, item}) {
+  const state = send.failureKind ?? send.status;
+  const day = dayOf(new Date(send.sentAt ?? send.requestedAt));
+  return (
+    <Stack style={styles.send}>
+      <Wrap style={styles.spread}>
+        <Pill label={words.statuses[state]} {...LOOKS[state]} />
+        <Small>{formatDay(day)}</Small>
+      </Wrap>
+      <Body>{send.recipients.join(', ')}</Body>
+      {send.batchId && state !== 'sent' ? (
+        <Small>{words.withOthers}</Small>
+      ) : null}
+      {state === 'queued' ? <Waiting send={send} /> : null}
+      {state === 'failed' || state === 'mayHaveArrived' ? (
+        <Failure send={send} item={item} />
+      ) : null}
+    </Stack>
+  );
+}
