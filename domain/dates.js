@@ -12,21 +12,43 @@ const twoDigits = number => String(number).padStart(2, '0');
 export const noonOf = day =>
   new Date(day.slice(0, 4), day.slice(5, 7) - 1, day.slice(8), 12);
 
-/** The local day on which a Date falls. */
-export const dayOf = date =>
+const toDay = date =>
   `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
+
+let zoneErrorMs = 0;
+
+/**
+ * Hermes keeps the time zone that it started in. After travel the app says here
+ * how far the system's clock is ahead of Date's, for the three functions below.
+ */
+export function setZoneError(ms) {
+  zoneErrorMs = ms;
+}
+
+const onSystemClock = instant => new Date(Number(instant) + zoneErrorMs);
+
+/** The local day on which a Date falls. */
+export const dayOf = date => toDay(onSystemClock(date));
+
+/** An instant in local time, by a date-fns pattern. */
+export const formatInstant = (instant, pattern) =>
+  format(onSystemClock(instant), pattern);
+
+/** The instant at which a day's local hour begins. */
+export const instantAt = (day, hour) =>
+  noonOf(day).setHours(hour) - zoneErrorMs;
 
 const DAY = /^(19|20|21)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
 // Every month has 28 days, so most dates need no calendar.
 export const isDay = text =>
-  DAY.test(text) && (text.slice(8) <= '28' || dayOf(noonOf(text)) === text);
+  DAY.test(text) && (text.slice(8) <= '28' || toDay(noonOf(text)) === text);
 
 /** Stops at the month's end: 29 February + 12 months is 28 February. */
 export const plusMonths = (day, months) =>
-  dayOf(addMonths(noonOf(day), months));
+  toDay(addMonths(noonOf(day), months));
 
-export const plusDays = (day, days) => dayOf(addDays(noonOf(day), days));
+export const plusDays = (day, days) => toDay(addDays(noonOf(day), days));
 
 export const daysUntil = (day, today) =>
   differenceInCalendarDays(noonOf(day), noonOf(today));

@@ -2,6 +2,7 @@ import {dayOf} from 'domain/index';
 import {AppState} from 'react-native';
 import {all, delay, put, race, select, take} from 'redux-saga/effects';
 import {watchNetwork} from 'services/network';
+import {followTimeZone} from 'services/timeZone';
 import {relay} from 'store/channels';
 import {dayChanged, foregrounded, networkChanged, selectToday} from './slice';
 
@@ -11,6 +12,7 @@ const DAY_CHECK_MS = 30_000;
 function* followDay() {
   while (true) {
     yield race([delay(DAY_CHECK_MS), take(foregrounded)]);
+    followTimeZone();
     const today = dayOf(new Date());
     if (today !== (yield select(selectToday))) {
       yield put(dayChanged(today));
@@ -21,6 +23,8 @@ function* followDay() {
 function watchForeground(emit) {
   const subscription = AppState.addEventListener('change', state => {
     if (state === 'active') {
+      // First, so that all who hear of it see the right time.
+      followTimeZone();
       emit(foregrounded());
     }
   });
@@ -28,6 +32,7 @@ function watchForeground(emit) {
 }
 
 export function* followConditions() {
+  followTimeZone();
   yield all([
     followDay(),
     relay(watchForeground),

@@ -4,6 +4,8 @@ import {network} from './network';
 const secrets = new Map();
 const linkListeners = new Set();
 
+const {DateTimeFormat} = Intl;
+
 /** Fills in the hosted page on the real server, and gives where it sends the browser. */
 async function submitHostedPage(url) {
   const body = `email=${system.email}&password=a+long+enough+password`;
@@ -87,7 +89,15 @@ export const system = {
     open: async ({value}) => ({action: 'dateSetAction', timestamp: value}),
   },
 
+  /** Changes the phone's time zone as Hermes sees it: Intl follows, and Date does not. */
+  travelTo(timeZone) {
+    Intl.DateTimeFormat = function (locale, options) {
+      return new DateTimeFormat(locale, {timeZone, ...options});
+    };
+  },
+
   reset() {
+    Intl.DateTimeFormat = DateTimeFormat;
     secrets.clear();
     Object.assign(system, {
       email: 'tester@example.com',
