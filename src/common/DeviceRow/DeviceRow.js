@@ -6,9 +6,15 @@ import strings from 'localization/strings';
 
 /**
  * A listed device. `atSite` leaves out the place, where the screen gives it.
- * With `onTest`, a device in service has a Test button.
+ * With `onTest`, a device in service has a Test button. `children` are more pills.
  */
-export default function DeviceRow({device, atSite, onTest, ...props}) {
+export default function DeviceRow({
+  device,
+  atSite,
+  onTest,
+  children,
+  ...props
+}) {
   const {site, customer, locationDesc} = device;
   const text = atSite
     ? {
@@ -32,6 +38,7 @@ export default function DeviceRow({device, atSite, onTest, ...props}) {
   return (
     <ListRow {...text} action={test} {...props}>
       <DevicePills device={device} />
+      {children}
     </ListRow>
   );
 }

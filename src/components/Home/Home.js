@@ -1,6 +1,7 @@
 import Button, {IconButton} from 'common/Button/Button';
 import {Wrap} from 'common/Layout/Layout';
 import ListRow from 'common/List/ListRow';
+import OvertakenBanner from 'common/OvertakenBanner/OvertakenBanner';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
 import Unready, {isReady} from 'common/Screen/Unready';
@@ -54,6 +55,7 @@ export default function Home({navigation}) {
             <Body tone="muted">{formatDay(today)}</Body>
             <SyncBadge />
           </Wrap>
+          <OvertakenBanner />
           <ReminderBanner />
           {counts.empty ? <Welcome /> : null}
           <TodaysVisits visits={visits} />
