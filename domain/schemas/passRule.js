@@ -1,19 +1,28 @@
+import mapValues from 'lodash/mapValues.js';
 import * as z from 'zod';
 import {DEVICE_TYPES, FIELDS} from '../devices.js';
+import {doubtLimit} from '../testing/doubts.js';
 import {passRuleId} from '../testing/limits.js';
-import {MAX_PRESSURE, parsePressure, UNITS} from '../testing/pressure.js';
+import {MAX_PRESSURE, readEntry, UNITS} from '../testing/pressure.js';
 import {refusals} from '../wording/index.js';
 import {choice, requiredLine} from './fields.js';
 
-/** Pass limits by field, as they are typed. Zero would let every reading pass. */
-export const typedLimitsSchema = unit =>
-  z.record(
-    z.string(),
-    z
-      .string()
-      .transform(typed => parsePressure(typed, unit).value)
-      .refine(value => value > 0, refusals.limit(MAX_PRESSURE[unit], unit)),
-  );
+/** A limit as `{text, kept}`. Zero would let every reading pass, and an odd one is asked about. */
+const typedLimit = (unit, usual) =>
+  z
+    .object({text: z.string(), kept: z.boolean().optional()})
+    .transform(entry => ({...entry, ...readEntry(entry.text, unit)}))
+    .refine(({value}) => value > 0, refusals.limit(MAX_PRESSURE[unit], unit))
+    .refine(entry => !doubtLimit(entry, usual), refusals.unanswered)
+    .transform(({value}) => value);
+
+/** One type's limits and options, as they are typed. `usual` holds the defaults. */
+export const typedCriteriaSchema = (unit, usual) =>
+  z.object({
+    limits: z.object(mapValues(usual.limits, limit => typedLimit(unit, limit))),
+    cv2MarkOnly: z.boolean(),
+    buffer: typedLimit(unit, usual.buffer).nullable(),
+  });
 
 export const passRuleSchema = z.object({
   id: requiredLine,

@@ -1,7 +1,7 @@
 import {daysUntil} from '../dates.js';
-import {convertLimit, MAX_PRESSURE} from './pressure.js';
+import {convertLimit, formatDecimal, MAX_PRESSURE} from './pressure.js';
 
-// A doubt is a question about a likely slip: `{suggestion}`, the value that was
+// A doubt is a question about a likely slip: `{suggestion}`, the text that was
 // probably meant, or null if there is no good guess. It changes no result and
 // is never printed. An entry that is `kept` has been asked about already.
 
@@ -24,12 +24,15 @@ const shift = (value, places) =>
       : toHundredths(value) / 10 ** -places,
   ) / 100;
 
-/** The value with its point moved by the fewest places that make it `isLikely`. */
-const guess = (value, direction, isLikely) => ({
-  suggestion:
-    [1, 2, 3].map(places => shift(value, places * direction)).find(isLikely) ??
-    null,
+const suggest = value => ({
+  suggestion: value ? (value < 10 ? formatDecimal : String)(value) : null,
 });
+
+/** The value with its point moved by the fewest places that make it `isLikely`. */
+const guess = (value, direction, isLikely) =>
+  suggest(
+    [1, 2, 3].map(places => shift(value, places * direction)).find(isLikely),
+  );
 
 /** `last` is the valve's last reading, if that was in the same unit. */
 export function doubtReading(
@@ -41,7 +44,7 @@ export function doubtReading(
   }
   const digits = text.trim();
   if (LEADING_ZERO.test(digits)) {
-    return {suggestion: shift(value, 1 - digits.length)};
+    return suggest(shift(value, 1 - digits.length));
   }
   const usual = convertLimit(defaultPsi, 'psi', unit);
   const isLikely = each => each < usual * DOUBTED_FACTOR || last > each / 2;

@@ -7,7 +7,7 @@ import {FIELDS} from '../devices.js';
 import {BLANK_READING} from '../report/drafts.js';
 import {NOTE_LENGTH} from '../schemas/fields.js';
 import {convertCriteria, criteriaFor} from './limits.js';
-import {formatDecimal, readEntry} from './pressure.js';
+import {readEntry} from './pressure.js';
 import {formatTimeOfDay} from './time.js';
 
 // Each function returns the draft with one edit made.
@@ -68,11 +68,11 @@ export const withLinePressure = (draft, text) => ({
   linePressure: readEntry(text, draft.unit),
 });
 
-/** Settles the doubt about a reading or 'linePressure': it becomes `value`, or without one stays as typed. */
-export function withDoubtAnswered(draft, field, value) {
+/** Settles the doubt about a reading or 'linePressure': it is `text`, whether typed or suggested. */
+export function withDoubtAnswered(draft, field, text) {
   const answer = entry => ({
     ...entry,
-    ...(value === undefined ? {} : readEntry(formatDecimal(value), draft.unit)),
+    ...readEntry(text, draft.unit),
     kept: true,
   });
   return field === 'linePressure'

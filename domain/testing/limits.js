@@ -1,10 +1,11 @@
 import isEmpty from 'lodash/isEmpty.js';
 import mapValues from 'lodash/mapValues.js';
+import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 import {hasReliefCheck, VALVES_BY_TYPE} from '../devices.js';
 import {convertLimit} from './pressure.js';
 
-export const DEFAULT_BUFFER_PSI = 3;
+const DEFAULT_BUFFER_PSI = 3;
 
 /** The same on every phone, so that two edits of one limit meet as one record. */
 export const passRuleId = (deviceType, field) => `${deviceType}.${field}`;
@@ -50,6 +51,18 @@ export function criteriaFor(settings) {
   }
   return isEmpty(options) ? {limits} : {limits, options};
 }
+
+/** A type's limits as the tester sets them: those of its main assembly, which a bypass shares. */
+export const mainLimitsFor = settings =>
+  pick(
+    limitsFor(settings),
+    VALVES_BY_TYPE[settings.deviceType].map(valve => valve.role),
+  );
+
+export const getDefaultCriteria = (deviceType, unit) => ({
+  limits: mainLimitsFor({deviceType, unit}),
+  buffer: convertLimit(DEFAULT_BUFFER_PSI, 'psi', unit),
+});
 
 export function convertCriteria({limits, options}, from, to) {
   const convert = value => convertLimit(value, from, to);

@@ -2,18 +2,21 @@ import mapValues from 'lodash/mapValues';
 import {Platform} from 'react-native';
 import {scaled} from './textScale';
 
+const INK = '#021526';
+
+/** `action` fills a screen's one main button. Red is for a failure; a link or a choice is ink. */
 export const colors = {
   ground: '#F6F6F6',
   surface: '#FFFFFF',
   line: '#E0E0E0',
   outline: '#8A8A8A',
-  ink: '#021526',
+  ink: INK,
   muted: '#484848',
   placeholder: '#6D6D6D',
   accent: '#F2522E',
   tint: '#FFE8E3',
   action: '#C43A19',
-  link: '#B53415',
+  link: INK,
 };
 
 /** Each state's text colour and ground, 4.5:1 or better, and its icon. */
@@ -26,7 +29,7 @@ export const tones = {
     ground: '#EDEDED',
     icon: 'information-outline',
   },
-  accent: {color: colors.link, ground: colors.tint, icon: 'check'},
+  chosen: {color: INK, ground: '#E6EAEE', icon: 'check-circle'},
 };
 
 /** Text colours by `tone`: a state such as 'fail', or a colour's name such as 'muted'. */
@@ -51,6 +54,7 @@ const font = (weight, size, lineHeight) => ({
 export const type = {
   figure: font('Bold', 32, 40),
   reading: font('SemiBold', 28, 38),
+  alarm: font('Bold', 22, 28),
   title: font('SemiBold', 20, 28),
   strong: font('SemiBold', 16, 24),
   body: font('Regular', 16, 24),

@@ -1,9 +1,4 @@
-import {
-  fireEvent,
-  screen,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {formatDay} from 'domain/index';
 import {AccessibilityInfo, Platform} from 'react-native';
 import {readDevice, saveDevice} from 'services/records/devices';
@@ -12,46 +7,27 @@ import {readRecords} from 'services/records/reads';
 import {aDevice, aReport} from '../support/samples';
 import {storage} from './phone/storage';
 import {
-  launch,
+  card,
+  enterReadings,
+  fillIn,
   monthsAway,
+  PASSING,
+  reading,
   relaunch,
   sees,
   signedInPhone,
+  startTest,
   tap,
   today,
   type,
+  typeReading,
 } from './tester';
-
-const GOOD = {
-  'Check valve 1': '6.0',
-  'Relief valve': '2.5',
-  'Check valve 2': '1.4',
-};
-
-const card = valve => within(screen.getByLabelText(`${valve} reading`));
-const reading = valve => card(valve).getByLabelText(/\((psi|kPa)\)$/);
-const typeReading = (valve, text) => fireEvent.changeText(reading(valve), text);
 
 async function openForm(fields) {
   const phone = await signedInPhone(fields);
-  launch();
-  await tap('New test');
-  await tap(/A4471/);
+  await startTest();
   await sees(fields?.tester?.unit === null ? 'Pressure unit' : 'Complete');
   return phone;
-}
-
-async function enterReadings(readings = GOOD) {
-  for (const [valve, text] of Object.entries(readings)) {
-    typeReading(valve, text);
-    await tap('Closed tight', {role: 'radio', within: card(valve)});
-  }
-}
-
-async function fillIn(readings) {
-  await tap('Today');
-  await tap(/^Confirm /);
-  await enterReadings(readings);
 }
 
 async function complete() {
@@ -62,13 +38,11 @@ async function complete() {
 async function expectBlankForm() {
   await screen.findByLabelText('Test date: Choose a date');
   expect(
-    screen.getByLabelText('Gauge certification date: Choose a date'),
+    screen.getByText('Gauge certification not confirmed'),
   ).toBeOnTheScreen();
-  expect(Object.keys(GOOD).map(valve => reading(valve).props.value)).toEqual([
-    '',
-    '',
-    '',
-  ]);
+  expect(Object.keys(PASSING).map(valve => reading(valve).props.value)).toEqual(
+    ['', '', ''],
+  );
   expect([
     ...screen.queryAllByRole('radio', {checked: true}),
     ...screen.queryAllByRole('checkbox', {checked: true}),
@@ -76,7 +50,7 @@ async function expectBlankForm() {
 }
 
 test.each(['4.2', '4,2'])(
-  'check 2, case 1: cv1 of %s would fail, and is announced',
+  'check 2: cv1 of %s would fail, and is announced',
   async typed => {
     await openForm();
     expect(reading('Check valve 1').props.inputMode).toBe('decimal');
@@ -132,10 +106,10 @@ test('check 6: a gauge out of calibration is warned of, asked about and printed'
   expect(screen.getByText('Gauge out of calibration')).toBeOnTheScreen();
 });
 
-test('check 10, case 4: a short reason is rejected, and nothing carries to the next device', async () => {
+test('check 10: a short reason is rejected, and nothing carries to the next device', async () => {
   const {db, world} = await openForm();
   await saveDevice(db, aDevice({siteId: world.site.id, serial: 'B2'}));
-  await fillIn({...GOOD, 'Check valve 1': '4.2'});
+  await fillIn({...PASSING, 'Check valve 1': '4.2'});
   await tap('Override to pass', {role: 'checkbox'});
   await type('Reason for override', 'ok');
   await tap('Complete');
@@ -148,7 +122,7 @@ test('check 10, case 4: a short reason is rejected, and nothing carries to the n
   expect(screen.getByText('RPZ · B2')).toBeOnTheScreen();
 });
 
-test('case 3: typed readings survive Back and a killed app; an untouched form leaves nothing', async () => {
+test('typed readings survive Back and a killed app; an untouched form leaves nothing', async () => {
   const {db} = await openForm();
   await tap('Back');
   await tap(/A4471/);
@@ -237,6 +211,7 @@ test('the unit is asked for before the first test', async () => {
 
 test('the system’s calendar sets a date, and a newer certification can update the gauge', async () => {
   const {db} = await openForm();
+  await tap(/^Gauge: /);
   await tap(/^Gauge certification date/);
   if (Platform.OS === 'ios') {
     const calendar = screen.UNSAFE_getByProps({display: 'inline'});

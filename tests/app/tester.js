@@ -3,6 +3,7 @@ import {
   fireEvent,
   render,
   screen,
+  within,
 } from '@testing-library/react-native';
 import {dayOf, plusMonths} from 'domain/index';
 import {openDatabase} from 'services/database/database';
@@ -60,12 +61,49 @@ export async function sees(text) {
   return found;
 }
 
-export async function tap(name, {role = 'button', within = screen} = {}) {
-  const controls = await within.findAllByRole(role, {name});
+export async function tap(name, {role = 'button', within: area = screen} = {}) {
+  const controls = await area.findAllByRole(role, {name});
   fireEvent.press(controls[controls.length - 1]);
 }
 
 export async function type(label, text) {
   const inputs = await screen.findAllByLabelText(label);
   fireEvent.changeText(inputs[inputs.length - 1], text);
+}
+
+export const PASSING = {
+  'Check valve 1': '6.0',
+  'Relief valve': '2.5',
+  'Check valve 2': '1.4',
+};
+
+export const card = valve => within(screen.getByLabelText(`${valve} reading`));
+
+export const reading = valve => card(valve).getByLabelText(/\((psi|kPa)\)$/);
+
+export const typeReading = (valve, text) =>
+  fireEvent.changeText(reading(valve), text);
+
+export const mark = (valve, name = 'Closed tight') =>
+  tap(name, {role: 'radio', within: card(valve)});
+
+/** Types readings by valve, and marks each closed tight. */
+export async function enterReadings(readings = PASSING) {
+  for (const [valve, text] of Object.entries(readings)) {
+    typeReading(valve, text);
+    await mark(valve);
+  }
+}
+
+/** Sets today, confirms the certification date and enters the readings. */
+export async function fillIn(readings) {
+  await tap(/^Set today and confirm/);
+  await enterReadings(readings);
+}
+
+/** Launches the app, and goes from Home to the test form. */
+export async function startTest(serial = /A4471/) {
+  launch();
+  await tap('New test');
+  await tap(serial);
 }

@@ -66,6 +66,7 @@ test('4. a new test has the header and gauge, and no dates or readings', async (
     await tester.sees(text);
   }
   await expect(tester.field('Test date')).toHaveValue('');
+  await tester.tap('Gauge: Mid-West 845 · G-1001');
   await expect(tester.field('Gauge certification date')).toHaveValue('');
   for (const valve of ['Check valve 1', 'Relief valve', 'Check valve 2']) {
     await expect(tester.reading(valve)).toHaveValue('');

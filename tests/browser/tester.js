@@ -1,6 +1,7 @@
 import {expect} from '@playwright/test';
 import {dayOf, plusDays, plusMonths} from '../../domain/index.js';
-import {PASSWORD} from '../support/signUp.js';
+import {aChange, aWorld, editsOf} from '../support/samples.js';
+import {call, enter, PASSWORD} from '../support/signUp.js';
 
 export const today = () => dayOf(new Date());
 export const daysAway = days => plusDays(today(), days);
@@ -121,6 +122,32 @@ export class Tester {
     await this.#enter('Sign in with email', email, 'Sign in');
   }
 
+  /**
+   * Signs in to an account whose records came through the API: one of each, with
+   * these `fields`, and any edits that `addMore(world)` gives. Resolves with the world.
+   */
+  async signInSeeded(fields = {}, addMore = () => []) {
+    const {token, account} = await enter(this.url, 'sign-up');
+    const world = aWorld({
+      ...fields,
+      gauge: {lastCalibrated: monthsAway(-2), ...fields.gauge},
+      tester: {id: account.id, ...fields.tester},
+    });
+    const changes = [...editsOf(world), ...addMore(world)].map(({type, record}) => aChange(type, record));
+    const {results} = await call(`${this.url}/sync`, {method: 'POST', token, body: {changes}});
+    expect(results.filter(result => result.status !== 200)).toEqual([]);
+    await this.signIn();
+    await this.sees('Synced');
+    return world;
+  }
+
+  /** From Home. */
+  async startTest(serial = 'A4471') {
+    await this.tap('New test');
+    await this.open(serial);
+    await expect(this.button('Complete')).toBeVisible();
+  }
+
   async signOut() {
     await this.home();
     await this.tap('Settings');
@@ -199,9 +226,9 @@ export class Tester {
     await expect(this.button('Complete')).toBeVisible();
   }
 
+  /** The one tap that sets today and confirms the gauge's certification date. */
   async confirmDates() {
-    await this.tap('Today');
-    await this.open(/^Confirm /);
+    await this.open(/^Set today and confirm/);
   }
 
   /** Types readings by valve, and marks each closed tight. */

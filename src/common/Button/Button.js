@@ -19,15 +19,9 @@ export function Tap({style, onPress, ...props}) {
   );
 }
 
-const TONES = {
-  filled: 'surface',
-  outlined: 'link',
-  plain: 'link',
-  danger: 'fail',
-  settled: 'pass',
-};
+const TONES = {filled: 'surface', settled: 'pass'};
 
-/** `kind` is 'filled' (a screen's main action), 'outlined', 'plain', 'danger' or 'settled'. */
+/** `kind` is 'filled' (a screen's main action), 'outlined', 'plain' or 'settled'. */
 export default function Button({
   label,
   icon,
@@ -35,10 +29,16 @@ export default function Button({
   style,
   ...props
 }) {
+  const tone = TONES[kind] ?? 'ink';
+  const isLink = props.role === 'link';
+  // In ink and with no border, only an icon or a line shows that it can be tapped.
+  const underlined = isLink || (kind === 'plain' && !icon);
   return (
     <Tap style={[styles.button, styles[kind], style]} {...props}>
-      {icon ? <Icon name={icon} size={22} tone={TONES[kind]} /> : null}
-      <Strong tone={TONES[kind]} style={props.role !== 'link' && styles.label}>
+      {icon ? <Icon name={icon} size={22} tone={tone} /> : null}
+      <Strong
+        tone={tone}
+        style={[!isLink && styles.label, underlined && styles.underlined]}>
         {label}
       </Strong>
     </Tap>

@@ -15,6 +15,7 @@ export default StyleSheet.create({
     borderRadius: radius.control,
   },
   label: {textAlign: 'center'},
+  underlined: {textDecorationLine: 'underline'},
   filled: {
     ...boxed,
     backgroundColor: colors.action,
@@ -23,7 +24,7 @@ export default StyleSheet.create({
   outlined: {
     ...boxed,
     backgroundColor: colors.surface,
-    borderColor: colors.action,
+    borderColor: colors.ink,
   },
   settled: {
     ...boxed,
@@ -31,6 +32,5 @@ export default StyleSheet.create({
     borderColor: tones.pass.color,
   },
   plain: {paddingHorizontal: space.xs},
-  danger: {paddingHorizontal: space.xs},
   icon: {alignItems: 'center', justifyContent: 'center'},
 });

@@ -1,6 +1,8 @@
-import {Tap} from 'common/Button/Button';
+import {IconButton, Tap} from 'common/Button/Button';
 import Icon from 'common/Icon/Icon';
+import {Row} from 'common/Layout/Layout';
 import {Small, Strong} from 'common/Text/Text';
+import strings from 'localization/strings';
 import {View} from 'react-native';
 import {tones} from 'theme/index';
 import styles from './styles';
@@ -15,13 +17,12 @@ const chosenLook = tone => ({
 export function Toggle({
   label,
   checked,
-  tone = 'accent',
+  tone = 'chosen',
   role = 'checkbox',
   invalid,
   onPress,
 }) {
   const empty = role === 'radio' ? 'circle-outline' : 'checkbox-blank-outline';
-  const full = tone === 'accent' ? 'check-circle' : tones[tone].icon;
   return (
     <Tap
       role={role}
@@ -33,7 +34,7 @@ export function Toggle({
         checked && chosenLook(tone),
       ]}>
       <Icon
-        name={checked ? full : empty}
+        name={checked ? tones[tone].icon : empty}
         size={20}
         tone={checked ? tone : 'placeholder'}
       />
@@ -42,7 +43,10 @@ export function Toggle({
   );
 }
 
-/** One of a few `{value, label, tone}`. If `optional`, a second tap clears it. */
+/**
+ * One of a few `{value, label, tone}`. A second tap on it changes nothing, as
+ * a glove often taps twice; an `optional` choice has a button that clears it.
+ */
 export default function Choices({
   label,
   options,
@@ -52,33 +56,41 @@ export default function Choices({
   onChange,
 }) {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map(option => (
-        <Toggle
-          key={option.label}
-          role="radio"
-          {...option}
-          invalid={invalid}
-          checked={option.value === value}
-          onPress={() =>
-            onChange(optional && option.value === value ? null : option.value)
-          }
+    <Row style={styles.choices}>
+      <View role="radiogroup" aria-label={label} style={styles.group}>
+        {options.map(option => (
+          <Toggle
+            key={option.label}
+            role="radio"
+            {...option}
+            invalid={invalid}
+            checked={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+      {optional ? (
+        <IconButton
+          icon="close"
+          tone="muted"
+          label={strings.clear(label)}
+          disabled={!options.some(option => option.value === value)}
+          onPress={() => onChange(null)}
         />
-      ))}
-    </View>
+      ) : null}
+    </Row>
   );
 }
 
 /** A small pill to tap: a filter, a quick pick or a recipient. */
 export function Chip({label, icon, checked, ...props}) {
-  const tone = checked ? 'accent' : 'ink';
   return (
     <Tap
       aria-checked={checked}
-      style={[styles.chip, checked && chosenLook('accent')]}
+      style={[styles.chip, checked && chosenLook('chosen')]}
       {...props}>
-      {icon ? <Icon name={icon} size={18} tone={tone} /> : null}
-      <Small tone={tone}>{label}</Small>
+      {icon ? <Icon name={icon} size={18} /> : null}
+      <Small tone="ink">{label}</Small>
     </Tap>
   );
 }

@@ -2,7 +2,8 @@ import {StyleSheet} from 'react-native';
 import {colors, radius, shapes, space} from 'theme/index';
 
 export default StyleSheet.create({
-  group: {...shapes.wrap, alignItems: 'stretch'},
+  choices: {gap: 0},
+  group: {...shapes.wrap, flex: 1, alignItems: 'stretch'},
   toggle: {
     ...shapes.input,
     ...shapes.row,

@@ -1,6 +1,6 @@
 import DateField from 'common/Field/DateField';
 import Bound from 'common/Form/Bound';
-import {dayOf, gaugeSchemaOn, labels} from 'domain/index';
+import {dayOf, gaugeSchemaOn, labels, recordCalibration} from 'domain/index';
 import strings from 'localization/strings';
 import {newId} from 'services/ids';
 import {saveRecord} from 'services/records/edits';
@@ -17,7 +17,13 @@ export const gaugeForm = gauge => ({
     intervalMonths: '12',
     active: true,
   },
-  save: (db, record, base) => saveRecord(db, 'gauge', record, base),
+  save: (db, record, base) =>
+    saveRecord(
+      db,
+      'gauge',
+      {...record, ...recordCalibration(base, record.lastCalibrated)},
+      base,
+    ),
 });
 
 export default function GaugeFields() {

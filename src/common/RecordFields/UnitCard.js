@@ -6,7 +6,7 @@ import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {updateTester} from 'services/records/tester';
 
-const OPTIONS = UNITS.map(unit => ({value: unit, label: unit}));
+export const UNIT_OPTIONS = UNITS.map(unit => ({value: unit, label: unit}));
 
 export default function UnitCard({unit}) {
   const write = useWrite();
@@ -15,7 +15,7 @@ export default function UnitCard({unit}) {
     <Card title={title}>
       <Choices
         label={title}
-        options={OPTIONS}
+        options={UNIT_OPTIONS}
         value={unit}
         onChange={chosen => write(updateTester, {unit: chosen})}
       />

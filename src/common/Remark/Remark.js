@@ -1,19 +1,14 @@
 import Appear from 'common/Appear/Appear';
 import Icon from 'common/Icon/Icon';
 import {Small} from 'common/Text/Text';
-import {useEffect} from 'react';
-import {AccessibilityInfo, Platform, View} from 'react-native';
+import {View} from 'react-native';
 import {tones} from 'theme/index';
 import {useTextScale} from 'theme/textScale';
 import styles, {LINE_HEIGHT} from './styles';
+import {useAnnouncement} from './useAnnouncement';
 
 function Line({text, tone}) {
-  useEffect(() => {
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(text);
-    }
-  }, [text]);
+  useAnnouncement(text);
   return (
     <Appear style={styles.line}>
       <Icon name={tones[tone].icon} size={18} tone={tone} />

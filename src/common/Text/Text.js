@@ -8,6 +8,7 @@ const named = (look, defaults) =>
 
 export const Figure = named(styles.figure);
 export const Title = named(styles.title, {role: 'heading'});
+export const Alarm = named(styles.alarm);
 export const Heading = named(styles.strong, {role: 'heading', 'aria-level': 2});
 export const Strong = named(styles.strong);
 export const Body = named(styles.body);

@@ -9,6 +9,7 @@ export const inks = StyleSheet.create(mapValues(INKS, color => ({color})));
 
 export default StyleSheet.create({
   figure: type.figure,
+  alarm: {...type.alarm, ...wraps},
   title: {...type.title, ...wraps},
   strong: {...type.strong, ...wraps},
   body: {...type.body, ...wraps},

@@ -1,26 +1,41 @@
 import Button from 'common/Button/Button';
 import {FactCard} from 'common/Card/Card';
-import Bound from 'common/Form/Bound';
-import FormSheet from 'common/Form/FormSheet';
-import {
-  formatDecimal,
-  formatPressure,
-  terms,
-  typedLimitsSchema,
-} from 'domain/index';
+import {Small} from 'common/Text/Text';
+import {formatPressure, hasBypass, isMarkOnly, terms} from 'domain/index';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
-import mapValues from 'lodash/mapValues';
 import {useState} from 'react';
-import {resetLimits, saveLimits} from 'services/records/passLimits';
+import {confirm} from 'services/prompts';
+import {resetCriteria} from 'services/records/passLimits';
+import LimitSheet from './LimitSheet';
 
 const words = strings.limits;
 
-export default function LimitCard({deviceType, unit, limits, edited}) {
-  const [editing, setEditing] = useState(false);
+const listRows = ({limits, options, unit}) => [
+  ...Object.entries(limits).map(([role, limit]) => ({
+    label: terms.fields[role],
+    value: isMarkOnly({role}, options)
+      ? words.markOnly
+      : formatPressure(limit, unit),
+  })),
+  {
+    label: words.buffer,
+    value: options.buffer && formatPressure(options.buffer, unit),
+  },
+];
+
+export default function LimitCard({entry}) {
+  const {deviceType, edited} = entry;
+  const [editing, setEditing] = useState(null);
   const write = useWrite();
-  const fields = Object.keys(limits);
-  const editLabel = words.editOf(terms.shortDeviceTypes[deviceType]);
+  const name = terms.shortDeviceTypes[deviceType];
+
+  async function reset() {
+    if (await confirm(words.confirmReset(name))) {
+      await write(resetCriteria, deviceType);
+    }
+  }
+
   return (
     <FactCard
       title={terms.deviceTypes[deviceType]}
@@ -28,40 +43,26 @@ export default function LimitCard({deviceType, unit, limits, edited}) {
         <Button
           kind="plain"
           label={strings.edit}
-          aria-label={editLabel}
-          onPress={() => setEditing(true)}
+          aria-label={words.editOf(name)}
+          onPress={() => setEditing(entry)}
         />
       }
-      rows={fields.map(field => ({
-        label: terms.fields[field],
-        value: formatPressure(limits[field], unit),
-      }))}>
+      rows={listRows(entry)}>
+      {hasBypass(deviceType) ? <Small>{words.bypass}</Small> : null}
       {edited ? (
         <Button
           kind="plain"
           icon="restore"
           label={words.reset}
-          onPress={() => write(resetLimits, deviceType)}
+          onPress={reset}
         />
       ) : null}
       {editing ? (
-        <FormSheet
-          title={editLabel}
-          schema={typedLimitsSchema(unit)}
-          values={mapValues(limits, formatDecimal)}
-          save={(db, typed) =>
-            saveLimits(db, {deviceType, unit, limits: typed})
-          }
-          onClose={() => setEditing(false)}>
-          {fields.map(field => (
-            <Bound
-              key={field}
-              name={field}
-              kind="decimal"
-              label={strings.withUnit(terms.fields[field], unit)}
-            />
-          ))}
-        </FormSheet>
+        <LimitSheet
+          title={words.editOf(name)}
+          entry={editing}
+          onClose={() => setEditing(null)}
+        />
       ) : null}
     </FactCard>
   );

@@ -32,7 +32,7 @@ export default function PassLimits() {
         <Scroller>
           <Small>{words.about}</Small>
           {table.data.map(entry => (
-            <LimitCard key={entry.deviceType} {...entry} />
+            <LimitCard key={entry.deviceType} entry={entry} />
           ))}
         </Scroller>
       ) : (

@@ -2,35 +2,30 @@ import Button from 'common/Button/Button';
 import BelowTheFold from 'common/Screen/BelowTheFold';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
-import {FIELDS_BY_TYPE, formatDevice} from 'domain/index';
+import SignatureCard from 'common/Signature/SignatureCard';
+import {formatDevice, getReportKind} from 'domain/index';
 import strings from 'localization/strings';
-import memoize from 'lodash/memoize';
 import {memo, useLayoutEffect, useState} from 'react';
-import {Keyboard} from 'react-native';
 import {Provider} from 'react-redux';
-import DateAndGauge from './DateAndGauge';
-import Extras from './Extras';
+import CorrectionCard from './components/CorrectionCard';
+import DateAndGauge from './components/DateAndGauge';
+import Extras from './components/Extras';
+import MoreDetails from './components/MoreDetails';
+import Readings from './components/Readings';
+import ResultCard from './components/ResultCard';
+import TestFooter from './components/TestFooter';
+import TestHeader from './components/TestHeader';
 import {createFormStore, FormContext, useFormPart} from './formState';
-import ReadingCard from './ReadingCard';
-import ResultCard from './ResultCard';
-import TestFooter from './TestFooter';
-import TestHeader from './TestHeader';
-import {useDraft} from './useDraft';
-import {useFinishing} from './useFinishing';
+import {useDraft} from './hooks/useDraft';
+import {useFinishing} from './hooks/useFinishing';
+import {useFlow} from './hooks/useFlow';
 
 const words = strings.test;
-
-function titleOf({replacesId, retestOfId}) {
-  if (replacesId) {
-    return words.titles.correction;
-  }
-  return retestOfId ? words.titles.retest : words.titles.test;
-}
 
 function Discard({start, onPress}) {
   return useFormPart(({draft}) => start.stored || draft !== start.report) ? (
     <Button
-      kind="danger"
+      kind="plain"
       icon="trash-can-outline"
       label={words.discard}
       onPress={onPress}
@@ -39,53 +34,37 @@ function Discard({start, onPress}) {
 }
 
 function Editor({form, start}) {
-  const device = useFormPart(({basis}) => basis.header.device);
+  const {device, kind} = useFormPart(({basis}) => ({
+    device: basis.header.device,
+    kind: getReportKind(basis),
+  }));
+  const flow = useFlow(form);
   const drafting = useDraft(form, start);
-  const finish = useFinishing(form, drafting);
-  // Refs to the fields by name, so that the form can scroll to or focus one.
-  const [anchorOf] = useState(() => memoize(() => ({current: null})));
-
-  function complete() {
-    const [problem] = Object.keys(form.getState().review.problems);
-    if (problem) {
-      form.set({blocked: true});
-      Keyboard.dismiss();
-      anchorOf(problem.replace(/Mark$/, '')).current?.reveal();
-    } else {
-      finish('complete');
-    }
-  }
-
-  const controls = {edit: drafting.edit, anchorOf};
-  const fields = FIELDS_BY_TYPE[device.type];
+  const finish = useFinishing(form, flow, drafting);
+  const controls = {edit: drafting.edit, flow};
   return (
     <Screen
-      title={titleOf(start.report)}
+      title={words.titles[kind]}
       subtitle={formatDevice(device)}
       footer={
         <TestFooter
+          news={drafting.news}
           failure={drafting.failure}
           onRetry={drafting.save}
           onSaveDraft={() => finish('saveDraft')}
-          onComplete={complete}
+          onComplete={() => finish('complete')}
         />
       }>
       <Scroller>
-        <TestHeader edit={drafting.edit} />
+        <TestHeader {...controls} />
+        {kind === 'correction' ? <CorrectionCard {...controls} /> : null}
         <DateAndGauge {...controls} />
-        {fields.map((field, place) => (
-          <ReadingCard
-            key={field}
-            ref={anchorOf(field)}
-            next={fields[place + 1] && anchorOf(fields[place + 1])}
-            field={field}
-            lastReport={start.lastReport}
-            edit={drafting.edit}
-          />
-        ))}
+        <Readings device={device} {...controls} />
         <BelowTheFold>
-          <Extras {...controls} />
+          <Extras device={device} {...controls} />
+          <MoreDetails {...controls} />
           <ResultCard {...controls} />
+          <SignatureCard inTest />
           <Discard start={start} onPress={() => finish('discard')} />
         </BelowTheFold>
       </Scroller>
@@ -94,7 +73,7 @@ function Editor({form, start}) {
 }
 
 function TestEditor({start, current}) {
-  const [form] = useState(() => createFormStore(start.report, current));
+  const [form] = useState(() => createFormStore(start, current));
   useLayoutEffect(() => {
     form.set({current});
   }, [form, current]);

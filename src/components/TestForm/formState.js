@@ -21,20 +21,24 @@ const selectBasis = createSelector(
     basisOf({frozen, unit, gaugeId, replacesId, retestOfId}, current),
 );
 
-function judged(state) {
+function judge(state) {
+  const {draft, lastReport} = state;
   const basis = selectBasis(state);
-  const review = reviewReport(state.draft, basis, dayOf(new Date()));
-  return {...state, basis, review};
+  const earlier = basis.before ?? lastReport;
+  const lastReadings = earlier?.unit === draft.unit ? earlier.readings : null;
+  const review = reviewReport(draft, basis, dayOf(new Date()), lastReadings);
+  return {...state, basis, earlier, review};
 }
 
 /**
- * The state is the `draft`, the `current` records, the `basis` and `review`
- * that follow from them, and whether Complete was `blocked`.
+ * The state is the `draft`, the `current` records, the `lastReport`, whether
+ * Complete was `blocked`, and what follows from them: the `basis`, the
+ * `earlier` test that readings are compared with, and the `review`.
  */
-export function createFormStore(draft, current) {
+export function createFormStore({report, lastReport}, current) {
   const store = configureStore({
-    reducer: (state, {change}) => judged({...state, ...change}),
-    preloadedState: {draft, current, blocked: false},
+    reducer: (state, {change}) => judge({...state, ...change}),
+    preloadedState: {draft: report, current, lastReport, blocked: false},
     middleware: () => [],
     devTools: false,
   });
@@ -49,5 +53,12 @@ const useSelector = createSelectorHook(FormContext);
 export const useFormPart = select => useSelector(select, shallowEqual);
 
 /** What is missing is pointed out only after Complete; what is wrong, once `entered`. */
-export const problemOf = ({review, blocked}, name, entered) =>
+export const getProblem = ({review, blocked}, name, entered) =>
   blocked || entered ? review.problems[name] : undefined;
+
+/** The `value` and `error` of one of the draft's own fields. */
+export const useField = name =>
+  useFormPart(state => ({
+    value: state.draft[name],
+    error: getProblem(state, name, state.draft[name]),
+  }));

@@ -1,45 +1,88 @@
-import {BLANK_READING, formatPressure, formatReading} from 'domain/index';
+import {
+  formatPressure,
+  formatReading,
+  getField,
+  joinParts,
+  labels,
+  terms,
+} from 'domain/index';
 import strings from 'localization/strings';
-import {problemOf} from './formState';
+import {getProblem} from './formState';
 
-// What the form's state says of one reading.
+// What the form's state says of one pressure: a valve's, or 'linePressure'.
 
 const words = strings.test;
 
-export const readingOf = ({draft}, field) =>
-  draft.readings[field] ?? BLANK_READING;
+export const LINE_PRESSURE = {field: 'linePressure'};
 
-export const minimumOf = ({draft, basis}, field) =>
-  formatPressure(basis.limits[field], draft.unit);
+export const getPressureName = field => terms.fields[field] ?? labels[field];
 
-export function errorOf(state, field) {
-  const {failure} = state.review.fields[field];
-  return (
-    problemOf(state, field, readingOf(state, field).text.trim()) ??
-    (failure && words.wouldFail[failure](minimumOf(state, field)))
-  );
-}
+export const getEntry = ({draft, review}, field) =>
+  review.fields[field]?.reading ?? draft.linePressure;
 
-export const markProblemOf = (state, field) => problemOf(state, `${field}Mark`);
+export const getMarkProblem = (state, field) =>
+  getProblem(state, `${field}Mark`);
 
-/** The `error` under a reading, and its warnings that it is too `high` or `aboveCv1`. */
-export function remarksOf(state, field) {
-  const {fields, warnings} = state.review;
-  const error = errorOf(state, field) ?? markProblemOf(state, field);
+const getEntryProblem = (state, field) =>
+  getProblem(state, field, getEntry(state, field).text.trim());
+
+/** The valve's `limit` and the type's `buffer` in words, where there is one. */
+function formatCriteria({draft, basis}, field) {
+  const format = value =>
+    value !== undefined && formatPressure(value, draft.unit);
   return {
-    error,
-    high: !error && fields[field].unusuallyHigh && words.unusuallyHigh,
-    aboveCv1:
-      field === 'relief' &&
-      warnings.includes('cv1NotAboveRelief') &&
-      words.notAboveRelief,
+    limit: format(basis.limits[field]),
+    buffer: format(basis.options?.buffer),
   };
 }
 
-/** An earlier reading, shown beside the field and never put in it. */
-export function hintOf({draft, basis}, field, lastReport) {
-  const earlier = basis.before ?? (draft.replacesId ? null : lastReport);
-  const reading = earlier?.readings[field];
-  const phrase = basis.before ? words.beforeRepair : words.lastTest;
-  return reading && phrase(formatReading(reading, earlier.unit));
+export function getMinimum(state, {field, role}) {
+  const {limit, buffer} = formatCriteria(state, field);
+  return limit
+    ? joinParts([
+        words.minimum(limit),
+        role === 'cv1' && buffer && words.aboveRelief(buffer),
+      ])
+    : words.markOnly;
 }
+
+/** An earlier reading, shown beside the field and never put in it. */
+export function getEarlierReading({basis, earlier}, field) {
+  const entry = earlier?.readings[field] ?? earlier?.[field];
+  const reading = entry && formatReading(entry, earlier.unit);
+  return (
+    reading && (basis.before ? words.beforeRepair : words.lastTest)(reading)
+  );
+}
+
+/**
+ * What to say under a pressure: an `error` in the entry, the cause of a `failure`,
+ * a doubt's `suggestion`, and two warnings. Of the first three, one shows at a time.
+ */
+export function getStatus(state, {field, role, assembly}) {
+  const {fields, doubts} = state.review;
+  const {failure, unusuallyHigh} = fields[field] ?? {};
+  // How check valve 1 compares with the relief valve comes out when the relief valve is read.
+  const cv1 = role === 'relief' ? fields[getField(assembly, 'cv1')] : {};
+  const warnings = {
+    high: unusuallyHigh && words.unusuallyHigh,
+    notAbove: cv1.notAboveRelief && words.notAboveRelief,
+  };
+  const explain = cause => words.failures[cause](formatCriteria(state, field));
+  const error = getEntryProblem(state, field);
+  if (error) {
+    return {error};
+  }
+  if (failure) {
+    return {...warnings, failure: explain(failure)};
+  }
+  if (doubts[field]) {
+    return {...doubts[field], doubted: getEntry(state, field).text};
+  }
+  return cv1.failure === 'belowBuffer'
+    ? {failure: explain(cv1.failure)}
+    : {...warnings, error: getMarkProblem(state, field)};
+}
+
+export const isInvalid = (state, field) =>
+  Boolean(getEntryProblem(state, field) || state.review.fields[field]?.failure);

@@ -1,22 +1,43 @@
 import {StyleSheet} from 'react-native';
-import {shapes, space, type} from 'theme/index';
+import {colors, radius, shapes, space, tones, type} from 'theme/index';
+
+/** Of the line under a pressure, before the system's text size is applied. */
+export const STATUS_HEIGHT = 56;
+
+const snug = {paddingHorizontal: space.m, paddingVertical: space.m};
 
 export default StyleSheet.create({
-  // These cards' fields keep room for a remark, which is space enough.
-  tight: {gap: space.xs, paddingBottom: space.xs},
-  close: {gap: space.s},
-  reading: {...shapes.card, gap: 6, paddingVertical: space.m},
+  snug,
+  // This card's fields keep room for a remark, which is space enough.
+  dates: {...snug, gap: 0, paddingBottom: space.xs},
+  gauge: {gap: space.xs},
+  gaugeName: {columnGap: 0, rowGap: 0},
+  start: {alignSelf: 'flex-start'},
+  summary: shapes.row,
+  certButton: {minHeight: 60},
+  reading: {...shapes.card, ...snug, gap: 6},
   spread: {justifyContent: 'space-between', rowGap: 0},
+  prompt: {flexShrink: 0, textAlign: 'right'},
   pressure: {
     ...shapes.input,
     ...type.reading,
     flex: 1,
     minWidth: 0,
     minHeight: 60,
+    paddingHorizontal: space.s,
   },
   invalid: shapes.invalid,
   unit: {flexShrink: 0},
-  next: {minHeight: 60, minWidth: 72},
+  next: {minHeight: 60, minWidth: 68},
+  status: {
+    ...shapes.row,
+    flexGrow: 1,
+    gap: 6,
+    paddingHorizontal: space.s,
+    borderRadius: radius.card,
+  },
+  resting: {backgroundColor: colors.ground},
+  failing: {boxShadow: `inset 0 0 0 2px ${tones.fail.color}`},
   outcome: {justifyContent: 'space-between', rowGap: 0, minHeight: 26},
   shrink: {flexShrink: 1},
   actions: {alignItems: 'stretch'},

@@ -1,27 +1,56 @@
-import {DEVICE_TYPES, limitsFor, passRuleId, UNITS} from 'domain/index';
+import {
+  DEVICE_TYPES,
+  mainLimitsFor,
+  optionsFor,
+  passRuleId,
+  UNITS,
+} from 'domain/index';
+import isEmpty from 'lodash/isEmpty';
 import {edit} from './edits';
-import {readRecords} from './reads';
+import {readRecord, readRecords} from './reads';
 import {readTester} from './tester';
 
-/** Each device type's limits, in the tester's unit unless another is chosen. */
+/** Each device type's limits and options, in the tester's unit unless another is chosen. */
 export async function readLimitTable(db, chosenUnit) {
   const unit = chosenUnit ?? (await readTester(db)).unit ?? UNITS[0];
   const passRules = await readRecords(db, 'passRule');
-  return DEVICE_TYPES.map(deviceType => ({
-    deviceType,
-    unit,
-    limits: limitsFor({deviceType, unit, passRules}),
-    edited: passRules.some(rule => rule.deviceType === deviceType),
-  }));
+  const passOptions = await readRecords(db, 'passOption');
+  return DEVICE_TYPES.map(deviceType => {
+    const options = optionsFor({deviceType, unit, passOptions});
+    return {
+      deviceType,
+      unit,
+      limits: mainLimitsFor({deviceType, unit, passRules}),
+      options,
+      edited:
+        !isEmpty(options) ||
+        passRules.some(rule => rule.deviceType === deviceType),
+    };
+  });
 }
 
-/** Saves only the limits that changed, so the others are never rounded twice. */
-export const saveLimits = (db, {deviceType, unit, limits}) =>
+async function planOptions(db, deviceType, changes) {
+  if (isEmpty(changes)) {
+    return [];
+  }
+  const stored = await readRecord(db, 'passOption', deviceType);
+  return [
+    {
+      type: 'passOption',
+      record: {id: deviceType, deviceType, ...stored, ...changes},
+    },
+  ];
+}
+
+/**
+ * Saves what differs from `shown`, an entry of the table. The rest is not
+ * rounded twice, and keeps whatever another phone has set meanwhile.
+ */
+export const saveCriteria = (db, shown, {limits, cv2MarkOnly, buffer}) =>
   edit(db, async () => {
-    const passRules = await readRecords(db, 'passRule');
-    const before = limitsFor({deviceType, unit, passRules});
-    return Object.entries(limits)
-      .filter(([field, minValue]) => minValue !== before[field])
+    const {deviceType, unit, options} = shown;
+    const rules = Object.entries(limits)
+      .filter(([field, minValue]) => minValue !== shown.limits[field])
       .map(([field, minValue]) => ({
         type: 'passRule',
         record: {
@@ -32,11 +61,23 @@ export const saveLimits = (db, {deviceType, unit, limits}) =>
           unit,
         },
       }));
+    const changes = {
+      ...(cv2MarkOnly !== Boolean(options.cv2MarkOnly) && {cv2MarkOnly}),
+      ...(buffer !== (options.buffer ?? null) && {
+        buffer: buffer && {value: buffer, unit},
+      }),
+    };
+    return [...rules, ...(await planOptions(db, deviceType, changes))];
   });
 
-export const resetLimits = (db, deviceType) =>
-  edit(db, async () =>
-    (await readRecords(db, 'passRule'))
-      .filter(rule => rule.deviceType === deviceType)
-      .map(record => ({type: 'passRule', record, deleted: true})),
-  );
+export const resetCriteria = (db, deviceType) =>
+  edit(db, async () => {
+    const planRemoval = async type =>
+      (await readRecords(db, type))
+        .filter(record => record.deviceType === deviceType)
+        .map(record => ({type, record, deleted: true}));
+    return [
+      ...(await planRemoval('passRule')),
+      ...(await planRemoval('passOption')),
+    ];
+  });

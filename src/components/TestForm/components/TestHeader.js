@@ -1,19 +1,14 @@
 import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
-import Notice from 'common/Notice/Notice';
 import TesterSheet from 'common/RecordFields/TesterSheet';
 import {Small, Strong} from 'common/Text/Text';
-import {
-  currentHeaderOf,
-  formatAddress,
-  joinParts,
-  withHeader,
-} from 'domain/index';
+import {formatSiteInFull, joinParts} from 'domain/index';
 import strings from 'localization/strings';
-import isEqual from 'lodash/isEqual';
 import {useState} from 'react';
 import {View} from 'react-native';
-import {useFormPart} from './formState';
+import {useFormPart} from '../formState';
+import styles from '../styles';
+import HistoryBanner from './HistoryBanner';
 
 const words = strings.test;
 
@@ -23,7 +18,7 @@ export default function TestHeader({edit}) {
   const [adding, setAdding] = useState(false);
   const {customer, site, device, tester: signer} = basis.header;
   const lines = [
-    joinParts([site.label, formatAddress(site)], ' · '),
+    formatSiteInFull(site),
     joinParts(
       [joinParts([device.make, device.model], ' '), device.locationDesc],
       ' · ',
@@ -36,10 +31,8 @@ export default function TestHeader({edit}) {
   const unsigned = ![signer, current.tester].some(
     it => it.name && it.licenceNo,
   );
-  // Only a correction's header can differ from today's.
-  const todays = currentHeaderOf(basis.header, current);
   return (
-    <Card>
+    <Card style={styles.snug}>
       <View>
         <Strong>{customer.name}</Strong>
         {lines.map((line, place) =>
@@ -53,23 +46,7 @@ export default function TestHeader({edit}) {
           onPress={() => setAdding(true)}
         />
       ) : null}
-      {basis.before ? (
-        <Notice
-          icon="wrench-outline"
-          text={words.retestOf(basis.before.number)}
-        />
-      ) : null}
-      {basis.replacesNumber ? (
-        <Notice text={words.corrects(basis.replacesNumber)} />
-      ) : null}
-      {!isEqual(todays, basis.header) ? (
-        <Button
-          kind="plain"
-          icon="refresh"
-          label={words.useCurrentHeader}
-          onPress={() => edit(draft => withHeader(draft, todays))}
-        />
-      ) : null}
+      <HistoryBanner edit={edit} />
       {adding ? (
         <TesterSheet tester={current.tester} onClose={() => setAdding(false)} />
       ) : null}

@@ -7,8 +7,8 @@ import {Strong} from 'common/Text/Text';
 import {joinParts, terms} from 'domain/index';
 import strings from 'localization/strings';
 import {memo, useDeferredValue} from 'react';
-import {useFormPart} from './formState';
-import styles from './styles';
+import {useFormPart} from '../formState';
+import styles from '../styles';
 
 const words = strings.test;
 
@@ -46,6 +46,7 @@ function Outcome() {
 }
 
 export default function TestFooter({
+  news,
   failure,
   onRetry,
   onSaveDraft,
@@ -58,6 +59,7 @@ export default function TestFooter({
           <Button label={strings.retry} onPress={onRetry} />
         </Notice>
       ) : null}
+      {news ? <Notice tone="caution" text={news} /> : null}
       <Outcome />
       <Row style={styles.actions}>
         <Button

@@ -1,0 +1,11 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo, Platform} from 'react-native';
+
+/** Reads a remark out on iOS, which has no live regions. */
+export function useAnnouncement(text) {
+  useEffect(() => {
+    if (text && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+  }, [text]);
+}

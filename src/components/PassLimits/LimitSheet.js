@@ -1,0 +1,118 @@
+import {Toggle} from 'common/Choices/Choices';
+import Doubt from 'common/Doubt/Doubt';
+import TextField from 'common/Field/TextField';
+import Bound from 'common/Form/Bound';
+import FormSheet from 'common/Form/FormSheet';
+import {Small} from 'common/Text/Text';
+import {
+  doubtLimit,
+  formatDecimal,
+  formatPressure,
+  getDefaultCriteria,
+  hasReliefCheck,
+  readEntry,
+  terms,
+  typedCriteriaSchema,
+} from 'domain/index';
+import strings from 'localization/strings';
+import mapValues from 'lodash/mapValues';
+import {saveCriteria} from 'services/records/passLimits';
+
+const words = strings.limits;
+
+/** A stored or default value needs no question. */
+const accepted = value => ({text: formatDecimal(value), kept: true});
+
+/** An odd limit is asked about when Save is tapped, and in place, because iOS shows one modal at a time. */
+function LimitField({ref, label, unit, usual, value, error, onChange}) {
+  const doubt =
+    error && doubtLimit({...value, ...readEntry(value.text, unit)}, usual);
+  return (
+    <>
+      <TextField
+        ref={ref}
+        kind="decimal"
+        label={strings.withUnit(label, unit)}
+        value={value.text}
+        error={doubt ? undefined : error}
+        hint={words.usual(formatPressure(usual, unit))}
+        onChange={text => onChange({text})}
+      />
+      {doubt ? (
+        <Doubt
+          {...doubt}
+          text={value.text}
+          onAnswer={text => onChange({text, kept: true})}
+        />
+      ) : null}
+    </>
+  );
+}
+
+function MarkOnlyField({value, onChange}) {
+  return (
+    <>
+      <Toggle
+        label={words.cv2MarkOnly}
+        checked={value}
+        onPress={() => onChange(!value)}
+      />
+      <Small>{words.cv2MarkOnlyAbout}</Small>
+    </>
+  );
+}
+
+function BufferField(props) {
+  const {value, usual, onChange} = props;
+  return (
+    <>
+      <Toggle
+        label={words.useBuffer}
+        checked={Boolean(value)}
+        onPress={() => onChange(value ? null : accepted(usual))}
+      />
+      <Small>{words.bufferAbout}</Small>
+      {value ? <LimitField {...props} label={words.buffer} /> : null}
+    </>
+  );
+}
+
+/** Edits an `entry` of the table of limits. */
+export default function LimitSheet({title, entry, onClose}) {
+  const {deviceType, unit, limits, options} = entry;
+  const usual = getDefaultCriteria(deviceType, unit);
+  return (
+    <FormSheet
+      title={title}
+      schema={typedCriteriaSchema(unit, usual)}
+      values={{
+        limits: mapValues(limits, accepted),
+        cv2MarkOnly: Boolean(options.cv2MarkOnly),
+        buffer: options.buffer ? accepted(options.buffer) : null,
+      }}
+      save={(db, criteria) => saveCriteria(db, entry, criteria)}
+      onClose={onClose}>
+      {Object.keys(limits).map(field => (
+        <Bound
+          key={field}
+          name={`limits.${field}`}
+          as={LimitField}
+          label={terms.fields[field]}
+          unit={unit}
+          usual={usual.limits[field]}
+        />
+      ))}
+      {hasReliefCheck(deviceType) ? (
+        <>
+          <Bound name="cv2MarkOnly" as={MarkOnlyField} />
+          <Bound
+            name="buffer"
+            as={BufferField}
+            unit={unit}
+            usual={usual.buffer}
+          />
+        </>
+      ) : null}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,67 @@
+import Button from 'common/Button/Button';
+import Notice from 'common/Notice/Notice';
+import {asPlainTest} from 'domain/index';
+import strings from 'localization/strings';
+import {useFormPart} from '../formState';
+
+const words = strings.report.form;
+
+/** What has happened to the test that a draft corrects, since the draft was begun. */
+export function getCorrectionWarning({draft, basis, current}) {
+  if (current.history.findTest(draft.replacesId)?.withdrawal) {
+    return words.withdrawnMeanwhile;
+  }
+  return basis.replacesId === draft.replacesId
+    ? null
+    : words.correctedMeanwhile(basis.replacesNumber);
+}
+
+function getRetestWarning({draft, basis}) {
+  if (basis.retestOfId === draft.retestOfId) {
+    return null;
+  }
+  return basis.before
+    ? words.failureCorrected(basis.before.number)
+    : words.failureWithdrawn;
+}
+
+const selectBanner = state => {
+  const {draft, basis} = state;
+  return {
+    corrects: basis.replacesNumber,
+    retestOf: basis.before?.number,
+    isBeforeFailure:
+      Boolean(draft.testDate) && draft.testDate < basis.before?.testDate,
+    correctionWarning: getCorrectionWarning(state),
+    retestWarning: getRetestWarning(state),
+  };
+};
+
+/** Names the report that the draft corrects or follows. */
+export default function HistoryBanner({edit}) {
+  const {
+    corrects,
+    retestOf,
+    isBeforeFailure,
+    correctionWarning,
+    retestWarning,
+  } = useFormPart(selectBanner);
+  return (
+    <>
+      {retestOf ? (
+        <Notice icon="wrench-outline" text={words.retestOf(retestOf)}>
+          {isBeforeFailure ? (
+            <Button label={words.notRetest} onPress={() => edit(asPlainTest)} />
+          ) : null}
+        </Notice>
+      ) : null}
+      {retestWarning ? <Notice tone="caution" text={retestWarning} /> : null}
+      {corrects ? (
+        <Notice
+          tone={correctionWarning ? 'caution' : 'neutral'}
+          text={correctionWarning ?? words.corrects(corrects)}
+        />
+      ) : null}
+    </>
+  );
+}

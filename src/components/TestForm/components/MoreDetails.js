@@ -1,0 +1,76 @@
+import {useAnchor} from 'common/Field/Field';
+import Folded from 'common/Folded/Folded';
+import {INSTALLATIONS, joinParts, parseTime, printed} from 'domain/index';
+import strings from 'localization/strings';
+import {View} from 'react-native';
+import {getProblem, useFormPart} from '../formState';
+import ChoiceField from './ChoiceField';
+import DraftText from './DraftText';
+import UnitChoice from './UnitChoice';
+
+const words = strings.test;
+
+const INSTALLATION_OPTIONS = INSTALLATIONS.map(value => ({
+  value,
+  label: printed.installations[value],
+}));
+
+const ANSWERS = [true, false].map(value => ({
+  value,
+  label: printed.yesNo[value],
+}));
+
+/** What the fold holds. Much of it is filled in unasked, and so has to be seen. */
+const summarize = ({testTime, installation, properlyInstalled, comments}) =>
+  joinParts(
+    [
+      parseTime(testTime ?? ''),
+      printed.installations[installation],
+      words.installed[properlyInstalled],
+      comments?.trim() && printed.comments,
+    ],
+    ' · ',
+  ) || words.moreSummary;
+
+/** What some authorities ask for, folded away. */
+export default function MoreDetails({edit, flow}) {
+  const {summary, error, correcting} = useFormPart(state => ({
+    summary: summarize(state.draft),
+    // A time is not wrong for being half typed, so this waits for Complete.
+    error: getProblem(state, 'testTime'),
+    correcting: Boolean(state.draft.replacesId),
+  }));
+  return (
+    <View ref={useAnchor(flow.getAnchor('testTime'))} collapsable={false}>
+      <Folded summary={summary} keepOpen={Boolean(error)}>
+        <DraftText
+          name="testTime"
+          kind="decimal"
+          label={printed.testTime}
+          hint={words.timeHint}
+          error={error}
+          edit={edit}
+        />
+        <ChoiceField
+          name="installation"
+          label={printed.installation}
+          options={INSTALLATION_OPTIONS}
+          edit={edit}
+        />
+        <ChoiceField
+          name="properlyInstalled"
+          label={printed.properlyInstalled}
+          options={ANSWERS}
+          edit={edit}
+        />
+        <DraftText
+          name="comments"
+          kind="note"
+          label={printed.comments}
+          edit={edit}
+        />
+        {correcting ? null : <UnitChoice edit={edit} />}
+      </Folded>
+    </View>
+  );
+}
