@@ -25,7 +25,6 @@ import {
   completeDraft,
   readCurrent,
   readTestStart,
-  saveDraft,
 } from 'services/records/testing';
 import {openPhoneDatabase, storeWorld, versionsOn} from '../support/phone.js';
 import {SEEDED} from '../support/random.js';
@@ -87,7 +86,10 @@ test('the report and the due date change together or not at all', async () => {
 test('a completed report cannot be saved over, completed again or deleted', async () => {
   const {db, world, record} = await setUp();
   const id = await record();
-  await assert.rejects(saveDraft(db, aDraft(world, {id})), /cannot be changed/);
+  await assert.rejects(
+    saveRecord(db, 'report', aDraft(world, {id})),
+    /cannot be changed/,
+  );
   await assert.rejects(record({id}), /cannot be changed/);
   await assert.rejects(removeRecord(db, 'report', id), /cannot be changed/);
 });

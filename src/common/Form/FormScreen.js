@@ -58,7 +58,7 @@ export default function FormScreen({
         <FormProvider {...form}>{children}</FormProvider>
         {removable ? (
           <Button
-            kind="danger"
+            kind="plain"
             icon="trash-can-outline"
             label={removable.label}
             onPress={removeRecord}

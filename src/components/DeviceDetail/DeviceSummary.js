@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
-import {Wrap} from 'common/Layout/Layout';
+import CouldNotTestButton from 'common/CouldNotTest/CouldNotTestButton';
+import {Grow, Wrap} from 'common/Layout/Layout';
 import ListRow from 'common/List/ListRow';
 import Notice from 'common/Notice/Notice';
 import DevicePills from 'common/Pill/DevicePills';
@@ -49,7 +50,14 @@ export default function DeviceSummary({device}) {
         onPress={() => navigation.push(ROUTES.site, {siteId})}
       />
       <DeviceCard device={device} />
-      <Heading>{words.history}</Heading>
+      <Wrap>
+        <Grow>
+          <Heading>{words.history}</Heading>
+        </Grow>
+        {archived ? null : (
+          <CouldNotTestButton kind="plain" siteId={siteId} deviceIds={[id]} />
+        )}
+      </Wrap>
     </>
   );
 }

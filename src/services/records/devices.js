@@ -42,16 +42,6 @@ export function listDevices(db, {search = '', archived = false, page}) {
   );
 }
 
-/** A page of one site's devices, the archived ones last. */
-export const listSiteDevices = (db, {siteId, page}) =>
-  readListed(
-    db,
-    `SELECT id FROM devices WHERE siteId = ? AND +deleted = 0
-    ORDER BY listed DESC, dueKey, id ${pageClause(page)}`,
-    [siteId],
-    'd.listed DESC, d.dueKey, d.id',
-  );
-
 export const findSameSerial = (db, {id, serial}) =>
   readListed(
     db,
