@@ -1,13 +1,14 @@
 import {randomUUID} from 'node:crypto';
 import {readFile, stat} from 'node:fs/promises';
-import {dayOf, fold} from '../../domain/index.js';
+import pick from 'lodash/pick.js';
+import {fold} from '../../domain/index.js';
 import {
   checkFileSize,
   COLUMNS,
   NOTHING_STORED,
   previewImport,
   readTables,
-} from '../../domain/sheets/index.js';
+} from '../../domain/spreadsheets/index.js';
 
 const FLAGS = {
   columns: ({column}) => `--column ${column}=HEADING`,
@@ -24,23 +25,35 @@ function placeAmong(names, wanted, flag) {
   return place;
 }
 
-const oneOf = (names, wanted, flag) =>
+const pickAmong = (names, wanted, flag) =>
   wanted && names[placeAmong(names, wanted, flag)];
 
-function choicesOf(flags, table) {
+function readChoices(flags, table) {
   const columns = (flags.column ?? []).map(pair => {
     const [column, heading] = pair.split(/[=](.*)/s);
     return [
-      oneOf(COLUMNS, column, '--column'),
+      pickAmong(COLUMNS, column, '--column'),
       heading ? placeAmong(table.headings, heading, '--column') : null,
     ];
   });
   return {
     columns: Object.fromEntries(columns),
-    dateOrder: oneOf(['dmy', 'mdy'], flags['date-order'], '--date-order'),
-    sizeUnit: oneOf(['mm', 'inch'], flags['size-unit'], '--size-unit'),
+    toNotes: flags['to-notes']?.map(heading =>
+      placeAmong(table.headings, heading, '--to-notes'),
+    ),
+    dateOrder: pickAmong(['dmy', 'mdy'], flags['date-order'], '--date-order'),
+    sizeUnit: pickAmong(['mm', 'inch'], flags['size-unit'], '--size-unit'),
   };
 }
+
+const describeDevice = ({device, site, customer, standing}) => ({
+  customer: customer.name,
+  ...pick(site, ['address', 'city', 'region', 'postcode']),
+  ...pick(device, ['serial', 'type', 'make', 'model', 'sizeMm']),
+  ...pick(device, ['bypass', 'intervalMonths', 'archived', 'notes']),
+  lastTest: standing.lastTestedOn,
+  ...pick(standing, ['lastResult', 'nextDue']),
+});
 
 /** Prints what importing a file into an empty account would do. */
 export async function run(file, flags) {
@@ -49,46 +62,30 @@ export async function run(file, flags) {
   const names = tables.map(({name}) => name);
   const table =
     tables[flags.sheet ? placeAmong(names, flags.sheet, '--sheet') : 0];
-  const {questions, added, records, problems} = await previewImport(
+  const preview = await previewImport(
     table,
-    choicesOf(flags, table),
+    readChoices(flags, table),
     NOTHING_STORED,
-    {
-      today: dayOf(new Date()),
-      newId: randomUUID,
-    },
+    {now: new Date(), newId: randomUUID},
   );
-  if (questions.length > 0) {
+  if (preview.questions.length > 0) {
     throw new Error(
-      questions
+      preview.questions
         .map(it => `${it.message} Answer with ${FLAGS[it.name](it)}.`)
         .join('\n'),
     );
   }
-  const byId = new Map(
-    [...records.customer, ...records.site].map(record => [record.id, record]),
-  );
-  const devices = records.device.map(
-    ({siteId, serial, type, sizeMm, make, model}, place) => {
-      const {customerId, address, city, postcode} = byId.get(siteId);
-      const customer = byId.get(customerId).name;
-      return {
-        customer,
-        address,
-        city,
-        postcode,
-        serial,
-        type,
-        make,
-        model,
-        sizeMm,
-        nextDue: added[place].nextDue,
-      };
-    },
-  );
   const otherSheets = names.filter(name => name !== table.name);
   return JSON.stringify(
-    {devices, problems, ...(otherSheets.length > 0 && {otherSheets})},
+    {
+      customers: preview.records.customer.length,
+      sites: preview.records.site.length,
+      ...pick(preview, ['withoutDue', 'dateOrder']),
+      unusedColumns: preview.unused.map(({name}) => name),
+      devices: preview.devices.map(describeDevice),
+      ...pick(preview, ['problems', 'warnings']),
+      ...(otherSheets.length > 0 && {otherSheets}),
+    },
     null,
     1,
   );

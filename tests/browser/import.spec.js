@@ -1,7 +1,12 @@
+import {readdirSync, readFileSync} from 'node:fs';
+import {fileURLToPath} from 'node:url';
+import {formatDay} from '../../domain/index.js';
 import {csvOf, deviceRows, serialOf} from '../support/deviceList.js';
 import {workbookOf} from '../support/workbook.js';
 import {expect, test} from './fixtures.js';
 import {today} from './tester.js';
+
+const CASES = fileURLToPath(new URL('../domain/cases/import', import.meta.url));
 
 test('1,500 devices are imported, and one is found by part of its serial and tested', async ({
   tester,
@@ -52,21 +57,78 @@ test('a long list keeps only some rows on the page, and reads more as it scrolls
   await expect(tester.text('Firm 1050')).toHaveCount(0);
 });
 
-test('the tester matches a column, settles the dates, and sees each problem', async ({
-  tester,
-}) => {
+test('each known file shows its answer on screen', async ({tester, page}) => {
   await tester.signUp();
-  await tester.tap('Import a spreadsheet');
-  await tester.chooseFile(
-    Buffer.from('Who,Serial,Type,Due\nAcme,1,RP,03/04/2030\nAcme,2,RPDA,\n'),
+  for (const name of readdirSync(CASES).filter(it => !it.endsWith('.json'))) {
+    const {
+      devices,
+      problemRows,
+      warningRows = [],
+    } = JSON.parse(
+      readFileSync(`${CASES}/${name.replace(/\w+$/, 'expected.json')}`),
+    );
+    await page.goto(`${tester.url}/import`);
+    await tester.chooseFile(`${CASES}/${name}`);
+    await expect(
+      tester.button(`Import ${devices.length} devices`),
+    ).toBeVisible();
+    if (devices.length > 3) {
+      await tester.tap('Show more');
+    }
+    await expect(tester.text(/^Row \d+$/)).toHaveText(
+      [...problemRows, ...warningRows].map(row => `Row ${row}`),
+    );
+    for (const {serial, customer = '', address = '', nextDue} of devices) {
+      const sample = tester.text(new RegExp(` · ${serial}$`)).locator('..');
+      for (const text of [
+        customer,
+        address,
+        nextDue ? formatDay(nextDue) : '',
+      ]) {
+        await expect(sample).toContainText(text);
+      }
+    }
+  }
+});
+
+test('the tester answers what the file leaves open, imports again, and undoes both', async ({
+  tester,
+  page,
+}) => {
+  const file = Buffer.from(
+    'Who,Serial,Type,Go back,Route\nAcme,1,RP,03/04/2030,West\nAcme,2,AVB,,\n',
   );
-  await tester.sees('Which column holds “Customer”?');
-  await tester.choose('Customer', 'Who');
-  await expect(tester.text('Which column holds')).toHaveCount(0);
-  await tester.pick('Month first');
-  await tester.sees('Due 4 Mar 2030');
-  await tester.sees('Row 3');
-  await tester.sees('“RPDA”: not supported');
+  async function openFile() {
+    await page.goto(`${tester.url}/import`);
+    await tester.chooseFile(file);
+    await tester.sees('Which column holds “Customer”?');
+    await tester.choose('Customer', 'Who');
+    await tester.sees('1 device will have no due date');
+    await tester.sees('2 columns not used');
+  }
+  await tester.signUp();
+  await openFile();
+  await tester.sees('“AVB”: not supported');
+  await page.getByRole('checkbox', {name: 'Route'}).click();
   await tester.tap('Import 1 device');
   await tester.sees('1 device imported');
+  await tester.tap('Customers');
+  await tester.open('Acme');
+  await tester.open('Main site');
+  await tester.open('RPZ · 1');
+  await tester.sees('Route: West');
+
+  await openFile();
+  await tester.choose('Due dates are in', 'Go back');
+  await tester.pick('Month first');
+  await tester.tap('Fill in 1 record');
+  await tester.sees('1 record filled in');
+
+  await page.goto(`${tester.url}/import`);
+  for (const toast of ['Import undone', 'Import undone, 1 device removed']) {
+    await tester.tap('Undo this import');
+    await tester.tap('Undo import', tester.sheet);
+    await tester.sees(toast, {exact: true});
+  }
+  await expect(tester.text('Last import')).toHaveCount(0);
 });

@@ -32,9 +32,10 @@ const rowXml = (cells, place) =>
 
 /**
  * An .xlsx file from rows by sheet name. A cell is text, a number, a UTC date,
- * an `{error}`, or a `{number, format}` with one of `FORMATS`.
+ * an `{error}`, or a `{number, format}` with one of `FORMATS`. `rewrite` may
+ * change the XML of its parts, which it gets by path.
  */
-export function workbookOf(sheets) {
+export function workbookOf(sheets, rewrite) {
   const names = Object.keys(sheets);
   const each = xmlOf =>
     names.map((name, place) => xmlOf(place + 1, name)).join('');
@@ -42,13 +43,14 @@ export function workbookOf(sheets) {
     `<Relationship Id="${id}" Type="${SCHEMAS}/officeDocument/2006/relationships/${type}" Target="${target}"/>`;
   const parts = {
     'xl/workbook.xml': `<workbook xmlns:r="${SCHEMAS}/officeDocument/2006/relationships"><sheets>${each((n, name) => `<sheet name="${name}" sheetId="${n}" r:id="r${n}"/>`)}</sheets></workbook>`,
-    'xl/_rels/workbook.xml.rels': `<Relationships>${each(n => relation(`r${n}`, 'worksheet', `worksheets/sheet${n}.xml`))}${relation('s', 'styles', 'styles.xml')}</Relationships>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${each(n => relation(`r${n}`, 'worksheet', `worksheets/sheet${n}.xml`))}${relation('s', 'styles', 'styles.xml')}${relation('t', 'sharedStrings', '/xl/sharedStrings.xml')}</Relationships>`,
     'xl/styles.xml': STYLES,
   };
   names.forEach((name, place) => {
     parts[`xl/worksheets/sheet${place + 1}.xml`] =
       `<worksheet><sheetData>${sheets[name].map(rowXml).join('')}</sheetData></worksheet>`;
   });
+  rewrite?.(parts);
   return zipSync(
     Object.fromEntries(
       Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)]),

@@ -6,14 +6,19 @@ import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
 import {Small} from 'common/Text/Text';
 import strings from 'localization/strings';
-import {memo} from 'react';
 import {toast} from 'services/prompts';
-import ColumnsCard from './ColumnsCard';
-import {ProblemsCard, SummaryCard} from './Preview';
-import Questions from './Questions';
-import {useImport} from './useImport';
+import LastImport from './components/LastImport';
+import Preview from './components/Preview';
+import {useImport} from './hooks/useImport';
 
 const words = strings.sheets;
+
+const countChanges = ({records, filled}) => [
+  records.device.length,
+  filled.length,
+];
+
+const canSave = preview => preview && countChanges(preview).some(Boolean);
 
 function Footer({preview, progress, open, save}) {
   if (progress !== null) {
@@ -30,9 +35,12 @@ function Footer({preview, progress, open, save}) {
       </>
     );
   }
-  const count = preview?.added.length;
-  return count ? (
-    <Button kind="filled" label={words.importCount(count)} onPress={save} />
+  return canSave(preview) ? (
+    <Button
+      kind="filled"
+      label={words.save(...countChanges(preview))}
+      onPress={save}
+    />
   ) : (
     <Button
       kind={preview ? 'outlined' : 'filled'}
@@ -43,28 +51,13 @@ function Footer({preview, progress, open, save}) {
   );
 }
 
-// Memoised, because progress redraws the screen many times a second.
-const Findings = memo(function Findings(props) {
-  const {preview, open} = props;
-  return (
-    <>
-      <Questions {...props} />
-      {preview.questions.length === 0 ? <SummaryCard {...preview} /> : null}
-      <ProblemsCard problems={preview.problems} />
-      <ColumnsCard {...props} />
-      {preview.added.length > 0 ? (
-        <Button kind="plain" label={words.chooseAnother} onPress={open} />
-      ) : null}
-    </>
-  );
-});
-
 export default function Import({navigation}) {
-  const steps = useImport(count => {
-    toast(words.imported(count));
+  const steps = useImport(saved => {
+    toast(words.saved(...countChanges(saved)));
     navigation.popToTop();
   });
-  const {file, preview, failure, open, choose, showTable} = steps;
+  const {file, choices, preview, progress, failure, open, choose, showTable} =
+    steps;
   return (
     <Screen
       title={words.importTitle}
@@ -79,16 +72,20 @@ export default function Import({navigation}) {
       }>
       <Scroller>
         {preview ? (
-          <Findings
+          <Preview
             file={file}
             preview={preview}
-            open={open}
+            choices={choices}
             choose={choose}
             showTable={showTable}
           />
         ) : (
           <EmptyState icon="file-table-outline" {...words.intro} />
         )}
+        {canSave(preview) ? (
+          <Button kind="plain" label={words.chooseAnother} onPress={open} />
+        ) : null}
+        {!preview && progress === null ? <LastImport /> : null}
       </Scroller>
     </Screen>
   );

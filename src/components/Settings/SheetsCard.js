@@ -1,26 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
-import {useSaveFile} from 'hooks/useSaveFile';
-import {useToday} from 'hooks/useToday';
+import ExportButtons from 'common/ExportButtons/ExportButtons';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-import {exportDevices, exportReports} from 'services/records/sheets';
 
 const words = strings.sheets;
-
-function ExportButton({kind, textOf}) {
-  const today = useToday();
-  const [save, busy] = useSaveFile();
-  return (
-    <Button
-      icon="tray-arrow-up"
-      label={busy ? words.exporting : words.exports[kind]}
-      disabled={busy}
-      onPress={() => save(`backflow-${kind}-${today}.csv`, 'text/csv', textOf)}
-    />
-  );
-}
 
 export default function SheetsCard() {
   const navigation = useNavigation();
@@ -31,8 +16,7 @@ export default function SheetsCard() {
         label={words.importTitle}
         onPress={() => navigation.navigate(ROUTES.importing)}
       />
-      <ExportButton kind="devices" textOf={exportDevices} />
-      <ExportButton kind="reports" textOf={exportReports} />
+      <ExportButtons />
     </Card>
   );
 }

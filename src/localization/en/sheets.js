@@ -1,20 +1,30 @@
 import {counted, grouped} from './numbers';
 
+const devices = count => counted(count, 'device');
+const records = count => counted(count, 'record');
+
+const joinCounts = parts => parts.filter(Boolean).join(', ');
+
 export default {
   sheets: {
     title: 'Spreadsheets',
     importTitle: 'Import devices',
     fromHome: 'Import a spreadsheet',
     intro: {
-      title: 'Bring your list as it is',
-      text: 'A CSV or Excel file with one device a row, and columns for customer, serial number and type. You see what it will add before anything is saved.',
+      title: 'Bring in your list',
+      text: 'Choose an Excel workbook (.xlsx) or a file saved as “CSV UTF-8”. It needs columns for customer, serial number and type. You see what it will add before anything is saved.',
     },
     chooseFile: 'Choose a file',
     chooseAnother: 'Choose another file',
     working: percent => `Working… ${percent}%`,
     notImported: 'Nothing was imported',
-    importCount: count => `Import ${counted(count, 'device')}`,
-    imported: count => `${counted(count, 'device')} imported`,
+    save: (added, filled) =>
+      added ? `Import ${devices(added)}` : `Fill in ${records(filled)}`,
+    saved: (added, filled) =>
+      joinCounts([
+        (added || !filled) && `${devices(added)} imported`,
+        filled && `${records(filled)} filled in`,
+      ]),
     sheet: 'Sheet',
     sheetHint: 'This workbook has several. Import one at a time.',
     answers: {
@@ -24,6 +34,10 @@ export default {
           {value: 'dmy', label: 'Day first'},
           {value: 'mdy', label: 'Month first'},
         ],
+        examples: {
+          dmy: '3/4/2027 is read as 3 April.',
+          mdy: '3/4/2027 is read as March 4.',
+        },
       },
       sizeUnit: {
         title: 'Sizes',
@@ -31,27 +45,69 @@ export default {
           {value: 'mm', label: 'mm'},
           {value: 'inch', label: 'Inches'},
         ],
+        examples: {
+          mm: 'A plain 10 is read as 10 mm.',
+          inch: 'A plain 10 is read as 10 inches.',
+        },
       },
     },
-    matchBelow: 'Choose it under Columns.',
+    withoutDue: count => `${devices(count)} will have no due date`,
+    withoutDueHint: 'A device gets no reminder until it has one.',
+    dueColumn: 'Due dates are in',
+    unused: count => `${counted(count, 'column')} not used`,
+    unusedHint: 'Tick a column to keep it in each device’s notes.',
+    example: text => `Such as “${text}”`,
     summary: 'This will add',
+    nothingNew: 'Nothing new in this file',
     newRecords: {
       device: 'Devices',
       site: 'Sites',
       customer: 'Customers',
       authority: 'Water authorities',
     },
+    failed: 'Of these, failed and to retest',
+    archived: 'Of these, removed and archived',
     alreadyThere: 'Devices already here',
-    skipped: 'Rows with a problem',
-    skippedHint:
-      'These are skipped. Correct them and import the file again: nothing is added twice.',
+    filled: 'Records with blanks to fill in',
+    repeatedRows: 'Further rows of the same devices',
+    undoHint:
+      'Nothing that you have is overwritten. You can undo the import from Settings → Import devices.',
+    problems: {
+      title: count => `${counted(count, 'row')} left out`,
+      hint: 'Correct them and import the file again: nothing is added twice.',
+    },
+    warnings: {
+      title: count => `${counted(count, 'row')} to check`,
+      hint: 'These come in. A cell that cannot be read goes into the device’s notes.',
+    },
     samples: 'The first devices',
+    lastTest: day => `Last test ${day}`,
     row: row => `Row ${grouped(row)}`,
     showMore: 'Show more',
     columns: 'Columns',
-    column: number => `Column ${number}`,
-    change: 'Change',
-    unused: 'Not imported',
+    columnsSummary: count => `${grouped(count)} matched. Check or change them.`,
+    lastImport: {
+      title: 'Last import',
+      file: 'File',
+      date: 'Date',
+      added: 'Devices added',
+      filled: 'Records filled in',
+    },
+    undo: {
+      button: 'Undo this import',
+      busy: 'Undoing…',
+      question: {
+        title: 'Undo this import?',
+        body: 'All that it added or filled in is taken out again. Whatever you have edited or tested since then stays.',
+        action: 'Undo import',
+      },
+      done: ({removed, kept}) =>
+        joinCounts([
+          'Import undone',
+          removed && `${devices(removed)} removed`,
+          kept && `${grouped(kept)} kept`,
+        ]),
+    },
     exports: {devices: 'Export devices', reports: 'Export reports'},
     exporting: 'Exporting…',
   },

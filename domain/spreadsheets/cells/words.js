@@ -1,0 +1,103 @@
+import {fold} from '../../search.js';
+
+// Each reader gives undefined for a cell that it does not know.
+
+/** Every word has to be known, so a "dual check" is never taken for a double check. */
+const TYPES = {
+  RPZ: /^(rp|rpz|rpzd|rpza|rpzv|rpa|rpba|rpbp|rpp|rppa|rpbd|reducedpressure(zone|principle)?)$/,
+  DC: /^(dc|dcv|dcva|dca|dblcheck|doublecheck)$/,
+  PVB: /^(pvb|pvba|pressurevacuumbreaker)$/,
+  SVB: /^(svb|svba|spvb|srvb|spill(resistant|proof)(pvb|(pressure)?vacuumbreaker)?)$/,
+  DCDA: /^(dcda|dcdc|dcd|ddc|ddcv|ddcva|dcdva|dcdetector|doublecheckdetector(check)?|doubledetectorcheck)(type)?(ii|2)?$/,
+  RPDA: /^(rpda|rpdc|rpzda|rpz?detector|reducedpressure(zone|principle)?detector(check)?)(type)?(ii|2)?$/,
+};
+
+function findType(name) {
+  const key = fold(name)
+    .replace(/\b(assembly|backflow|device|valve|preventer|prevention)\b/g, '')
+    .replace(/[\s._-]/g, '');
+  return Object.keys(TYPES).find(type => TYPES[type].test(key));
+}
+
+/** A code, a name, or both as in "RPZ (reduced pressure zone)". */
+export function readTypeCell(text) {
+  const [type, ...others] = text
+    .split(/[()/]| - /)
+    .filter(name => name.trim())
+    .map(findType);
+  return others.every(other => other === type) ? type : undefined;
+}
+
+const byWord = meanings => text => {
+  const word = fold(text);
+  return meanings.find(([pattern]) => pattern.test(word))?.[1];
+};
+
+const YES = /^(y|yes|true|1)$/;
+const NO = /^(n|no|false|0)$/;
+
+export const readHazardCell = byWord([
+  [/^(h|high|health)( hazard| risk)?$/, 'high'],
+  [/^(m|med|medium|moderate)( hazard| risk)?$/, 'medium'],
+  [/^(l|low|non[- ]?health)( hazard| risk)?$/, 'low'],
+]);
+
+export const readYesNoCell = byWord([
+  [YES, true],
+  [/^x$/, true],
+  [NO, false],
+]);
+
+export const readResultCell = byWord([
+  [/^(p|pass|passed|passing|ok|satisfactory)( after repairs?)?$/, 'pass'],
+  [/^(f|fail|failed|failing|unsatisfactory)( after repairs?)?$/, 'fail'],
+  [YES, 'pass'],
+  [NO, 'fail'],
+]);
+
+/** Whether a status, or a yes or no under "Active", means that the device is out of service. */
+export const readStatusCell = byWord([
+  [
+    /^(active|in (service|use)|installed|existing|new|current|(non[- ]?)?compliant|(over|past )?due|due soon|scheduled|pending|ok|(pass|fail)(ed)?)$/,
+    false,
+  ],
+  [
+    /^(inactive|removed|replaced|retired|archived|deleted|abandoned|decommissioned|disconnected|(out of|not in|removed from) (service|use))$/,
+    true,
+  ],
+  [YES, false],
+  [NO, true],
+]);
+
+// "Biannual" is left out: it is used both for 6 months and for 24.
+const readIntervalWord = byWord([
+  [/^(annual(ly)?|yearly|every year|once a year)$/, 12],
+  [/^(semi[- ]?annual(ly)?|half[- ]yearly|twice a year)$/, 6],
+  [/^(biennial(ly)?|every (other|second|two) years?|two years)$/, 24],
+  [/^triennial(ly)?$/, 36],
+  [/^quarterly$/, 3],
+  [/^monthly$/, 1],
+]);
+
+const MONTHS_BY_UNIT = {m: 1, y: 12};
+
+/** The months between tests. A bare number takes its unit from the heading. */
+export function readIntervalCell(text, heading) {
+  const [, count, unit] =
+    /^(?:every )?(\d{1,3})[ -]?(?:(m|y)(?:o|os|onths?|onthly|r|rs|ears?|early)?)?$/.exec(
+      fold(text),
+    ) ?? [];
+  if (!count) {
+    return readIntervalWord(text);
+  }
+  const stated = unit ?? /(month|year)s/.exec(fold(heading))?.[0][0];
+  // With no unit, "2" could be years, months or times a year.
+  const likely = count === '1' ? 'y' : count >= 6 && 'm';
+  const months = count * MONTHS_BY_UNIT[stated ?? likely];
+  return months >= 1 && months <= 120 ? months : undefined;
+}
+
+export function readDaysCell(text) {
+  const days = Number(/^(\d+)( days?)?$/i.exec(text)?.[1]);
+  return days >= 1 && days <= 365 ? days : undefined;
+}

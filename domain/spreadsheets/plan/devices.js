@@ -1,0 +1,135 @@
+import orderBy from 'lodash/orderBy.js';
+import {LINE_LENGTH} from '../../schemas/fields.js';
+import {
+  agree,
+  joinKeys,
+  toAddressKey,
+  toCustomerKey,
+  toKey,
+  toSerialKey,
+} from './keys.js';
+import {groupEntries, mapInSlices, matchStored} from './matching.js';
+import {mergeFields} from './merging.js';
+
+const describe = ({device, site, customer}) => ({
+  serial: toSerialKey(device.serial),
+  make: toKey(device.make),
+  model: toKey(device.model),
+  location: toKey(device.locationDesc),
+  street: toAddressKey(site.address),
+  city: toAddressKey(site.city),
+  customer: toCustomerKey(customer.name),
+});
+
+/** All that a file says of which device it means. A device keeps this as its `importKey`. */
+export const toImportKey = keys =>
+  joinKeys(
+    ...[
+      'serial',
+      'street',
+      'customer',
+      'location',
+      'make',
+      'model',
+      'city',
+    ].map(name => keys[name]),
+  )
+    .slice(0, LINE_LENGTH)
+    .trim();
+
+/** A serial with no digit, such as "unknown", names no device. */
+const hasRealSerial = ({serial}) => /\d/.test(serial);
+
+/** A list that numbers its devices 1, 2, 3 may start again at each site. */
+const hasLongSerial = keys => hasRealSerial(keys) && keys.serial.length > 3;
+
+/** The rows of one device, as in a log of tests. `getSite(entry)` gives its site's group. */
+export const groupDevices = (entries, getSite) =>
+  groupEntries(entries, {
+    describe: entry => ({
+      ...describe(entry),
+      site: getSite(entry).entries[0].row,
+      type: entry.device.type,
+      testDate: entry.standing.testDate,
+    }),
+    listClues: ({site, serial, make, model, location}) => [
+      joinKeys(site, serial, make, model, location),
+      joinKeys(site, serial),
+    ],
+    isSame: (one, other) =>
+      agree(one.make, other.make) &&
+      agree(one.model, other.model) &&
+      agree(one.location, other.location) &&
+      (hasRealSerial(one) ||
+        (one.type === other.type && !agree(one.testDate, other.testDate))),
+  });
+
+/** A device that was typed in may have its model or its location spelled another way. */
+const isAlike = (one, other) =>
+  agree(one.make, other.make) &&
+  (agree(one.location, other.location) ||
+    (hasRealSerial(one) && agree(one.model, other.model)));
+
+const bySerialAnd = (name, when) => keys =>
+  when(keys) ? [joinKeys(keys.serial, keys[name])] : [];
+
+/** Finds each group's stored device, archived or not. `locate` gives a device's site and customer. */
+export async function matchDevices(groups, stored, locate) {
+  const candidates = await mapInSlices(stored.device, record => ({
+    record,
+    keys: {...describe(locate(record)), imported: record.importKey},
+  }));
+  await matchStored(groups, candidates, [
+    {listClues: keys => [keys.imported ?? toImportKey(keys)].filter(Boolean)},
+    {listClues: keys => [toImportKey(keys)]},
+    {
+      listClues: keys => [joinKeys(keys.serial, keys.street, keys.customer)],
+      isSame: (one, other) =>
+        isAlike(one, other) && agree(one.city, other.city),
+    },
+    // Its site has another owner, or its customer another name.
+    {
+      listClues: bySerialAnd('street', it => it.street && hasRealSerial(it)),
+      isSame: (one, other) =>
+        isAlike(one, other) && agree(one.city, other.city),
+    },
+    // Its address is spelled another way, or one side has none.
+    {
+      listClues: bySerialAnd('customer', hasRealSerial),
+      isSame: (one, other) =>
+        isAlike(one, other) &&
+        (hasLongSerial(one) || !one.street || !other.street),
+    },
+  ]);
+}
+
+/** Of a pass and a fail on one day, the pass is the retest. */
+const sortLatestFirst = entries =>
+  orderBy(
+    entries,
+    [
+      ({standing}) => standing.testDate ?? '',
+      ({standing}) => standing.result === 'pass',
+      ({standing}) => standing.dueOn ?? '',
+      ({standing}) => !standing.archived,
+    ],
+    ['desc', 'desc', 'desc', 'desc'],
+  );
+
+/** A group's `fields` and `standing`, as of the `latest` test among its rows. */
+export function mergeDevice({entries}) {
+  const rows = entries.length > 1 ? sortLatestFirst(entries) : entries;
+  const [latest] = rows;
+  // An earlier test's due date and status are past. Those of a row with no test are not.
+  const current = rows
+    .map(row => row.standing)
+    .filter(it => !it.testDate || it.testDate === latest.standing.testDate);
+  return {
+    latest,
+    fields: mergeFields(rows.map(row => row.device)),
+    standing: {
+      ...mergeFields(current),
+      archived: current.find(it => it.archived !== undefined)?.archived,
+    },
+  };
+}

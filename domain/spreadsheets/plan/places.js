@@ -1,0 +1,118 @@
+import countBy from 'lodash/countBy.js';
+import groupBy from 'lodash/groupBy.js';
+import memoize from 'lodash/memoize.js';
+import {inSlices} from '../../slices.js';
+import {headings, words} from '../wording.js';
+import {placeContacts, toContactKey} from './contacts.js';
+import {mergeCustomer} from './customers.js';
+import {mergeFields} from './merging.js';
+import {mergeSite} from './sites.js';
+
+const forEach = (items, work) => inSlices(items, slice => slice.forEach(work));
+
+const findAuthorityEntry = site => site.entries.find(it => it.authority);
+
+/** Sets `fields` on every group of an authority, a customer or a site. */
+async function mergePlaces({groups, getGroup}) {
+  await forEach(groups.authority, group => {
+    group.fields = mergeFields(group.entries.map(it => it.authority));
+  });
+  await forEach(groups.site, group => {
+    group.fields = mergeSite(group);
+  });
+  const sites = groupBy(
+    groups.site,
+    site => getGroup.customer(site.entries[0]).entries[0].row,
+  );
+  await forEach(groups.customer, group => {
+    group.fields = mergeCustomer(group);
+    placeContacts(group, sites[group.entries[0].row]);
+  });
+}
+
+/**
+ * Fills in the stored authorities, customers and sites. Gives `obtainSite(group)`,
+ * which adds a site, and what that needs, once a new device asks for it.
+ */
+export async function planPlaces(identified, changes) {
+  const {groups, getGroup} = identified;
+  await mergePlaces(identified);
+
+  const obtainAuthority = memoize(
+    group => group.stored ?? changes.add('authority', group.fields),
+  );
+  const obtainCustomer = memoize(
+    group =>
+      group.stored ??
+      changes.add('customer', {...group.fields, importKey: group.keys.name}),
+  );
+  function getSiteFields(group) {
+    const entry = !group.stored?.authorityId && findAuthorityEntry(group);
+    return entry
+      ? {
+          ...group.fields,
+          authorityId: obtainAuthority(getGroup.authority(entry)).id,
+        }
+      : group.fields;
+  }
+
+  // Where the file has two records for one that is stored, neither speaks for it.
+  const claims = countBy(
+    [...groups.customer, ...groups.site],
+    group => group.stored?.id,
+  );
+  const isSole = group => group.stored && !(claims[group.stored.id] > 1);
+  for (const type of ['authority', 'customer']) {
+    await forEach(groups[type].filter(isSole), group =>
+      changes.fill(type, group.stored, group.fields),
+    );
+  }
+  await forEach(groups.site.filter(isSole), group => {
+    const owner = getGroup.customer(group.entries[0]).stored;
+    // The file's contacts and account are the former owner's.
+    if (owner?.id === group.stored.customerId) {
+      changes.fill('site', group.stored, getSiteFields(group));
+    }
+  });
+
+  return memoize(
+    group =>
+      group.stored ??
+      changes.add('site', {
+        ...getSiteFields(group),
+        customerId: obtainCustomer(getGroup.customer(group.entries[0])).id,
+      }),
+  );
+}
+
+/** Notes of what a row says that its site and customer have no room for, such as a second account. */
+export function listLeftovers(entry, {getGroup}) {
+  const customer = getGroup.customer(entry);
+  const siteGroup = getGroup.site(entry);
+  const site = siteGroup.fields;
+  const getKept = field => [customer.fields[field], customer.stored?.[field]];
+  return [
+    [
+      'contactName',
+      entry.customer.contactName,
+      site.contactName,
+      ...getKept('contactName'),
+    ],
+    ['phone', entry.customer.phone, site.contactPhone, ...getKept('phone')],
+    ['siteContact', entry.site.contactName, site.contactName],
+    ['sitePhone', entry.site.contactPhone, site.contactPhone],
+    ['siteEmail', entry.site.contactEmail, site.contactEmail],
+    ['accountNo', entry.site.accountNo, site.accountNo],
+    [
+      'authority',
+      entry.authority?.name,
+      entry.authority && findAuthorityEntry(siteGroup).authority.name,
+    ],
+  ]
+    .filter(([, value, ...kept]) => value && !kept.includes(value))
+    .filter(
+      ([, value, ...kept]) =>
+        !kept.map(toContactKey).includes(toContactKey(value)),
+    )
+    .map(([column, value]) => words.note(headings[column], value));
+}

@@ -1,0 +1,30 @@
+import {dayOf} from '../dates.js';
+import {breathe} from '../slices.js';
+import {readEntries} from './entries.js';
+import {planImport} from './plan/plan.js';
+
+/**
+ * `readEntries` and `planImport` as one step. A problem skips its row, and a
+ * warning does not. `repeatedRows` counts those of a device that an earlier row has.
+ */
+export async function previewImport(table, choices, stored, context) {
+  const half = start => ({
+    ...context,
+    today: dayOf(context.now),
+    onProgress: done => context.onProgress?.(start + done / 2),
+  });
+  await breathe();
+  const {entries, ...reading} = await readEntries(table, choices, half(0));
+  const plan = await planImport(entries, stored, half(0.5));
+  return {
+    ...reading,
+    ...plan,
+    warnings: entries
+      .filter(({warnings}) => warnings.length > 0)
+      .map(({row, warnings}) => ({row, message: warnings.join('\n')})),
+    repeatedRows: entries.length - plan.devices.length,
+    withoutDue: plan.devices.filter(
+      ({device, standing}) => standing && !standing.nextDue && !device.archived,
+    ).length,
+  };
+}

@@ -1,0 +1,45 @@
+import SelectField from 'common/Field/SelectField';
+import Folded from 'common/Folded/Folded';
+import {COLUMNS, headings} from 'domain/spreadsheets/index';
+import strings from 'localization/strings';
+import ShowMore from './ShowMore';
+
+const words = strings.sheets;
+
+const OPTIONS = COLUMNS.map(value => ({value, label: headings[value]}));
+
+/** Which field each of the file's columns gives, and the way to change that. */
+export default function ColumnsCard({preview, choices, choose}) {
+  const {fileColumns, unused} = preview;
+  const columns = {...preview.columns, ...choices.columns};
+  const listFields = place => COLUMNS.filter(it => columns[it] === place);
+  function match(place, column) {
+    const cleared = listFields(place).map(field => [field, null]);
+    choose({
+      columns: {
+        ...choices.columns,
+        ...Object.fromEntries(cleared),
+        ...(column && {[column]: place}),
+      },
+    });
+  }
+  return (
+    <Folded
+      title={words.columns}
+      summary={words.columnsSummary(fileColumns.length - unused.length)}>
+      <ShowMore items={fileColumns} atFirst={50}>
+        {({place, name, example}) => (
+          <SelectField
+            key={place}
+            optional
+            label={name}
+            hint={words.example(example)}
+            options={OPTIONS}
+            value={listFields(place).pop()}
+            onChange={column => match(place, column)}
+          />
+        )}
+      </ShowMore>
+    </Folded>
+  );
+}

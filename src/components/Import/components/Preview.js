@@ -1,0 +1,27 @@
+import {memo} from 'react';
+import ColumnsCard from './ColumnsCard';
+import {NoDueDates, UnusedColumns} from './Gaps';
+import {Conventions, MissingColumns, SheetCard} from './Questions';
+import RowsCard from './RowsCard';
+import SamplesCard from './SamplesCard';
+import SummaryCard from './SummaryCard';
+
+// Memoised, because progress redraws the screen many times a second.
+export default memo(function Preview(props) {
+  const {preview} = props;
+  const isSettled = preview.questions.length === 0;
+  return (
+    <>
+      <SheetCard {...props} />
+      <MissingColumns {...props} />
+      <NoDueDates {...props} />
+      {isSettled ? <UnusedColumns {...props} /> : null}
+      {isSettled ? <SummaryCard {...preview} /> : null}
+      <Conventions {...props} />
+      <RowsCard kind="problems" preview={preview} />
+      <RowsCard kind="warnings" preview={preview} />
+      <SamplesCard devices={preview.devices} />
+      <ColumnsCard {...props} />
+    </>
+  );
+});

@@ -1,0 +1,63 @@
+import Card from 'common/Card/Card';
+import {Wrap} from 'common/Layout/Layout';
+import Pill, {ResultPill} from 'common/Pill/Pill';
+import {Body, Small, Strong} from 'common/Text/Text';
+import {
+  formatDay,
+  formatDevice,
+  formatSiteInFull,
+  formatSize,
+  joinParts,
+} from 'domain/index';
+import {headings} from 'domain/spreadsheets/index';
+import strings from 'localization/strings';
+import {View} from 'react-native';
+import styles from '../styles';
+import ShowMore from './ShowMore';
+
+const words = strings.sheets;
+
+function Sample({device, site, customer, standing}) {
+  const details = joinParts(
+    [
+      device.sizeMm && formatSize(device.sizeMm),
+      standing.lastTestedOn && words.lastTest(formatDay(standing.lastTestedOn)),
+    ],
+    ' · ',
+  );
+  return (
+    <View style={styles.sample}>
+      <Strong>{formatDevice(device)}</Strong>
+      <Body>{customer.name}</Body>
+      <Small>{formatSiteInFull(site)}</Small>
+      {details ? <Small>{details}</Small> : null}
+      <Wrap>
+        {device.archived ? (
+          <Pill label={headings.archived} icon="archive-outline" />
+        ) : (
+          <Pill
+            label={
+              standing.nextDue
+                ? strings.due.on(formatDay(standing.nextDue))
+                : strings.due.none
+            }
+            icon="calendar-outline"
+          />
+        )}
+        <ResultPill result={standing.lastResult} />
+      </Wrap>
+    </View>
+  );
+}
+
+/** The new devices as they were read, with dates and sizes spelled out. */
+export default function SamplesCard({devices}) {
+  const added = devices.filter(it => it.isNew);
+  return added.length > 0 ? (
+    <Card title={words.samples}>
+      <ShowMore items={added} atFirst={3}>
+        {sample => <Sample key={sample.row} {...sample} />}
+      </ShowMore>
+    </Card>
+  ) : null;
+}

@@ -1,0 +1,94 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {saveRecord, updateRecord} from 'services/records/edits';
+import {readImports, readLastImport} from 'services/records/importLog';
+import {readRecords} from 'services/records/reads';
+import {undoImport} from 'services/records/undoImport';
+import {csvOf, deviceRows} from '../support/deviceList.js';
+import {
+  countLiving,
+  findRecord,
+  importInto,
+  listLiving,
+} from '../support/importedAccount.js';
+import {openPhoneDatabase, storeWorld} from '../support/phone.js';
+import {aDraft, aReport} from '../support/samples.js';
+
+const undoLast = async db => undoImport(db, (await readLastImport(db)).id);
+
+const LIST = [
+  'Customer,Phone,Address,Purveyor,Serial,Type,Meter,Due',
+  'Harbor Laundry,555 0100,14 Dock St,Bay Water,A4471,RP,M1,2027-05-01',
+  ...['Tested', 'Drafted', 'Edited', 'Renamed', 'Untouched'].map(
+    (name, at) =>
+      `${name},,${at + 1} Elm St,${name} Water,S${at},RP,,2027-05-01`,
+  ),
+];
+
+test('undoing imports, the last first, leaves the account as it was before each', async () => {
+  const db = await openPhoneDatabase();
+  await storeWorld(db, {site: {authorityId: null}});
+  const states = [];
+  for (const [file, choices] of [
+    [LIST, {columns: {nextDue: null, authority: null}}],
+    [LIST],
+    [csvOf(deviceRows(450, '2027-01-06'))],
+  ]) {
+    states.push(listLiving(db));
+    await importInto(db, file, choices);
+    assert.notDeepEqual(listLiving(db), states.at(-1));
+  }
+  for (const state of states.reverse()) {
+    await undoLast(db);
+    assert.deepEqual(listLiving(db), state);
+  }
+  assert.equal(await readLastImport(db), null);
+
+  await importInto(db, LIST);
+  assert.deepEqual(countLiving(db, 'device'), [6]);
+});
+
+test('undo keeps what was edited or tested since, with all that it needs', async () => {
+  const db = await openPhoneDatabase();
+  const world = await storeWorld(db);
+  const {devices} = await importInto(db, LIST);
+  const [filled, tested, drafted, edited, renamed] = devices;
+  await saveRecord(db, 'report', aReport({...world, ...filled}));
+  await saveRecord(db, 'report', aReport({...world, ...tested}));
+  await saveRecord(db, 'report', aDraft({...world, ...drafted}));
+  await updateRecord(db, 'device', edited.device.id, {make: 'Watts'});
+  await updateRecord(db, 'customer', renamed.customer.id, {name: 'New name'});
+
+  assert.deepEqual(await undoLast(db), {removed: 2, kept: 4});
+  const listNames = async type =>
+    (await readRecords(db, type)).map(it => it.name).sort();
+  assert.deepEqual(await listNames('customer'), [
+    'Drafted',
+    'Edited',
+    'Harbor Laundry',
+    'New name',
+    'Tested',
+  ]);
+  assert.deepEqual(await listNames('authority'), [
+    'Drafted Water',
+    'Eastport Water',
+    'Edited Water',
+    'Tested Water',
+  ]);
+  assert.deepEqual(countLiving(db, 'site', 'device', 'report'), [4, 4, 3]);
+  assert.equal(
+    (await findRecord(db, 'device', 'serial', 'A4471')).meterNo,
+    'M1',
+  );
+});
+
+test('the log holds the last five imports and no more', async () => {
+  const db = await openPhoneDatabase();
+  for (const row of LIST.slice(1)) {
+    await importInto(db, [LIST[0], row]);
+  }
+  const pages = await db.select(
+    "SELECT name FROM meta WHERE name LIKE 'import %'",
+  );
+  assert.deepEqual([(await readImports(db)).length, pages.length], [5, 5]);
+});
