@@ -12,7 +12,7 @@ import {PHONE_SCHEME} from '../domain/index.js';
 import manifest from '../package.json' with {type: 'json'};
 import {BODY_BYTES} from './limits.js';
 import {createMailer} from './mail/mailer.js';
-import {recordRoutes} from './routes/api.js';
+import {apiRoutes} from './routes/api.js';
 import {browserAppRoutes} from './routes/browserApp.js';
 import {answerTo} from './routes/errors.js';
 import {addHealthRoute} from './routes/health.js';
@@ -104,7 +104,7 @@ export async function buildApp({
     dynamic.addHook('onRequest', async (request, reply) => {
       reply.header('cache-control', 'no-store');
     });
-    for (const routes of [pageRoutes, sessionRoutes, recordRoutes]) {
+    for (const routes of [pageRoutes, sessionRoutes, apiRoutes]) {
       await dynamic.register(routes, context);
     }
   });

@@ -14,6 +14,7 @@ const COMMANDS = {
       'size-unit': {type: 'string'},
       sheet: {type: 'string'},
       column: {type: 'string', multiple: true},
+      'to-notes': {type: 'string', multiple: true},
     },
     load: () => import('./commands/checkImport.js'),
   },
@@ -32,23 +33,24 @@ const COMMANDS = {
     load: () => import('./commands/restore.js'),
   },
   'mark-restored': {
-    about: 'Tell phones that the database was restored by other means',
+    about: 'After a restore by other means: end sessions, tell phones',
     load: () => import('./commands/markRestored.js'),
   },
   'reset-password': {
     operand: 'EMAIL',
     about: 'Print a link with which a tester sets a new password',
+    options: {from: {type: 'string'}},
     load: () => import('./commands/resetPassword.js'),
   },
 };
 
-const usageOf = name => `${name} ${COMMANDS[name].operand ?? ''}`.trim();
+const getUsage = name => `${name} ${COMMANDS[name].operand ?? ''}`.trim();
 
 const HELP = [
   'Usage: backflow-recorder COMMAND',
   '',
   ...Object.entries(COMMANDS).map(
-    ([name, {about}]) => `  ${usageOf(name).padEnd(22)}${about}`,
+    ([name, {about}]) => `  ${getUsage(name).padEnd(22)}${about}`,
   ),
 ].join('\n');
 
@@ -62,7 +64,7 @@ async function main([name = 'serve', ...args]) {
   const {operand, options, load} = COMMANDS[name];
   const parsed = parseArgs({args, options, allowPositionals: true});
   if (parsed.positionals.length !== (operand ? 1 : 0)) {
-    throw new Error(`Usage: backflow-recorder ${usageOf(name)}`);
+    throw new Error(`Usage: backflow-recorder ${getUsage(name)}`);
   }
   const {run} = await load();
   return run(...parsed.positionals, parsed.values);

@@ -1,4 +1,5 @@
 import {setTimeout as sleep} from 'node:timers/promises';
+import {pruneExpired} from './accounts/pruning.js';
 import {deliverNext} from './mail/delivery.js';
 import {digestNotifier} from './reminders/digest.js';
 import {runReminderJob} from './reminders/job.js';
@@ -28,6 +29,7 @@ const JOBS = [
       }
     },
   },
+  {everyMs: 3600_000, run: ({db}) => pruneExpired(db)},
   {everyMs: 24 * 3600_000, run: ({db}) => pruneSyncData(db)},
 ];
 

@@ -38,7 +38,5 @@ export const DATABASE_WAITS = {
   statement: 30 * SECOND,
 };
 
-export const PASSWORD_LENGTH = {min: 10, max: 200};
-
 export const BODY_BYTES = 64 * 1024;
 export const PUSH_BYTES = 8 * 1024 * 1024;

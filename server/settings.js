@@ -43,6 +43,7 @@ const environment = z
           list.every(entry => /^[^@]*@[^@]+$/.test(entry)),
         'must be open, closed, or a list such as pat@example.com,@firm.example',
       ),
+    CONTACT: z.string().optional(),
     TRUST_PROXY: z.string().optional(),
     LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('warn'),
   })
@@ -73,6 +74,7 @@ export function readSettings(variables = process.env) {
     allowedAddresses: ['open', 'closed'].includes(env.SIGN_UP[0])
       ? null
       : env.SIGN_UP,
+    contact: env.CONTACT ?? env.MAIL_FROM,
     trustProxy: env.TRUST_PROXY ?? false,
     logLevel: env.LOG_LEVEL,
   };

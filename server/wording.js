@@ -1,6 +1,6 @@
 import {formatDistanceStrict} from 'date-fns/formatDistanceStrict';
 
-// Every sentence that the server shows or mails, the report aside.
+// Every sentence that the server answers or mails. The pages have their own, and so has the report.
 
 const formatTime = ms => formatDistanceStrict(0, ms, {roundingMethod: 'ceil'});
 
@@ -9,40 +9,22 @@ const formatBytes = bytes =>
 
 export const PRODUCT = 'Backflow Recorder';
 
-export const pages = {
-  email: 'Email',
-  password: 'Password',
-  newPassword: 'New password',
-  passwordHint: min => `At least ${min} characters`,
-  signIn: 'Sign in',
-  signUp: 'Create account',
-  forgot: 'Forgot password',
-  sendLink: 'Send reset link',
-  linkSent: 'Check your email',
-  linkSentBody:
-    'If that address has an account, a link to set a new password is on its way. It works for an hour.',
-  reset: 'Set a new password',
-  resetDone: 'Password changed',
-  resetDoneBody:
-    'Open the app and sign in with it. The records on your phone are still there.',
-  verify: 'Confirm your email address',
-  verifyAction: 'Confirm',
-  verifyDone: 'Address confirmed',
-  verifyDoneBody: 'You can now email reports from the app.',
-  problem: 'That did not work',
-  openApp: 'Open the browser app',
-};
+export const AFTER_RESTORE = [
+  'Every session has ended. Once testers sign in, their phones send what the backup lacks.',
+  'Passwords and addresses are as they were at the backup. Anyone who has changed theirs since has to change it again, and an account deleted since has to be deleted again.',
+].join('\n');
 
 export const errors = {
-  passwordLength: ({min, max}) => `Use ${min} to ${max} characters`,
   taken: 'This address already has an account. Sign in instead.',
-  wrongPassword: 'The email or password is wrong',
+  emailInUse: 'Another account has this address.',
+  notListed:
+    'This server does not take this address. Ask the person who runs it.',
+  wrongLogin: 'The email or password is wrong',
+  wrongPassword: 'The password is wrong',
   overLimit: ({max, what, window}, wait) =>
     `The limit is ${max} ${what} in ${formatTime(window)}. Try again in ${formatTime(wait)}.`,
   tooLarge: bytes =>
     `The request is too large. The limit is ${formatBytes(bytes)}.`,
-  startFromApp: 'Open the app and start signing in from there.',
-  linkExpired: 'This link was used already or has expired. Ask for a new one.',
   codeExpired: 'The sign-in has expired. Sign in again.',
   noSession: 'Sign in again.',
   noMail: 'This server has no mail set up (SMTP_URL is not set).',
@@ -63,25 +45,9 @@ export const errors = {
 };
 
 export const mails = {
-  reportSubject: ({result, subject}) =>
-    `Backflow test report (${result}): ${subject}`,
-  digestGauge: name => `Recalibrate gauge ${name}`,
-  digestLine: (date, overdue, name) =>
-    `${date}${overdue ? ' (overdue)' : ''}: ${name}`,
-  digest: (lines, total) => ({
-    subject: `${PRODUCT}: ${total} coming due`,
-    text: [
-      ...lines,
-      ...(total > lines.length
-        ? [`And ${total - lines.length} more. The app lists them all.`]
-        : []),
-      '',
-      'To stop these emails, turn them off in the app’s Settings.',
-    ].join('\n'),
-  }),
   verify: link => ({
     subject: `Confirm your address for ${PRODUCT}`,
-    text: `Open this link to confirm your address, so that you can email reports:\n\n${link}\n\nIf you did not create an account, ignore this message.\n`,
+    text: `Open this link to confirm your address, so that you can email reports. It asks for your password:\n\n${link}\n\nIf you did not create an account, ignore this message.\n`,
   }),
   reset: link => ({
     subject: `Set a new password for ${PRODUCT}`,

@@ -7,7 +7,7 @@ import {sendLinkMail} from './mailAllowances.js';
 /** Mails an account its 'reset' or 'verify' link. */
 export async function mailLink(context, purpose, account) {
   const {db, log, publicUrl} = context;
-  const link = await issueLink(db, purpose, account.id, publicUrl());
+  const link = publicUrl() + (await issueLink(db, purpose, account));
   try {
     await sendLinkMail(context, account.email, mails[purpose](link));
   } catch (error) {
@@ -17,5 +17,12 @@ export async function mailLink(context, purpose, account) {
       throw new Refusal(502, errors.linkNotSent);
     }
     throw error;
+  }
+}
+
+/** Recording never waits for mail, so this does not. The app can ask for the link again. */
+export function mailConfirmation(context, account) {
+  if (context.mailer.configured && !account.verifiedAt) {
+    context.inBackground(mailLink(context, 'verify', account));
   }
 }

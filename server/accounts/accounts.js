@@ -1,90 +1,83 @@
-import argon2 from '@node-rs/argon2';
+import {randomUUID} from 'node:crypto';
 import {v5} from 'uuid';
-import {ALLOWANCES} from '../limits.js';
+import {isDuplicate} from '../database/failures.js';
+import {lockAccount} from '../database/lockAccount.js';
 import {Refusal} from '../refusal.js';
 import {errors} from '../wording.js';
-import {clearAllowances, spendAllowance} from './allowances.js';
-import {redeemCode} from './codes.js';
-
-// Keyboards differ in how they compose accents. The library's default is Argon2id.
-const composed = password => password.normalize('NFKC');
-const hashPassword = password => argon2.hash(composed(password));
-
-// A phone keeps its records under the account's id. If a restore loses the
-// account, signing up again has to lead back to them.
-const idFor = email => v5(`mailto:${email}`, v5.URL);
-
-const tries = email => ({...ALLOWANCES.signIn, id: `signIn:${email}`});
+import {revokeCodes} from './codes.js';
+import {forgetWrongPasswords, hashPassword} from './passwords.js';
+import {endSessions} from './sessions.js';
 
 export const findAccount = (db, email) =>
   db
     .selectFrom('accounts')
     .selectAll()
-    .where('email', '=', email.trim().toLowerCase())
+    .where('email', '=', email)
     .executeTakeFirst();
 
-export async function createAccount(db, {email, password}) {
-  const account = await db
-    .insertInto('accounts')
-    .values({
-      id: idFor(email),
-      email,
-      passwordHash: await hashPassword(password),
-      createdAt: Date.now(),
-    })
-    .onConflict(conflict => conflict.column('email').doNothing())
-    .returningAll()
-    .executeTakeFirst();
-  if (!account) {
-    throw new Refusal(409, errors.taken, {field: 'email'});
-  }
-  return account;
-}
-
-export async function checkPassword(db, {email, password}) {
-  await spendAllowance(db, tries(email));
-  const account = await findAccount(db, email);
-  if (
-    !account ||
-    !(await argon2.verify(account.passwordHash, composed(password)))
-  ) {
-    throw new Refusal(401, errors.wrongPassword, {field: 'password'});
-  }
-  await clearAllowances(db, [tries(email)]);
-  return account;
-}
-
-async function updateByCode(trx, purpose, code, change) {
-  const id = await redeemCode(trx, purpose, code);
-  if (!id) {
-    throw new Refusal(410, errors.linkExpired);
-  }
-  return trx
+export const updateAccount = (db, id, columns) =>
+  db
     .updateTable('accounts')
-    .set(change)
+    .set(columns)
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
-}
 
-/** Sets the password, and ends every session and code that the old one gave. */
-export async function resetPassword(db, {code, password}) {
-  const passwordHash = await hashPassword(password);
-  await db.transaction().execute(async trx => {
-    const {id, email} = await updateByCode(trx, 'reset', code, {passwordHash});
-    await trx.deleteFrom('sessions').where('accountId', '=', id).execute();
-    await trx
-      .deleteFrom('codes')
-      .where('accountId', '=', id)
-      .where('purpose', '!=', 'verify')
-      .execute();
-    await clearAllowances(trx, [tries(email)]);
-  });
-}
-
-export const verifyAddress = (db, {code}) =>
+/** Gives undefined if the id or the address is taken. */
+export const insertAccount = (db, columns) =>
   db
-    .transaction()
-    .execute(trx =>
-      updateByCode(trx, 'verify', code, {verifiedAt: Date.now()}),
+    .insertInto('accounts')
+    .values({id: randomUUID(), createdAt: Date.now(), ...columns})
+    .onConflict(conflict => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+
+/**
+ * Gives undefined if the address is taken. A phone keeps its records under the
+ * account's id, so the id comes from the address: if a restore loses the account,
+ * signing up again leads back to them. An account that has left the address may
+ * hold that id, since an id never changes.
+ */
+export async function createAccount(db, {email, password}) {
+  const columns = {email, passwordHash: await hashPassword(password)};
+  const id = v5(`mailto:${email}`, v5.URL);
+  return (
+    (await insertAccount(db, {...columns, id})) ?? insertAccount(db, columns)
+  );
+}
+
+/** Refuses an address that SIGN_UP does not list. */
+export function checkAddressAllowed({allowedAddresses}, email) {
+  const domain = email.slice(email.lastIndexOf('@'));
+  if (allowedAddresses?.every(entry => entry !== email && entry !== domain)) {
+    throw new Refusal(403, errors.notListed, {field: 'email'});
+  }
+}
+
+/** The new address is not confirmed. */
+export async function changeEmail(db, accountId, email) {
+  try {
+    return await lockAccount(db, accountId, (trx, account) =>
+      account.email === email
+        ? account
+        : updateAccount(trx, accountId, {email, verifiedAt: null}),
     );
+  } catch (error) {
+    throw isDuplicate(error) ? new Refusal(409, errors.emailInUse) : error;
+  }
+}
+
+/** Ends every session and code that the old password gave, except `keptToken`. */
+export async function setPassword(trx, account, passwordHash, keptToken) {
+  await updateAccount(trx, account.id, {passwordHash});
+  await endSessions(trx, account.id, keptToken);
+  await revokeCodes(trx, account.id);
+  await forgetWrongPasswords(trx, account.email);
+}
+
+export async function changePassword(db, accountId, password, keptToken) {
+  const passwordHash = await hashPassword(password);
+  await lockAccount(db, accountId, (trx, account) =>
+    setPassword(trx, account, passwordHash, keptToken),
+  );
+}

@@ -1,4 +1,3 @@
-import {ALLOWANCES} from '../limits.js';
 import {Refusal} from '../refusal.js';
 import {errors} from '../wording.js';
 
@@ -56,15 +55,5 @@ export async function spendAllowance(db, allowance, amount = 1) {
   return refund;
 }
 
-export const clearAllowances = (db, allowances) =>
-  db
-    .deleteFrom('allowances')
-    .where(
-      'id',
-      'in',
-      allowances.map(it => it.id),
-    )
-    .execute();
-
-export const spend = (db, name, who, amount) =>
-  spendAllowance(db, {...ALLOWANCES[name], id: `${name}:${who}`}, amount);
+export const clearAllowance = (db, {id}) =>
+  db.deleteFrom('allowances').where('id', '=', id).execute();

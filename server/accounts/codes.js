@@ -1,37 +1,84 @@
 import {LIFETIMES} from '../limits.js';
-import {hashOf, newSecret} from './secrets.js';
+import {hashSecret, newSecret} from './secrets.js';
 
-// Single-use codes. The purpose is 'signIn', 'reset' or 'verify'. A sign-in
-// code is also bound to the challenge of the app that asked for it.
+// A code's purpose is 'signIn', or that of a link: 'verify', 'reset' (mailed) or
+// 'operatorReset' (printed by `reset-password`).
 
-export async function issueCode(db, purpose, accountId, challenge = '') {
+const PAGES = {verify: 'verify', reset: 'reset', operatorReset: 'reset'};
+
+async function issueCode(db, purpose, account, columns) {
   const code = newSecret();
-  const now = Date.now();
-  await db.deleteFrom('codes').where('expiresAt', '<=', now).execute();
   await db
     .insertInto('codes')
     .values({
-      codeHash: hashOf(code),
+      codeHash: hashSecret(code),
       purpose,
-      accountId,
-      challenge,
-      expiresAt: now + LIFETIMES[purpose],
+      accountId: account.id,
+      email: account.email,
+      challenge: '',
+      expiresAt: Date.now() + LIFETIMES[PAGES[purpose] ?? purpose],
+      ...columns,
     })
     .execute();
   return code;
 }
 
+/** A code that works once, for the app that knows the secret behind `challenge`. */
+export const issueSignInCode = (db, account, challenge) =>
+  issueCode(db, 'signIn', account, {challenge});
+
 /** Uses the code up. Returns its account's id, or undefined. */
-export async function redeemCode(db, purpose, code, challenge = '') {
+export async function redeemSignInCode(db, code, challenge) {
   const row = await db
     .deleteFrom('codes')
-    .where(eb => eb.and({codeHash: hashOf(code), purpose, challenge}))
+    .where(eb =>
+      eb.and({codeHash: hashSecret(code), purpose: 'signIn', challenge}),
+    )
     .where('expiresAt', '>', Date.now())
     .returning('accountId')
     .executeTakeFirst();
   return row?.accountId;
 }
 
-/** The address of the page that takes a 'reset' or 'verify' code. */
-export const issueLink = async (db, purpose, accountId, publicUrl) =>
-  `${publicUrl}/${purpose}?code=${await issueCode(db, purpose, accountId)}`;
+/** The path and query of a new link. */
+export const issueLink = async (db, purpose, account, columns) =>
+  `/${PAGES[purpose]}?code=${await issueCode(db, purpose, account, columns)}`;
+
+/** The link to a page with that code, used or not. An unused one lapses if the address changes. */
+export const findLink = (db, page, code) =>
+  db
+    .selectFrom('codes')
+    .innerJoin('accounts', 'accounts.id', 'codes.accountId')
+    .selectAll('codes')
+    .select(['verifiedAt', 'lastStamp'])
+    .where('codeHash', '=', hashSecret(code))
+    .where(
+      'purpose',
+      'in',
+      Object.keys(PAGES).filter(purpose => PAGES[purpose] === page),
+    )
+    .where('expiresAt', '>', Date.now())
+    .where(eb =>
+      eb('usedAt', 'is not', null).or(
+        'codes.email',
+        '=',
+        eb.ref('accounts.email'),
+      ),
+    )
+    .executeTakeFirst();
+
+export const markLinkUsed = (db, {codeHash}) =>
+  db
+    .updateTable('codes')
+    .set({usedAt: Date.now()})
+    .where('codeHash', '=', codeHash)
+    .execute();
+
+/** Ends the codes that open an account without its present password. */
+export const revokeCodes = (db, accountId) =>
+  db
+    .deleteFrom('codes')
+    .where('accountId', '=', accountId)
+    .where('purpose', '!=', 'verify')
+    .where('usedAt', 'is', null)
+    .execute();

@@ -1,12 +1,12 @@
 import {ALLOWANCES} from '../limits.js';
 import {checkRoom, spendAllowance} from './allowances.js';
-import {hashOf} from './secrets.js';
+import {hashSecret} from './secrets.js';
 
 /** The same for all addresses that reach one inbox. Gmail ignores dots. */
 function getMailboxKey(address) {
   const [name, domain] = address.toLowerCase().split('@');
   const untagged = name.replace(/\+.*/, '');
-  return hashOf(
+  return hashSecret(
     ['gmail.com', 'googlemail.com'].includes(domain)
       ? `${untagged.replaceAll('.', '')}@gmail.com`
       : `${untagged}@${domain}`,

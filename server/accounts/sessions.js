@@ -1,25 +1,39 @@
 import {LIFETIMES} from '../limits.js';
-import {hashOf, newSecret} from './secrets.js';
+import {hashSecret, newSecret} from './secrets.js';
 
 // A session has one token. After a refresh, the token before it can only
 // refresh again, and only until the new one is used: a lost reply costs nothing.
 
 const eitherToken = token => eb =>
-  eb.or({tokenHash: hashOf(token), previousHash: hashOf(token)});
+  eb.or({tokenHash: hashSecret(token), previousHash: hashSecret(token)});
 
-const accountPart = ({id, email, verifiedAt, timeZone}) => ({
+export const describeAccount = ({
+  id,
+  email,
+  verifiedAt,
+  timeZone,
+  formerId,
+}) => ({
   timeZone,
   id,
   email,
   verified: verifiedAt !== null,
+  formerId: formerId ?? undefined,
 });
 
 const findSession = (db, token) =>
   db
     .selectFrom('sessions')
     .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
-    .select(['id', 'email', 'verifiedAt', 'timeZone', 'previousHash'])
-    .where('tokenHash', '=', hashOf(token))
+    .select([
+      'id',
+      'email',
+      'verifiedAt',
+      'timeZone',
+      'formerId',
+      'previousHash',
+    ])
+    .where('tokenHash', '=', hashSecret(token))
     .where('issuedAt', '>', Date.now() - LIFETIMES.token)
     .executeTakeFirst();
 
@@ -27,22 +41,22 @@ export async function startSession(db, accountId) {
   const token = newSecret();
   await db
     .insertInto('sessions')
-    .values({tokenHash: hashOf(token), accountId, issuedAt: Date.now()})
+    .values({tokenHash: hashSecret(token), accountId, issuedAt: Date.now()})
     .execute();
-  return {token, account: accountPart(await findSession(db, token))};
+  return {token, account: describeAccount(await findSession(db, token))};
 }
 
 /** The account that a token stands for, or null. */
-export async function accountOf(db, token) {
+export async function findSessionAccount(db, token) {
   const session = await findSession(db, token);
   if (session?.previousHash) {
     await db
       .updateTable('sessions')
       .set({previousHash: null})
-      .where('tokenHash', '=', hashOf(token))
+      .where('tokenHash', '=', hashSecret(token))
       .execute();
   }
-  return session ? accountPart(session) : null;
+  return session ? describeAccount(session) : null;
 }
 
 /** Swaps a token, expired or not, for a new one. Null if the session is over. */
@@ -52,16 +66,23 @@ export async function refreshSession(db, oldToken) {
   await db
     .updateTable('sessions')
     .set({
-      tokenHash: hashOf(token),
-      previousHash: hashOf(oldToken),
+      tokenHash: hashSecret(token),
+      previousHash: hashSecret(oldToken),
       issuedAt: now,
     })
     .where(eitherToken(oldToken))
     .where('issuedAt', '>', now - LIFETIMES.idleSession)
     .execute();
   const session = await findSession(db, token);
-  return session ? {token, account: accountPart(session)} : null;
+  return session ? {token, account: describeAccount(session)} : null;
 }
 
 export const endSession = (db, token) =>
   db.deleteFrom('sessions').where(eitherToken(token)).execute();
+
+export const endSessions = (db, accountId, keptToken = '') =>
+  db
+    .deleteFrom('sessions')
+    .where('accountId', '=', accountId)
+    .where('tokenHash', '!=', hashSecret(keptToken))
+    .execute();

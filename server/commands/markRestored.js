@@ -1,8 +1,9 @@
+import {markRestored} from '../accounts/restored.js';
 import {withDatabase} from '../database/open.js';
 import {readSettings} from '../settings.js';
-import {startNewEpoch} from '../sync/epoch.js';
+import {AFTER_RESTORE} from '../wording.js';
 
 export async function run() {
-  await withDatabase(readSettings(), startNewEpoch);
-  return 'Marked as restored. Phones will send what they have since saved.';
+  await withDatabase(readSettings(), markRestored);
+  return `Marked as restored.\n${AFTER_RESTORE}`;
 }

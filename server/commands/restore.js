@@ -7,18 +7,19 @@ import {
 } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
+import {markRestored} from '../accounts/restored.js';
 import {withDatabase} from '../database/open.js';
 import {getSqliteFile} from '../database/sqlite.js';
 import {sqliteOnly} from '../database/sqliteFile.js';
-import {startNewEpoch} from '../sync/epoch.js';
+import {AFTER_RESTORE} from '../wording.js';
 
-function withFile(file, problemOf, work) {
+function withFile(file, explain, work) {
   let database;
   try {
     database = new Database(file, {fileMustExist: true, timeout: 0});
     work(database);
   } catch (error) {
-    throw new Error(problemOf(error));
+    throw new Error(explain(error));
   } finally {
     database?.close();
   }
@@ -68,7 +69,7 @@ export async function run(backup) {
   try {
     copyFileSync(backup, getSqliteFile(staging));
     checkBackup(getSqliteFile(staging), backup);
-    await withDatabase(staging, startNewEpoch);
+    await withDatabase(staging, markRestored);
     if (exists) {
       checkStopped(file);
       renameSync(file, kept);
@@ -78,5 +79,5 @@ export async function run(backup) {
   } finally {
     rmSync(staging.dataDir, {recursive: true});
   }
-  return `Restored. Phones will send what they have since saved.${exists ? ` The old database is ${kept}.` : ''}`;
+  return `Restored.${exists ? ` The old database is ${kept}.` : ''}\n${AFTER_RESTORE}`;
 }

@@ -1,4 +1,4 @@
-// Failures of the database that are no fault of ours, and that pass.
+// The kinds of failure that callers tell apart, on either database.
 
 /** SQLite reports a write that a quota or a size limit stops as an I/O error. */
 export const isDiskFull = ({code}) =>
@@ -14,3 +14,7 @@ const UNAVAILABLE_MESSAGE =
 
 export const isUnavailable = ({code, message}) =>
   UNAVAILABLE_CODE.test(code) || UNAVAILABLE_MESSAGE.test(message);
+
+/** A row that would repeat a unique column's value. */
+export const isDuplicate = ({code}) =>
+  ['SQLITE_CONSTRAINT_UNIQUE', '23505'].includes(code);

@@ -22,7 +22,9 @@ export class MailError extends Refusal {
   constructor(error, wasHandedOver) {
     const mayHaveArrived = wasHandedOver && !error.responseCode;
     const explain = mayHaveArrived ? errors.mailUnanswered : errors.mailFailed;
-    super(502, explain(error.message));
+    // A reply to STARTTLS makes no sense without our side of it.
+    const reply = error.code !== 'ETLS' && error.response;
+    super(502, explain(reply || error.message));
     /** The server got all of it, and then hung or dropped the connection. */
     this.mayHaveArrived = mayHaveArrived;
     /** The message or its recipients were refused for good. A wrong login or sender can be mended. */

@@ -1,5 +1,6 @@
 import {markup} from '../../domain/markup.js';
-import {pages, PRODUCT} from '../wording.js';
+import {PRODUCT} from '../wording.js';
+import {pages, privacySections} from './wording.js';
 
 const STYLE = markup`
 @font-face { font-family: Poppins; src: url(/assets/Poppins-Regular.ttf); font-display: swap }
@@ -10,6 +11,8 @@ main { max-width: 420px; margin: 0 auto }
 header { display: flex; gap: 12px; align-items: center; margin-bottom: 20px; font-size: 1.125rem; font-weight: 600 }
 section { padding: 16px; border: 1px solid #E0E0E0; border-radius: 8px; background: #FFF; box-shadow: 0 1px 2px #0215260F }
 h1 { margin: 0; padding-bottom: 12px; border-bottom: 1px solid #E0E0E0; font-size: 1.375rem; font-weight: 600 }
+h2 { margin: 20px 0 -12px; font-size: 1rem; font-weight: 600 }
+p { overflow-wrap: anywhere }
 label { display: block; margin: 16px 0 4px; color: #484848 }
 input, button { width: 100%; min-height: 52px; padding: 0 12px; border-radius: 8px; font: inherit }
 input { border: 1px solid #8A8A8A; color: inherit }
@@ -19,10 +22,10 @@ button:active { opacity: .7 }
 small { display: block; margin-top: 4px; color: #484848; font-size: .875rem }
 [role=alert] { color: #D80001; font-weight: 600 }
 nav { display: flex; flex-wrap: wrap; justify-content: space-between; margin-top: 8px }
-a { padding: 12px 4px; color: #B53415; font-weight: 600 }
+a { padding: 12px 4px; color: inherit; font-weight: 600 }
 `;
 
-export const layout = (title, content, links = []) =>
+const layout = (title, content, links) =>
   String(markup`<!doctype html>
 <html lang="en">
 <head>
@@ -41,8 +44,19 @@ export const layout = (title, content, links = []) =>
 </html>
 `);
 
-export const messagePage = (title, text) =>
-  layout(title, markup`<p>${text}</p>`, [[pages.openApp, '/']]);
+const OPEN_APP = [pages.openApp, '/'];
+
+export const messagePage = ({title, text, links = []}) =>
+  layout(title, markup`<p>${text}</p>`, [...links, OPEN_APP]);
+
+export const privacyPage = contact =>
+  layout(
+    pages.privacy,
+    Object.entries(privacySections(contact)).map(
+      ([heading, text]) => markup`<h2>${heading}</h2><p>${text}</p>`,
+    ),
+    [[pages.deleteAccount, '/delete-account'], OPEN_APP],
+  );
 
 function input({name, label, type, autocomplete, hint}, value, error) {
   const note = error
@@ -55,15 +69,16 @@ ${note}`;
 }
 
 /** `problems` are by field name; the one under `form` belongs to no field. */
-export function formPage(form, {values = {}, problems = {}, links}) {
+export function formPage(form, {text, values, problems = {}, links}) {
   const inputs = form.inputs.map(each =>
     input(each, values[each.name], problems[each.name]),
   );
   // With no action, a form posts to its own address, query included.
   const content = markup`<form method="post">
+${text && markup`<p>${text}</p>`}
 ${problems.form && markup`<p role="alert">${problems.form}</p>`}
 ${inputs}
 <button>${form.action ?? form.title}</button>
 </form>`;
-  return layout(form.title, content, links);
+  return layout(form.title, content, [...links, [pages.privacy, '/privacy']]);
 }

@@ -1,11 +1,12 @@
 import {RATE_LIMITS} from '../limits.js';
+import {accountRoutes} from './account.js';
 import {requireAccount} from './bearer.js';
 import {emailRoutes} from './email.js';
 import {toRateLimit} from './rateLimit.js';
 import {syncRoutes} from './sync.js';
 
-/** The routes that act on a tester's records. The token is checked before a body is read. */
-export async function recordRoutes(app, context) {
+/** The routes that need a session. The token is checked before a body is read. */
+export async function apiRoutes(app, context) {
   app.addHook('onRequest', requireAccount(context.db));
   app.addHook(
     'onRequest',
@@ -14,6 +15,7 @@ export async function recordRoutes(app, context) {
       keyGenerator: request => request.account.id,
     }),
   );
+  await app.register(accountRoutes, context);
   await app.register(syncRoutes, context);
   await app.register(emailRoutes, context);
 }

@@ -1,10 +1,10 @@
-import {accountOf} from '../accounts/sessions.js';
+import {findSessionAccount} from '../accounts/sessions.js';
 import {Refusal} from '../refusal.js';
 import {errors} from '../wording.js';
 
 export const BEARER = [{bearer: []}];
 
-export const tokenOf = request =>
+export const readToken = request =>
   /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1] ?? '';
 
 export function orSignIn(found) {
@@ -16,5 +16,5 @@ export function orSignIn(found) {
 
 /** An onRequest hook that sets `request.account`, from the token alone. */
 export const requireAccount = db => async request => {
-  request.account = orSignIn(await accountOf(db, tokenOf(request)));
+  request.account = orSignIn(await findSessionAccount(db, readToken(request)));
 };

@@ -1,43 +1,55 @@
 import * as z from 'zod';
 import {challengeOf} from '../../domain/index.js';
-import {mailLink} from '../accounts/accountMail.js';
-import {redeemCode} from '../accounts/codes.js';
+import {redeemSignInCode} from '../accounts/codes.js';
 import {
   endSession,
   refreshSession,
   startSession,
 } from '../accounts/sessions.js';
+import {findSetAside} from '../accounts/setAside.js';
 import {Refusal} from '../refusal.js';
 import {errors} from '../wording.js';
-import {BEARER, orSignIn, requireAccount, tokenOf} from './bearer.js';
+import {BEARER, orSignIn, requireAccount, readToken} from './bearer.js';
 
-const account = z.object({
+export const accountSchema = z.object({
   id: z.uuid(),
   email: z.string(),
   verified: z.boolean(),
+  formerId: z
+    .uuid()
+    .optional()
+    .describe('The unconfirmed account that had this address before'),
 });
-const session = z.object({token: z.string(), account});
+const session = z.object({token: z.string(), account: accountSchema});
 
-export async function sessionRoutes(app, context) {
-  const {db} = context;
-  const onRequest = requireAccount(db);
-
+export async function sessionRoutes(app, {db, mailer}) {
   app.post('/session', {
     schema: {
       summary: 'Swap the code from the sign-in page for a session',
       body: z.object({
         code: z.string().max(100),
         verifier: z.string().regex(/^[\w.~-]{43,128}$/),
+        earlierId: z
+          .uuid()
+          .optional()
+          .describe('The account whose session was last refused on this phone'),
       }),
-      response: {200: session},
+      response: {
+        200: session.extend({earlierSetAside: z.boolean().optional()}),
+      },
     },
     async handler({body}) {
       const challenge = challengeOf(body.verifier);
-      const accountId = await redeemCode(db, 'signIn', body.code, challenge);
+      const accountId = await redeemSignInCode(db, body.code, challenge);
       if (!accountId) {
         throw new Refusal(401, errors.codeExpired);
       }
-      return startSession(db, accountId);
+      return {
+        ...(await startSession(db, accountId)),
+        earlierSetAside:
+          body.earlierId &&
+          Boolean(await findSetAside(db, {id: body.earlierId})),
+      };
     },
   });
 
@@ -45,10 +57,10 @@ export async function sessionRoutes(app, context) {
     schema: {
       summary: 'Whose session this is',
       security: BEARER,
-      response: {200: z.object({account})},
+      response: {200: z.object({account: accountSchema, canMail: z.boolean()})},
     },
-    onRequest,
-    handler: async request => ({account: request.account}),
+    onRequest: requireAccount(db),
+    handler: async ({account}) => ({account, canMail: mailer.configured}),
   });
 
   app.post('/session/refresh', {
@@ -58,25 +70,13 @@ export async function sessionRoutes(app, context) {
       response: {200: session},
     },
     handler: async request =>
-      orSignIn(await refreshSession(db, tokenOf(request))),
+      orSignIn(await refreshSession(db, readToken(request))),
   });
 
   app.delete('/session', {
     schema: {summary: 'Sign out', security: BEARER},
     async handler(request, reply) {
-      await endSession(db, tokenOf(request));
-      return reply.code(204).send();
-    },
-  });
-
-  app.post('/account/verification', {
-    schema: {
-      summary: 'Mail the link that confirms the address',
-      security: BEARER,
-    },
-    onRequest,
-    async handler(request, reply) {
-      await mailLink(context, 'verify', request.account);
+      await endSession(db, readToken(request));
       return reply.code(204).send();
     },
   });

@@ -1,22 +1,24 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {aChange, aCustomer} from '../support/samples.js';
 import {
   onBothDatabases,
   serve,
   serveWithMail,
   until,
 } from '../support/server.js';
-import {runCommand} from '../support/serverProcess.js';
 import {
+  assertPage,
   call,
   codeIn,
+  confirmAddress,
   enter,
   FROM_PHONE,
   PASSWORD,
   postForm,
+  submitPage,
   VERIFIER,
 } from '../support/signUp.js';
-import {linkIn} from '../support/smtp.js';
 
 const EMAIL = 'tester@example.com';
 const DAY = 24 * 3600_000;
@@ -24,13 +26,6 @@ const DAY = 24 * 3600_000;
 const whoIs = (url, token) => call(`${url}/session`, {token});
 const refresh = (url, token) =>
   call(`${url}/session/refresh`, {method: 'POST', token});
-const submit = (url, page, fields, headers) =>
-  postForm(`${url}/${page}?${FROM_PHONE}`, fields, headers);
-
-async function assertPage(response, status, text) {
-  assert.equal(response.status, status);
-  assert.match(await response.text(), text);
-}
 
 onBothDatabases('accounts', fresh => {
   test('a tester signs up, signs in with the address in any case, and signs out', async t => {
@@ -69,7 +64,7 @@ onBothDatabases('accounts', fresh => {
 
   test('a sign-in code works once, and only with the app’s own secret', async t => {
     const {url} = await serve(t, await fresh());
-    const response = await submit(url, 'sign-up', {
+    const response = await submitPage(url, 'sign-up', {
       email: EMAIL,
       password: PASSWORD,
     });
@@ -112,22 +107,28 @@ onBothDatabases('accounts', fresh => {
     const {url} = await serve(t, await fresh());
     await enter(url, 'sign-up');
     await assertPage(
-      await submit(url, 'sign-up', {email: EMAIL, password: PASSWORD}),
+      await submitPage(url, 'sign-up', {
+        email: EMAIL,
+        password: 'not the same password',
+      }),
       409,
       /already has an account/,
     );
     await assertPage(
-      await submit(url, 'sign-up', {email: 'b@example.com', password: 'short'}),
+      await submitPage(url, 'sign-up', {
+        email: 'b@example.com',
+        password: 'short',
+      }),
       422,
       /value="b@example.com".*Use 10 to 200/s,
     );
     await assertPage(
-      await submit(url, 'sign-in', {email: EMAIL, password: 'wrong'}),
+      await submitPage(url, 'sign-in', {email: EMAIL, password: 'wrong'}),
       401,
       /email or password is wrong/,
     );
     await assertPage(
-      await submit(url, 'sign-in', {email: '"><script>', password: 'x'}),
+      await submitPage(url, 'sign-in', {email: '"><script>', password: 'x'}),
       422,
       /value="&quot;&gt;&lt;script&gt;"/,
     );
@@ -146,79 +147,113 @@ onBothDatabases('accounts', fresh => {
     ]);
     await Promise.all(
       Array.from({length: 10}, () =>
-        submit(url, 'sign-in', {email: EMAIL, password: 'wrong'}),
+        submitPage(url, 'sign-in', {email: EMAIL, password: 'wrong'}),
       ),
     );
     await assertPage(
-      await submit(url, 'sign-in', {email: EMAIL, password: PASSWORD}),
+      await submitPage(url, 'sign-in', {email: EMAIL, password: PASSWORD}),
       429,
       /10 wrong passwords in 15 minutes. Try again in 15 min/,
     );
     assert.ok((await enter(url, 'sign-in', 'other@example.com')).token);
   });
 
-  test('the mailed link confirms the address, by its button alone', async t => {
-    const {url, smtp} = await serveWithMail(t, await fresh());
-    const {token} = await enter(url, 'sign-up');
-    await until(() => smtp.received.length > 0);
-    const link = linkIn(smtp.received[0]).replace('localhost', '127.0.0.1');
-    await assertPage(await fetch(link), 200, /Confirm/);
-    assert.equal((await whoIs(url, token)).account.verified, false);
-    await assertPage(await postForm(link, {}), 200, /Address confirmed/);
-    assert.equal((await whoIs(url, token)).account.verified, true);
+  test('a double tap on Create account signs in twice, and mails one link', async t => {
+    const {url, db} = await serveWithMail(t, await fresh());
+    const [first, second] = await Promise.all([
+      enter(url, 'sign-up'),
+      enter(url, 'sign-up'),
+    ]);
+    assert.deepEqual(second.account, first.account);
+    const readCodes = () => db.selectFrom('codes').select('purpose').execute();
+    await until(async () => (await readCodes()).length > 0);
+    assert.deepEqual(await readCodes(), [{purpose: 'verify'}]);
   });
 
-  test('a reset by mail works once, and ends other sessions', async t => {
-    const {url, smtp} = await serveWithMail(t, await fresh());
-    const {token} = await enter(url, 'sign-up');
+  test('a changed address keeps the id and the records, and has to be confirmed', async t => {
+    const {url, signUp, readLink, requestReset} = await serveWithMail(
+      t,
+      await fresh(),
+    );
+    const {account, post, push, pull} = await signUp(EMAIL, {verified: true});
+    await signUp('taken@example.com');
+    await push([aChange('customer', aCustomer())]);
+    const oldLinks = [
+      await readLink('verify', EMAIL),
+      await requestReset(EMAIL),
+    ];
+    const change = (email, password = PASSWORD) =>
+      post('/account/email', {email, password});
+    assert.equal((await change('new@example.com', 'wrong')).code, 403);
+    assert.equal((await change('taken@example.com')).code, 409);
+    assert.equal((await change(EMAIL)).account.verified, true);
+
+    const changed = {id: account.id, email: 'new@example.com', verified: false};
+    assert.deepEqual((await change(' New@Example.com')).account, changed);
+    assert.deepEqual(
+      (await enter(url, 'sign-in', changed.email)).account,
+      changed,
+    );
+    assert.equal((await pull()).changes.length, 1);
+    for (const link of oldLinks) {
+      await assertPage(postForm(link, {password: PASSWORD}), 410, /expired/);
+    }
     await assertPage(
-      await submit(url, 'forgot', {email: 'nobody@example.com'}),
+      confirmAddress(await readLink('verify', changed.email)),
       200,
-      /Check your email/,
+      /Address confirmed/,
     );
-    await assertPage(
-      await submit(url, 'forgot', {email: EMAIL}),
-      200,
-      /Check your email/,
-    );
-    const link = linkIn(
-      smtp.received.find(mail => mail.subject.includes('new password')),
-    ).replace('localhost', '127.0.0.1');
-    await assertPage(
-      await postForm(link, {password: 'the new password'}),
-      200,
-      /Password changed/,
-    );
-    await assertPage(
-      await postForm(link, {password: 'another password'}),
-      410,
-      /used already/,
-    );
-    assert.equal((await refresh(url, token)).code, 401);
+
+    const newcomer = await signUp(EMAIL);
+    assert.notEqual(newcomer.account.id, account.id);
+    assert.deepEqual((await newcomer.pull()).changes, []);
+  });
+
+  test('a changed password ends the other sessions and the reset links', async t => {
+    const {url, signUp, requestReset} = await serveWithMail(t, await fresh());
+    const {token, post} = await signUp();
+    const other = await enter(url, 'sign-in');
+    const link = await requestReset(EMAIL);
+    const change = (password, newPassword) =>
+      post('/account/password', {password, newPassword});
+    assert.equal((await change('wrong', 'the new password')).code, 403);
+    assert.match((await change(PASSWORD, 'short')).message, /Use 10 to 200/);
+    assert.equal((await change(PASSWORD, 'the new password')).code, 204);
+    assert.equal((await whoIs(url, token)).code, 200);
+    assert.equal((await refresh(url, other.token)).code, 401);
+    await assertPage(fetch(link), 410, /expired/);
     assert.ok((await enter(url, 'sign-in', EMAIL, 'the new password')).token);
   });
 
-  test('with no mail, reset-password gives the link', async t => {
-    const {url, env} = await serve(t, await fresh());
-    await enter(url, 'sign-up');
+  test('SIGN_UP closes sign-up, or limits addresses to a list', async t => {
+    const database = await fresh();
+    const listed = await serve(t, {
+      ...database,
+      SIGN_UP: 'Tester@example.com, @firm.example',
+    });
+    const {post} = await listed.signUp(EMAIL);
+    assert.ok((await listed.signUp('pat@firm.example')).token);
+    for (const email of ['b@example.com', 'pat@not-firm.example']) {
+      const fields = {email, password: PASSWORD};
+      await assertPage(
+        submitPage(listed.url, 'sign-up', fields),
+        403,
+        /does not take/,
+      );
+      assert.equal((await post('/account/email', fields)).code, 403);
+    }
+    const {url} = await serve(t, {...database, SIGN_UP: 'closed'});
     await assertPage(
-      await submit(url, 'forgot', {email: EMAIL}),
-      503,
-      /Ask the person who runs it/,
-    );
-    const {stdout} = await runCommand(
-      ['reset-password', 'TESTER@example.com'],
-      {...env, PUBLIC_URL: url},
+      fetch(`${url}/sign-up?${FROM_PHONE}`),
+      403,
+      /no new accounts/,
     );
     await assertPage(
-      await postForm(linkIn({text: stdout}), {password: 'the new password'}),
-      200,
-      /Password changed/,
+      submitPage(url, 'sign-up', {email: 'b@example.com', password: PASSWORD}),
+      403,
+      /no new accounts/,
     );
-    assert.match(
-      (await runCommand(['reset-password', 'b@example.com'], env)).stderr,
-      /No account has the address/,
-    );
+    assert.ok((await enter(url, 'sign-in')).token);
   });
 });
 
@@ -229,11 +264,17 @@ for (const [TRUST_PROXY, statusOfAnother] of [
   test(`an address is throttled; a forwarded one counts ${TRUST_PROXY ? 'from a trusted proxy' : 'for nothing otherwise'}`, async t => {
     const {url} = await serve(t, {TRUST_PROXY});
     const from = async client =>
-      (await submit(url, 'sign-up', {}, {'x-forwarded-for': client})).status;
+      (await submitPage(url, 'sign-up', {}, {'x-forwarded-for': client}))
+        .status;
     await Promise.all(Array.from({length: 60}, () => from('127.0.0.2')));
     assert.deepEqual(
       [await from('127.0.0.2'), await from('127.0.0.3')],
       [429, statusOfAnother],
+    );
+    await assertPage(
+      submitPage(url, 'sign-up', {}, {'x-forwarded-for': '127.0.0.2'}),
+      429,
+      /60 tries from one network address in 10 minutes/,
     );
   });
 }

@@ -42,7 +42,7 @@ export function everyType(accountId) {
       deviceId: report.deviceId,
       reportId: report.id,
       reason: 'Recorded on the wrong device',
-      withdrawnAt: report.completedAt,
+      withdrawnOn: report.testDate,
     }),
     aChange('filing', {
       id: report.id,

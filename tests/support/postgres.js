@@ -43,20 +43,25 @@ async function startCluster() {
     '--no-locale',
     '--no-sync',
   );
-  run('pg_ctl', 'start', '-w', '-o', `-p ${port} -h 127.0.0.1 -k ${folder}`);
+  const start = () =>
+    run('pg_ctl', 'start', '-w', '-o', `-p ${port} -h 127.0.0.1 -k ${folder}`);
+  const stop = mode => run('pg_ctl', 'stop', '-m', mode);
+  start();
   process.once('exit', () => {
-    run('pg_ctl', 'stop', '-m', 'immediate');
+    stop('immediate');
     removeFolder(folder);
   });
-  return `postgres://tests@127.0.0.1:${port}`;
+  return {url: `postgres://tests@127.0.0.1:${port}`, start, stop};
 }
 
 let cluster;
 let databases = 0;
 
+export const getCluster = () => (cluster ??= startCluster());
+
 /** The address of a new, empty database. */
 export async function newPostgresUrl() {
-  const server = await (cluster ??= startCluster());
+  const {url: server} = await getCluster();
   const name = `test_${++databases}`;
   const client = new pg.Client(`${server}/postgres`);
   await client.connect();

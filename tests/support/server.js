@@ -5,8 +5,8 @@ import {openDatabase} from '../../server/database/open.js';
 import {readSettings} from '../../server/settings.js';
 import {newPostgresUrl} from './postgres.js';
 import {newFolder, removeFolder} from './serverProcess.js';
-import {call, enter} from './signUp.js';
-import {startSmtp} from './smtp.js';
+import {call, enter, submitPage} from './signUp.js';
+import {linkIn, startSmtp} from './smtp.js';
 
 /** The real server inside the test's process, on loopback, until the test ends. */
 export async function serve(t, variables = {}) {
@@ -55,7 +55,23 @@ export async function serveWithMail(t, variables) {
   const smtp = await startSmtp();
   const server = await serve(t, {...smtp.settings, ...variables});
   t.after(smtp.stop);
-  return {...server, smtp};
+
+  /** The link to a page that an address has been mailed last, once there is one. */
+  async function readLink(page, email) {
+    const find = () =>
+      smtp.received.findLast(
+        mail => mail.recipients[0] === email && mail.text.includes(`/${page}?`),
+      );
+    await until(find);
+    return linkIn(find()).replace('localhost', '127.0.0.1');
+  }
+
+  async function requestReset(email) {
+    await submitPage(server.url, 'forgot', {email});
+    return readLink('reset', email);
+  }
+
+  return {...server, smtp, readLink, requestReset};
 }
 
 /** Runs a suite on each database. `fresh()` gives the settings for an empty one. */

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import {challengeOf} from '../../domain/index.js';
 
 export const PASSWORD = 'a long enough password';
@@ -11,6 +12,16 @@ export const postForm = (url, fields, headers) =>
     redirect: 'manual',
     headers,
   });
+
+/** Submits a hosted page as the phone app opened it. */
+export const submitPage = (url, page, fields, headers) =>
+  postForm(`${url}/${page}?${FROM_PHONE}`, fields, headers);
+
+export async function assertPage(pending, status, text) {
+  const response = await pending;
+  assert.match(await response.text(), text);
+  assert.equal(response.status, status);
+}
 
 /** Calls the API as a phone would, and gives the status with the body's fields. */
 export async function call(url, {method = 'GET', token, body, headers} = {}) {
@@ -43,13 +54,14 @@ export async function enter(
   email = 'tester@example.com',
   password = PASSWORD,
 ) {
-  const response = await postForm(`${url}/${page}?${FROM_PHONE}`, {
-    email,
-    password,
-  });
+  const response = await submitPage(url, page, {email, password});
   const {token, account} = await call(`${url}/session`, {
     method: 'POST',
     body: {code: codeIn(response), verifier: VERIFIER},
   });
   return {token, account};
 }
+
+/** Submits the page of a mailed confirmation link. */
+export const confirmAddress = (link, password = PASSWORD) =>
+  postForm(link, {password});

@@ -1,0 +1,35 @@
+import argon2 from '@node-rs/argon2';
+import {ALLOWANCES} from '../limits.js';
+import {clearAllowance, spendAllowance} from './allowances.js';
+import {hashSecret} from './secrets.js';
+
+// Keyboards differ in how they compose accents. The library's default is Argon2id.
+const compose = password => password.normalize('NFKC');
+
+export const hashPassword = password => argon2.hash(compose(password));
+
+const getTries = email => ({
+  ...ALLOWANCES.signIn,
+  id: `signIn:${hashSecret(email)}`,
+});
+
+export const forgetWrongPasswords = (db, email) =>
+  clearAllowance(db, getTries(email));
+
+/** The account with that address and password, or null. Every form shares one count of wrong tries. */
+export async function matchPassword(db, {email, password}) {
+  await spendAllowance(db, getTries(email));
+  const account = await db
+    .selectFrom('accounts')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirst();
+  if (
+    !account ||
+    !(await argon2.verify(account.passwordHash, compose(password)))
+  ) {
+    return null;
+  }
+  await forgetWrongPasswords(db, email);
+  return account;
+}

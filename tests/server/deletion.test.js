@@ -1,0 +1,128 @@
+import assert from 'node:assert/strict';
+import {readdirSync, readFileSync} from 'node:fs';
+import path from 'node:path';
+import {test} from 'node:test';
+import {everyType} from '../support/everyType.js';
+import {aChange, aCustomer} from '../support/samples.js';
+import {onBothDatabases, serve, serveWithMail} from '../support/server.js';
+import {
+  assertPage,
+  call,
+  enter,
+  PASSWORD,
+  postForm,
+} from '../support/signUp.js';
+
+const EMAIL = 'leaving@example.com';
+const SECRET = 'Gate code 4471';
+
+/** Every row of every table, as text. */
+async function dump(db) {
+  const rows = [];
+  for (const {name} of await db.introspection.getTables()) {
+    for (const row of await db.selectFrom(name).selectAll().execute()) {
+      rows.push(`${name} ${JSON.stringify(row)}`);
+    }
+  }
+  return rows;
+}
+
+/** Gives the account a row in each table that can hold one and has none. */
+async function fillTables(db, accountId) {
+  for (const {name, columns} of await db.introspection.getTables()) {
+    const isEmpty = async () =>
+      !(await db
+        .selectFrom(name)
+        .selectAll()
+        .where('accountId', '=', accountId)
+        .executeTakeFirst());
+    if (columns.some(it => it.name === 'accountId') && (await isEmpty())) {
+      const row = Object.fromEntries(columns.map(it => [it.name, '1']));
+      await db
+        .insertInto(name)
+        .values({...row, accountId})
+        .execute();
+    }
+  }
+}
+
+const listMentions = async (db, ...texts) =>
+  (await dump(db)).filter(row => texts.some(text => row.includes(text)));
+
+onBothDatabases('deleting an account', fresh => {
+  test('it needs the password, leaves no row, and touches no other account', async t => {
+    const {db, signUp, readLink} = await serveWithMail(t, await fresh());
+    const staying = await signUp('staying@example.com');
+    const {account, post, push, pull} = await signUp(EMAIL);
+    await readLink('verify', EMAIL);
+    await staying.push(everyType(staying.account.id).changes);
+    await push(everyType(account.id).changes);
+    await fillTables(db, account.id);
+    const others = await listMentions(db, staying.account.id);
+
+    assert.equal((await post('/account/deletion', {password: 'x'})).code, 403);
+    assert.equal((await pull()).code, 200);
+    const deleted = await post('/account/deletion', {password: PASSWORD});
+    assert.equal(deleted.code, 204);
+    assert.deepEqual(await listMentions(db, account.id, EMAIL), []);
+    assert.deepEqual(await listMentions(db, staying.account.id), others);
+    assert.equal((await pull()).code, 401);
+    assert.deepEqual((await (await signUp(EMAIL)).pull()).changes, []);
+  });
+
+  test('a set-aside account goes with the one that got its records, and not with a stranger’s', async t => {
+    const {url, db, signUp, requestReset} = await serveWithMail(
+      t,
+      await fresh(),
+    );
+    const customer = aChange('customer', aCustomer({notes: SECRET}));
+    await (await signUp(EMAIL)).push([customer]);
+    await postForm(await requestReset(EMAIL), {password: PASSWORD});
+    await postForm(`${url}/delete-account`, {email: EMAIL, password: PASSWORD});
+    assert.equal((await listMentions(db, SECRET)).length, 1);
+
+    const right = await signUp('right@example.com');
+    await right.push([customer]);
+    await right.post('/account/deletion', {password: PASSWORD});
+    assert.deepEqual(await listMentions(db, SECRET, EMAIL), []);
+  });
+
+  test('a set-aside account with no customers goes with its address’s new one', async t => {
+    const {url, db, signUp, requestReset} = await serveWithMail(
+      t,
+      await fresh(),
+    );
+    await signUp(EMAIL);
+    await postForm(await requestReset(EMAIL), {password: PASSWORD});
+    const {token} = await enter(url, 'sign-in', EMAIL);
+    await call(`${url}/account/deletion`, {
+      method: 'POST',
+      token,
+      body: {password: PASSWORD},
+    });
+    assert.deepEqual(await listMentions(db, EMAIL), []);
+  });
+});
+
+test('the privacy page leads to deletion without the app, which leaves no text in SQLite’s files', async t => {
+  const {url, env, signUp} = await serve(t, {
+    CONTACT: 'Pat <pat@firm.example>',
+  });
+  const {push} = await signUp(EMAIL);
+  await push([aChange('customer', aCustomer({notes: SECRET}))]);
+  const isOnDisk = text =>
+    readdirSync(env.DATA_DIR).some(name =>
+      readFileSync(path.join(env.DATA_DIR, name)).includes(text),
+    );
+  await assertPage(
+    fetch(`${url}/privacy`),
+    200,
+    /Pat &lt;pat@firm.example&gt;.*href="\/delete-account"/s,
+  );
+  const submit = password =>
+    postForm(`${url}/delete-account`, {email: EMAIL, password});
+  await assertPage(submit('wrong'), 401, /first export them.*is wrong/s);
+  assert.ok(isOnDisk(SECRET));
+  await assertPage(submit(PASSWORD), 200, /Account deleted/);
+  assert.deepEqual([SECRET, EMAIL].filter(isOnDisk), []);
+});
