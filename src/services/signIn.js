@@ -1,16 +1,18 @@
 import {challengeOf} from 'domain/index';
+import {accountEndpoints} from 'http/accountEndpoints';
 import {createClient} from 'http/client';
-import {endpoints} from 'http/endpoints';
+import {Linking} from 'react-native';
 import {newId} from './ids';
 import {serverAddress} from './installation';
 import {readSecret, removeSecret, writeSecret} from './keychain';
 import {CLIENT, openSignInWindow} from './signInWindow';
 
-const anonymous = () => endpoints(createClient({baseURL: serverAddress()}));
+const connect = session =>
+  accountEndpoints(createClient({baseURL: serverAddress(), session}));
 
 /** Opens 'sign-in', 'sign-up' or 'forgot'. Resolves as `openSignInWindow` does. */
 export async function openHostedPage(page) {
-  await anonymous().health();
+  await connect().health();
   // In the keychain, because the system may end the app while the page is open.
   const verifier = (await readSecret('verifier')) ?? newId() + newId();
   await writeSecret('verifier', verifier);
@@ -19,6 +21,9 @@ export async function openHostedPage(page) {
   );
 }
 
+export const openPrivacyPage = async () =>
+  Linking.openURL(`${serverAddress()}/privacy`);
+
 /** The session that a return address gives, stored; null for any other address. */
 export async function finishSignIn(url) {
   const code = /\/signed-in\/?\?code=([\w-]+)/.exec(url)?.[1];
@@ -26,8 +31,25 @@ export async function finishSignIn(url) {
   if (!verifier) {
     return null;
   }
-  const session = await anonymous().startSession({code, verifier});
+  const earlier = await readSecret('earlierAccount');
+  const {earlierSetAside, ...session} = await connect().startSession({
+    code,
+    verifier,
+    earlierId: earlier?.id,
+  });
+  if (earlierSetAside) {
+    await writeSecret('earlierAccount', {...earlier, setAside: true});
+  }
   await writeSecret('session', session);
-  await removeSecret('verifier');
+  // In a browser, Back leads to the hosted page again, with the same challenge.
+  if (CLIENT === 'phone') {
+    await removeSecret('verifier');
+  }
   return session;
 }
+
+/** With no signal the token is only forgotten here, and lapses on the server. */
+export const endSession = session =>
+  connect(session)
+    .endSession()
+    .catch(() => {});

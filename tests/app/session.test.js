@@ -5,66 +5,21 @@ import {openDriver} from 'services/database/driver';
 import {serverAddress} from 'services/installation';
 import {saveRecord} from 'services/records/edits';
 import {aGauge} from '../support/samples';
-import {startServer} from '../support/serverProcess';
 import {notifications} from './phone/notifications';
 import {storage} from './phone/storage';
 import {system} from './phone/system';
+import {addCustomer, signOut, signUp, stored, withServer} from './signedUp';
 import {launch, relaunch, sees, tap, today, type} from './tester';
 
-let server;
+const {getServer, onServer} = withServer();
 
-beforeEach(async () => {
-  server = await startServer();
-  system.config.API_URL = server.url.replace('localhost', '127.0.0.1');
-  system.setOnline(true);
-});
-
-afterEach(() => server.remove());
-
-function onServer(sql) {
-  const database = new global.machine.Database(
-    `${server.env.DATA_DIR}/server.sqlite`,
-  );
-  const statement = database.prepare(sql);
-  const rows = statement.reader ? statement.all() : statement.run();
-  database.close();
-  return rows;
-}
-
-const stored = () => system.secrets.get('com.backflowrecorder.session');
-
-async function signUp() {
-  launch();
-  await tap('Create account');
-  await sees('Synced');
-}
-
-/** From Home, and back there. */
-async function addCustomer(name, notes = '') {
-  await tap('Add customer');
-  await type('Customer name', name);
-  await type('Notes', notes);
-  await type('Billing address', notes);
-  await tap('Save');
-  await sees('No sites yet');
-  await tap('Back');
-}
-
-async function signOut() {
-  await tap('Settings');
-  await tap('Sign out');
-  await sees('Sign out?');
-  await tap('Sign out');
-  await sees('Sign in with email');
-}
-
-test('check 1: sign-up keeps the token in the keychain, and offline the app goes straight to Home', async () => {
+test('sign-up keeps the token in the keychain, and offline the app goes straight to Home', async () => {
   await signUp();
   expect(
     screen.getByText('Add your first customer to begin'),
   ).toBeOnTheScreen();
   expect([...system.secrets.keys()]).toEqual(['com.backflowrecorder.session']);
-  expect(stored().accessible).toBe('this device only');
+  expect(stored().accessible).toBe('AccessibleAfterFirstUnlockThisDeviceOnly');
   system.setOnline(false);
   relaunch();
   await sees('Not connected');
@@ -82,6 +37,15 @@ test('with no signal, Sign-in says so', async () => {
   launch();
   await tap('Sign in with email');
   expect(await sees(/cannot be reached/)).toBeOnTheScreen();
+});
+
+test('while the server hangs, Sign-in shows progress at once', async () => {
+  launch();
+  await sees('Sign in with email');
+  process.kill(getServer().pid, 'SIGSTOP');
+  await tap('Sign in with email');
+  expect(screen.getByText('Connecting to the server')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Create account'})).toBeDisabled();
 });
 
 test('a sign-in finishes even if the app was ended while the page was open', async () => {
@@ -174,7 +138,7 @@ test('a failed write is shown on the form, which keeps what was typed', async ()
   await type('Customer name', 'Harbor Laundry');
   storage.full = true;
   await tap('Save');
-  await sees('database or disk is full');
+  await sees(/^Storage is full/);
   storage.full = false;
   await tap('Save');
   expect(await sees('Harbor Laundry')).toBeOnTheScreen();

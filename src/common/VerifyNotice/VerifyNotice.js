@@ -4,13 +4,13 @@ import strings from 'localization/strings';
 import {useDispatch, useSelector} from 'react-redux';
 import {selectSession, verificationRequested} from 'store/session/slice';
 
-const words = strings.email;
+const words = strings.account;
 
-/** Shown for as long as the tester's own address is not confirmed. */
+/** Shown for as long as the tester's own address is not confirmed, and can be. */
 export default function VerifyNotice() {
   const dispatch = useDispatch();
   const {account, verification} = useSelector(selectSession);
-  return account?.verified === false ? (
+  return account?.verified === false && account.canMail !== false ? (
     <Notice
       tone="caution"
       title={words.unverified}

@@ -1,36 +1,66 @@
+import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import Card, {Fact} from 'common/Card/Card';
+import {Share} from 'common/Layout/Layout';
 import VerifyNotice from 'common/VerifyNotice/VerifyNotice';
 import {labels} from 'domain/index';
 import strings from 'localization/strings';
+import {ROUTES} from 'navigation/routes';
+import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {confirm} from 'services/prompts';
+import {confirm, tell} from 'services/prompts';
+import {openPrivacyPage} from 'services/signIn';
 import {selectSession, signOutRequested} from 'store/session/slice';
 import {selectSync} from 'store/sync/slice';
+import {EmailSheet, PasswordSheet} from './AccountSheets';
 
-const words = strings.settings;
+const words = strings.account;
 
 export default function AccountCard() {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const {account} = useSelector(selectSession);
   const {counts} = useSelector(selectSync);
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
 
   async function signOut() {
-    const unsent = counts.pending + counts.attention;
-    const points =
-      unsent > 0
-        ? [{tone: 'caution', text: strings.sync.unsentAtSignOut(unsent)}]
-        : [];
+    const points = Object.entries(words.leftAtSignOut)
+      .filter(([name]) => counts[name] > 0)
+      .map(([name, say]) => ({tone: 'caution', text: say(counts[name])}));
     if (await confirm({...words.confirmSignOut, points})) {
       dispatch(signOutRequested());
     }
   }
 
+  const showPrivacy = () =>
+    openPrivacyPage().catch(error => tell(words.privacy, error.message));
+
   return (
-    <Card title={words.account}>
+    <Card title={words.title}>
       <Fact label={labels.email} value={account?.email} />
       <VerifyNotice />
+      <Button
+        icon="email-edit-outline"
+        label={words.changeEmail}
+        onPress={() => setSheet('email')}
+      />
+      <Button
+        icon="lock-outline"
+        label={words.changePassword}
+        onPress={() => setSheet('password')}
+      />
       <Button icon="logout" label={words.signOut} onPress={signOut} />
+      <Share>
+        <Button kind="plain" label={words.privacy} onPress={showPrivacy} />
+        <Button
+          kind="plain"
+          label={words.delete}
+          onPress={() => navigation.navigate(ROUTES.deleteAccount)}
+        />
+      </Share>
+      {sheet === 'email' ? <EmailSheet onClose={closeSheet} /> : null}
+      {sheet === 'password' ? <PasswordSheet onClose={closeSheet} /> : null}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import AppVersion from 'common/AppVersion/AppVersion';
 import Button from 'common/Button/Button';
 import Card, {Fact} from 'common/Card/Card';
 import ListRow from 'common/List/ListRow';
@@ -6,7 +7,8 @@ import UnitCard from 'common/RecordFields/UnitCard';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
 import {isReady, UnreadyScreen} from 'common/Screen/Unready';
-import {formatDay, labels} from 'domain/index';
+import SignatureCard from 'common/Signature/SignatureCard';
+import {formatDay, labels, printed} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
@@ -41,6 +43,8 @@ function TesterCard({tester}) {
         value={tester.licenceExpiry && formatDay(tester.licenceExpiry)}
       />
       <Fact label={labels.company} value={tester.company || strings.notSet} />
+      <Fact label={printed.companyAddress} value={tester.companyAddress} />
+      <Fact label={printed.companyPhone} value={tester.companyPhone} />
       {editing ? (
         <TesterSheet tester={tester} onClose={() => setEditing(false)} />
       ) : null}
@@ -58,6 +62,7 @@ export default function Settings({navigation}) {
     <Screen title={words.title}>
       <Scroller>
         <TesterCard tester={tester.data} />
+        <SignatureCard />
         <UnitCard unit={tester.data.unit} />
         <RemindersCard tester={tester.data} />
         <ListRow
@@ -72,6 +77,7 @@ export default function Settings({navigation}) {
         />
         <SheetsCard />
         <AccountCard />
+        <AppVersion />
       </Scroller>
     </Screen>
   );

@@ -5,19 +5,23 @@ import Logo from 'common/Logo/Logo';
 import Notice from 'common/Notice/Notice';
 import {Body, Figure} from 'common/Text/Text';
 import strings from 'localization/strings';
-import {ScrollView} from 'react-native';
+import {ActivityIndicator, ScrollView} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 import {hostedPageRequested, selectSession} from 'store/session/slice';
+import {colors} from 'theme/index';
 import styles from './styles';
 
 const words = strings.signIn;
 
-/** The email and password are typed on the server's own page, never in the app. */
+/** The email and password are typed on the server's own page. */
 export default function SignIn() {
   const dispatch = useDispatch();
-  const {problem} = useSelector(selectSession);
-  const open = page => () => dispatch(hostedPageRequested(page));
+  const {problem, connecting} = useSelector(selectSession);
+  const opens = page => ({
+    disabled: connecting,
+    onPress: () => dispatch(hostedPageRequested(page)),
+  });
   return (
     <SafeAreaView role="main" style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>
@@ -34,13 +38,15 @@ export default function SignIn() {
         </Stack>
         <Stack>
           {problem ? <Notice tone="fail" text={problem} /> : null}
-          <Button
-            kind="filled"
-            label={words.signIn}
-            onPress={open('sign-in')}
-          />
-          <Button label={words.signUp} onPress={open('sign-up')} />
-          <Button kind="plain" label={words.forgot} onPress={open('forgot')} />
+          {connecting ? (
+            <Row role="status" style={styles.progress}>
+              <ActivityIndicator aria-hidden color={colors.action} />
+              <Body>{words.connecting}</Body>
+            </Row>
+          ) : null}
+          <Button kind="filled" label={words.signIn} {...opens('sign-in')} />
+          <Button label={words.signUp} {...opens('sign-up')} />
+          <Button kind="plain" label={words.forgot} {...opens('forgot')} />
         </Stack>
       </ScrollView>
     </SafeAreaView>

@@ -11,4 +11,5 @@ export default StyleSheet.create({
     padding: space.xl,
   },
   welcome: {flexGrow: 1, justifyContent: 'center'},
+  progress: {justifyContent: 'center'},
 });

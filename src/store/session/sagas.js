@@ -1,29 +1,45 @@
 import {createClient} from 'http/client';
 import {endpoints} from 'http/endpoints';
 import strings from 'localization/strings';
-import {all, call, cancel, fork, put, spawn, take} from 'redux-saga/effects';
+import {
+  all,
+  call,
+  cancel,
+  fork,
+  put,
+  spawn,
+  take,
+  takeEvery,
+} from 'redux-saga/effects';
+import {setAccountApi} from 'services/account';
 import {openDatabase} from 'services/database/database';
 import {openDriver} from 'services/database/driver';
 import {installationId, serverAddress} from 'services/installation';
-import {readSecret, removeSecret, writeSecret} from 'services/keychain';
+import {removeSecret, writeSecret} from 'services/keychain';
+import {toast} from 'services/prompts';
+import {eraseDatabase} from 'services/records/transfer';
+import {endSession} from 'services/signIn';
 import {
   cancelReminders,
   keepRemindersScheduled,
   leaveRemindersRunning,
 } from 'store/reminders/sagas';
 import {keepInSync} from 'store/sync/sagas';
-import {awaitSignIn} from './signingIn';
+import {bringEarlierRecords, rememberAccount} from './earlierRecords';
+import {awaitSignIn, findSessionAtLaunch} from './signingIn';
 import {
+  accountChanged,
+  accountDeleted,
   sessionRefused,
   signedIn,
   signOutRequested,
   startBlocked,
   startRetried,
 } from './slice';
-import {followVerification} from './verification';
+import {followAccount} from './verification';
 
 /** Repeats a step that the app cannot start without, as often as the tester asks. */
-function* insistOn(step, ...args) {
+function* retryUntilOk(step, ...args) {
   while (true) {
     try {
       return yield call(step, ...args);
@@ -34,6 +50,10 @@ function* insistOn(step, ...args) {
   }
 }
 
+/** Updates the session in place, and its copy in the keychain. */
+const saveSession = (session, changes) =>
+  writeSecret('session', Object.assign(session, changes));
+
 /** The API for one session. Once it is closed, no request or answer gets through. */
 async function connect(session, dispatch) {
   const ending = new AbortController();
@@ -41,7 +61,7 @@ async function connect(session, dispatch) {
     baseURL: serverAddress(),
     signal: ending.signal,
     session,
-    onRenewed: renewed => writeSecret('session', renewed),
+    onRenewed: ({token}) => saveSession(session, {token}),
     onRefused: () => dispatch(sessionRefused()),
   });
   return {
@@ -50,48 +70,57 @@ async function connect(session, dispatch) {
   };
 }
 
-function* accountWork(context) {
+function* accountWork(session, context) {
+  // If this write fails, the next launch only has to ask the server again.
+  yield takeEvery(accountChanged, ({payload}) =>
+    saveSession(session, {account: {...session.account, ...payload}}).catch(
+      () => {},
+    ),
+  );
   yield all(
-    [keepInSync, keepRemindersScheduled, followVerification].map(saga =>
+    [keepInSync, keepRemindersScheduled, followAccount].map(saga =>
       call(saga, context),
     ),
   );
 }
 
-/** Runs one session to its end, and returns what Sign-in should say of it. */
-function* runSession(session, {dispatch, onDatabase}) {
-  const db = yield* insistOn(openDatabase, session.account.id, openDriver);
-  const {api, close} = yield* insistOn(connect, session, dispatch);
-  onDatabase(db);
-  yield put(signedIn(session.account));
-  const work = yield fork(accountWork, {db, api, dispatch});
-  const ending = yield take([signOutRequested, sessionRefused]);
-  close();
-  yield cancel(work);
-  yield* insistOn(removeSecret, 'session');
+/** Clears up after a session, and returns what Sign-in should say of it. */
+function* finishSession(session, db, ending) {
+  yield* retryUntilOk(removeSecret, 'session');
   if (sessionRefused.match(ending)) {
-    yield* insistOn(leaveRemindersRunning, db);
+    yield* retryUntilOk(rememberAccount, session.account);
+    yield* retryUntilOk(leaveRemindersRunning, db);
     return strings.signIn.expired;
   }
-  yield* insistOn(cancelReminders, db);
-  // With no signal the token is only forgotten here, and lapses on the server.
-  yield spawn(() => api.endSession().catch(() => {}));
+  yield* retryUntilOk(cancelReminders, db);
+  if (accountDeleted.match(ending)) {
+    yield* retryUntilOk(eraseDatabase, db);
+    toast(strings.account.deleted);
+  } else {
+    yield spawn(endSession, session);
+  }
   return null;
 }
 
-/** A cached session goes straight to Home: nothing here waits for the server. */
+function* runSession(session, {dispatch, onDatabase}) {
+  const db = yield* retryUntilOk(openDatabase, session.account.id, openDriver);
+  yield* retryUntilOk(bringEarlierRecords, db, session.account);
+  const {api, close} = yield* retryUntilOk(connect, session, dispatch);
+  onDatabase(db);
+  setAccountApi(api);
+  yield put(signedIn(session.account));
+  const work = yield fork(accountWork, session, {db, api, dispatch});
+  const ending = yield take([signOutRequested, sessionRefused, accountDeleted]);
+  close();
+  yield cancel(work);
+  return yield* finishSession(session, db, ending);
+}
+
 export function* runSessions(context) {
-  let cached;
-  let reason;
-  try {
-    cached = yield call(readSecret, 'session');
-  } catch (error) {
-    // A keychain entry can become unreadable for good. Signing in writes a new one.
-    reason = error.message;
-  }
+  let {session, problem} = yield call(findSessionAtLaunch);
   while (true) {
-    const session = cached ?? (yield call(awaitSignIn, reason));
-    cached = null;
-    reason = yield call(runSession, session, context);
+    session ??= yield call(awaitSignIn, problem);
+    problem = yield call(runSession, session, context);
+    session = null;
   }
 }

@@ -1,15 +1,47 @@
 import {Linking} from 'react-native';
 import {call, cancel, fork, put, take, takeLeading} from 'redux-saga/effects';
-import {finishSignIn, openHostedPage} from 'services/signIn';
+import {readSecret} from 'services/keychain';
+import {toast} from 'services/prompts';
+import {endSession, finishSignIn, openHostedPage} from 'services/signIn';
 import {relay} from 'store/channels';
-import {hostedPageRequested, linkArrived, signedOut} from './slice';
+import {
+  hostedPageClosed,
+  hostedPageRequested,
+  linkArrived,
+  signedOut,
+} from './slice';
+
+/** Gives `{session}`, which may be null, or the `{problem}`. */
+const settle = promise =>
+  promise.then(
+    session => ({session}),
+    error => ({problem: error.message}),
+  );
+
+/**
+ * The hosted page may have returned to an app that was not running, and that sign-in
+ * comes first. Otherwise a cached session goes to Home without waiting for the server.
+ */
+export async function findSessionAtLaunch() {
+  // A keychain entry can become unreadable for good. Signing in writes a new one.
+  const cached = await settle(readSecret('session'));
+  const arrived = await settle(Linking.getInitialURL().then(finishSignIn));
+  if (cached.session && arrived.session) {
+    endSession(cached.session);
+  }
+  if (cached.session && arrived.problem) {
+    toast(arrived.problem);
+  }
+  return {
+    session: arrived.session ?? cached.session,
+    problem: arrived.problem ?? cached.problem,
+  };
+}
 
 function* showHostedPage({payload: page}) {
   try {
     const url = yield call(openHostedPage, page);
-    if (url) {
-      yield put(linkArrived(url));
-    }
+    yield put(url ? linkArrived(url) : hostedPageClosed());
   } catch (error) {
     yield put(signedOut(error.message));
   }
@@ -24,25 +56,16 @@ function watchLinks(emit) {
 
 /** Shows Sign-in, with the reason if there is one, until it gives a session. */
 export function* awaitSignIn(reason) {
-  const helpers = [
+  const watchers = [
     yield takeLeading(hostedPageRequested, showHostedPage),
     yield fork(relay, watchLinks),
   ];
-  let problem = reason;
-  // The page may have returned to an app that was not running.
-  let url =
-    reason === undefined ? yield call([Linking, 'getInitialURL']) : null;
-  while (true) {
-    try {
-      const session = yield call(finishSignIn, url);
-      if (session) {
-        yield cancel(helpers);
-        return session;
-      }
-    } catch (error) {
-      problem = error.message;
-    }
-    yield put(signedOut(problem));
-    url = (yield take(linkArrived)).payload;
+  let outcome = {problem: reason};
+  while (!outcome.session) {
+    yield put(signedOut(outcome.problem));
+    const {payload: url} = yield take(linkArrived);
+    outcome = yield settle(finishSignIn(url));
   }
+  yield cancel(watchers);
+  return outcome.session;
 }

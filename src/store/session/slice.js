@@ -22,10 +22,17 @@ export const sessionSlice = createSlice({
       Object.assign(state, {status: 'starting', problem: null});
     },
     hostedPageRequested(state) {
-      state.problem = null;
+      Object.assign(state, {connecting: true, problem: null});
+    },
+    hostedPageClosed(state) {
+      state.connecting = false;
+    },
+    linkArrived(state) {
+      state.connecting = true;
     },
     accountChanged(state, {payload}) {
-      state.account = payload;
+      state.account = {...state.account, ...payload};
+      state.verification = null;
     },
     verificationRequested(state) {
       state.verification = null;
@@ -33,9 +40,9 @@ export const sessionSlice = createSlice({
     verificationAnswered(state, {payload}) {
       state.verification = payload;
     },
-    linkArrived() {},
     signOutRequested() {},
     sessionRefused() {},
+    accountDeleted() {},
   },
   selectors: {selectSession: state => state},
 });
@@ -46,11 +53,13 @@ export const {
   startBlocked,
   startRetried,
   hostedPageRequested,
+  hostedPageClosed,
   accountChanged,
   verificationRequested,
   verificationAnswered,
   linkArrived,
   signOutRequested,
   sessionRefused,
+  accountDeleted,
 } = sessionSlice.actions;
 export const {selectSession} = sessionSlice.selectors;

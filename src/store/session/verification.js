@@ -1,6 +1,7 @@
 import strings from 'localization/strings';
+import isMatch from 'lodash/isMatch';
 import {call, put, select, take, takeLeading} from 'redux-saga/effects';
-import {syncEnded} from 'store/sync/slice';
+import {syncEnded, syncRequested} from 'store/sync/slice';
 import {
   accountChanged,
   selectSession,
@@ -12,24 +13,41 @@ function* mailLinkAgain(api) {
   try {
     yield call(api.mailVerification);
     yield put(
-      verificationAnswered({text: strings.email.linkSent, tone: 'pass'}),
+      verificationAnswered({text: strings.account.linkSent, tone: 'pass'}),
     );
   } catch (error) {
     yield put(verificationAnswered({text: error.message, tone: 'fail'}));
   }
 }
 
-/** Until the address is confirmed, asks after it whenever the server has answered. */
-export function* followVerification({api}) {
+/** Resolves with whether the server answered. */
+function* refreshAccount(api) {
+  // Sync reports a server that cannot be reached, and will bring us here again.
+  const answer = yield call(() => api.readSession().catch(() => null));
+  const {account} = yield select(selectSession);
+  const news = answer && {...answer.account, canMail: answer.canMail};
+  if (news && !isMatch(account, news)) {
+    yield put(accountChanged(news));
+    if (news.verified && !account.verified) {
+      // Emails may have been waiting for this.
+      yield put(syncRequested());
+    }
+  }
+  return Boolean(answer);
+}
+
+/**
+ * Asks after the account once, since another phone may have changed its address,
+ * and then after each sync for as long as the address is not confirmed.
+ */
+export function* followAccount({api}) {
   yield takeLeading(verificationRequested, mailLinkAgain, api);
-  while (!(yield select(selectSession)).account.verified) {
+  let answered = false;
+  while (true) {
     const {payload: failure} = yield take(syncEnded);
-    // Sync reports a server that cannot be reached, and will bring us here again.
-    const answer = failure
-      ? null
-      : yield call(() => api.readSession().catch(() => null));
-    if (answer?.account.verified) {
-      yield put(accountChanged(answer.account));
+    const {account} = yield select(selectSession);
+    if (!failure && !(answered && account.verified)) {
+      answered = yield call(refreshAccount, api);
     }
   }
 }

@@ -1,0 +1,37 @@
+import Card from 'common/Card/Card';
+import Bound from 'common/Form/Bound';
+import FormScreen from 'common/Form/FormScreen';
+import Notice from 'common/Notice/Notice';
+import {Body} from 'common/Text/Text';
+import {ExportButtons} from 'components/Settings/SheetsCard';
+import {deletionSchema} from 'domain/account';
+import strings from 'localization/strings';
+import {useDispatch, useSelector} from 'react-redux';
+import {getAccountApi} from 'services/account';
+import {accountDeleted, selectSession} from 'store/session/slice';
+
+const words = strings.account;
+
+export default function DeleteAccount() {
+  const dispatch = useDispatch();
+  const {account} = useSelector(selectSession);
+  return (
+    <FormScreen
+      title={words.delete}
+      subtitle={account?.email}
+      action={words.deleteAction}
+      schema={deletionSchema}
+      values={{password: ''}}
+      save={(db, values) => getAccountApi().deleteAccount(values)}
+      onSaved={() => dispatch(accountDeleted())}>
+      <Notice tone="caution" title={words.forGood} text={words.deleteText} />
+      <Card title={words.exportFirst}>
+        <Body tone="muted">{words.exportText}</Body>
+        <ExportButtons />
+      </Card>
+      <Card>
+        <Bound name="password" label={words.password} kind="password" />
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,57 @@
+import Bound from 'common/Form/Bound';
+import FormSheet from 'common/Form/FormSheet';
+import {Small} from 'common/Text/Text';
+import {
+  emailChangeSchema,
+  PASSWORD_LENGTH,
+  passwordChangeSchema,
+} from 'domain/account';
+import strings from 'localization/strings';
+import {useDispatch} from 'react-redux';
+import {getAccountApi} from 'services/account';
+import {toast} from 'services/prompts';
+import {accountChanged} from 'store/session/slice';
+
+const words = strings.account;
+
+export function EmailSheet({onClose}) {
+  const dispatch = useDispatch();
+  async function save(db, values) {
+    const {account} = await getAccountApi().changeEmail(values);
+    dispatch(accountChanged(account));
+  }
+  return (
+    <FormSheet
+      title={words.changeEmail}
+      schema={emailChangeSchema}
+      values={{email: '', password: ''}}
+      save={save}
+      onSaved={() => toast(words.emailChanged)}
+      onClose={onClose}>
+      <Small>{words.changeEmailText}</Small>
+      <Bound name="email" label={words.newEmail} kind="email" />
+      <Bound name="password" label={words.password} kind="password" />
+    </FormSheet>
+  );
+}
+
+export function PasswordSheet({onClose}) {
+  return (
+    <FormSheet
+      title={words.changePassword}
+      schema={passwordChangeSchema}
+      values={{password: '', newPassword: ''}}
+      save={(db, values) => getAccountApi().changePassword(values)}
+      onSaved={() => toast(words.passwordChanged)}
+      onClose={onClose}>
+      <Small>{words.changePasswordText}</Small>
+      <Bound name="password" label={words.currentPassword} kind="password" />
+      <Bound
+        name="newPassword"
+        label={words.newPassword}
+        hint={words.passwordHint(PASSWORD_LENGTH.min)}
+        kind="newPassword"
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,141 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {TYPE_NAMES} from 'domain/index';
+import {openDatabase} from 'services/database/database';
+import {openDriver} from 'services/database/driver';
+import {edit} from 'services/records/edits';
+import {TABLES} from 'services/records/tables/index';
+import {aReport, aWorld, editsOf} from '../support/samples';
+import {PASSWORD} from '../support/signUp';
+import {system} from './phone/system';
+import {signOut, signUp, stored, withServer} from './signedUp';
+import {relaunch, sees, tap, type} from './tester';
+
+const {getServer, onServer} = withServer();
+
+const getAccount = () => JSON.parse(stored().password).account;
+
+const listTypesOnServer = () =>
+  onServer(
+    `SELECT type FROM records WHERE accountId = '${getAccount().id}' ORDER BY type`,
+  ).map(row => row.type);
+
+async function countRecords(db) {
+  const tables = TYPE_NAMES.map(name => `SELECT id FROM ${TABLES[name].name}`);
+  return (await db.select(tables.join(' UNION ALL '))).length;
+}
+
+/** A new account with a report, which the server has not seen. */
+async function signUpWithRecords() {
+  await signUp();
+  const {id} = getAccount();
+  const db = await openDatabase(id, openDriver);
+  const world = aWorld({tester: {id}});
+  const edits = [...editsOf(world), {type: 'report', record: aReport(world)}];
+  await edit(db, () => edits);
+  return {db, types: edits.map(it => it.type).sort()};
+}
+
+const submitPage = path =>
+  global.machine.fetch(getServer().url + path, {
+    method: 'POST',
+    body: `email=${system.email}&password=${encodeURIComponent(PASSWORD)}`,
+    headers: {'content-type': 'application/x-www-form-urlencoded'},
+  });
+
+/** The address's owner uses Forgot password. */
+async function claimAddress() {
+  await submitPage('/forgot');
+  const mails = getServer().smtp.received.map(mail => mail.text);
+  await submitPage(/\/reset\S+/.exec(mails.join('\n'))[0]);
+}
+
+async function relaunchSignedOut() {
+  relaunch();
+  await sees(/Your session has ended/);
+}
+
+test('a tester who mistyped the address carries on under the right one', async () => {
+  const {db, types} = await signUpWithRecords();
+  await claimAddress();
+  await relaunchSignedOut();
+  system.email = 'right@example.com';
+  await tap('Create account');
+  await tap('Bring them over');
+  await sees('Synced');
+  await waitFor(() => expect(listTypesOnServer()).toEqual(types));
+  expect(await countRecords(db)).toBe(0);
+});
+
+test('an owner who had not confirmed gets the records back from a signed-out phone', async () => {
+  const {types} = await signUpWithRecords();
+  system.setOnline(false);
+  await signOut();
+  await claimAddress();
+  system.setOnline(true);
+  await tap('Sign in with email');
+  await sees('Synced');
+  await waitFor(() => expect(listTypesOnServer()).toEqual(types));
+});
+
+test('after any other end of a session, another account is offered nothing', async () => {
+  const {db, types} = await signUpWithRecords();
+  onServer('DELETE FROM sessions');
+  await relaunchSignedOut();
+  system.email = 'finder@example.com';
+  await tap('Create account');
+  await sees('Add your first customer to begin');
+  expect(await countRecords(db)).toBe(types.length);
+});
+
+test('a changed address keeps the records, even if a restore then loses the account', async () => {
+  const {types} = await signUpWithRecords();
+  system.email = 'new@example.com';
+  await tap('Settings');
+  await tap('Change email address');
+  await type('New email address', system.email);
+  await type('Password', 'wrong');
+  await tap('Save');
+  await sees('The password is wrong');
+  await type('Password', PASSWORD);
+  await tap('Save');
+  await waitFor(() => expect(getAccount().email).toBe(system.email));
+
+  await submitPage('/delete-account');
+  await relaunchSignedOut();
+  await tap('Create account');
+  await sees('Synced');
+  await waitFor(() => expect(listTypesOnServer()).toEqual(types));
+});
+
+test('once the address is confirmed, a restart with no signal does not ask again', async () => {
+  await signUp();
+  await tap('Settings');
+  await sees('Confirm your email address');
+  onServer('UPDATE accounts SET verifiedAt = 1');
+  relaunch();
+  await waitFor(() => expect(getAccount().verified).toBe(true));
+  system.setOnline(false);
+  relaunch();
+  await tap('Settings');
+  await sees('Change password');
+  expect(screen.queryByText('Confirm your email address')).toBeNull();
+});
+
+test('deleting the account offers the export, and empties the server and the phone', async () => {
+  const {db, types} = await signUpWithRecords();
+  relaunch();
+  await waitFor(() => expect(listTypesOnServer()).toEqual(types));
+  await tap('Settings');
+  await tap('Delete account');
+  await sees('Export first');
+  await type('Password', 'wrong');
+  await tap('Delete account and records');
+  await sees('The password is wrong');
+  expect(await countRecords(db)).toBe(types.length);
+  await type('Password', PASSWORD);
+  await tap('Delete account and records');
+  await sees('Sign in with email');
+  expect(onServer('SELECT id FROM accounts')).toEqual([]);
+  expect(await countRecords(db)).toBe(0);
+  expect(system.secrets.size).toBe(0);
+});
