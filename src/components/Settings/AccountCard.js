@@ -4,14 +4,15 @@ import Card, {Fact} from 'common/Card/Card';
 import {Share} from 'common/Layout/Layout';
 import VerifyNotice from 'common/VerifyNotice/VerifyNotice';
 import {labels} from 'domain/index';
+import {useDatabase} from 'hooks/useDatabase';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {confirm, tell} from 'services/prompts';
 import {openPrivacyPage} from 'services/signIn';
+import {readSyncCounts} from 'services/sync/unsent';
 import {selectSession, signOutRequested} from 'store/session/slice';
-import {selectSync} from 'store/sync/slice';
 import {EmailSheet, PasswordSheet} from './AccountSheets';
 
 const words = strings.account;
@@ -20,11 +21,13 @@ export default function AccountCard() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const {account} = useSelector(selectSession);
-  const {counts} = useSelector(selectSync);
+  const db = useDatabase();
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
 
   async function signOut() {
+    // A database that cannot be read is no reason to keep someone signed in.
+    const counts = await readSyncCounts(db).catch(() => ({}));
     const points = Object.entries(words.leftAtSignOut)
       .filter(([name]) => counts[name] > 0)
       .map(([name, say]) => ({tone: 'caution', text: say(counts[name])}));
