@@ -1,9 +1,9 @@
 import Card from 'common/Card/Card';
+import ExportButtons from 'common/ExportButtons/ExportButtons';
 import Bound from 'common/Form/Bound';
 import FormScreen from 'common/Form/FormScreen';
 import Notice from 'common/Notice/Notice';
 import {Body} from 'common/Text/Text';
-import {ExportButtons} from 'components/Settings/SheetsCard';
 import {deletionSchema} from 'domain/account';
 import strings from 'localization/strings';
 import {useDispatch, useSelector} from 'react-redux';
