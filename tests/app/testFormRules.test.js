@@ -1,0 +1,220 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {formatDay, plusDays, recordCalibration} from 'domain/index';
+import {saveRecord} from 'services/records/edits';
+import {readRecords} from 'services/records/reads';
+import {aDraft, aReport} from '../support/samples';
+import {
+  card, enterReadings, fillIn, launch, mark, monthsAway, PASSING, reading, sees, signedInPhone, startTest, tap, today, type, typeReading,
+} from './tester';
+
+async function openForm(fields, makeReports = () => []) {
+  const phone = await signedInPhone(fields);
+  for (const report of makeReports(phone.world)) {
+    await saveRecord(phone.db, 'report', report);
+  }
+  await startTest();
+  await sees('Computed result');
+  return phone;
+}
+
+async function openDraft(fields) {
+  const phone = await signedInPhone();
+  await saveRecord(phone.db, 'report', aDraft(phone.world, fields));
+  launch();
+  return phone;
+}
+
+async function continueDraft() {
+  await tap('Draft tests: 1');
+  await tap(/A4471/);
+  await sees('Computed result');
+}
+
+async function readLatest(db) {
+  await sees('Locked');
+  return (await readRecords(db, 'report', 'ORDER BY completedAt DESC'))[0];
+}
+
+const tick = name => tap(name, {role: 'checkbox'});
+
+describe('a slip', () => {
+  test('of 14 for 1.4 is asked about, and one tap puts it right', async () => {
+    const {db} = await openForm({}, world => [aReport(world, {testDate: monthsAway(-12), typed: {cv2: '1.25'}})]);
+    await fillIn({...PASSING, 'Check valve 2': '14'});
+    expect(card('Check valve 2').getByText('Did you mean 1.4?')).toBeOnTheScreen();
+    await tap('Use 1.4');
+    await tap('Complete');
+    expect((await readLatest(db)).readings.cv2).toMatchObject({value: 1.4});
+  });
+
+  test('that is still open is asked about at Complete', async () => {
+    const {db} = await openForm({tester: {unit: 'kPa'}, device: {type: 'DC'}});
+    await fillIn({'Check valve 1': '68', 'Check valve 2': '40'});
+    await tap('Keep 40');
+    await tap('Complete');
+    await sees('Check valve 1 is entered as 68 kPa.');
+    await tap('Use 6.8');
+    await tap('Complete report');
+    expect(await readLatest(db)).toMatchObject({result: 'fail', readings: {cv1: {value: 6.8}, cv2: {value: 40}}});
+  });
+
+  test.each([
+    ['psi', false],
+    ['kPa', true],
+  ])('is ruled out by a like last reading only in the same unit (%s)', async (unit, doubted) => {
+    await openForm({}, world => [
+      aReport(world, {unit, testDate: monthsAway(-12), typed: {cv1: '40', relief: '15', cv2: '7'}}),
+    ]);
+    typeReading('Check valve 2', '6.4');
+    expect(Boolean(screen.queryByText('Did you mean 0.64?'))).toBe(doubted);
+  });
+
+  test('in the test date is pointed out, and asked about at Complete', async () => {
+    const testDate = plusDays(today(), -365);
+    await openDraft({testDate});
+    await continueDraft();
+    await sees('This is 365 days ago. Is it right?');
+    await tap('Complete');
+    await sees(`The test date, ${formatDay(testDate)}, is 365 days ago`);
+  });
+
+  test('of blank repairs on a retest is asked about', async () => {
+    const {db} = await openForm({}, world => [aReport(world, {testDate: today(), typed: {cv1: '4.2'}})]);
+    await sees('Before repair: 4.2 psi');
+    await fillIn();
+    await tap('Complete');
+    await sees('This is a retest, and no repairs are recorded');
+    await tap('Go back');
+    await tap('New disc');
+    await tap('Complete');
+    expect((await readLatest(db)).repairs).toBe('New disc.');
+  });
+});
+
+test('a second tap on a mark, and "Did not open" ticked and unticked, erase nothing', async () => {
+  const {db} = await openForm();
+  await fillIn({...PASSING, 'Check valve 1': '4.8'});
+  await tick('Override to pass');
+  await type('Reason for override', 'Allowed by the authority');
+  await mark('Check valve 1');
+  await mark('Relief valve');
+  await tick('Did not open');
+  expect(reading('Relief valve').props.value).toBe('');
+  await sees('Result: Fail');
+  await tick('Did not open');
+  await tap('Complete');
+  expect(await readLatest(db)).toMatchObject({
+    result: 'pass',
+    overrideReason: 'Allowed by the authority',
+    readings: {relief: {value: 2.5, closedTight: true}},
+  });
+});
+
+test('a recalibrated gauge offers an older draft the date that held on its day', async () => {
+  const {db, world} = await openDraft({testDate: plusDays(today(), -9), gaugeCertDate: null});
+  await saveRecord(db, 'gauge', {...world.gauge, ...recordCalibration(world.gauge, today())});
+  await continueDraft();
+  await tap(`Confirm ${formatDay(world.gauge.lastCalibrated)}`);
+  await tap('Complete');
+  expect((await readLatest(db)).gaugeCertDate).toBe(world.gauge.lastCalibrated);
+});
+
+test.each([
+  ['DC', {'Check valve 1': '2.2', 'Check valve 2': '2.4'}],
+  ['PVB', {'Air inlet': '1.8', 'Check valve': '1.6'}],
+  ['SVB', {'Air inlet': '1.0', 'Check valve': '1.0'}],
+  ['RPDA', {...PASSING, 'Bypass check valve 1': '7', 'Bypass relief valve': '3', 'Bypass check valve 2': '2'}],
+])('a %s has its own readings', async (deviceType, readings) => {
+  const {db} = await openForm({device: {type: deviceType}});
+  expect(screen.getAllByText(/^(Held|Opened) at$/)).toHaveLength(Object.keys(readings).length);
+  expect(Boolean(screen.queryByText('Bypass meter reading'))).toBe(deviceType === 'RPDA');
+  await fillIn(readings);
+  await tap('Complete');
+  expect((await readLatest(db)).result).toBe('pass');
+});
+
+test('the folded details reach the report, and a mistyped time is pointed out', async () => {
+  const {db} = await openForm();
+  await fillIn();
+  await tap('More details');
+  await tap('Replacement', {role: 'radio'});
+  await tap('No', {role: 'radio'});
+  await tap('Clear properly installed');
+  await type('Comments', 'Pit holds water');
+  await type('Time of test', '2930');
+  await tap('More details');
+  await tap('Complete');
+  await sees(/Enter a time/);
+  await type('Time of test', '930');
+  await tap('Complete');
+  expect(await readLatest(db)).toMatchObject({
+    installation: 'replacement',
+    properlyInstalled: null,
+    comments: 'Pit holds water',
+    testTime: '09:30',
+  });
+});
+
+test('pass limits ask about an odd value, take the RPZ options, and ask before they are restored', async () => {
+  const {db} = await signedInPhone();
+  launch();
+  await tap('Settings');
+  await tap('Pass limits');
+  await tap('Edit RPZ limits');
+  await type('Check valve 1 (psi)', '55');
+  await tick('No check valve 2 reading');
+  await tick('Require a buffer');
+  await tap('Save');
+  await tap('Use 5.5');
+  await tap('Save');
+  await tap('Restore the defaults');
+  await tap('Cancel');
+  await tap('Back');
+  await tap('Back');
+  await tap('New test');
+  await tap(/A4471/);
+  await sees('Min 5.5 psi, 3.0 psi above relief');
+  await sees('No reading needed');
+  await tap(/^Set today/);
+  await enterReadings({'Check valve 1': '6', 'Relief valve': '3'});
+  await tap('Next', {within: card('Relief valve')});
+  await mark('Check valve 2');
+  await tap('Complete');
+  expect(await readLatest(db)).toMatchObject({result: 'pass', frozen: {options: {cv2MarkOnly: true, buffer: 3}}});
+
+  await tap('Home');
+  await tap('Settings');
+  await tap('Pass limits');
+  await tap('Restore the defaults');
+  await tap('Restore');
+  await waitFor(() => expect(screen.queryByText('Marked only')).not.toBeOnTheScreen());
+  expect(await readRecords(db, 'passRule')).toEqual([]);
+});
+
+test('a correction changes the unit, the gauge’s serial, the limits and the header', async () => {
+  const {db, world} = await openForm();
+  await fillIn();
+  await tap('Complete');
+  await tap('Correct this report');
+  await tap('Correct other details');
+  await tap('kPa', {role: 'radio'});
+  await enterReadings({'Check valve 1': '34', 'Relief valve': '15', 'Check valve 2': '9'});
+  await sees('Would fail: below 34.5 kPa');
+  await tap('Gauge');
+  await type(/^Serial number/, 'G-1010');
+  await tap('Save');
+  await tap('Use today’s gauge details');
+  await saveRecord(db, 'customer', {...world.customer, name: 'Harbour Laundry'});
+  await tap('Use today’s details');
+  await saveRecord(db, 'passRule', {id: 'RPZ.cv1', deviceType: 'RPZ', field: 'cv1', minValue: 30, unit: 'kPa'});
+  await tap('Use today’s limits');
+  await tap('Complete');
+  await waitFor(async () =>
+    expect(await readLatest(db)).toMatchObject({
+      status: 'complete',
+      unit: 'kPa',
+      result: 'pass',
+      frozen: {gauge: {serial: 'G-1010'}, limits: {cv1: 30}, header: {customer: {name: 'Harbour Laundry'}}},
+    }),
+  );
+});
