@@ -1,4 +1,4 @@
-import {format} from 'date-fns/format';
+import {formatInstant} from '../dates.js';
 
 // A number pad has no colon, so 1430 and 14.30 are times too.
 const TYPED_TIME = /^([01]?\d|2[0-3])[:.,]?([0-5]\d)$/;
@@ -9,4 +9,4 @@ export function parseTime(text) {
   return hours ? `${hours.padStart(2, '0')}:${minutes}` : null;
 }
 
-export const formatTimeOfDay = date => format(date, 'HH:mm');
+export const formatTimeOfDay = date => formatInstant(date, 'HH:mm');

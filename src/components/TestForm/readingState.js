@@ -74,13 +74,13 @@ export function getStatus(state, {field, role, assembly}) {
     return {error};
   }
   if (failure) {
-    return {...warnings, failure: explain(failure)};
+    return {notAbove: warnings.notAbove, failure: explain(failure)};
   }
   if (doubts[field]) {
     return {...doubts[field], doubted: getEntry(state, field).text};
   }
   return cv1.failure === 'belowBuffer'
-    ? {failure: explain(cv1.failure)}
+    ? {failure: explain('withinBuffer')}
     : {...warnings, error: getMarkProblem(state, field)};
 }
 

@@ -58,7 +58,8 @@ export default {
     wouldFail: 'Would fail',
     failures: {
       belowLimit: ({limit}) => `below ${limit}`,
-      belowBuffer: ({buffer}) => `check valve 1 is not ${buffer} above relief`,
+      belowBuffer: ({buffer}) => `not ${buffer} above relief`,
+      withinBuffer: ({buffer}) => `not ${buffer} below check valve 1`,
       leaked: () => 'leaked',
       didNotOpen: () => 'did not open',
     },

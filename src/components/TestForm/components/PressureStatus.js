@@ -15,19 +15,6 @@ import styles, {STATUS_HEIGHT} from '../styles';
 
 const words = strings.test;
 
-/** A cause that is longer than this goes in smaller type, to fit the same room. */
-const SHORT_CAUSE = 20;
-
-function Failure({cause}) {
-  const Cause = cause.length > SHORT_CAUSE ? Small : Strong;
-  return (
-    <Alarm tone="fail">
-      {words.wouldFail}
-      <Cause tone="fail">: {cause}</Cause>
-    </Alarm>
-  );
-}
-
 function Remarks({error, failure, warnings}) {
   useAnnouncement(
     joinParts(
@@ -45,9 +32,14 @@ function Remarks({error, failure, warnings}) {
       ]}>
       <Icon name={error ? 'alert-circle' : tones[tone].icon} tone={tone} />
       <Grow>
-        {failure ? <Failure cause={failure} /> : null}
+        {failure ? (
+          <Alarm tone="fail">
+            {words.wouldFail}
+            <Strong tone="fail">: {failure}</Strong>
+          </Alarm>
+        ) : null}
         {error ? <Strong tone="fail">{error}</Strong> : null}
-        {warnings.slice(0, tone === 'fail' ? 1 : 2).map(warning => (
+        {warnings.map(warning => (
           <Small key={warning} tone="caution">
             {warning}
           </Small>
