@@ -2,6 +2,7 @@ import {formatDay} from '../../domain/index.js';
 import {withDatabase} from '../../server/database/open.js';
 import {runReminderJob} from '../../server/reminders/job.js';
 import {readSettings} from '../../server/settings.js';
+import {PASSWORD} from '../support/signUp.js';
 import {linkIn} from '../support/smtp.js';
 import {expect, test} from './fixtures.js';
 import {daysAway, monthsAway, today} from './tester.js';
@@ -9,6 +10,7 @@ import {daysAway, monthsAway, today} from './tester.js';
 async function confirmAddress(context, smtp) {
   const page = await context.newPage();
   await page.goto(linkIn(smtp.received.pop()));
+  await page.getByLabel('Password').fill(PASSWORD);
   await page.getByRole('button', {name: 'Confirm'}).click();
   await expect(page.getByText('Address confirmed')).toBeVisible();
   await page.close();
