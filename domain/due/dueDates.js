@@ -13,9 +13,6 @@ export const DUE_SOON_DAYS = 30;
 
 const DEFAULT_REPAIR_DAYS = 14;
 
-/** @deprecated Ask `standingOf(device, [])`. */
-export const dueAfter = testDate => nextDueAfter({testDate});
-
 /** What an authority, if there is one, decides about its devices' dates. */
 export const getDueRules = authority => ({
   fixedDate: authority?.fixedDueDates ?? false,

@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import uniq from 'lodash/uniq.js';
-import {dayOf, noonOf, plusDays} from '../dates.js';
+import {dayOf, instantAt, plusDays} from '../dates.js';
 import {reminderDates} from './reminders.js';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
@@ -37,7 +37,7 @@ export function planNotifications({groups, leadDays, lastShownOn, now}) {
     .slice(0, MAX_PENDING)
     .map(day => ({
       day,
-      at: noonOf(day).setHours(NOTIFICATION_HOUR),
+      at: instantAt(day, NOTIFICATION_HOUR),
       groups: byDay[day].map(({group}) => group),
     }));
 }

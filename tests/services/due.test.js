@@ -91,6 +91,7 @@ test('Home’s counts and the due lists agree, to the day', async () => {
     booked: 0,
     missed: 0,
     gauges: 1,
+    toFile: 1,
     drafts: 1,
     empty: false,
   });
@@ -154,7 +155,10 @@ test('an authority’s rules, and a site’s authority, move its devices’ date
 
 test('every device of a large write gets the rules of the site that comes with it', async () => {
   const {db, world} = await setUp({authority: {repairDays: 7}});
-  const site = aSite({customerId: world.customer.id, authorityId: world.authority.id});
+  const site = aSite({
+    customerId: world.customer.id,
+    authorityId: world.authority.id,
+  });
   const importedTest = {testDate: TODAY, result: 'fail'};
   await edit(db, () => [
     {type: 'site', record: site},

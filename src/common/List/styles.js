@@ -20,7 +20,7 @@ export default StyleSheet.create({
     paddingRight: space.s,
   },
   pills: {gap: 6, marginTop: 6},
-  action: {paddingRight: space.m},
+  action: {marginLeft: -space.xs, paddingRight: space.s},
   floatingLane: {
     ...shapes.column,
     pointerEvents: 'box-none',

@@ -43,7 +43,7 @@ export default function DueSite({navigation, route}) {
       subtitle={formatSiteInFull(site)}
       actions={
         <IconButton
-          icon="map-marker-outline"
+          icon="information-outline"
           label={words.openSite}
           onPress={() => navigation.navigate(ROUTES.site, {siteId})}
         />

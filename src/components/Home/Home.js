@@ -68,6 +68,11 @@ export default function Home({navigation}) {
             onPress={go(ROUTES.customers)}
           />
           <ListRow
+            icon="file-document-outline"
+            title={strings.filing.reports}
+            onPress={go(ROUTES.reports)}
+          />
+          <ListRow
             icon="calendar-month-outline"
             title={strings.due.yearAhead}
             onPress={go(ROUTES.yearAhead)}

@@ -12,6 +12,8 @@ import {tones} from 'theme/index';
 import {useTextScale} from 'theme/textScale';
 import styles from './styles';
 
+const LABELS = {...strings.home.tiles, toFile: strings.filing.toFile};
+
 const dueList = list => [ROUTES.due, {list}];
 
 /** A tile is large if it has a `tone` and counts something. An `optional` one is hidden at zero. */
@@ -26,6 +28,12 @@ const TILES = {
     optional: true,
   },
   drafts: {icon: 'pencil-outline', tone: 'neutral', to: [ROUTES.drafts]},
+  toFile: {
+    icon: 'bank-outline',
+    tone: 'neutral',
+    to: [ROUTES.toFile],
+    optional: true,
+  },
   gauges: {icon: 'gauge', tone: 'caution', to: [ROUTES.gauges, {only: 'due'}]},
   booked: {to: dueList('booked'), optional: true},
   undated: {to: dueList('undated'), optional: true},
@@ -35,7 +43,7 @@ function TileTap({name, count, ...props}) {
   const navigation = useNavigation();
   return (
     <Tap
-      aria-label={`${strings.home.tiles[name]}: ${count}`}
+      aria-label={`${LABELS[name]}: ${count}`}
       onPress={() => navigation.navigate(...TILES[name].to)}
       {...props}
     />
@@ -57,7 +65,7 @@ function LargeTile({name, count}) {
           <Icon name={icon} size={22} tone={tone} />
         </View>
       </Row>
-      <Small tone="ink">{strings.home.tiles[name]}</Small>
+      <Small tone="ink">{LABELS[name]}</Small>
     </TileTap>
   );
 }
@@ -65,7 +73,7 @@ function LargeTile({name, count}) {
 function SmallTile({name, count}) {
   return (
     <TileTap name={name} count={count} style={styles.smallTile}>
-      <Small>{strings.home.tiles[name]}</Small>
+      <Small>{LABELS[name]}</Small>
       <Small tone={count > 0 ? 'ink' : 'muted'}>{strings.count(count)}</Small>
     </TileTap>
   );

@@ -108,7 +108,7 @@ export default {
       'Unsafe to reach',
     ],
     returnOn: 'Return on',
-    returnHint: 'Books the site for that day. The due date stays as it is.',
+    returnHint: 'Books the site. The due date stays.',
     planned: date => `Return on ${date}`,
     saved: 'Noted in the test history',
     remove: date => `Delete the visit of ${date}`,

@@ -3,6 +3,7 @@ import zipObject from 'lodash/zipObject';
 import {selectValue} from 'services/database/sql';
 import {countBookings, listTodaysVisits} from './bookings';
 import {getListCondition} from './dueConditions';
+import {countToFile} from './filing';
 import {getRenewalHorizon} from './gauges';
 import {readTester} from './tester';
 
@@ -18,18 +19,20 @@ async function countDevices(db, lists, today) {
 /** What Home's tiles count. `empty` means that there is no customer yet. */
 export async function readHomeCounts(db, today) {
   const horizon = getRenewalHorizon(await readTester(db), today);
-  const [devices, bookings, [{hasCustomers, ...others}]] = await Promise.all([
-    countDevices(db, ['soon', 'overdue', 'failed', 'undated'], today),
-    countBookings(db, today),
-    db.select(
-      `SELECT
+  const [devices, bookings, toFile, [{hasCustomers, ...others}]] =
+    await Promise.all([
+      countDevices(db, ['soon', 'overdue', 'failed', 'undated'], today),
+      countBookings(db, today),
+      countToFile(db),
+      db.select(
+        `SELECT
         (SELECT count(*) FROM gauges WHERE deleted = 0 AND active = 1 AND calDue <= ?) AS gauges,
         (SELECT count(*) FROM reports WHERE status = 'draft' AND deleted = 0) AS drafts,
         EXISTS (SELECT 1 FROM customers WHERE deleted = 0) AS hasCustomers`,
-      [horizon],
-    ),
-  ]);
-  return {...devices, ...bookings, ...others, empty: !hasCustomers};
+        [horizon],
+      ),
+    ]);
+  return {...devices, ...bookings, ...others, toFile, empty: !hasCustomers};
 }
 
 /** All that Home shows, in one read so that nothing moves after it is drawn. */
