@@ -7,6 +7,12 @@ const ROUND_DAYS = 30;
 /** The first day of the round of tests that is under way on `day`. */
 export const getRoundStart = day => plusDays(day, -ROUND_DAYS);
 
+export const isDoneInRound = ({lastTestedOn}, day) =>
+  lastTestedOn !== null && lastTestedOn >= getRoundStart(day);
+
+/** Whether a site's progress is worth showing. */
+export const isRoundUnderWay = ({done, total}) => total > 1 && done > 0;
+
 const padNumbers = text =>
   fold(text).replace(/\d+/g, digits => digits.padStart(9, '0'));
 

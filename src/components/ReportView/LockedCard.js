@@ -18,7 +18,7 @@ export default function LockedCard({report, current, state, round}) {
   const startTest = useStartTest({replace: true});
   const [withdrawing, setWithdrawing] = useState(false);
   return (
-    <Card title={words.lockedTitle}>
+    <Card title={words.states[state] ?? words.lockedTitle}>
       {state === 'standing' ? (
         <>
           <Small>{words.lockedText}</Small>
@@ -26,11 +26,6 @@ export default function LockedCard({report, current, state, round}) {
             icon="file-replace-outline"
             label={words.correct}
             onPress={() => startTest({deviceId, corrects: id})}
-          />
-          <Button
-            icon="cancel"
-            label={words.withdrawal.open}
-            onPress={() => setWithdrawing(true)}
           />
         </>
       ) : null}
@@ -42,6 +37,12 @@ export default function LockedCard({report, current, state, round}) {
         label={words.openDevice}
         onPress={() => navigation.push(ROUTES.device, {deviceId})}
       />
+      {state === 'standing' ? (          <Button
+            icon="cancel"
+            label={words.withdrawal.open}
+            onPress={() => setWithdrawing(true)}
+          />
+) : null}
       {withdrawing ? (
         <WithdrawSheet report={report} onClose={() => setWithdrawing(false)} />
       ) : null}

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import ListRow from 'common/List/ListRow';
-import {formatSite} from 'domain/index';
+import {formatSite, isRoundUnderWay} from 'domain/index';
 import {useStartTest} from 'hooks/useStartTest';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
@@ -21,7 +21,7 @@ export default function NextSteps({report, current, listedDevice, round}) {
           onPress={() => startTest({deviceId: report.deviceId})}
         />
       ) : null}
-      {round?.total > 1 ? (
+      {round && isRoundUnderWay(round) ? (
         <ListRow
           icon="format-list-checks"
           title={words.progress(round.done, round.total)}

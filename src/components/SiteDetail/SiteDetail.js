@@ -2,12 +2,15 @@ import Button from 'common/Button/Button';
 import DeviceRow from 'common/DeviceRow/DeviceRow';
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
+import Pill from 'common/Pill/Pill';
 import Screen from 'common/Screen/Screen';
 import {isReady, UnreadyScreen} from 'common/Screen/Unready';
 import SiteCard from 'common/SiteCard/SiteCard';
-import {labels} from 'domain/index';
+import {Heading} from 'common/Text/Text';
+import {isDoneInRound, labels} from 'domain/index';
 import {usePages, useRead} from 'hooks/useRead';
 import {useStartTest} from 'hooks/useStartTest';
+import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {listDevicesByLocation} from 'services/records/siteRound';
@@ -18,6 +21,7 @@ export default function SiteDetail({navigation, route}) {
   const {siteId} = route.params;
   const place = useRead(readPlace, siteId);
   const devices = usePages(listDevicesByLocation, {siteId});
+  const today = useToday();
   const startTest = useStartTest();
   if (!isReady(place)) {
     return <UnreadyScreen title={labels.site} query={place} />;
@@ -26,6 +30,7 @@ export default function SiteDetail({navigation, route}) {
   const header = (
     <>
       <SiteCard {...place.data} />
+      <Heading>{strings.device.list}</Heading>
       <SiteProgress siteId={siteId} />
     </>
   );
@@ -48,8 +53,8 @@ export default function SiteDetail({navigation, route}) {
             atSite
             device={device}
             onPress={open(ROUTES.device, {deviceId: device.id})}
-            onTest={() => startTest({deviceId: device.id})}
-          />
+            onTest={() => startTest({deviceId: device.id})}>
+{isDoneInRound(device, today) ? <Pill icon="check-all" label={strings.report.done} /> : null}</DeviceRow>
         )}
         empty={<EmptyState icon="pipe-valve" {...strings.device.empty} />}
       />

@@ -1,27 +1,19 @@
-import {Wrap} from 'common/Layout/Layout';
+import Card from 'common/Card/Card';
 import Meter from 'common/Meter/Meter';
-import {Heading, Strong} from 'common/Text/Text';
+import {Strong} from 'common/Text/Text';
+import {isRoundUnderWay} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
-import {View} from 'react-native';
 import {readSiteProgress} from 'services/records/siteRound';
-import styles from './styles';
 
-/** The heading of a site's devices and, once a round has begun, how far it has come. */
+/** How far the round of a site's devices has come. */
 export default function SiteProgress({siteId}) {
-  const {done, total} =
-    useRead(readSiteProgress, siteId, useToday()).data ?? {};
-  const hasBegun = total > 1 && done > 0;
-  return (
-    <View style={styles.progress}>
-      <Wrap style={styles.spread}>
-        <Heading>{strings.device.list}</Heading>
-        {hasBegun ? (
-          <Strong>{strings.report.progress(done, total)}</Strong>
-        ) : null}
-      </Wrap>
-      {hasBegun ? <Meter share={done / total} aria-hidden /> : null}
-    </View>
-  );
+  const {data} = useRead(readSiteProgress, siteId, useToday());
+  return data && isRoundUnderWay(data) ? (
+    <Card>
+      <Strong>{strings.report.progress(data.done, data.total)}</Strong>
+      <Meter share={data.done / data.total} aria-hidden />
+    </Card>
+  ) : null;
 }

@@ -22,6 +22,7 @@ export default {
     nextDevice: 'Next device',
     next: device => `Next: ${device}`,
     progress: (done, total) => `${done} of ${total} done`,
+    done: 'Done',
     openDevice: 'Open device',
     certification: 'Certification',
     home: 'Home',
@@ -33,7 +34,7 @@ export default {
       reasonHint: 'It is printed on the report',
       action: 'Withdraw',
       done: 'Report withdrawn',
-      resend: 'If you have sent or filed it, tell those who have it.',
+      resend: 'If you have sent or filed it, tell the recipients.',
     },
     draftExists: {
       title: 'This device has a draft',
@@ -41,7 +42,7 @@ export default {
         {label: 'Continue draft', value: 'draft'},
         {label: 'Start a new one', value: 'new'},
       ],
-      body: draft => `${draft}. Go on with it, or leave it and start afresh.`,
+      body: draft => `${draft}\nGo on with it, or leave it and start afresh.`,
     },
     form: {
       corrects: number => `Replaces report ${number}. Both are kept.`,

@@ -71,9 +71,9 @@ export const listDrafts = async (db, {page}) =>
   );
 
 /** Where the tester goes from a test that was completed today: on round its site. */
-async function readRound(db, {testDate}, device) {
+async function readRound(db, {testDate}, device, today) {
   const [progress, nextDevice] = await Promise.all([
-    readSiteProgress(db, device.siteId, testDate),
+    readSiteProgress(db, device.siteId, today),
     readNextDevice(db, device, testDate),
   ]);
   return {...progress, nextDevice};
@@ -90,7 +90,7 @@ async function readFollowUp(db, report, {device, history}, today) {
   const [signature, listedDevice, round] = await Promise.all([
     readRecord(db, 'signature', report.signatureId),
     isLatest ? readListedDevice(db, device.id) : null,
-    isFresh ? readRound(db, report, device) : null,
+    isFresh ? readRound(db, report, device, today) : null,
   ]);
   return {
     description: describeReport(report, {history, signature}),
