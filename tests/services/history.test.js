@@ -15,7 +15,7 @@ import {
   listHistory,
   listHistoryWithVisits,
 } from 'services/records/reports';
-import {findDraft, readTestStart, saveDraft} from 'services/records/testing';
+import {findDraft, readTestStart} from 'services/records/testing';
 import {openPhoneDatabase, storeWorld} from '../support/phone.js';
 import {FAILING, reportingOn, stopClock} from '../support/reporting.js';
 import {aGauge, aReport, completed} from '../support/samples.js';
@@ -276,11 +276,11 @@ test('each draft of a device has its own result, and only that of the same work 
   const older = await record({testDate: '2026-07-01'});
   const report = await record();
   const correction = await begin({corrects: report, typed: FAILING});
-  await saveDraft(db, correction);
+  await saveRecord(db, 'report', correction);
   assert.equal(await findDraft(db, {deviceId}), null);
 
   const unfinished = await begin({readings: {}});
-  await saveDraft(db, unfinished);
+  await saveRecord(db, 'report', unfinished);
   const results = (await listDrafts(db, {page: 0})).map(it => [
     it.id,
     it.result,

@@ -1,4 +1,5 @@
 import Pill, {DraftPill, resultLook, ResultPill} from 'common/Pill/Pill';
+import DeliveryPills from 'common/Sending/DeliveryPills';
 import {terms} from 'domain/index';
 import strings from 'localization/strings';
 
@@ -18,7 +19,8 @@ export function StatePill({state}) {
 }
 
 /** Only a result that counts has its colour; a draft that would fail is red too. */
-export default function ReportPills({report: {state, result, outdated}}) {
+export default function ReportPills({report}) {
+  const {state, result, outdated, delivery} = report;
   const {icon} = resultLook(result);
   if (state === 'draft') {
     return (
@@ -36,6 +38,7 @@ export default function ReportPills({report: {state, result, outdated}}) {
     <>
       <ResultPill result={result} />
       {outdated ? <Pill tone="caution" label={words.outdated} /> : null}
+      <DeliveryPills delivery={delivery} />
     </>
   ) : (
     <>

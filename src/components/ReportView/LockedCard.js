@@ -37,12 +37,13 @@ export default function LockedCard({report, current, state, round}) {
         label={words.openDevice}
         onPress={() => navigation.push(ROUTES.device, {deviceId})}
       />
-      {state === 'standing' ? (          <Button
-            icon="cancel"
-            label={words.withdrawal.open}
-            onPress={() => setWithdrawing(true)}
-          />
-) : null}
+      {state === 'standing' ? (
+        <Button
+          icon="cancel"
+          label={words.withdrawal.open}
+          onPress={() => setWithdrawing(true)}
+        />
+      ) : null}
       {withdrawing ? (
         <WithdrawSheet report={report} onClose={() => setWithdrawing(false)} />
       ) : null}

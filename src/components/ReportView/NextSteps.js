@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import ListRow from 'common/List/ListRow';
+import SiteSendRow from 'common/Sending/SiteSendRow';
 import {formatSite, isRoundUnderWay} from 'domain/index';
 import {useStartTest} from 'hooks/useStartTest';
 import strings from 'localization/strings';
@@ -7,7 +8,7 @@ import {ROUTES} from 'navigation/routes';
 
 const words = strings.report;
 
-/** Besides the main action: the retest of a failure, and the site's other devices. */
+/** Besides the main action: the retest of a failure, and the site's other devices and reports. */
 export default function NextSteps({report, current, listedDevice, round}) {
   const {site} = current;
   const navigation = useNavigation();
@@ -28,6 +29,9 @@ export default function NextSteps({report, current, listedDevice, round}) {
           lines={[formatSite(site)]}
           onPress={() => navigation.push(ROUTES.site, {siteId: site.id})}
         />
+      ) : null}
+      {round && !round.nextDevice ? (
+        <SiteSendRow siteId={site.id} least={2} />
       ) : null}
     </>
   );

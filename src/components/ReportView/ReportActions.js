@@ -89,12 +89,7 @@ export function LockedActions({report, current, round}) {
         {round ? <NextDeviceButton device={next} /> : null}
       </Share>
       {sending ? (
-        <SendSheet
-          reportId={report.id}
-          customer={current.customer}
-          authority={current.authority}
-          onClose={() => setSending(false)}
-        />
+        <SendSheet reportId={report.id} onClose={() => setSending(false)} />
       ) : null}
     </>
   );

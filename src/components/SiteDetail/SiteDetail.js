@@ -5,6 +5,7 @@ import List from 'common/List/List';
 import Pill from 'common/Pill/Pill';
 import Screen from 'common/Screen/Screen';
 import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import SiteSendRow from 'common/Sending/SiteSendRow';
 import SiteCard from 'common/SiteCard/SiteCard';
 import {Heading} from 'common/Text/Text';
 import {isDoneInRound, labels} from 'domain/index';
@@ -32,6 +33,7 @@ export default function SiteDetail({navigation, route}) {
       <SiteCard {...place.data} />
       <Heading>{strings.device.list}</Heading>
       <SiteProgress siteId={siteId} />
+      <SiteSendRow siteId={siteId} />
     </>
   );
   return (
@@ -54,7 +56,10 @@ export default function SiteDetail({navigation, route}) {
             device={device}
             onPress={open(ROUTES.device, {deviceId: device.id})}
             onTest={() => startTest({deviceId: device.id})}>
-{isDoneInRound(device, today) ? <Pill icon="check-all" label={strings.report.done} /> : null}</DeviceRow>
+            {isDoneInRound(device, today) ? (
+              <Pill icon="check-all" label={strings.report.done} />
+            ) : null}
+          </DeviceRow>
         )}
         empty={<EmptyState icon="pipe-valve" {...strings.device.empty} />}
       />

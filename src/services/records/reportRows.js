@@ -7,6 +7,7 @@ import {
 import keyBy from 'lodash/keyBy';
 import map from 'lodash/map';
 import uniq from 'lodash/uniq';
+import {addDeliveries} from './deliveries';
 import {readListed} from './devices';
 import {readHistories} from './history';
 import {readTestSettings} from './testing';
@@ -21,12 +22,13 @@ const getDraftResult = (draft, device, settings) =>
 
 /**
  * A page of reports as `ReportRow` shows them. Each gains its listed `device`,
- * its `state`, whether it is a retest that is `outdated` and, if it is a draft,
+ * its `state`, what `addDeliveries` gives, whether it is a retest that is `outdated` and, if it is a draft,
  * its `result` so far. One whose device has not synced yet has no `device`.
  */
 export async function toReportRows(db, reports) {
   const deviceIds = uniq(map(reports, 'deviceId'));
-  const [listed, histories, settings] = await Promise.all([
+  const [delivered, listed, histories, settings] = await Promise.all([
+    addDeliveries(db, reports),
     readListed(
       db,
       `SELECT id FROM devices WHERE id IN (${deviceIds.map(() => '?')})`,
@@ -36,7 +38,7 @@ export async function toReportRows(db, reports) {
     reports.some(it => it.status === 'draft') && readTestSettings(db),
   ]);
   const devices = keyBy(listed, 'id');
-  return reports.map(report => {
+  return delivered.map(report => {
     const device = devices[report.deviceId];
     const history = histories.get(report.deviceId);
     const state = getReportState(history, report.id);

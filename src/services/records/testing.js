@@ -96,10 +96,6 @@ export async function readTestStart(db, start) {
   return {report, stored: Boolean(stored), lastReport: lastReport ?? null};
 }
 
-/** Runs at every key, so it is marked as `typing` for those who would react too often. */
-export const saveDraft = (db, record) =>
-  edit(db, () => [{type: 'report', record}], {ofDraft: true, typing: true});
-
 /** Locks the report and moves the due date in one write, against the history as it then is. */
 export const completeDraft = (db, draft, current) =>
   edit(
