@@ -118,8 +118,9 @@ test('two drafts of a device are told apart, and New test offers only the test',
   await store(db, 'report', aCorrection(world, report, FAILING));
   launch();
   await tap(/^Draft tests/);
-  await screen.findByRole('button', {name: /Correction · .*Would fail/});
-  await screen.findByRole('button', {name: /Test · No date yet.*Incomplete/});
+  const findRow = name => screen.findByRole('button', {name});
+  expect(await findRow(/Correction · /)).toHaveTextContent(/Would fail/);
+  expect(await findRow(/Test · No date yet/)).toHaveTextContent(/Incomplete/);
   await tap('Back');
   await tap('New test');
   await tap(/A4471/);

@@ -15,10 +15,6 @@ import {toReportRows} from './reportRows';
 import {readNextDevice, readSiteProgress} from './siteRound';
 import {readCurrent} from './testing';
 
-/** Whether a correction stands in place of the report `r`. */
-export const REPLACED = `EXISTS (SELECT 1 FROM reports WHERE deviceId = r.deviceId
-  AND replacesId = r.id AND +status = 'complete')`;
-
 /** A device's reports as rows: drafts, then the newest test first, each above what it replaced. */
 export async function listHistory(db, {deviceId}) {
   const [drafts, {tests}] = await Promise.all([

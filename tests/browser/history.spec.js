@@ -1,0 +1,53 @@
+import {aReport} from '../support/samples.js';
+import {expect, test} from './fixtures.js';
+import {today} from './tester.js';
+
+const withReport = typed => world => [
+  {type: 'report', record: aReport(world, {testDate: today(), typed})},
+];
+
+test('a failed device stays on Home until its retest, which shows both readings', async ({
+  tester,
+}) => {
+  await tester.signInSeeded({}, withReport({cv1: '4.2'}));
+  await tester.tap('Failed, needs retest: 1');
+  await tester.open('RPZ · A4471');
+  await tester.open(/\d{8}-/);
+  await tester.open('Repair and retest');
+  await tester.tap('Cleaned');
+  await tester.recordPass();
+  await tester.sees(/^Before repair: /);
+  await tester.sees('Held at 4.2 psid');
+  await tester.sees('Held at 6.0 psid');
+  await tester.tap('Home');
+  await expect(tester.button('Settings')).toBeVisible();
+  await expect(tester.button('Failed, needs retest: 1')).toHaveCount(0);
+});
+
+test('a correction replaces a locked report, and both stay', async ({tester}) => {
+  const {device} = await tester.signInSeeded({}, withReport());
+  await tester.page.goto(`${tester.url}/devices/${device.id}`);
+  await tester.open(/\d{8}-/);
+  await tester.tap('Correct this report');
+  await expect(tester.reading('Check valve 1')).toHaveValue('6.0');
+  await tester.reading('Check valve 1').fill('6.6');
+  await tester.complete();
+  await tester.sees('Corrects report');
+  await tester.tap('Back');
+  await tester.open('Replaced');
+  await tester.sees('Held at 6.0 psid');
+  await tester.tap('Open the correction');
+  await tester.sees('Held at 6.6 psid');
+});
+
+test('after a site’s last device, Next device opens the picker, with Home behind it', async ({
+  tester,
+}) => {
+  await tester.signInSeeded();
+  await tester.startTest();
+  await tester.recordPass();
+  await tester.tap('Next device');
+  await expect(tester.page).toHaveURL(/new-test/);
+  await tester.tap('Back');
+  await expect(tester.button('Settings')).toBeVisible();
+});
