@@ -24,7 +24,9 @@ test('a failed device stays on Home until its retest, which shows both readings'
   await expect(tester.button('Failed, needs retest: 1')).toHaveCount(0);
 });
 
-test('a correction replaces a locked report, and both stay', async ({tester}) => {
+test('a correction replaces a locked report, and both stay', async ({
+  tester,
+}) => {
   const {device} = await tester.signInSeeded({}, withReport());
   await tester.page.goto(`${tester.url}/devices/${device.id}`);
   await tester.open(/\d{8}-/);
