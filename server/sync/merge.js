@@ -72,11 +72,15 @@ class Merge {
       return {};
     }
     const outcome = resolve(stored, change, given);
+    const {version, losers = []} = outcome;
     // Where another phone has put work under a record, it stays.
-    return outcome.version?.deleted &&
+    return version?.deleted &&
       !stored.deleted &&
       (await this.ledger.hasChildren(getRef(change)))
-      ? {losers: [change]}
+      ? {
+          version: revive(version, version.updatedAt),
+          losers: [...losers, change],
+        }
       : outcome;
   }
 

@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
+import {newCorrection} from 'domain/index';
+import {markFiled} from 'services/records/filing';
+import {readHistory} from 'services/records/history';
 import {readDevice, saveDevice} from 'services/records/devices';
 import {edit, saveRecord} from 'services/records/edits';
 import {readRecord, readRecords} from 'services/records/reads';
@@ -21,6 +24,7 @@ import {
   aDraft,
   aReport,
   aSite,
+  completed,
 } from '../support/samples.js';
 import {
   NOTHING_WAITS,
@@ -181,6 +185,45 @@ test('a report completed on two phones is kept twice, and the email goes with th
   );
   await dismissProblem(b.db, problem);
   assert.deepEqual(await readSyncCounts(b.db), NOTHING_WAITS);
+});
+
+test('a correction, withdrawal and filing stay with their own report when it gets a new id', async t => {
+  const {a, b, world, settle} = await twoPhones(t);
+  const {id} = aDraft(world);
+  await saveRecord(a.db, 'report', aReport(world, {id}));
+  await a.sync();
+  const own = aReport(world, {id, typed: {cv1: '7.7'}});
+  const correction = completed(
+    newCorrection({id: randomUUID(), report: own}),
+    world,
+  );
+  const withdrawal = {
+    id: randomUUID(),
+    deviceId: own.deviceId,
+    reportId: id,
+    reason: 'Wrong device',
+    withdrawnOn: own.testDate,
+  };
+  await edit(b.db, () => [
+    {type: 'report', record: own},
+    {type: 'report', record: correction},
+    {type: 'withdrawal', record: withdrawal},
+  ]);
+  await markFiled(b.db, [own], {filedOn: own.testDate, confirmation: 'C-1'});
+  await b.sync();
+  assert.equal((await readSyncCounts(b.db)).pending, 0);
+  await settle();
+  const {tests} = await readHistory(a.db, own.deviceId);
+  const [moved, corrected] = tests.find(it => it.withdrawal).versions;
+  assert.deepEqual(
+    [moved.readings.cv1.value, corrected.frozen.replacesNumber],
+    [7.7, moved.frozen.number],
+  );
+  assert.equal(tests.find(it => !it.withdrawal).report.id, id);
+  assert.deepEqual(
+    (await readRecords(a.db, 'filing')).map(it => it.reportId),
+    [moved.id],
+  );
 });
 
 test('a refused record needs attention, holds up no other, and is never dropped', async t => {

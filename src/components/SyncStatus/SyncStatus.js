@@ -4,7 +4,7 @@ import List from 'common/List/List';
 import Notice from 'common/Notice/Notice';
 import Screen from 'common/Screen/Screen';
 import {Heading, Small} from 'common/Text/Text';
-import {format} from 'date-fns/format';
+import {formatInstant} from 'domain/index';
 import {useClockWarning} from 'hooks/useClockWarning';
 import {usePages} from 'hooks/useRead';
 import strings from 'localization/strings';
@@ -16,7 +16,7 @@ import ProblemCard from './ProblemCard';
 const words = strings.sync;
 
 const formatTime = time =>
-  time ? format(time, 'd MMM yyyy, HH:mm') : words.never;
+  time ? formatInstant(time, 'd MMM yyyy, HH:mm') : words.never;
 
 export default function SyncStatus() {
   const dispatch = useDispatch();

@@ -1,33 +1,9 @@
-import {keyOf, makeCopyId, parseVersion, withId} from 'domain/index';
+import {keyOf, makeCopyId, parseVersion} from 'domain/index';
 import groupBy from 'lodash/groupBy';
 import {selectForAll} from 'services/database/sql';
-import {readRecords} from 'services/records/reads';
-import {readVersions, versionStatements} from 'services/records/versions';
+import {versionStatements} from 'services/records/versions';
+import {moveReport} from './reportLinks';
 import {queueStatements, settleStatements} from './unsent';
-
-/**
- * Another phone has completed this report, or typed other readings in it. Ours
- * is kept whole under a new id, and its unsent emails go with it.
- */
-async function keepOwnCopy(db, own, id) {
-  const sends = await readRecords(
-    db,
-    'emailSend',
-    "AND reportId = ? AND id IN (SELECT id FROM unsent WHERE type = 'emailSend')",
-    [own.record.id],
-  );
-  const stored = await readVersions(db, [
-    {type: 'report', id},
-    ...sends.map(send => ({type: 'emailSend', id: send.id})),
-  ]);
-  const copies = stored.delete(keyOf('report', id))
-    ? []
-    : [{...own, record: withId(own.record, id)}];
-  const moved = [...stored.values()]
-    .filter(send => send.record.status === 'queued')
-    .map(send => ({...send, record: {...send.record, reportId: id}}));
-  return [...copies, ...moved];
-}
 
 /** Each row that was `sent`, with its result, unless its record was edited in the meantime. */
 async function matchAnswers(db, sent, results) {
@@ -60,9 +36,12 @@ export const storeAnswers = (db, sent, results, alongside = []) =>
           [message, row.type, row.id],
         ]);
       } else if (status === 409 && !row.deleted) {
+        // Another phone has completed this report, or typed other readings in it.
         const own = parseVersion(row);
         const id = makeCopyId(own);
-        kept.push(...(await keepOwnCopy(db, own, id)));
+        const {versions, statements} = await moveReport(db, own, id);
+        kept.push(...versions);
+        flags.push(...statements);
         moved.push({from: row.id, to: id, cause: message});
         flags.push([
           'INSERT OR REPLACE INTO conflicts VALUES (?, ?)',

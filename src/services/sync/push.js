@@ -2,12 +2,16 @@ import {PUSH_SIZE, versionJson} from 'domain/index';
 import {jsonBody} from 'http/endpoints';
 import {TABLES} from 'services/records/tables/index';
 import {storeAnswers} from './answers';
+import {overlap} from './overlap';
+import {isAnyWaiting, waitsForReport} from './reportLinks';
 import {checkAnswer, syncStateStatements} from './syncState';
 import {OUTBOX} from './unsent';
-import {overlap} from './overlap';
 
 // Well under the server's limit in bytes, whatever the alphabet.
 const MAX_CHARACTERS = 2e6;
+
+// More than any chain of corrections and retests. What is left goes with the next sync.
+const MAX_ROUNDS = 10;
 
 /** The next unsent rows after `last`, in order, each with its record as stored. */
 async function readBatch(db, last) {
@@ -21,7 +25,8 @@ async function readBatch(db, last) {
       const rows = await db.select(
         `SELECT position, type, u.id, r.updatedAt, r.changeId, r.deleted, r.clock, r.body
         FROM unsent u CROSS JOIN ${TABLES[type].name} r ON r.id = u.id
-        WHERE position = ${position} AND u.id > ? ORDER BY u.id LIMIT ${PUSH_SIZE - batch.length}`,
+        WHERE position = ${position} AND u.id > ? AND NOT ${waitsForReport(type)}
+        ORDER BY u.id LIMIT ${PUSH_SIZE - batch.length}`,
         [position === last.position ? last.id : ''],
       );
       batch.push(...rows);
@@ -61,9 +66,11 @@ async function pushOnce({db, api, state}) {
   return conflicted;
 }
 
+/** Pushes again for what had to wait, and for the new record that a conflict leaves. */
 export async function pushAll(context) {
-  // A conflict leaves this phone's version as a new record, which goes up in its turn.
-  if (await pushOnce(context)) {
-    await pushOnce(context);
+  let more = true;
+  for (let round = 0; more && round < MAX_ROUNDS; round++) {
+    const waiting = await isAnyWaiting(context.db);
+    more = (await pushOnce(context)) || waiting;
   }
 }
