@@ -3,6 +3,7 @@ export {default as authorities} from './Authorities/Authorities';
 export {default as customer} from './CustomerDetail/CustomerDetail';
 export {default as customerForm} from './CustomerForm/CustomerForm';
 export {default as customers} from './Customers/Customers';
+export {default as deleteAccount} from './DeleteAccount/DeleteAccount';
 export {default as device} from './DeviceDetail/DeviceDetail';
 export {default as deviceForm} from './DeviceForm/DeviceForm';
 export {default as drafts} from './Drafts/Drafts';

@@ -11,6 +11,7 @@ export const NOTHING_WAITS = {
   sending: 0,
   changes: 0,
   emails: 0,
+  failedEmails: 0,
 };
 
 /** A phone that lists its `requests`. Its `afterAnswer` runs once the server has acted. */

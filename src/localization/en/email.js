@@ -43,11 +43,6 @@ export default {
     },
     partly: addresses =>
       `${addresses} got it already. Retry goes to the others.`,
-    unverified: 'Confirm your email address',
-    unverifiedText: address =>
-      `Email can be sent once you have opened a link mailed to ${address}.`,
-    sendLink: 'Mail me the link',
-    linkSent: 'The link is on its way.',
   },
   filing: {
     title: 'Who has it',

@@ -61,8 +61,6 @@ export default {
       action: 'Reopen',
     },
     dismiss: 'Dismiss',
-    unsentAtSignOut: count =>
-      `${counted(count, 'change')} not yet synced. They stay on this phone and go up when you sign in again.`,
     types: {
       tester: 'Your details',
       passRule: 'Pass limit',

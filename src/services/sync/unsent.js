@@ -79,7 +79,8 @@ export async function readSyncCounts(db) {
       (SELECT count(DISTINCT emailId) FROM unsent u CROSS JOIN emailSends s ON s.id = u.id
         WHERE position = ${OUTBOX}) AS emails,
       (SELECT count(DISTINCT emailId) FROM emailSends WHERE status = 'queued') AS sending,
-      (SELECT count(*) FROM (${PROBLEMS})) AS attention`,
+      count(*) AS attention, total(kind = 'failedSend') AS failedEmails
+    FROM (${PROBLEMS})`,
   );
   return {...counts, pending: counts.changes - refused + counts.emails};
 }

@@ -3,7 +3,14 @@ import {signedOut} from 'store/session/slice';
 
 const initialState = {
   /** See `readSyncCounts`. */
-  counts: {pending: 0, attention: 0, sending: 0, changes: 0, emails: 0},
+  counts: {
+    pending: 0,
+    attention: 0,
+    sending: 0,
+    changes: 0,
+    emails: 0,
+    failedEmails: 0,
+  },
   /** As in `readSyncState`. */
   serverClock: {serverTime: null, clockOffset: 0},
   running: false,
