@@ -35,7 +35,7 @@ const readSource = weight =>
 const {characterSet, copyright} = create(readSource(WEIGHTS.regular));
 const characters = String.fromCodePoint(...characterSet.filter(isWanted));
 
-const data = {characters};
+const data = {};
 for (const [name, weight] of Object.entries(WEIGHTS)) {
   const font = await subsetFont(readSource(weight), characters, {
     targetFormat: 'truetype',

@@ -8,4 +8,4 @@ export const signatureSchema = z.object({
   path: z.string().max(SIGNATURE_LENGTH, {abort: true}).regex(SIGNATURE_PATH),
 });
 
-export const signatureType = {schema: signatureSchema};
+export const signatureType = {schema: signatureSchema, outranks: () => true};

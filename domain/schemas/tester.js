@@ -18,5 +18,6 @@ export const testerSchema = z.object({
 
 export const testerType = {
   schema: testerSchema,
+  parents: {signatureId: 'signature'},
   fixedId: (record, accountId) => accountId,
 };

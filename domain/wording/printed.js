@@ -2,9 +2,6 @@
 export const printed = {
   title: 'Backflow prevention device test report',
   number: 'Report number',
-  corrects: 'Corrects report',
-  retestOf: 'Retest of report',
-  columns: {limit: 'Minimum', mark: 'Seal'},
   draft: 'Draft',
   states: {replaced: 'Replaced', withdrawn: 'Withdrawn'},
   byOverride: 'By the tester’s override',

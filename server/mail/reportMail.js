@@ -58,10 +58,7 @@ async function makeAttachments(descriptions) {
  * One mail with each completed report attached as a PDF, in the order given.
  * Under the tester's message, its body is the report itself, or a summary of several.
  */
-export async function reportMail(
-  store,
-  {reportId, reportIds = [reportId], message},
-) {
+export async function reportMail(store, {reportIds, message}) {
   const descriptions = await readDescriptions(store, reportIds);
   const [first] = descriptions;
   const [html, text] =

@@ -1,29 +1,31 @@
 import {toBase64} from '@exodus/bytes/base64.js';
-import {
-  CachesDirectoryPath,
-  exists,
-  mkdir,
-  unlink,
-  writeFile,
-} from '@dr.pogodin/react-native-fs';
+import {CachesDirectoryPath, exists, unlink} from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
+import {writeCacheFile} from './files';
 
-const FOLDER = `${CachesDirectoryPath}/shared`;
+const FOLDER = 'shared';
+
+async function removeLastShared() {
+  const path = `${CachesDirectoryPath}/${FOLDER}`;
+  if (await exists(path)) {
+    await unlink(path);
+  }
+}
 
 /**
  * Opens the share sheet with PDFs, each `{name, bytes}`. On Android the chosen
  * app reads them after the sheet has closed, so they stay until the next share.
  */
 export async function sharePdfs(files, subject) {
-  if (await exists(FOLDER)) {
-    await unlink(FOLDER);
-  }
-  await mkdir(FOLDER);
+  await removeLastShared();
+  const urls = [];
   for (const {name, bytes} of files) {
-    await writeFile(`${FOLDER}/${name}`, toBase64(bytes), 'base64');
+    urls.push(
+      await writeCacheFile(`${FOLDER}/${name}`, toBase64(bytes), 'base64'),
+    );
   }
   await Share.open({
-    urls: files.map(({name}) => encodeURI(`file://${FOLDER}/${name}`)),
+    urls,
     type: 'application/pdf',
     subject,
     failOnCancel: false,

@@ -2,6 +2,7 @@ import last from 'lodash/last.js';
 import sumBy from 'lodash/sumBy.js';
 import {printed, terms} from '../../wording/index.js';
 import {PRINT_COLORS} from '../colors.js';
+import {measureText} from './font.js';
 import {layOutHead} from './head.js';
 import {
   boxRow,
@@ -14,8 +15,9 @@ import {
   STYLES,
   sumHeights,
 } from './strips.js';
+import {tidyText} from './wrap.js';
 
-// The report's parts as strips. `sheet` is `{width, measure(text, style)}`.
+// The report's parts as strips. Each is as wide as the print area, `width`.
 
 const SECTION_GAP = 8;
 
@@ -32,19 +34,18 @@ const COLUMN_SHARES = {
 
 const SIGNATURE = {width: 230, height: 36};
 
-const wideRow = (paragraph, {width, measure}, look) =>
-  boxRow([{width, paragraph}], measure, look);
+const wideRow = (paragraph, width, look) => boxRow([{width, paragraph}], look);
 
-const heading = (text, sheet) => [
+const heading = (text, width) => [
   gap(SECTION_GAP),
-  ...wideRow({text, style: STYLES.heading}, sheet, {
+  ...wideRow({text, style: STYLES.heading}, width, {
     ground: PRINT_COLORS.shade,
     inset: 1.5,
   }).map(strip => ({...strip, keepWithNext: true})),
 ];
 
-const caution = (text, sheet) =>
-  wideRow({text, style: STYLES.strong, color: PRINT_COLORS.caution}, sheet, {
+const caution = (text, width) =>
+  wideRow({text, style: STYLES.strong, color: PRINT_COLORS.caution}, width, {
     ground: PRINT_COLORS.cautionGround,
     border: PRINT_COLORS.caution,
   });
@@ -53,12 +54,14 @@ const listWarnings = warnings =>
   warnings.length > 0 ? [`${printed.warnings}: ${warnings.join('. ')}.`] : [];
 
 /** Fills rows in order. Columns that are left over go to a row's boxes in turn. */
-function packFacts(rows, {width, measure}) {
+function packFacts(rows, width) {
   const packed = [[]];
   for (const {label, value} of rows) {
     const needed = Math.max(
-      measure(label, STYLES.label),
-      ...value.split('\n').map(line => measure(line, STYLES.body)),
+      measureText(label, STYLES.label),
+      ...tidyText(value)
+        .split('\n')
+        .map(line => measureText(line, STYLES.body)),
     );
     const span = Math.min(
       GRID,
@@ -78,27 +81,25 @@ function packFacts(rows, {width, measure}) {
   });
 }
 
-const facts = ({title, rows}, sheet) => [
-  ...heading(title, sheet),
-  ...packFacts(rows, sheet).flatMap(row =>
+const facts = ({title, rows}, width) => [
+  ...heading(title, width),
+  ...packFacts(rows, width).flatMap(row =>
     boxRow(
       row.map(({label, value, span}) => ({
-        width: (sheet.width * span) / GRID,
+        width: (width * span) / GRID,
         label,
         paragraph: {text: value, style: STYLES.body},
       })),
-      sheet.measure,
     ),
   ),
 ];
 
-const tableRow = (makeParagraph, {width, measure}) =>
+const tableRow = (makeParagraph, width) =>
   boxRow(
     Object.entries(COLUMN_SHARES).map(([key, share]) => ({
       width: width * share,
       paragraph: makeParagraph(key),
     })),
-    measure,
     {inset: 1.25},
   );
 
@@ -111,30 +112,28 @@ const readingCell = (row, key) =>
       }
     : {text: row[key], style: key === 'value' ? STYLES.strong : STYLES.body};
 
-const readings = ({title, rows, note, warnings}, sheet) =>
+const readings = ({title, rows, note, warnings}, width) =>
   keepTogether([
-    ...heading(title, sheet),
+    ...heading(title, width),
     ...tableRow(
       key => ({text: printed.readingColumns[key], style: STYLES.label}),
-      sheet,
+      width,
     ),
-    ...rows.flatMap(row => tableRow(key => readingCell(row, key), sheet)),
-    ...(note ? wideRow({text: note, style: STYLES.note}, sheet) : []),
-    ...listWarnings(warnings).flatMap(text => caution(text, sheet)),
+    ...rows.flatMap(row => tableRow(key => readingCell(row, key), width)),
+    ...(note ? wideRow({text: note, style: STYLES.note}, width) : []),
+    ...listWarnings(warnings).flatMap(text => caution(text, width)),
   ]);
 
 /** The statement, beside the signature on its line. */
-function certify({statement, signed, signaturePath}, {width, measure}) {
+function certify({statement, signed, signaturePath}, width) {
   const box = {x: width - SIGNATURE.width, width: SIGNATURE.width};
   const left = setLines(
     {text: statement, style: STYLES.body},
     {x: 0, width: box.x - 4 * PADDING},
-    measure,
   );
   const caption = setLines(
     {text: signed ?? printed.signHere, style: STYLES.label},
     box,
-    measure,
   );
   const line = SIGNATURE.height;
   return {
@@ -149,23 +148,23 @@ function certify({statement, signed, signaturePath}, {width, measure}) {
 }
 
 /** `describeReport`'s result as strips, from the top of the page down. */
-export function layOutForm(description, sheet) {
+export function layOutForm(description, width) {
   const {notices, warnings, tables, certification} = description;
   const {place, device, test, remarks, tester} = description.sections;
   return [
-    ...layOutHead(description, sheet),
+    ...layOutHead(description, width),
     ...[...notices, ...listWarnings(warnings)].flatMap(text => [
       gap(SECTION_GAP),
-      ...caution(text, sheet),
+      ...caution(text, width),
     ]),
-    ...[place, device, test].flatMap(section => facts(section, sheet)),
-    ...tables.flatMap(table => readings(table, sheet)),
-    ...facts(remarks, sheet),
+    ...[place, device, test].flatMap(section => facts(section, width)),
+    ...tables.flatMap(table => readings(table, width)),
+    ...facts(remarks, width),
     // The signature never stands alone on a page.
     ...keepTogether([
-      ...facts(tester, sheet),
+      ...facts(tester, width),
       gap(SECTION_GAP),
-      certify(certification, sheet),
+      certify(certification, width),
     ]),
   ];
 }

@@ -10,21 +10,19 @@ const SPACE = 6;
 const linesToStrips = lines =>
   lines.map(({height, mark}) => ({height, marks: [mark]}));
 
-function letterhead({name, contact}, {width, measure}) {
+function letterhead({name, contact}, width) {
   const paragraphs = [
     {text: name, style: STYLES.company},
     {text: contact, style: STYLES.note},
   ].filter(it => it.text);
   const rule = {fill: PRINT_COLORS.accent, x: 0, y: 4, width, height: 1.5};
   return [
-    ...linesToStrips(
-      paragraphs.flatMap(it => setLines(it, {x: 0, width}, measure)),
-    ),
+    ...linesToStrips(paragraphs.flatMap(it => setLines(it, {x: 0, width}))),
     {height: 5.5 + SPACE, marks: [rule]},
   ];
 }
 
-function resultLines({result, tone, state, overridden}, box, measure) {
+function resultLines({result, tone, state, overridden}, box) {
   const look = {color: PRINT_COLORS[tone], align: 'center'};
   return [
     {text: `${labels.result}: ${terms.results[result]}`, style: STYLES.result},
@@ -32,11 +30,11 @@ function resultLines({result, tone, state, overridden}, box, measure) {
     overridden && {text: printed.byOverride, style: STYLES.note},
   ]
     .filter(Boolean)
-    .flatMap(it => setLines({...it, ...look}, box, measure));
+    .flatMap(it => setLines({...it, ...look}, box));
 }
 
 /** The title and the number, beside the result in its frame. */
-function titleAndResult(description, {width, measure}) {
+function titleAndResult(description, width) {
   const {title, number, testDate, tone} = description;
   const box = {x: width - RESULT_WIDTH, width: RESULT_WIDTH};
   const reference = joinParts(
@@ -46,8 +44,8 @@ function titleAndResult(description, {width, measure}) {
   const left = [
     {text: title, style: STYLES.title},
     {text: reference, style: STYLES.body},
-  ].flatMap(it => setLines(it, {x: 0, width: box.x - SPACE}, measure));
-  const right = resultLines(description, box, measure);
+  ].flatMap(it => setLines(it, {x: 0, width: box.x - SPACE}));
+  const right = resultLines(description, box);
   const height = Math.max(sumHeights(left), sumHeights(right) + SPACE);
   const centre = lines => stackLines(lines, (height - sumHeights(lines)) / 2);
   const frame = {
@@ -61,7 +59,7 @@ function titleAndResult(description, {width, measure}) {
 }
 
 /** The strips at the top of the first page. */
-export const layOutHead = (description, sheet) => [
-  ...letterhead(description.letterhead, sheet),
-  titleAndResult(description, sheet),
+export const layOutHead = (description, width) => [
+  ...letterhead(description.letterhead, width),
+  titleAndResult(description, width),
 ];

@@ -1,38 +1,16 @@
-import {fromBase64} from '@exodus/bytes/base64.js';
 import {PDFDocument} from 'pdfkit';
 import {toBytes} from 'pdfkit/output';
 import {PRINT_COLORS} from '../colors.js';
 import {formatMailSubject} from '../names.js';
 import {getSignatureBounds, SIGNATURE_STROKE} from '../signature.js';
-import {tidyText, toDrawableText} from './characters.js';
-import fontData from './fontData.js';
+import {FONTS, toDrawableText} from './font.js';
 import {layOutPages, PRINT_AREA} from './pages.js';
-
-const FONTS = {
-  regular: fromBase64(fontData.regular),
-  bold: fromBase64(fontData.bold),
-};
-
-/** Each character's width at a size of 1, by font, as far as it has been needed. */
-const widths = {regular: new Map(), bold: new Map()};
 
 /** Letter's. On the taller A4, the room that is over stays at the bottom. */
 const TOP_MARGIN = 31;
 
 /** A small signature is not blown up past this. */
 const SIGNATURE_SCALE = 0.3;
-
-function measureText(doc, text, {font, size}) {
-  let width = 0;
-  for (const character of text) {
-    if (!widths[font].has(character)) {
-      const drawn = toDrawableText(tidyText(character));
-      widths[font].set(character, doc.font(font, 1).widthOfString(drawn));
-    }
-    width += widths[font].get(character);
-  }
-  return width * size;
-}
 
 function drawText(doc, {text, x, y, style, color}) {
   const drawn = toDrawableText(text);
@@ -97,9 +75,7 @@ export function reportPdf(description) {
   for (const [name, font] of Object.entries(FONTS)) {
     doc.registerFont(name, font);
   }
-  const {scale, pages} = layOutPages(description, (text, style) =>
-    measureText(doc, text, style),
-  );
+  const {scale, pages} = layOutPages(description);
   for (const marks of pages) {
     doc.addPage();
     doc.translate((doc.page.width - PRINT_AREA.width) / 2, TOP_MARGIN);

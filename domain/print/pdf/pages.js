@@ -1,6 +1,6 @@
 import {joinParts} from '../../naming.js';
 import {printed} from '../../wording/index.js';
-import {toDrawableText, UNDRAWN} from './characters.js';
+import {toDrawableText, UNDRAWN} from './font.js';
 import {layOutForm} from './form.js';
 import {paginate, setLines, stackLines, STYLES, sumHeights} from './strips.js';
 
@@ -15,21 +15,21 @@ const SCALES = [1.1, 1, 0.9, 0.82];
 /** The scale of a report that runs on whatever is done. */
 const RUNNING_SCALE = 1;
 
-function layOutAt(scale, description, measure) {
+function layOutAt(scale, description) {
   const width = PRINT_AREA.width / scale;
   const height = PRINT_AREA.height / scale - FOOT_HEIGHT;
-  const strips = layOutForm(description, {width, measure});
+  const strips = layOutForm(description, width);
   return {scale, width, height, pages: paginate(strips, height)};
 }
 
-function fitPages(description, measure) {
+function fitPages(description) {
   for (const scale of SCALES) {
-    const layout = layOutAt(scale, description, measure);
+    const layout = layOutAt(scale, description);
     if (layout.pages.length === 1) {
       return layout;
     }
   }
-  return layOutAt(RUNNING_SCALE, description, measure);
+  return layOutAt(RUNNING_SCALE, description);
 }
 
 const isUndrawn = ({text}) => text && toDrawableText(text) !== text;
@@ -42,8 +42,8 @@ const listFootTexts = ({number, state}, marks, pageText) =>
   ].filter(Boolean);
 
 /** A report's pages as lists of marks, and the `scale` at which to draw them. */
-export function layOutPages(description, measure) {
-  const {scale, width, height, pages} = fitPages(description, measure);
+export function layOutPages(description) {
+  const {scale, width, height, pages} = fitPages(description);
   return {
     scale,
     pages: pages.map((strips, i) => {
@@ -52,7 +52,7 @@ export function layOutPages(description, measure) {
       );
       const pageText = printed.page(i + 1, pages.length);
       const foot = listFootTexts(description, marks, pageText).flatMap(text =>
-        setLines({text, style: STYLES.label}, {x: 0, width}, measure),
+        setLines({text, style: STYLES.label}, {x: 0, width}),
       );
       const top = height + FOOT_HEIGHT - sumHeights(foot);
       return [...marks, ...stackLines(foot, top)];

@@ -3,6 +3,7 @@ import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
 import zip from 'lodash/zip.js';
 import {PRINT_COLORS} from '../colors.js';
+import {measureText} from './font.js';
 import {wrapText} from './wrap.js';
 
 // The page is a stack of strips, each `{height, marks, keepWithNext}`, and can
@@ -32,14 +33,13 @@ export const keepTogether = strips =>
 export const sumHeights = items => sumBy(items, 'height');
 
 /** A paragraph `{text, style, color, align}` as lines, each with its mark. */
-export function setLines({text, style, color, align}, {x, width}, measure) {
-  const measureLine = line => measure(line, style);
+export function setLines({text, style, color, align}, {x, width}) {
   const share = {center: 0.5, right: 1}[align];
-  return wrapText(text, width, measureLine).map(line => ({
+  return wrapText(text, width, style).map(line => ({
     height: style.leading,
     mark: {
       text: line,
-      x: share ? x + share * (width - measureLine(line)) : x,
+      x: share ? x + share * (width - measureText(line, style)) : x,
       y: style.leading / 2,
       style,
       color: color ?? style.color ?? PRINT_COLORS.ink,
@@ -57,10 +57,10 @@ export function stackLines(lines, top = 0) {
 }
 
 /** A box's lines, in the parts between which a page may break. A label stays with the first. */
-function setBox({label, paragraph}, room, measure) {
-  const [first, ...rest] = setLines(paragraph, room, measure);
+function setBox({label, paragraph}, room) {
+  const [first, ...rest] = setLines(paragraph, room);
   const labelLines = label
-    ? setLines({text: label, style: STYLES.label}, room, measure)
+    ? setLines({text: label, style: STYLES.label}, room)
     : [];
   return [[...labelLines, first], ...rest.map(line => [line])];
 }
@@ -69,18 +69,14 @@ function setBox({label, paragraph}, room, measure) {
  * A row of boxes, each `{width, label, paragraph}`. Every line is a strip of
  * its own, so that a long text runs on to the next page.
  */
-export function boxRow(boxes, measure, look = {}) {
+export function boxRow(boxes, look = {}) {
   const {ground, border = PRINT_COLORS.rule, inset = 2} = look;
   const edges = range(boxes.length + 1).map(i =>
     sumBy(boxes.slice(0, i), 'width'),
   );
   const width = edges[boxes.length];
   const columns = boxes.map((box, i) =>
-    setBox(
-      box,
-      {x: edges[i] + PADDING, width: box.width - 2 * PADDING},
-      measure,
-    ),
+    setBox(box, {x: edges[i] + PADDING, width: box.width - 2 * PADDING}),
   );
   const across = y => ({fill: border, x: 0, y, width, height: HAIRLINE});
   return zip(...columns).map((row, i, rows) => {

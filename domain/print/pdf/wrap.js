@@ -1,10 +1,20 @@
-import {tidyText} from './characters.js';
+import {measureText} from './font.js';
+
+/** Joins accents to their letters, and leaves out what would draw nothing in any font. */
+export const tidyText = text =>
+  text
+    .normalize()
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+    .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+    .replace(/[^\S\n]/g, ' ')
+    .replace(/\n\s+\n/g, '\n\n');
 
 /**
- * Breaks text into lines no wider than `width`, by `measure(text)`. It breaks
- * at spaces, and within a word only where the word is wider than a line.
+ * Breaks text into lines no wider than `width`. It breaks at spaces,
+ * and within a word only where the word is wider than a line.
  */
-export function wrapText(text, width, measure) {
+export function wrapText(text, width, style) {
+  const measure = part => measureText(part, style);
   const lines = [];
   for (const paragraph of tidyText(text).split('\n')) {
     let line = '';
