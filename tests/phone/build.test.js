@@ -1,18 +1,10 @@
 import assert from 'node:assert/strict';
-import {execFile} from 'node:child_process';
 import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import {after, describe, test} from 'node:test';
-import {promisify} from 'node:util';
 import {newFolder, removeFolder} from '../support/serverProcess.js';
+import {cli, HERMESC, makeBundle, run} from './tools.js';
 
 // What can be checked of a phone build without Apple's or Google's SDK.
-
-const run = (command, ...args) =>
-  promisify(execFile)(command, args, {maxBuffer: 1e9});
-const cli = (...args) =>
-  run(process.execPath, 'node_modules/react-native/cli.js', ...args);
-
-const HERMESC = `node_modules/hermes-compiler/hermesc/${{linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin'}[process.platform]}/hermesc`;
 
 const NATIVE_LIBRARIES = [
   '@dr.pogodin/react-native-fs',
@@ -29,7 +21,9 @@ const NATIVE_LIBRARIES = [
   'react-native-reanimated',
   'react-native-safe-area-context',
   'react-native-screens',
+  'react-native-share',
   'react-native-sqlite-storage',
+  'react-native-svg',
   'react-native-worklets',
 ];
 
@@ -40,17 +34,9 @@ for (const platform of ['android', 'ios']) {
   describe(platform, () => {
     test('the release bundle builds, holds no browser or server code, and compiles to Hermes bytecode', async () => {
       const bundle = `${folder}/${platform}.js`;
-      await cli(
-        'bundle',
-        '--platform',
+      await makeBundle(
         platform,
-        '--dev',
-        'false',
-        '--minify',
-        'false',
-        '--entry-file',
         'index.js',
-        '--bundle-output',
         bundle,
         '--sourcemap-output',
         `${bundle}.map`,
@@ -122,6 +108,8 @@ for (const platform of ['android', 'ios']) {
       const made = readdirSync(output, {recursive: true}).join();
       for (const library of [
         'rnscreens',
+        'rnsvg',
+        'RNShare',
         'rnreanimated',
         'safeareacontext',
         'RNDateTimePicker',

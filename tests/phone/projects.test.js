@@ -8,6 +8,7 @@ const read = file => readFileSync(file, 'utf8');
 const manifest = read('android/app/src/main/AndroidManifest.xml');
 const gradle = read('android/app/build.gradle');
 const plist = read('ios/BackflowRecorder/Info.plist');
+const sceneDelegate = read('ios/BackflowRecorder/SceneDelegate.swift');
 const xcode = read('ios/BackflowRecorder.xcodeproj/project.pbxproj');
 
 const appSource = readdirSync('src', {recursive: true})
@@ -49,10 +50,7 @@ test('both projects take the sign-in page’s return address', () => {
     manifest.includes(`android:scheme="${scheme}"`) &&
       plist.includes(`<string>${scheme}</string>`),
   );
-  assert.match(
-    read('ios/BackflowRecorder/AppDelegate.swift'),
-    /RCTLinkingManager\.application/,
-  );
+  assert.match(sceneDelegate, /RCTLinkingManager\.application/);
 });
 
 test('Android has what notifications and the server address need', () => {
@@ -73,4 +71,43 @@ test('a release is not signed with the debug key, backed up, or allowed plain HT
   );
   assert.match(manifest, /allowBackup="false"/);
   assert.match(plist, /NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
+});
+
+test('Android keeps a link that arrives before JavaScript has started', () => {
+  assert.match(
+    read('android/app/src/main/java/com/backflowrecorder/MainActivity.kt'),
+    /fun onNewIntent\(intent: Intent\) \{\s*setIntent\(intent\)/,
+  );
+});
+
+test('iOS starts from a scene, and raises every pod to its own oldest version', () => {
+  assert.match(
+    plist,
+    /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.SceneDelegate</,
+  );
+  assert.match(xcode, /SceneDelegate\.swift in Sources \*\/,/);
+  assert.match(sceneDelegate, /UIWindow\(windowScene:[^]*startReactNative/);
+  assert.match(
+    read('ios/Podfile'),
+    /pods_project\.targets[^]*IPHONEOS_DEPLOYMENT_TARGET/,
+  );
+});
+
+test('iOS declares why it links Photos, and the data that the server keeps', () => {
+  assert.match(plist, /NSPhotoLibraryUsageDescription<\/key>\s*<string>\w/);
+  const privacy = read('ios/BackflowRecorder/PrivacyInfo.xcprivacy');
+  for (const type of ['Name', 'EmailAddress', 'OtherUserContent', 'DeviceID']) {
+    assert.ok(privacy.includes(`>NSPrivacyCollectedDataType${type}<`), type);
+  }
+});
+
+test('both projects carry the package’s version', () => {
+  const {version} = JSON.parse(read('package.json'));
+  const found = `${gradle}${xcode}`.matchAll(
+    /(?:versionName "|MARKETING_VERSION = )([\d.]+)/g,
+  );
+  assert.deepEqual(
+    [...found].map(match => match[1]),
+    [version, version, version],
+  );
 });
