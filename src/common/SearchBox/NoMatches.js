@@ -13,18 +13,31 @@ const words = strings.search;
 
 const SHOWN = 3;
 
-/** For a search that found nothing in service: says so, or shows the archived devices that match. `children` are the ways on. */
-export default function NoMatches({search, children}) {
+/**
+ * For a search that found nothing in service: says so, or shows the archived
+ * devices that match. `onAdd` adds a customer, and `children` are other ways on.
+ */
+export default function NoMatches({search, onAdd, children}) {
   const navigation = useNavigation();
   const {data: archived = []} = useRead(listDevices, {
     search,
     archived: true,
     page: 0,
   });
+  const waysOn = onAdd && (
+    <>
+      <Button
+        kind={archived.length > 0 ? 'outlined' : 'filled'}
+        label={strings.customer.add}
+        onPress={onAdd}
+      />
+      {children}
+    </>
+  );
   if (archived.length === 0) {
     return (
       <EmptyState icon="magnify" {...words.nothing}>
-        {children}
+        {waysOn}
       </EmptyState>
     );
   }
@@ -50,7 +63,7 @@ export default function NoMatches({search, children}) {
           }
         />
       ) : null}
-      {children}
+      {waysOn}
     </Stack>
   );
 }

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import Card, {Fact} from 'common/Card/Card';
 import ContactFact from 'common/ContactFact/ContactFact';
+import {Body} from 'common/Text/Text';
 import {formatSite, formatSiteDetail, labels} from 'domain/index';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
@@ -11,6 +12,7 @@ const words = strings.site;
 /** All that is known of a site, with the ways to change it. */
 export default function SiteCard({site, customer, authority}) {
   const navigation = useNavigation();
+  const address = formatSiteDetail(site);
   const ids = {siteId: site.id, customerId: customer.id};
   const open = (route, params) => () => navigation.push(route, params);
   return (
@@ -23,7 +25,7 @@ export default function SiteCard({site, customer, authority}) {
           onPress={open(ROUTES.siteForm, ids)}
         />
       }>
-      <Fact label={labels.address} value={formatSiteDetail(site)} />
+      {address ? <Body selectable>{address}</Body> : null}
       <Fact label={labels.customer}>
         <Button
           kind="plain"

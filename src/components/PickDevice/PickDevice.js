@@ -20,23 +20,23 @@ export default function PickDevice({navigation}) {
     label: strings.customer.add,
     onPress: () => navigation.navigate(ROUTES.quickEntry, {search}),
   };
-  const waysOn = (
-    <>
-      <Button kind="filled" {...addCustomer} />
-      <Button
-        label={strings.test.pickCustomer}
-        onPress={() => navigation.navigate(ROUTES.customers)}
-      />
-    </>
+  const browse = (
+    <Button
+      label={strings.test.pickCustomer}
+      onPress={() => navigation.navigate(ROUTES.customers)}
+    />
   );
   const empty = search ? (
-    <NoMatches search={search}>{waysOn}</NoMatches>
+    <NoMatches search={search} onAdd={addCustomer.onPress}>
+      {browse}
+    </NoMatches>
   ) : (
     <EmptyState
       icon="pipe-valve"
       title={strings.device.empty.title}
       text={strings.test.noDevices}>
-      {waysOn}
+      <Button kind="filled" {...addCustomer} />
+      {browse}
     </EmptyState>
   );
   return (

@@ -1,4 +1,3 @@
-import Button from 'common/Button/Button';
 import DeviceRow from 'common/DeviceRow/DeviceRow';
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
@@ -27,13 +26,10 @@ function Results({search, navigation}) {
     </>
   );
   const nothing = (
-    <NoMatches search={search}>
-      <Button
-        kind="filled"
-        label={strings.customer.add}
-        onPress={() => navigation.push(ROUTES.quickEntry, {search})}
-      />
-    </NoMatches>
+    <NoMatches
+      search={search}
+      onAdd={() => navigation.push(ROUTES.quickEntry, {search})}
+    />
   );
   return (
     <List

@@ -1,29 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import CustomerRow from 'common/CustomerRow/CustomerRow';
-import ListRow from 'common/List/ListRow';
-import {ResultPill} from 'common/Pill/Pill';
+import ReportRow from 'common/ReportRow/ReportRow';
 import {Heading} from 'common/Text/Text';
-import {formatDay, formatDevice} from 'domain/index';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 
 const words = strings.search;
-
-function ReportMatch({report, onPress}) {
-  const {number, header} = report.frozen;
-  return (
-    <ListRow
-      title={number}
-      lines={[
-        header.customer.name,
-        `${formatDevice(header.device)} · ${formatDay(report.testDate)}`,
-      ]}
-      onPress={onPress}>
-      <ResultPill result={report.result} />
-    </ListRow>
-  );
-}
 
 export default function TopMatches({
   search,
@@ -37,7 +20,7 @@ export default function TopMatches({
     <>
       {reports.length > 0 && <Heading>{words.reports}</Heading>}
       {reports.map(report => (
-        <ReportMatch
+        <ReportRow
           key={report.id}
           report={report}
           onPress={open(ROUTES.report, {reportId: report.id})}

@@ -1,21 +1,24 @@
 import {readListedCustomers} from './customers';
 import {readRecords} from './reads';
+import {toReportRows} from './reportRows';
 import {customerOrSiteSearch, reportNumberSearch} from './search';
 
 const SHOWN = 3;
 
+async function findReportsByNumber(db, search) {
+  const match = reportNumberSearch(search);
+  if (!match) {
+    return [];
+  }
+  const newest = `${match.sql} ORDER BY +completedAt DESC LIMIT ${SHOWN}`;
+  const reports = await readRecords(db, 'report', newest, match.params);
+  return (await toReportRows(db, reports)).filter(row => row.device);
+}
+
 /** What the Search screen shows above its devices: the first few reports and customers. */
 export async function readTopMatches(db, search) {
-  const byNumber = reportNumberSearch(search);
   const [reports, customers] = await Promise.all([
-    byNumber
-      ? readRecords(
-          db,
-          'report',
-          `${byNumber.sql} ORDER BY +completedAt DESC LIMIT ${SHOWN}`,
-          byNumber.params,
-        )
-      : [],
+    findReportsByNumber(db, search),
     readListedCustomers(db, {
       search,
       match: customerOrSiteSearch(search),

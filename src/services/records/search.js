@@ -1,28 +1,27 @@
 import {mayBeReportNumber, splitSearch} from 'domain/index';
 
-// Each function gives `{sql, params}`: conditions to add to a WHERE over the
-// table that it names. In a condition, each ? is the word that is looked for.
+// A search gives `{sql, params}`: conditions to add to a WHERE over the table
+// that it names. In a condition, each ? is the word that is looked for. Parents
+// and children match through sets of ids, which SQLite builds once for a word;
+// looking them up row by row is ten times slower when a word is common.
 
 const MAX_WORDS = 8;
+
+/** The longest word is likely the rarest, so it comes first. */
+const listWords = search =>
+  splitSearch(search)
+    .slice(0, MAX_WORDS)
+    .sort((one, other) => other.length - one.length);
 
 const repeatFor = (condition, word) =>
   Array(condition.split('?').length - 1).fill(word);
 
-/**
- * Asks for every word of `search`. The longest word is likely the rarest, so it
- * `sifts` all rows through sets of ids. The others only `confirm` the rows that
- * are left, one by one. A word that may be a report number can match `byNumber`.
- */
-function matchEveryWord(search, {sifts, confirms, byNumber}) {
-  const words = splitSearch(search)
-    .slice(0, MAX_WORDS)
-    .sort((one, other) => other.length - one.length);
-  const conditions = words.map((word, place) => {
-    const byText = place === 0 ? sifts : confirms;
-    return byNumber && mayBeReportNumber(word)
-      ? `${byText} OR ${byNumber}`
-      : byText;
-  });
+/** Every word has to match `byText` or, if it may be a report's number, `byNumber`. */
+function matchEveryWord(search, {byText, byNumber}) {
+  const words = listWords(search);
+  const conditions = words.map(word =>
+    byNumber && mayBeReportNumber(word) ? `${byNumber} OR ${byText}` : byText,
+  );
   return {
     sql: conditions.map(condition => `AND (${condition})`).join(' '),
     params: words.flatMap((word, place) => repeatFor(conditions[place], word)),
@@ -34,76 +33,61 @@ const selectByNumber = column => `
   SELECT ${column} FROM reports WHERE numberKey BETWEEN ? AND ? || 'z' UNION ALL
   SELECT ${column} FROM reports WHERE id BETWEEN ? AND ? || 'z' AND +numberKey IS NOT NULL`;
 
-const MATCHING_SITES = `SELECT id FROM sites WHERE instr(searchText, ?) UNION ALL
+const DEVICE_MATCHES = `instr(searchText, ?) OR +siteId IN (
+  SELECT id FROM sites WHERE instr(searchText, ?) UNION ALL
   SELECT s.id FROM customers c CROSS JOIN sites s ON s.customerId = c.id
-  WHERE c.deleted = 0 AND instr(c.searchText, ?)`;
-
-const DEVICE = {
-  sifts: `instr(searchText, ?) OR +siteId IN (${MATCHING_SITES})`,
-  confirms: `instr(searchText, ?) OR EXISTS (
-    SELECT 1 FROM sites s CROSS JOIN customers c ON c.id = s.customerId
-    WHERE s.id = devices.siteId AND (instr(s.searchText, ?) OR instr(c.searchText, ?)))`,
-  byNumber: `+id IN (${selectByNumber('deviceId')})`,
-};
+  WHERE c.deleted = 0 AND instr(c.searchText, ?))`;
 
 /** Narrows `devices` by their own text, their site's, their customer's or a report's number. */
-export const deviceSearch = search => matchEveryWord(search, DEVICE);
-
-const REPORT = {
-  sifts: `+deviceId IN (SELECT id FROM devices WHERE listed IN (0, 1) AND (${DEVICE.sifts}))`,
-  confirms: `EXISTS (SELECT 1 FROM devices WHERE id = reports.deviceId AND (${DEVICE.confirms}))`,
-  byNumber: `+id IN (${selectByNumber('id')})`,
-};
+export const deviceSearch = search =>
+  matchEveryWord(search, {
+    byText: DEVICE_MATCHES,
+    byNumber: `+id IN (${selectByNumber('deviceId')})`,
+  });
 
 /** Narrows `reports` by their number, or by the text of their device, site or customer. */
-export const reportSearch = search => matchEveryWord(search, REPORT);
+export const reportSearch = search =>
+  matchEveryWord(search, {
+    byText: `+deviceId IN (SELECT id FROM devices WHERE ${DEVICE_MATCHES})`,
+    byNumber: `+id IN (${selectByNumber('id')})`,
+  });
 
-/** The same, but one word has to be a number. Null if none can be. */
+/** The same, but one word has to be a report's number. Null if none can be. */
 export function reportNumberSearch(search) {
-  const number = splitSearch(search).find(mayBeReportNumber);
+  const number = listWords(search).find(mayBeReportNumber);
   if (!number) {
     return null;
   }
   const byNumber = `AND id IN (${selectByNumber('id')})`;
-  const {sql, params} = matchEveryWord(search, {
-    ...REPORT,
-    sifts: REPORT.confirms,
-  });
+  const {sql, params} = reportSearch(search);
   return {
     sql: `${byNumber} ${sql}`,
     params: [...repeatFor(byNumber, number), ...params],
   };
 }
 
-const OWNERS_OF_MATCHING_SITES =
-  'SELECT customerId FROM sites WHERE deleted = 0 AND instr(searchText, ?)';
-
-const hasSite = condition => `EXISTS (SELECT 1 FROM sites s
-  WHERE customerId = customers.id AND deleted = 0 AND (${condition}))`;
+const CUSTOMER_MATCHES = `instr(searchText, ?) OR +id IN (
+  SELECT customerId FROM sites WHERE deleted = 0 AND instr(searchText, ?))`;
 
 /** Narrows `customers` by their own text or their sites'. */
 export const customerOrSiteSearch = search =>
-  matchEveryWord(search, {
-    sifts: `instr(searchText, ?) OR +id IN (${OWNERS_OF_MATCHING_SITES})`,
-    confirms: `instr(searchText, ?) OR ${hasSite('instr(s.searchText, ?)')}`,
-  });
+  matchEveryWord(search, {byText: CUSTOMER_MATCHES});
 
-const selectOwners = condition => `SELECT s.customerId
-  FROM devices d CROSS JOIN sites s ON s.id = d.siteId WHERE ${condition}`;
+const ownsDevice = condition => `+id IN (SELECT s.customerId
+  FROM devices d CROSS JOIN sites s ON s.id = d.siteId WHERE ${condition})`;
 
 /** Narrows `customers` by their own text, their sites', their devices' or a report's number. */
 export const customerSearch = search =>
   matchEveryWord(search, {
-    sifts: `instr(searchText, ?) OR +id IN (${OWNERS_OF_MATCHING_SITES}
-      UNION ALL ${selectOwners('d.listed = 1 AND instr(d.searchText, ?)')})`,
-    confirms: `instr(searchText, ?) OR ${hasSite(`instr(s.searchText, ?) OR EXISTS (
-      SELECT 1 FROM devices d WHERE siteId = s.id AND +listed = 1 AND instr(d.searchText, ?))`)}`,
-    byNumber: `+id IN (${selectOwners(`d.id IN (${selectByNumber('deviceId')}) AND +d.listed = 1`)})`,
+    byText: `${CUSTOMER_MATCHES} OR ${ownsDevice('d.listed = 1 AND instr(d.searchText, ?)')}`,
+    byNumber: ownsDevice(
+      `d.id IN (${selectByNumber('deviceId')}) AND +d.listed = 1`,
+    ),
   });
 
 /** An ORDER BY term over `sites`: those with the most words of `search` come first. */
 export function siteRanking(search) {
-  const words = splitSearch(search).slice(0, MAX_WORDS);
+  const words = listWords(search);
   const hits = words.map(() => '(instr(searchText, ?) > 0)');
   return {sql: `(${hits.join(' + ') || "''"}) DESC`, params: words};
 }
