@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual.js';
 import mapValues from 'lodash/mapValues.js';
 import omit from 'lodash/omit.js';
-import pickBy from 'lodash/pickBy.js';
+import pick from 'lodash/pick.js';
 import {dayOf} from '../dates.js';
 import {FIELDS} from '../devices.js';
 import {BLANK_READING} from '../report/drafts.js';
@@ -107,6 +107,8 @@ export function withToday(draft, now) {
 export const withGauge = (draft, gaugeId) =>
   gaugeId === draft.gaugeId ? draft : {...draft, gaugeId, gaugeCertDate: null};
 
+const CRITERIA = ['limits', 'options'];
+
 const unfreeze = (draft, keys) => ({
   ...draft,
   frozen: omit(draft.frozen, keys),
@@ -116,8 +118,7 @@ const unfreeze = (draft, keys) => ({
 export const withCurrentGauge = draft => unfreeze(draft, ['gauge']);
 
 /** A correction takes the limits and options as they are now. */
-export const withCurrentCriteria = draft =>
-  unfreeze(draft, ['limits', 'options']);
+export const withCurrentCriteria = draft => unfreeze(draft, CRITERIA);
 
 /** Another type of device has other limits. */
 export function withHeader(draft, header) {
@@ -128,38 +129,41 @@ export function withHeader(draft, header) {
   return {...draft, frozen: {...frozen, header}};
 }
 
-/** Whether a draft is judged by the limits and options that are set now. */
-export function hasCurrentCriteria({unit, frozen}, {passRules, passOptions}) {
-  const {limits, options, header} = frozen;
-  return (
-    !limits ||
-    isEqual(
-      pickBy({limits, options}),
-      criteriaFor({
-        deviceType: header.device.type,
-        unit,
-        passRules,
-        passOptions,
-      }),
-    )
-  );
-}
+const getCurrentCriteria = ({frozen}, unit, {passRules, passOptions}) =>
+  criteriaFor({
+    deviceType: frozen.header.device.type,
+    unit,
+    passRules,
+    passOptions,
+  });
 
-/**
- * For numbers that were typed under the wrong unit: they stay as they are. A
- * correction's own limits are converted, unless they are the `current` ones.
- */
+/** Whether a draft is judged by the limits and options that are set now. */
+export const hasCurrentCriteria = (draft, current) =>
+  !draft.frozen.limits ||
+  isEqual(
+    pick(draft.frozen, CRITERIA),
+    getCurrentCriteria(draft, draft.unit, current),
+  );
+
+/** A correction's own limits in another unit. Those still set are read afresh, and so not rounded twice. */
+const moveCriteria = (draft, unit, current) =>
+  hasCurrentCriteria(draft, current)
+    ? getCurrentCriteria(draft, unit, current)
+    : convertCriteria(draft.frozen, draft.unit, unit);
+
+/** For numbers that were typed under the wrong unit: they stay as they are. */
 export function withUnit(draft, unit, current) {
   if (unit === draft.unit) {
     return draft;
   }
+  const {frozen, readings, linePressure} = draft;
   const reread = entry => retype(entry, entry.text, unit);
   return changeReadings(draft, {
     unit,
-    readings: mapValues(draft.readings, reread),
-    linePressure: reread(draft.linePressure),
-    frozen: hasCurrentCriteria(draft, current)
-      ? withCurrentCriteria(draft).frozen
-      : {...draft.frozen, ...convertCriteria(draft.frozen, draft.unit, unit)},
+    readings: mapValues(readings, reread),
+    linePressure: reread(linePressure),
+    frozen: frozen.limits
+      ? {...frozen, ...moveCriteria(draft, unit, current)}
+      : frozen,
   });
 }

@@ -54,7 +54,7 @@ const font = (weight, size, lineHeight) => ({
 export const type = {
   figure: font('Bold', 32, 40),
   reading: font('SemiBold', 28, 38),
-  alarm: font('Bold', 22, 28),
+  alarm: font('Bold', 22, 25),
   title: font('SemiBold', 20, 28),
   strong: font('SemiBold', 16, 24),
   body: font('Regular', 16, 24),

@@ -26,7 +26,9 @@ import {
 async function openForm(fields) {
   const phone = await signedInPhone(fields);
   await startTest();
-  await sees(fields?.tester?.unit === null ? 'Pressure unit' : 'Complete');
+  await sees(
+    fields?.tester?.unit === null ? 'Pressure unit' : 'Computed result',
+  );
   return phone;
 }
 
@@ -37,6 +39,7 @@ async function complete() {
 
 async function expectBlankForm() {
   await screen.findByLabelText('Test date: Choose a date');
+  await sees('Computed result');
   expect(
     screen.getByText('Gauge certification not confirmed'),
   ).toBeOnTheScreen();
@@ -117,7 +120,7 @@ test('check 10: a short reason is rejected, and nothing carries to the next devi
   expect(screen.getByText('Result: Fail')).toBeOnTheScreen();
   await type('Reason for override', 'Allowed by the authority');
   await complete();
-  await tap(/Next device at this site/);
+  await tap(/^Next device/);
   await expectBlankForm();
   expect(screen.getByText('RPZ · B2')).toBeOnTheScreen();
 });

@@ -4,7 +4,21 @@ import {saveRecord} from 'services/records/edits';
 import {readRecords} from 'services/records/reads';
 import {aDraft, aReport} from '../support/samples';
 import {
-  card, enterReadings, fillIn, launch, mark, monthsAway, PASSING, reading, sees, signedInPhone, startTest, tap, today, type, typeReading,
+  card,
+  enterReadings,
+  fillIn,
+  launch,
+  mark,
+  monthsAway,
+  PASSING,
+  reading,
+  sees,
+  signedInPhone,
+  startTest,
+  tap,
+  today,
+  type,
+  typeReading,
 } from './tester';
 
 async function openForm(fields, makeReports = () => []) {
@@ -39,9 +53,13 @@ const tick = name => tap(name, {role: 'checkbox'});
 
 describe('a slip', () => {
   test('of 14 for 1.4 is asked about, and one tap puts it right', async () => {
-    const {db} = await openForm({}, world => [aReport(world, {testDate: monthsAway(-12), typed: {cv2: '1.25'}})]);
+    const {db} = await openForm({}, world => [
+      aReport(world, {testDate: monthsAway(-12), typed: {cv2: '1.25'}}),
+    ]);
     await fillIn({...PASSING, 'Check valve 2': '14'});
-    expect(card('Check valve 2').getByText('Did you mean 1.4?')).toBeOnTheScreen();
+    expect(
+      card('Check valve 2').getByText('Did you mean 1.4?'),
+    ).toBeOnTheScreen();
     await tap('Use 1.4');
     await tap('Complete');
     expect((await readLatest(db)).readings.cv2).toMatchObject({value: 1.4});
@@ -55,19 +73,29 @@ describe('a slip', () => {
     await sees('Check valve 1 is entered as 68 kPa.');
     await tap('Use 6.8');
     await tap('Complete report');
-    expect(await readLatest(db)).toMatchObject({result: 'fail', readings: {cv1: {value: 6.8}, cv2: {value: 40}}});
+    expect(await readLatest(db)).toMatchObject({
+      result: 'fail',
+      readings: {cv1: {value: 6.8}, cv2: {value: 40}},
+    });
   });
 
   test.each([
     ['psi', false],
     ['kPa', true],
-  ])('is ruled out by a like last reading only in the same unit (%s)', async (unit, doubted) => {
-    await openForm({}, world => [
-      aReport(world, {unit, testDate: monthsAway(-12), typed: {cv1: '40', relief: '15', cv2: '7'}}),
-    ]);
-    typeReading('Check valve 2', '6.4');
-    expect(Boolean(screen.queryByText('Did you mean 0.64?'))).toBe(doubted);
-  });
+  ])(
+    'is ruled out by a like last reading only in the same unit (%s)',
+    async (unit, doubted) => {
+      await openForm({}, world => [
+        aReport(world, {
+          unit,
+          testDate: monthsAway(-12),
+          typed: {cv1: '40', relief: '15', cv2: '7'},
+        }),
+      ]);
+      typeReading('Check valve 2', '6.4');
+      expect(Boolean(screen.queryByText('Did you mean 0.64?'))).toBe(doubted);
+    },
+  );
 
   test('in the test date is pointed out, and asked about at Complete', async () => {
     const testDate = plusDays(today(), -365);
@@ -79,7 +107,9 @@ describe('a slip', () => {
   });
 
   test('of blank repairs on a retest is asked about', async () => {
-    const {db} = await openForm({}, world => [aReport(world, {testDate: today(), typed: {cv1: '4.2'}})]);
+    const {db} = await openForm({}, world => [
+      aReport(world, {testDate: today(), typed: {cv1: '4.2'}}),
+    ]);
     await sees('Before repair: 4.2 psi');
     await fillIn();
     await tap('Complete');
@@ -111,8 +141,14 @@ test('a second tap on a mark, and "Did not open" ticked and unticked, erase noth
 });
 
 test('a recalibrated gauge offers an older draft the date that held on its day', async () => {
-  const {db, world} = await openDraft({testDate: plusDays(today(), -9), gaugeCertDate: null});
-  await saveRecord(db, 'gauge', {...world.gauge, ...recordCalibration(world.gauge, today())});
+  const {db, world} = await openDraft({
+    testDate: plusDays(today(), -9),
+    gaugeCertDate: null,
+  });
+  await saveRecord(db, 'gauge', {
+    ...world.gauge,
+    ...recordCalibration(world.gauge, today()),
+  });
   await continueDraft();
   await tap(`Confirm ${formatDay(world.gauge.lastCalibrated)}`);
   await tap('Complete');
@@ -123,11 +159,23 @@ test.each([
   ['DC', {'Check valve 1': '2.2', 'Check valve 2': '2.4'}],
   ['PVB', {'Air inlet': '1.8', 'Check valve': '1.6'}],
   ['SVB', {'Air inlet': '1.0', 'Check valve': '1.0'}],
-  ['RPDA', {...PASSING, 'Bypass check valve 1': '7', 'Bypass relief valve': '3', 'Bypass check valve 2': '2'}],
+  [
+    'RPDA',
+    {
+      ...PASSING,
+      'Bypass check valve 1': '7',
+      'Bypass relief valve': '3',
+      'Bypass check valve 2': '2',
+    },
+  ],
 ])('a %s has its own readings', async (deviceType, readings) => {
   const {db} = await openForm({device: {type: deviceType}});
-  expect(screen.getAllByText(/^(Held|Opened) at$/)).toHaveLength(Object.keys(readings).length);
-  expect(Boolean(screen.queryByText('Bypass meter reading'))).toBe(deviceType === 'RPDA');
+  expect(screen.getAllByText(/^(Held|Opened) at$/)).toHaveLength(
+    Object.keys(readings).length,
+  );
+  expect(Boolean(screen.queryByText('Bypass meter reading'))).toBe(
+    deviceType === 'RPDA',
+  );
   await fillIn(readings);
   await tap('Complete');
   expect((await readLatest(db)).result).toBe('pass');
@@ -180,33 +228,49 @@ test('pass limits ask about an odd value, take the RPZ options, and ask before t
   await tap('Next', {within: card('Relief valve')});
   await mark('Check valve 2');
   await tap('Complete');
-  expect(await readLatest(db)).toMatchObject({result: 'pass', frozen: {options: {cv2MarkOnly: true, buffer: 3}}});
+  expect(await readLatest(db)).toMatchObject({
+    result: 'pass',
+    frozen: {options: {cv2MarkOnly: true, buffer: 3}},
+  });
 
   await tap('Home');
   await tap('Settings');
   await tap('Pass limits');
   await tap('Restore the defaults');
   await tap('Restore');
-  await waitFor(() => expect(screen.queryByText('Marked only')).not.toBeOnTheScreen());
+  await waitFor(() =>
+    expect(screen.queryByText('Marked only')).not.toBeOnTheScreen(),
+  );
   expect(await readRecords(db, 'passRule')).toEqual([]);
 });
 
 test('a correction changes the unit, the gauge’s serial, the limits and the header', async () => {
-  const {db, world} = await openForm();
+  const {db} = await openForm();
   await fillIn();
   await tap('Complete');
   await tap('Correct this report');
   await tap('Correct other details');
   await tap('kPa', {role: 'radio'});
-  await enterReadings({'Check valve 1': '34', 'Relief valve': '15', 'Check valve 2': '9'});
+  await enterReadings({
+    'Check valve 1': '34',
+    'Relief valve': '15',
+    'Check valve 2': '9',
+  });
   await sees('Would fail: below 34.5 kPa');
   await tap('Gauge');
   await type(/^Serial number/, 'G-1010');
   await tap('Save');
   await tap('Use today’s gauge details');
-  await saveRecord(db, 'customer', {...world.customer, name: 'Harbour Laundry'});
+  await tap('Customer');
+  await type(/^Customer name/, 'Harbour Laundry');
+  await tap('Save');
   await tap('Use today’s details');
-  await saveRecord(db, 'passRule', {id: 'RPZ.cv1', deviceType: 'RPZ', field: 'cv1', minValue: 30, unit: 'kPa'});
+  await tap('Pass limits');
+  await tap('Edit RPZ limits');
+  await type('Check valve 1 (psi)', '4.5');
+  await tap('Save');
+  await sees('Restore the defaults');
+  await tap('Back');
   await tap('Use today’s limits');
   await tap('Complete');
   await waitFor(async () =>
@@ -214,7 +278,11 @@ test('a correction changes the unit, the gauge’s serial, the limits and the he
       status: 'complete',
       unit: 'kPa',
       result: 'pass',
-      frozen: {gauge: {serial: 'G-1010'}, limits: {cv1: 30}, header: {customer: {name: 'Harbour Laundry'}}},
+      frozen: {
+        gauge: {serial: 'G-1010'},
+        limits: {cv1: 31},
+        header: {customer: {name: 'Harbour Laundry'}},
+      },
     }),
   );
 });

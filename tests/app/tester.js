@@ -90,6 +90,7 @@ export const mark = (valve, name = 'Closed tight') =>
 /** Types readings by valve, and marks each closed tight. */
 export async function enterReadings(readings = PASSING) {
   for (const [valve, text] of Object.entries(readings)) {
+    await screen.findByLabelText(`${valve} reading`);
     typeReading(valve, text);
     await mark(valve);
   }

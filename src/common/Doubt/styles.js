@@ -13,6 +13,7 @@ export default StyleSheet.create({
   question: {flex: 1},
   answer: {
     width: '23%',
+    paddingHorizontal: 3,
     alignSelf: 'stretch',
     justifyContent: 'center',
     borderWidth: 1,
