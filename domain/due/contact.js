@@ -12,9 +12,20 @@ export function getSiteContact(site, customer) {
   };
 }
 
-// Digits with their usual separators. A second number or an extension ends it.
-const NUMBER = /\+?\(?\d(?:[\s().-]{0,3}\d){2,}/;
+// Digits with their usual separators. Any other character ends a number.
+const NUMBERS = /\+?\(?\d(?:[\s().-]{0,3}\d){2,}/g;
+
+const MOST_DIGITS = 15;
+
+// Where only a space parts two numbers, the first ends with the group that has its tenth digit.
+const FIRST_OF_TWO = /^(?:\D*\d){10}\d*/;
+
+const keepDigits = text => text.replace(/[^\d+]/g, '');
 
 /** The first number in a phone field, as it is dialled, or ''. */
-export const toDialable = phone =>
-  NUMBER.exec(phone)?.[0].replace(/[^\d+]/g, '') ?? '';
+export function toDialable(phone) {
+  const found = phone.match(NUMBERS) ?? [''];
+  const number = found.find(it => keepDigits(it).length >= 6) ?? found[0];
+  const isTwo = number.replace(/\D/g, '').length > MOST_DIGITS;
+  return keepDigits(isTwo ? FIRST_OF_TWO.exec(number)[0] : number);
+}

@@ -1,0 +1,47 @@
+import {screen} from '@testing-library/react-native';
+import {Linking, Platform} from 'react-native';
+import {fakeTheDateOnly} from './phone/clock';
+import {launch, sees, signedInPhone, tap} from './tester';
+
+const lastOpened = () => decodeURIComponent(Linking.openURL.mock.lastCall[0]);
+
+beforeEach(() => fakeTheDateOnly(new Date(2027, 0, 6, 10)));
+
+test('Call, Text and Email open the phone’s own apps, with the notice written', async () => {
+  await signedInPhone({
+    tester: {company: 'Smith & Co'},
+    site: {contactName: 'Lee', contactPhone: '(555) 010-2200 ext. 4'},
+    device: {enteredDue: {dueOn: '2027-01-02', enteredOn: '2026-06-01'}},
+  });
+  const due =
+    'Hello, the backflow prevention device at 14 Dock St was due for testing on 2 Jan 2027.';
+  launch();
+  await tap('Year ahead');
+  await tap(/^Overdue ?1 device/);
+  await tap(/^Harbor Laundry/);
+  await tap('Call');
+  await sees('Called 6 Jan');
+  expect(lastOpened()).toBe('tel:5550102200');
+  await tap('Text');
+  await sees('Texted 6 Jan');
+  expect(lastOpened()).toBe(
+    `sms:5550102200${Platform.OS === 'ios' ? '&' : '?'}body=${due} Which day would suit you? Sample Tester, Smith & Co`,
+  );
+  await tap('Email');
+  await sees('Emailed 6 Jan');
+  expect(lastOpened()).toContain(
+    `mailto:office@harbor.example?subject=Backflow test due at 14 Dock St&body=${due}\r\n\r\nRPZ · A4471`,
+  );
+});
+
+test('Home shows an expiring licence, and no gauge in use is not said to be in calibration', async () => {
+  await signedInPhone({
+    tester: {licenceExpiry: '2027-01-20'},
+    gauge: {active: false},
+  });
+  launch();
+  await sees('Your licence expires on 20 Jan 2027');
+  await tap('Gauges due: 0');
+  await sees(/No gauges/);
+  expect(screen.queryByText(/in calibration/)).not.toBeOnTheScreen();
+});

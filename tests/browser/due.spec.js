@@ -1,0 +1,110 @@
+import {formatShortDay} from '../../domain/index.js';
+import {aCustomer, aDevice, aReport, aSite} from '../support/samples.js';
+import {expect, test} from './fixtures.js';
+import {daysAway, today} from './tester.js';
+
+const dueIn = days => ({
+  enteredDue: {dueOn: daysAway(days), enteredOn: daysAway(-60)},
+});
+const short = days => formatShortDay(daysAway(days), today());
+
+test('from Home, texting a due customer and booking the visit takes four taps', async ({
+  page,
+  tester,
+}) => {
+  await page.addInitScript(() => {
+    window.open = url => (window.opened = url);
+  });
+  await tester.signInSeeded({
+    customer: {contactName: 'Dana', phone: '555-010-2200 / 555-010-2201'},
+    device: dueIn(5),
+  });
+  tester.taps = 0;
+  await tester.tap('Due in 30 days: 1');
+  await tester.open(/^Harbor Laundry/);
+  await tester.tap('Text');
+  await tester.sees(`Texted ${short(0)}`);
+  await tester.pick('Today');
+  expect(tester.taps).toBe(4);
+  expect(decodeURIComponent(await page.evaluate(() => window.opened))).toMatch(
+    /^sms:5550102200\?&body=Hello, the backflow prevention device at 14 Dock St is due for testing on .* Sample Tester$/,
+  );
+
+  await tester.tap('Back');
+  await tester.sees(`Booked ${short(0)}`);
+  await page.getByRole('checkbox', {name: 'Not booked'}).click();
+  await tester.sees('No devices match');
+  await tester.tap('Back');
+  await tester.open(/0 of 1 tested/);
+  await tester.tap('Test RPZ · A4471');
+  await tester.recordPass();
+  await tester.home();
+  await tester.sees('1 of 1 done');
+});
+
+test('a due list shows five sites a screen, keeps a tested site in place, and starts a new order at the top', async ({
+  page,
+  tester,
+}) => {
+  await page.setViewportSize({width: 360, height: 640});
+  const addSites = ({site: first}) => [
+    {
+      type: 'device',
+      record: aDevice({siteId: first.id, serial: 'LATE', ...dueIn(30)}),
+    },
+    ...Array.from({length: 40}, (_, n) => {
+      const customer = aCustomer({name: `Customer ${n}`});
+      const city = n % 2 ? 'Ashby' : 'Westfield';
+      const site = aSite({customerId: customer.id, city});
+      const device = aDevice({siteId: site.id, ...dueIn(n ? 10 : 0)});
+      return Object.entries({customer, site, device}).map(([type, record]) => ({
+        type,
+        record,
+      }));
+    }).flat(),
+  ];
+  await tester.signInSeeded({device: dueIn(1)}, addSites);
+  await tester.tap('Due in 30 days: 42');
+  await tester.sees('42 devices at 41 sites');
+  const rows = page.getByRole('button', {name: /\d devices?/});
+  await expect(rows.nth(4)).toBeInViewport({ratio: 1});
+
+  await tester.open(/^Harbor Laundry/);
+  await tester.tap('Test RPZ · A4471');
+  await tester.recordPass();
+  await tester.tap('Back');
+  await tester.tap('Back');
+  await tester.sees('41 devices at 41 sites');
+  await expect(rows.nth(1)).toHaveText(/^Harbor Laundry1 device/);
+
+  await rows.nth(9).scrollIntoViewIfNeeded();
+  await tester.pick('By suburb');
+  await expect(page.getByRole('heading', {name: 'Ashby'})).toBeInViewport();
+  await tester.fill({Search: 'customer 37'});
+  await tester.sees('1 device at 1 site');
+});
+
+test('a failed device shows its retest deadline, and “Couldn’t test” goes into its history', async ({
+  tester,
+}) => {
+  await tester.signInSeeded({}, world => [
+    {
+      type: 'report',
+      record: aReport(world, {testDate: daysAway(-1), typed: {cv1: '4'}}),
+    },
+  ]);
+  const deadline = `Failed ${short(-1)} · retest by ${short(13)}`;
+  await tester.tap('Failed, needs retest: 1');
+  await tester.open(deadline);
+  await tester.tap('Couldn’t test');
+  await tester.pick('No access', tester.sheet);
+  await tester.pick('In a week', tester.sheet);
+  await tester.saveSheet({});
+  await tester.open(/^RPZ · A4471/);
+  await tester.sees('No access');
+  await tester.sees(deadline);
+  await tester.home();
+  await tester.sees('1 couldn’t be tested');
+  await tester.tap('Booked visits: 1');
+  await tester.sees(`Booked ${short(7)}`);
+});
