@@ -111,8 +111,9 @@ export const toFields = (values, unitHeading) => ({
   // Where the device stood as of this row.
   standing: {
     testDate: values.lastTest,
-    result: values.lastResult,
+    result: values.lastResult?.result ?? values.status?.result,
     dueOn: values.nextDue,
-    archived: values.archived ?? values.status,
+    archived:
+      values.archived ?? values.status?.archived ?? values.lastResult?.archived,
   },
 });

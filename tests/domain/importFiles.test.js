@@ -63,6 +63,10 @@ for (const [form, file] of Object.entries({
   'no-break spaces and guarded text': CLEAN.replace('3 W', '3\u00a0W')
     .replace('00123', "'00123")
     .replace('77810', '="77810"'),
+  'whole numbers with a point, and padding': CLEAN.replace(
+    '77810',
+    '77810.0',
+  ).replace('Ln', 'Ln\0\0'),
   'a name wrapped in its cell': CLEAN.replace('Hill Dairy', '"Hill\nDairy"'),
   'a workbook’s notes and title before the table': workbookOf({
     Notes: [

@@ -172,3 +172,18 @@ test('one serial is two devices where the make, model, location or site differs'
     /^7 It is the same device as row 2/,
   );
 });
+
+test('a log’s row with no address joins its device, and makes no site', async () => {
+  const {devices, records} = await previewFile([
+    'Customer,Address,Serial,Type,Last test',
+    'Acme,,D1,RP,2026-03-15',
+    'Acme,1 Elm St,D1,RP,2025-03-15',
+  ]);
+  assert.deepEqual(
+    [
+      devices.map(it => it.standing.nextDue),
+      records.site.map(it => it.address),
+    ],
+    [['2027-03-15'], ['1 Elm St']],
+  );
+});

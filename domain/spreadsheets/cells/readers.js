@@ -23,6 +23,9 @@ const {causes} = words;
 const SPREADSHEET_ERROR = /^#(#+|ref!|n\/a|value!|name\?|div\/0!|num!|null!)$/i;
 const ROUNDED_NUMBER = /^\d([.,]\d+)?e\+\d+$/i;
 
+// Some programs save the postcode 19973 as 19973.0.
+const WHOLE_NUMBER = /^(\d+)\.0$/;
+
 const NOTES = ['billingAddress', 'notes', 'accessNotes', 'deviceNotes'];
 
 // A list has no better way to say that a device's plate cannot be read.
@@ -34,7 +37,7 @@ const INSTALLED_WITHIN_YEARS = 100;
 
 const VARIANT_CHARACTERS =
   /[\u00a0\u202f\uff10-\uff19\uff21-\uff3a\uff41-\uff5a]/g;
-const INVISIBLE_CHARACTERS = /[\u200b\u2060\ufeff]/g;
+const INVISIBLE_CHARACTERS = /[^\t\n -~\u00a0-\uffff]|[\u200b\u2060\ufeff]/g;
 
 /** A cell's text. No-break spaces, and full-width letters and digits, become ordinary ones. */
 export const tidyCell = cell =>
@@ -119,7 +122,9 @@ export function createCellReader(conventions) {
     if (SPREADSHEET_ERROR.test(cell) || ROUNDED_NUMBER.test(cell)) {
       return {cause: causes.damaged};
     }
-    const text = unguardText(cell).trim();
+    const text = unguardText(
+      column === 'model' ? cell : cell.replace(WHOLE_NUMBER, '$1'),
+    ).trim();
     const isLong = NOTES.includes(column) || readers[column];
     const max = isLong ? NOTE_LENGTH : LINE_LENGTH;
     if (text.length > max) {

@@ -29,7 +29,7 @@ export function readTypeCell(text) {
 }
 
 const byWord = meanings => text => {
-  const word = fold(text);
+  const word = fold(text).replace(/[.!]$/, '');
   return meanings.find(([pattern]) => pattern.test(word))?.[1];
 };
 
@@ -48,25 +48,37 @@ export const readYesNoCell = byWord([
   [NO, false],
 ]);
 
-export const readResultCell = byWord([
-  [/^(p|pass|passed|passing|ok|satisfactory)( after repairs?)?$/, 'pass'],
-  [/^(f|fail|failed|failing|unsatisfactory)( after repairs?)?$/, 'fail'],
-  [YES, 'pass'],
-  [NO, 'fail'],
-]);
+const PASSED = {result: 'pass'};
+const FAILED = {result: 'fail'};
+const IN_SERVICE = {archived: false};
+const REMOVED = {archived: true};
 
-/** Whether a status, or a yes or no under "Active", means that the device is out of service. */
-export const readStatusCell = byWord([
+/** Lists mix these under "Result" and under "Status". */
+const STANDINGS = [
+  [/^(p|pass|passed|passing|ok|satisfactory)( after repairs?)?$/, PASSED],
+  [/^(f|fail|failed|failing|unsatisfactory)( after repairs?)?$/, FAILED],
   [
-    /^(active|in (service|use)|installed|existing|new|current|(non[- ]?)?compliant|(over|past )?due|due soon|scheduled|pending|ok|(pass|fail)(ed)?)$/,
-    false,
+    /^(active|in (service|use)|installed|existing|new|current|(non[- ]?)?compliant|(over|past )?due|due soon|scheduled|pending)$/,
+    IN_SERVICE,
   ],
   [
     /^(inactive|removed|replaced|retired|archived|deleted|abandoned|decommissioned|disconnected|(out of|not in|removed from) (service|use))$/,
-    true,
+    REMOVED,
   ],
-  [YES, false],
-  [NO, true],
+];
+
+/** Gives `{result}` or `{archived}`. A yes or no answers "Passed". */
+export const readResultCell = byWord([
+  ...STANDINGS,
+  [YES, PASSED],
+  [NO, FAILED],
+]);
+
+/** The same, where a yes or no answers "Active". */
+export const readStatusCell = byWord([
+  ...STANDINGS,
+  [YES, IN_SERVICE],
+  [NO, REMOVED],
 ]);
 
 // "Biannual" is left out: it is used both for 6 months and for 24.
@@ -85,7 +97,7 @@ const MONTHS_BY_UNIT = {m: 1, y: 12};
 export function readIntervalCell(text, heading) {
   const [, count, unit] =
     /^(?:every )?(\d{1,3})[ -]?(?:(m|y)(?:o|os|onths?|onthly|r|rs|ears?|early)?)?$/.exec(
-      fold(text),
+      fold(text).replace(/\.$/, ''),
     ) ?? [];
   if (!count) {
     return readIntervalWord(text);

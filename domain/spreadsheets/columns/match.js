@@ -1,6 +1,5 @@
 import once from 'lodash/once.js';
 import sortBy from 'lodash/sortBy.js';
-import {readResultCell} from '../cells/words.js';
 import {headings} from '../wording.js';
 import {findAddressColumns} from './addressColumns.js';
 import {ALIASES, NUMBERED} from './aliases.js';
@@ -52,28 +51,13 @@ export function matchColumns(cells) {
   return settleNames(matched);
 }
 
-const SAMPLE_ROWS = 200;
-
-/** `matchColumns`, where a heading with two meanings is settled by the cells under it. */
-export function matchTable(table) {
-  const matched = matchColumns(table.headings);
-  function mostlyHolds(column, test) {
-    const texts = table.rows
-      .slice(0, SAMPLE_ROWS)
-      .map(({cells}) => cells[matched[column]]?.trim())
-      .filter(Boolean);
-    return texts.filter(test).length > texts.length / 2;
-  }
-  if (
-    mostlyHolds('status', text => /^[pf]/i.test(text) && readResultCell(text))
-  ) {
-    matched.lastResult ??= matched.status;
-    delete matched.status;
-  }
-  if (mostlyHolds('address2', text => /^(psid?|kpa|mm|in|inch)$/i.test(text))) {
-    delete matched.address2;
-  }
-  return matched;
+/** `matchColumns`, but for a "Unit" that holds a unit of measure, as in our export of reports. */
+export function matchTable({headings: cells, rows}) {
+  const {address2, ...others} = matchColumns(cells);
+  const isMeasure = rows.some(row =>
+    /^(psid?|kpa|mm|inch)$/i.test(row.cells[address2]),
+  );
+  return isMeasure ? others : {...others, address2};
 }
 
 /** The columns without which no row can be imported, as far as they are not matched. */

@@ -1,6 +1,8 @@
 import sortedIndexBy from 'lodash/sortedIndexBy.js';
 import {words} from '../wording.js';
 
+const MAX_COLUMNS = 2 ** 14;
+
 // A merged range takes about as much memory as this many cells.
 const MERGE_COST = 10;
 
@@ -92,6 +94,9 @@ export async function readWorksheet(readPart, path, workbook) {
         type: getAttribute('t') ?? 'n',
         style: getAttribute('s'),
       };
+      if (cell.place >= MAX_COLUMNS) {
+        throw new Error(words.file.tooComplex);
+      }
     } else if (name === 'f' && parent === 'c') {
       cell.hasFormula = true;
     } else if (name === 'row' && parent === 'sheetData') {

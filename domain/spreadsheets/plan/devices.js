@@ -43,26 +43,36 @@ const hasRealSerial = ({serial}) => /\d/.test(serial);
 /** A list that numbers its devices 1, 2, 3 may start again at each site. */
 const hasLongSerial = keys => hasRealSerial(keys) && keys.serial.length > 3;
 
-/** The rows of one device, as in a log of tests. `getSite(entry)` gives its site's group. */
-export const groupDevices = (entries, getSite) =>
+const namesSite = ({site}) => site.address || site.label;
+
+/**
+ * The rows of one device, as in a log of tests. Another site is another
+ * location, and a row that names no site agrees with any.
+ */
+export const groupDevices = (entries, {getCustomer, getSite}) =>
   groupEntries(entries, {
     describe: entry => ({
       ...describe(entry),
-      site: getSite(entry).entries[0].row,
+      owner: getCustomer(entry).id,
+      site: namesSite(entry) ? getSite(entry).id : '',
       type: entry.device.type,
       testDate: entry.standing.testDate,
     }),
-    listClues: ({site, serial, make, model, location}) => [
-      joinKeys(site, serial, make, model, location),
-      joinKeys(site, serial),
+    listClues: ({owner, site, serial, make, model, location}) => [
+      joinKeys(owner, serial, site, make, model, location),
+      joinKeys(owner, serial),
     ],
     isSame: (one, other) =>
-      agree(one.make, other.make) &&
-      agree(one.model, other.model) &&
-      agree(one.location, other.location) &&
+      ['site', 'make', 'model', 'location'].every(key =>
+        agree(one[key], other[key]),
+      ) &&
       (hasRealSerial(one) ||
         (one.type === other.type && !agree(one.testDate, other.testDate))),
   });
+
+/** The row of a device that says where it is. */
+export const findPlacedEntry = ({entries}) =>
+  entries.find(namesSite) ?? entries[0];
 
 /** A device that was typed in may have its model or its location spelled another way. */
 const isAlike = (one, other) =>

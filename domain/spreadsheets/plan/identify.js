@@ -1,6 +1,11 @@
 import keyBy from 'lodash/keyBy.js';
 import {groupCustomers, matchCustomers} from './customers.js';
-import {groupDevices, matchDevices, toImportKey} from './devices.js';
+import {
+  findPlacedEntry,
+  groupDevices,
+  matchDevices,
+  toImportKey,
+} from './devices.js';
 import {agree, toAddressKey, toKey} from './keys.js';
 import {groupEntries, matchStored} from './matching.js';
 import {groupSites, matchSites} from './sites.js';
@@ -39,7 +44,7 @@ export async function identify(entries, stored) {
   const getCustomer = indexGroups(customer);
   const site = await groupSites(entries, getCustomer);
   const getSite = indexGroups(site);
-  const device = await groupDevices(entries, getSite);
+  const device = await groupDevices(entries, {getCustomer, getSite});
   const getDevice = indexGroups(device);
   const authority = await identifyAuthorities(entries, stored);
 
@@ -59,8 +64,10 @@ export async function identify(entries, stored) {
   await matchSites(site, stored, {
     getCustomer,
     getStoredSite(entry) {
-      const {stored: record, keys} = getDevice(entry);
-      const itsSite = record && byId[record.siteId];
+      const group = getDevice(entry);
+      const {stored: record, keys} = group;
+      const itsSite =
+        record && entry === findPlacedEntry(group) && byId[record.siteId];
       // A row with another address than it had says nothing of the old site.
       const isSamePlace =
         itsSite &&

@@ -17,7 +17,7 @@ export function fillBlanks(record, fields) {
 }
 
 /**
- * Sorts entries into groups, each `{keys, entries}`. `describe(entry)` gives its
+ * Sorts entries into groups, each `{id, keys, entries}`. `describe(entry)` gives its
  * keys, `listClues(keys)` the texts under which a group is looked for, the surest
  * first, and `isSame(keys, groupKeys)` whether it belongs there.
  */
@@ -36,7 +36,7 @@ export async function groupEntries(entries, rules) {
       absorb(group.keys, keys);
       group.entries.push(entry);
     } else {
-      group = {keys, entries: [entry]};
+      group = {id: groups.length + 1, keys, entries: [entry]};
       groups.push(group);
     }
     for (const clue of clues) {

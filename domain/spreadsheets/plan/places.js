@@ -22,11 +22,11 @@ async function mergePlaces({groups, getGroup}) {
   });
   const sites = groupBy(
     groups.site,
-    site => getGroup.customer(site.entries[0]).entries[0].row,
+    site => getGroup.customer(site.entries[0]).id,
   );
   await forEach(groups.customer, group => {
     group.fields = mergeCustomer(group);
-    placeContacts(group, sites[group.entries[0].row]);
+    placeContacts(group, sites[group.id]);
   });
 }
 

@@ -5,7 +5,7 @@ import {makeEnteredDue, standingOf} from '../../due/index.js';
 import {NOTE_LENGTH} from '../../schemas/fields.js';
 import {headings, words} from '../wording.js';
 import {createChanges} from './changes.js';
-import {mergeDevice, toImportKey} from './devices.js';
+import {findPlacedEntry, mergeDevice, toImportKey} from './devices.js';
 import {identify} from './identify.js';
 import {joinKeys, toSerialKey} from './keys.js';
 import {mapInSlices} from './matching.js';
@@ -90,7 +90,6 @@ export async function planImport(entries, stored, {now, newId, onProgress}) {
   const tested = new Set(stored.testedIds);
 
   function planDevice(group) {
-    const [first] = group.entries;
     const fields = toDeviceFields(group, identified, now);
     const isTested = tested.has(group.stored?.id);
     const device = group.stored
@@ -101,11 +100,12 @@ export async function planImport(entries, stored, {now, newId, onProgress}) {
         )
       : changes.add('device', {
           ...fields,
-          siteId: obtainSite(identified.getGroup.site(first)).id,
+          siteId: obtainSite(identified.getGroup.site(findPlacedEntry(group)))
+            .id,
           importKey: toImportKey(group.keys),
         });
     return {
-      row: first.row,
+      row: group.entries[0].row,
       isNew: !group.stored,
       device,
       replacedSerial: group.entries.find(it => it.replacedSerial)

@@ -34,7 +34,7 @@ const isSame = (one, other) =>
 /** `getCustomer(entry)` gives the group of an entry's customer. */
 export const groupSites = (entries, getCustomer) =>
   groupEntries(entries, {
-    describe: entry => describe(entry.site, getCustomer(entry).entries[0].row),
+    describe: entry => describe(entry.site, getCustomer(entry).id),
     listClues: keys => [...listExactClues(keys), ...listLooseClues(keys)],
     isSame,
   });
