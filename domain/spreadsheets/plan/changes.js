@@ -1,6 +1,8 @@
-import pickBy from 'lodash/pickBy.js';
+import pick from 'lodash/pick.js';
 import {getDefaults} from '../../sync/fields.js';
-import {isBlank, withoutBlanks} from './merging.js';
+import {isBlank} from './merging.js';
+
+const listGiven = fields => Object.keys(fields).filter(name => !isBlank(fields[name]));
 
 /** Collects what an import does: new `records` by type, and stored ones that are `filled` in. */
 export function createChanges(newId) {
@@ -8,23 +10,20 @@ export function createChanges(newId) {
   const filled = [];
 
   function add(type, fields) {
-    const record = {
-      id: newId(),
-      ...getDefaults(type),
-      ...withoutBlanks(fields),
-    };
+    const record = {id: newId(), ...getDefaults(type)};
+    listGiven(fields).forEach(name => (record[name] = fields[name]));
     records[type].push(record);
     return record;
   }
 
   /** Gives a stored record those of `fields` that it has blank, and returns it with them. */
   function fill(type, base, fields) {
-    const added = pickBy(withoutBlanks(fields), (value, name) =>
-      isBlank(base[name]),
-    );
-    if (Object.keys(added).length > 0) {
-      filled.push({type, base, fields: added});
+    const names = listGiven(fields).filter(name => isBlank(base[name]));
+    if (names.length === 0) {
+      return base;
     }
+    const added = pick(fields, names);
+    filled.push({type, base, fields: added});
     return {...base, ...added};
   }
 

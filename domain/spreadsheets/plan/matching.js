@@ -11,7 +11,9 @@ function addTo(buckets, key, item) {
 /** Gives a record what it lacks of `fields`. */
 export function fillBlanks(record, fields) {
   for (const name of Object.keys(fields)) {
-    record[name] ||= fields[name];
+    if (!record[name] && fields[name]) {
+      record[name] = fields[name];
+    }
   }
   return record;
 }

@@ -1,4 +1,3 @@
-import pickBy from 'lodash/pickBy.js';
 import uniq from 'lodash/uniq.js';
 import {NOTE_LENGTH} from '../../schemas/fields.js';
 import {fillBlanks} from './matching.js';
@@ -6,13 +5,11 @@ import {fillBlanks} from './matching.js';
 export const isBlank = value =>
   value === undefined || value === null || value.length === 0;
 
-export const withoutBlanks = fields => pickBy(fields, it => !isBlank(it));
-
 export const joinNotes = notes => uniq(notes.filter(Boolean)).join('\n');
 
 /** One record's fields from several rows': the first value of each, and all the notes. */
 export function mergeFields(rows, notesField) {
-  const merged = rows.reduce(fillBlanks, {});
+  const merged = rows.reduce(fillBlanks, {...rows[0]});
   if (notesField) {
     const notes = joinNotes(rows.map(row => row[notesField]));
     merged[notesField] = notes.slice(0, NOTE_LENGTH);

@@ -1,5 +1,4 @@
 import keyBy from 'lodash/keyBy.js';
-import omit from 'lodash/omit.js';
 import {hasBypass} from '../../devices.js';
 import {makeEnteredDue, standingOf} from '../../due/index.js';
 import {NOTE_LENGTH} from '../../schemas/fields.js';
@@ -49,12 +48,11 @@ function toDeviceFields(group, identified, now) {
 }
 
 /** What a file may fill in on a stored device. Once that has a report, its dates follow from it. */
-function listFillable(fields, stored, isTested) {
-  return omit(fields, [
-    ...(isTested ? ['importedTest', 'enteredDue'] : []),
-    ...(hasBypass(stored.type) ? [] : ['bypass']),
-  ]);
-}
+const getFillable = (fields, stored, isTested) => ({
+  ...fields,
+  ...(isTested && {importedTest: null, enteredDue: null}),
+  ...(!hasBypass(stored.type) && {bypass: null}),
+});
 
 /** Links each new device to the one at its site whose serial it replaces, or else notes that serial. */
 function linkReplacements(planned) {
@@ -96,7 +94,7 @@ export async function planImport(entries, stored, {now, newId, onProgress}) {
       ? changes.fill(
           'device',
           group.stored,
-          listFillable(fields, group.stored, isTested),
+          getFillable(fields, group.stored, isTested),
         )
       : changes.add('device', {
           ...fields,

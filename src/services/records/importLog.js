@@ -1,7 +1,6 @@
 import {dayOf, getDefaults} from 'domain/index';
 import chunk from 'lodash/chunk';
 import pick from 'lodash/pick';
-import pickBy from 'lodash/pickBy';
 import range from 'lodash/range';
 import {metaStatements, readMeta} from 'services/database/meta';
 import {newId} from 'services/ids';
@@ -40,8 +39,8 @@ export const trimStatements = (kept, dropped) => [
 
 function toEntry(type, record, blanks) {
   const defaults = getDefaults(type);
-  const written = pickBy(record, (value, field) => value !== defaults[field]);
-  return {type, record: written, blanks};
+  const written = Object.entries(record).filter(([field, value]) => value !== defaults[field]);
+  return {type, record: Object.fromEntries(written), blanks};
 }
 
 export function logStatements(earlier, fileName, {records, filled}) {
