@@ -2,7 +2,8 @@ import pick from 'lodash/pick.js';
 import {getDefaults} from '../../sync/fields.js';
 import {isBlank} from './merging.js';
 
-const listGiven = fields => Object.keys(fields).filter(name => !isBlank(fields[name]));
+const listGiven = fields =>
+  Object.keys(fields).filter(name => !isBlank(fields[name]));
 
 /** Collects what an import does: new `records` by type, and stored ones that are `filled` in. */
 export function createChanges(newId) {

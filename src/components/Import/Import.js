@@ -45,7 +45,7 @@ function Footer({preview, progress, open, save}) {
     <Button
       kind={preview ? 'outlined' : 'filled'}
       icon="file-table-outline"
-      label={words.chooseFile}
+      label={preview ? words.chooseAnother : words.chooseFile}
       onPress={open}
     />
   );

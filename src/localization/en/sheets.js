@@ -55,7 +55,8 @@ export default {
     withoutDueHint: 'A device gets no reminder until it has one.',
     dueColumn: 'Due dates are in',
     unused: count => `${counted(count, 'column')} not used`,
-    unusedHint: 'Tick a column to keep it in each device’s notes.',
+    unusedHint:
+      'Tick one to keep it in each device’s notes, or match it under Columns.',
     example: text => `Such as “${text}”`,
     summary: 'This will add',
     nothingNew: 'Nothing new in this file',
@@ -65,7 +66,7 @@ export default {
       customer: 'Customers',
       authority: 'Water authorities',
     },
-    failed: 'Of these, failed and to retest',
+    failed: 'Of these, needing a retest',
     archived: 'Of these, removed and archived',
     alreadyThere: 'Devices already here',
     filled: 'Records with blanks to fill in',
@@ -74,12 +75,13 @@ export default {
       'Nothing that you have is overwritten. You can undo the import from Settings → Import devices.',
     problems: {
       title: count => `${counted(count, 'row')} left out`,
-      hint: 'Correct them and import the file again: nothing is added twice.',
+      hint: 'Correct the file and import it again: nothing is added twice.',
     },
     warnings: {
       title: count => `${counted(count, 'row')} to check`,
       hint: 'These come in. A cell that cannot be read goes into the device’s notes.',
     },
+    needsRetest: 'Needs a retest',
     samples: 'The first devices',
     lastTest: day => `Last test ${day}`,
     row: row => `Row ${grouped(row)}`,

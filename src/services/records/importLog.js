@@ -39,7 +39,9 @@ export const trimStatements = (kept, dropped) => [
 
 function toEntry(type, record, blanks) {
   const defaults = getDefaults(type);
-  const written = Object.entries(record).filter(([field, value]) => value !== defaults[field]);
+  const written = Object.entries(record).filter(
+    ([field, value]) => value !== defaults[field],
+  );
   return {type, record: Object.fromEntries(written), blanks};
 }
 

@@ -16,9 +16,9 @@ export default memo(function Preview(props) {
       <MissingColumns {...props} />
       <NoDueDates {...props} />
       {isSettled ? <UnusedColumns {...props} /> : null}
+      <RowsCard kind="problems" preview={preview} />
       {isSettled ? <SummaryCard {...preview} /> : null}
       <Conventions {...props} />
-      <RowsCard kind="problems" preview={preview} />
       <RowsCard kind="warnings" preview={preview} />
       <SamplesCard devices={preview.devices} />
       <ColumnsCard {...props} />

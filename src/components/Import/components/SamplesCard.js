@@ -17,6 +17,18 @@ import ShowMore from './ShowMore';
 
 const words = strings.sheets;
 
+/** The date keeps its year, which is what a misread cell most often gets wrong. */
+function describeNextTest({archived}, {lastResult, nextDue}) {
+  if (archived) {
+    return {label: headings.archived, icon: 'archive-outline'};
+  }
+  if (lastResult === 'fail') {
+    return {label: words.needsRetest, icon: 'wrench-outline'};
+  }
+  const label = nextDue ? strings.due.on(formatDay(nextDue)) : strings.due.none;
+  return {label, icon: 'calendar-outline'};
+}
+
 function Sample({device, site, customer, standing}) {
   const details = joinParts(
     [
@@ -32,18 +44,7 @@ function Sample({device, site, customer, standing}) {
       <Small>{formatSiteInFull(site)}</Small>
       {details ? <Small>{details}</Small> : null}
       <Wrap>
-        {device.archived ? (
-          <Pill label={headings.archived} icon="archive-outline" />
-        ) : (
-          <Pill
-            label={
-              standing.nextDue
-                ? strings.due.on(formatDay(standing.nextDue))
-                : strings.due.none
-            }
-            icon="calendar-outline"
-          />
-        )}
+        <Pill {...describeNextTest(device, standing)} />
         <ResultPill result={standing.lastResult} />
       </Wrap>
     </View>
