@@ -1,18 +1,19 @@
 import {existsSync, mkdtempSync, readFileSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {availableParallelism, tmpdir} from 'node:os';
 import path from 'node:path';
 import {ensurePrograms} from './programs.js';
 import {setUp} from './setUp.js';
-import {succeeds} from './shell.js';
+import {runAndCapture} from './shell.js';
 
-const folder = mkdtempSync(path.join(tmpdir(), 'backflow-results-'));
-const results = path.join(folder, 'results');
+// Each stage keeps about two cores busy.
+const STAGES_AT_ONCE = Math.max(1, Math.floor(availableParallelism() / 2));
 
 const nodeTests = folders => ({
-  run: () =>
-    succeeds('node', [
+  run: results =>
+    runAndCapture('node', [
       '--import=./tests/support/aliases.js',
       '--test',
+      '--test-concurrency=2',
       ...['--test-reporter=spec', '--test-reporter-destination=stdout'],
       ...['--test-reporter=tap', `--test-reporter-destination=${results}`],
       ...folders,
@@ -23,44 +24,70 @@ const nodeTests = folders => ({
     ),
 });
 
-const STAGES = [
-  {run: () => succeeds('npm', ['run', 'lint'])},
-  nodeTests(['tests/domain/', 'tests/services/', 'tests/server/']),
-  {
-    run: () => succeeds('npx', ['jest', '--json', `--outputFile=${results}`]),
-    count(json) {
-      const {numPassedTests, numFailedTests} = JSON.parse(json);
-      return [numPassedTests, numFailedTests];
-    },
-  },
-  {
-    run: () =>
-      succeeds('npx', ['playwright', 'test', '--reporter=list,json'], {
-        PLAYWRIGHT_JSON_OUTPUT_FILE: results,
-      }),
+/** The longest come first, so that the last two end together. */
+const STAGES = {
+  browser: {
+    run: results =>
+      runAndCapture(
+        'npx',
+        ['playwright', 'test', '--workers=2', '--reporter=list,json'],
+        {PLAYWRIGHT_JSON_OUTPUT_FILE: results},
+      ),
     count(json) {
       const {expected, unexpected} = JSON.parse(json).stats;
       return [expected, unexpected];
     },
   },
-  nodeTests(['tests/phone/']),
-];
+  app: {
+    run: results =>
+      runAndCapture('npx', [
+        'jest',
+        '--maxWorkers=2',
+        '--json',
+        `--outputFile=${results}`,
+      ]),
+    count(json) {
+      const {numPassedTests, numFailedTests} = JSON.parse(json);
+      return [numPassedTests, numFailedTests];
+    },
+  },
+  node: nodeTests(['tests/domain/', 'tests/services/', 'tests/server/']),
+  phone: nodeTests(['tests/phone/']),
+  lint: {run: () => runAndCapture('npm', ['run', 'lint'])},
+};
 
 setUp();
 ensurePrograms('chromium', 'postgresql', 'poppler-utils');
 
+const folder = mkdtempSync(path.join(tmpdir(), 'backflow-results-'));
+const waiting = Object.entries(STAGES);
 let passed = 0;
 let failed = 0;
-for (const {run, count} of STAGES) {
-  rmSync(results, {force: true});
-  const succeeded = run();
+
+async function runStage([name, {run, count}]) {
+  console.log(`Started: ${name}`);
+  const startedAt = Date.now();
+  const results = path.join(folder, name);
+  const {succeeded, output} = await run(results);
   const [good, bad] = existsSync(results)
     ? count(readFileSync(results, 'utf8'))
     : [0, 0];
   passed += good;
   // A stage that broke with no failed test, as lint does, still counts as one.
   failed += succeeded ? bad : Math.max(bad, 1);
+  const seconds = Math.round((Date.now() - startedAt) / 1000);
+  console.log(
+    `${output}\n${succeeded ? 'Done' : 'FAILED'}: ${name}, in ${seconds} s`,
+  );
 }
+
+await Promise.all(
+  Array.from({length: STAGES_AT_ONCE}, async () => {
+    while (waiting.length > 0) {
+      await runStage(waiting.shift());
+    }
+  }),
+);
 rmSync(folder, {recursive: true});
 
 console.log(`\n${passed} passed, ${failed} failed`);

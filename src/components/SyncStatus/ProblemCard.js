@@ -10,6 +10,7 @@ import {
   formatSite,
   isLocked,
   joinParts,
+  labels,
   listParents,
 } from 'domain/index';
 import {useWrite} from 'hooks/useWrite';
@@ -48,12 +49,19 @@ function findScreen(type, record) {
   return shown ? SCREENS[shown.type](shown.id) : [ROUTES.settings];
 }
 
+/** The server names the field of a refusal as it is stored: "testDate: …". */
+const nameField = problem =>
+  problem.replace(/^\w+(?=: )/, field => labels[field] ?? field);
+
 export default function ProblemCard({type, record, problem, kind}) {
   const navigation = useNavigation();
   const write = useWrite();
   const refusedReport = kind === 'refused' && isLocked(type, record);
   const title = joinParts(
-    [words.types[type] ?? startCase(type), NAMES[type]?.(record) ?? record.name],
+    [
+      words.types[type] ?? startCase(type),
+      NAMES[type]?.(record) ?? record.name,
+    ],
     ': ',
   );
 
@@ -69,7 +77,7 @@ export default function ProblemCard({type, record, problem, kind}) {
 
   return (
     <Card title={title}>
-      <Notice tone="caution" text={problem} />
+      <Notice tone="caution" text={nameField(problem)} />
       <Small>{words.help[refusedReport ? 'refusedReport' : kind]}</Small>
       <Share>
         <Button

@@ -1,6 +1,6 @@
 import {listOwedAddresses, plusDays, ROLES} from 'domain/index';
 import {pageClause, selectValue} from 'services/database/sql';
-import {addDeliveries, readDeliveries} from './deliveries';
+import {readDeliveries} from './deliveries';
 import {edit} from './edits';
 import {bodyOf, readRecord} from './reads';
 import {toReportRows} from './reportRows';
@@ -56,7 +56,7 @@ export async function readToFile(db, authorityId) {
       [authorityId],
     ),
   ]);
-  return {authority, total, reports: await addDeliveries(db, rows.map(bodyOf))};
+  return {authority, total, reports: await toReportRows(db, rows.map(bodyOf))};
 }
 
 /** A site's recent, standing reports that could still be emailed to their customer or authority. */

@@ -1,0 +1,151 @@
+import {confirmSignUp} from '../support/mailedLinks.js';
+import {aDraft} from '../support/samples.js';
+import {expect, test} from './fixtures.js';
+import {monthsAway, today} from './tester.js';
+
+const DAY = 24 * 3600_000;
+
+async function openOtherPhone(browser, testerOf) {
+  const context = await browser.newContext();
+  const other = testerOf(await context.newPage());
+  await other.signIn();
+  await other.sees('Synced');
+  return other;
+}
+
+const setOffline = ({page}, offline) => page.context().setOffline(offline);
+
+const blankDraft = world => [
+  {
+    type: 'report',
+    record: aDraft(world, {
+      readings: {},
+      testDate: today(),
+      gaugeCertDate: monthsAway(-2),
+    }),
+  },
+];
+
+async function openDraft(tester) {
+  await tester.tap('Draft tests: 1');
+  await tester.open('A4471');
+  await expect(tester.button('Complete')).toBeVisible();
+}
+
+test('a new phone whose first pull fails says so, and not that the account is empty', async ({
+  tester,
+  browser,
+  testerOf,
+}) => {
+  await tester.signInSeeded();
+  const context = await browser.newContext({serviceWorkers: 'block'});
+  const fresh = testerOf(await context.newPage());
+  await context.route('**/sync?*', route =>
+    route.fulfill({contentType: 'text/html', body: '<p>Log in to Wi-Fi'}),
+  );
+  await fresh.signIn();
+  await fresh.sees('Your records have not arrived yet');
+  await fresh.sees('Not connected');
+  await expect(fresh.text('Add your first customer')).toHaveCount(0);
+  await context.unrouteAll();
+  await fresh.tap('Retry');
+  await fresh.sees('Synced');
+  await expect(fresh.text('have not arrived')).toHaveCount(0);
+});
+
+test('an open customer form keeps the phone number that arrives from another phone', async ({
+  tester,
+  browser,
+  testerOf,
+}) => {
+  const {customer} = await tester.signInSeeded();
+  const other = await openOtherPhone(browser, testerOf);
+  for (const {page, url} of [tester, other]) {
+    await page.goto(`${url}/customer-form?customerId=${customer.id}`);
+  }
+  await other.fill({Phone: '555-010-2200'});
+  await Promise.all([
+    other.page.waitForResponse(answer => answer.request().method() === 'POST'),
+    other.tap('Save'),
+  ]);
+  await setOffline(tester, true);
+  await Promise.all([
+    tester.page.waitForResponse(async answer =>
+      (await answer.text()).includes('555-010-2200'),
+    ),
+    setOffline(tester, false),
+  ]);
+  await tester.fill({Notes: 'Ring first'});
+  await tester.tap('Save');
+  await tester.tap('Customers');
+  await tester.open('Harbor Laundry');
+  await tester.sees('555-010-2200');
+  await tester.sees('Ring first');
+});
+
+test('an open send sheet follows its own report when another phone completed the same draft', async ({
+  tester,
+  browser,
+  testerOf,
+  smtp,
+}) => {
+  await tester.signInSeeded({}, blankDraft);
+  await confirmSignUp(smtp);
+  const other = await openOtherPhone(browser, testerOf);
+  await setOffline(tester, true);
+  await openDraft(other);
+  await other.enterReadings();
+  await other.complete();
+  await other.tap('Home');
+  await other.sees('Synced');
+
+  await openDraft(tester);
+  await tester.enterReadings({
+    'Check valve 1': '4.2',
+    'Relief valve': '2.5',
+    'Check valve 2': '1.4',
+  });
+  await tester.complete({asked: true});
+  await tester.tap('Email');
+  await tester.fill({Message: 'It needs a repair.'});
+  await setOffline(tester, false);
+  await expect(tester.sheet).toContainText('completed on another phone');
+  await tester.tap('Send');
+  await tester.sees('Authority has it');
+  await tester.sees('Result: Fail');
+  expect(smtp.received.at(-1).text).toMatch(
+    /^It needs a repair.*Result: Fail/s,
+  );
+});
+
+test('a wrong date is pointed out before Complete, and its refused report can be reopened', async ({
+  tester,
+}) => {
+  await tester.page.clock.setSystemTime(Date.now() + 5 * DAY);
+  await tester.signInSeeded();
+  await tester.startTest();
+  await tester.confirmDates();
+  await tester.enterReadings();
+  await tester.tap('Complete');
+  await expect(tester.sheet).toContainText('by the server’s clock');
+  await tester.tap('Complete report');
+  await tester.tap('Home');
+  await tester.open('1 needs attention');
+  await tester.sees('This date is in the future');
+  await tester.tap('Reopen as a draft');
+  await tester.tap('Reopen');
+  await expect(tester.reading('Check valve 1')).toHaveValue('6.0');
+  await tester.home();
+  await tester.sees('Synced');
+});
+
+test('Sync now shows progress at once while the server hangs, beside the last contact', async ({
+  tester,
+}) => {
+  await tester.signInSeeded();
+  await tester.open('Synced');
+  await tester.page.context().route('**/sync?*', () => {});
+  await tester.tap('Sync now');
+  await expect(tester.button('Syncing')).toBeDisabled();
+  await tester.sees(/\d{4}, \d\d:\d\d$/);
+});
