@@ -11,6 +11,7 @@ const SHIPPED_AS_SOURCE = [
   'redux-saga',
   'react-redux',
   'immer',
+  'saxen',
   'uuid',
   'pdfkit',
   'fontkit',
