@@ -19,6 +19,6 @@ test('a tap on a reminder before any screen has loaded is kept until the app lis
   }
 
   const onTap = jest.fn();
-  require('services/reminders/notifier').watchNoticeTaps(onTap)();
+  require('services/reminders/notifier').watchNotificationTaps(onTap)();
   expect(onTap.mock.calls).toEqual([[opens]]);
 });

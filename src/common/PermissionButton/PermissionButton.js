@@ -1,7 +1,7 @@
 import Button from 'common/Button/Button';
 import strings from 'localization/strings';
 import {useDispatch} from 'react-redux';
-import {openNoticeSettings} from 'services/reminders/notifier';
+import {openNotificationSettings} from 'services/reminders/notifier';
 import {permissionRequested} from 'store/reminders/slice';
 
 const words = strings.reminders;
@@ -18,7 +18,7 @@ export default function PermissionButton({permission}) {
       />
     );
   }
-  return openNoticeSettings ? (
-    <Button label={words.openSettings} onPress={openNoticeSettings} />
+  return openNotificationSettings ? (
+    <Button label={words.openSettings} onPress={openNotificationSettings} />
   ) : null;
 }

@@ -31,6 +31,12 @@ function getTitle(list) {
 const startsSuburb = ({suburb}, previous) =>
   suburb !== null && (!previous || fold(previous.suburb) !== fold(suburb));
 
+/** Reads for itself, so that its answer does not draw the list again. */
+function Count({filter}) {
+  const {data} = useRead(countDue, filter);
+  return data ? words.count(data) : strings.loading;
+}
+
 export default function DueList({navigation, route}) {
   const {list} = route.params;
   const [order, setOrder] = useState('date');
@@ -38,7 +44,6 @@ export default function DueList({navigation, route}) {
   const [hideBooked, setHideBooked] = useState(false);
   const filter = {list, search, hideBooked, today: useToday()};
   const {pages, keepPlace} = useDueSites({...filter, order});
-  const {data: counts} = useRead(countDue, filter);
 
   function open(row) {
     keepPlace(row);
@@ -77,7 +82,7 @@ export default function DueList({navigation, route}) {
   return (
     <Screen
       title={getTitle(list)}
-      subtitle={counts ? words.count(counts) : strings.loading}
+      subtitle={<Count filter={filter} />}
       tools={tools}>
       <List
         // A new order or filter starts at the top.

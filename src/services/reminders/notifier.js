@@ -32,7 +32,7 @@ export const notifier = {
 
   getStatus: async () => statusOf(await notifee.getNotificationSettings()),
 
-  /** Replaces a pending notice with the same id. One whose time has come shows now. */
+  /** Replaces a pending notification with the same id. One whose time has come shows now. */
   async schedule({id, at, title, body, opens}) {
     await notifee.createChannel({id: CHANNEL, name: strings.reminders.title});
     const notification = {
@@ -57,7 +57,7 @@ export const notifier = {
         }));
   },
 
-  /** Cancels one pending notice, or all without an id. Resolves with whether there was one. */
+  /** Cancels one pending notification, or all without an id. Resolves with whether there was one. */
   async cancel(id) {
     const pending = await notifee.getTriggerNotificationIds();
     const ids = pending.filter(each => !id || each === id);
@@ -68,7 +68,7 @@ export const notifier = {
   },
 };
 
-export const openNoticeSettings = () => Linking.openSettings();
+export const openNotificationSettings = () => Linking.openSettings();
 
 let listener = null;
 let unheard = null;
@@ -96,8 +96,8 @@ async function hear({type, detail}) {
 notifee.onBackgroundEvent(hear);
 notifee.onForegroundEvent(hear);
 
-/** Calls back with what a tapped notice `opens`, from a cold start too. */
-export function watchNoticeTaps(onTap) {
+/** Calls back with what a tapped notification `opens`, from a cold start too. */
+export function watchNotificationTaps(onTap) {
   listener = onTap;
   if (unheard) {
     onTap(unheard);

@@ -6,6 +6,6 @@ export const notifier = {
   cancel: async () => false,
 };
 
-export const openNoticeSettings = undefined;
+export const openNotificationSettings = undefined;
 
-export const watchNoticeTaps = () => () => {};
+export const watchNotificationTaps = () => () => {};

@@ -11,7 +11,7 @@ import {
 import {openDatabase} from 'services/database/database';
 import {openDriver} from 'services/database/driver';
 import {readSecret, removeSecret, writeSecret} from 'services/keychain';
-import {notifier, watchNoticeTaps} from 'services/reminders/notifier';
+import {notifier, watchNotificationTaps} from 'services/reminders/notifier';
 import {askPermission, readPermission} from 'services/reminders/permission';
 import {rebuildSchedule} from 'services/reminders/schedule';
 import {relay} from 'store/channels';
@@ -60,7 +60,7 @@ async function takeOverNotifications(db) {
 
 export function* keepRemindersScheduled({db}) {
   yield fork(relay, emit =>
-    watchNoticeTaps(opens => emit(notificationTapped(opens))),
+    watchNotificationTaps(opens => emit(notificationTapped(opens))),
   );
   const causes = yield actionChannel(
     [movesDates, foregrounded, dayChanged, permissionRequested],
