@@ -13,6 +13,7 @@ import {
 } from '../support/importedAccount.js';
 import {openPhoneDatabase, storeWorld} from '../support/phone.js';
 import {aDraft, aReport} from '../support/samples.js';
+import {twoPhones} from '../support/twoPhones.js';
 
 const undoLast = async db => undoImport(db, (await readLastImport(db)).id);
 
@@ -91,4 +92,17 @@ test('the log holds the last five imports and no more', async () => {
     "SELECT name FROM meta WHERE name LIKE 'import %'",
   );
   assert.deepEqual([(await readImports(db)).length, pages.length], [5, 5]);
+});
+
+test('an undo reaches another phone, and spares the device that was tested there with no signal', async t => {
+  const {a, b, world, settle} = await twoPhones(t);
+  const {devices} = await importInto(a.db, LIST);
+  await settle();
+  await saveRecord(b.db, 'report', aReport({...world, ...devices[1]}));
+  assert.deepEqual(await undoLast(a.db), {removed: 5, kept: 0});
+  await settle();
+  assert.deepEqual(
+    countLiving(a.db, 'authority', 'customer', 'site', 'device', 'report'),
+    [2, 2, 2, 2, 1],
+  );
 });
