@@ -30,7 +30,7 @@ const capitalize = text =>
  */
 export function guessFromSearch(search) {
   const text = search.trim().replace(/\s+/g, ' ');
-  if (isPhoneNumber(text) || /^\(?\d{3}\)?[ .-]\d{4}$/.test(text)) {
+  if (isPhoneNumber(text)) {
     return {customer: {phone: text}};
   }
   if (/^\S+@\S+\.\S+$/.test(text)) {

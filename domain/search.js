@@ -16,9 +16,10 @@ export const toSearchKey = text => fold(text).replace(PUNCTUATION, '');
 export const toSearchText = values =>
   values.filter(Boolean).map(toSearchKey).join(' ');
 
-/** A whole phone number. Eight digits and a dash start a report number. */
+/** A local or a whole phone number. Eight digits and a dash start a report number. */
 export const isPhoneNumber = text =>
-  /^\d{10,15}$/.test(toSearchKey(text)) && !/\d{8}-/.test(text);
+  /^\d{3}[ .-]\d{4}$/.test(text.trim()) ||
+  (/^\d{10,15}$/.test(toSearchKey(text)) && !/\d{8}-/.test(text));
 
 // A caller's number shows country and area codes that the record may lack.
 const LOCAL_DIGITS = 7;

@@ -7,7 +7,7 @@ import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
 import NoMatches from 'common/SearchBox/NoMatches';
 import SearchBox from 'common/SearchBox/SearchBox';
-import {usePages} from 'hooks/useRead';
+import {useSearch} from 'hooks/useSearch';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
@@ -22,7 +22,7 @@ const EMPTY = {
 
 function Results({view, search, navigation}) {
   const ofCustomers = view === 'customers';
-  const pages = usePages(ofCustomers ? listCustomers : listDevices, {
+  const pages = useSearch(ofCustomers ? listCustomers : listDevices, {
     search,
     archived: view === 'archived',
   });

@@ -7,7 +7,8 @@ import {isReady, UnreadyScreen} from 'common/Screen/Unready';
 import SearchBox from 'common/SearchBox/SearchBox';
 import {formatSite} from 'domain/index';
 import {useOneAtATime} from 'hooks/useOneAtATime';
-import {usePages, useRead} from 'hooks/useRead';
+import {useRead} from 'hooks/useRead';
+import {useSearch} from 'hooks/useSearch';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {useState} from 'react';
@@ -22,7 +23,7 @@ const words = strings.site;
 function OwnerPicker({site, onMoved}) {
   const [search, setSearch] = useState('');
   const [adding, setAdding] = useState(false);
-  const customers = usePages(listCustomers, {search, except: site.customerId});
+  const customers = useSearch(listCustomers, {search, except: site.customerId});
   const write = useWrite();
   const moveTo = useOneAtATime(async ({id, name}) => {
     if (

@@ -5,7 +5,7 @@ import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
 import NoMatches from 'common/SearchBox/NoMatches';
 import SearchBox from 'common/SearchBox/SearchBox';
-import {usePages} from 'hooks/useRead';
+import {useSearch} from 'hooks/useSearch';
 import {useStartTest} from 'hooks/useStartTest';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
@@ -14,7 +14,7 @@ import {listDevices} from 'services/records/devices';
 
 export default function PickDevice({navigation}) {
   const [search, setSearch] = useState('');
-  const devices = usePages(listDevices, {search});
+  const devices = useSearch(listDevices, {search});
   const startTest = useStartTest();
   const addCustomer = {
     label: strings.customer.add,

@@ -7,7 +7,8 @@ import NoMatches from 'common/SearchBox/NoMatches';
 import SearchBox from 'common/SearchBox/SearchBox';
 import {Heading} from 'common/Text/Text';
 import {splitSearch} from 'domain/index';
-import {usePages, useRead} from 'hooks/useRead';
+import {useRead} from 'hooks/useRead';
+import {useSearch} from 'hooks/useSearch';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
@@ -17,7 +18,7 @@ import TopMatches from './TopMatches';
 
 function Results({search, navigation}) {
   const {data: top, error} = useRead(readTopMatches, search);
-  const devices = usePages(listDevices, {search});
+  const devices = useSearch(listDevices, {search});
   const hasTop = top && top.reports.length + top.customers.length > 0;
   const header = hasTop && (
     <>
