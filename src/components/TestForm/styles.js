@@ -6,6 +6,14 @@ export const STATUS_HEIGHT = 56;
 
 const snug = {paddingHorizontal: space.m, paddingVertical: space.m};
 
+const status = {
+  ...shapes.row,
+  flexGrow: 1,
+  gap: 6,
+  paddingHorizontal: space.s,
+  borderRadius: radius.card,
+};
+
 export default StyleSheet.create({
   snug,
   // This card's fields keep room for a remark, which is space enough.
@@ -29,15 +37,17 @@ export default StyleSheet.create({
   invalid: shapes.invalid,
   unit: {flexShrink: 0},
   next: {minHeight: 60, minWidth: 68},
-  status: {
-    ...shapes.row,
-    flexGrow: 1,
-    gap: 6,
-    paddingHorizontal: space.s,
-    borderRadius: radius.card,
+  status,
+  hint: {...status, backgroundColor: colors.ground},
+  failure: {
+    ...status,
+    position: 'absolute',
+    inset: 0,
+    pointerEvents: 'none',
+    backgroundColor: tones.fail.ground,
+    boxShadow: `inset 0 0 0 2px ${tones.fail.color}`,
   },
-  resting: {backgroundColor: colors.ground},
-  failing: {boxShadow: `inset 0 0 0 2px ${tones.fail.color}`},
+  unseen: {opacity: 0},
   outcome: {justifyContent: 'space-between', rowGap: 0, minHeight: 26},
   shrink: {flexShrink: 1},
   actions: {alignItems: 'stretch'},

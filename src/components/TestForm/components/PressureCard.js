@@ -4,7 +4,7 @@ import {Row, Wrap} from 'common/Layout/Layout';
 import {Heading, Small, Strong} from 'common/Text/Text';
 import {joinParts, READING_LENGTH} from 'domain/index';
 import strings from 'localization/strings';
-import {useRef} from 'react';
+import {useDeferredValue, useRef} from 'react';
 import {TextInput, View} from 'react-native';
 import {useFormPart} from '../formState';
 import {
@@ -19,10 +19,11 @@ import PressureStatus from './PressureStatus';
 const words = strings.test;
 
 function PressureInput({field, ...props}) {
-  const {text, invalid} = useFormPart(state => ({
-    text: getEntry(state, field).text,
-    invalid: isInvalid(state, field),
-  }));
+  const text = useFormPart(state => getEntry(state, field).text);
+  // The warning under it is drawn first, and the red border just after.
+  const invalid = useDeferredValue(
+    useFormPart(state => isInvalid(state, field)),
+  );
   return (
     <TextInput
       {...props}

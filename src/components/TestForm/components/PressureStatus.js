@@ -6,6 +6,7 @@ import {useAnnouncement} from 'common/Remark/useAnnouncement';
 import {Alarm, Small, Strong} from 'common/Text/Text';
 import {joinParts, withDoubtAnswered} from 'domain/index';
 import strings from 'localization/strings';
+import {memo, useMemo} from 'react';
 import {View} from 'react-native';
 import {tones} from 'theme/index';
 import {useTextScale} from 'theme/textScale';
@@ -15,29 +16,41 @@ import styles, {STATUS_HEIGHT} from '../styles';
 
 const words = strings.test;
 
-function Remarks({error, failure, warnings}) {
-  useAnnouncement(
-    joinParts(
-      [failure && `${words.wouldFail}: ${failure}`, error, ...warnings],
-      '. ',
-    ),
-  );
-  const tone = error || failure ? 'fail' : 'caution';
+const FAIL_ICON = <Icon name={tones.fail.icon} tone="fail" />;
+
+/**
+ * It lies ready over the hint, unseen and empty, and has no animation: the key
+ * that makes a reading fail then only has to fill in a text.
+ */
+const Failure = memo(function Failure({cause, warning}) {
   return (
-    <Appear
-      style={[
-        styles.status,
-        {backgroundColor: tones[tone].ground},
-        failure && styles.failing,
-      ]}>
+    <View style={[styles.failure, !cause && styles.unseen]}>
+      {FAIL_ICON}
+      <Alarm tone="fail">
+        {cause ? words.wouldFail : ''}
+        <Strong tone="fail">{cause ? `: ${cause}` : ''}</Strong>
+        {cause && warning ? (
+          <Small tone="caution">{`\n${warning}`}</Small>
+        ) : null}
+      </Alarm>
+    </View>
+  );
+});
+
+const Hint = memo(function Hint({text}) {
+  return (
+    <View style={styles.hint}>
+      <Small>{text}</Small>
+    </View>
+  );
+});
+
+function Remarks({error, warnings}) {
+  const tone = error ? 'fail' : 'caution';
+  return (
+    <Appear style={[styles.status, {backgroundColor: tones[tone].ground}]}>
       <Icon name={error ? 'alert-circle' : tones[tone].icon} tone={tone} />
       <Grow>
-        {failure ? (
-          <Alarm tone="fail">
-            {words.wouldFail}
-            <Strong tone="fail">: {failure}</Strong>
-          </Alarm>
-        ) : null}
         {error ? <Strong tone="fail">{error}</Strong> : null}
         {warnings.map(warning => (
           <Small key={warning} tone="caution">
@@ -56,27 +69,35 @@ export default function PressureStatus({valve, hint, edit}) {
   );
   const scale = useTextScale();
   const warnings = [notAbove, high].filter(Boolean);
-  const answer = value =>
-    edit(draft => withDoubtAnswered(draft, valve.field, value));
+  useAnnouncement(
+    joinParts(
+      [failure && `${words.wouldFail}: ${failure}`, error, ...warnings],
+      '. ',
+    ),
+  );
+  const answer = text =>
+    edit(draft => withDoubtAnswered(draft, valve.field, text));
 
   function renderContent() {
     if (doubted) {
       return <Doubt text={doubted} suggestion={suggestion} onAnswer={answer} />;
     }
-    return error || failure || warnings.length > 0 ? (
-      <Remarks error={error} failure={failure} warnings={warnings} />
+    return !failure && (error || warnings.length > 0) ? (
+      <Remarks error={error} warnings={warnings} />
     ) : (
-      <View style={[styles.status, styles.resting]}>
-        <Small>{hint}</Small>
-      </View>
+      <Hint text={hint} />
     );
   }
 
   // Larger text wraps, so it needs more lines as well as taller ones.
-  const minHeight = STATUS_HEIGHT * scale ** 2;
+  const room = useMemo(
+    () => ({minHeight: STATUS_HEIGHT * scale ** 2}),
+    [scale],
+  );
   return (
-    <View aria-live="polite" style={{minHeight}}>
+    <View aria-live="polite" style={room}>
       {renderContent()}
+      <Failure cause={failure} warning={notAbove} />
     </View>
   );
 }

@@ -32,9 +32,9 @@ export default function Readings({device, ...controls}) {
   ));
   return (
     <>
-      {cards.slice(0, 2)}
+      {cards[0]}
       <BelowTheFold>
-        {cards.slice(2)}
+        {cards.slice(1)}
         <PressureCard
           {...controls}
           isLast
