@@ -1,4 +1,5 @@
 import {setTimeout as sleep} from 'node:timers/promises';
+import {finishDeletions} from './accounts/deletion.js';
 import {pruneExpired} from './accounts/pruning.js';
 import {deliverNext} from './mail/delivery.js';
 import {digestNotifier} from './reminders/digest.js';
@@ -30,6 +31,7 @@ const JOBS = [
     },
   },
   {everyMs: 3600_000, run: ({db}) => pruneExpired(db)},
+  {everyMs: 3600_000, run: ({db}) => finishDeletions(db)},
   {everyMs: 24 * 3600_000, run: ({db}) => pruneSyncData(db)},
 ];
 

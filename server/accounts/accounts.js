@@ -54,13 +54,17 @@ export function checkAddressAllowed({allowedAddresses}, email) {
   }
 }
 
-/** The new address is not confirmed. */
+/** The new address is not confirmed, and gives no claim to what the old one had. */
 export async function changeEmail(db, accountId, email) {
   try {
     return await lockAccount(db, accountId, (trx, account) =>
       account.email === email
         ? account
-        : updateAccount(trx, accountId, {email, verifiedAt: null}),
+        : updateAccount(trx, accountId, {
+            email,
+            verifiedAt: null,
+            formerId: null,
+          }),
     );
   } catch (error) {
     throw isDuplicate(error) ? new Refusal(409, errors.emailInUse) : error;

@@ -1,3 +1,4 @@
+import {setImmediate as yieldToRequests} from 'node:timers/promises';
 import {keyOf, parseVersion, RECORD_TYPES} from '../../domain/index.js';
 import {withAccountLock} from '../sync/accountLock.js';
 import {RecordStore} from '../sync/store.js';
@@ -59,9 +60,8 @@ export async function recoverRecords(db, fromId, toId) {
   let rows = await from.readAfter(0, PAGE);
   while (rows.length > 0) {
     await withAccountLock(db, toId, store => addMissing(store, rows));
-    // SQLite never waits, so requests get their turn only if it is given.
-    await new Promise(setImmediate);
+    await yieldToRequests();
     rows = await from.readAfter(rows.at(-1).stamp, PAGE);
   }
-  await db.transaction().execute(trx => eraseAccount(trx, fromId));
+  await eraseAccount(db, fromId);
 }

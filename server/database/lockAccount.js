@@ -28,6 +28,7 @@ export const lockAccount = (db, accountId, work) =>
         .updateTable('accounts')
         .set(eb => ({lastStamp: eb.ref('lastStamp')}))
         .where('id', '=', accountId)
+        .where('deletedAt', 'is', null)
         .returningAll()
         .executeTakeFirstOrThrow(() => new Refusal(401, errors.noSession));
       return work(trx, account);

@@ -3,8 +3,6 @@ import {migrations} from './migrations.js';
 import {createPostgresDialect} from './postgres.js';
 import {createSqliteDialect} from './sqlite.js';
 
-export {getSqliteFile as sqliteFileOf} from './sqlite.js';
-
 async function connect(settings, options) {
   const createDialect = settings.databaseUrl
     ? createPostgresDialect

@@ -170,3 +170,17 @@ test('a malformed or oversized request gets a 4xx that names the cause', async t
     );
   }
 });
+
+test('an account’s requests are throttled, with the limit named, and no other’s', async t => {
+  const {signUp} = await serve(t);
+  const [busy, other] = [await signUp(), await signUp('other@example.com')];
+  for (let round = 0; round < 24; round++) {
+    await Promise.all(Array.from({length: 50}, () => busy.pull()));
+  }
+  const {code, message} = await busy.pull();
+  assert.match(
+    `${code} ${message}`,
+    /^429 .*1200 requests for one account in 1 minute/,
+  );
+  assert.equal((await other.pull()).code, 200);
+});

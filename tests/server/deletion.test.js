@@ -2,6 +2,10 @@ import assert from 'node:assert/strict';
 import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {test} from 'node:test';
+import {
+  deleteAccount,
+  finishDeletions,
+} from '../../server/accounts/deletion.js';
 import {everyType} from '../support/everyType.js';
 import {aChange, aCustomer} from '../support/samples.js';
 import {onBothDatabases, serve, serveWithMail} from '../support/server.js';
@@ -68,6 +72,26 @@ onBothDatabases('deleting an account', fresh => {
     assert.deepEqual(await listMentions(db, staying.account.id), others);
     assert.equal((await pull()).code, 401);
     assert.deepEqual((await (await signUp(EMAIL)).pull()).changes, []);
+  });
+
+  test('a deletion that is cut short has closed the account, and is finished by a job', async t => {
+    const {db, signUp} = await serve(t, await fresh());
+    const {account, push, pull} = await signUp(EMAIL);
+    await push(everyType(account.id).changes);
+    const failing = db.withPlugin({
+      transformQuery({node}) {
+        if (node.kind === 'DeleteQueryNode') {
+          assert.doesNotMatch(JSON.stringify(node.from), /"records"/);
+        }
+        return node;
+      },
+      transformResult: async ({result}) => result,
+    });
+    await assert.rejects(deleteAccount(failing, account.id), /records/);
+    assert.equal((await pull()).code, 401);
+    assert.notDeepEqual(await listMentions(db, account.id), []);
+    await finishDeletions(db);
+    assert.deepEqual(await listMentions(db, account.id, EMAIL), []);
   });
 
   test('a set-aside account goes with the one that got its records, and not with a stranger’s', async t => {

@@ -1,9 +1,13 @@
 import assert from 'node:assert/strict';
+import {readFileSync} from 'node:fs';
 import {test} from 'node:test';
+import Database from 'better-sqlite3';
+import {hashSecret} from '../../server/accounts/secrets.js';
+import {getSqliteFile} from '../../server/database/sqlite.js';
 import {everyType} from '../support/everyType.js';
 import {aChange, aCustomer} from '../support/samples.js';
 import {onBothDatabases, serve, serveWithMail} from '../support/server.js';
-import {runCommand} from '../support/serverProcess.js';
+import {newFolder, runCommand} from '../support/serverProcess.js';
 import {
   assertPage,
   call,
@@ -184,4 +188,20 @@ onBothDatabases('mailed links', fresh => {
       /No account has the address/,
     );
   });
+});
+
+test('a confirmation link that 0.1.0 mailed still works', async t => {
+  const DATA_DIR = newFolder();
+  const dump = new URL(
+    '../services/releases/0.1.0/server.sql',
+    import.meta.url,
+  );
+  new Database(getSqliteFile({dataDir: DATA_DIR}))
+    .exec(readFileSync(dump, 'utf8'))
+    .exec(
+      `INSERT INTO codes SELECT '${hashSecret('old')}', 'verify', id, '', 9e12 FROM accounts`,
+    )
+    .close();
+  const {url} = await serve(t, {DATA_DIR});
+  await assertPage(confirmAddress(`${url}/verify?code=old`), 200, /confirmed/);
 });

@@ -6,6 +6,7 @@ import {
   sendForAccount,
   sendLinkMail,
 } from '../../server/accounts/mailAllowances.js';
+import {randomFrom} from '../support/random.js';
 import {aChange, aReport, aWorld, changesOf} from '../support/samples.js';
 import {onBothDatabases, serveWithMail, until} from '../support/server.js';
 import {assertPage, submitPage} from '../support/signUp.js';
@@ -108,4 +109,23 @@ onBothDatabases('mail allowances', fresh => {
     server.smtp.fault = null;
     assert.ok(await server.requestReset(EMAIL));
   });
+});
+
+test('whatever mix of faults comes, the daily cap lets exactly its number of recipients through', async t => {
+  const server = await serveWithMail(t, {MAIL_PER_DAY: '25'});
+  const {smtp} = server;
+  const {below, chance} = randomFrom(15);
+  const countReached = () => smtp.received.flatMap(it => it.recipients).length;
+  for (let round = 0; round < 60; round++) {
+    const count = 1 + below(4);
+    smtp.fault = [null, null, 'down', 'refuse'][below(4)];
+    smtp.refusing.clear();
+    addresses(count)
+      .filter(() => chance(0.2))
+      .forEach(address => smtp.refusing.add(address));
+    const fits = countReached() + count <= 25;
+    const failure = await send(server, EMAIL, count).catch(error => error);
+    assert.equal(failure.statusCode === 429, !fits, `round ${round}`);
+  }
+  assert.equal(countReached(), 25);
 });

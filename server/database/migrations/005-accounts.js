@@ -2,6 +2,7 @@ export async function up(db) {
   for (const [table, column, type] of [
     ['accounts', 'setAsideFrom', 'text'],
     ['accounts', 'formerId', 'text'],
+    ['accounts', 'deletedAt', 'bigint'],
     ['codes', 'email', 'text'],
     ['codes', 'recoverFrom', 'text'],
     ['codes', 'usedAt', 'bigint'],
