@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import {readFileSync} from 'node:fs';
 import {test} from 'node:test';
-import {printed, terms} from 'domain/index';
+import Database from 'better-sqlite3';
+import {describeReport, printed, terms} from 'domain/index';
 import {reportPdf} from 'domain/print/pdf/index';
 import fc from 'fast-check';
 import {
@@ -70,19 +72,38 @@ function assertLegible(bytes) {
   }
 }
 
+async function assertWholeOnOnePage(description) {
+  const bytes = await reportPdf(description);
+  const [text, ...morePages] = readPdfPages(bytes);
+  assert.deepEqual(morePages, []);
+  assert.deepEqual(
+    listPhrases(description).filter(it => !text.includes(oneLine(it))),
+    [],
+  );
+  assertLegible(bytes);
+  return text;
+}
+
 for (const [name, description] of Object.entries(samples)) {
   test(`the PDF of the sample "${name}" says all of its description on one page`, async () => {
-    const bytes = await reportPdf(description);
-    const [text, ...morePages] = readPdfPages(bytes);
-    assert.deepEqual(morePages, []);
-    assert.deepEqual(
-      listPhrases(description).filter(it => !text.includes(oneLine(it))),
-      [],
-    );
-    assert.doesNotMatch(text, /cannot draw/);
-    assertLegible(bytes);
+    assert.doesNotMatch(await assertWholeOnOnePage(description), /cannot draw/);
   });
 }
+
+test('the reports of release 0.1.0 print whole, with a line to sign on', async () => {
+  const dump = new URL('releases/0.1.0/phone.sql', import.meta.url);
+  const bodies = new Database(':memory:')
+    .exec(readFileSync(dump, 'utf8'))
+    .prepare("SELECT body FROM reports WHERE status = 'complete'")
+    .pluck()
+    .all();
+  assert.equal(bodies.length, 3);
+  for (const body of bodies) {
+    const text = await assertWholeOnOnePage(describeReport(JSON.parse(body)));
+    assert.match(text, /Tester’s signature and date/);
+    assert.doesNotMatch(text, /Signed|Next test due|Retest by/);
+  }
+});
 
 test('a report in psi is on Letter, and one in kPa on A4', async () => {
   const sizes = [];
