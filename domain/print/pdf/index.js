@@ -12,18 +12,30 @@ const TOP_MARGIN = 31;
 /** A small signature is not blown up past this. */
 const SIGNATURE_SCALE = 0.3;
 
+/**
+ * Lets copying and searching find `text` behind what `draw` draws. Poppler places
+ * it by the axes at the span's end, so those are upright, as they are for text.
+ */
+function withActualText(doc, text, draw) {
+  const flip = () => doc.transform(1, 0, 0, -1, 0, doc.page.height);
+  doc.save();
+  flip().markContent('Span', {actual: text});
+  flip();
+  draw();
+  flip().endMarkedContent().restore();
+}
+
 function drawText(doc, {text, x, y, style, color}) {
   const drawn = toDrawableText(text);
-  // Copying and searching find the true characters behind their marks.
-  if (drawn !== text) {
-    doc.markContent('Span', {actual: text});
-  }
-  doc
-    .font(style.font, style.size)
-    .fillColor(color)
-    .text(drawn, x, y, {lineBreak: false, baseline: 'middle'});
-  if (drawn !== text) {
-    doc.endMarkedContent();
+  const draw = () =>
+    doc
+      .font(style.font, style.size)
+      .fillColor(color)
+      .text(drawn, x, y, {lineBreak: false, baseline: 'middle'});
+  if (drawn === text) {
+    draw();
+  } else {
+    withActualText(doc, text, draw);
   }
 }
 
