@@ -17,7 +17,7 @@ test('Call, Text and Email open the phone’s own apps, with the notice written'
     'Hello, the backflow prevention device at 14 Dock St was due for testing on 2 Jan 2027.';
   launch();
   await tap('Year ahead');
-  await tap(/^Overdue ?1 device/);
+  await tap('1 device');
   await tap(/^Harbor Laundry/);
   await tap('Call');
   await sees('Called 6 Jan');

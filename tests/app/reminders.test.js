@@ -152,7 +152,7 @@ test('a tap on a counted notification opens the list, and signing out cancels th
   );
   act(() => notifications.tap(notifications.shown[0]));
   await sees('Due by 25 Jan 2027');
-  await sees('RPZ · B2');
+  await sees('2 devices at 1 site');
   await tap('Back');
   await tap('Settings');
   await sees('On, at 08:00');
@@ -173,6 +173,7 @@ test('an edit moves the schedule, and a new day moves Home’s counts', async ()
   notifications.passTimeTo(at('2027-01-07', '01'));
   comeToFront();
   await tap('Due in 30 days: 1');
+  await tap(/^Harbor Laundry/);
   await tap(/^RPZ · A4471/);
   await tap('Archive');
   await waitFor(() => expect(pending()).toHaveLength(1));
