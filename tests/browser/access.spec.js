@@ -89,6 +89,8 @@ for (const percent of [100, 200]) {
       await check(page);
       await tester.tap('Complete');
       await check(page);
+      await tester.tap('Keep 25', tester.sheet);
+      await check(page);
       await tester.tap('Complete report');
       await tester.sees('Locked', {exact: true});
       await check(page);
@@ -96,7 +98,7 @@ for (const percent of [100, 200]) {
       await check(page);
     });
 
-    test('the other screens are, and case 10: every choice of a long drop-down can be reached', async ({
+    test('the other screens are, and every choice of a long drop-down can be reached', async ({
       tester,
       page,
     }) => {

@@ -4,6 +4,7 @@ import {useAnnouncement} from 'common/Remark/useAnnouncement';
 import {Small, Strong} from 'common/Text/Text';
 import strings from 'localization/strings';
 import {View} from 'react-native';
+import {useTextScale} from 'theme/textScale';
 import styles from './styles';
 
 const words = strings.doubt;
@@ -24,19 +25,28 @@ export function describeDoubt(text, suggestion) {
 export default function Doubt({text, suggestion, onAnswer}) {
   const {question, choices} = describeDoubt(text, suggestion);
   useAnnouncement(question);
+  // Large text leaves no room for the answers beside the question.
+  const scale = useTextScale();
   return (
     <View style={styles.doubt}>
       <Icon name="help-circle" size={20} tone="caution" />
-      <Strong tone="caution" style={styles.question}>
+      <Strong
+        tone="caution"
+        style={[styles.question, {flexBasis: 116 * scale}]}>
         {question}
       </Strong>
-      {choices.map(({label, value}) => (
-        <Tap key={label} style={styles.answer} onPress={() => onAnswer(value)}>
-          <Small tone="ink" style={styles.label}>
-            {label}
-          </Small>
-        </Tap>
-      ))}
+      <View style={[styles.answers, {flexBasis: 140 * scale}]}>
+        {choices.map(({label, value}) => (
+          <Tap
+            key={label}
+            style={styles.answer}
+            onPress={() => onAnswer(value)}>
+            <Small tone="ink" style={styles.label}>
+              {label}
+            </Small>
+          </Tap>
+        ))}
+      </View>
     </View>
   );
 }

@@ -3,18 +3,19 @@ import {colors, radius, shapes, space, tones} from 'theme/index';
 
 export default StyleSheet.create({
   doubt: {
-    ...shapes.row,
+    ...shapes.wrap,
+    alignContent: 'center',
     flexGrow: 1,
     gap: space.xs,
     padding: space.xs,
     borderRadius: radius.card,
     backgroundColor: tones.caution.ground,
   },
-  question: {flex: 1},
+  question: {flexGrow: 9},
+  answers: {flexDirection: 'row', flexGrow: 1, gap: space.xs},
   answer: {
-    width: '23%',
+    flex: 1,
     paddingHorizontal: 3,
-    alignSelf: 'stretch',
     justifyContent: 'center',
     borderWidth: 1,
     borderColor: colors.ink,

@@ -43,7 +43,7 @@ export default function LimitCard({entry}) {
         <Button
           kind="plain"
           label={strings.edit}
-          aria-label={words.editOf(name)}
+          aria-label={words.editLabel(name)}
           onPress={() => setEditing(entry)}
         />
       }
@@ -59,7 +59,7 @@ export default function LimitCard({entry}) {
       ) : null}
       {editing ? (
         <LimitSheet
-          title={words.editOf(name)}
+          title={words.editLabel(name)}
           entry={editing}
           onClose={() => setEditing(null)}
         />

@@ -1,8 +1,13 @@
 import {StyleSheet} from 'react-native';
 import {colors, radius, shapes, space, tones, type} from 'theme/index';
 
-/** Of the line under a pressure, before the system's text size is applied. */
-export const STATUS_HEIGHT = 56;
+/** The least width of a pressure's input, before the system's text size is applied. */
+export const INPUT_WIDTH = 76;
+
+/** The room under a pressure. Larger text needs taller lines, more of them, and a row for a doubt's answers. */
+export const getStatusRoom = scale => ({
+  minHeight: 56 * scale ** 2 + (scale > 1 ? space.l : 0),
+});
 
 const snug = {paddingHorizontal: space.m, paddingVertical: space.m};
 
@@ -25,17 +30,15 @@ export default StyleSheet.create({
   certButton: {minHeight: 60},
   reading: {...shapes.card, ...snug, gap: 6},
   spread: {justifyContent: 'space-between', rowGap: 0},
-  prompt: {flexShrink: 0, textAlign: 'right'},
   pressure: {
     ...shapes.input,
     ...type.reading,
-    flex: 1,
+    flexGrow: 1,
     minWidth: 0,
     minHeight: 60,
     paddingHorizontal: space.s,
   },
   invalid: shapes.invalid,
-  unit: {flexShrink: 0},
   next: {minHeight: 60, minWidth: 68},
   status,
   hint: {...status, backgroundColor: colors.ground},

@@ -48,9 +48,9 @@ export default {
     minimum: limit => `Min ${limit}`,
     aboveRelief: buffer => `${buffer} above relief`,
     markOnly: 'No reading needed',
-    markOf: field => `${field} mark`,
+    markLabel: field => `${field} mark`,
     next: 'Next',
-    cardOf: field => `${field} reading`,
+    cardLabel: field => `${field} reading`,
     // By the valve's kind.
     readingAt: {holds: 'Held at', opens: 'Opened at'},
     lastTest: reading => `Last test: ${reading}`,
@@ -117,7 +117,7 @@ export default {
     about:
       'A reading passes at or above its limit. Completed reports keep the limits they were judged by.',
     shownIn: 'Show limits in',
-    editOf: type => `Edit ${type} limits`,
+    editLabel: type => `Edit ${type} limits`,
     usual: limit => `The default is ${limit}.`,
     bypass: 'The bypass has the same limits.',
     markOnly: 'Marked only',

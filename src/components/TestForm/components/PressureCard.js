@@ -1,11 +1,12 @@
 import Button from 'common/Button/Button';
 import {useAnchor} from 'common/Field/Field';
-import {Row, Wrap} from 'common/Layout/Layout';
+import {Wrap} from 'common/Layout/Layout';
 import {Heading, Small, Strong} from 'common/Text/Text';
 import {joinParts, READING_LENGTH} from 'domain/index';
 import strings from 'localization/strings';
 import {useDeferredValue, useRef} from 'react';
 import {TextInput, View} from 'react-native';
+import {useTextScale} from 'theme/textScale';
 import {useFormPart} from '../formState';
 import {
   getEarlierReading,
@@ -13,7 +14,7 @@ import {
   getPressureName,
   isInvalid,
 } from '../readingState';
-import styles from '../styles';
+import styles, {INPUT_WIDTH} from '../styles';
 import PressureStatus from './PressureStatus';
 
 const words = strings.test;
@@ -33,7 +34,11 @@ function PressureInput({field, ...props}) {
       autoComplete="off"
       maxLength={READING_LENGTH}
       value={text}
-      style={[styles.pressure, invalid && styles.invalid]}
+      style={[
+        styles.pressure,
+        {flexBasis: INPUT_WIDTH * useTextScale()},
+        invalid && styles.invalid,
+      ]}
     />
   );
 }
@@ -67,7 +72,7 @@ export default function PressureCard({
     <View
       ref={anchor}
       role="group"
-      aria-label={words.cardOf(name)}
+      aria-label={words.cardLabel(name)}
       collapsable={false}
       style={styles.reading}>
       <Wrap style={styles.spread}>
@@ -75,8 +80,8 @@ export default function PressureCard({
         {earlier ? <Small>{earlier}</Small> : null}
       </Wrap>
       {onType ? (
-        <Row>
-          {prompt ? <Small style={styles.prompt}>{prompt}</Small> : null}
+        <Wrap>
+          {prompt ? <Small>{prompt}</Small> : null}
           <PressureInput
             ref={input}
             field={field}
@@ -89,15 +94,13 @@ export default function PressureCard({
             onFocus={() => ref.current.reveal()}
             onSubmitEditing={next}
           />
-          <Strong tone="muted" style={styles.unit}>
-            {unit}
-          </Strong>
+          <Strong tone="muted">{unit}</Strong>
           <Button
             label={isLast ? strings.done : words.next}
             style={styles.next}
             onPress={next}
           />
-        </Row>
+        </Wrap>
       ) : null}
       <PressureStatus valve={valve} hint={hint} edit={edit} />
       {children}

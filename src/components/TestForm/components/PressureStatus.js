@@ -6,13 +6,13 @@ import {useAnnouncement} from 'common/Remark/useAnnouncement';
 import {Alarm, Small, Strong} from 'common/Text/Text';
 import {joinParts, withDoubtAnswered} from 'domain/index';
 import strings from 'localization/strings';
-import {memo, useMemo} from 'react';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {tones} from 'theme/index';
 import {useTextScale} from 'theme/textScale';
 import {useFormPart} from '../formState';
 import {getStatus} from '../readingState';
-import styles, {STATUS_HEIGHT} from '../styles';
+import styles, {getStatusRoom} from '../styles';
 
 const words = strings.test;
 
@@ -89,13 +89,8 @@ export default function PressureStatus({valve, hint, edit}) {
     );
   }
 
-  // Larger text wraps, so it needs more lines as well as taller ones.
-  const room = useMemo(
-    () => ({minHeight: STATUS_HEIGHT * scale ** 2}),
-    [scale],
-  );
   return (
-    <View aria-live="polite" style={room}>
+    <View aria-live="polite" style={getStatusRoom(scale)}>
       {renderContent()}
       <Failure cause={failure} warning={notAbove} />
     </View>

@@ -46,7 +46,7 @@ function Marks({valve, edit, flow}) {
   return (
     <>
       <Choices
-        label={words.markOf(terms.fields[field])}
+        label={words.markLabel(terms.fields[field])}
         options={MARKS}
         value={closedTight}
         optional={kind === 'opens'}
