@@ -11,9 +11,9 @@ import strings from 'localization/strings';
 import {closeScreensFor} from 'navigation/actions';
 import {FormProvider} from 'react-hook-form';
 
-export function SaveFailure({form}) {
+export function SaveFailure({form, title = strings.notSaved}) {
   return form.failure ? (
-    <Notice tone="fail" title={strings.notSaved} text={form.failure} />
+    <Notice tone="fail" title={title} text={form.failure} />
   ) : null;
 }
 
@@ -29,6 +29,7 @@ export default function FormScreen({
   onSaved,
   also,
   removable,
+  failureTitle,
   children,
   ...record
 }) {
@@ -45,7 +46,7 @@ export default function FormScreen({
   };
   const footer = (
     <>
-      <SaveFailure form={form} />
+      <SaveFailure form={form} title={failureTitle} />
       <Share>
         {also && <Button label={also.label} onPress={saveThen(also.onSaved)} />}
         <Button kind="filled" label={action} onPress={saveThen(onSaved)} />
