@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import CouldNotTestButton from 'common/CouldNotTest/CouldNotTestButton';
-import {Grow, Wrap} from 'common/Layout/Layout';
+import {Wrap} from 'common/Layout/Layout';
 import ListRow from 'common/List/ListRow';
 import Notice from 'common/Notice/Notice';
 import DevicePills from 'common/Pill/DevicePills';
@@ -12,6 +12,7 @@ import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {setArchived} from 'services/records/devices';
 import DeviceCard from './DeviceCard';
+import styles from './styles';
 
 const words = strings.device;
 
@@ -50,10 +51,8 @@ export default function DeviceSummary({device}) {
         onPress={() => navigation.push(ROUTES.site, {siteId})}
       />
       <DeviceCard device={device} />
-      <Wrap>
-        <Grow>
-          <Heading>{words.history}</Heading>
-        </Grow>
+      <Wrap style={styles.spread}>
+        <Heading>{words.history}</Heading>
         {archived ? null : (
           <CouldNotTestButton kind="plain" siteId={siteId} deviceIds={[id]} />
         )}
