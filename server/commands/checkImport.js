@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {readFile, stat} from 'node:fs/promises';
 import pick from 'lodash/pick.js';
-import {fold} from '../../domain/index.js';
+import {fold} from '../../domain/search.js';
 import {
   checkFileSize,
   COLUMNS,

@@ -1,7 +1,7 @@
 import {toKey} from './keys.js';
 
 /** A customer's field, and the site's field that takes it where it differs by site. */
-export const CONTACT_FIELDS = {
+const CONTACT_FIELDS = {
   contactName: 'contactName',
   phone: 'contactPhone',
 };

@@ -2,23 +2,23 @@ import countBy from 'lodash/countBy.js';
 import groupBy from 'lodash/groupBy.js';
 import memoize from 'lodash/memoize.js';
 import {inSlices} from '../../slices.js';
-import {headings, words} from '../wording.js';
-import {placeContacts, toContactKey} from './contacts.js';
+import {placeContacts} from './contacts.js';
 import {mergeCustomer} from './customers.js';
 import {mergeFields} from './merging.js';
 import {mergeSite} from './sites.js';
 
 const forEach = (items, work) => inSlices(items, slice => slice.forEach(work));
 
-const findAuthorityEntry = site => site.entries.find(it => it.authority);
-
-/** Sets `fields` on every group of an authority, a customer or a site. */
-async function mergePlaces({groups, getGroup}) {
+/** Sets `fields` on every group of an authority, a customer or a site, and a site's `authority`. */
+async function mergePlaces(groups, getGroup) {
   await forEach(groups.authority, group => {
     group.fields = mergeFields(group.entries.map(it => it.authority));
   });
   await forEach(groups.site, group => {
     group.fields = mergeSite(group);
+    group.authority = getGroup.authority(
+      group.entries.find(it => it.authority),
+    );
   });
   const sites = groupBy(
     groups.site,
@@ -34,9 +34,8 @@ async function mergePlaces({groups, getGroup}) {
  * Fills in the stored authorities, customers and sites. Gives `obtainSite(group)`,
  * which adds a site, and what that needs, once a new device asks for it.
  */
-export async function planPlaces(identified, changes) {
-  const {groups, getGroup} = identified;
-  await mergePlaces(identified);
+export async function planPlaces(groups, getGroup, changes) {
+  await mergePlaces(groups, getGroup);
 
   const obtainAuthority = memoize(
     group => group.stored ?? changes.add('authority', group.fields),
@@ -46,15 +45,11 @@ export async function planPlaces(identified, changes) {
       group.stored ??
       changes.add('customer', {...group.fields, importKey: group.keys.name}),
   );
-  function getSiteFields(group) {
-    const entry = !group.stored?.authorityId && findAuthorityEntry(group);
-    return entry
-      ? {
-          ...group.fields,
-          authorityId: obtainAuthority(getGroup.authority(entry)).id,
-        }
-      : group.fields;
-  }
+  const getSiteFields = ({fields, stored, authority}) => ({
+    ...fields,
+    authorityId:
+      stored?.authorityId ?? (authority && obtainAuthority(authority).id),
+  });
 
   // Where the file has two records for one that is stored, neither speaks for it.
   const claims = countBy(
@@ -83,36 +78,4 @@ export async function planPlaces(identified, changes) {
         customerId: obtainCustomer(getGroup.customer(group.entries[0])).id,
       }),
   );
-}
-
-/** Notes of what a row says that its site and customer have no room for, such as a second account. */
-export function listLeftovers(entry, {getGroup}) {
-  const customer = getGroup.customer(entry);
-  const siteGroup = getGroup.site(entry);
-  const site = siteGroup.fields;
-  const getKept = field => [customer.fields[field], customer.stored?.[field]];
-  return [
-    [
-      'contactName',
-      entry.customer.contactName,
-      site.contactName,
-      ...getKept('contactName'),
-    ],
-    ['phone', entry.customer.phone, site.contactPhone, ...getKept('phone')],
-    ['siteContact', entry.site.contactName, site.contactName],
-    ['sitePhone', entry.site.contactPhone, site.contactPhone],
-    ['siteEmail', entry.site.contactEmail, site.contactEmail],
-    ['accountNo', entry.site.accountNo, site.accountNo],
-    [
-      'authority',
-      entry.authority?.name,
-      entry.authority && findAuthorityEntry(siteGroup).authority.name,
-    ],
-  ]
-    .filter(([, value, ...kept]) => value && !kept.includes(value))
-    .filter(
-      ([, value, ...kept]) =>
-        !kept.map(toContactKey).includes(toContactKey(value)),
-    )
-    .map(([column, value]) => words.note(headings[column], value));
 }

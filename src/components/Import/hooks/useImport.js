@@ -2,9 +2,13 @@ import {checkFileSize, readTables} from 'domain/spreadsheets/index';
 import {useDatabase} from 'hooks/useDatabase';
 import {useLatest} from 'hooks/useLatest';
 import {useOneAtATime} from 'hooks/useOneAtATime';
+import throttle from 'lodash/throttle';
 import {useRef, useState} from 'react';
 import {pickFile} from 'services/files';
 import {previewTable, saveImport} from 'services/records/importing';
+
+// Drawing the progress at every pause would slow the work itself.
+const PROGRESS_EVERY_MS = 250;
 
 /** The steps of an import. `progress` is a share while one runs, and otherwise null. */
 export function useImport(onImported) {
@@ -27,6 +31,12 @@ export function useImport(onImported) {
     setProgress(null);
   });
 
+  function startProgress() {
+    const report = throttle(setProgress, PROGRESS_EVERY_MS, {trailing: false});
+    report(0);
+    return report;
+  }
+
   function want(table, chosen) {
     wanted.current = [table, chosen];
     setChoices(chosen);
@@ -36,8 +46,7 @@ export function useImport(onImported) {
     let shown;
     while (shown !== wanted.current) {
       shown = wanted.current;
-      setProgress(0);
-      setPreview(await previewTable(db, ...shown, setProgress));
+      setPreview(await previewTable(db, ...shown, startProgress()));
     }
   }
 
@@ -60,11 +69,10 @@ export function useImport(onImported) {
   }
 
   async function save() {
-    setProgress(0);
     onImported(
       await saveImport(db, preview, {
         fileName: file.name,
-        onProgress: setProgress,
+        onProgress: startProgress(),
       }),
     );
   }

@@ -1,0 +1,64 @@
+import {hasBypass} from '../../devices.js';
+import {makeEnteredDue} from '../../due/nextDue.js';
+import {NOTE_LENGTH} from '../../schemas/fields.js';
+import {headings, words} from '../wording.js';
+import {mergeDevice} from './devices.js';
+import {joinKeys, toSerialKey} from './keys.js';
+import {listLeftovers} from './leftovers.js';
+import {joinNotes} from './merging.js';
+
+/** A device's fields from its rows. It adds to their warnings. */
+export function toDeviceFields(group, getGroup, now) {
+  const {latest, fields, standing} = mergeDevice(group);
+  const {testDate = null, result = null, dueOn, archived} = standing;
+  const notes = joinNotes(
+    group.entries.flatMap(entry => [
+      ...entry.notes,
+      ...listLeftovers(entry, getGroup),
+    ]),
+  );
+  if (notes.length > NOTE_LENGTH) {
+    latest.warnings.push(words.row.longNotes(NOTE_LENGTH));
+  }
+  group.entries
+    .filter(entry => entry.device.type !== fields.type)
+    .forEach(it =>
+      it.warnings.push(words.row.otherType(latest.row, fields.type)),
+    );
+  return {
+    ...fields,
+    bypass: hasBypass(fields.type) ? fields.bypass : null,
+    notes: notes.slice(0, NOTE_LENGTH),
+    importedTest: testDate || result ? {testDate, result} : null,
+    enteredDue: dueOn && makeEnteredDue(dueOn, now),
+    archived,
+  };
+}
+
+/** What a file may fill in on a stored device. Once that has a report, its dates follow from it. */
+export const getFillable = (fields, stored, isTested) => ({
+  ...fields,
+  ...(isTested && {importedTest: null, enteredDue: null}),
+  ...(!hasBypass(stored.type) && {bypass: null}),
+});
+
+/** Links each new device to the one at its site whose serial it replaces, or else notes that serial. */
+export function linkReplacements(planned) {
+  const toKey = (device, serial) =>
+    joinKeys(device.siteId, toSerialKey(serial));
+  const replacing = planned.filter(it => it.isNew && it.replacedSerial);
+  const archived = new Map(
+    planned
+      .filter(({device}) => replacing.length > 0 && device.archived)
+      .map(({device}) => [toKey(device, device.serial), device]),
+  );
+  for (const {device, replacedSerial} of replacing) {
+    const old = archived.get(toKey(device, replacedSerial));
+    if (old && old !== device) {
+      device.replacesId = old.id;
+    } else {
+      const note = words.note(headings.replacedSerial, replacedSerial);
+      device.notes = joinNotes([device.notes, note]).slice(0, NOTE_LENGTH);
+    }
+  }
+}
