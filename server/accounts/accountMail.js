@@ -1,7 +1,7 @@
 import {MailError} from '../mail/mailer.js';
 import {Refusal} from '../refusal.js';
 import {errors, mails} from '../wording.js';
-import {issueLink} from './codes.js';
+import {issueLink, withdrawLink} from './codes.js';
 import {sendLinkMail} from './mailAllowances.js';
 
 /** Mails an account its 'reset' or 'verify' link. */
@@ -11,6 +11,9 @@ export async function mailLink(context, purpose, account) {
   try {
     await sendLinkMail(context, account.email, mails[purpose](link));
   } catch (error) {
+    if (!error.mayHaveArrived) {
+      await withdrawLink(db, link);
+    }
     if (error instanceof MailError) {
       // Anyone can ask for a link, and the relay's reply is not theirs to read.
       log.error(error);

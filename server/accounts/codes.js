@@ -44,6 +44,13 @@ export async function redeemSignInCode(db, code, challenge) {
 export const issueLink = async (db, purpose, account, columns) =>
   `/${PAGES[purpose]}?code=${await issueCode(db, purpose, account, columns)}`;
 
+/** Takes back a link from `issueLink` that nobody got. */
+export const withdrawLink = (db, link) =>
+  db
+    .deleteFrom('codes')
+    .where('codeHash', '=', hashSecret(link.split('?code=')[1]))
+    .execute();
+
 /** The link to a page with that code, used or not. An unused one lapses if the address changes. */
 export const findLink = (db, page, code) =>
   db

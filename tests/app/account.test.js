@@ -97,7 +97,10 @@ test('a changed address keeps the records, even if a restore then loses the acco
   await tap('Save');
   await sees('The password is wrong');
   await type('Password', PASSWORD);
+  process.kill(getServer().pid, 'SIGSTOP');
   await tap('Save');
+  await sees('Connecting to the server');
+  process.kill(getServer().pid, 'SIGCONT');
   await waitFor(() => expect(getAccount().email).toBe(system.email));
 
   await submitPage('/delete-account');

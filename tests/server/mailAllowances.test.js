@@ -106,6 +106,10 @@ onBothDatabases('mail allowances', fresh => {
       logged.calls[0].arguments[0].message,
       /relay.internal is down/,
     );
+    assert.deepEqual(
+      await server.db.selectFrom('codes').select('purpose').execute(),
+      [{purpose: 'verify'}],
+    );
     server.smtp.fault = null;
     assert.ok(await server.requestReset(EMAIL));
   });

@@ -1,4 +1,5 @@
 import Card from 'common/Card/Card';
+import {ConnectingWhileSaving} from 'common/Connecting/Connecting';
 import ExportButtons from 'common/ExportButtons/ExportButtons';
 import Bound from 'common/Form/Bound';
 import FormScreen from 'common/Form/FormScreen';
@@ -20,6 +21,7 @@ export default function DeleteAccount() {
       title={words.delete}
       subtitle={account?.email}
       action={words.deleteAction}
+      failureTitle={words.notDeleted}
       schema={deletionSchema}
       values={{password: ''}}
       save={(db, values) => getAccountApi().deleteAccount(values)}
@@ -32,6 +34,7 @@ export default function DeleteAccount() {
       <Card>
         <Bound name="password" label={words.password} kind="password" />
       </Card>
+      <ConnectingWhileSaving />
     </FormScreen>
   );
 }

@@ -1,3 +1,4 @@
+import {ConnectingWhileSaving} from 'common/Connecting/Connecting';
 import Bound from 'common/Form/Bound';
 import FormSheet from 'common/Form/FormSheet';
 import {Small} from 'common/Text/Text';
@@ -31,6 +32,7 @@ export function EmailSheet({onClose}) {
       <Small>{words.changeEmailText}</Small>
       <Bound name="email" label={words.newEmail} kind="email" />
       <Bound name="password" label={words.password} kind="password" />
+      <ConnectingWhileSaving />
     </FormSheet>
   );
 }
@@ -52,6 +54,7 @@ export function PasswordSheet({onClose}) {
         hint={words.passwordHint(PASSWORD_LENGTH.min)}
         kind="newPassword"
       />
+      <ConnectingWhileSaving />
     </FormSheet>
   );
 }

@@ -1,15 +1,15 @@
 import Button from 'common/Button/Button';
+import Connecting from 'common/Connecting/Connecting';
 import Icon from 'common/Icon/Icon';
 import {Row, Stack} from 'common/Layout/Layout';
 import Logo from 'common/Logo/Logo';
 import Notice from 'common/Notice/Notice';
 import {Body, Figure} from 'common/Text/Text';
 import strings from 'localization/strings';
-import {ActivityIndicator, ScrollView} from 'react-native';
+import {ScrollView} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 import {hostedPageRequested, selectSession} from 'store/session/slice';
-import {colors} from 'theme/index';
 import styles from './styles';
 
 const words = strings.signIn;
@@ -38,12 +38,7 @@ export default function SignIn() {
         </Stack>
         <Stack>
           {problem ? <Notice tone="fail" text={problem} /> : null}
-          {connecting ? (
-            <Row role="status" style={styles.progress}>
-              <ActivityIndicator aria-hidden color={colors.action} />
-              <Body>{words.connecting}</Body>
-            </Row>
-          ) : null}
+          {connecting ? <Connecting /> : null}
           <Button kind="filled" label={words.signIn} {...opens('sign-in')} />
           <Button label={words.signUp} {...opens('sign-up')} />
           <Button kind="plain" label={words.forgot} {...opens('forgot')} />

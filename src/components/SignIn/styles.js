@@ -11,5 +11,4 @@ export default StyleSheet.create({
     padding: space.xl,
   },
   welcome: {flexGrow: 1, justifyContent: 'center'},
-  progress: {justifyContent: 'center'},
 });

@@ -11,7 +11,6 @@ export default {
     signIn: 'Sign in with email',
     signUp: 'Create account',
     forgot: 'Forgot password',
-    connecting: 'Connecting to the server',
     expired:
       'Your session has ended. Sign in again: your records are still on this phone.',
     noServer: 'This build has no server. Set API_URL to an https:// address.',
@@ -23,6 +22,7 @@ export default {
   },
   account: {
     title: 'Account',
+    connecting: 'Connecting to the server',
     unverified: 'Confirm your email address',
     unverifiedText: address =>
       `Reports can be emailed once you have opened a link mailed to ${address}. If that address is wrong, change it in Settings.`,
@@ -63,6 +63,7 @@ export default {
     exportFirst: 'Export first',
     exportText: 'You may have to keep your test reports by law.',
     deleteAction: 'Delete account and records',
+    notDeleted: 'Not deleted',
     deleted: 'Account deleted',
     bringRecords: (from, to) => ({
       title: 'Bring your records over?',
