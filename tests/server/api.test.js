@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {gzipSync} from 'node:zlib';
-import {RECORD_TYPES} from '../../domain/index.js';
+import {listParents, RECORD_TYPES} from '../../domain/index.js';
 import {everyType} from '../support/everyType.js';
 import {aChange, aCustomer} from '../support/samples.js';
 import {onBothDatabases, serve, serveWithMail} from '../support/server.js';
@@ -32,7 +32,7 @@ onBothDatabases('the API', fresh => {
       assert.equal(mailed.code, 404);
     }
     for (const {type, record} of changes.filter(
-      it => Object.keys(RECORD_TYPES[it.type].parents).length > 0,
+      it => listParents(it).length > 0,
     )) {
       const {results} = await other.push([
         aChange(type, {
