@@ -11,7 +11,8 @@ test('a failed device stays on Home until its retest, which shows both readings'
 }) => {
   await tester.signInSeeded({}, withReport({cv1: '4.2'}));
   await tester.tap('Failed, needs retest: 1');
-  await tester.open('RPZ · A4471');
+  await tester.open('Harbor Laundry');
+  await tester.open(/^RPZ · A4471/);
   await tester.open(/\d{8}-/);
   await tester.open('Repair and retest');
   await tester.tap('Cleaned');

@@ -19,7 +19,7 @@ export default function WithdrawSheet({report, onClose}) {
       onSaved={() => toast(words.done)}
       onClose={onClose}>
       <Body>{words.text}</Body>
-      <Bound name="reason" label={words.reason} hint={words.reasonHint} />
+      <Bound name="reason" label={words.reason} />
       <Small>{words.resend}</Small>
     </FormSheet>
   );

@@ -24,17 +24,16 @@ export default {
     progress: (done, total) => `${done} of ${total} done`,
     done: 'Done',
     openDevice: 'Open device',
-    certification: 'Certification',
     home: 'Home',
     withdrawal: {
       open: 'Withdraw this report',
       title: 'Withdraw this report?',
       text: 'Use this for a test on the wrong device. The report and its corrections are kept, marked Withdrawn, and no longer set the device’s result or due date. This cannot be undone.',
       reason: 'Reason',
-      reasonHint: 'It is printed on the report',
       action: 'Withdraw',
       done: 'Report withdrawn',
-      resend: 'If you have sent or filed it, tell the recipients.',
+      resend:
+        'The reason is printed on the report. If you have sent or filed it, tell the recipients.',
     },
     draftExists: {
       title: 'This device has a draft',
