@@ -1,7 +1,21 @@
-import {newFolder, removeFolder} from '../support/serverProcess.js';
+import {csvOf, deviceRows} from '../support/deviceList.js';
+import {
+  newFolder,
+  removeFolder,
+  startServer,
+} from '../support/serverProcess.js';
 import {expect, test} from './fixtures.js';
+import {today} from './tester.js';
+import {startUpgradingProxy} from './upgradingProxy.js';
 
-test('a report, and case 3: a draft, are there after the browser restarts with no server', async ({
+const listCachedWorkers = page =>
+  page.evaluate(async () => {
+    const [name] = await caches.keys();
+    const requests = await (await caches.open(name)).keys();
+    return requests.map(it => it.url).filter(url => url.includes('worker.web'));
+  });
+
+test('a report and a draft are there after the browser restarts with no server', async ({
   playwright,
   launchOptions,
   server,
@@ -17,16 +31,18 @@ test('a report, and case 3: a draft, are there after the browser restarts with n
   }
 
   const before = await launch();
-  await before.reachTestForm();
+  await before.signInSeeded();
+  await before.startTest();
   await before.page.evaluate(() => navigator.serviceWorker.ready);
   await server.stop();
   await before.recordPass();
-  await before.tap('New test');
+  await before.home();
+  await before.startTest();
   await before.reading('Check valve 1').fill('6,5');
   await before.reading('Relief valve').fill('2.6');
   await before.tap('Back');
-  await before.open('No test date');
-  await before.sees('2.6 psi');
+  await before.tap('Back');
+  await expect(before.button('Draft tests: 1')).toBeVisible();
   await before.page.context().close();
 
   const after = await launch();
@@ -58,6 +74,102 @@ test('a second tab says that the app is open, and takes over once it is not', as
   await tester.page.close();
   await second.tap('Retry');
   await second.sees('Add your first customer to begin');
+});
+
+test('a second tab that was opened after an upgrade reaches Home once the first is closed', async ({
+  tester,
+  context,
+  testerOf,
+}) => {
+  const proxy = await startUpgradingProxy(tester.url);
+  try {
+    tester.url = proxy.url;
+    await tester.signUp();
+    await tester.page.evaluate(() => navigator.serviceWorker.ready);
+
+    proxy.upgraded = true;
+    const second = testerOf(await context.newPage());
+    await second.page.goto(proxy.url);
+    await second.sees('open in another tab');
+    await second.page.evaluate(async () =>
+      (await navigator.serviceWorker.ready).update(),
+    );
+    await expect
+      .poll(() => listCachedWorkers(second.page))
+      .toEqual([expect.stringContaining('.next.js')]);
+    await tester.page.close();
+    await second.tap('Retry');
+    await second.sees('Add your first customer to begin');
+  } finally {
+    proxy.stop();
+  }
+});
+
+/** Leaves the site this many bytes of room, or with none given, all that it had. */
+async function limitStorage(browser, {page, url}, freeBytes) {
+  const {usage} = await page.evaluate(() => navigator.storage.estimate());
+  await browser.send('Storage.overrideQuotaForOrigin', {
+    origin: url,
+    quotaSize: freeBytes && usage + freeBytes,
+  });
+}
+
+test('a write that finds storage full says so and what to do, and works once there is room', async ({
+  tester,
+  page,
+  context,
+}) => {
+  await tester.signUp();
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await tester.tap('Import a spreadsheet');
+  await tester.chooseFile(csvOf(deviceRows(2000, today())));
+  const browser = await context.newCDPSession(page);
+  await limitStorage(browser, tester, 1000);
+  await tester.tap('Import 2,000 devices');
+  await tester.sees('Storage is full. Free some space');
+
+  await limitStorage(browser, tester);
+  await tester.tap('Import 2,000 devices');
+  await tester.sees('2,000 devices imported');
+});
+
+/** Leaves SQLite's folder as running out of room can. It fails while the app still holds a file. */
+async function addUnfinishedFile() {
+  const root = await navigator.storage.getDirectory();
+  const pool = await root.getDirectoryHandle('.opfs-sahpool');
+  const folder = await pool.getDirectoryHandle('.opaque');
+  for await (const file of folder.values()) {
+    await (await file.createWritable()).abort();
+  }
+  await folder.getFileHandle('unfinished', {create: true});
+}
+
+test('a start that finds storage full says so, and deletes no unsent record', async ({
+  tester,
+  page,
+  context,
+  server,
+}) => {
+  await tester.signUp();
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await tester.sees('Synced');
+  await server.stop();
+  await tester.tap('Add customer');
+  await tester.fill({'Customer name': 'Harbor Laundry'});
+  await tester.tap('Save');
+  await tester.sees('No sites yet');
+
+  await page.goto(`${tester.url}/assets/icon.svg`);
+  await expect(() => page.evaluate(addUnfinishedFile)).toPass();
+  const browser = await context.newCDPSession(page);
+  await limitStorage(browser, tester, 1000);
+  await page.goto(tester.url);
+  await tester.sees('Storage is full');
+
+  await limitStorage(browser, tester);
+  await tester.tap('Retry');
+  await tester.tap('Customers');
+  await tester.sees('Harbor Laundry');
 });
 
 test('after signing out, another account starts empty and the first keeps its records', async ({

@@ -32,7 +32,11 @@ const withCause =
 
 async function openPool() {
   const sqlite = await loadSqlite();
-  return sqlite.installOpfsSAHPoolVfs({forceReinitIfPreviouslyFailed: true});
+  return sqlite.installOpfsSAHPoolVfs({
+    forceReinitIfPreviouslyFailed: true,
+    // Otherwise a failed start, as with storage full, deletes every database.
+    preserveOnInitFailure: true,
+  });
 }
 
 // The library refuses an empty list for a statement with no parameters.
