@@ -1,6 +1,6 @@
-import {setImmediate as yieldToRequests} from 'node:timers/promises';
 import {lockAccount} from '../database/lockAccount.js';
 import {flushLog} from '../database/sqlite.js';
+import {yieldToRequests} from '../yieldToRequests.js';
 import {updateAccount} from './accounts.js';
 import {endSessions} from './sessions.js';
 

@@ -1,7 +1,7 @@
-import {setImmediate as yieldToRequests} from 'node:timers/promises';
 import {keyOf, parseVersion, RECORD_TYPES} from '../../domain/index.js';
 import {withAccountLock} from '../sync/accountLock.js';
 import {RecordStore} from '../sync/store.js';
+import {yieldToRequests} from '../yieldToRequests.js';
 import {insertAccount, updateAccount} from './accounts.js';
 import {eraseAccount} from './deletion.js';
 
