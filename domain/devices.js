@@ -63,11 +63,6 @@ export const FIELDS_BY_TYPE = mapValues(VALVES_BY_TYPE, valves =>
 
 export const FIELDS = [...new Set(Object.values(FIELDS_BY_TYPE).flat())];
 
-export const isCheckValve = field =>
-  Object.values(VALVES_BY_TYPE)
-    .flat()
-    .some(valve => valve.field === field && valve.kind === 'holds');
-
 export const SHUT_OFFS = ['shutOff1', 'shutOff2'];
 
 export const INSTALLATIONS = ['new', 'existing', 'replacement'];

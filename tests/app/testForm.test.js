@@ -129,14 +129,14 @@ test('typed readings survive Back and a killed app; an untouched form leaves not
   const {db} = await openForm();
   await tap('Back');
   await tap(/A4471/);
-  await sees('Complete');
+  await sees('Computed result');
   expect(await readRecords(db, 'report')).toEqual([]);
   typeReading('Check valve 1', '6,5');
   await tap('Back');
   await sees('Draft');
   await tap(/A4471/);
   await tap('Continue draft');
-  await sees('Complete');
+  await sees('Computed result');
   typeReading('Relief valve', '2.5.1');
   await waitFor(async () =>
     expect(await readRecords(db, 'report')).toMatchObject([

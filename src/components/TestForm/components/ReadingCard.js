@@ -43,6 +43,12 @@ function Marks({valve, edit, flow}) {
     }
   }
 
+  function toggleDidNotOpen() {
+    if (!flow.isStrayTap(field)) {
+      edit(draft => withDidNotOpen(draft, field, !didNotOpen));
+    }
+  }
+
   return (
     <>
       <Choices
@@ -58,9 +64,7 @@ function Marks({valve, edit, flow}) {
           label={terms.marks.didNotOpen}
           tone="fail"
           checked={didNotOpen}
-          onPress={() =>
-            edit(draft => withDidNotOpen(draft, field, !didNotOpen))
-          }
+          onPress={toggleDidNotOpen}
         />
       ) : null}
     </>

@@ -2,7 +2,7 @@ import {isMarkOnly, VALVES_BY_TYPE} from 'domain/index';
 import memoize from 'lodash/memoize';
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
-import {getEntry, LINE_PRESSURE} from '../readingState';
+import {LINE_PRESSURE} from '../readingState';
 
 const DOUBLE_TAP_MS = 500;
 
@@ -32,10 +32,10 @@ function createFlow(form) {
       movedAt = Date.now();
       goOn(field);
     },
-    /** Whether a tap on this valve's mark is only the rest of that double tap. */
+    /** Whether a tap on a valve that is still untouched is only the rest of that double tap. */
     isStrayTap: field =>
       Math.abs(Date.now() - movedAt) < DOUBLE_TAP_MS &&
-      getEntry(form.getState(), field).text === '',
+      !form.getState().draft.readings[field],
     /** For "Next", after which every tap counts. */
     next(field) {
       movedAt = 0;
