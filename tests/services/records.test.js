@@ -16,8 +16,8 @@ import {removeRecord} from 'services/records/removal';
 import {listHistory, readReportView} from 'services/records/reports';
 import {
   readLimitTable,
-  resetLimits,
-  saveLimits,
+  resetCriteria,
+  saveCriteria,
 } from 'services/records/passLimits';
 import {updateTester} from 'services/records/tester';
 import {moveSite} from 'services/records/sites';
@@ -46,6 +46,11 @@ async function setUp(fields) {
     return device;
   };
   return {db, world, record, addDevice};
+}
+
+async function saveRpzLimits(db, unit, limits) {
+  const [shown] = await readLimitTable(db, unit);
+  await saveCriteria(db, shown, {limits, cv2MarkOnly: false, buffer: null});
 }
 
 const dueOn = day => ({enteredDue: {dueOn: day, enteredOn: '2026-01-01'}});
@@ -120,10 +125,7 @@ test('no later edit changes what a completed report says', async () => {
     ),
     fc
       .integer({min: 1, max: 140})
-      .map(
-        cv1 => db =>
-          saveLimits(db, {deviceType: 'RPZ', unit: 'psi', limits: {cv1}}),
-      ),
+      .map(cv1 => db => saveRpzLimits(db, 'psi', {cv1})),
     words.map(name => async (db, world) => {
       const customer = aCustomer({name});
       await saveRecord(db, 'customer', customer);
@@ -267,18 +269,10 @@ test('lists come by the page, soonest due first, with no row missed', async () =
 test('limits are edited in either unit, and go back to the defaults', async () => {
   const db = await openPhoneDatabase();
   const rpz = async unit => (await readLimitTable(db, unit))[0].limits;
-  await saveLimits(db, {
-    deviceType: 'RPZ',
-    unit: 'kPa',
-    limits: {cv1: 35, relief: 14, cv2: 6.9},
-  });
-  await saveLimits(db, {
-    deviceType: 'RPZ',
-    unit: 'psi',
-    limits: {...(await rpz('psi')), cv2: 2},
-  });
+  await saveRpzLimits(db, 'kPa', {cv1: 35, relief: 14, cv2: 6.9});
+  await saveRpzLimits(db, 'psi', {...(await rpz('psi')), cv2: 2});
   assert.deepEqual(await rpz('kPa'), {cv1: 35, relief: 14, cv2: 13.8});
-  await resetLimits(db, 'RPZ');
+  await resetCriteria(db, 'RPZ');
   assert.deepEqual(await rpz('psi'), {cv1: 5, relief: 2, cv2: 1});
 });
 
