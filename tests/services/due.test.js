@@ -47,9 +47,15 @@ async function setUp(fields) {
         page: 0,
         ...filter,
       });
-      return page.map(({first, count, booking}) =>
-        `${first.serial} ×${count} ${booking?.state ?? ''}`.trim(),
-      );
+      const findFirst = db.sqlite
+        .prepare(
+          'SELECT body FROM devices WHERE siteId = ? AND dueKey = ? AND listed = 1',
+        )
+        .pluck();
+      return page.map(({id, firstDue, count, booking}) => {
+        const {serial} = JSON.parse(findFirst.get(id, firstDue));
+        return `${serial} ×${count} ${booking?.state ?? ''}`.trim();
+      });
     },
 
     /** Books a site as its screen does. */
@@ -133,6 +139,24 @@ test('a suburb’s sites stay together, beside one whose name starts alike', asy
     '9 Elm St ×1',
     'Tower Rd ×1',
     '1 Oak St ×1',
+  ]);
+});
+
+test('a row has the dates of its first device, and a kept site stays in place', async () => {
+  const {db, world, addSite, addDevice, record} = await setUp();
+  await addDevice('elsewhere', '2027-01-10', await addSite());
+  const first = await addDevice('first', TODAY);
+  await addDevice('second', '2027-01-20');
+  await addDevice('third', '2027-01-25');
+  await record(first);
+  const dates = async keptDates =>
+    (
+      await listDueSites(db, {list: 'soon', today: TODAY, page: 0, keptDates})
+    ).map(row => row.nextDue);
+  assert.deepEqual(await dates(), ['2027-01-10', '2027-01-20']);
+  assert.deepEqual(await dates({[world.site.id]: TODAY}), [
+    '2027-01-20',
+    '2027-01-10',
   ]);
 });
 

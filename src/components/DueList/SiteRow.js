@@ -10,8 +10,7 @@ import styles from './styles';
 
 /** A site on a due list, in three lines: who, where and when. */
 export default function SiteRow({row, onPress}) {
-  const {count, first, booking, suburb} = row;
-  const {site, customer} = first;
+  const {site, customer, count, booking, suburb} = row;
   const {name, phone} = getSiteContact(site, customer);
   return (
     <Tap style={styles.row} onPress={onPress}>
@@ -30,10 +29,10 @@ export default function SiteRow({row, onPress}) {
         </Small>
       </Row>
       <Wrap style={styles.line}>
-        {first.retestBy ? (
-          <RetestPill bare device={first} />
+        {row.retestBy ? (
+          <RetestPill bare device={row} />
         ) : (
-          <DuePill bare dueOn={first.nextDue} />
+          <DuePill bare dueOn={row.nextDue} />
         )}
         <BookingPill bare booking={booking} />
       </Wrap>

@@ -1,10 +1,8 @@
 import {DUE_SOON_DAYS, getDefaults, plusDays} from 'domain/index';
-import keyBy from 'lodash/keyBy';
 import max from 'lodash/max';
-import {selectForAll} from 'services/database/sql';
 import {AWAITED_DEVICES, getBookingRanges} from './dueConditions';
 import {edit} from './edits';
-import {bodyOf, readRecord} from './reads';
+import {readRecord} from './reads';
 import {NO_DUE_DATE} from './tables/standing';
 
 // A site has one booking, under the site's own id. Whether it was kept is not
@@ -28,24 +26,23 @@ const findState = (day, today) =>
     ([, [from, to]]) => from <= day && day <= to,
   )?.[0] ?? null;
 
-/**
- * The bookings of these devices' sites, by site id. Each has a `state`, 'booked'
- * or 'missed', if it still waits for that device.
- */
-export async function readBookings(db, deviceIds, today) {
-  const rows = await selectForAll(
-    db,
-    `SELECT b.body, EXISTS (SELECT 1 FROM ${AWAITED_DEVICES} AND d.id = given.id) AS waits
-    FROM devices given CROSS JOIN bookings b ON b.id = given.siteId
-    WHERE given.id IN (?) AND b.deleted = 0`,
-    deviceIds,
+/** A booking from its row, or null. If it still `waits` for a device, its `state` is 'booked' or 'missed'. */
+export function parseBooking({body, waits}, today) {
+  const booking = body ? JSON.parse(body) : null;
+  return (
+    booking && {
+      ...booking,
+      state: waits ? findState(booking.bookedFor, today) : null,
+    }
   );
-  const bookings = rows.map(row => {
-    const booking = bodyOf(row);
-    const state = row.waits ? findState(booking.bookedFor, today) : null;
-    return {...booking, state};
-  });
-  return keyBy(bookings, 'siteId');
+}
+
+export async function readBooking(db, siteId, today) {
+  const [row = {}] = await db.select(
+    `SELECT body, ${IS_OPEN} AS waits FROM bookings b WHERE id = ? AND deleted = 0`,
+    [siteId],
+  );
+  return parseBooking(row, today);
 }
 
 /**

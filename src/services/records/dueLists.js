@@ -1,8 +1,11 @@
-import keyBy from 'lodash/keyBy';
-import {forAll, pageClause} from 'services/database/sql';
-import {readBookings} from './bookings';
-import {readListed} from './devices';
-import {AWAITED_IDS, getBookingRanges, getListCondition} from './dueConditions';
+import {pageClause} from 'services/database/sql';
+import {parseBooking} from './bookings';
+import {
+  AWAITED_DEVICES,
+  AWAITED_IDS,
+  getBookingRanges,
+  getListCondition,
+} from './dueConditions';
 import {deviceSearch} from './search';
 
 /** Whether a list holds bookings, and so goes by their days. */
@@ -54,36 +57,35 @@ function getSortKey({list, order, keptDates = {}}) {
   };
 }
 
+function toRow({site, customer, booking, waits, ...row}, {order, today}) {
+  const place = JSON.parse(site);
+  return {
+    ...row,
+    site: place,
+    customer: JSON.parse(customer),
+    booking: parseBooking({body: booking, waits}, today),
+    suburb: order === 'suburb' ? place.city : null,
+  };
+}
+
 /**
  * A page of a due list, a row for each site: its `count` of devices on the list,
- * the one due `first`, and its `booking`. In suburb order it has a `suburb`.
+ * the dates of the one due first, and its `booking`. In suburb order it has a `suburb`.
  */
 export async function listDueSites(db, {page, ...filter}) {
   const from = fromDevices(filter);
   const sortKey = getSortKey(filter);
   // Beside min(), SQLite takes `id` from the row that has the least.
   const rows = await db.select(
-    `SELECT siteId, id AS firstId, min(dueKey) AS firstDue, count(*) AS count
-    ${from.sql} GROUP BY +siteId ORDER BY ${sortKey.sql}, siteId ${pageClause(page)}`,
-    [...from.params, ...sortKey.params],
+    `SELECT s.id, s.body AS site, c.body AS customer, b.body AS booking, p.count, p.firstDue,
+      f.nextDue, f.lastTestedOn, f.retestBy,
+      EXISTS (SELECT 1 FROM ${AWAITED_DEVICES} AND d.id = f.id) AS waits
+    FROM (SELECT siteId, id, min(dueKey) AS firstDue, count(*) AS count, ${sortKey.sql} AS sortKey
+      ${from.sql} GROUP BY +siteId ORDER BY sortKey, siteId ${pageClause(page)}) p
+    CROSS JOIN devices f ON f.id = p.id CROSS JOIN sites s ON s.id = p.siteId
+    CROSS JOIN customers c ON c.id = s.customerId
+    LEFT JOIN bookings b ON b.id = s.id AND b.deleted = 0 ORDER BY p.sortKey, p.siteId`,
+    [...sortKey.params, ...from.params],
   );
-  const firstIds = rows.map(row => row.firstId);
-  const [bookings, ...devices] = await Promise.all([
-    readBookings(db, firstIds, filter.today),
-    ...forAll('SELECT id FROM devices WHERE id IN (?)', firstIds).map(query =>
-      readListed(db, ...query),
-    ),
-  ]);
-  const firsts = keyBy(devices.flat(), 'id');
-  // During a first sync, a device can be here before its site is.
-  return rows
-    .filter(row => firsts[row.firstId])
-    .map(({siteId, firstId, firstDue, count}) => ({
-      id: siteId,
-      count,
-      firstDue,
-      first: firsts[firstId],
-      booking: bookings[siteId] ?? null,
-      suburb: filter.order === 'suburb' ? firsts[firstId].site.city : null,
-    }));
+  return rows.map(row => toRow(row, filter));
 }

@@ -1,9 +1,8 @@
 import {DUE_SOON_DAYS, plusDays} from 'domain/index';
 import {pageClause} from 'services/database/sql';
-import {readBookings} from './bookings';
+import {readBooking} from './bookings';
 import {readListed} from './devices';
 import {AWAITED_IDS, getBookingRanges, getListCondition} from './dueConditions';
-import {readRecord} from './reads';
 import {readPlace} from './sites';
 import {readTester} from './tester';
 
@@ -49,18 +48,12 @@ export async function readDueSite(db, filter) {
   const {siteId} = filter;
   const {sql, params} = getWanted(filter);
   const from = `${AT_SITE} AND ${sql} ORDER BY dueKey, id`;
-  const [place, stored, tester, wanted, named] = await Promise.all([
+  const [place, booking, tester, wanted, named] = await Promise.all([
     readPlace(db, siteId),
-    readRecord(db, 'booking', siteId),
+    readBooking(db, siteId, filter.today),
     readTester(db),
     db.select(`SELECT id, dueKey, lastTestedOn ${from}`, [siteId, ...params]),
     readListed(db, `SELECT id ${from} LIMIT ${MAX_NAMED}`, [siteId, ...params]),
   ]);
-  const open = await readBookings(
-    db,
-    named.slice(0, 1).map(device => device.id),
-    filter.today,
-  );
-  const booking = open[siteId] ?? stored;
   return place && {...place, tester, booking, wanted, named};
 }
