@@ -1,9 +1,5 @@
 import {csvOf, deviceRows} from '../support/deviceList.js';
-import {
-  newFolder,
-  removeFolder,
-  startServer,
-} from '../support/serverProcess.js';
+import {newFolder, removeFolder} from '../support/serverProcess.js';
 import {expect, test} from './fixtures.js';
 import {today} from './tester.js';
 import {startUpgradingProxy} from './upgradingProxy.js';
@@ -133,15 +129,17 @@ test('a write that finds storage full says so and what to do, and works once the
   await tester.sees('2,000 devices imported');
 });
 
-/** Leaves SQLite's folder as running out of room can. It fails while the app still holds a file. */
-async function addUnfinishedFile() {
+/** Adds empty files, which SQLite has to fill as it starts. It fails while the app still holds a file. */
+async function addUnfinishedFiles() {
   const root = await navigator.storage.getDirectory();
   const pool = await root.getDirectoryHandle('.opfs-sahpool');
   const folder = await pool.getDirectoryHandle('.opaque');
   for await (const file of folder.values()) {
     await (await file.createWritable()).abort();
   }
-  await folder.getFileHandle('unfinished', {create: true});
+  for (let count = 0; count < 300; count++) {
+    await folder.getFileHandle(`unfinished-${count}`, {create: true});
+  }
 }
 
 test('a start that finds storage full says so, and deletes no unsent record', async ({
@@ -160,7 +158,7 @@ test('a start that finds storage full says so, and deletes no unsent record', as
   await tester.sees('No sites yet');
 
   await page.goto(`${tester.url}/assets/icon.svg`);
-  await expect(() => page.evaluate(addUnfinishedFile)).toPass();
+  await expect(() => page.evaluate(addUnfinishedFiles)).toPass();
   const browser = await context.newCDPSession(page);
   await limitStorage(browser, tester, 1000);
   await page.goto(tester.url);

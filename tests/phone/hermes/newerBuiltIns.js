@@ -1,5 +1,3 @@
-/* eslint-disable no-extend-native */
-
 // The VM that npm has is Hermes 0.12. These are what the app's Hermes, or React
 // Native around it, has gained since. Add nothing here that a phone lacks.
 
@@ -29,7 +27,7 @@ const toBits = digit => BASE64.indexOf(digit).toString(2).padStart(6, '0');
 
 global.atob = text =>
   text
-    .replace(/=/g, '')
+    .replace(/[=]/g, '')
     .replace(/./g, toBits)
     .replace(/.{1,8}/g, bits =>
       bits.length === 8 ? String.fromCharCode(parseInt(bits, 2)) : '',
