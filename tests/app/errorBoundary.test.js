@@ -35,7 +35,7 @@ afterEach(mend);
 test('a render error in the test form leads Home, and the draft has the very key that caused it', async () => {
   await signedInPhone();
   await startTest();
-  await sees('Complete');
+  await screen.findByLabelText('Check valve 2 reading');
   breakText(/^Would fail/);
   typeReading('Relief valve', '2.5');
   typeReading('Check valve 1', '4.2');
@@ -48,7 +48,7 @@ test('a render error in the test form leads Home, and the draft has the very key
   mend();
   await tap('Draft tests: 1');
   await tap(/A4471/);
-  await sees('Complete');
+  await screen.findByLabelText('Check valve 2 reading');
   expect(reading('Check valve 1')).toHaveDisplayValue('4.2');
   expect(reading('Relief valve')).toHaveDisplayValue('2.5');
 });

@@ -73,7 +73,7 @@ async function completeTest(serial, firstReading) {
   await tap('New test');
   await type('Search', serial);
   await tap(new RegExp(serial));
-  await sees('Complete');
+  await screen.findByLabelText('Check valve 2 reading');
   await fillIn({...PASSING, 'Check valve 1': firstReading});
   await tap('Complete');
   await sees('Locked');
