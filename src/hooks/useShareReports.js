@@ -5,8 +5,8 @@ import {shareReports} from 'services/shareReports';
 import {useDatabase} from './useDatabase';
 import {useOneAtATime} from './useOneAtATime';
 
-/** The PDFs are all in memory at once, and few apps take more files than this. */
-const MAX_SHARED = 100;
+/** The PDFs are all in memory at once, at about 20 kB each. */
+const MAX_SHARED = 200;
 
 const words = strings.printing;
 
