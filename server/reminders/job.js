@@ -1,10 +1,10 @@
-import {setImmediate as yieldToRequests} from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
 import times from 'lodash/times.js';
 import uniqBy from 'lodash/uniqBy.js';
 import {latestDayOnEarth} from '../../domain/index.js';
 import {LIFETIMES} from '../limits.js';
 import {RecordStore} from '../sync/store.js';
+import {yieldToRequests} from '../yieldToRequests.js';
 import {listUnplannedAccounts, planAccount} from './planning.js';
 import {readTester} from './records.js';
 import {dayIn} from './timeZone.js';

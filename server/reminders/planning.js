@@ -1,7 +1,7 @@
-import {setImmediate as yieldToRequests} from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
 import {remindersFor} from '../../domain/index.js';
 import {withAccountLock} from '../sync/accountLock.js';
+import {yieldToRequests} from '../yieldToRequests.js';
 import {readTester} from './records.js';
 import {readDueDates} from './targets.js';
 

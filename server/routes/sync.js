@@ -145,7 +145,7 @@ export async function syncRoutes(app, {db}) {
     async handler(request) {
       const {account, query, body, headers: sent} = request;
       const format = sent['x-record-format'];
-      const checked = checkChanges(body.changes, {
+      const checked = await checkChanges(body.changes, {
         accountId: account.id,
         format,
       });

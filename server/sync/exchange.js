@@ -1,5 +1,5 @@
 import omit from 'lodash/omit.js';
-import {latestDayOnEarth, versionJson} from '../../domain/index.js';
+import {inSlices, latestDayOnEarth, versionJson} from '../../domain/index.js';
 import {checkChange} from './check.js';
 import {Ledger} from './ledger.js';
 import {mergeChanges} from './merge.js';
@@ -11,9 +11,13 @@ export const presentVersion = (version, format) =>
   omit(version, ['source', 'stamp', ...(format > 1 ? [] : ['clock'])]);
 
 /** Checks pushed changes. It reads nothing, so it runs before the account is locked. */
-export function checkChanges(changes, {accountId, format}) {
+export async function checkChanges(changes, {accountId, format}) {
   const context = {accountId, format, today: latestDayOnEarth(Date.now())};
-  return changes.map(change => checkChange(change, context));
+  const checked = [];
+  await inSlices(changes, slice =>
+    checked.push(...slice.map(change => checkChange(change, context))),
+  );
+  return checked;
 }
 
 /**

@@ -1,4 +1,5 @@
 import {TOMBSTONE_DAYS} from '../../domain/index.js';
+import {yieldToRequests} from '../yieldToRequests.js';
 
 const DAY_MS = 24 * 3600 * 1000;
 
@@ -24,7 +25,6 @@ export async function pruneSyncData(db, now = Date.now()) {
       .where('deleted', '=', 1)
       .where('stamp', '<', daysAgo(TOMBSTONE_DAYS) * 1000)
       .execute();
-    // SQLite never waits, so requests get their turn only if it is given.
-    await new Promise(setImmediate);
+    await yieldToRequests();
   }
 }

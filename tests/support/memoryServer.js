@@ -73,9 +73,9 @@ export function memoryAccount(id) {
   const store = new MemoryStore(id);
   return {
     account: {id},
-    push: (changes, {since = 0, from = 'phone'} = {}) =>
+    push: async (changes, {since = 0, from = 'phone'} = {}) =>
       push(store, {
-        checked: checkChanges(changes, {accountId: id, format: 1}),
+        checked: await checkChanges(changes, {accountId: id, format: 1}),
         since,
         installationId: from,
         format: 1,

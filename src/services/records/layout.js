@@ -1,16 +1,13 @@
-import {parseVersion} from 'domain/index';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 import {metaStatements, readMeta} from 'services/database/meta';
 import {reorderStatements} from 'services/sync/unsent';
 import {TABLES} from './tables/index';
-import {VERSION_COLUMNS, versionStatements} from './versions';
+import {forEachVersionPage, versionStatements} from './versions';
 
 // Record tables follow their declarations in tables/. All that differs between
 // releases is a copy of the records' bodies, and so can be made again.
-
-const PAGE = 500;
 
 const LAYOUT = mapValues(TABLES, table =>
   pick(table, ['parentColumns', 'columns', 'indexes', 'revision']),
@@ -41,20 +38,6 @@ async function listAlterations(db, {name, parentColumns, columns, indexes}) {
   ];
 }
 
-async function storeAgain(db, type) {
-  const readAfter = id =>
-    db.select(
-      `SELECT id, ${VERSION_COLUMNS} FROM ${TABLES[type].name} WHERE id > ? ORDER BY id LIMIT ${PAGE}`,
-      [id],
-    );
-  let rows = await readAfter('');
-  while (rows.length > 0) {
-    const versions = rows.map(row => parseVersion({...row, type}));
-    await db.batch(await versionStatements(db, versions));
-    rows = await readAfter(rows[rows.length - 1].id);
-  }
-}
-
 /** Brings the record tables up to date. If it is cut short, it starts over. */
 export async function updateLayout(db) {
   const stored = await readMeta(db, 'layout');
@@ -69,7 +52,9 @@ export async function updateLayout(db) {
   );
   await db.batch(alterations.flat().map(sql => [sql, []]));
   for (const type of outdated) {
-    await storeAgain(db, type);
+    await forEachVersionPage(db, type, async versions =>
+      db.batch(await versionStatements(db, versions)),
+    );
   }
   await db.batch([...reorderStatements(), ...metaStatements('layout', LAYOUT)]);
 }

@@ -1,13 +1,9 @@
-import {keyOf, parseVersion, RECORD_TYPES, TYPE_NAMES} from 'domain/index';
+import {keyOf, RECORD_TYPES, TYPE_NAMES} from 'domain/index';
 import {queueStatements} from 'services/sync/unsent';
-import {TABLES} from './tables/index';
-import {readVersions, VERSION_COLUMNS, versionStatements} from './versions';
+import {forEachVersionPage, readVersions, versionStatements} from './versions';
 
-const PAGE = 500;
-
-async function addMissing(db, type, rows) {
-  const versions = rows.map(row => {
-    const {record, ...version} = parseVersion({...row, type});
+async function addMissing(db, type, page) {
+  const versions = page.map(({record, ...version}) => {
     const id = RECORD_TYPES[type].fixedId?.(record, db.accountId) ?? record.id;
     return {...version, record: {...record, id}};
   });
@@ -25,16 +21,7 @@ async function addMissing(db, type, rows) {
 /** Gives another account's database the records that it lacks, as unsent. Safe to repeat. */
 export async function copyRecords(from, to) {
   for (const type of TYPE_NAMES) {
-    const readAfter = id =>
-      from.select(
-        `SELECT id, ${VERSION_COLUMNS} FROM ${TABLES[type].name} WHERE id > ? ORDER BY id LIMIT ${PAGE}`,
-        [id],
-      );
-    let rows = await readAfter('');
-    while (rows.length > 0) {
-      await addMissing(to, type, rows);
-      rows = await readAfter(rows[rows.length - 1].id);
-    }
+    await forEachVersionPage(from, type, page => addMissing(to, type, page));
   }
 }
 

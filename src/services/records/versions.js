@@ -11,7 +11,9 @@ import {standingsAfter} from './standings';
 import {TABLES} from './tables/index';
 import {unfiledStatements} from './unfiled';
 
-export const VERSION_COLUMNS = 'updatedAt, changeId, deleted, clock, body';
+const VERSION_COLUMNS = 'updatedAt, changeId, deleted, clock, body';
+
+const PAGE = 500;
 
 const byType = items => Object.entries(groupBy(items, 'type'));
 
@@ -29,6 +31,20 @@ export async function readVersions(db, wanted) {
     );
   }
   return versions;
+}
+
+/** Runs `work` on every stored version of a type, tombstones too, a page at a time. */
+export async function forEachVersionPage(db, type, work) {
+  const readAfter = id =>
+    db.select(
+      `SELECT id, ${VERSION_COLUMNS} FROM ${TABLES[type].name} WHERE id > ? ORDER BY id LIMIT ${PAGE}`,
+      [id],
+    );
+  let rows = await readAfter('');
+  while (rows.length > 0) {
+    await work(rows.map(row => parseVersion({...row, type})));
+    rows = await readAfter(rows[rows.length - 1].id);
+  }
 }
 
 function makeRow(version, standing) {
@@ -62,5 +78,10 @@ export async function versionStatements(db, given, unstored) {
     `UPDATE devices SET ${Object.keys(columns).map(name => `${name} = ?`)} WHERE id = ?`,
     [...Object.values(columns), id],
   ]);
-  return [...inserts, ...updates, ...reportStateStatements(histories), ...unfiledStatements(versions)];
+  return [
+    ...inserts,
+    ...updates,
+    ...reportStateStatements(histories),
+    ...unfiledStatements(versions),
+  ];
 }
