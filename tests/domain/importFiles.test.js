@@ -67,6 +67,7 @@ for (const [form, file] of Object.entries({
     '77810',
     '77810.0',
   ).replace('Ln', 'Ln\0\0'),
+  'accents apart from their letters': CLEAN.normalize('NFD'),
   'a name wrapped in its cell': CLEAN.replace('Hill Dairy', '"Hill\nDairy"'),
   'a workbook’s notes and title before the table': workbookOf({
     Notes: [

@@ -37,14 +37,16 @@ const INSTALLED_WITHIN_YEARS = 100;
 
 const VARIANT_CHARACTERS =
   /[\u00a0\u202f\uff10-\uff19\uff21-\uff3a\uff41-\uff5a]/g;
+const ACCENTED = /[A-Za-z][\u0300-\u036f]+/g;
 const INVISIBLE_CHARACTERS = /[^\t\n -~\u00a0-\uffff]|[\u200b\u2060\ufeff]/g;
 
-/** A cell's text. No-break spaces, and full-width letters and digits, become ordinary ones. */
+/** A cell's text. No-break spaces, full-width characters and loose accents become ordinary ones. */
 export const tidyCell = cell =>
   cell
     ? cell
         .replace(VARIANT_CHARACTERS, char => char.normalize('NFKC'))
         .replace(INVISIBLE_CHARACTERS, '')
+        .replace(ACCENTED, letter => letter.normalize('NFC'))
         .trim()
     : '';
 
