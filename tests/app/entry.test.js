@@ -7,7 +7,7 @@ import {launch, sees, signedInPhone, tap, type} from './tester';
 const LEADS_TO = {
   customer: ['Customers', /^Harbor Laundry/],
   site: ['Customers', /^Harbor Laundry/, /^14 Dock St/],
-  device: ['Customers', /^Harbor Laundry/, /^14 Dock St/, /RPDA · A4471/],
+  device: ['Customers', /^Harbor Laundry/, /^14 Dock St/, /^RPDA · A4471/],
   authority: ['Settings', 'Water authorities'],
 };
 
