@@ -9,7 +9,7 @@ import {format} from 'date-fns/format';
 const twoDigits = number => String(number).padStart(2, '0');
 
 /** The day's local noon, which no clock change skips or repeats. */
-export const noonOf = day =>
+export const toLocalNoon = day =>
   new Date(day.slice(0, 4), day.slice(5, 7) - 1, day.slice(8), 12);
 
 const toDay = date =>
@@ -28,7 +28,7 @@ export function setZoneError(ms) {
 const onSystemClock = instant => new Date(Number(instant) + zoneErrorMs);
 
 /** The local day on which a Date falls. */
-export const dayOf = date => toDay(onSystemClock(date));
+export const toLocalDay = date => toDay(onSystemClock(date));
 
 /** An instant in local time, by a date-fns pattern. */
 export const formatInstant = (instant, pattern) =>
@@ -36,28 +36,30 @@ export const formatInstant = (instant, pattern) =>
 
 /** The instant at which a day's local hour begins. */
 export const instantAt = (day, hour) =>
-  noonOf(day).setHours(hour) - zoneErrorMs;
+  toLocalNoon(day).setHours(hour) - zoneErrorMs;
 
 const DAY = /^(19|20|21)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
 // Every month has 28 days, so most dates need no calendar.
 export const isDay = text =>
-  DAY.test(text) && (text.slice(8) <= '28' || toDay(noonOf(text)) === text);
+  DAY.test(text) &&
+  (text.slice(8) <= '28' || toDay(toLocalNoon(text)) === text);
 
 /** Stops at the month's end: 29 February + 12 months is 28 February. */
 export const plusMonths = (day, months) =>
-  toDay(addMonths(noonOf(day), months));
+  toDay(addMonths(toLocalNoon(day), months));
 
-export const plusDays = (day, days) => toDay(addDays(noonOf(day), days));
+export const plusDays = (day, days) => toDay(addDays(toLocalNoon(day), days));
 
 export const daysUntil = (day, today) =>
-  differenceInCalendarDays(noonOf(day), noonOf(today));
+  differenceInCalendarDays(toLocalNoon(day), toLocalNoon(today));
 
-export const formatDay = day => format(noonOf(day), 'd MMM yyyy');
+export const formatDay = day => format(toLocalNoon(day), 'd MMM yyyy');
 
 /** The day at UTC+14. No tester's "today" is later, so the server allows it. */
 export const latestDayOnEarth = instant =>
   new Date(Number(instant) + 14 * 3600 * 1000).toISOString().slice(0, 10);
 
 /** A month such as '2027-03', in words. */
-export const formatMonth = month => format(noonOf(`${month}-01`), 'MMMM yyyy');
+export const formatMonth = month =>
+  format(toLocalNoon(`${month}-01`), 'MMMM yyyy');

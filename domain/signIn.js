@@ -12,5 +12,5 @@ export const RETURN_ADDRESSES = {
 };
 
 /** The public half of the app's secret, as in PKCE. The secret is ASCII. */
-export const challengeOf = verifier =>
+export const makeChallenge = verifier =>
   bytesToHex(sha256(Uint8Array.from(verifier, char => char.charCodeAt(0))));

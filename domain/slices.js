@@ -3,7 +3,7 @@ import chunk from 'lodash/chunk.js';
 const SLICE = 200;
 
 /** Lets the screen draw and answer a tap. */
-export const breathe = () => new Promise(resolve => setTimeout(resolve));
+export const yieldToUi = () => new Promise(resolve => setTimeout(resolve));
 
 /**
  * Works through a long list a slice at a time, with a pause every 25 ms.
@@ -17,7 +17,7 @@ export async function inSlices(items, work, onProgress) {
     done += slice.length;
     if (done < items.length && Date.now() - since > 25) {
       onProgress?.(done / items.length);
-      await breathe();
+      await yieldToUi();
       since = Date.now();
     }
   }

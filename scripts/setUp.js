@@ -11,7 +11,7 @@ import {mustRun, ROOT} from './shell.js';
 
 // This runs before anything is installed, so it uses Node's own modules only.
 
-function hashOf(inputs) {
+function hashInputs(inputs) {
   const hash = createHash('sha256');
   const add = file =>
     statSync(file).isDirectory()
@@ -24,7 +24,7 @@ function hashOf(inputs) {
 /** Runs npm unless `folder` was last made from these same inputs. */
 function make(folder, inputs, npmArgs) {
   const stamp = path.join(ROOT, folder, '.inputs');
-  const hash = hashOf(inputs);
+  const hash = hashInputs(inputs);
   if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== hash) {
     mustRun('npm', npmArgs);
     writeFileSync(stamp, hash);

@@ -1,4 +1,4 @@
-import {dayOf, plusDays, plusMonths} from '../dates.js';
+import {toLocalDay, plusDays, plusMonths} from '../dates.js';
 
 export const DEFAULT_INTERVAL_MONTHS = 12;
 
@@ -35,6 +35,6 @@ export function nextDueAfter({
 /** A device's `enteredDue`, for a date that is typed in or imported at `now`. */
 export const makeEnteredDue = (dueOn, now = new Date()) => ({
   dueOn,
-  enteredOn: dayOf(now),
+  enteredOn: toLocalDay(now),
   enteredAt: now.toISOString(),
 });

@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import uniq from 'lodash/uniq.js';
-import {dayOf, instantAt, plusDays} from '../dates.js';
+import {toLocalDay, instantAt, plusDays} from '../dates.js';
 import {reminderDates} from './reminders.js';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
@@ -17,7 +17,7 @@ const NOTIFICATION_HOUR = 8;
  * day of their last reminder of that due date, or ''.
  */
 export function planNotifications({groups, leadDays, lastShownOn, now}) {
-  const today = dayOf(now);
+  const today = toLocalDay(now);
   const tomorrow = plusDays(today, 1);
   // Crossing time zones can put a past notification on tomorrow. Later than that, the clock was wrong.
   const credible = day => (day && day <= tomorrow ? day : '');

@@ -2,7 +2,7 @@ import isUndefined from 'lodash/isUndefined.js';
 import omit from 'lodash/omit.js';
 import omitBy from 'lodash/omitBy.js';
 import pick from 'lodash/pick.js';
-import {dayOf} from '../dates.js';
+import {toLocalDay} from '../dates.js';
 import {getDueSetBy} from '../due/dueDates.js';
 import {buildHeader} from '../schemas/header.js';
 import {criteriaFor} from '../testing/limits.js';
@@ -15,7 +15,7 @@ import {copyFailures, linkDraft} from './links.js';
  * A correction's header with the customer, site, device and tester as they are
  * now. The serial that the device replaced belongs to the report, and stays.
  */
-export const currentHeaderOf = (header, current) =>
+export const getCurrentHeader = (header, current) =>
   buildHeader({
     ...current,
     predecessor: {serial: header.device.replacedSerial},
@@ -26,7 +26,7 @@ export const currentHeaderOf = (header, current) =>
  * frozen already (a correction has), and otherwise the `current` records'. Its
  * links to other reports (see `linkDraft`) always follow the current history.
  */
-export function basisOf(draft, current) {
+export function getBasis(draft, current) {
   const {frozen, unit, gaugeId} = draft;
   const {passRules, passOptions, history = EMPTY_HISTORY} = current;
   const header = frozen.header ?? buildHeader(current);
@@ -61,7 +61,7 @@ function addFailures(report, history, now) {
     addToHistory(history, {
       ...report,
       status: 'complete',
-      testDate: report.testDate ?? dayOf(now),
+      testDate: report.testDate ?? toLocalDay(now),
       completedAt: now.toISOString(),
     }),
     report.id,
@@ -71,8 +71,8 @@ function addFailures(report, history, now) {
 
 function settle(draft, current, now) {
   const {history = EMPTY_HISTORY} = current;
-  const {replacesId, retestOfId, ...basis} = basisOf(draft, current);
-  const review = reviewReport(draft, basis, dayOf(now));
+  const {replacesId, retestOfId, ...basis} = getBasis(draft, current);
+  const review = reviewReport(draft, basis, toLocalDay(now));
   const report = settleEntries(
     {...draft, replacesId, retestOfId},
     omit(basis, 'retestedOn'),
@@ -104,7 +104,7 @@ export function completeReport(draft, current, now) {
     frozen: {
       ...report.frozen,
       number: makeNumber(report),
-      completedOn: dayOf(now),
+      completedOn: toLocalDay(now),
     },
   };
   return {

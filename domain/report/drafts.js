@@ -2,7 +2,14 @@ import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import {copyFailedTest} from './links.js';
 
-const KEPT_BY_DRAFT = ['header', 'gauge', 'limits', 'options', 'before', 'replacesNumber'];
+const KEPT_BY_DRAFT = [
+  'header',
+  'gauge',
+  'limits',
+  'options',
+  'before',
+  'replacesNumber',
+];
 
 export const BLANK_READING = {
   text: '',
@@ -62,7 +69,7 @@ export const newTest = ({id, deviceId, device, unit, gaugeId, lastReport}) => ({
 });
 
 /** Turns a new test into the retest of a failed report. */
-export const asRetestOf = (failed, test) => ({
+export const makeRetest = (failed, test) => ({
   ...test,
   installation: failed.installation ?? test.installation,
   retestOfId: failed.id,

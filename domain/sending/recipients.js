@@ -19,7 +19,9 @@ export function listUsualAddresses({customer, site, authority}) {
 /** By role, those of `recipients` who stand for it. */
 export function findRoles(recipients, {customer, site, authority}) {
   const among = known =>
-    recipients.filter(address => includesAddress(known.filter(Boolean), address));
+    recipients.filter(address =>
+      includesAddress(known.filter(Boolean), address),
+    );
   return {
     customer: among([...listEmails(customer), site.contactEmail]),
     authority: among([authority?.reportEmail]),

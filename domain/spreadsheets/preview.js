@@ -1,5 +1,5 @@
-import {dayOf} from '../dates.js';
-import {breathe} from '../slices.js';
+import {toLocalDay} from '../dates.js';
+import {yieldToUi} from '../slices.js';
 import {readEntries} from './entries.js';
 import {planImport} from './plan/plan.js';
 
@@ -10,10 +10,10 @@ import {planImport} from './plan/plan.js';
 export async function previewImport(table, choices, stored, context) {
   const half = start => ({
     ...context,
-    today: dayOf(context.now),
+    today: toLocalDay(context.now),
     onProgress: done => context.onProgress?.(start + done / 2),
   });
-  await breathe();
+  await yieldToUi();
   const {entries, ...reading} = await readEntries(table, choices, half(0));
   const plan = await planImport(entries, stored, half(0.5));
   return {

@@ -16,7 +16,7 @@ export const PUSH_SIZE = 500;
 export const TOMBSTONE_DAYS = 180;
 
 /** Names a record among all types. */
-export const keyOf = (type, id) => `${type}/${id}`;
+export const toRecordKey = (type, id) => `${type}/${id}`;
 
 /** The `updatedAt` of a write at `now`: always later than the version that it replaces. */
 export const nextUpdatedAt = (previous, now) =>

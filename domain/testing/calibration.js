@@ -2,12 +2,12 @@ import {plusMonths} from '../dates.js';
 
 export const PAST_CALIBRATIONS_KEPT = 20;
 
-export const calibrationDueOf = ({lastCalibrated, intervalMonths}) =>
+export const getCalibrationDue = ({lastCalibrated, intervalMonths}) =>
   plusMonths(lastCalibrated, intervalMonths);
 
 /** On the last day of its interval a gauge is still in calibration. */
 export const isOutOfCalibration = ({certDate, intervalMonths, testDate}) =>
-  testDate > calibrationDueOf({lastCalibrated: certDate, intervalMonths});
+  testDate > getCalibrationDue({lastCalibrated: certDate, intervalMonths});
 
 const listCalibrations = ({pastCalibrations = [], lastCalibrated}) =>
   [...pastCalibrations, lastCalibrated].filter(Boolean);

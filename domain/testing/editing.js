@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual.js';
 import mapValues from 'lodash/mapValues.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
-import {dayOf} from '../dates.js';
+import {toLocalDay} from '../dates.js';
 import {FIELDS} from '../devices.js';
 import {BLANK_READING} from '../report/drafts.js';
 import {NOTE_LENGTH} from '../schemas/fields.js';
@@ -99,7 +99,7 @@ export const withTestDate = (draft, testDate) =>
   testDate === draft.testDate ? draft : {...draft, testDate, testTime: null};
 
 export function withToday(draft, now) {
-  const dated = withTestDate(draft, dayOf(now));
+  const dated = withTestDate(draft, toLocalDay(now));
   return {...dated, testTime: dated.testTime || formatTimeOfDay(now)};
 }
 

@@ -1,4 +1,4 @@
-import {keyOf, parseVersion, RECORD_TYPES} from '../../domain/index.js';
+import {toRecordKey, parseVersion, RECORD_TYPES} from '../../domain/index.js';
 import {withAccountLock} from '../sync/accountLock.js';
 import {RecordStore} from '../sync/store.js';
 import {yieldToRequests} from '../yieldToRequests.js';
@@ -48,9 +48,11 @@ async function addMissing(store, rows) {
   const held = await store.readStates(
     versions.map(({type, record}) => ({type, id: record.id})),
   );
-  const keys = new Set(held.map(({type, id}) => keyOf(type, id)));
+  const keys = new Set(held.map(({type, id}) => toRecordKey(type, id)));
   await store.write(
-    versions.filter(({type, record}) => !keys.has(keyOf(type, record.id))),
+    versions.filter(
+      ({type, record}) => !keys.has(toRecordKey(type, record.id)),
+    ),
   );
 }
 

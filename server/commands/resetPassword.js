@@ -1,4 +1,4 @@
-import {dayOf} from '../../domain/index.js';
+import {toLocalDay} from '../../domain/index.js';
 import {findAccount} from '../accounts/accounts.js';
 import {issueLink} from '../accounts/codes.js';
 import {findSetAside} from '../accounts/setAside.js';
@@ -8,7 +8,7 @@ import {getPublicUrl, readSettings} from '../settings.js';
 const normalize = address => address.trim().toLowerCase();
 
 const describeRecovery = (address, {createdAt}) =>
-  `It also brings back the records of the account made as ${address} on ${dayOf(new Date(createdAt))}, which was set aside unconfirmed. Give it only to the tester who recorded them; anyone else can use Forgot password.`;
+  `It also brings back the records of the account made as ${address} on ${toLocalDay(new Date(createdAt))}, which was set aside unconfirmed. Give it only to the tester who recorded them; anyone else can use Forgot password.`;
 
 export function run(email, {from}) {
   const settings = readSettings();

@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
-import {calibrationDueOf, standingOf} from '../../domain/index.js';
+import {getCalibrationDue, standingOf} from '../../domain/index.js';
 import {readParents} from './records.js';
 
 async function readDeviceDates(store, ids) {
@@ -39,7 +39,7 @@ export async function readDueDates(store, ids, tester) {
     ...gauges.map(gauge => ({
       kind: 'gauge',
       targetId: gauge.id,
-      dueOn: gauge.active && calibrationDueOf(gauge),
+      dueOn: gauge.active && getCalibrationDue(gauge),
     })),
     {
       kind: 'licence',

@@ -31,7 +31,9 @@ export async function emailRoutes(app, context) {
       await queueEmail(context, account, {...body, items});
       await deliverNext(context, {accountId: account.id, sendId: body.id});
       const sends = await readSends(new RecordStore(db, account.id), ids);
-      const [version, ...alongside] = ids.map(id => presentVersion(sends[id], 1));
+      const [version, ...alongside] = ids.map(id =>
+        presentVersion(sends[id], 1),
+      );
       const {status, error} = version.record;
       return {status, error, version, ...(alongside.length > 0 && {alongside})};
     },

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {challengeOf} from '../../domain/index.js';
+import {makeChallenge} from '../../domain/index.js';
 import {redeemSignInCode} from '../accounts/codes.js';
 import {
   endSession,
@@ -39,7 +39,7 @@ export async function sessionRoutes(app, {db, mailer}) {
       },
     },
     async handler({body}) {
-      const challenge = challengeOf(body.verifier);
+      const challenge = makeChallenge(body.verifier);
       const accountId = await redeemSignInCode(db, body.code, challenge);
       if (!accountId) {
         throw new Refusal(401, errors.codeExpired);

@@ -1,8 +1,9 @@
-import {keyOf} from '../../domain/index.js';
+import {toRecordKey} from '../../domain/index.js';
 
-const keyOfRef = ({type, id}) => keyOf(type, id);
-const keyOfVersion = ({type, record}) => keyOf(type, record.id);
-const keyOfChange = (type, id, changeId) => `${keyOf(type, id)}/${changeId}`;
+const keyOfRef = ({type, id}) => toRecordKey(type, id);
+const keyOfVersion = ({type, record}) => toRecordKey(type, record.id);
+const keyOfChange = (type, id, changeId) =>
+  `${toRecordKey(type, id)}/${changeId}`;
 
 /**
  * One push's view of an account's records: what it has read from a `store`

@@ -115,7 +115,10 @@ function resolveEdit(stored, change, given) {
 /** `given` names the fields that the change's sender wrote out. */
 export function resolve(stored, change, given) {
   const {outranks} = RECORD_TYPES[change.type];
-  if (stored.changeId === change.changeId || outranks?.(stored.record, change.record)) {
+  if (
+    stored.changeId === change.changeId ||
+    outranks?.(stored.record, change.record)
+  ) {
     return {};
   }
   if (isLocked(stored.type, stored.record)) {

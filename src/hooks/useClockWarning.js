@@ -1,4 +1,4 @@
-import {dayOf, formatDay} from 'domain/index';
+import {toLocalDay, formatDay} from 'domain/index';
 import strings from 'localization/strings';
 import {useSelector} from 'react-redux';
 import {selectServerClock} from 'store/sync/slice';
@@ -20,7 +20,7 @@ export function useClockWarning() {
   const today = useToday();
   const now = Date.now();
   const estimate = estimateTime(useSelector(selectServerClock), now);
-  const serverDay = dayOf(new Date(estimate));
+  const serverDay = toLocalDay(new Date(estimate));
   return serverDay !== today && Math.abs(estimate - now) > TOLERANCE_MS
     ? strings.sync.wrongDate(formatDay(today), formatDay(serverDay))
     : null;

@@ -35,7 +35,10 @@ function useScreenQuery(useLibraryHook, options) {
   useEffect(
     () =>
       navigation.addListener('focus', () =>
-        client.refetchQueries({type: 'active', predicate: isBehind}, LET_FINISH),
+        client.refetchQueries(
+          {type: 'active', predicate: isBehind},
+          LET_FINISH,
+        ),
       ),
     [navigation, client],
   );

@@ -19,7 +19,7 @@ const THEME = {
 };
 
 // Addresses give a browser its Back button and reload. A phone has no use for them.
-const linkingFor = first => ({
+const makeLinking = first => ({
   enabled: Platform.OS === 'web',
   prefixes: [],
   config: {initialRouteName: first, screens: PATHS},
@@ -44,7 +44,7 @@ export default function AppStack() {
     <NavigationContainer
       key={first}
       theme={THEME}
-      linking={linkingFor(first)}
+      linking={makeLinking(first)}
       documentTitle={{formatter: () => strings.product}}>
       <Stack.Navigator
         initialRouteName={first}

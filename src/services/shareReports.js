@@ -1,4 +1,4 @@
-import {breathe, formatMailSubject, listFileNames} from 'domain/index';
+import {yieldToUi, formatMailSubject, listFileNames} from 'domain/index';
 import {loadPdf} from './pdf';
 import {readDescription} from './records/descriptions';
 import {sharePdfs} from './share';
@@ -14,7 +14,7 @@ export async function shareReports(db, reportIds, onProgress) {
     files.push({name, bytes: await reportPdf(descriptions[i])});
     if (files.length < descriptions.length) {
       onProgress(files.length);
-      await breathe();
+      await yieldToUi();
     }
   }
   await sharePdfs(files, formatMailSubject(descriptions));

@@ -1,4 +1,4 @@
-import {challengeOf} from 'domain/index';
+import {makeChallenge} from 'domain/index';
 import {accountEndpoints} from 'http/accountEndpoints';
 import {createClient} from 'http/client';
 import {Linking} from 'react-native';
@@ -17,7 +17,7 @@ export async function openHostedPage(page) {
   const verifier = (await readSecret('verifier')) ?? newId() + newId();
   await writeSecret('verifier', verifier);
   return openSignInWindow(
-    `${serverAddress()}/${page}?client=${CLIENT}&challenge=${challengeOf(verifier)}`,
+    `${serverAddress()}/${page}?client=${CLIENT}&challenge=${makeChallenge(verifier)}`,
   );
 }
 

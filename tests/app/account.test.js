@@ -4,7 +4,7 @@ import {openDatabase} from 'services/database/database';
 import {openDriver} from 'services/database/driver';
 import {edit} from 'services/records/edits';
 import {TABLES} from 'services/records/tables/index';
-import {aReport, aWorld, editsOf} from '../support/samples';
+import {aReport, aWorld, toEdits} from '../support/samples';
 import {PASSWORD} from '../support/signUp';
 import {system} from './phone/system';
 import {signOut, signUp, stored, withServer} from './signedUp';
@@ -30,7 +30,7 @@ async function signUpWithRecords() {
   const {id} = getAccount();
   const db = await openDatabase(id, openDriver);
   const world = aWorld({tester: {id}});
-  const edits = [...editsOf(world), {type: 'report', record: aReport(world)}];
+  const edits = [...toEdits(world), {type: 'report', record: aReport(world)}];
   await edit(db, () => edits);
   return {db, types: edits.map(it => it.type).sort()};
 }

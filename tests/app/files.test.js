@@ -2,7 +2,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {strToU8} from 'fflate';
 import {pickFile, saveFile} from 'services/files';
 import {deviceRows} from '../support/deviceList';
-import {workbookOf} from '../support/workbook';
+import {makeWorkbook} from '../support/workbook';
 import {files} from './phone/files';
 import {storage} from './phone/storage';
 import {launch, sees, signedInPhone, tap, today} from './tester';
@@ -17,7 +17,7 @@ async function pick(bytes) {
 }
 
 test('a large workbook imports with no Buffer, DOMParser or worker, and exports again', async () => {
-  await pick(workbookOf({Devices: deviceRows(1500, today())}));
+  await pick(makeWorkbook({Devices: deviceRows(1500, today())}));
   await tap('Import 1,500 devices');
   await sees('1,500 devices imported');
   await tap('Settings');

@@ -1,5 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {asRetestOf, completeReport, newCorrection} from 'domain/index';
+import {makeRetest, completeReport, newCorrection} from 'domain/index';
 import {newId} from 'services/ids';
 import {readDevice} from 'services/records/devices';
 import {edit} from 'services/records/edits';
@@ -89,7 +89,7 @@ test('a retest whose failed test was corrected is updated from its report', asyn
   const {db, world} = await signedInPhone();
   const testDate = monthsAway(-1);
   const failed = aReport(world, {testDate, typed: FAILING});
-  const retest = asRetestOf(failed, aDraft(world, {testDate, repairs: 'Disc'}));
+  const retest = makeRetest(failed, aDraft(world, {testDate, repairs: 'Disc'}));
   await store(
     db,
     'report',

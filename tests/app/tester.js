@@ -5,13 +5,13 @@ import {
   screen,
   within,
 } from '@testing-library/react-native';
-import {dayOf, plusMonths} from 'domain/index';
+import {toLocalDay, plusMonths} from 'domain/index';
 import {openDatabase} from 'services/database/database';
 import {openDriver} from 'services/database/driver';
 import {writeSecret} from 'services/keychain';
 import {edit} from 'services/records/edits';
 import App from '../../src/app';
-import {aWorld, editsOf} from '../support/samples';
+import {aWorld, toEdits} from '../support/samples';
 
 configure({asyncUtilTimeout: 20_000});
 
@@ -21,7 +21,7 @@ const ACCOUNT = {
   verified: true,
 };
 
-export const today = () => dayOf(new Date());
+export const today = () => toLocalDay(new Date());
 export const monthsAway = months => plusMonths(today(), months);
 
 const openAccountDatabase = () => openDatabase(ACCOUNT.id, openDriver);
@@ -35,7 +35,7 @@ export async function signedInPhone(fields = {}) {
     gauge: {lastCalibrated: monthsAway(-2), ...fields.gauge},
     tester: {id: ACCOUNT.id, ...fields.tester},
   });
-  await edit(db, () => editsOf(world));
+  await edit(db, () => toEdits(world));
   return {db, world};
 }
 

@@ -1,5 +1,5 @@
 import {act} from '@testing-library/react-native';
-import {dayOf, formatInstant, instantAt, plusDays} from 'domain/index';
+import {toLocalDay, formatInstant, instantAt, plusDays} from 'domain/index';
 import {AppState} from 'react-native';
 import {selectToday} from 'store/conditions/slice';
 import {createStore} from 'store/index';
@@ -27,7 +27,10 @@ test.each([
     );
     stop();
 
-    expect([selectToday(store.getState()), dayOf(NOW)]).toEqual([day, day]);
+    expect([selectToday(store.getState()), toLocalDay(NOW)]).toEqual([
+      day,
+      day,
+    ]);
     expect(formatInstant(NOW, 'HH:mm')).toBe(time);
     expect(instantAt('2027-02-01', 8)).toBe(Date.parse(eight));
     expect(plusDays('2027-01-31', 1)).toBe('2027-02-01');

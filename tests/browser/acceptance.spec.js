@@ -113,7 +113,7 @@ test('7. records made with no network reach a second device', async ({
   tester,
   context,
   browser,
-  testerOf,
+  makeTester,
 }) => {
   await tester.signUp();
   await tester.setUp();
@@ -128,7 +128,7 @@ test('7. records made with no network reach a second device', async ({
   await context.setOffline(false);
   await tester.sees('Synced');
 
-  const second = testerOf(await browser.newPage());
+  const second = makeTester(await browser.newPage());
   await second.signIn();
   await second.tap('Customers');
   for (const row of ['Harbor Laundry', '14 Dock St', 'A4471', 'Pass']) {

@@ -20,7 +20,7 @@ export const test = base.extend({
   },
 
   /** Makes a tester of a page. An error that the page logs fails the test. */
-  async testerOf({server}, provide) {
+  async makeTester({server}, provide) {
     const errors = [];
     await provide(page => {
       page.on('pageerror', error => errors.push(error.stack));
@@ -38,5 +38,5 @@ export const test = base.extend({
     expect(errors).toEqual([]);
   },
 
-  tester: ({page, testerOf}, provide) => provide(testerOf(page)),
+  tester: ({page, makeTester}, provide) => provide(makeTester(page)),
 });

@@ -1,8 +1,8 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {fileURLToPath} from 'node:url';
 import {formatDay} from '../../domain/index.js';
-import {csvOf, deviceRows, serialOf} from '../support/deviceList.js';
-import {workbookOf} from '../support/workbook.js';
+import {makeCsv, deviceRows, makeSerial} from '../support/deviceList.js';
+import {makeWorkbook} from '../support/workbook.js';
 import {expect, test} from './fixtures.js';
 import {today} from './tester.js';
 
@@ -15,11 +15,11 @@ test('1,500 devices are imported, and one is found by part of its serial and tes
   await tester.setUp();
   const rows = deviceRows(1500, today());
   await tester.tap('Import a spreadsheet');
-  await tester.chooseFile(csvOf(rows));
+  await tester.chooseFile(makeCsv(rows));
   await tester.tap('Import 1,500 devices');
   await tester.sees('1,500 devices imported');
 
-  const serial = serialOf(rows.findLastIndex(row => row.includes('RPZ')) - 1);
+  const serial = makeSerial(rows.findLastIndex(row => row.includes('RPZ')) - 1);
   await tester.tap('New test');
   await tester.fill({Search: serial.slice(3)});
   await tester.open(serial);
@@ -27,7 +27,7 @@ test('1,500 devices are imported, and one is found by part of its serial and tes
   await tester.sees(serial, {exact: true});
 
   await tester.page.goto(`${tester.url}/import`);
-  await tester.chooseFile(workbookOf({Devices: rows}));
+  await tester.chooseFile(makeWorkbook({Devices: rows}));
   await tester.sees('Devices already here');
   await tester.sees('1,500', {exact: true});
   await expect(
@@ -42,7 +42,7 @@ test('a long list keeps only some rows on the page, and reads more as it scrolls
   await tester.signUp();
   await tester.tap('Import a spreadsheet');
   await tester.chooseFile(
-    csvOf([
+    makeCsv([
       ['Customer', 'Serial', 'Type'],
       ...Array.from({length: 150}, (_, n) => [`Firm ${1000 + n}`, n, 'RP']),
     ]),

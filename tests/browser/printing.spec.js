@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {unzipSync} from 'fflate';
 import {readPdfContent, readPdfText} from '../support/pdf.js';
-import {aChange, aReport, aWorld, changesOf} from '../support/samples.js';
+import {aChange, aReport, aWorld, toChanges} from '../support/samples.js';
 import {call, enter} from '../support/signUp.js';
 import {expect, test} from './fixtures.js';
 
@@ -14,7 +14,7 @@ async function withReports(tester, count = 1) {
   });
   const reports = Array.from({length: count}, () => aReport(world));
   const changes = [
-    ...changesOf(world),
+    ...toChanges(world),
     ...reports.map(report => aChange('report', report)),
   ];
   await call(`${tester.url}/sync`, {method: 'POST', token, body: {changes}});

@@ -1,4 +1,4 @@
-import {csvOf, deviceRows} from '../support/deviceList.js';
+import {makeCsv, deviceRows} from '../support/deviceList.js';
 import {newFolder, removeFolder} from '../support/serverProcess.js';
 import {expect, test} from './fixtures.js';
 import {today} from './tester.js';
@@ -15,7 +15,7 @@ test('a report and a draft are there after the browser restarts with no server',
   playwright,
   launchOptions,
   server,
-  testerOf,
+  makeTester,
 }) => {
   const profile = newFolder();
   async function launch() {
@@ -23,7 +23,7 @@ test('a report and a draft are there after the browser restarts with no server',
       profile,
       launchOptions,
     );
-    return testerOf(context.pages()[0]);
+    return makeTester(context.pages()[0]);
   }
 
   const before = await launch();
@@ -61,10 +61,10 @@ test('a report and a draft are there after the browser restarts with no server',
 test('a second tab says that the app is open, and takes over once it is not', async ({
   tester,
   context,
-  testerOf,
+  makeTester,
 }) => {
   await tester.signUp();
-  const second = testerOf(await context.newPage());
+  const second = makeTester(await context.newPage());
   await second.page.goto(tester.url);
   await second.sees('open in another tab');
   await tester.page.close();
@@ -75,7 +75,7 @@ test('a second tab says that the app is open, and takes over once it is not', as
 test('a second tab that was opened after an upgrade reaches Home once the first is closed', async ({
   tester,
   context,
-  testerOf,
+  makeTester,
 }) => {
   const proxy = await startUpgradingProxy(tester.url);
   try {
@@ -84,7 +84,7 @@ test('a second tab that was opened after an upgrade reaches Home once the first 
     await tester.page.evaluate(() => navigator.serviceWorker.ready);
 
     proxy.upgraded = true;
-    const second = testerOf(await context.newPage());
+    const second = makeTester(await context.newPage());
     await second.page.goto(proxy.url);
     await second.sees('open in another tab');
     await second.page.evaluate(async () =>
@@ -113,7 +113,7 @@ test('a write that finds storage full says so and what to do, and works once the
   await tester.signUp();
   await page.evaluate(() => navigator.serviceWorker.ready);
   await tester.tap('Import a spreadsheet');
-  await tester.chooseFile(csvOf(deviceRows(2000, today())));
+  await tester.chooseFile(makeCsv(deviceRows(2000, today())));
   const browser = await context.newCDPSession(page);
   await setQuota(browser, tester, 1);
   await tester.tap('Import 2,000 devices');

@@ -1,9 +1,9 @@
 import {expect} from '@playwright/test';
-import {dayOf, plusDays, plusMonths} from '../../domain/index.js';
-import {aChange, aWorld, editsOf} from '../support/samples.js';
+import {toLocalDay, plusDays, plusMonths} from '../../domain/index.js';
+import {aChange, aWorld, toEdits} from '../support/samples.js';
 import {call, enter, PASSWORD} from '../support/signUp.js';
 
-export const today = () => dayOf(new Date());
+export const today = () => toLocalDay(new Date());
 export const daysAway = days => plusDays(today(), days);
 export const monthsAway = months => plusMonths(today(), months);
 
@@ -133,8 +133,14 @@ export class Tester {
       gauge: {lastCalibrated: monthsAway(-2), ...fields.gauge},
       tester: {id: account.id, ...fields.tester},
     });
-    const changes = [...editsOf(world), ...addMore(world)].map(({type, record}) => aChange(type, record));
-    const {results} = await call(`${this.url}/sync`, {method: 'POST', token, body: {changes}});
+    const changes = [...toEdits(world), ...addMore(world)].map(
+      ({type, record}) => aChange(type, record),
+    );
+    const {results} = await call(`${this.url}/sync`, {
+      method: 'POST',
+      token,
+      body: {changes},
+    });
     expect(results.filter(result => result.status !== 200)).toEqual([]);
     await this.signIn();
     await this.sees('Synced');

@@ -5,9 +5,9 @@ import {monthsAway, today} from './tester.js';
 
 const DAY = 24 * 3600_000;
 
-async function openOtherPhone(browser, testerOf) {
+async function openOtherPhone(browser, makeTester) {
   const context = await browser.newContext();
-  const other = testerOf(await context.newPage());
+  const other = makeTester(await context.newPage());
   await other.signIn();
   await other.sees('Synced');
   return other;
@@ -35,11 +35,11 @@ async function openDraft(tester) {
 test('a new phone whose first pull fails says so, and not that the account is empty', async ({
   tester,
   browser,
-  testerOf,
+  makeTester,
 }) => {
   await tester.signInSeeded();
   const context = await browser.newContext({serviceWorkers: 'block'});
-  const fresh = testerOf(await context.newPage());
+  const fresh = makeTester(await context.newPage());
   await context.route('**/sync?*', route =>
     route.fulfill({contentType: 'text/html', body: '<p>Log in to Wi-Fi'}),
   );
@@ -56,10 +56,10 @@ test('a new phone whose first pull fails says so, and not that the account is em
 test('an open customer form keeps the phone number that arrives from another phone', async ({
   tester,
   browser,
-  testerOf,
+  makeTester,
 }) => {
   const {customer} = await tester.signInSeeded();
-  const other = await openOtherPhone(browser, testerOf);
+  const other = await openOtherPhone(browser, makeTester);
   for (const {page, url} of [tester, other]) {
     await page.goto(`${url}/customer-form?customerId=${customer.id}`);
   }
@@ -86,12 +86,12 @@ test('an open customer form keeps the phone number that arrives from another pho
 test('an open send sheet follows its own report when another phone completed the same draft', async ({
   tester,
   browser,
-  testerOf,
+  makeTester,
   smtp,
 }) => {
   await tester.signInSeeded({}, blankDraft);
   await confirmSignUp(smtp);
-  const other = await openOtherPhone(browser, testerOf);
+  const other = await openOtherPhone(browser, makeTester);
   await setOffline(tester, true);
   await openDraft(other);
   await other.enterReadings();

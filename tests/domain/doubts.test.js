@@ -9,7 +9,12 @@ import {aDraft, aReport, aWorld, completed} from '../support/samples.js';
 const TODAY = '2027-01-06';
 const world = aWorld();
 const review = (draft, lastReadings) =>
-  domain.reviewReport(draft, domain.basisOf(draft, world), TODAY, lastReadings);
+  domain.reviewReport(
+    draft,
+    domain.getBasis(draft, world),
+    TODAY,
+    lastReadings,
+  );
 
 for (const [field, text, unit, last, suggestion] of [
   ['cv2', '14', 'psi', 1.25, '1.4'],
@@ -32,7 +37,10 @@ for (const [field, text, unit, last, suggestion] of [
 ]) {
   test(`${field} of ${text} ${unit}${last ? ` after ${last}` : ''} ${suggestion ? `may mean ${suggestion}` : 'is not doubted'}`, () => {
     const draft = domain.withReading({...aDraft(world), unit}, field, text);
-    assert.equal(review(draft, {[field]: {value: last}}).doubts[field]?.suggestion, suggestion);
+    assert.equal(
+      review(draft, {[field]: {value: last}}).doubts[field]?.suggestion,
+      suggestion,
+    );
   });
 }
 
@@ -56,7 +64,9 @@ test('a failing reading that lost its decimal point is doubted if it would pass'
       (deviceType, unit, place, share) => {
         const fields = domain.FIELDS_BY_TYPE[deviceType];
         const field = fields[place % fields.length];
-        const tenths = Math.ceil(domain.limitsFor({deviceType, unit})[field] * 10 * share);
+        const tenths = Math.ceil(
+          domain.limitsFor({deviceType, unit})[field] * 10 * share,
+        );
         const {fields: assessed} = domain.assessTest({
           deviceType,
           unit,
@@ -70,12 +80,26 @@ test('a failing reading that lost its decimal point is doubted if it would pass'
 });
 
 test('a low line pressure is doubted', () => {
-  const doubt = (text, unit) => domain.doubtLinePressure(domain.readEntry(text, unit), unit);
+  const doubt = (text, unit) =>
+    domain.doubtLinePressure(domain.readEntry(text, unit), unit);
   assert.deepEqual(
-    [doubt('6.5', 'psi'), doubt('45', 'kPa'), doubt('14.9', 'psi'), doubt('0', 'psi')],
-    [{suggestion: '65'}, {suggestion: '450'}, {suggestion: null}, {suggestion: null}],
+    [
+      doubt('6.5', 'psi'),
+      doubt('45', 'kPa'),
+      doubt('14.9', 'psi'),
+      doubt('0', 'psi'),
+    ],
+    [
+      {suggestion: '65'},
+      {suggestion: '450'},
+      {suggestion: null},
+      {suggestion: null},
+    ],
   );
-  assert.deepEqual([doubt('15', 'psi'), doubt('100', 'kPa'), doubt('', 'psi')], [null, null, null]);
+  assert.deepEqual(
+    [doubt('15', 'psi'), doubt('100', 'kPa'), doubt('', 'psi')],
+    [null, null, null],
+  );
 });
 
 test('an answer ends a doubt, until the reading is typed anew', () => {
@@ -83,37 +107,68 @@ test('an answer ends a doubt, until the reading is typed anew', () => {
   const kept = domain.withDoubtAnswered(draft, 'cv2', '14');
   const taken = domain.withDoubtAnswered(draft, 'cv2', '1.4');
   assert.deepEqual([review(kept).doubts, review(taken).doubts], [{}, {}]);
-  assert.deepEqual([kept.readings.cv2.value, taken.readings.cv2.value], [14, 1.4]);
+  assert.deepEqual(
+    [kept.readings.cv2.value, taken.readings.cv2.value],
+    [14, 1.4],
+  );
   assert.deepEqual(review(domain.withMark(kept, 'cv2', false)).doubts, {});
   assert.ok(review(domain.withReading(kept, 'cv2', '13')).doubts.cv2);
 });
 
 test('a doubt changes no result, and is not printed', () => {
   const draft = aDraft(world, {typed: {cv2: '14'}});
-  const [open, kept] = [draft, domain.withDoubtAnswered(draft, 'cv2', '14')].map(each => completed(each, world));
+  const [open, kept] = [
+    draft,
+    domain.withDoubtAnswered(draft, 'cv2', '14'),
+  ].map(each => completed(each, world));
   assert.deepEqual([open.result, open.frozen.warnings], ['pass', []]);
   assert.deepEqual(domain.describeReport(open), domain.describeReport(kept));
 });
 
 test('a test date over 60 days back is doubted, unless a correction keeps it', () => {
   const doubt = draft => domain.doubtTestDate(draft, TODAY);
-  const daysAgo = days => aDraft(world, {testDate: domain.plusDays(TODAY, -days)});
+  const daysAgo = days =>
+    aDraft(world, {testDate: domain.plusDays(TODAY, -days)});
   assert.deepEqual([doubt(daysAgo(60)), doubt(daysAgo(61))], [null, 61]);
-  const correction = domain.newCorrection({id: randomUUID(), report: aReport(world, {testDate: '2026-01-06'})});
+  const correction = domain.newCorrection({
+    id: randomUUID(),
+    report: aReport(world, {testDate: '2026-01-06'}),
+  });
   assert.equal(doubt(correction), null);
   assert.equal(doubt({...correction, testDate: '2026-01-07'}), 364);
 });
 
 test('a pass limit that is far off is refused until it is answered for', () => {
-  const schema = domain.typedCriteriaSchema('kPa', domain.getDefaultCriteria('DC', 'kPa'));
-  const parse = cv1 => schema.safeParse({limits: {cv1, cv2: {text: '6.9'}}, cv2MarkOnly: false, buffer: null});
-  for (const [text, suggestion] of [['690', '6.9'], ['69', '6.9'], ['0.69', '6.9'], ['0.3', '3.0']]) {
-    assert.equal(parse({text}).error.issues[0].message, domain.refusals.unanswered);
-    assert.deepEqual(domain.doubtLimit(domain.readEntry(text, 'kPa'), 6.9), {suggestion});
+  const schema = domain.typedCriteriaSchema(
+    'kPa',
+    domain.getDefaultCriteria('DC', 'kPa'),
+  );
+  const parse = cv1 =>
+    schema.safeParse({
+      limits: {cv1, cv2: {text: '6.9'}},
+      cv2MarkOnly: false,
+      buffer: null,
+    });
+  for (const [text, suggestion] of [
+    ['690', '6.9'],
+    ['69', '6.9'],
+    ['0.69', '6.9'],
+    ['0.3', '3.0'],
+  ]) {
+    assert.equal(
+      parse({text}).error.issues[0].message,
+      domain.refusals.unanswered,
+    );
+    assert.deepEqual(domain.doubtLimit(domain.readEntry(text, 'kPa'), 6.9), {
+      suggestion,
+    });
     assert.equal(parse({text, kept: true}).data.limits.cv1, Number(text));
   }
   assert.equal(parse({text: '10,3'}).data.limits.cv1, 10.3);
-  assert.match(parse({text: '0', kept: true}).error.issues[0].message, /above 0/);
+  assert.match(
+    parse({text: '0', kept: true}).error.issues[0].message,
+    /above 0/,
+  );
 });
 
 test('no limit becomes zero in the other unit', () => {

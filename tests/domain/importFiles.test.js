@@ -6,7 +6,7 @@ import Papa from 'papaparse';
 import {MAX_ROWS, readTables} from '../../domain/spreadsheets/index.js';
 import {listMessages, previewFile} from '../support/importing.js';
 import {SEEDED} from '../support/random.js';
-import {workbookOf} from '../support/workbook.js';
+import {makeWorkbook} from '../support/workbook.js';
 
 const CLEAN =
   'Customer,Address,Serial,Type,Size,Last test\nCafé Élan,3 Wharf Rd,00123,RPZ,25,2026-02-23\nHill Dairy,80 Ridge Ln,77810,DC,50,2026-03-05\n';
@@ -21,14 +21,14 @@ const SHEET = 'xl/worksheets/sheet1.xml';
 
 /** The clean workbook, with replacements in its sheet's XML. */
 const rewritten = (...replacements) =>
-  workbookOf({Devices: ROWS}, parts =>
+  makeWorkbook({Devices: ROWS}, parts =>
     replacements.forEach(([from, to]) => {
       parts[SHEET] = parts[SHEET].replace(from, to);
     }),
   );
 
 const withMerges = (rows, ranges) =>
-  workbookOf({Devices: rows}, parts => {
+  makeWorkbook({Devices: rows}, parts => {
     const merges = ranges.map(range => `<mergeCell ref="${range}"/>`).join('');
     parts[SHEET] = parts[SHEET].replace(
       '</sheetData>',
@@ -69,7 +69,7 @@ for (const [form, file] of Object.entries({
   ).replace('Ln', 'Ln\0\0'),
   'accents apart from their letters': CLEAN.normalize('NFD'),
   'a name wrapped in its cell': CLEAN.replace('Hill Dairy', '"Hill\nDairy"'),
-  'a workbook’s notes and title before the table': workbookOf({
+  'a workbook’s notes and title before the table': makeWorkbook({
     Notes: [
       ['Read', 'me', 'first'],
       ['a', 'b', 'c'],
@@ -81,14 +81,17 @@ for (const [form, file] of Object.entries({
     '',
   ]),
   'a workbook’s tags under a prefix': rewritten([/<(\/?)(?=\w)/g, '<$1x:']),
-  'a workbook’s dates counted from 1904': workbookOf({Devices: ROWS}, parts => {
-    parts['xl/workbook.xml'] = parts['xl/workbook.xml'].replace(
-      '<sheets>',
-      '<workbookPr date1904="1"/><sheets>',
-    );
-    parts[SHEET] = parts[SHEET].replace(/46\d{3}/g, days => days - 1462);
-  }),
-  'a workbook’s shared text, in runs and with a phonetic guide': workbookOf(
+  'a workbook’s dates counted from 1904': makeWorkbook(
+    {Devices: ROWS},
+    parts => {
+      parts['xl/workbook.xml'] = parts['xl/workbook.xml'].replace(
+        '<sheets>',
+        '<workbookPr date1904="1"/><sheets>',
+      );
+      parts[SHEET] = parts[SHEET].replace(/46\d{3}/g, days => days - 1462);
+    },
+  ),
+  'a workbook’s shared text, in runs and with a phonetic guide': makeWorkbook(
     {Devices: ROWS},
     parts => {
       parts['xl/sharedStrings.xml'] =
@@ -137,7 +140,7 @@ test('a long file gives every cell and row number, wherever it is cut into piece
         const rows = [['Customer', 'Serial', 'Type', 'Notes'], ...body];
         for (const file of [
           Papa.unparse(rows, {newline}),
-          workbookOf({A: rows}),
+          makeWorkbook({A: rows}),
         ]) {
           const [table] = await readTables(Buffer.from(file));
           assert.equal(
@@ -194,7 +197,7 @@ for (const cell of ['r="ZZ99999"', 't="n" r="XFD1048576"']) {
 
 test('a workbook’s cell reads as it shows: with its leading zeros, or as its error', async () => {
   const {devices, warnings, problems} = await previewFile(
-    workbookOf({
+    makeWorkbook({
       A: [
         [],
         ['Customer', 'Type', 'Serial', 'Zip', 'Size', 'Next due'],

@@ -9,8 +9,8 @@ import {aDraft, aReport, aWorld, completed} from '../support/samples.js';
 const TODAY = '2027-01-06';
 const world = aWorld();
 const review = (draft, current = world) =>
-  domain.reviewReport(draft, domain.basisOf(draft, current), TODAY);
-const textOf = report => domain.reportText(domain.describeReport(report));
+  domain.reviewReport(draft, domain.getBasis(draft, current), TODAY);
+const getText = report => domain.reportText(domain.describeReport(report));
 
 test('a blank test lists all that Complete needs, in form order', () => {
   const blank = domain.newTest({
@@ -135,7 +135,7 @@ test('a correction keeps the old header and limits, until today’s header is as
   const refreshed = completed(
     domain.withHeader(
       draft,
-      domain.currentHeaderOf(draft.frozen.header, today),
+      domain.getCurrentHeader(draft.frozen.header, today),
     ),
     today,
   );
@@ -148,15 +148,15 @@ test('a correction keeps the old header and limits, until today’s header is as
     [refreshed.frozen.header.customer.name, refreshed.result],
     ['New Owner', 'pass'],
   );
-  assert.ok(textOf(kept).includes(`Corrects report: ${report.frozen.number}`));
+  assert.ok(getText(kept).includes(`Corrects report: ${report.frozen.number}`));
   assert.notEqual(kept.frozen.number, report.frozen.number);
 });
 
 test('a retest prints the readings before and after, and cannot come first', () => {
   const failed = aReport(world, {typed: {cv1: '4,2'}});
-  const retest = fields => domain.asRetestOf(failed, aDraft(world, fields));
+  const retest = fields => domain.makeRetest(failed, aDraft(world, fields));
   assert.match(
-    textOf(completed(retest({repairs: 'New disc'}), world)),
+    getText(completed(retest({repairs: 'New disc'}), world)),
     /BEFORE REPAIR.*4\.2 psi.*Fail.*AFTER REPAIR.*6\.0 psi.*Pass/s,
   );
   assert.match(

@@ -8,7 +8,7 @@ import {aDraft, aReport, aWorld, completed} from '../support/samples.js';
 const TODAY = '2027-01-06';
 const world = aWorld();
 const review = (draft, current = world) =>
-  domain.reviewReport(draft, domain.basisOf(draft, current), TODAY);
+  domain.reviewReport(draft, domain.getBasis(draft, current), TODAY);
 const correct = report => domain.newCorrection({id: randomUUID(), report});
 const withLimit = (minValue, unit = 'psi') => ({
   ...world,
@@ -208,7 +208,7 @@ describe('a correction', () => {
       typed: {cv1: '4.2'},
     });
     const retest = completed(
-      domain.asRetestOf(failed, aDraft(world, {testDate: '2026-11-05'})),
+      domain.makeRetest(failed, aDraft(world, {testDate: '2026-11-05'})),
       world,
     );
     const current = {
@@ -229,7 +229,7 @@ describe('a correction', () => {
     const fixed = lock(
       domain.withHeader(
         draft,
-        domain.currentHeaderOf(draft.frozen.header, current),
+        domain.getCurrentHeader(draft.frozen.header, current),
       ),
       current,
     );

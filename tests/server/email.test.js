@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {
   completeReport,
-  dayOf,
+  toLocalDay,
   describeReport,
   reportHtml,
   withId,
@@ -15,7 +15,7 @@ import {
   aDraft,
   aReport,
   aWorld,
-  changesOf,
+  toChanges,
 } from '../support/samples.js';
 import {onBothDatabases, serve, serveWithMail} from '../support/server.js';
 
@@ -23,12 +23,12 @@ const RECIPIENTS = ['office@harbor.example', 'backflow@water.example'];
 
 async function withReport(
   server,
-  {verified = true, fields, reportOf = aReport} = {},
+  {verified = true, fields, makeReport = aReport} = {},
 ) {
   const tester = await server.signUp(undefined, {verified});
   const world = aWorld({...fields, tester: {id: tester.account.id}});
-  const report = reportOf(world);
-  await tester.push([...changesOf(world), aChange('report', report)]);
+  const report = makeReport(world);
+  await tester.push([...toChanges(world), aChange('report', report)]);
   const request = {
     id: randomUUID(),
     recipients: RECIPIENTS,
@@ -150,7 +150,7 @@ test('a send’s id cannot be turned to another report', async t => {
 });
 
 test('a draft cannot be mailed', async t => {
-  const {send} = await withReport(await serveWithMail(t), {reportOf: aDraft});
+  const {send} = await withReport(await serveWithMail(t), {makeReport: aDraft});
   assert.equal((await send()).code, 404);
 });
 
@@ -170,17 +170,17 @@ test('a line break in a name adds no mail header', async t => {
 test('a test at 08:00 on 15 March in Auckland is 15 March to a server on UTC', async t => {
   const now = new Date('2027-03-14T19:00:00Z');
   t.mock.method(Date, 'now', () => now.getTime());
-  function reportOf(world) {
+  function makeReport(world) {
     process.env.TZ = 'Pacific/Auckland';
     const report = completeReport(
-      aDraft(world, {testDate: dayOf(now)}),
+      aDraft(world, {testDate: toLocalDay(now)}),
       world,
       now,
     );
     process.env.TZ = 'UTC';
     return report;
   }
-  const {send, mails} = await withReport(await serveWithMail(t), {reportOf});
+  const {send, mails} = await withReport(await serveWithMail(t), {makeReport});
   assert.equal((await send()).status, 'sent');
   assert.match(
     mails()[0].text,

@@ -7,7 +7,7 @@ import {
   sendLinkMail,
 } from '../../server/accounts/mailAllowances.js';
 import {randomFrom} from '../support/random.js';
-import {aChange, aReport, aWorld, changesOf} from '../support/samples.js';
+import {aChange, aReport, aWorld, toChanges} from '../support/samples.js';
 import {onBothDatabases, serveWithMail, until} from '../support/server.js';
 import {assertPage, submitPage} from '../support/signUp.js';
 
@@ -59,7 +59,7 @@ onBothDatabases('mail allowances', fresh => {
     const {account, push, post} = await server.signUp(EMAIL, {verified: true});
     const world = aWorld({tester: {id: account.id}});
     const report = aReport(world);
-    await push([...changesOf(world), aChange('report', report)]);
+    await push([...toChanges(world), aChange('report', report)]);
     const {message, error} = await post(`/reports/${report.id}/email`, {
       id: randomUUID(),
       recipients: addresses(1),

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {writeFileSync} from 'node:fs';
 import {test} from 'node:test';
-import {aChange, aCustomer, aWorld, changesOf} from '../support/samples.js';
+import {aChange, aCustomer, aWorld, toChanges} from '../support/samples.js';
 import {onBothDatabases, until} from '../support/server.js';
 import {runCommand, startServer} from '../support/serverProcess.js';
 import {call, confirmAddress, enter, PASSWORD} from '../support/signUp.js';
@@ -127,7 +127,7 @@ test('the server runs the reminder job by itself, and logs no secret', async t =
   const [, code] = /code=(\S+)/.exec(smtp.received[0].text);
   await confirmAddress(`${server.url}/verify?code=${code}`);
   await push(
-    changesOf(
+    toChanges(
       aWorld({tester: {id: account.id}, gauge: {lastCalibrated: '2020-01-01'}}),
     ),
   );

@@ -5,7 +5,7 @@ import {runReminderJob} from '../../server/reminders/job.js';
 import {withAccountLock} from '../../server/sync/accountLock.js';
 import {DAYS, DueSimulation, toText} from '../support/dueSimulation.js';
 import {randomFrom} from '../support/random.js';
-import {aChange, aWorld, editsOf} from '../support/samples.js';
+import {aChange, aWorld, toEdits} from '../support/samples.js';
 import {serve} from '../support/server.js';
 
 const START = Date.UTC(2027, 0, 6) / 864e5;
@@ -49,7 +49,7 @@ test('three years of 1,500 devices on the server: no reminder is missed, doubled
       .map(({kind, id, due}) => `${kind} ${id} ${toText(due)}`)
       .sort();
 
-  await store([...editsOf(world), ...simulation.takeEdits()]);
+  await store([...toEdits(world), ...simulation.takeEdits()]);
   for (let day = START; day < START + DAYS; day += 1 + random.below(4)) {
     if (random.chance(0.1)) {
       await runJob(day, '01', {isDown: true});

@@ -8,7 +8,7 @@ import {
   aReport,
   aSite,
   aWorld,
-  changesOf,
+  toChanges,
 } from '../support/samples.js';
 import {onBothDatabases, serveWithMail, until} from '../support/server.js';
 import {runCommand} from '../support/serverProcess.js';
@@ -23,7 +23,7 @@ async function setUp(t, settings, due = '2027-02-05') {
     device: dueOn(due),
     gauge: {intervalMonths: 60},
   });
-  await tester.push(changesOf(world));
+  await tester.push(toChanges(world));
   const calls = [];
   const recording = {
     getStatus: async () => 'granted',
@@ -206,7 +206,7 @@ onBothDatabases('the reminder job', fresh => {
     const {server} = await setUp(t, await fresh());
     const other = await server.signUp('other@firm.example');
     await other.push(
-      changesOf(
+      toChanges(
         aWorld({tester: {id: other.account.id}, device: dueOn('2027-01-10')}),
       ),
     );

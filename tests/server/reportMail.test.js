@@ -10,7 +10,7 @@ import {
   aDevice,
   aReport,
   aWorld,
-  changesOf,
+  toChanges,
 } from '../support/samples.js';
 import {serve, serveWithMail} from '../support/server.js';
 
@@ -35,7 +35,7 @@ async function withSignedReports(server) {
   };
   await tester.push([
     aChange('signature', signature),
-    ...changesOf(world),
+    ...toChanges(world),
     aChange('device', device),
     ...reports.map(report => aChange('report', report)),
     aChange('withdrawal', withdrawal),

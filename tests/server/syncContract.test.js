@@ -10,7 +10,7 @@ import {
   aSite,
   aTester,
   aWorld,
-  changesOf,
+  toChanges,
 } from '../support/samples.js';
 import {onBothDatabases, serve} from '../support/server.js';
 
@@ -20,7 +20,7 @@ function contract(open) {
   async function withWorld(t) {
     const phone = await open(t);
     const world = aWorld({tester: {id: phone.account.id}});
-    const changes = changesOf(world).map(change => ({
+    const changes = toChanges(world).map(change => ({
       ...change,
       updatedAt: 1000,
     }));
@@ -195,7 +195,7 @@ test('no value of any kind in any field fails a whole push', async t => {
   const world = aWorld({tester: {id: account.id}});
   const odd = [{toString: 1}, {valueOf: 1}, [[]], null, -1, 1e308, true, ''];
   for (const {type, record} of [
-    ...changesOf(world),
+    ...toChanges(world),
     aChange('report', aReport(world)),
   ]) {
     const changes = Object.keys(record).flatMap(field =>

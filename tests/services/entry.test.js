@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {dayOf, makeEnteredDue} from 'domain/index';
+import {toLocalDay, makeEnteredDue} from 'domain/index';
 import {
   findLikeAuthorities,
   suggestAuthority,
@@ -110,7 +110,7 @@ test('a replacement is due on the day that it is entered, and it and the old dev
       added.replaces.serial,
       added.nextDue,
     ],
-    [true, 'B2', null, 'A4471', dayOf(new Date())],
+    [true, 'B2', null, 'A4471', toLocalDay(new Date())],
   );
   await removeRecord(db, 'device', next.id);
   assert.equal((await readDevice(db, old.id)).replacedBy, null);

@@ -4,7 +4,7 @@ import {saveRecord, updateRecord} from 'services/records/edits';
 import {readImports, readLastImport} from 'services/records/importLog';
 import {readRecords} from 'services/records/reads';
 import {undoImport} from 'services/records/undoImport';
-import {csvOf, deviceRows} from '../support/deviceList.js';
+import {makeCsv, deviceRows} from '../support/deviceList.js';
 import {
   countLiving,
   findRecord,
@@ -33,7 +33,7 @@ test('undoing imports, the last first, leaves the account as it was before each'
   for (const [file, choices] of [
     [LIST, {columns: {nextDue: null, authority: null}}],
     [LIST],
-    [csvOf(deviceRows(450, '2027-01-06'))],
+    [makeCsv(deviceRows(450, '2027-01-06'))],
   ]) {
     states.push(listLiving(db));
     await importInto(db, file, choices);

@@ -5,7 +5,7 @@ import {readDevice, saveDevice} from 'services/records/devices';
 import {saveRecord, updateRecord} from 'services/records/edits';
 import {saveImport} from 'services/records/importing';
 import {readLastImport} from 'services/records/importLog';
-import {csvOf, deviceRows} from '../support/deviceList.js';
+import {makeCsv, deviceRows} from '../support/deviceList.js';
 import {
   countLiving,
   findRecord,
@@ -57,7 +57,7 @@ const LATER_EDITS = {
 
 test('importing a file twice adds nothing, and makes no reports', async () => {
   const db = await openPhoneDatabase();
-  const file = csvOf(deviceRows(600, '2027-01-06'));
+  const file = makeCsv(deviceRows(600, '2027-01-06'));
   const stale = await previewOn(db, file);
   await importInto(db, file);
   const after = versionsOn(db);
@@ -213,7 +213,7 @@ test('an import is saved whole or not at all', async () => {
     "CREATE TRIGGER full BEFORE INSERT ON devices WHEN (SELECT count(*) FROM devices) = 500 BEGIN SELECT raise(ABORT, 'disk is full'); END",
   );
   await assert.rejects(
-    importInto(db, csvOf(deviceRows(600, '2027-01-06'))),
+    importInto(db, makeCsv(deviceRows(600, '2027-01-06'))),
     /disk is full/,
   );
   assert.deepEqual([versionsOn(db), await readLastImport(db)], [[], null]);

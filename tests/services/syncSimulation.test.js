@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {isLocked, keyOf} from 'domain/index';
+import {isLocked, toRecordKey} from 'domain/index';
 import difference from 'lodash/difference.js';
 import omit from 'lodash/omit.js';
 import {readSyncCounts} from 'services/sync/unsent';
@@ -25,7 +25,8 @@ const STEPS = 120;
 const HOUR = 3600_000;
 
 /** What a report says, apart from the id and number that a kept copy changes. */
-const contentOf = report => JSON.stringify(omit(report, 'id', 'frozen.number'));
+const getContent = report =>
+  JSON.stringify(omit(report, 'id', 'frozen.number'));
 
 async function simulate(t, seed) {
   const random = randomFrom(seed);
@@ -94,8 +95,8 @@ async function simulate(t, seed) {
   const locked = onServer.filter(({type, record}) => isLocked(type, record));
   assert.ok(locked.every(({deleted}) => !deleted));
   assert.deepEqual(
-    locked.map(({record}) => contentOf(record)).sort(),
-    log.completed.map(contentOf).sort(),
+    locked.map(({record}) => getContent(record)).sort(),
+    log.completed.map(getContent).sort(),
   );
   for (const {id, field, value} of log.ownEdits.values()) {
     assert.equal(onServer.find(it => it.id === id).record[field], value);
@@ -106,14 +107,14 @@ async function simulate(t, seed) {
   assert.deepEqual(difference([...log.readings], readings), []);
 
   const live = new Set(
-    onServer.filter(it => !it.deleted).map(it => keyOf(it.type, it.id)),
+    onServer.filter(it => !it.deleted).map(it => toRecordKey(it.type, it.id)),
   );
   for (const {record} of onServer.filter(it => !it.deleted)) {
     for (const type of ['customer', 'site', 'device'].filter(
       name => record[`${name}Id`],
     )) {
       assert.ok(
-        live.has(keyOf(type, record[`${type}Id`])),
+        live.has(toRecordKey(type, record[`${type}Id`])),
         `A record has lost its ${type}`,
       );
     }

@@ -19,7 +19,7 @@ const MAKES = [
   ['RPZ', 'Apollo', '4A'],
 ];
 
-export const serialOf = number => `SN${100000 + number * 7}`;
+export const makeSerial = number => `SN${100000 + number * 7}`;
 
 /** A generated spreadsheet: about two devices a site and three a customer, due over a year. */
 export function deviceRows(count, today, seed = 1) {
@@ -33,7 +33,7 @@ export function deviceRows(count, today, seed = 1) {
       `${site + 1} ${PLACES[site % 7]} St`,
       TOWNS[site % TOWNS.length],
       `${TOWNS[site % TOWNS.length]} Water`,
-      serialOf(number),
+      makeSerial(number),
       ...pick(MAKES),
       pick(['20', '25', '50', '100']),
       pick(['Boiler room', 'Pit by the gate', 'Fire riser', 'Irrigation']),
@@ -59,5 +59,5 @@ export function deviceRows(count, today, seed = 1) {
   ];
 }
 
-export const csvOf = rows =>
+export const makeCsv = rows =>
   Buffer.from(rows.map(row => row.join(',')).join('\r\n'));

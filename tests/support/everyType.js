@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {TYPE_NAMES} from '../../domain/index.js';
-import {aChange, aReport, aWorld, changesOf} from './samples.js';
+import {aChange, aReport, aWorld, toChanges} from './samples.js';
 
 /** A change of each record type, for one account. */
 export function everyType(accountId) {
@@ -25,7 +25,7 @@ export function everyType(accountId) {
     unit: 'psi',
   };
   const changes = [
-    ...changesOf(world),
+    ...toChanges(world),
     aChange('passRule', rule),
     aChange('passOption', {id: 'RPZ', deviceType: 'RPZ'}),
     aChange('signature', {id: randomUUID(), path: 'M0 0L10 10'}),

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {noonOf} from '../../domain/index.js';
+import {toLocalNoon} from '../../domain/index.js';
 import {
   NOTHING_STORED,
   previewImport,
@@ -13,7 +13,7 @@ export async function previewFile(file, choices = {}) {
     Buffer.from(isLines ? file.join('\n') : file),
   );
   return previewImport(table, choices, NOTHING_STORED, {
-    now: noonOf('2027-01-06'),
+    now: toLocalNoon('2027-01-06'),
     newId: randomUUID,
   });
 }

@@ -1,5 +1,5 @@
 import {
-  keyOf,
+  toRecordKey,
   listParents,
   serializeVersion,
   TYPE_NAMES,
@@ -22,7 +22,9 @@ class MemoryStore {
   }
 
   #find = refs =>
-    refs.flatMap(({type, id}) => this.#versions.get(keyOf(type, id)) ?? []);
+    refs.flatMap(
+      ({type, id}) => this.#versions.get(toRecordKey(type, id)) ?? [],
+    );
 
   readVersions = async refs =>
     this.#find(refs).map(({version, stamp}) => ({...version, stamp}));
@@ -60,7 +62,7 @@ class MemoryStore {
 
   async write(versions, lost) {
     for (const version of versions) {
-      this.#versions.set(keyOf(version.type, version.record.id), {
+      this.#versions.set(toRecordKey(version.type, version.record.id), {
         version,
         stamp: ++this.lastStamp,
       });

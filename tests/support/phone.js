@@ -6,7 +6,7 @@ import {edit} from 'services/records/edits';
 import {TABLES} from 'services/records/tables/index';
 import {syncOnce} from 'services/sync/syncOnce';
 import {runAsOnAndroid} from './oldSqlite.js';
-import {aWorld, editsOf} from './samples.js';
+import {aWorld, toEdits} from './samples.js';
 
 const ACCOUNT_ID = '7b0e6d0a-3f5c-4a57-9a4e-0c1d2e3f4a5b';
 
@@ -34,7 +34,7 @@ export async function storeWorld(db, fields = {}) {
     ...fields,
     tester: {id: db.accountId, ...fields.tester},
   });
-  await edit(db, () => editsOf(world));
+  await edit(db, () => toEdits(world));
   return world;
 }
 

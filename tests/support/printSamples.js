@@ -1,14 +1,14 @@
 import {randomUUID} from 'node:crypto';
 import range from 'lodash/range.js';
 import {
-  asRetestOf,
+  makeRetest,
   buildHistory,
   completeReport,
   continueStroke,
   describeReport,
   DEVICE_TYPES,
   hasBypass,
-  noonOf,
+  toLocalNoon,
   startStroke,
 } from '../../domain/index.js';
 import {aDraft, aWorld} from './samples.js';
@@ -83,9 +83,9 @@ const LAPSED_GAUGE = {gaugeCertDate: '2025-01-01'};
 function complete(world, fields, failed) {
   const draft = aDraft(world, {...DETAILS, ...fields});
   return completeReport(
-    failed ? asRetestOf(failed, draft) : draft,
+    failed ? makeRetest(failed, draft) : draft,
     {...world, history: buildHistory(failed ? [failed] : [])},
-    noonOf(draft.testDate),
+    toLocalNoon(draft.testDate),
   );
 }
 

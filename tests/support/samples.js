@@ -3,7 +3,7 @@ import {
   completeReport,
   FIELDS_BY_TYPE,
   newTest,
-  noonOf,
+  toLocalNoon,
   RECORD_TYPES,
   withMark,
   withReading,
@@ -68,7 +68,7 @@ export function aWorld(fields = {}) {
 }
 
 /** A world's records as edits, parents first. */
-export const editsOf = world =>
+export const toEdits = world =>
   ['tester', 'authority', 'gauge', 'customer', 'site', 'device'].map(type => ({
     type,
     record: world[type],
@@ -108,7 +108,7 @@ export function aDraft(
 }
 
 export const completed = (draft, world) =>
-  completeReport(draft, world, noonOf(draft.testDate));
+  completeReport(draft, world, toLocalNoon(draft.testDate));
 
 export const aReport = (world, fields) =>
   completed(aDraft(world, fields), world);
@@ -123,5 +123,5 @@ export const aChange = (type, record, fields) => ({
   ...fields,
 });
 
-export const changesOf = world =>
-  editsOf(world).map(({type, record}) => aChange(type, record));
+export const toChanges = world =>
+  toEdits(world).map(({type, record}) => aChange(type, record));

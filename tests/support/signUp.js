@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import {challengeOf} from '../../domain/index.js';
+import {makeChallenge} from '../../domain/index.js';
 
 export const PASSWORD = 'a long enough password';
 export const VERIFIER = 'v'.repeat(64);
-export const FROM_PHONE = `client=phone&challenge=${challengeOf(VERIFIER)}`;
+export const FROM_PHONE = `client=phone&challenge=${makeChallenge(VERIFIER)}`;
 
 export const postForm = (url, fields, headers) =>
   fetch(url, {

@@ -35,10 +35,10 @@ const rowXml = (cells, place) =>
  * an `{error}`, or a `{number, format}` with one of `FORMATS`. `rewrite` may
  * change the XML of its parts, which it gets by path.
  */
-export function workbookOf(sheets, rewrite) {
+export function makeWorkbook(sheets, rewrite) {
   const names = Object.keys(sheets);
-  const each = xmlOf =>
-    names.map((name, place) => xmlOf(place + 1, name)).join('');
+  const each = makeXml =>
+    names.map((name, place) => makeXml(place + 1, name)).join('');
   const relation = (id, type, target) =>
     `<Relationship Id="${id}" Type="${SCHEMAS}/officeDocument/2006/relationships/${type}" Target="${target}"/>`;
   const parts = {

@@ -1,7 +1,7 @@
 import {utf8toString} from '@exodus/bytes/utf8.js';
 import maxBy from 'lodash/maxBy.js';
 import Papa from 'papaparse';
-import {breathe} from '../../slices.js';
+import {yieldToUi} from '../../slices.js';
 import {words} from '../wording.js';
 import {findHeadings} from './headingRow.js';
 import {createBudget, FileError, ROWS_ABOVE_HEADINGS} from './limits.js';
@@ -74,7 +74,7 @@ export async function readCsv(bytes) {
     if (rest.length > PIECE) {
       throw new FileError(words.file.longRow(row, PIECE));
     }
-    await breathe();
+    await yieldToUi();
   }
   return [{name: '', rows}];
 }

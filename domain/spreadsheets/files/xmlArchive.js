@@ -1,7 +1,7 @@
 import {utf8toString} from '@exodus/bytes/utf8.js';
 import {unzipSync} from 'fflate';
 import {Parser} from 'saxen';
-import {breathe} from '../../slices.js';
+import {yieldToUi} from '../../slices.js';
 import {words} from '../wording.js';
 import {FileError} from './limits.js';
 
@@ -97,7 +97,7 @@ export function openXmlArchive(bytes) {
       );
       lastTagAt = tags > tagsBefore ? end : lastTagAt;
       if (next >= 0) {
-        await breathe();
+        await yieldToUi();
       }
     }
     parser.end();

@@ -2,5 +2,7 @@
 export const up = db =>
   db.schema
     .alterTable('mailQueue')
-    .addColumn('otherSendIds', 'text', column => column.notNull().defaultTo('[]'))
+    .addColumn('otherSendIds', 'text', column =>
+      column.notNull().defaultTo('[]'),
+    )
     .execute();

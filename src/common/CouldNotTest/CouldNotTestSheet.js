@@ -1,6 +1,6 @@
 import {Chip} from 'common/Choices/Choices';
 import TextField from 'common/Field/TextField';
-import Bound from 'common/Form/Bound';
+import FormField from 'common/Form/FormField';
 import FormSheet from 'common/Form/FormSheet';
 import {Wrap} from 'common/Layout/Layout';
 import {Small} from 'common/Text/Text';
@@ -47,8 +47,8 @@ export default function CouldNotTestSheet({siteId, deviceIds, onClose}) {
       {deviceIds.length > 1 ? (
         <Small>{words.several(deviceIds.length)}</Small>
       ) : null}
-      <Bound name="reason" as={ReasonField} label={words.reason} />
-      <Bound
+      <FormField name="reason" as={ReasonField} label={words.reason} />
+      <FormField
         name="returnOn"
         as={VisitDayField}
         label={words.returnOn}

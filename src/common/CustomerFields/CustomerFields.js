@@ -1,4 +1,4 @@
-import Bound from 'common/Form/Bound';
+import FormField from 'common/Form/FormField';
 import {getDefaults, labels} from 'domain/index';
 import strings from 'localization/strings';
 import {newId} from 'services/ids';
@@ -17,7 +17,12 @@ export const newCustomer = fields => ({
 export function CustomerNameField({autoFocus, onPickLike}) {
   return (
     <>
-      <Bound name="name" label={words.name} required autoFocus={autoFocus} />
+      <FormField
+        name="name"
+        label={words.name}
+        required
+        autoFocus={autoFocus}
+      />
       <LikeCustomers onPick={onPickLike} />
     </>
   );
@@ -28,8 +33,8 @@ export const CONTACT_FIELDS = ['contactName', 'phone', 'email', 'otherEmails'];
 export function ContactFields() {
   return (
     <>
-      <Bound name="contactName" label={words.contactName} />
-      <Bound name="phone" label={labels.phone} kind="phone" />
+      <FormField name="contactName" label={words.contactName} />
+      <FormField name="phone" label={labels.phone} kind="phone" />
       <EmailFields />
     </>
   );

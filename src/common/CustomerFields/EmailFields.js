@@ -1,5 +1,5 @@
 import Button, {IconButton} from 'common/Button/Button';
-import Bound from 'common/Form/Bound';
+import FormField from 'common/Form/FormField';
 import {useFieldPath, useFieldValues} from 'common/Form/FieldScope';
 import {Row} from 'common/Layout/Layout';
 import {labels, MAX_OTHER_EMAILS} from 'domain/index';
@@ -21,9 +21,9 @@ export default function EmailFields() {
 
   return (
     <>
-      <Bound name="email" label={labels.email} kind="email" />
+      <FormField name="email" label={labels.email} kind="email" />
       {others.map((address, place) => (
-        <Bound
+        <FormField
           key={place}
           name={`otherEmails.${place}`}
           label={words.otherEmail(place + 2)}

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import CustomerRow from 'common/CustomerRow/CustomerRow';
 import {useFieldValues} from 'common/Form/FieldScope';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
@@ -15,7 +15,7 @@ export default function LikeCustomers({onPick}) {
   const open = customer =>
     navigation.push(ROUTES.customer, {customerId: customer.id});
   return alike.length > 0 ? (
-    <Notice tone="caution" text={strings.customer.alike}>
+    <Banner tone="caution" text={strings.customer.alike}>
       {alike.map(customer => (
         <CustomerRow
           key={customer.id}
@@ -23,6 +23,6 @@ export default function LikeCustomers({onPick}) {
           onPress={() => (onPick ?? open)(customer)}
         />
       ))}
-    </Notice>
+    </Banner>
   ) : null;
 }

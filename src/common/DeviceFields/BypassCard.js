@@ -1,6 +1,6 @@
 import Card from 'common/Card/Card';
 import TextField from 'common/Field/TextField';
-import Bound from 'common/Form/Bound';
+import FormField from 'common/Form/FormField';
 import {useFieldValues} from 'common/Form/FieldScope';
 import {hasBypass, labels, LINE_LENGTH} from 'domain/index';
 import SizeField from './SizeField';
@@ -31,7 +31,7 @@ export default function BypassCard() {
   const [type] = useFieldValues('type');
   return type && hasBypass(type) ? (
     <Card title={labels.bypass}>
-      <Bound name="bypass" as={BypassFields} />
+      <FormField name="bypass" as={BypassFields} />
     </Card>
   ) : null;
 }

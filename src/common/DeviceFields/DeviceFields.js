@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import DeviceRow from 'common/DeviceRow/DeviceRow';
-import Bound from 'common/Form/Bound';
+import FormField from 'common/Form/FormField';
 import {useFieldValues} from 'common/Form/FieldScope';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import {DEVICE_TYPES, getDefaults, labels} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
@@ -32,7 +32,7 @@ function SameSerial() {
   const [id, serial] = useFieldValues('id', 'serial');
   const {data: others = []} = useRead(findSameSerial, {id, serial});
   return others.length > 0 ? (
-    <Notice tone="caution" text={words.sameSerial}>
+    <Banner tone="caution" text={words.sameSerial}>
       {others.map(other => (
         <DeviceRow
           key={other.id}
@@ -40,7 +40,7 @@ function SameSerial() {
           onPress={() => navigation.push(ROUTES.device, {deviceId: other.id})}
         />
       ))}
-    </Notice>
+    </Banner>
   ) : null;
 }
 
@@ -49,14 +49,14 @@ function MakeAndModel() {
   const {data} = useRead(readMakesAndModels, make);
   return (
     <>
-      <Bound
+      <FormField
         name="make"
         label={labels.make}
         as={RememberedField}
         earlier={data?.makes}
         listLabel={words.earlierMakes}
       />
-      <Bound
+      <FormField
         name="model"
         label={labels.model}
         kind="code"
@@ -72,10 +72,10 @@ function MakeAndModel() {
 export function NameplateFields() {
   return (
     <>
-      <Bound name="serial" label={labels.serial} kind="code" required />
+      <FormField name="serial" label={labels.serial} kind="code" required />
       <SameSerial />
       <MakeAndModel />
-      <Bound name="sizeMm" label={labels.size} as={SizeField} />
+      <FormField name="sizeMm" label={labels.size} as={SizeField} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {exportDevices, exportReports} from 'services/records/exporting';
 
-const words = strings.sheets;
+const words = strings.spreadsheets;
 
 function ExportButton({kind, readCsv}) {
   const today = useToday();

@@ -2,7 +2,7 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import Button, {Tap} from 'common/Button/Button';
-import {dayOf, noonOf} from 'domain/index';
+import {toLocalDay, toLocalNoon} from 'domain/index';
 import strings from 'localization/strings';
 import {useState} from 'react';
 import {Keyboard, Platform} from 'react-native';
@@ -15,8 +15,8 @@ export default function DatePicker({label, value, invalid, beside, onChange}) {
   const [unfolded, setUnfolded] = useState(false);
   const calendar = {
     mode: 'date',
-    value: value ? noonOf(value) : new Date(),
-    onValueChange: (event, date) => onChange(dayOf(date)),
+    value: value ? toLocalNoon(value) : new Date(),
+    onValueChange: (event, date) => onChange(toLocalDay(date)),
   };
 
   function open() {
@@ -30,7 +30,7 @@ export default function DatePicker({label, value, invalid, beside, onChange}) {
 
   // iOS reports no change when the day that it opened on is tapped.
   function accept() {
-    onChange(dayOf(calendar.value));
+    onChange(toLocalDay(calendar.value));
     setUnfolded(false);
   }
 

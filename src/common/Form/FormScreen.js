@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
-import {Share} from 'common/Layout/Layout';
-import Notice from 'common/Notice/Notice';
+import {ButtonRow} from 'common/Layout/Layout';
+import Banner from 'common/Banner/Banner';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
 import {useLeaveGuard} from 'hooks/useLeaveGuard';
@@ -13,12 +13,12 @@ import {FormProvider} from 'react-hook-form';
 
 export function SaveFailure({form, title = strings.notSaved}) {
   return form.failure ? (
-    <Notice tone="fail" title={title} text={form.failure} />
+    <Banner tone="fail" title={title} text={form.failure} />
   ) : null;
 }
 
 /**
- * A screen of `Bound` fields (see `useRecordForm`). It asks before a changed
+ * A screen of `FormField` fields (see `useRecordForm`). It asks before a changed
  * form is left. `action` labels the main button, and `also` is a second way to
  * save: `{label, onSaved}`. `removable` offers to delete the record: `{type, label}`.
  */
@@ -47,10 +47,10 @@ export default function FormScreen({
   const footer = (
     <>
       <SaveFailure form={form} title={failureTitle} />
-      <Share>
+      <ButtonRow>
         {also && <Button label={also.label} onPress={saveThen(also.onSaved)} />}
         <Button kind="filled" label={action} onPress={saveThen(onSaved)} />
-      </Share>
+      </ButtonRow>
     </>
   );
   return (

@@ -1,6 +1,6 @@
 import Button from 'common/Button/Button';
-import {Share} from 'common/Layout/Layout';
-import Notice from 'common/Notice/Notice';
+import {ButtonRow} from 'common/Layout/Layout';
+import Banner from 'common/Banner/Banner';
 import Sheet from 'common/Sheet/Sheet';
 import {useRecordForm} from 'hooks/useRecordForm';
 import strings from 'localization/strings';
@@ -30,19 +30,19 @@ export default function FormSheet({
   // The question is asked in place, because iOS shows one modal at a time.
   const footer = asking ? (
     <>
-      <Notice tone="caution" title={strings.leave.title} />
-      <Share>
+      <Banner tone="caution" title={strings.leave.title} />
+      <ButtonRow>
         <Button label={strings.leave.cancel} onPress={() => setAsking(false)} />
         <Button kind="filled" label={strings.leave.action} onPress={onClose} />
-      </Share>
+      </ButtonRow>
     </>
   ) : (
     <>
       <SaveFailure form={form} />
-      <Share>
+      <ButtonRow>
         <Button label={strings.cancel} onPress={cancel} />
         <Button kind="filled" label={action} onPress={save} />
-      </Share>
+      </ButtonRow>
     </>
   );
   return (

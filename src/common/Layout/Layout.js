@@ -17,9 +17,9 @@ export const Stack = named(styles.stack);
 export const Grow = named(styles.grow);
 
 /** Shares a line among its children, and stacks them when their text is large. */
-export function Share({children}) {
+export function ButtonRow({children}) {
   return (
-    <View style={styles.share}>
+    <View style={styles.buttonRow}>
       {Children.toArray(children).map(child => (
         <View key={child.key} style={styles.part}>
           {child}

@@ -6,6 +6,6 @@ export default StyleSheet.create({
   wrap: shapes.wrap,
   stack: {gap: space.m},
   grow: {flex: 1, minWidth: 0},
-  share: {...shapes.wrap, alignItems: 'stretch'},
+  buttonRow: {...shapes.wrap, alignItems: 'stretch'},
   part: {flexGrow: 1, minWidth: '30%', maxWidth: '100%'},
 });

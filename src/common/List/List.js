@@ -1,5 +1,5 @@
 import {Stack} from 'common/Layout/Layout';
-import Unready, {isReady} from 'common/Screen/Unready';
+import LoadingOrError, {isReady} from 'common/Screen/LoadingOrError';
 import {useLatest} from 'hooks/useLatest';
 import {memo} from 'react';
 import {FlatList} from 'react-native';
@@ -37,7 +37,9 @@ export default function List({
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header ? <Stack>{header}</Stack> : null}
       ListFooterComponent={footer || null}
-      ListEmptyComponent={isReady(pages) ? empty : <Unready query={pages} />}
+      ListEmptyComponent={
+        isReady(pages) ? empty : <LoadingOrError query={pages} />
+      }
       style={styles.scroller}
       contentContainerStyle={[styles.list, floating && styles.underFloating]}
     />

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import {formatDevice} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import {useToday} from 'hooks/useToday';
@@ -28,11 +28,11 @@ export default function OvertakenBanner() {
     navigation.navigate(ROUTES.report, {reportId: standing.id});
   }
   return (
-    <Notice
+    <Banner
       tone="caution"
       title={words.title(formatDevice(standing.frozen.header.device))}
       text={words.text(standing.frozen.number, report.frozen.number)}>
       <Button label={words.open} onPress={open} />
-    </Notice>
+    </Banner>
   );
 }

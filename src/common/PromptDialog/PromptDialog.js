@@ -1,5 +1,5 @@
 import Button from 'common/Button/Button';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import Sheet from 'common/Sheet/Sheet';
 import {Body} from 'common/Text/Text';
 import {useEffect, useState} from 'react';
@@ -39,7 +39,7 @@ export default function PromptDialog() {
   return (
     <Sheet title={prompt.title} footer={buttons} onDismiss={() => answer()}>
       {prompt.points?.map(point => (
-        <Notice key={point.text} {...point} />
+        <Banner key={point.text} {...point} />
       ))}
       {prompt.body ? <Body>{prompt.body}</Body> : null}
     </Sheet>

@@ -1,10 +1,10 @@
 import {Toggle} from 'common/Choices/Choices';
-import Bound from 'common/Form/Bound';
+import FormField from 'common/Form/FormField';
 import {useFieldValues} from 'common/Form/FieldScope';
 import FoldedFields from 'common/Form/FoldedFields';
 import FormSheet from 'common/Form/FormSheet';
 import ListRow from 'common/List/ListRow';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import {Small} from 'common/Text/Text';
 import {authoritySchema, getDefaults, labels} from 'domain/index';
 import {useRead} from 'hooks/useRead';
@@ -20,7 +20,7 @@ function LikeAuthorities({onPick}) {
   const [id, name] = useFieldValues('id', 'name');
   const {data: alike = []} = useRead(findLikeAuthorities, {id, name});
   return alike.length > 0 ? (
-    <Notice tone="caution" text={words.alike}>
+    <Banner tone="caution" text={words.alike}>
       {onPick &&
         alike.map(other => (
           <ListRow
@@ -30,7 +30,7 @@ function LikeAuthorities({onPick}) {
             onPress={() => onPick(other)}
           />
         ))}
-    </Notice>
+    </Banner>
   ) : null;
 }
 
@@ -61,22 +61,22 @@ export default function AuthoritySheet({authority, onSaved, onClose}) {
       save={(db, record, base) => saveRecord(db, 'authority', record, base)}
       onSaved={onSaved}
       onClose={onClose}>
-      <Bound name="name" label={words.name} required />
+      <FormField name="name" label={words.name} required />
       <LikeAuthorities onPick={onSaved && pickInstead} />
-      <Bound name="reportEmail" label={words.email} kind="email" />
+      <FormField name="reportEmail" label={words.email} kind="email" />
       <FoldedFields
         inline
         names={['repairDays', 'filingDays']}
         title={words.rules}
         summary={words.rulesSummary}>
-        <Bound name="fixedDueDates" as={FixedDatesField} />
-        <Bound
+        <FormField name="fixedDueDates" as={FixedDatesField} />
+        <FormField
           name="repairDays"
           label={labels.repairDays}
           kind="whole"
           required
         />
-        <Bound
+        <FormField
           name="filingDays"
           label={labels.filingDays}
           kind="whole"

@@ -1,6 +1,11 @@
 import DateField from 'common/Field/DateField';
-import Bound from 'common/Form/Bound';
-import {dayOf, gaugeSchemaOn, labels, recordCalibration} from 'domain/index';
+import FormField from 'common/Form/FormField';
+import {
+  toLocalDay,
+  gaugeSchemaOn,
+  labels,
+  recordCalibration,
+} from 'domain/index';
 import strings from 'localization/strings';
 import {newId} from 'services/ids';
 import {saveRecord} from 'services/records/edits';
@@ -8,7 +13,7 @@ import {saveRecord} from 'services/records/edits';
 /** The props of a form that edits `gauge`, or adds one. */
 export const gaugeForm = gauge => ({
   title: gauge ? strings.gauge.edit : strings.gauge.add,
-  schema: gaugeSchemaOn(dayOf(new Date())),
+  schema: gaugeSchemaOn(toLocalDay(new Date())),
   values: gauge ?? {
     id: newId(),
     make: '',
@@ -29,14 +34,14 @@ export const gaugeForm = gauge => ({
 export default function GaugeFields() {
   return (
     <>
-      <Bound name="make" label={labels.make} />
-      <Bound name="serial" label={labels.serial} kind="code" />
-      <Bound
+      <FormField name="make" label={labels.make} />
+      <FormField name="serial" label={labels.serial} kind="code" />
+      <FormField
         name="lastCalibrated"
         label={strings.gauge.lastCalibrated}
         as={DateField}
       />
-      <Bound
+      <FormField
         name="intervalMonths"
         label={strings.gauge.interval}
         kind="whole"

@@ -1,5 +1,5 @@
 import DateField from 'common/Field/DateField';
-import Bound from 'common/Form/Bound';
+import FormField from 'common/Form/FormField';
 import FormSheet from 'common/Form/FormSheet';
 import {labels, printed, testerSchema} from 'domain/index';
 import strings from 'localization/strings';
@@ -22,17 +22,25 @@ export default function TesterSheet({tester, ...props}) {
       values={tester}
       save={updateTester}
       {...props}>
-      <Bound name="name" label={labels.testerName} />
-      <Bound name="licenceNo" label={labels.licenceNo} kind="code" />
-      <Bound
+      <FormField name="name" label={labels.testerName} />
+      <FormField name="licenceNo" label={labels.licenceNo} kind="code" />
+      <FormField
         name="licenceExpiry"
         label={labels.licenceExpiry}
         as={DateField}
         optional
       />
-      <Bound name="company" label={labels.company} />
-      <Bound name="companyAddress" label={printed.companyAddress} kind="note" />
-      <Bound name="companyPhone" label={printed.companyPhone} kind="phone" />
+      <FormField name="company" label={labels.company} />
+      <FormField
+        name="companyAddress"
+        label={printed.companyAddress}
+        kind="note"
+      />
+      <FormField
+        name="companyPhone"
+        label={printed.companyPhone}
+        kind="phone"
+      />
     </FormSheet>
   );
 }

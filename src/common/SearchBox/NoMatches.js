@@ -3,7 +3,7 @@ import Button from 'common/Button/Button';
 import DeviceRow from 'common/DeviceRow/DeviceRow';
 import EmptyState from 'common/EmptyState/EmptyState';
 import {Stack} from 'common/Layout/Layout';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
@@ -43,7 +43,7 @@ export default function NoMatches({search, onAdd, children}) {
   }
   return (
     <Stack>
-      <Notice
+      <Banner
         icon="archive-outline"
         title={words.onlyArchived(archived.length)}
       />

@@ -1,11 +1,11 @@
 import {Toggle} from 'common/Choices/Choices';
 import Field from 'common/Field/Field';
-import Bound from 'common/Form/Bound';
+import FormField from 'common/Form/FormField';
 import FormSheet from 'common/Form/FormSheet';
 import {Stack} from 'common/Layout/Layout';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import {Small} from 'common/Text/Text';
-import VerifyNotice from 'common/VerifyNotice/VerifyNotice';
+import VerifyBanner from 'common/VerifyBanner/VerifyBanner';
 import {bulkEmailFormSchema, joinParts, planEmails, ROLES} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
@@ -74,13 +74,13 @@ export default function BulkSendSheet({roles = ROLES, onClose, ...props}) {
       save={(db, values) => queueEmails(db, reports, values)}
       onSaved={() => toast(words.queued)}
       onClose={onClose}>
-      <VerifyNotice />
+      <VerifyBanner />
       {plans.length > 0 ? (
-        <Bound name="roles" as={RoleChoices} plans={plans} />
+        <FormField name="roles" as={RoleChoices} plans={plans} />
       ) : (
-        <Notice text={words.nobody} />
+        <Banner text={words.nobody} />
       )}
-      <Bound name="message" kind="note" label={strings.email.message} />
+      <FormField name="message" kind="note" label={strings.email.message} />
     </FormSheet>
   );
 }

@@ -1,5 +1,5 @@
 import DateField from 'common/Field/DateField';
-import Bound from 'common/Form/Bound';
+import FormField from 'common/Form/FormField';
 import FormSheet from 'common/Form/FormSheet';
 import {filingFormSchemaOn} from 'domain/index';
 import {useToday} from 'hooks/useToday';
@@ -20,13 +20,13 @@ export default function MarkFiledSheet({reports, onClose}) {
       save={(db, values) => markFiled(db, reports, values)}
       onSaved={() => toast(words.marked)}
       onClose={onClose}>
-      <Bound
+      <FormField
         name="confirmation"
         kind="code"
         label={words.confirmation}
         hint={words.confirmationHint}
       />
-      <Bound name="filedOn" as={DateField} label={words.filedOn} />
+      <FormField name="filedOn" as={DateField} label={words.filedOn} />
     </FormSheet>
   );
 }

@@ -1,6 +1,6 @@
 import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
-import {Share} from 'common/Layout/Layout';
+import {ButtonRow} from 'common/Layout/Layout';
 import {Small} from 'common/Text/Text';
 import {useRead} from 'hooks/useRead';
 import {useWrite} from 'hooks/useWrite';
@@ -19,10 +19,10 @@ function SignatureActions({onRedraw}) {
     (await confirm(words.confirmRemoval)) &&
     write(updateTester, {signatureId: null});
   return (
-    <Share>
+    <ButtonRow>
       <Button label={words.remove} onPress={remove} />
       <Button label={words.redraw} onPress={onRedraw} />
-    </Share>
+    </ButtonRow>
   );
 }
 

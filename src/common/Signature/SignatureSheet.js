@@ -1,6 +1,6 @@
 import Button from 'common/Button/Button';
-import {Share} from 'common/Layout/Layout';
-import Notice from 'common/Notice/Notice';
+import {ButtonRow} from 'common/Layout/Layout';
+import Banner from 'common/Banner/Banner';
 import Sheet from 'common/Sheet/Sheet';
 import {Body} from 'common/Text/Text';
 import {isSignature} from 'domain/index';
@@ -30,7 +30,7 @@ export default function SignatureSheet({onClose}) {
   const footer = (
     <>
       <SignaturePad path={path} onChange={setPath} />
-      <Share>
+      <ButtonRow>
         {path ? (
           <Button label={words.clear} onPress={() => setPath('')} />
         ) : (
@@ -42,14 +42,14 @@ export default function SignatureSheet({onClose}) {
           disabled={!isSignature(path)}
           onPress={save}
         />
-      </Share>
+      </ButtonRow>
     </>
   );
   return (
     <Sheet title={words.yours} footer={footer} onDismiss={onClose}>
       <Body>{words.hint}</Body>
       {failure ? (
-        <Notice tone="fail" title={strings.notSaved} text={failure} />
+        <Banner tone="fail" title={strings.notSaved} text={failure} />
       ) : null}
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import Pair from 'common/Field/Pair';
-import Bound from 'common/Form/Bound';
+import FormField from 'common/Form/FormField';
 import {useFieldValues} from 'common/Form/FieldScope';
 import {getDefaults, labels} from 'domain/index';
 import strings from 'localization/strings';
@@ -19,18 +19,18 @@ export function AddressFields({isNew, autoFocus}) {
   const [label] = useFieldValues('label');
   return (
     <>
-      <Bound
+      <FormField
         name="address"
         label={words.address}
         required={!label.trim()}
         autoFocus={autoFocus}
       />
-      <Bound name="city" label={words.city} />
+      <FormField name="city" label={words.city} />
       <Pair>
-        <Bound name="region" label={labels.region} />
-        <Bound name="postcode" label={words.postcode} kind="code" />
+        <FormField name="region" label={labels.region} />
+        <FormField name="postcode" label={words.postcode} kind="code" />
       </Pair>
-      <Bound name="authorityId" as={AuthorityField} suggest={isNew} />
+      <FormField name="authorityId" as={AuthorityField} suggest={isNew} />
     </>
   );
 }

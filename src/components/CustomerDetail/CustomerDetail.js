@@ -4,7 +4,7 @@ import List from 'common/List/List';
 import ListRow from 'common/List/ListRow';
 import {DuePill} from 'common/Pill/Pill';
 import Screen from 'common/Screen/Screen';
-import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import {Heading} from 'common/Text/Text';
 import {formatSite, formatSiteDetail, labels} from 'domain/index';
 import {usePages, useRead} from 'hooks/useRead';
@@ -19,7 +19,7 @@ export default function CustomerDetail({navigation, route}) {
   const customer = useRead(readRecord, 'customer', customerId);
   const sites = usePages(listSites, {customerId});
   if (!isReady(customer)) {
-    return <UnreadyScreen title={labels.customer} query={customer} />;
+    return <LoadingOrErrorScreen title={labels.customer} query={customer} />;
   }
   const open = name => () => navigation.push(name, {customerId});
   const row = site => (

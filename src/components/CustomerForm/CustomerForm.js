@@ -4,9 +4,9 @@ import {
   CustomerNameField,
   newCustomer,
 } from 'common/CustomerFields/CustomerFields';
-import Bound from 'common/Form/Bound';
+import FormField from 'common/Form/FormField';
 import FormScreen from 'common/Form/FormScreen';
-import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import {customerFormSchema, guessFromSearch, labels} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
@@ -22,7 +22,7 @@ export default function CustomerForm({navigation, route}) {
   const stored = useRead(readRecord, 'customer', customerId);
   const title = customerId ? words.edit : words.add;
   if (customerId && !isReady(stored)) {
-    return <UnreadyScreen title={title} query={stored} />;
+    return <LoadingOrErrorScreen title={title} query={stored} />;
   }
   const showSaved = ({id}) =>
     customerId
@@ -39,8 +39,8 @@ export default function CustomerForm({navigation, route}) {
       <Card>
         <CustomerNameField />
         <ContactFields />
-        <Bound name="address" label={labels.billingAddress} kind="note" />
-        <Bound name="notes" label={words.notes} kind="note" />
+        <FormField name="address" label={labels.billingAddress} kind="note" />
+        <FormField name="notes" label={words.notes} kind="note" />
       </Card>
     </FormScreen>
   );

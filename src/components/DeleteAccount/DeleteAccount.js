@@ -1,9 +1,9 @@
 import Card from 'common/Card/Card';
 import {ConnectingWhileSaving} from 'common/Connecting/Connecting';
 import ExportButtons from 'common/ExportButtons/ExportButtons';
-import Bound from 'common/Form/Bound';
+import FormField from 'common/Form/FormField';
 import FormScreen from 'common/Form/FormScreen';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import {Body} from 'common/Text/Text';
 import {deletionSchema} from 'domain/account';
 import strings from 'localization/strings';
@@ -26,13 +26,13 @@ export default function DeleteAccount() {
       values={{password: ''}}
       save={(db, values) => getAccountApi().deleteAccount(values)}
       onSaved={() => dispatch(accountDeleted())}>
-      <Notice tone="caution" title={words.forGood} text={words.deleteText} />
+      <Banner tone="caution" title={words.forGood} text={words.deleteText} />
       <Card title={words.exportFirst}>
         <Body tone="muted">{words.exportText}</Body>
         <ExportButtons />
       </Card>
       <Card>
-        <Bound name="password" label={words.password} kind="password" />
+        <FormField name="password" label={words.password} kind="password" />
       </Card>
       <ConnectingWhileSaving />
     </FormScreen>

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import {Fact, FactCard} from 'common/Card/Card';
-import {Share} from 'common/Layout/Layout';
+import {ButtonRow} from 'common/Layout/Layout';
 import {
   describeDevice,
   formatDevice,
@@ -74,7 +74,7 @@ export default function DeviceCard({device}) {
       <DeviceLink label={words.replaces} device={device.replaces} />
       <DeviceLink label={words.replacedBy} device={device.replacedBy} />
       {device.archived ? null : (
-        <Share>
+        <ButtonRow>
           <Button
             kind="plain"
             icon="swap-horizontal"
@@ -82,7 +82,7 @@ export default function DeviceCard({device}) {
             onPress={openForm('replace')}
           />
           <ArchiveButton device={device} />
-        </Share>
+        </ButtonRow>
       )}
     </FactCard>
   );

@@ -1,7 +1,7 @@
 import Button from 'common/Button/Button';
 import DeviceHistory from 'common/DeviceHistory/DeviceHistory';
 import Screen from 'common/Screen/Screen';
-import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import {formatDevice, labels} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import {useStartTest} from 'hooks/useStartTest';
@@ -14,7 +14,7 @@ export default function DeviceDetail({route}) {
   const device = useRead(readDevice, deviceId);
   const startTest = useStartTest();
   if (!isReady(device)) {
-    return <UnreadyScreen title={labels.device} query={device} />;
+    return <LoadingOrErrorScreen title={labels.device} query={device} />;
   }
   return (
     <Screen

@@ -3,7 +3,7 @@ import Button from 'common/Button/Button';
 import CouldNotTestButton from 'common/CouldNotTest/CouldNotTestButton';
 import {Wrap} from 'common/Layout/Layout';
 import ListRow from 'common/List/ListRow';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import DevicePills from 'common/Pill/DevicePills';
 import {Heading} from 'common/Text/Text';
 import {formatSite, formatSiteDetail} from 'domain/index';
@@ -16,10 +16,10 @@ import styles from './styles';
 
 const words = strings.device;
 
-function ArchivedNotice({deviceId}) {
+function ArchivedBanner({deviceId}) {
   const write = useWrite();
   return (
-    <Notice
+    <Banner
       icon="archive-outline"
       title={words.archived}
       text={words.archivedText}>
@@ -27,7 +27,7 @@ function ArchivedNotice({deviceId}) {
         label={words.restore}
         onPress={() => write(setArchived, deviceId, false)}
       />
-    </Notice>
+    </Banner>
   );
 }
 
@@ -38,7 +38,7 @@ export default function DeviceSummary({device}) {
   return (
     <>
       {archived ? (
-        <ArchivedNotice deviceId={id} />
+        <ArchivedBanner deviceId={id} />
       ) : (
         <Wrap>
           <DevicePills device={device} />

@@ -8,7 +8,7 @@ import {
 import DateField from 'common/Field/DateField';
 import SelectField from 'common/Field/SelectField';
 import TextField from 'common/Field/TextField';
-import Bound from 'common/Form/Bound';
+import FormField from 'common/Form/FormField';
 import FoldedFields from 'common/Form/FoldedFields';
 import {Wrap} from 'common/Layout/Layout';
 import {HAZARDS, labels, terms} from 'domain/index';
@@ -42,7 +42,7 @@ export default function DeviceCards({tested, nextDue}) {
   return (
     <>
       <Card>
-        <Bound
+        <FormField
           name="type"
           label={labels.type}
           as={SelectField}
@@ -55,35 +55,43 @@ export default function DeviceCards({tested, nextDue}) {
       </Card>
       <BypassCard />
       <Card>
-        <Bound name="locationDesc" label={labels.location} kind="sentence" />
-        <Bound
+        <FormField
+          name="locationDesc"
+          label={labels.location}
+          kind="sentence"
+        />
+        <FormField
           name="hazard"
           label={labels.hazard}
           as={SelectField}
           options={HAZARD_OPTIONS}
           optional
         />
-        <Bound
+        <FormField
           name="installDate"
           label={labels.installDate}
           as={DateField}
           optional
         />
-        <Bound name="meterNo" label={labels.meterNo} kind="code" />
+        <FormField name="meterNo" label={labels.meterNo} kind="code" />
         <DueField nextDue={nextDue} />
       </Card>
       <FoldedFields
         names={['protects', 'intervalMonths', 'authorityRef', 'notes']}
         summary={words.more}>
-        <Bound name="protects" label={labels.protects} as={ProtectsField} />
-        <Bound
+        <FormField name="protects" label={labels.protects} as={ProtectsField} />
+        <FormField
           name="intervalMonths"
           label={labels.intervalMonths}
           kind="whole"
           required
         />
-        <Bound name="authorityRef" label={labels.authorityRef} kind="code" />
-        <Bound name="notes" label={labels.deviceNotes} kind="note" />
+        <FormField
+          name="authorityRef"
+          label={labels.authorityRef}
+          kind="code"
+        />
+        <FormField name="notes" label={labels.deviceNotes} kind="note" />
       </FoldedFields>
     </>
   );

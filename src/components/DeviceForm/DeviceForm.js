@@ -1,7 +1,7 @@
 import {newDevice} from 'common/DeviceFields/DeviceFields';
 import FormScreen from 'common/Form/FormScreen';
-import Notice from 'common/Notice/Notice';
-import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import Banner from 'common/Banner/Banner';
+import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import {formatSite, makeDeviceFormSchema} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import {useToday} from 'hooks/useToday';
@@ -48,7 +48,7 @@ export default function DeviceForm({navigation, route}) {
   const title = TITLES[mode] ?? words.add;
   const waiting = [place, mode && source].find(it => it && !isReady(it));
   if (waiting) {
-    return <UnreadyScreen title={title} query={waiting} />;
+    return <LoadingOrErrorScreen title={title} query={waiting} />;
   }
   const editing = mode === 'edit';
   const nextDue = {edit: source.data?.nextDue, replace: today}[mode];
@@ -71,7 +71,7 @@ export default function DeviceForm({navigation, route}) {
       also={!TITLES[mode] && {label: words.saveAndAdd, onSaved: addAnother}}
       removable={editing && {type: 'device', label: words.remove}}>
       {mode === 'replace' ? (
-        <Notice text={words.replacing(source.data.serial)} />
+        <Banner text={words.replacing(source.data.serial)} />
       ) : null}
       <DeviceCards tested={editing && source.data.tested} nextDue={nextDue} />
     </FormScreen>

@@ -4,7 +4,7 @@ import DeviceRow from 'common/DeviceRow/DeviceRow';
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
-import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import {formatSiteInFull} from 'domain/index';
 import {usePages, useRead} from 'hooks/useRead';
 import {useStartTest} from 'hooks/useStartTest';
@@ -25,7 +25,7 @@ export default function DueSite({navigation, route}) {
   const devices = usePages(listVisitDevices, filter);
   const startTest = useStartTest();
   if (!isReady(visit)) {
-    return <UnreadyScreen title={words.devices} query={visit} />;
+    return <LoadingOrErrorScreen title={words.devices} query={visit} />;
   }
   const {site, customer, wanted} = visit.data;
   const untested = wanted.filter(it => it.lastTestedOn !== filter.today);

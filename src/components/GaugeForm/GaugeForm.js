@@ -1,10 +1,10 @@
 import Card from 'common/Card/Card';
 import Choices from 'common/Choices/Choices';
 import Field from 'common/Field/Field';
-import Bound from 'common/Form/Bound';
+import FormField from 'common/Form/FormField';
 import FormScreen from 'common/Form/FormScreen';
 import GaugeFields, {gaugeForm} from 'common/RecordFields/GaugeFields';
-import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {readRecord} from 'services/records/reads';
@@ -33,7 +33,7 @@ export default function GaugeForm({navigation, route}) {
   const {gaugeId} = route.params ?? {};
   const stored = useRead(readRecord, 'gauge', gaugeId);
   if (gaugeId && !isReady(stored)) {
-    return <UnreadyScreen title={words.edit} query={stored} />;
+    return <LoadingOrErrorScreen title={words.edit} query={stored} />;
   }
   return (
     <FormScreen
@@ -42,7 +42,7 @@ export default function GaugeForm({navigation, route}) {
       removable={gaugeId && {type: 'gauge', label: words.remove, screens: 1}}>
       <Card>
         <GaugeFields />
-        {gaugeId ? <Bound name="active" as={StatusField} /> : null}
+        {gaugeId ? <FormField name="active" as={StatusField} /> : null}
       </Card>
     </FormScreen>
   );

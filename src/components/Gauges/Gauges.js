@@ -4,7 +4,7 @@ import List from 'common/List/List';
 import ListRow from 'common/List/ListRow';
 import Pill, {DuePill} from 'common/Pill/Pill';
 import Screen from 'common/Screen/Screen';
-import {calibrationDueOf, formatDay, formatGauge} from 'domain/index';
+import {getCalibrationDue, formatDay, formatGauge} from 'domain/index';
 import {usePages, useRead} from 'hooks/useRead';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
@@ -25,7 +25,7 @@ export default function Gauges({navigation, route}) {
         navigation.navigate(ROUTES.gaugeForm, {gaugeId: gauge.id})
       }>
       {gauge.active ? (
-        <DuePill dueOn={calibrationDueOf(gauge)} />
+        <DuePill dueOn={getCalibrationDue(gauge)} />
       ) : (
         <Pill label={words.retired} icon="archive-outline" />
       )}

@@ -4,10 +4,10 @@ import ListRow from 'common/List/ListRow';
 import OvertakenBanner from 'common/OvertakenBanner/OvertakenBanner';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
-import Unready, {isReady} from 'common/Screen/Unready';
+import LoadingOrError, {isReady} from 'common/Screen/LoadingOrError';
 import SearchEntry from 'common/SearchBox/SearchEntry';
 import {Body} from 'common/Text/Text';
-import VerifyNotice from 'common/VerifyNotice/VerifyNotice';
+import VerifyBanner from 'common/VerifyBanner/VerifyBanner';
 import {formatDay} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import {useToday} from 'hooks/useToday';
@@ -61,7 +61,7 @@ export default function Home({navigation}) {
           <TodaysVisits visits={visits} />
           <Tiles counts={counts} />
           {licenceExpiry ? <LicenceBanner expiry={licenceExpiry} /> : null}
-          {hasReports ? <VerifyNotice /> : null}
+          {hasReports ? <VerifyBanner /> : null}
           <ListRow
             icon="account-group-outline"
             title={strings.customer.list}
@@ -84,7 +84,7 @@ export default function Home({navigation}) {
           />
         </Scroller>
       ) : (
-        <Unready query={home} />
+        <LoadingOrError query={home} />
       )}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import {formatDay} from 'domain/index';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
@@ -13,7 +13,7 @@ export default function LicenceBanner({expiry}) {
   const describe =
     expiry < useToday() ? words.licenceExpired : words.licenceExpires;
   return (
-    <Notice
+    <Banner
       tone="caution"
       icon="card-account-details-outline"
       title={describe(formatDay(expiry))}>
@@ -21,6 +21,6 @@ export default function LicenceBanner({expiry}) {
         label={words.licenceRenewed}
         onPress={() => navigation.navigate(ROUTES.settings)}
       />
-    </Notice>
+    </Banner>
   );
 }

@@ -1,4 +1,4 @@
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import PermissionButton from 'common/PermissionButton/PermissionButton';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
@@ -13,12 +13,12 @@ export default function ReminderBanner() {
   const {permission, failure} = useSelector(selectReminders);
   const {data: needed} = useRead(hasDueDates);
   if (failure) {
-    return <Notice tone="fail" title={words.notScheduled} text={failure} />;
+    return <Banner tone="fail" title={words.notScheduled} text={failure} />;
   }
   const banner = words.banners[permission];
   return banner && (needed || permission === 'denied') ? (
-    <Notice tone="caution" icon="bell-outline" {...banner}>
+    <Banner tone="caution" icon="bell-outline" {...banner}>
       <PermissionButton permission={permission} />
-    </Notice>
+    </Banner>
   ) : null;
 }

@@ -22,7 +22,7 @@ export default function Welcome() {
             onPress={() => navigation.navigate(ROUTES.customerForm)}
           />
           <Button
-            label={strings.sheets.fromHome}
+            label={strings.spreadsheets.fromHome}
             onPress={() => navigation.navigate(ROUTES.importing)}
           />
         </EmptyState>

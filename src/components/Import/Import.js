@@ -1,7 +1,7 @@
 import Button from 'common/Button/Button';
 import EmptyState from 'common/EmptyState/EmptyState';
 import Meter from 'common/Meter/Meter';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
 import {Small} from 'common/Text/Text';
@@ -11,7 +11,7 @@ import LastImport from './components/LastImport';
 import Preview from './components/Preview';
 import {useImport} from './hooks/useImport';
 
-const words = strings.sheets;
+const words = strings.spreadsheets;
 
 const countChanges = ({records, filled}) => [
   records.device.length,
@@ -65,7 +65,7 @@ export default function Import({navigation}) {
       footer={
         <>
           {failure ? (
-            <Notice tone="fail" title={words.notImported} text={failure} />
+            <Banner tone="fail" title={words.notImported} text={failure} />
           ) : null}
           <Footer {...steps} />
         </>

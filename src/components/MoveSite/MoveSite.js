@@ -3,7 +3,7 @@ import CustomerRow from 'common/CustomerRow/CustomerRow';
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
-import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import SearchBox from 'common/SearchBox/SearchBox';
 import {formatSite} from 'domain/index';
 import {useOneAtATime} from 'hooks/useOneAtATime';
@@ -75,6 +75,6 @@ export default function MoveSite({navigation, route}) {
   return isReady(site) ? (
     <OwnerPicker site={site.data} onMoved={navigation.goBack} />
   ) : (
-    <UnreadyScreen title={words.moveTitle} query={site} />
+    <LoadingOrErrorScreen title={words.moveTitle} query={site} />
   );
 }

@@ -1,7 +1,7 @@
 import {Toggle} from 'common/Choices/Choices';
 import Doubt from 'common/Doubt/Doubt';
 import TextField from 'common/Field/TextField';
-import Bound from 'common/Form/Bound';
+import FormField from 'common/Form/FormField';
 import FormSheet from 'common/Form/FormSheet';
 import {Small} from 'common/Text/Text';
 import {
@@ -93,7 +93,7 @@ export default function LimitSheet({title, entry, onClose}) {
       save={(db, criteria) => saveCriteria(db, entry, criteria)}
       onClose={onClose}>
       {Object.keys(limits).map(field => (
-        <Bound
+        <FormField
           key={field}
           name={`limits.${field}`}
           as={LimitField}
@@ -104,8 +104,8 @@ export default function LimitSheet({title, entry, onClose}) {
       ))}
       {hasReliefCheck(deviceType) ? (
         <>
-          <Bound name="cv2MarkOnly" as={MarkOnlyField} />
-          <Bound
+          <FormField name="cv2MarkOnly" as={MarkOnlyField} />
+          <FormField
             name="buffer"
             as={BufferField}
             unit={unit}

@@ -1,7 +1,7 @@
 import {ChipChoices} from 'common/Choices/Choices';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
-import Unready, {isReady} from 'common/Screen/Unready';
+import LoadingOrError, {isReady} from 'common/Screen/LoadingOrError';
 import {Small} from 'common/Text/Text';
 import {UNITS} from 'domain/index';
 import {useRead} from 'hooks/useRead';
@@ -36,7 +36,7 @@ export default function PassLimits() {
           ))}
         </Scroller>
       ) : (
-        <Unready query={table} />
+        <LoadingOrError query={table} />
       )}
     </Screen>
   );

@@ -12,7 +12,7 @@ import {
   newDevice,
 } from 'common/DeviceFields/DeviceFields';
 import ChoiceField from 'common/Field/ChoiceField';
-import Bound from 'common/Form/Bound';
+import FormField from 'common/Form/FormField';
 import FieldScope from 'common/Form/FieldScope';
 import FoldedFields from 'common/Form/FoldedFields';
 import FormScreen from 'common/Form/FormScreen';
@@ -69,7 +69,7 @@ export default function QuickEntry({navigation, route}) {
       </Card>
       <FieldScope name="device">
         <Card>
-          <Bound
+          <FormField
             name="type"
             label={labels.type}
             as={ChoiceField}
@@ -77,7 +77,11 @@ export default function QuickEntry({navigation, route}) {
             required
           />
           <NameplateFields />
-          <Bound name="locationDesc" label={labels.location} kind="sentence" />
+          <FormField
+            name="locationDesc"
+            label={labels.location}
+            kind="sentence"
+          />
         </Card>
         <BypassCard />
       </FieldScope>

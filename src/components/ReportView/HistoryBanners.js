@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import {useStartTest} from 'hooks/useStartTest';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
@@ -20,7 +20,7 @@ export default function HistoryBanners({report, current, description, state}) {
       reportId: current.history.findTest(id).report.id,
     });
   return (
-    <Notice tone="caution" text={description.notices.join('\n')}>
+    <Banner tone="caution" text={description.notices.join('\n')}>
       {state === 'replaced' ? (
         <Button label={words.openReplacement} onPress={openStanding} />
       ) : null}
@@ -30,6 +30,6 @@ export default function HistoryBanners({report, current, description, state}) {
           onPress={() => startTest({deviceId, corrects: id})}
         />
       ) : null}
-    </Notice>
+    </Banner>
   );
 }

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import {useReportMoves} from 'hooks/useReportMoves';
 import strings from 'localization/strings';
 import {useState} from 'react';
@@ -15,6 +15,6 @@ export default function MovedBanner({reportId}) {
     }
   });
   return cause ? (
-    <Notice tone="caution" text={strings.sync.moved(cause)} />
+    <Banner tone="caution" text={strings.sync.moved(cause)} />
   ) : null;
 }

@@ -1,6 +1,6 @@
 import Card from 'common/Card/Card';
 import {Wrap} from 'common/Layout/Layout';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import {ResultPill} from 'common/Pill/Pill';
 import {Body, Small, Title} from 'common/Text/Text';
 import {joinParts} from 'domain/index';
@@ -27,7 +27,7 @@ export default function ReadingsCard({title, rows, note, warnings}) {
       ))}
       {note ? <Small>{note}</Small> : null}
       {warnings.map(text => (
-        <Notice key={text} tone="caution" text={text} />
+        <Banner key={text} tone="caution" text={text} />
       ))}
     </Card>
   );

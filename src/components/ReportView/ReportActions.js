@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
-import {Share} from 'common/Layout/Layout';
+import {ButtonRow} from 'common/Layout/Layout';
 import {Small} from 'common/Text/Text';
 import {formatDevice, joinParts} from 'domain/index';
 import {useRemoval} from 'hooks/useRemoval';
@@ -16,7 +16,7 @@ export function DraftActions({report: {id: reportId, deviceId}}) {
   const navigation = useNavigation();
   const remove = useRemoval();
   return (
-    <Share>
+    <ButtonRow>
       <Button
         label={strings.test.discard}
         onPress={() => remove('report', reportId, navigation.goBack)}
@@ -29,7 +29,7 @@ export function DraftActions({report: {id: reportId, deviceId}}) {
           navigation.replace(ROUTES.testForm, {reportId, deviceId})
         }
       />
-    </Share>
+    </ButtonRow>
   );
 }
 
@@ -76,7 +76,7 @@ export function LockedActions({report, current, round}) {
           )}
         </Small>
       ) : null}
-      <Share>
+      <ButtonRow>
         {!round && !current.device.archived && (
           <NewTestButton device={current.device} />
         )}
@@ -87,7 +87,7 @@ export function LockedActions({report, current, round}) {
           onPress={() => setSending(true)}
         />
         {round ? <NextDeviceButton device={next} /> : null}
-      </Share>
+      </ButtonRow>
       {sending ? (
         <SendSheet reportId={report.id} onClose={() => setSending(false)} />
       ) : null}

@@ -1,10 +1,10 @@
 import {IconButton} from 'common/Button/Button';
 import {FactCard} from 'common/Card/Card';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import BelowTheFold from 'common/Screen/BelowTheFold';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
-import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import ShareButton from 'common/ShareButton/ShareButton';
 import CertificationCard from 'common/Signature/CertificationCard';
 import {useRead} from 'hooks/useRead';
@@ -25,7 +25,7 @@ const words = strings.report;
 export default function ReportView({navigation, route}) {
   const view = useRead(readReportView, route.params.reportId, useToday());
   if (!isReady(view)) {
-    return <UnreadyScreen title={words.title} query={view} />;
+    return <LoadingOrErrorScreen title={words.title} query={view} />;
   }
   const {report, description} = view.data;
   const isDraft = report.status === 'draft';
@@ -55,7 +55,7 @@ export default function ReportView({navigation, route}) {
         <ResultBanner {...view.data} />
         <HistoryBanners {...view.data} />
         {description.warnings.map(text => (
-          <Notice key={text} tone="caution" text={text} />
+          <Banner key={text} tone="caution" text={text} />
         ))}
         <NextSteps {...view.data} />
         <SendsCard reportId={report.id} />

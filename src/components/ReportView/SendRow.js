@@ -1,9 +1,9 @@
 import Button from 'common/Button/Button';
 import {Stack, Wrap} from 'common/Layout/Layout';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import Pill from 'common/Pill/Pill';
 import {Body, Small} from 'common/Text/Text';
-import {dayOf, formatDay, listCorrectedAddresses} from 'domain/index';
+import {toLocalDay, formatDay, listCorrectedAddresses} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
@@ -44,7 +44,7 @@ function Failure({send, item}) {
   const {error, delivered, failureKind, message} = send;
   const recipients = listCorrectedAddresses(send, item);
   return (
-    <Notice tone={LOOKS[failureKind ?? 'failed'].tone} text={error}>
+    <Banner tone={LOOKS[failureKind ?? 'failed'].tone} text={error}>
       {delivered.length > 0 ? (
         <Small tone="ink">{words.partly(delivered.join(', '))}</Small>
       ) : null}
@@ -59,14 +59,14 @@ function Failure({send, item}) {
           onPress={() => write(retryEmail, send)}
         />
       )}
-    </Notice>
+    </Banner>
   );
 }
 
 /** One email of a report. `item` is as `readDelivery` gives it. */
 export default function SendRow({send, item}) {
   const state = send.failureKind ?? send.status;
-  const day = dayOf(new Date(send.sentAt ?? send.requestedAt));
+  const day = toLocalDay(new Date(send.sentAt ?? send.requestedAt));
   return (
     <Stack style={styles.send}>
       <Wrap style={styles.spread}>

@@ -1,10 +1,10 @@
 import {Chip} from 'common/Choices/Choices';
 import Field from 'common/Field/Field';
-import Bound from 'common/Form/Bound';
+import FormField from 'common/Form/FormField';
 import FormSheet from 'common/Form/FormSheet';
 import {Wrap} from 'common/Layout/Layout';
-import Notice from 'common/Notice/Notice';
-import VerifyNotice from 'common/VerifyNotice/VerifyNotice';
+import Banner from 'common/Banner/Banner';
+import VerifyBanner from 'common/VerifyBanner/VerifyBanner';
 import {
   emailFormSchema,
   listOwedAddresses,
@@ -86,18 +86,18 @@ function SendForm({onClose, ...props}) {
       save={(db, request) => queueEmail(db, item.report, request)}
       onSaved={() => toast(words.queued)}
       onClose={onClose}>
-      {news ? <Notice tone="caution" text={news} /> : null}
-      <VerifyNotice />
+      {news ? <Banner tone="caution" text={news} /> : null}
+      <VerifyBanner />
       {choices.length > 0 ? (
-        <Bound name="chosen" as={Recipients} choices={choices} />
+        <FormField name="chosen" as={Recipients} choices={choices} />
       ) : null}
-      <Bound
+      <FormField
         name="others"
         kind="email"
         label={choices.length > 0 ? words.others : words.to}
         hint={words.othersHint}
       />
-      <Bound name="message" kind="note" label={words.message} />
+      <FormField name="message" kind="note" label={words.message} />
     </FormSheet>
   );
 }

@@ -1,4 +1,4 @@
-import Bound from 'common/Form/Bound';
+import FormField from 'common/Form/FormField';
 import FormSheet from 'common/Form/FormSheet';
 import {Body, Small} from 'common/Text/Text';
 import {withdrawalSchema} from 'domain/index';
@@ -19,7 +19,7 @@ export default function WithdrawSheet({report, onClose}) {
       onSaved={() => toast(words.done)}
       onClose={onClose}>
       <Body>{words.text}</Body>
-      <Bound name="reason" label={words.reason} />
+      <FormField name="reason" label={words.reason} />
       <Small>{words.resend}</Small>
     </FormSheet>
   );

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import Card, {Fact} from 'common/Card/Card';
-import {Share} from 'common/Layout/Layout';
-import VerifyNotice from 'common/VerifyNotice/VerifyNotice';
+import {ButtonRow} from 'common/Layout/Layout';
+import VerifyBanner from 'common/VerifyBanner/VerifyBanner';
 import {labels} from 'domain/index';
 import {useDatabase} from 'hooks/useDatabase';
 import strings from 'localization/strings';
@@ -42,7 +42,7 @@ export default function AccountCard() {
   return (
     <Card title={words.title}>
       <Fact label={labels.email} value={account?.email} />
-      <VerifyNotice />
+      <VerifyBanner />
       <Button
         icon="email-edit-outline"
         label={words.changeEmail}
@@ -54,14 +54,14 @@ export default function AccountCard() {
         onPress={() => setSheet('password')}
       />
       <Button icon="logout" label={words.signOut} onPress={signOut} />
-      <Share>
+      <ButtonRow>
         <Button kind="plain" label={words.privacy} onPress={showPrivacy} />
         <Button
           kind="plain"
           label={words.delete}
           onPress={() => navigation.navigate(ROUTES.deleteAccount)}
         />
-      </Share>
+      </ButtonRow>
       {sheet === 'email' ? <EmailSheet onClose={closeSheet} /> : null}
       {sheet === 'password' ? <PasswordSheet onClose={closeSheet} /> : null}
     </Card>

@@ -1,5 +1,5 @@
 import {ConnectingWhileSaving} from 'common/Connecting/Connecting';
-import Bound from 'common/Form/Bound';
+import FormField from 'common/Form/FormField';
 import FormSheet from 'common/Form/FormSheet';
 import {Small} from 'common/Text/Text';
 import {
@@ -30,8 +30,8 @@ export function EmailSheet({onClose}) {
       onSaved={() => toast(words.emailChanged)}
       onClose={onClose}>
       <Small>{words.changeEmailText}</Small>
-      <Bound name="email" label={words.newEmail} kind="email" />
-      <Bound name="password" label={words.password} kind="password" />
+      <FormField name="email" label={words.newEmail} kind="email" />
+      <FormField name="password" label={words.password} kind="password" />
       <ConnectingWhileSaving />
     </FormSheet>
   );
@@ -47,8 +47,12 @@ export function PasswordSheet({onClose}) {
       onSaved={() => toast(words.passwordChanged)}
       onClose={onClose}>
       <Small>{words.changePasswordText}</Small>
-      <Bound name="password" label={words.currentPassword} kind="password" />
-      <Bound
+      <FormField
+        name="password"
+        label={words.currentPassword}
+        kind="password"
+      />
+      <FormField
         name="newPassword"
         label={words.newPassword}
         hint={words.passwordHint(PASSWORD_LENGTH.min)}

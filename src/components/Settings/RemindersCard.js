@@ -1,7 +1,7 @@
 import Button from 'common/Button/Button';
 import Card, {Fact} from 'common/Card/Card';
 import {Toggle} from 'common/Choices/Choices';
-import Bound from 'common/Form/Bound';
+import FormField from 'common/Form/FormField';
 import FormSheet from 'common/Form/FormSheet';
 import PermissionButton from 'common/PermissionButton/PermissionButton';
 import {Small} from 'common/Text/Text';
@@ -52,7 +52,7 @@ export default function RemindersCard({tester}) {
           values={tester}
           save={updateTester}
           onClose={() => setEditing(false)}>
-          <Bound
+          <FormField
             name="leadDays"
             kind="whole"
             label={words.leadDays}

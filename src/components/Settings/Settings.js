@@ -6,7 +6,7 @@ import TesterSheet from 'common/RecordFields/TesterSheet';
 import UnitCard from 'common/RecordFields/UnitCard';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
-import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import SignatureCard from 'common/Signature/SignatureCard';
 import {formatDay, labels, printed} from 'domain/index';
 import {useRead} from 'hooks/useRead';
@@ -16,7 +16,7 @@ import {useState} from 'react';
 import {readTester} from 'services/records/tester';
 import AccountCard from './AccountCard';
 import RemindersCard from './RemindersCard';
-import SheetsCard from './SheetsCard';
+import SpreadsheetsCard from './SpreadsheetsCard';
 
 const words = strings.settings;
 
@@ -55,7 +55,7 @@ function TesterCard({tester}) {
 export default function Settings({navigation}) {
   const tester = useRead(readTester);
   if (!isReady(tester)) {
-    return <UnreadyScreen title={words.title} query={tester} />;
+    return <LoadingOrErrorScreen title={words.title} query={tester} />;
   }
   const go = route => () => navigation.navigate(route);
   return (
@@ -75,7 +75,7 @@ export default function Settings({navigation}) {
           title={strings.authority.list}
           onPress={go(ROUTES.authorities)}
         />
-        <SheetsCard />
+        <SpreadsheetsCard />
         <AccountCard />
         <AppVersion />
       </Scroller>

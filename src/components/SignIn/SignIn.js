@@ -3,7 +3,7 @@ import Connecting from 'common/Connecting/Connecting';
 import Icon from 'common/Icon/Icon';
 import {Row, Stack} from 'common/Layout/Layout';
 import Logo from 'common/Logo/Logo';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import {Body, Figure} from 'common/Text/Text';
 import strings from 'localization/strings';
 import {ScrollView} from 'react-native';
@@ -37,7 +37,7 @@ export default function SignIn() {
           ))}
         </Stack>
         <Stack>
-          {problem ? <Notice tone="fail" text={problem} /> : null}
+          {problem ? <Banner tone="fail" text={problem} /> : null}
           {connecting ? <Connecting /> : null}
           <Button kind="filled" label={words.signIn} {...opens('sign-in')} />
           <Button label={words.signUp} {...opens('sign-up')} />

@@ -4,7 +4,7 @@ import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
 import Pill from 'common/Pill/Pill';
 import Screen from 'common/Screen/Screen';
-import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import SiteSendRow from 'common/Sending/SiteSendRow';
 import SiteCard from 'common/SiteCard/SiteCard';
 import {Heading} from 'common/Text/Text';
@@ -25,7 +25,7 @@ export default function SiteDetail({navigation, route}) {
   const today = useToday();
   const startTest = useStartTest();
   if (!isReady(place)) {
-    return <UnreadyScreen title={labels.site} query={place} />;
+    return <LoadingOrErrorScreen title={labels.site} query={place} />;
   }
   const open = (name, params) => () => navigation.push(name, params);
   const header = (

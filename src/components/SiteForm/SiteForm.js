@@ -1,9 +1,9 @@
 import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
-import Bound from 'common/Form/Bound';
+import FormField from 'common/Form/FormField';
 import FoldedFields from 'common/Form/FoldedFields';
 import FormScreen from 'common/Form/FormScreen';
-import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import {AddressFields, newSite} from 'common/SiteFields/SiteFields';
 import {labels, siteSchema, splitAddress} from 'domain/index';
 import {useRead} from 'hooks/useRead';
@@ -40,7 +40,7 @@ export default function SiteForm({navigation, route}) {
   const title = siteId ? words.edit : words.add;
   const waiting = [customer, siteId && stored].find(it => it && !isReady(it));
   if (waiting) {
-    return <UnreadyScreen title={title} query={waiting} />;
+    return <LoadingOrErrorScreen title={title} query={waiting} />;
   }
   return (
     <FormScreen
@@ -56,7 +56,7 @@ export default function SiteForm({navigation, route}) {
       }
       removable={siteId && {type: 'site', label: words.remove}}>
       <Card>
-        <Bound
+        <FormField
           name="label"
           label={words.label}
           hint={words.labelHint}
@@ -64,11 +64,11 @@ export default function SiteForm({navigation, route}) {
         />
         <UseBillingAddress address={customer.data.address} />
         <AddressFields isNew={!siteId} />
-        <Bound name="accessNotes" label={words.accessNotes} kind="note" />
+        <FormField name="accessNotes" label={words.accessNotes} kind="note" />
       </Card>
       <FoldedFields names={Object.keys(FOLDED)} summary={words.more}>
         {Object.entries(FOLDED).map(([name, props]) => (
-          <Bound key={name} name={name} {...props} />
+          <FormField key={name} name={name} {...props} />
         ))}
       </FoldedFields>
     </FormScreen>

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
-import {Share} from 'common/Layout/Layout';
-import Notice from 'common/Notice/Notice';
+import {ButtonRow} from 'common/Layout/Layout';
+import Banner from 'common/Banner/Banner';
 import {Small} from 'common/Text/Text';
 import {
   formatDevice,
@@ -77,9 +77,9 @@ export default function ProblemCard({type, record, problem, kind}) {
 
   return (
     <Card title={title}>
-      <Notice tone="caution" text={nameField(problem)} />
+      <Banner tone="caution" text={nameField(problem)} />
       <Small>{words.help[refusedReport ? 'refusedReport' : kind]}</Small>
-      <Share>
+      <ButtonRow>
         <Button
           label={words.open}
           onPress={() => navigation.navigate(...findScreen(type, record))}
@@ -91,7 +91,7 @@ export default function ProblemCard({type, record, problem, kind}) {
             onPress={() => write(dismissProblem, {kind, record})}
           />
         )}
-      </Share>
+      </ButtonRow>
     </Card>
   );
 }

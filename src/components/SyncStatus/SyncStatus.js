@@ -1,7 +1,7 @@
 import Button from 'common/Button/Button';
 import Card, {Fact} from 'common/Card/Card';
 import List from 'common/List/List';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import Screen from 'common/Screen/Screen';
 import {Heading, Small} from 'common/Text/Text';
 import {formatInstant} from 'domain/index';
@@ -26,14 +26,14 @@ export default function SyncStatus() {
   const header = (
     <>
       {failure ? (
-        <Notice
+        <Banner
           tone="caution"
           icon="cloud-off-outline"
           title={words.failure(failure.code)}
           text={failure.message}
         />
       ) : null}
-      {clockWarning ? <Notice tone="caution" text={clockWarning} /> : null}
+      {clockWarning ? <Banner tone="caution" text={clockWarning} /> : null}
       <Card>
         <Fact label={words.last} value={formatTime(serverClock.serverTime)} />
         <Fact label={words.waiting} value={strings.count(counts.changes)} />

@@ -1,7 +1,7 @@
 import UnitCard from 'common/RecordFields/UnitCard';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
-import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import {useReadBesideDraft} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
@@ -38,7 +38,9 @@ export default function TestForm({navigation, route}) {
   }
   const waiting = [current, start].find(query => !isReady(query));
   if (waiting || locked) {
-    return <UnreadyScreen title={strings.newTest} query={waiting ?? {}} />;
+    return (
+      <LoadingOrErrorScreen title={strings.newTest} query={waiting ?? {}} />
+    );
   }
   return (
     <Screen title={strings.newTest}>

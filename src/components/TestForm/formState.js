@@ -1,5 +1,5 @@
 import {configureStore, createSelector} from '@reduxjs/toolkit';
-import {basisOf, dayOf, reviewReport} from 'domain/index';
+import {getBasis, toLocalDay, reviewReport} from 'domain/index';
 import {createContext} from 'react';
 import {createSelectorHook, createStoreHook, shallowEqual} from 'react-redux';
 
@@ -18,7 +18,7 @@ const selectBasis = createSelector(
     ({current}) => current,
   ],
   (frozen, unit, gaugeId, replacesId, retestOfId, current) =>
-    basisOf({frozen, unit, gaugeId, replacesId, retestOfId}, current),
+    getBasis({frozen, unit, gaugeId, replacesId, retestOfId}, current),
 );
 
 function judge(state) {
@@ -26,7 +26,12 @@ function judge(state) {
   const basis = selectBasis(state);
   const earlier = basis.before ?? lastReport;
   const lastReadings = earlier?.unit === draft.unit ? earlier.readings : null;
-  const review = reviewReport(draft, basis, dayOf(new Date()), lastReadings);
+  const review = reviewReport(
+    draft,
+    basis,
+    toLocalDay(new Date()),
+    lastReadings,
+  );
   return {...state, basis, earlier, review};
 }
 

@@ -1,9 +1,9 @@
 import Button from 'common/Button/Button';
 import EmptyState from 'common/EmptyState/EmptyState';
-import {Share} from 'common/Layout/Layout';
+import {ButtonRow} from 'common/Layout/Layout';
 import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
-import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import BulkSendSheet from 'common/Sending/BulkSendSheet';
 import MarkFiledSheet from 'common/Sending/MarkFiledSheet';
 import {ShareManyButton} from 'common/ShareButton/ShareButton';
@@ -23,7 +23,7 @@ export default function ToFileWith({route}) {
   const [choices, setChoices] = useState({});
   const [sheet, setSheet] = useState(null);
   if (!isReady(owed)) {
-    return <UnreadyScreen title={words.toFile} query={owed} />;
+    return <LoadingOrErrorScreen title={words.toFile} query={owed} />;
   }
   const {authority, reports, total} = owed.data;
   const isChosen = ({id, delivery}) =>
@@ -59,10 +59,10 @@ export default function ToFileWith({route}) {
       }
       footer={
         reports.length > 0 && (
-          <Share>
+          <ButtonRow>
             {action('mark', words.mark, byEmail ? 'outlined' : 'filled')}
             {byEmail && action('email', strings.email.action, 'filled')}
-          </Share>
+          </ButtonRow>
         )
       }>
       <List

@@ -5,7 +5,7 @@ import ListRow from 'common/List/ListRow';
 import Meter from 'common/Meter/Meter';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
-import {isReady, UnreadyScreen} from 'common/Screen/Unready';
+import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import {Body, Strong} from 'common/Text/Text';
 import {formatMonth} from 'domain/index';
 import {useRead} from 'hooks/useRead';
@@ -36,7 +36,7 @@ function Month({month, count, most, onPress}) {
 export default function YearAhead({navigation}) {
   const year = useRead(readYearAhead, useToday());
   if (!isReady(year)) {
-    return <UnreadyScreen title={strings.due.yearAhead} query={year} />;
+    return <LoadingOrErrorScreen title={strings.due.yearAhead} query={year} />;
   }
   const {months, overdue, undated} = year.data;
   const most = Math.max(1, ...months.map(({count}) => count));

@@ -7,7 +7,7 @@ import printing from './printing';
 import records from './records';
 import reminders from './reminders';
 import reports from './reports';
-import sheets from './sheets';
+import spreadsheets from './spreadsheets';
 import sync from './sync';
 import testing from './testing';
 
@@ -21,7 +21,7 @@ export default {
   ...records,
   ...reminders,
   ...reports,
-  ...sheets,
+  ...spreadsheets,
   ...sync,
   ...testing,
 };

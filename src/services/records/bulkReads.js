@@ -1,6 +1,6 @@
 import keyBy from 'lodash/keyBy';
 import {selectForAll} from 'services/database/sql';
-import {bodyOf} from './reads';
+import {parseBody} from './reads';
 import {TABLES} from './tables/index';
 
 export const PAGE_LIMIT = 'LIMIT 500';
@@ -26,5 +26,5 @@ export async function readRecordsById(db, type, ids) {
     `SELECT body FROM ${TABLES[type].name} WHERE id IN (?) AND +deleted = 0`,
     ids,
   );
-  return keyBy(rows.map(bodyOf), 'id');
+  return keyBy(rows.map(parseBody), 'id');
 }

@@ -1,7 +1,7 @@
 import {formatAddress, toNameKey} from 'domain/index';
 import {pageClause} from 'services/database/sql';
 import {edit} from './edits';
-import {bodyOf} from './reads';
+import {parseBody} from './reads';
 import {customerSearch, siteRanking} from './search';
 import {NO_DUE_DATE} from './tables/standing';
 
@@ -25,7 +25,7 @@ export async function readListedCustomers(db, {search, match, limit}) {
     [...ranking.params, ...match.params],
   );
   return rows.map(({body, site, ...counts}) => ({
-    ...bodyOf({body}),
+    ...parseBody({body}),
     ...counts,
     site: site ? JSON.parse(site) : null,
   }));

@@ -4,7 +4,7 @@ import keyBy from 'lodash/keyBy';
 import orderBy from 'lodash/orderBy';
 import uniq from 'lodash/uniq';
 import {selectForAll} from 'services/database/sql';
-import {bodyOf, readRecord} from './reads';
+import {parseBody, readRecord} from './reads';
 
 async function readPartiesByDevice(db, deviceIds) {
   const rows = await selectForAll(
@@ -28,7 +28,11 @@ async function readPartiesByDevice(db, deviceIds) {
 }
 
 /** During a first sync, a report can arrive before its device, site or customer. */
-const NO_PARTIES = {site: {}, customer: {name: '', otherEmails: []}, authority: null};
+const NO_PARTIES = {
+  site: {},
+  customer: {name: '', otherEmails: []},
+  authority: null,
+};
 
 /**
  * For each report: the `report`, its `parties`, its `sends` (newest first), its
@@ -42,7 +46,7 @@ export async function readDeliveries(db, reports) {
         `SELECT body FROM ${table} WHERE reportId IN (?) AND +deleted = 0`,
         reports.map(({id}) => id),
       )
-    ).map(bodyOf);
+    ).map(parseBody);
   const [partiesByDevice, allSends, allFilings] = await Promise.all([
     readPartiesByDevice(
       db,

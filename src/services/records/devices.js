@@ -1,4 +1,4 @@
-import {dayOf, fold, makeEnteredDue, toSearchKey} from 'domain/index';
+import {toLocalDay, fold, makeEnteredDue, toSearchKey} from 'domain/index';
 import uniqBy from 'lodash/uniqBy';
 import strings from 'localization/strings';
 import {pageClause} from 'services/database/sql';
@@ -97,7 +97,7 @@ const planReplacement = (old, record) => [
     type: 'device',
     record: {
       ...record,
-      enteredDue: record.enteredDue ?? makeEnteredDue(dayOf(new Date())),
+      enteredDue: record.enteredDue ?? makeEnteredDue(toLocalDay(new Date())),
     },
   },
   {type: 'device', record: {...old, archived: true}},

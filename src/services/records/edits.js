@@ -6,7 +6,7 @@ import {
   inSlices,
   isLocked,
   keepUnknownFields,
-  keyOf,
+  toRecordKey,
   listChangedFields,
   nextUpdatedAt,
   RECORD_TYPES,
@@ -96,7 +96,7 @@ async function stampEdits(db, edits) {
   return edits.flatMap(change =>
     makeVersions(
       change,
-      stored.get(keyOf(change.type, change.record.id)),
+      stored.get(toRecordKey(change.type, change.record.id)),
       context,
     ),
   );

@@ -5,7 +5,7 @@ import {addDeliveries} from './deliveries';
 import {readListed} from './devices';
 import {readHistories} from './history';
 import {PAGE_LIMIT, readAllPages, readRecordsById} from './bulkReads';
-import {bodyOf, readRecords} from './reads';
+import {parseBody, readRecords} from './reads';
 
 export async function exportDevices(db) {
   const authorities = keyBy(await readRecords(db, 'authority'), 'id');
@@ -39,7 +39,7 @@ export async function exportReports(db) {
       const withdrawn = rows.filter(row => row.state === 'withdrawn');
       const histories = await readHistories(db, map(withdrawn, 'deviceId'));
       const reports = rows.map(row => ({
-        ...bodyOf(row),
+        ...parseBody(row),
         state: row.state,
         withdrawal: histories.get(row.deviceId)?.findTest(row.id).withdrawal,
       }));

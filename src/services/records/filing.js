@@ -2,7 +2,7 @@ import {listOwedAddresses, plusDays, ROLES} from 'domain/index';
 import {pageClause, selectValue} from 'services/database/sql';
 import {readDeliveries} from './deliveries';
 import {edit} from './edits';
-import {bodyOf, readRecord} from './reads';
+import {parseBody, readRecord} from './reads';
 import {toReportRows} from './reportRows';
 import {reportSearch} from './search';
 
@@ -40,7 +40,7 @@ export async function listAuthoritiesOwed(db) {
     id,
     count,
     authority: JSON.parse(authority),
-    oldest: bodyOf({body}),
+    oldest: parseBody({body}),
   }));
 }
 
@@ -56,7 +56,11 @@ export async function readToFile(db, authorityId) {
       [authorityId],
     ),
   ]);
-  return {authority, total, reports: await toReportRows(db, rows.map(bodyOf))};
+  return {
+    authority,
+    total,
+    reports: await toReportRows(db, rows.map(parseBody)),
+  };
 }
 
 /** A site's recent, standing reports that could still be emailed to their customer or authority. */
@@ -67,7 +71,7 @@ export async function listUnsentAtSite(db, siteId, today) {
     ORDER BY r.completedAt`,
     [siteId, plusDays(today, -RECENT_DAYS)],
   );
-  return (await readDeliveries(db, rows.map(bodyOf)))
+  return (await readDeliveries(db, rows.map(parseBody)))
     .filter(item =>
       ROLES.some(role => listOwedAddresses(item, role).length > 0),
     )
@@ -82,7 +86,7 @@ export async function listReports(db, {search = '', page}) {
     ORDER BY completedAt DESC ${pageClause(page)}`,
     match.params,
   );
-  return toReportRows(db, rows.map(bodyOf));
+  return toReportRows(db, rows.map(parseBody));
 }
 
 export const markFiled = (db, reports, {filedOn, confirmation}) =>

@@ -3,7 +3,7 @@ import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import {forAll, selectForAll} from 'services/database/sql';
-import {bodyOf, readRecords} from './reads';
+import {parseBody, readRecords} from './reads';
 import {REPORT_SUMMARY} from './tables/reports';
 
 /** One device's history (see `buildHistory`), with its reports whole. */
@@ -53,7 +53,7 @@ export async function readHistories(db, deviceIds, versions = []) {
     uniqBy(
       [
         ...(added.withdrawal ?? []),
-        ...storedWithdrawals.map(row => ({...row, record: bodyOf(row)})),
+        ...storedWithdrawals.map(row => ({...row, record: parseBody(row)})),
       ],
       'record.id',
     )

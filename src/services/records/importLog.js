@@ -1,4 +1,4 @@
-import {dayOf, getDefaults} from 'domain/index';
+import {toLocalDay, getDefaults} from 'domain/index';
 import chunk from 'lodash/chunk';
 import pick from 'lodash/pick';
 import range from 'lodash/range';
@@ -58,7 +58,7 @@ export function logStatements(earlier, fileName, {records, filled}) {
   const summary = {
     id: newId(),
     fileName,
-    importedOn: dayOf(new Date()),
+    importedOn: toLocalDay(new Date()),
     added: records.device.length,
     filled: filled.length,
     pages: pages.length,

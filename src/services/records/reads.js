@@ -1,6 +1,6 @@
 import {TABLES} from './tables/index';
 
-export const bodyOf = row => JSON.parse(row.body);
+export const parseBody = row => JSON.parse(row.body);
 
 /** The records of a type that are not deleted; `rest` narrows and orders them. */
 export async function readRecords(db, type, rest = '', params = []) {
@@ -8,7 +8,7 @@ export async function readRecords(db, type, rest = '', params = []) {
     `SELECT body FROM ${TABLES[type].name} WHERE deleted = 0 ${rest}`,
     params,
   );
-  return rows.map(bodyOf);
+  return rows.map(parseBody);
 }
 
 export async function readFirst(db, type, rest, params) {

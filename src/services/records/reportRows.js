@@ -1,5 +1,5 @@
 import {
-  dayOf,
+  toLocalDay,
   getReportState,
   listOutdatedSources,
   previewReport,
@@ -17,7 +17,7 @@ const getDraftResult = (draft, device, settings) =>
   previewReport(
     draft,
     {...settings, device, site: device.site, customer: device.customer},
-    dayOf(new Date()),
+    toLocalDay(new Date()),
   ).result;
 
 /**

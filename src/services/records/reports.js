@@ -1,5 +1,5 @@
 import {
-  dayOf,
+  toLocalDay,
   describeReport,
   getReportState,
   previewReport,
@@ -125,7 +125,7 @@ export const newWithdrawal = ({id: reportId, deviceId}) => ({
   deviceId,
   reportId,
   reason: '',
-  withdrawnOn: dayOf(new Date()),
+  withdrawnOn: toLocalDay(new Date()),
 });
 
 export const saveWithdrawal = (db, withdrawal) =>

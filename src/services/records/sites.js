@@ -1,6 +1,6 @@
 import {pageClause} from 'services/database/sql';
 import {edit, updateRecord} from './edits';
-import {bodyOf, readRecord} from './reads';
+import {parseBody, readRecord} from './reads';
 import {NO_DUE_DATE} from './tables/standing';
 
 export async function listSites(db, {customerId, page}) {
@@ -12,7 +12,7 @@ export async function listSites(db, {customerId, page}) {
     ORDER BY sortKey, id ${pageClause(page)}`,
     [customerId],
   );
-  return rows.map(({body, ...counts}) => ({...bodyOf({body}), ...counts}));
+  return rows.map(({body, ...counts}) => ({...parseBody({body}), ...counts}));
 }
 
 /** A site with its customer and authority, or null. */

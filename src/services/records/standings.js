@@ -4,7 +4,7 @@ import isMatch from 'lodash/isMatch';
 import uniq from 'lodash/uniq';
 import {selectForAll} from 'services/database/sql';
 import {readHistories, readHistoriesAfter} from './history';
-import {bodyOf} from './reads';
+import {parseBody} from './reads';
 import {standing} from './tables/standing';
 
 const pickRecords = (versions, wanted) =>
@@ -29,7 +29,7 @@ async function readAuthorities(db, ids) {
     'SELECT id, body FROM authorities WHERE id IN (?)',
     ids,
   );
-  return new Map(rows.map(row => [row.id, bodyOf(row)]));
+  return new Map(rows.map(row => [row.id, parseBody(row)]));
 }
 
 /** The ids of the stored devices that new sites and authorities put under other rules. */
@@ -82,7 +82,7 @@ async function readAuthorityFinder(db, devices, unstored) {
  * bear on, as they will be once the versions are stored. Calls that prepare
  * one batch share `unstored`, in which its sites and authorities collect by id.
  */
-export async function standingsAfter(
+export async function computeStandings(
   db,
   versions,
   known,
@@ -105,7 +105,7 @@ export async function standingsAfter(
   );
   const rows = [
     ...[...added.values()].map(device => ({device})),
-    ...stored.map(row => ({...row, device: bodyOf(row)})),
+    ...stored.map(row => ({...row, device: parseBody(row)})),
   ];
   const findAuthority = await readAuthorityFinder(
     db,

@@ -1,5 +1,5 @@
 import {
-  asRetestOf,
+  makeRetest,
   completeReport,
   findOpenFailure,
   listReportsBefore,
@@ -79,7 +79,7 @@ async function readTemplate(db, {reportId: id, deviceId, corrects}, history) {
   const gaugeId = suggestGauge({activeGauges, lastReport, lastUsedGaugeId});
   const test = newTest({id, deviceId, device, unit, gaugeId, lastReport});
   const failed = findOpenFailure(history);
-  return failed ? asRetestOf(failed, test) : test;
+  return failed ? makeRetest(failed, test) : test;
 }
 
 /**

@@ -1,4 +1,4 @@
-import {keyOf, RECORD_TYPES, TYPE_NAMES} from 'domain/index';
+import {toRecordKey, RECORD_TYPES, TYPE_NAMES} from 'domain/index';
 import {queueStatements} from 'services/sync/unsent';
 import {forEachVersionPage, readVersions, versionStatements} from './versions';
 
@@ -11,7 +11,9 @@ async function addMissing(db, type, page) {
     db,
     versions.map(({record}) => ({type, id: record.id})),
   );
-  const missing = versions.filter(it => !held.has(keyOf(type, it.record.id)));
+  const missing = versions.filter(
+    it => !held.has(toRecordKey(type, it.record.id)),
+  );
   await db.batch([
     ...(await versionStatements(db, missing)),
     ...queueStatements(missing),

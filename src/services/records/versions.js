@@ -1,13 +1,13 @@
 import {
   fillDefaults,
-  keyOf,
+  toRecordKey,
   parseVersion,
   serializeVersion,
 } from 'domain/index';
 import groupBy from 'lodash/groupBy';
 import {replaceRows, selectForAll} from 'services/database/sql';
 import {readHistoriesAfter, reportStateStatements} from './history';
-import {standingsAfter} from './standings';
+import {computeStandings} from './standings';
 import {TABLES} from './tables/index';
 import {unfiledStatements} from './unfiled';
 
@@ -17,7 +17,7 @@ const PAGE = 500;
 
 const byType = items => Object.entries(groupBy(items, 'type'));
 
-/** The stored versions of `{type, id}` pairs, tombstones too, by `keyOf`. */
+/** The stored versions of `{type, id}` pairs, tombstones too, by `toRecordKey`. */
 export async function readVersions(db, wanted) {
   const versions = new Map();
   for (const [type, items] of byType(wanted)) {
@@ -27,7 +27,7 @@ export async function readVersions(db, wanted) {
       items.map(item => item.id),
     );
     rows.forEach(row =>
-      versions.set(keyOf(type, row.id), parseVersion({...row, type})),
+      versions.set(toRecordKey(type, row.id), parseVersion({...row, type})),
     );
   }
   return versions;
@@ -57,12 +57,12 @@ function makeRow(version, standing) {
 
 /**
  * The statements that store versions, and the columns that follow from them.
- * Calls that prepare one batch share `unstored`; see `standingsAfter`.
+ * Calls that prepare one batch share `unstored`; see `computeStandings`.
  */
 export async function versionStatements(db, given, unstored) {
   const versions = given.map(fillDefaults);
   const histories = await readHistoriesAfter(db, versions);
-  const standings = await standingsAfter(db, versions, histories, unstored);
+  const standings = await computeStandings(db, versions, histories, unstored);
   const inserts = byType(versions).flatMap(([type, ofType]) =>
     replaceRows(
       TABLES[type].name,

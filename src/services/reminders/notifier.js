@@ -16,7 +16,7 @@ const TOO_NEAR_MS = 1000;
 /** Android reads a notification's text as HTML. */
 const asText = text => (Platform.OS === 'android' ? escape(text) : text);
 
-async function statusOf({authorizationStatus}) {
+async function toStatus({authorizationStatus}) {
   if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) {
     return 'unasked';
   }
@@ -28,9 +28,9 @@ async function statusOf({authorizationStatus}) {
 
 /** A status is 'granted', 'denied', 'unasked' or, in a browser, 'unsupported'. */
 export const notifier = {
-  requestPermission: async () => statusOf(await notifee.requestPermission()),
+  requestPermission: async () => toStatus(await notifee.requestPermission()),
 
-  getStatus: async () => statusOf(await notifee.getNotificationSettings()),
+  getStatus: async () => toStatus(await notifee.getNotificationSettings()),
 
   /** Replaces a pending notification with the same id. One whose time has come shows now. */
   async schedule({id, at, title, body, opens}) {

@@ -1,4 +1,4 @@
-import {keyOf, makeCopyId, parseVersion} from 'domain/index';
+import {toRecordKey, makeCopyId, parseVersion} from 'domain/index';
 import groupBy from 'lodash/groupBy';
 import {selectForAll} from 'services/database/sql';
 import {versionStatements} from 'services/records/versions';
@@ -13,11 +13,13 @@ async function matchAnswers(db, sent, results) {
     sent.map(row => row.id),
   );
   const changeIds = new Map(
-    waiting.map(row => [keyOf(row.type, row.id), row.changeId]),
+    waiting.map(row => [toRecordKey(row.type, row.id), row.changeId]),
   );
   return sent
     .map((row, place) => ({row, ...results[place]}))
-    .filter(({row}) => changeIds.get(keyOf(row.type, row.id)) === row.changeId);
+    .filter(
+      ({row}) => changeIds.get(toRecordKey(row.type, row.id)) === row.changeId,
+    );
 }
 
 /** Stores the server's `results` for the rows that were `sent`, in one batch with `alongside`. */

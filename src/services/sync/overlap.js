@@ -1,4 +1,4 @@
-import {breathe} from 'domain/index';
+import {yieldToUi} from 'domain/index';
 
 /**
  * Does `work` while a `request` travels, and gives both results. If one fails
@@ -6,7 +6,7 @@ import {breathe} from 'domain/index';
  */
 export async function overlap(request, work) {
   // The pause lets the request leave before the work takes the thread.
-  const outcomes = await Promise.allSettled([request, breathe().then(work)]);
+  const outcomes = await Promise.allSettled([request, yieldToUi().then(work)]);
   const failed = outcomes.find(({status}) => status === 'rejected');
   if (failed) {
     throw failed.reason;

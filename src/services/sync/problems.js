@@ -1,4 +1,4 @@
-import {keyOf, listChildLinks, reopenReport} from 'domain/index';
+import {toRecordKey, listChildLinks, reopenReport} from 'domain/index';
 import {pageClause, selectValue} from 'services/database/sql';
 import {edit} from 'services/records/edits';
 import {readRecord, readRecords} from 'services/records/reads';
@@ -10,7 +10,7 @@ export async function listSyncProblems(db, {page}) {
   const rows = await db.select(`${PROBLEMS} ORDER BY 5, 3 ${pageClause(page)}`);
   const versions = await readVersions(db, rows);
   return rows.map(({kind, type, id, problem}) => {
-    const {record} = versions.get(keyOf(type, id));
+    const {record} = versions.get(toRecordKey(type, id));
     return {
       id: `${kind}/${id}`,
       kind,
@@ -59,5 +59,8 @@ export const reopenRefusedReport = (db, id) =>
       return [];
     }
     const record = reopenReport(await readRecord(db, 'report', id));
-    return [{type: 'report', record, reopened: true}, ...(await planUndoing(db, id))];
+    return [
+      {type: 'report', record, reopened: true},
+      ...(await planUndoing(db, id)),
+    ];
   });

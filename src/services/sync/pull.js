@@ -1,4 +1,4 @@
-import {keyOf, TYPE_NAMES} from 'domain/index';
+import {toRecordKey, TYPE_NAMES} from 'domain/index';
 import difference from 'lodash/difference';
 import {metaStatements, readMeta} from 'services/database/meta';
 import {selectForAll} from 'services/database/sql';
@@ -16,9 +16,9 @@ async function storePage(db, state, changes) {
     'SELECT type, id FROM unsent WHERE id IN (?)',
     changes.map(change => change.record.id),
   );
-  const edited = new Set(unsent.map(({type, id}) => keyOf(type, id)));
+  const edited = new Set(unsent.map(({type, id}) => toRecordKey(type, id)));
   const versions = changes.filter(
-    ({type, record}) => !edited.has(keyOf(type, record.id)),
+    ({type, record}) => !edited.has(toRecordKey(type, record.id)),
   );
   await db.batch(
     [...(await versionStatements(db, versions)), ...syncStateStatements(state)],

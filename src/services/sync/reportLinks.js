@@ -1,4 +1,4 @@
-import {keyOf, listChildLinks, withId} from 'domain/index';
+import {toRecordKey, listChildLinks, withId} from 'domain/index';
 import {TABLES} from 'services/records/tables/index';
 import {readVersions} from 'services/records/versions';
 import {settleStatements} from './unsent';
@@ -65,7 +65,9 @@ export async function moveReport(db, own, id) {
     ...found.flat(),
   ]);
   // Another phone that held the same version may have moved it already.
-  const copies = stored.delete(keyOf('report', id)) ? [] : [{...own, record}];
+  const copies = stored.delete(toRecordKey('report', id))
+    ? []
+    : [{...own, record}];
   const linked = [...stored.values()];
   // A filing has its report's id as its own.
   const renamed = linked.filter(it => it.record.id === own.record.id);

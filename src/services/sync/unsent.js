@@ -11,7 +11,7 @@ const LAST_LIVE = TYPE_NAMES.length;
 export const OUTBOX = 100;
 
 /** Parents go before children, and then deleted children before deleted parents. */
-function positionOf({type, record, deleted}) {
+function getPosition({type, record, deleted}) {
   if (type === 'emailSend' && record.status === 'queued') {
     return OUTBOX;
   }
@@ -26,16 +26,17 @@ export const queueStatements = versions =>
       type: version.type,
       id: version.record.id,
       changeId: version.changeId,
-      position: positionOf(version),
+      position: getPosition(version),
     })),
   );
 
 export const settleStatements = (type, ids) =>
   forAll(`DELETE FROM unsent WHERE type = '${type}' AND id IN (?)`, ids);
 
-/** The SQL for `positionOf` a row of a type's table. */
+/** The SQL for `getPosition` a row of a type's table. */
 function positionSql(type) {
-  const at = (deleted, status) => positionOf({type, deleted, record: {status}});
+  const at = (deleted, status) =>
+    getPosition({type, deleted, record: {status}});
   const live =
     type === 'emailSend'
       ? `CASE status WHEN 'queued' THEN ${OUTBOX} ELSE ${at(false)} END`

@@ -1,4 +1,4 @@
-import {dayOf} from 'domain/index';
+import {toLocalDay} from 'domain/index';
 import {AppState} from 'react-native';
 import {all, delay, put, race, select, take} from 'redux-saga/effects';
 import {watchNetwork} from 'services/network';
@@ -13,7 +13,7 @@ function* followDay() {
   while (true) {
     yield race([delay(DAY_CHECK_MS), take(foregrounded)]);
     followTimeZone();
-    const today = dayOf(new Date());
+    const today = toLocalDay(new Date());
     if (today !== (yield select(selectToday))) {
       yield put(dayChanged(today));
     }

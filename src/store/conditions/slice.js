@@ -1,10 +1,10 @@
 import {createSlice} from '@reduxjs/toolkit';
-import {dayOf} from 'domain/index';
+import {toLocalDay} from 'domain/index';
 
 /** What the app cannot choose: the day, the network, being in front. */
 export const conditionsSlice = createSlice({
   name: 'conditions',
-  initialState: () => ({today: dayOf(new Date())}),
+  initialState: () => ({today: toLocalDay(new Date())}),
   reducers: {
     dayChanged(state, {payload}) {
       state.today = payload;

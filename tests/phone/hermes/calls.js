@@ -13,7 +13,7 @@ function makeCounter() {
 
 /** Besides these, a check can call any function of domain/index.js. */
 const SCENARIOS = {
-  findLocalDay: time => domain.dayOf(new Date(time)),
+  findLocalDay: time => domain.toLocalDay(new Date(time)),
 
   planNotificationsAt: (time, options) =>
     domain.planNotifications({...options, now: new Date(time)}),

@@ -4,8 +4,8 @@ import {DEVICE_TYPES, plusDays} from '../../../domain/index.js';
 import {deviceRows} from '../../support/deviceList.js';
 import {readPdfText} from '../../support/pdf.js';
 import {describeSamples} from '../../support/printSamples.js';
-import {aChange, aDraft, aWorld, editsOf} from '../../support/samples.js';
-import {workbookOf} from '../../support/workbook.js';
+import {aChange, aDraft, aWorld, toEdits} from '../../support/samples.js';
+import {makeWorkbook} from '../../support/workbook.js';
 
 // A check is `calls`, each a name from calls.js with its arguments. It may name
 // a time `zone`, and a way to `read` each answer before the two are compared.
@@ -71,7 +71,7 @@ export const CHECKS = {
   ),
 
   'schemas, and what they say of a bad record': {
-    calls: editsOf(world).flatMap(({type, record}) => [
+    calls: toEdits(world).flatMap(({type, record}) => [
       ['checkRecord', type, record],
       ['checkRecord', type, {...record, id: 'x'}],
       ['checkRecord', type, {...record, email: 'a@', name: '', serial: ''}],
@@ -109,7 +109,7 @@ export const CHECKS = {
         aChange('customer', {...world.customer, notes: 'Dog'}),
       ],
       ['makeCopyId', aChange('customer', world.customer)],
-      ['challengeOf', 'a secret'],
+      ['makeChallenge', 'a secret'],
     ],
   },
 
@@ -120,7 +120,7 @@ export const CHECKS = {
   },
 
   'importing a workbook of 300 devices': {
-    calls: [toImport(workbookOf({Devices: deviceRows(300, TODAY)}))],
+    calls: [toImport(makeWorkbook({Devices: deviceRows(300, TODAY)}))],
   },
 
   'making PDFs': {

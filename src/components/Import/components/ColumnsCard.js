@@ -4,7 +4,7 @@ import {COLUMNS, headings} from 'domain/spreadsheets/index';
 import strings from 'localization/strings';
 import ShowMore from './ShowMore';
 
-const words = strings.sheets;
+const words = strings.spreadsheets;
 
 const OPTIONS = COLUMNS.map(value => ({value, label: headings[value]}));
 

@@ -2,20 +2,20 @@ import {Tap} from 'common/Button/Button';
 import Card from 'common/Card/Card';
 import Icon from 'common/Icon/Icon';
 import {Grow, Row} from 'common/Layout/Layout';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import {Small, Strong} from 'common/Text/Text';
 import strings from 'localization/strings';
 import xor from 'lodash/xor';
 import ColumnPicker from './ColumnPicker';
 import ShowMore from './ShowMore';
 
-const words = strings.sheets;
+const words = strings.spreadsheets;
 
 /** Devices that would get no reminder, and the likeliest cure. */
 export function NoDueDates({preview, choices, choose}) {
   const {withoutDue, columns, unused} = preview;
   return withoutDue > 0 ? (
-    <Notice
+    <Banner
       tone="caution"
       title={words.withoutDue(withoutDue)}
       text={words.withoutDueHint}>
@@ -28,7 +28,7 @@ export function NoDueDates({preview, choices, choose}) {
           choose={choose}
         />
       ) : null}
-    </Notice>
+    </Banner>
   ) : null;
 }
 

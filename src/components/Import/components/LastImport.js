@@ -9,7 +9,7 @@ import {confirm, toast} from 'services/prompts';
 import {readLastImport} from 'services/records/importLog';
 import {undoImport} from 'services/records/undoImport';
 
-const {lastImport: names, undo: words} = strings.sheets;
+const {lastImport: names, undo: words} = strings.spreadsheets;
 
 /** The last import that was made on this phone, and the way to undo it. */
 export default function LastImport() {

@@ -1,13 +1,13 @@
 import Card from 'common/Card/Card';
 import Choices from 'common/Choices/Choices';
 import SelectField from 'common/Field/SelectField';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import {Body, Small} from 'common/Text/Text';
 import {headings} from 'domain/spreadsheets/index';
 import strings from 'localization/strings';
 import ColumnPicker from './ColumnPicker';
 
-const words = strings.sheets;
+const words = strings.spreadsheets;
 
 export function SheetCard({file, preview, showTable}) {
   return file.tables.length > 1 ? (
@@ -28,7 +28,7 @@ export function MissingColumns({preview, choices, choose}) {
   return preview.questions
     .filter(question => question.column)
     .map(({column, message}) => (
-      <Notice key={column} tone="caution" title={message}>
+      <Banner key={column} tone="caution" title={message}>
         <ColumnPicker
           label={headings[column]}
           column={column}
@@ -36,7 +36,7 @@ export function MissingColumns({preview, choices, choose}) {
           choices={choices}
           choose={choose}
         />
-      </Notice>
+      </Banner>
     ));
 }
 

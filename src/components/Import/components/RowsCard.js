@@ -4,7 +4,7 @@ import strings from 'localization/strings';
 import {View} from 'react-native';
 import ShowMore from './ShowMore';
 
-const words = strings.sheets;
+const words = strings.spreadsheets;
 
 const TONES = {problems: 'fail', warnings: 'caution'};
 

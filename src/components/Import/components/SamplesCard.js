@@ -15,7 +15,7 @@ import {View} from 'react-native';
 import styles from '../styles';
 import ShowMore from './ShowMore';
 
-const words = strings.sheets;
+const words = strings.spreadsheets;
 
 /** The date keeps its year, which is what a misread cell most often gets wrong. */
 function describeNextTest({archived}, {lastResult, nextDue}) {

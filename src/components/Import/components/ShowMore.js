@@ -13,7 +13,7 @@ export default function ShowMore({items, atFirst, children}) {
       {items.length > shown ? (
         <Button
           kind="plain"
-          label={strings.sheets.showMore}
+          label={strings.spreadsheets.showMore}
           onPress={() => setShown(shown + MORE_AT_ONCE)}
         />
       ) : null}

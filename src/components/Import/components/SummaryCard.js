@@ -2,7 +2,7 @@ import {FactCard} from 'common/Card/Card';
 import {Small} from 'common/Text/Text';
 import strings from 'localization/strings';
 
-const words = strings.sheets;
+const words = strings.spreadsheets;
 
 export default function SummaryCard({records, filled, devices, repeatedRows}) {
   const {device: added} = records;

@@ -3,11 +3,11 @@ import Button from 'common/Button/Button';
 import {Chip} from 'common/Choices/Choices';
 import Folded from 'common/Folded/Folded';
 import {Wrap} from 'common/Layout/Layout';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import TesterSheet from 'common/RecordFields/TesterSheet';
 import {Small} from 'common/Text/Text';
 import {
-  currentHeaderOf,
+  getCurrentHeader,
   formatGauge,
   hasCurrentCriteria,
   labels,
@@ -28,7 +28,7 @@ const words = strings.test.correction;
 
 /** Each part that the correction has from its report and that has changed since, with the edit that takes it. */
 function listUpdates({draft, basis, current}) {
-  const header = currentHeaderOf(basis.header, current);
+  const header = getCurrentHeader(basis.header, current);
   const gauge = getGauge({draft, current});
   return [
     !isEqual(header, basis.header) && {
@@ -97,9 +97,9 @@ export default function CorrectionCard({edit}) {
         <SourceLinks current={current} gaugeId={draft.gaugeId} />
       </Folded>
       {listUpdates({draft, basis, current}).map(({text, label, take}) => (
-        <Notice key={label} tone="caution" icon="refresh" text={text}>
+        <Banner key={label} tone="caution" icon="refresh" text={text}>
           <Button label={label} onPress={() => edit(take)} />
-        </Notice>
+        </Banner>
       ))}
     </>
   );

@@ -1,5 +1,5 @@
 import Button from 'common/Button/Button';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import {asPlainTest} from 'domain/index';
 import strings from 'localization/strings';
 import {useFormPart} from '../formState';
@@ -49,15 +49,15 @@ export default function HistoryBanner({edit}) {
   return (
     <>
       {retestOf ? (
-        <Notice icon="wrench-outline" text={words.retestOf(retestOf)}>
+        <Banner icon="wrench-outline" text={words.retestOf(retestOf)}>
           {isBeforeFailure ? (
             <Button label={words.notRetest} onPress={() => edit(asPlainTest)} />
           ) : null}
-        </Notice>
+        </Banner>
       ) : null}
-      {retestWarning ? <Notice tone="caution" text={retestWarning} /> : null}
+      {retestWarning ? <Banner tone="caution" text={retestWarning} /> : null}
       {corrects ? (
-        <Notice
+        <Banner
           tone={correctionWarning ? 'caution' : 'neutral'}
           text={correctionWarning ?? words.corrects(corrects)}
         />

@@ -1,7 +1,7 @@
 import Button from 'common/Button/Button';
 import Icon from 'common/Icon/Icon';
 import {Row, Wrap} from 'common/Layout/Layout';
-import Notice from 'common/Notice/Notice';
+import Banner from 'common/Banner/Banner';
 import Pill, {resultLook} from 'common/Pill/Pill';
 import {Strong} from 'common/Text/Text';
 import {joinParts, terms} from 'domain/index';
@@ -55,11 +55,11 @@ export default function TestFooter({
   return (
     <>
       {failure ? (
-        <Notice tone="fail" title={words.draftNotSaved} text={failure}>
+        <Banner tone="fail" title={words.draftNotSaved} text={failure}>
           <Button label={strings.retry} onPress={onRetry} />
-        </Notice>
+        </Banner>
       ) : null}
-      {news ? <Notice tone="caution" text={news} /> : null}
+      {news ? <Banner tone="caution" text={news} /> : null}
       <Outcome />
       <Row style={styles.actions}>
         <Button

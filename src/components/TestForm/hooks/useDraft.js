@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {breathe} from 'domain/index';
+import {yieldToUi} from 'domain/index';
 import {useDatabase} from 'hooks/useDatabase';
 import strings from 'localization/strings';
 import {useCallback, useEffect, useRef, useState} from 'react';
@@ -33,7 +33,7 @@ export function useDraft(form, start) {
   const store = useCallback(
     options => {
       writes.current = writes.current
-        .then(breathe)
+        .then(yieldToUi)
         .then(() => closed.current || record.save(options))
         .then(
           () => null,

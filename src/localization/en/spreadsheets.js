@@ -6,7 +6,7 @@ const records = count => counted(count, 'record');
 const joinCounts = parts => parts.filter(Boolean).join(', ');
 
 export default {
-  sheets: {
+  spreadsheets: {
     title: 'Spreadsheets',
     importTitle: 'Import devices',
     fromHome: 'Import a spreadsheet',

@@ -2,6 +2,6 @@ import {StyleSheet} from 'react-native';
 import {radius, space} from 'theme/index';
 
 export default StyleSheet.create({
-  notice: {gap: space.s, padding: space.m, borderRadius: radius.card},
+  banner: {gap: space.s, padding: space.m, borderRadius: radius.card},
   message: {alignItems: 'flex-start'},
 });

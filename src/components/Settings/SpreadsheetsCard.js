@@ -5,9 +5,9 @@ import ExportButtons from 'common/ExportButtons/ExportButtons';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 
-const words = strings.sheets;
+const words = strings.spreadsheets;
 
-export default function SheetsCard() {
+export default function SpreadsheetsCard() {
   const navigation = useNavigation();
   return (
     <Card title={words.title}>

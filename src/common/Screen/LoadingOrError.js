@@ -9,7 +9,7 @@ import styles from './styles';
 export const isReady = query => Boolean(query.data) && !query.error;
 
 /** Stands in for content whose query is reading, has failed or found nothing. */
-export default function Unready({query}) {
+export default function LoadingOrError({query}) {
   if (query.error) {
     return (
       <EmptyState
@@ -31,10 +31,10 @@ export default function Unready({query}) {
   );
 }
 
-export function UnreadyScreen({title, query}) {
+export function LoadingOrErrorScreen({title, query}) {
   return (
     <Screen title={title}>
-      <Unready query={query} />
+      <LoadingOrError query={query} />
     </Screen>
   );
 }

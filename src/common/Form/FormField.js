@@ -3,7 +3,7 @@ import {useController} from 'react-hook-form';
 import {useFieldPath} from './FieldScope';
 
 /** Ties a field (`as`, a text field by default) to a value of the form around it. */
-export default function Bound({name, as: Control = TextField, ...props}) {
+export default function FormField({name, as: Control = TextField, ...props}) {
   const toPath = useFieldPath();
   const {field, fieldState} = useController({name: toPath(name)});
   return (

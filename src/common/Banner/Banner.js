@@ -6,7 +6,7 @@ import {tones} from 'theme/index';
 import styles from './styles';
 
 /** A tinted message. `children` are the ways out of it. */
-export default function Notice({
+export default function Banner({
   title,
   text,
   tone = 'neutral',
@@ -16,7 +16,7 @@ export default function Notice({
   return (
     <View
       role={tone === 'fail' ? 'alert' : undefined}
-      style={[styles.notice, {backgroundColor: tones[tone].ground}]}>
+      style={[styles.banner, {backgroundColor: tones[tone].ground}]}>
       <Row style={styles.message}>
         <Icon name={icon} size={22} tone={tone} />
         <Grow>
