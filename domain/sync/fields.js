@@ -1,6 +1,4 @@
-import has from 'lodash/has.js';
 import isEqual from 'lodash/isEqual.js';
-import isPlainObject from 'lodash/isPlainObject.js';
 import memoize from 'lodash/memoize.js';
 import pickBy from 'lodash/pickBy.js';
 import union from 'lodash/union.js';
@@ -37,22 +35,29 @@ export function applyChanges(type, {base, edited, latest}) {
   };
 }
 
+// Every pushed record is walked whole, and lodash's own checks take several times as long.
+const isObject = value => typeof value === 'object' && value !== null;
+const hasOwn = (object, key) =>
+  Object.prototype.hasOwnProperty.call(object, key);
+
 /**
  * `record` with the fields, at any depth, that a schema took out of `sent` when
  * it made `parsed`. They are a newer version's, and not ours to drop.
  */
 export function keepUnknownFields(record, sent, parsed = record) {
-  if (![record, sent, parsed].every(isPlainObject)) {
+  if (!isObject(record) || !isObject(sent) || !isObject(parsed)) {
     return record;
   }
   let kept = record;
-  for (const [field, value] of Object.entries(sent)) {
-    const known = has(parsed, [field]);
+  for (const field of Object.keys(sent)) {
+    const known = hasOwn(parsed, field);
     const whole = known
-      ? keepUnknownFields(record[field], value, parsed[field])
-      : value;
+      ? keepUnknownFields(record[field], sent[field], parsed[field])
+      : sent[field];
     if (!known || whole !== record[field]) {
-      kept = {...kept, [field]: whole};
+      kept = Array.isArray(kept)
+        ? Object.assign([...kept], {[field]: whole})
+        : {...kept, [field]: whole};
     }
   }
   return kept;

@@ -69,7 +69,6 @@ export function verifyReport(report, today) {
   }
   const {frozen} = report;
   const review = reviewReport(report, frozen, today);
-  const settled = settleEntries(report, frozen, review);
   const checked = warnings =>
     intersection(CHECKED_WARNINGS[getRulesVersion(report)], warnings);
   const differs = (ours, theirs) =>
@@ -85,14 +84,14 @@ export function verifyReport(report, today) {
           parsePressure(text, report.unit).value !== value &&
           refusals.notAsTyped,
       ),
-      verdicts: differs(settled.frozen.verdicts, frozen.verdicts),
+      verdicts: differs(mapValues(review.fields, 'verdict'), frozen.verdicts),
       computedResult: differs(review.computedResult, frozen.computedResult),
       warnings: differs(checked(review.warnings), checked(frozen.warnings)),
       limits:
         VALVES_BY_TYPE[frozen.header.device.type].some(lacksLimit) &&
         refusals.required,
       result: differs(review.result, report.result),
-      override: differs(settled.override, report.override),
+      override: differs(review.overrideTo !== null, report.override),
     }),
     ...review.problems,
   };
