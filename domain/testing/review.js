@@ -71,11 +71,18 @@ function otherWarnings(report, {gauge, header}) {
   ].filter(Boolean);
 }
 
-/** The result that the override sets, or null: it lapses once the computed result is another. */
-function findOverride({override, overrideTo}, computedResult) {
+/**
+ * The result that the override sets, or null: it lapses once the computed result
+ * is another. In 0.1.0 it named none, and only a completed report's result tells.
+ */
+function findOverride({override, overrideTo, result}, computedResult) {
   const opposite = OPPOSITE_RESULT[computedResult] ?? null;
-  return override && (overrideTo ?? opposite) === opposite ? opposite : null;
+  return override && (overrideTo ?? result) === opposite ? opposite : null;
 }
+
+/** Whether a draft misses the result of an override that the tester never switched off. */
+export const hasLostOverride = ({override, overrideFor, overrideTo}, review) =>
+  Boolean(override || overrideFor) && overrideTo !== review.result;
 
 /**
  * Judges a whole report against its basis: its header, gauge, limits and history.

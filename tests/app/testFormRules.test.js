@@ -140,6 +140,18 @@ test('a second tap on a mark, and "Did not open" ticked and unticked, erase noth
   });
 });
 
+test('Complete says when an edit has turned an override to fail into a pass', async () => {
+  await openDraft({
+    override: true,
+    overrideTo: 'fail',
+    overrideReason: 'The body is cracked',
+  });
+  await continueDraft();
+  await fireEvent.changeText(reading('Relief valve'), '2.6');
+  await tap('Complete');
+  await sees(/Your override no longer applies, so the result is Pass/);
+});
+
 test('a recalibrated gauge offers an older draft the date that held on its day', async () => {
   const {db, world} = await openDraft({
     testDate: plusDays(today(), -9),

@@ -50,7 +50,7 @@ for (const [why, fields, expected] of [
   ],
   [
     'a padded short reason',
-    {override: true, overrideReason: '    ok        '},
+    {override: true, overrideTo: 'fail', overrideReason: '    ok        '},
     {overrideReason: /too short/},
   ],
 ]) {
@@ -86,6 +86,7 @@ test('any change to a reading clears the override, and a new gauge its date', ()
   const draft = aDraft(world, {
     typed: {cv1: '4.2'},
     override: true,
+    overrideTo: 'pass',
     overrideReason: 'Allowed by the authority',
   });
   assert.equal(review(draft).result, 'pass');
@@ -252,7 +253,12 @@ test('no pass comes without every field passing, or an override with a reason', 
         const draft = edits.reduce(
           (before, [name, place, value]) =>
             name === 'override'
-              ? {...before, override: true, overrideReason: value}
+              ? domain.withOverride(
+                  {...before, overrideReason: value},
+                  domain.OPPOSITE_RESULT[
+                    review(before, current).computedResult
+                  ] ?? null,
+                )
               : domain[name](before, limits[place % limits.length][0], value),
           aDraft(current, {
             typed: Object.fromEntries(

@@ -154,6 +154,37 @@ describe('an override', () => {
     }
   });
 
+  test('that names no result, as in a draft of 0.1.0, sets none and is asked for again', () => {
+    const {overrideTo, ...old} = overridden;
+    for (const [current, result] of [
+      [world, 'fail'],
+      [withLimit(4.5), overrideTo],
+    ]) {
+      const judged = review(old, current);
+      assert.deepEqual(
+        [judged.result, domain.hasLostOverride(old, judged)],
+        [result, true],
+      );
+    }
+  });
+
+  test('is missed once an edit ends it, unless its result stands anyway', () => {
+    const toFail = domain.withOverride(
+      aDraft(world, {overrideReason: 'The body is cracked'}),
+      'fail',
+    );
+    const retyped = domain.withReading(toFail, 'cv1', '6.1');
+    assert.deepEqual(
+      [
+        toFail,
+        retyped,
+        domain.withOverride(retyped, null),
+        domain.withReading(toFail, 'cv1', '4'),
+      ].map(draft => domain.hasLostOverride(draft, review(draft))),
+      [false, true, false, false],
+    );
+  });
+
   test('does not come back once it is switched off', () => {
     const retyped = domain.withOverride(
       domain.withReading(overridden, 'cv1', '4'),

@@ -83,6 +83,8 @@ export default {
     overrideTo: result => `Override to ${result.toLowerCase()}`,
     overrideHint: min =>
       `At least ${min} characters. It is printed on the report.`,
+    overrideLost: result =>
+      `Your override no longer applies, so the result is ${result}. Go back to set it again`,
     result: result => `Result: ${result}`,
     overridden: 'by override',
     toFix: count => `${count} to fix`,

@@ -1,6 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {describeDoubt} from 'common/Doubt/Doubt';
-import {doubtTestDate, formatDay, terms, withDoubtAnswered} from 'domain/index';
+import {
+  doubtTestDate,
+  formatDay,
+  hasLostOverride,
+  terms,
+  withDoubtAnswered,
+} from 'domain/index';
 import {useClockWarning} from 'hooks/useClockWarning';
 import {useDatabase} from 'hooks/useDatabase';
 import {useLeaveGuard} from 'hooks/useLeaveGuard';
@@ -33,6 +39,8 @@ function listPoints(state, today, clockWarning) {
     clockWarning,
     daysAgo && words.oldTest(formatDay(draft.testDate), daysAgo),
     ...review.warnings.map(code => terms.warnings[code]),
+    hasLostOverride(draft, review) &&
+      words.overrideLost(terms.results[review.result]),
     lacksRepairs(state) && words.noRepairs,
     !(name && licenceNo) && words.testerMissing,
   ];
