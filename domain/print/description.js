@@ -14,6 +14,7 @@ function describeIdentity(report) {
   const {site, device} = report.frozen.header;
   return {
     kind: getReportKind(report),
+    corrects: report.frozen.replacesNumber,
     address: site.address || site.label,
     serial: device.serial,
     device: joinParts([formatDevice(device), device.locationDesc], ' · '),

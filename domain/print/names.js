@@ -58,6 +58,7 @@ export function formatMailSubject(descriptions) {
     .map(formatDay);
   if (descriptions.length === 1) {
     return printed.subject(
+      identities[0].kind,
       formatOutcome(descriptions[0]),
       joinParts([addresses[0], toSubjectPart(identities[0].serial), days[0]]),
     );

@@ -1,6 +1,7 @@
-import {VALVES_BY_TYPE} from '../devices.js';
+import {listAssemblies, VALVES_BY_TYPE} from '../devices.js';
 import {joinParts} from '../naming.js';
 import {BLANK_READING} from '../report/drafts.js';
+import {measureMargin} from '../testing/assessment.js';
 import {formatPressure} from '../testing/pressure.js';
 import {printed, terms} from '../wording/index.js';
 
@@ -41,23 +42,31 @@ function describeValve({field, kind}, {readings, unit, limits, verdicts}) {
   };
 }
 
+/** The buffer that was required, and what each assembly had. */
+function describeBuffer({deviceType, readings, unit, options}) {
+  const margins = listAssemblies(deviceType).map(assembly => {
+    const margin = measureMargin(readings, assembly);
+    return (
+      margin !== null &&
+      printed.margins[assembly](formatDifferential(margin, unit))
+    );
+  });
+  return joinParts(
+    [printed.buffer(formatDifferential(options.buffer, unit)), ...margins],
+    ' ',
+  );
+}
+
 /**
  * One test's readings as a table. Its `note` gives the rules and the gauge
  * that the rows do not, and its `warnings` are those of a failed earlier test.
  */
 export function describeReadings(test) {
-  const {title, note, warnings = [], deviceType, unit, options} = test;
+  const {title, note, warnings = [], deviceType, options} = test;
   return {
     title,
     rows: VALVES_BY_TYPE[deviceType].map(valve => describeValve(valve, test)),
-    note: joinParts(
-      [
-        options?.buffer &&
-          `${terms.options.buffer} ${formatDifferential(options.buffer, unit)}.`,
-        note,
-      ],
-      ' ',
-    ),
+    note: joinParts([options?.buffer && describeBuffer(test), note], ' '),
     warnings,
   };
 }

@@ -70,7 +70,10 @@ const describeTest = (report, {links, due}) =>
       orMissing(formatReading(report.linePressure, report.unit)),
     ],
     ...SHUT_OFFS.map(name => [terms.shutOffs[name], terms.marks[report[name]]]),
-    [printed.bypassMeterReading, report.bypassMeterReading],
+    [
+      printed.bypassMeterReading,
+      hasBypass(report.frozen.header.device.type) && report.bypassMeterReading,
+    ],
     ...links,
   ]);
 

@@ -23,7 +23,12 @@ const listFacts = ({identity, testDate, number}) => [
 
 const describeOutcome = description =>
   joinParts(
-    [formatOutcome(description), description.overridden && printed.byOverride],
+    [
+      formatOutcome(description),
+      description.overridden && printed.byOverride,
+      description.identity.corrects &&
+        printed.corrects(description.identity.corrects),
+    ],
     '. ',
   );
 

@@ -1,7 +1,11 @@
+import isEqual from 'lodash/isEqual.js';
+import isPlainObject from 'lodash/isPlainObject.js';
 import isUndefined from 'lodash/isUndefined.js';
+import mapValues from 'lodash/mapValues.js';
 import omit from 'lodash/omit.js';
 import omitBy from 'lodash/omitBy.js';
 import pick from 'lodash/pick.js';
+import pickBy from 'lodash/pickBy.js';
 import {toLocalDay} from '../dates.js';
 import {getDueSetBy} from '../due/dueDates.js';
 import {buildHeader} from '../schemas/header.js';
@@ -20,6 +24,13 @@ export const getCurrentHeader = (header, current) =>
     ...current,
     predecessor: {serial: header.device.replacedSerial},
   });
+
+const omitBlanks = value =>
+  isPlainObject(value) ? mapValues(pickBy(value), omitBlanks) : value;
+
+/** Whether a header prints what today's would. One of 0.1.0 lacks the later fields. */
+export const isCurrentHeader = (header, current) =>
+  isEqual(omitBlanks(header), omitBlanks(getCurrentHeader(header, current)));
 
 /**
  * What a draft is judged by. The header, gauge and limits are those that it has

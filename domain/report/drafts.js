@@ -71,7 +71,7 @@ export const newTest = ({id, deviceId, device, unit, gaugeId, lastReport}) => ({
 /** Turns a new test into the retest of a failed report. */
 export const makeRetest = (failed, test) => ({
   ...test,
-  installation: failed.installation ?? test.installation,
+  installation: failed.installation ?? null,
   retestOfId: failed.id,
   frozen: {before: copyFailedTest(failed)},
 });

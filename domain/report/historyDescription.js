@@ -1,10 +1,10 @@
 import isEqual from 'lodash/isEqual.js';
 import {formatDay} from '../dates.js';
 import {FIELDS_BY_TYPE} from '../devices.js';
-import {formatGauge} from '../naming.js';
+import {formatGauge, joinParts} from '../naming.js';
 import {historyWords as words} from '../wording/history.js';
 import {terms} from '../wording/index.js';
-import {EMPTY_HISTORY, listOutdatedSources, listOvertaken} from './history.js';
+import {EMPTY_HISTORY, listOutdatedSources} from './history.js';
 import {copyFailedTest} from './links.js';
 
 const findReport = (history, id) =>
@@ -32,12 +32,14 @@ function listNotices(report, history) {
   );
 }
 
-function listLinks({id, frozen}, history) {
+/** A recipient may hold any earlier version, so the one that stands names them all. */
+function listLinks({id, replacesId, frozen}, history) {
   const test = history.findTest(id);
-  const overtaken = test?.report.id === id ? listOvertaken(test) : [];
+  const versions = test?.report.id === id ? test.versions : [];
+  const others = versions.filter(it => ![id, replacesId].includes(it.id));
   return [
     [words.corrects, frozen.replacesNumber],
-    [words.alsoReplaces, overtaken.map(it => it.frozen.number).join(', ')],
+    [words.alsoReplaces, others.map(it => it.frozen.number).join(', ')],
     [words.retestOf, frozen.before?.number],
   ].filter(([, value]) => value);
 }
@@ -60,7 +62,14 @@ function getFailedTest({retestOfId, frozen: {before, header}}, history) {
 
 function describeRetest(report, history) {
   const {failures = [], ...failed} = getFailedTest(report, history);
-  const {testDate, number, gauge, gaugeCertDate, warnings = []} = failed;
+  const {
+    testDate,
+    number,
+    gauge,
+    gaugeCertDate,
+    override,
+    warnings = [],
+  } = failed;
   const [beforeTitle, title] = report.repairs
     ? [words.beforeRepair, words.afterRepair]
     : [words.beforeRetest, words.retest];
@@ -69,7 +78,14 @@ function describeRetest(report, history) {
     before: {
       ...failed,
       title: beforeTitle(formatDay(testDate), number),
-      note: gauge && words.gauge(formatGauge(gauge), formatDay(gaugeCertDate)),
+      note: joinParts(
+        [
+          gauge && words.gauge(formatGauge(gauge), formatDay(gaugeCertDate)),
+          override &&
+            words.override(terms.results[override.result], override.reason),
+        ],
+        '. ',
+      ),
       warnings: warnings.map(code => terms.warnings[code]),
     },
     earlierRepairs: failures

@@ -10,6 +10,9 @@ export const copyFailedTest = failed => ({
   ...pick(failed.frozen, ['number', 'limits', 'options', 'verdicts']),
   ...pick(failed.frozen, ['gauge', 'warnings']),
   deviceType: failed.frozen.header.device.type,
+  ...(failed.override && {
+    override: {result: failed.result, reason: failed.overrideReason},
+  }),
 });
 
 /** What a retest keeps of each failure since the last pass, to print its repairs. */

@@ -7,6 +7,7 @@ import {
   limits,
   options,
   readings,
+  result,
   verdicts,
   warnings,
 } from './reportParts.js';
@@ -37,6 +38,9 @@ export const historyFields = {
       gauge: gauge.optional(),
       gaugeCertDate: day.optional(),
       warnings: warnings.optional(),
+      override: z
+        .object({result, reason: z.string().max(NOTE_LENGTH)})
+        .optional(),
       failures: z.array(failure).max(MAX_FAILURES).optional(),
     })
     .optional(),

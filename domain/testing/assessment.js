@@ -16,7 +16,7 @@ function getCountedReading(readings, valve, options) {
 }
 
 /** How far an assembly's check valve 1 is above its relief valve, once both are read. */
-function measureMargin(readings, assembly) {
+export function measureMargin(readings, assembly) {
   const [cv1, relief] = ['cv1', 'relief'].map(
     role => readings[getField(assembly, role)].value,
   );

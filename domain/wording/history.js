@@ -15,5 +15,6 @@ export const historyWords = {
   beforeRetest: (day, number) => `Earlier test: ${day}, report ${number}`,
   retest: 'Retest',
   gauge: (gauge, day) => `Gauge ${gauge}, certified ${day}`,
+  override: (result, reason) => `Overridden to ${result}: ${reason}`,
   earlierRepairs: day => `Repairs on ${day}`,
 };

@@ -31,6 +31,12 @@ export const printed = {
     opens: pressure => `Opened at ${pressure}`,
   },
   markOnly: 'No reading required',
+  buffer: pressure =>
+    `Check valve 1 has to be at least ${pressure} above the relief valve.`,
+  margins: {
+    main: pressure => `The difference is ${pressure}.`,
+    bypass: pressure => `The bypass’s difference is ${pressure}.`,
+  },
   remarks: 'Remarks',
   comments: 'Comments',
   gaugeAndTester: 'Gauge and tester',
@@ -53,7 +59,9 @@ export const printed = {
     correction: 'backflow-correction',
   },
   archiveName: 'backflow-reports.zip',
-  subject: (outcome, about) => `Backflow test report (${outcome}): ${about}`,
+  subject: (kind, outcome, about) =>
+    `${kind === 'correction' ? 'Corrected backflow' : 'Backflow'} test report (${outcome}): ${about}`,
+  corrects: number => `Corrects report ${number}`,
   summaryTitle: count => `Backflow test reports (${count})`,
   summaryIntro: 'Each report is attached as a PDF.',
   siteCount: count => `${count} sites`,

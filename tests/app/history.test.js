@@ -67,7 +67,7 @@ test('Test on the row of a failed device starts its retest', async () => {
   await store(db, 'report', failed);
   await openSite();
   await tap(/^Test RPZ/);
-  await sees(new RegExp(`After the failed test ${failed.frozen.number}`));
+  await sees(new RegExp(`Retest of report ${failed.frozen.number}`));
 });
 
 test('a report is withdrawn only with a reason, and then says so', async () => {

@@ -147,7 +147,7 @@ test('Complete says when an edit has turned an override to fail into a pass', as
     overrideReason: 'The body is cracked',
   });
   await continueDraft();
-  await fireEvent.changeText(reading('Relief valve'), '2.6');
+  await typeReading('Relief valve', '2.6');
   await tap('Complete');
   await sees(/Your override no longer applies, so the result is Pass/);
 });

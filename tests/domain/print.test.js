@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {
@@ -7,6 +8,7 @@ import {
   formatMailSubject,
   isSignature,
   listFileNames,
+  newCorrection,
   reportHtml,
   reportText,
   signatureSchema,
@@ -58,7 +60,10 @@ test('a report holds what authorities ask for', () => {
 });
 
 test('a type with no bypass prints none, whatever the device once was', () => {
-  assert.doesNotMatch(reportText(samples.RPZ), /Bypass/);
+  const description = describeSample(aFullWorld('RPZ'), {
+    bypassMeterReading: '412',
+  });
+  assert.doesNotMatch(reportText(description), /Bypass/);
 });
 
 test('a failure gives its retest deadline, and a withdrawn report no due date', () => {
@@ -94,8 +99,42 @@ test('a report prints the RPZ options that it was judged by', () => {
   ];
   assertLines(describeSample({...aWorld(), passOptions}), [
     'Check valve 2: No reading required, Closed tight, Pass',
-    'Check valve 1 above relief by at least 3.0 psid.',
+    'Check valve 1 has to be at least 3.0 psid above the relief valve. The difference is 3.5 psid.',
   ]);
+});
+
+test('a report that misses the buffer says by how much, for each assembly', () => {
+  const world = {
+    ...aWorld({device: {type: 'RPDA'}}),
+    passOptions: [{deviceType: 'RPDA', buffer: {value: 3, unit: 'psi'}}],
+  };
+  const draft = aDraft(world, {typed: {cv1: '5.2', relief: '2.8'}});
+  const getNote = each => describeReport(completed(each, world)).tables[0].note;
+  assert.match(
+    getNote(draft),
+    /The difference is 2\.4 psid\. The bypass’s difference is 3\.8 psid\.$/,
+  );
+  assert.match(
+    getNote(withDidNotOpen(draft, 'bypassRelief', true)),
+    /2\.4 psid\.$/,
+  );
+});
+
+test('a subject and a summary say that a report is a correction', () => {
+  const world = aWorld();
+  const report = aReport(world);
+  const correction = describeReport(
+    completed(newCorrection({id: randomUUID(), report}), world),
+  );
+  assert.match(
+    formatMailSubject([correction]),
+    /^Corrected backflow test report \(Pass\)/,
+  );
+  assert.ok(
+    summaryHtml([correction, samples.DC]).includes(
+      `Pass. Corrects report ${report.frozen.number}`,
+    ),
+  );
 });
 
 test('the HTML has the signature, or a line to sign on', () => {

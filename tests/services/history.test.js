@@ -1,8 +1,14 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
-import {asPlainTest, describeReport, reportText} from 'domain/index';
+import {
+  asPlainTest,
+  describeReport,
+  isCurrentHeader,
+  reportText,
+} from 'domain/index';
 import map from 'lodash/map.js';
+import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import {readDevice} from 'services/records/devices';
 import {saveRecord} from 'services/records/edits';
@@ -238,6 +244,55 @@ test('a retest says when an earlier repair that it prints was corrected', async 
   await record({corrects: first, repairs: 'Flushed'});
   assert.match(await print(passed), /corrected since this retest/);
   assert.match(await print(await record({corrects: passed})), /Flushed/);
+});
+
+test('a retest says why a test with passing readings had failed', async () => {
+  const {record, print} = await setUp();
+  await record({
+    override: true,
+    overrideTo: 'fail',
+    overrideReason: 'The body is cracked',
+  });
+  const retest = await record();
+  for (const text of [
+    await print(retest),
+    reportText(describeReport(retest)),
+  ]) {
+    assert.match(text, /Overridden to Fail: The body is cracked/);
+  }
+});
+
+test('a retest calls the installation what its failed test did, or nothing', async () => {
+  for (const installation of ['new', null]) {
+    const {record} = await setUp();
+    await record({typed: FAILING, installation});
+    assert.equal((await record()).installation, installation);
+  }
+});
+
+test('a second correction names the first report too, which may be the one that was filed', async () => {
+  const {record, print} = await setUp();
+  const report = await record();
+  const first = await record({corrects: report});
+  assert.match(
+    await print(await record({corrects: first})),
+    new RegExp(
+      `Corrects report: ${first.frozen.number}\nAlso replaces report: ${report.frozen.number}\n`,
+    ),
+  );
+});
+
+test('a header of 0.1.0 has not changed for lacking fields that are still blank', async () => {
+  const {world, record} = await setUp();
+  const header = omit((await record()).frozen.header, [
+    'site.accountNo',
+    'device.bypass',
+  ]);
+  const site = {...world.site, accountNo: '4410'};
+  assert.deepEqual(
+    [world, {...world, site}].map(it => isCurrentHeader(header, it)),
+    [true, false],
+  );
 });
 
 test('a retest with no repairs does not say “After repair”', async () => {

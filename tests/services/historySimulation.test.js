@@ -3,6 +3,7 @@ import {test} from 'node:test';
 import {asPlainTest, plusMonths, reportText} from 'domain/index';
 import last from 'lodash/last.js';
 import map from 'lodash/map.js';
+import uniqBy from 'lodash/uniqBy.js';
 import sortBy from 'lodash/sortBy.js';
 import {readDevice} from 'services/records/devices';
 import {saveRecord} from 'services/records/edits';
@@ -143,7 +144,10 @@ async function checkPrints(phone, tests, seen) {
         outdated: stands && isOutdated,
       });
       Object.keys(said).forEach(key => said[key] && seen.add(key));
-      if (text.includes('Also replaces')) {
+      if (
+        text.includes('Also replaces') &&
+        uniqBy(each.versions, 'replacesId').length < each.versions.length
+      ) {
         seen.add('overtaken');
       }
     }

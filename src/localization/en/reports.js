@@ -46,7 +46,7 @@ export default {
     form: {
       corrects: number => `Replaces report ${number}. Both are kept.`,
       retestOf: number =>
-        `After the failed test ${number}. Both sets of readings are printed.`,
+        `Retest of report ${number}. Both sets of readings are printed.`,
       notRetest: 'Record it as a separate test',
       correctedMeanwhile: number =>
         `Report ${number} has corrected this test since you began. This draft does not have its changes, and will replace it.`,

@@ -10,13 +10,13 @@ import {
   getCurrentHeader,
   formatGauge,
   hasCurrentCriteria,
+  isCurrentHeader,
   labels,
   withCurrentCriteria,
   withCurrentGauge,
   withHeader,
 } from 'domain/index';
 import strings from 'localization/strings';
-import isEqual from 'lodash/isEqual';
 import isMatch from 'lodash/isMatch';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
@@ -31,7 +31,7 @@ function listUpdates({draft, basis, current}) {
   const header = getCurrentHeader(basis.header, current);
   const gauge = getGauge({draft, current});
   return [
-    !isEqual(header, basis.header) && {
+    !isCurrentHeader(basis.header, current) && {
       text: words.header,
       label: words.takeHeader,
       take: each => withHeader(each, header),
