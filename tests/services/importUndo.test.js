@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {bookVisit, countBookings} from 'services/records/bookings';
 import {saveRecord, updateRecord} from 'services/records/edits';
 import {readImports, readLastImport} from 'services/records/importLog';
 import {readRecords} from 'services/records/reads';
@@ -81,6 +82,20 @@ test('undo keeps what was edited or tested since, with all that it needs', async
     (await findRecord(db, 'device', 'serial', 'A4471')).meterNo,
     'M1',
   );
+});
+
+test('undo keeps the devices that a visit was booked for since', async () => {
+  const db = await openPhoneDatabase();
+  const {devices} = await importInto(db, LIST);
+  const today = '2027-04-20';
+  await bookVisit(db, {
+    siteId: devices[1].site.id,
+    bookedFor: today,
+    dueKeys: [],
+    today,
+  });
+  assert.deepEqual(await undoLast(db), {removed: 5, kept: 1});
+  assert.deepEqual(await countBookings(db, today), {booked: 1, missed: 0});
 });
 
 test('the log holds the last five imports and no more', async () => {

@@ -100,7 +100,7 @@ export default {
       busy: 'Undoing…',
       question: {
         title: 'Undo this import?',
-        body: 'All that it added or filled in is taken out again. Whatever you have edited or tested since then stays.',
+        body: 'All that it added or filled in is taken out again. Whatever you have edited, tested, called or booked since then stays.',
         action: 'Undo import',
       },
       done: ({removed, kept}) =>

@@ -27,12 +27,23 @@ async function findInUse(db, type, ids, undone) {
   return inUse;
 }
 
+/** The ids of the sites that a log's entries added, and that were contacted or booked since. */
+async function findBookedSites(db, siteEntries = []) {
+  const rows = await selectForAll(
+    db,
+    'SELECT siteId FROM bookings WHERE id IN (?) AND +deleted = 0',
+    siteEntries.filter(it => !it.blanks).map(it => it.record.id),
+  );
+  return new Set(rows.map(row => row.siteId));
+}
+
 /**
  * The `edits` that take back a log's entries, and the count of devices that are
  * `kept`. A record stays if it was edited since, or if one that stays needs it.
  */
 async function planUndo(db, entries) {
   const byType = groupBy(entries, 'type');
+  const bookedSites = await findBookedSites(db, byType.site);
   const undone = new Map();
   let kept = 0;
 
@@ -45,7 +56,8 @@ async function planUndo(db, entries) {
       const isEdited = !isEqual(now, RECORD_TYPES[type].schema.parse(record));
       // A report or a visit relies on all of its device; a site needs only that its customer exists.
       const isNeeded = inUse.has(record.id) && (!blanks || type === 'device');
-      if (!isEdited && !isNeeded) {
+      const isBooked = bookedSites.has(record.siteId);
+      if (!isEdited && !isNeeded && !isBooked) {
         undone.set(`${type} ${record.id}`, {
           type,
           record: {...now, ...blanks},
