@@ -191,6 +191,19 @@ test('importing again with a column that was missed fills in the blanks, and ove
   ]);
 });
 
+test('a due date that a device already has from its last test is not a blank to fill in', async () => {
+  const db = await openPhoneDatabase();
+  const file = due => [
+    'Customer,Serial,Type,Last test,Next due',
+    `Acme,S1,RP,2026-02-01,${due}`,
+  ];
+  await importInto(db, file(''));
+  const countFilled = async due =>
+    (await previewOn(db, file(due))).filled.length;
+  assert.equal(await countFilled('2027-02-01'), 0);
+  assert.equal(await countFilled('2027-03-01'), 1);
+});
+
 test('a file moves no date of a device that has a report', async () => {
   const db = await openPhoneDatabase();
   const world = await storeWorld(db);

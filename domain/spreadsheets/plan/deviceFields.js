@@ -1,4 +1,5 @@
 import {hasBypass} from '../../devices.js';
+import {standingOf} from '../../due/dueDates.js';
 import {makeEnteredDue} from '../../due/nextDue.js';
 import {NOTE_LENGTH} from '../../schemas/fields.js';
 import {headings, words} from '../wording.js';
@@ -35,9 +36,13 @@ export function toDeviceFields(group, getGroup, now) {
   };
 }
 
+const isDueAlready = (stored, {enteredDue}) =>
+  enteredDue?.dueOn === standingOf(stored, []).nextDue;
+
 /** What a file may fill in on a stored device. Once that has a report, its dates follow from it. */
 export const getFillable = (fields, stored, isTested) => ({
   ...fields,
+  ...(isDueAlready(stored, fields) && {enteredDue: null}),
   ...(isTested && {importedTest: null, enteredDue: null}),
   ...(!hasBypass(stored.type) && {bypass: null}),
 });
