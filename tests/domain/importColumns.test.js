@@ -25,6 +25,9 @@ for (const [column, spellings] of Object.entries({
     'Test Date (Next),Next Inspection,Test date - next,NEXT_TEST_DATE,Date (due),Due Date [dd/mm/yy],nexttest',
   lastTest: 'Test Date (Last),Last Tested On,Inspection date,Tested (approx.)',
   serial: 'S/N,Ser. Nr,Assembly Serial #,Serial no (on the plate)',
+  type: 'Assy Type,Assy. type',
+  intervalMonths: 'Freq,Test Freq.',
+  authority: 'Water Co,Water Co.',
   '-': 'Serial (gauge),Last test (gauge),Client #,Phone 2,Parent Customer,Date,Tester name',
 })) {
   test(`headings such as “${spellings.split(',')[0]}” give ${column === '-' ? 'no column' : column}`, () => {

@@ -23,7 +23,7 @@ export const ALIASES = {
   siteEmail: 'site contact email, service location email',
   accessNotes: 'access, access instructions, site notes, gate code',
   authority:
-    'authority, water purveyor, purveyor, water supplier, water utility, utility, water district, water company, water provider, council',
+    'authority, water purveyor, purveyor, water supplier, water utility, utility, water district, water company, water co, water provider, council',
   authorityEmail: 'water authority email, purveyor email',
   type: 'valve type, preventer type',
   make: 'manufacturer, mfr, mfg, brand',
@@ -40,7 +40,7 @@ export const ALIASES = {
   replacedSerial: 'replaces serial, replaces, old serial, previous serial',
   deviceNotes: 'note, comments, comment, remarks',
   intervalMonths:
-    'testing frequency, test frequency, frequency, interval, inspection frequency, test cycle, frequency months, interval months, frequency years, interval years',
+    'testing frequency, test frequency, frequency, freq, test freq, interval, inspection frequency, test cycle, frequency months, interval months, frequency years, interval years',
   lastTest:
     'last tested, last inspection, last inspected, latest test, most recent test, tested, test, inspection, inspected, previous test',
   lastResult:

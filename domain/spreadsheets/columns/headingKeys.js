@@ -1,7 +1,9 @@
 import {fold} from '../../search.js';
 
 const IGNORED_WORDS = new Set(
-  'device assembly backflow date mm in inch inches of on or the s'.split(' '),
+  'device assembly assy backflow date mm in inch inches of on or the s'.split(
+    ' ',
+  ),
 );
 
 /** Brackets mostly hold a hint, as in "Size (mm)". With one of these words they change the meaning. */
