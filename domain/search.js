@@ -24,6 +24,14 @@ export const isPhoneNumber = text =>
 // A caller's number shows country and area codes that the record may lack.
 const LOCAL_DIGITS = 7;
 
+// "Smith and Sons" may be stored with "&", and "Elm Road" as "Elm Rd".
+const SPELLED_TWO_WAYS = new Set(
+  `and street st road rd avenue ave drive dr lane ln court ct place pl
+  boulevard blvd highway hwy parkway pkwy terrace tce crescent cres`.split(
+    /\s+/,
+  ),
+);
+
 /** The words of a search, each of which has to be somewhere in a search text. */
 export function splitSearch(text) {
   if (isPhoneNumber(text)) {
@@ -33,8 +41,9 @@ export function splitSearch(text) {
     .split(/[\s,;]/)
     .map(toSearchKey)
     .filter(Boolean);
-  // "Smith and Sons" may be stored with "&".
-  return words.filter((word, place) => word !== 'and' || place === 0);
+  return words.filter(
+    (word, place) => place === 0 || !SPELLED_TWO_WAYS.has(word),
+  );
 }
 
 /** Whether a word of a search could be a report number, its start or its second half. */

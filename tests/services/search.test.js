@@ -90,7 +90,9 @@ const FINDS_THE_HOSPITAL = {
     '+61 412 345 678',
   ],
   'any of its email addresses': ['plant@marys.example', 'ap@billing'],
-  'its location, make and model': [
+  'its street, written out or not': ['14 Dock Street', '14 dock st.'],
+  'its type, location, make and model': [
+    'hospital rpda',
     'hospital boiler',
     'wilkins 975xl2',
     'boiler east ruiz',

@@ -1,7 +1,8 @@
-import {toLocationKey, toSearchKey, toSearchText} from 'domain/index';
+import {terms, toLocationKey, toSearchKey, toSearchText} from 'domain/index';
 import {standing} from './standing';
 
 export const devices = {
+  revision: 2,
   columns: [
     'listed INTEGER',
     'serialKey',
@@ -20,6 +21,7 @@ export const devices = {
     locationKey: toLocationKey(device),
     replacesId: device.replacesId,
     searchText: toSearchText([
+      terms.shortDeviceTypes[device.type],
       device.serial,
       device.meterNo,
       device.authorityRef,
