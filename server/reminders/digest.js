@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 import {
   describeContact,
   describeReminder,
@@ -67,7 +68,15 @@ async function writeSection(store, urgency, reminders) {
   ];
 }
 
-async function writeDigest(store, reminders, today) {
+/** A failed device that is also due is named once, for its retest. */
+const keepOnePerTarget = reminders =>
+  uniqBy(
+    sortBy(reminders, it => it.kind !== 'retest'),
+    'targetId',
+  );
+
+async function writeDigest(store, due, today) {
+  const reminders = keepOnePerTarget(due);
   const sections = groupBy(reminders, it => getUrgency(it.dueOn, today));
   const paragraphs = [];
   for (const urgency of URGENCIES.filter(it => sections[it])) {

@@ -175,6 +175,22 @@ onBothDatabases('the reminder job', fresh => {
     ]);
   });
 
+  test('a digest names and counts a failed device once, though it is overdue too', async t => {
+    const {mailAt, change, digests} = await setUp(t, await fresh());
+    await change('device', {
+      ...dueOn('2026-11-01'),
+      importedTest: {testDate: '2026-11-14', result: 'fail'},
+    });
+    await mailAt('2027-01-06');
+    await mailAt('2027-01-07');
+    const [{subject, text}, ...later] = digests();
+    assert.match(subject, /: 1 overdue$/);
+    assert.deepEqual(text.match(/^- .*/gm), [
+      '- RPZ · A4471 failed, retest by 28 Nov 2026',
+    ]);
+    assert.deepEqual(later, []);
+  });
+
   test('a refused digest is tried less and less often, and goes once it can', async t => {
     const {server, tester, digests} = await setUp(t, await fresh());
     const notifier = digestNotifier(server.context.mailer);
