@@ -1,6 +1,10 @@
 import strings from 'localization/strings';
 import {confirm, tell} from 'services/prompts';
-import {removalObstacle, removeRecord} from 'services/records/removal';
+import {
+  readRemovalQuestion,
+  removalObstacle,
+  removeRecord,
+} from 'services/records/removal';
 import {useOneAtATime} from './useOneAtATime';
 import {useWrite} from './useWrite';
 
@@ -12,7 +16,7 @@ export function useRemoval() {
       const obstacle = await removalObstacle(db, type, id);
       if (obstacle) {
         await tell(strings.removal.cannot, obstacle);
-      } else if (await confirm(strings.removal.confirm[type])) {
+      } else if (await confirm(await readRemovalQuestion(db, type, id))) {
         await removeRecord(db, type, id);
         onRemoved?.();
       }

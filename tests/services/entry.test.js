@@ -8,7 +8,11 @@ import {
 import {addCustomerWithDevice, listCustomers} from 'services/records/customers';
 import {readDevice, saveDevice} from 'services/records/devices';
 import {saveRecord} from 'services/records/edits';
-import {removalObstacle, removeRecord} from 'services/records/removal';
+import {
+  readRemovalQuestion,
+  removalObstacle,
+  removeRecord,
+} from 'services/records/removal';
 import {moveSiteToNew, readPlace} from 'services/records/sites';
 import {openPhoneDatabase, storeWorld, versionsOn} from '../support/phone.js';
 import {
@@ -112,8 +116,23 @@ test('a replacement is due on the day that it is entered, and it and the old dev
     ],
     [true, 'B2', null, 'A4471', toLocalDay(new Date())],
   );
-  await removeRecord(db, 'device', next.id);
-  assert.equal((await readDevice(db, old.id)).replacedBy, null);
+});
+
+test('deleting its last replacement brings a device back, and the question says so', async () => {
+  const {db, world} = await setUp();
+  const [first, second] = ['B2', 'B3'].map(serial =>
+    aDevice({siteId: world.site.id, serial, replacesId: world.device.id}),
+  );
+  await saveDevice(db, first);
+  await saveDevice(db, second);
+  async function remove({id}) {
+    const {body} = await readRemovalQuestion(db, 'device', id);
+    await removeRecord(db, 'device', id);
+    const {archived, replacedBy} = await readDevice(db, world.device.id);
+    return [body.includes('A4471'), archived, replacedBy?.serial];
+  }
+  assert.deepEqual(await remove(first), [false, true, 'B3']);
+  assert.deepEqual(await remove(second), [true, false, undefined]);
 });
 
 test('a tested device’s due date can be edited, and cleared again', async context => {

@@ -20,6 +20,11 @@ export default {
     },
     onlyDraft:
       'It has a draft test. Open the draft under Test history and tap Discard draft. Then the device can be deleted.',
+    confirmReplacement: serial =>
+      deleting(
+        'Delete this device?',
+        `This cannot be undone. ${serial}, which it replaced, comes back onto your lists.`,
+      ),
     confirm: {
       customer: deleting('Delete this customer?'),
       site: deleting('Delete this site?'),
@@ -93,6 +98,8 @@ export default {
     earlierModels: 'Earlier models',
     nextDue: 'Next test due',
     nextDueHint: 'Completing a test sets the next one.',
+    nextDueFailedHint:
+      'Until it passes, lists show its retest deadline instead.',
     more: 'What it protects, test interval, authority’s ID, notes',
     services: ['Domestic', 'Irrigation', 'Fire'],
     interval: 'Test interval',

@@ -22,6 +22,28 @@ export async function removalObstacle(db, type, id) {
   return children.some(Boolean) ? explainChildren(db, type, id) : null;
 }
 
+/** The archived device that comes back when a record is deleted: the one that only it replaces. */
+async function findRestored(db, type, {id, replacesId}) {
+  const old = type === 'device' && (await readRecord(db, type, replacesId));
+  if (!old?.archived) {
+    return null;
+  }
+  const other = await readFirst(db, type, 'AND replacesId = ? AND id != ?', [
+    old.id,
+    id,
+  ]);
+  return other ? null : old;
+}
+
+/** What to ask before a record is deleted. */
+export async function readRemovalQuestion(db, type, id) {
+  const record = await readRecord(db, type, id);
+  const restored = record && (await findRestored(db, type, record));
+  return restored
+    ? strings.removal.confirmReplacement(restored.serial)
+    : strings.removal.confirm[type];
+}
+
 /** The edits that delete a record, and those that go with it. */
 export async function planRemoval(db, type, record) {
   const attached = await Promise.all(
@@ -47,5 +69,12 @@ export const removeRecord = (db, type, id) =>
       throw new Error(obstacle);
     }
     const record = await readRecord(db, type, id);
-    return record ? planRemoval(db, type, record) : [];
+    if (!record) {
+      return [];
+    }
+    const edits = await planRemoval(db, type, record);
+    const restored = await findRestored(db, type, record);
+    return restored
+      ? [...edits, {type, record: {...restored, archived: false}}]
+      : edits;
   });
