@@ -38,7 +38,7 @@ function ProtectsField(props) {
 }
 
 /** `nextDue` is the date that the device has if the form leaves it alone. */
-export default function DeviceCards({tested, nextDue}) {
+export default function DeviceCards({tested, failed, nextDue}) {
   return (
     <>
       <Card>
@@ -74,7 +74,7 @@ export default function DeviceCards({tested, nextDue}) {
           optional
         />
         <FormField name="meterNo" label={labels.meterNo} kind="code" />
-        <DueField nextDue={nextDue} />
+        <DueField nextDue={nextDue} failed={failed} />
       </Card>
       <FoldedFields
         names={['protects', 'intervalMonths', 'authorityRef', 'notes']}

@@ -73,7 +73,11 @@ export default function DeviceForm({navigation, route}) {
       {mode === 'replace' ? (
         <Banner text={words.replacing(source.data.serial)} />
       ) : null}
-      <DeviceCards tested={editing && source.data.tested} nextDue={nextDue} />
+      <DeviceCards
+        tested={editing && source.data.tested}
+        failed={editing && Boolean(source.data.retestBy)}
+        nextDue={nextDue}
+      />
     </FormScreen>
   );
 }

@@ -11,7 +11,7 @@ const words = strings.device;
  * Shows `nextDue`, which may follow from a test, and writes `enteredDue` only
  * when another date is chosen. Clearing that goes back to the tests.
  */
-export default function DueField({nextDue}) {
+export default function DueField({nextDue, failed}) {
   const {field, fieldState} = useController({name: 'enteredDue'});
   const [untouched] = useState(field.value);
 
@@ -25,7 +25,7 @@ export default function DueField({nextDue}) {
     <DateField
       ref={field.ref}
       label={words.nextDue}
-      hint={words.nextDueHint}
+      hint={failed ? words.nextDueFailedHint : words.nextDueHint}
       error={fieldState.error?.message}
       optional={field.value?.dueOn === shown}
       value={shown}
