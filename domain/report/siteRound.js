@@ -7,8 +7,10 @@ const ROUND_DAYS = 30;
 /** The first day of the round of tests that is under way on `day`. */
 export const getRoundStart = day => plusDays(day, -ROUND_DAYS);
 
-export const isDoneInRound = ({lastTestedOn}, day) =>
-  lastTestedOn !== null && lastTestedOn >= getRoundStart(day);
+/** A device that failed is done only for that day: on the next visit it needs its retest. */
+export const isDoneInRound = ({lastTestedOn, lastResult}, day) =>
+  lastTestedOn !== null &&
+  lastTestedOn >= (lastResult === 'fail' ? day : getRoundStart(day));
 
 /** Whether a site's progress is worth showing. */
 export const isRoundUnderWay = ({done, total}) => total > 1 && done > 0;

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
+import {isDoneInRound} from 'domain/index';
 import map from 'lodash/map.js';
 import {saveRecord} from 'services/records/edits';
 import {
@@ -84,6 +85,22 @@ test('a device is done for 30 days after its test, unless that is withdrawn', as
     done: 2,
     total: 4,
   });
+});
+
+test('a device that failed on an earlier day is not done, and comes up for its retest', async () => {
+  const {db, siteId, at, testAt} = await setUp(['A', 'B', 'C']);
+  await at.B.record({testDate: TODAY, typed: {cv1: '4'}});
+  await at.C.record({testDate: '2026-12-28', typed: {cv1: '4'}});
+  const {done, nextDevice} = await testAt('A');
+  assert.deepEqual([done, nextDevice.locationDesc], [2, 'C']);
+  const listed = await listDevicesByLocation(db, {siteId, page: 0});
+  assert.deepEqual(
+    map(
+      listed.filter(it => isDoneInRound(it, TODAY)),
+      'locationDesc',
+    ),
+    ['A', 'B'],
+  );
 });
 
 test('a correction, and a report from another day, lead to no next device', async () => {

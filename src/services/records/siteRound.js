@@ -5,6 +5,10 @@ import {readListed} from './devices';
 /** Devices that are due later than this are left until the others are done. */
 const DUE_WITHIN_MONTHS = 6;
 
+/** `isDoneInRound` as SQL. It takes the day, and the start of its round. */
+const IS_DONE =
+  "ifnull(lastTestedOn, '') >= CASE lastResult WHEN 'fail' THEN ? ELSE ? END";
+
 /** A page of a site's devices by location, the archived ones last. */
 export const listDevicesByLocation = (db, {siteId, page}) =>
   readListed(
@@ -18,9 +22,9 @@ export const listDevicesByLocation = (db, {siteId, page}) =>
 /** Of a site's `total` devices in service, how many are `done` in the round of `day`. */
 export async function readSiteProgress(db, siteId, day) {
   const [{total, done}] = await db.select(
-    `SELECT count(*) AS total, sum(lastTestedOn >= ?) AS done
+    `SELECT count(*) AS total, sum(${IS_DONE}) AS done
     FROM devices WHERE siteId = ? AND listed = 1`,
-    [getRoundStart(day), siteId],
+    [day, getRoundStart(day), siteId],
   );
   return {total, done: done ?? 0};
 }
@@ -32,11 +36,18 @@ export async function readSiteProgress(db, siteId, day) {
 export async function readNextDevice(db, {id, siteId}, day) {
   const [device] = await readListed(
     db,
-    `SELECT id FROM devices d WHERE siteId = ? AND listed = 1 AND ifnull(lastTestedOn, '') < ?
+    `SELECT id FROM devices d WHERE siteId = ? AND listed = 1 AND NOT ${IS_DONE}
     AND NOT EXISTS (SELECT 1 FROM visits WHERE deviceId = d.id AND deleted = 0 AND visitedOn = ?)
     ORDER BY dueKey BETWEEN ? AND '9999',
       locationKey < (SELECT locationKey FROM devices WHERE id = ?), locationKey, id LIMIT 1`,
-    [siteId, getRoundStart(day), day, plusMonths(day, DUE_WITHIN_MONTHS), id],
+    [
+      siteId,
+      day,
+      getRoundStart(day),
+      day,
+      plusMonths(day, DUE_WITHIN_MONTHS),
+      id,
+    ],
   );
   return device ?? null;
 }
