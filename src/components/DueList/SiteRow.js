@@ -6,28 +6,33 @@ import {DuePill} from 'common/Pill/Pill';
 import {Small, Strong} from 'common/Text/Text';
 import {formatSite, getSiteContact, joinParts} from 'domain/index';
 import strings from 'localization/strings';
+import {useTextScale} from 'theme/textScale';
 import styles from './styles';
+
+/** From this size of text on, half a line holds too little of a name. */
+const LARGE_TEXT = 1.4;
 
 /** A site on a due list, in three lines: who, where and when. */
 export default function SiteRow({row, onPress}) {
   const {site, customer, count, booking, suburb} = row;
   const {name, phone} = getSiteContact(site, customer);
+  const Line = useTextScale() < LARGE_TEXT ? Row : Wrap;
   return (
     <Tap style={styles.row} onPress={onPress}>
-      <Row style={styles.line}>
+      <Line style={styles.line}>
         <Strong numberOfLines={1}>{customer.name}</Strong>
         <Small tone="ink" style={styles.aside}>
           {strings.deviceCount(count)}
         </Small>
-      </Row>
-      <Row style={styles.line}>
+      </Line>
+      <Line style={styles.line}>
         <Small numberOfLines={1}>
           {joinParts([formatSite(site), !suburb && site.city])}
         </Small>
         <Small numberOfLines={1} style={styles.aside}>
           {name || phone}
         </Small>
-      </Row>
+      </Line>
       <Wrap style={styles.line}>
         {row.retestBy ? (
           <RetestPill bare device={row} />

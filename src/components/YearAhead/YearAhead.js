@@ -50,12 +50,14 @@ export default function YearAhead({navigation}) {
           lines={[strings.deviceCount(overdue)]}
           onPress={open('overdue')}
         />
-        <ListRow
-          icon="calendar-blank-outline"
-          title={strings.due.none}
-          lines={[strings.deviceCount(undated)]}
-          onPress={open('undated')}
-        />
+        {undated > 0 ? (
+          <ListRow
+            icon="calendar-blank-outline"
+            title={strings.due.none}
+            lines={[strings.deviceCount(undated)]}
+            onPress={open('undated')}
+          />
+        ) : null}
         <Card style={styles.months}>
           {months.map(each => (
             <Month
