@@ -10,10 +10,15 @@ export const filingSchema = z.object({
   confirmation: line,
 });
 
-/** What the tester enters to mark reports filed on the given day. */
-export const filingFormSchemaOn = today =>
+/** What the tester enters to mark `reports` filed on the given day. */
+export const filingFormSchemaOn = (today, reports) =>
   z.object({
-    filedOn: day.refine(date => date <= today, refusals.future),
+    filedOn: day
+      .refine(date => date <= today, refusals.future)
+      .refine(
+        date => reports.every(it => it.testDate <= date),
+        refusals.filedBeforeTest,
+      ),
     confirmation: line,
   });
 

@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
+import uniq from 'lodash/uniq.js';
 import {plusDays} from '../dates.js';
 import {MAX_REPORTS_AN_EMAIL} from '../schemas/index.js';
 import {toNameKey} from '../search.js';
@@ -7,8 +8,9 @@ import {
   findRoles,
   hasReached,
   includesAddress,
+  listFormerRoles,
+  listUndelivered,
   listUsualAddresses,
-  ROLES,
 } from './recipients.js';
 
 /** A send with its roles: those that the server gave it or, until then, today's. */
@@ -37,15 +39,18 @@ export function summarizeDelivery(sends, filing) {
 }
 
 /** A site can change hands, and a report is for the customer that it names. */
-const namesCustomer = (report, customer) =>
-  toNameKey(report.frozen.header.customer.name) === toNameKey(customer.name);
+export const namesCustomer = ({report, parties}) =>
+  toNameKey(report.frozen.header.customer.name) ===
+  toNameKey(parties.customer.name);
+
+const listAddresses = (item, role) =>
+  role === 'authority' || namesCustomer(item)
+    ? listUsualAddresses(item.parties)[role]
+    : [];
 
 /** The addresses of one role that have yet to get a report. */
-export const listOwedAddresses = ({report, parties, delivery}, role) =>
-  delivery[role] === 'none' &&
-  (role === 'authority' || namesCustomer(report, parties.customer))
-    ? listUsualAddresses(parties)[role]
-    : [];
+export const listOwedAddresses = (item, role) =>
+  item.delivery[role] === 'none' ? listAddresses(item, role) : [];
 
 /**
  * The emails, as `{address, reportIds}`, that bring many reports to one role.
@@ -74,12 +79,15 @@ export const getFilingDeadline = ({testDate, replacesId, frozen}, authority) =>
     : null;
 
 /** Where a failed send went to an address that has since been put right: the new ones. */
-export const listCorrectedAddresses = (failed, item) =>
-  ROLES.filter(role => failed.roles[role].length > 0).flatMap(role =>
-    listOwedAddresses(item, role).filter(
-      address => !includesAddress(failed.recipients, address),
-    ),
-  );
+export function listCorrectedAddresses(failed, item) {
+  const tried = item.sends
+    .filter(send => send.failureKind !== 'cancelled')
+    .flatMap(send => send.recipients);
+  const addresses = listUndelivered(failed)
+    .flatMap(address => listFormerRoles(address, failed, item.parties))
+    .flatMap(role => listAddresses(item, role));
+  return uniq(addresses).filter(address => !includesAddress(tried, address));
+}
 
 /** The reports of 0.1.0, which have no rules version, were filed without the app knowing. */
 export const tracksFiling = ({status, frozen}) =>

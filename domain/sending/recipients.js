@@ -32,17 +32,30 @@ export function findRoles(recipients, {customer, site, authority}) {
 export const listUndelivered = ({recipients, delivered}) =>
   recipients.filter(address => !delivered.includes(address));
 
+/** Whether a send failed, and was neither given up nor made up for. */
+export const isOpenFailure = ({status, failureKind}) =>
+  status === 'failed' && !['cancelled', 'superseded'].includes(failureKind);
+
 export const hasReached = ({roles, delivered}, role) =>
   Boolean(roles?.[role].some(address => delivered.includes(address)));
 
+/** The roles that an address of a send stood for then, and does not now. */
+export const listFormerRoles = (address, {roles}, parties) =>
+  ROLES.filter(
+    role =>
+      roles?.[role].includes(address) &&
+      findRoles([address], parties)[role].length === 0,
+  );
+
 /** Whether a `later` send of a report has done all that a `failed` one left undone. */
-export const makesUpFor = (later, failed) =>
+export const makesUpFor = (later, failed, parties) =>
   listUndelivered(failed).every(address => {
-    const roles = ROLES.filter(role => failed.roles?.[role].includes(address));
+    const hadRole = ROLES.some(role => failed.roles?.[role].includes(address));
     // An address that stood for no one was most likely mistyped, and has been typed again.
-    const reached =
-      roles.length > 0
-        ? roles.every(role => hasReached(later, role))
-        : later.status === 'sent';
-    return reached || includesAddress(later.delivered, address);
+    const replaced = hadRole
+      ? listFormerRoles(address, failed, parties).some(role =>
+          hasReached(later, role),
+        )
+      : later.status === 'sent';
+    return replaced || includesAddress(later.delivered, address);
   });

@@ -6,6 +6,7 @@ export const refusals = {
   email: 'Enter an address such as name@example.com',
   siteUnnamed: 'Enter the street address or a label',
   day: 'Enter a real date',
+  filedBeforeTest: 'This is before the test date',
   future: 'This date is in the future',
   wholeNumber: (min, max) => `Enter a whole number from ${min} to ${max}`,
   limit: (max, unit) => `Enter a number above 0, up to ${max} ${unit}`,

@@ -1,11 +1,15 @@
-import {includesAddress, makesUpFor} from '../../domain/index.js';
+import {
+  includesAddress,
+  isOpenFailure,
+  makesUpFor,
+} from '../../domain/index.js';
 import {sendForAccount} from '../accounts/mailAllowances.js';
 import {LIFETIMES} from '../limits.js';
 import {Refusal} from '../refusal.js';
 import {withAccountLock} from '../sync/accountLock.js';
 import {RecordStore} from '../sync/store.js';
 import {reportMail} from './reportMail.js';
-import {listWaiting, readSends, writeSends} from './sends.js';
+import {listWaiting, readParties, readSends, writeSends} from './sends.js';
 
 /** Takes a queued email for this process alone. A dead process's lease runs out. */
 async function lease(db, only = {}) {
@@ -86,19 +90,17 @@ async function findSuperseded(store, sends) {
     sends.map(send => send.reportId),
     'parentId',
   );
-  return others
-    .filter(
-      other =>
-        other.status === 'failed' &&
-        !['cancelled', 'superseded'].includes(other.failureKind) &&
-        sends.some(
-          send =>
-            send.reportId === other.reportId &&
-            send.id !== other.id &&
-            makesUpFor(send, other),
-        ),
-    )
-    .map(other => ({...other, failureKind: 'superseded'}));
+  const superseded = [];
+  for (const other of others.filter(isOpenFailure)) {
+    const later = sends.find(send => send.reportId === other.reportId);
+    if (
+      later.id !== other.id &&
+      makesUpFor(later, other, await readParties(store, other.reportId))
+    ) {
+      superseded.push({...other, failureKind: 'superseded'});
+    }
+  }
+  return superseded;
 }
 
 /** Delivers one queued email, or the one that `only` names. False if there was none. */

@@ -51,7 +51,7 @@ export async function writeSends(store, records) {
 /** Everyone who is still waiting for one of an email's sends. */
 export const listWaiting = sends => uniq(sends.flatMap(listUndelivered));
 
-async function readParties(store, reportId) {
+export async function readParties(store, reportId) {
   const read = async (type, id) =>
     id ? (await store.readRecords(type, [id]))[0] : null;
   const report = await read('report', reportId);

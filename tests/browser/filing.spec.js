@@ -96,3 +96,23 @@ test('a first email waits for the address to be confirmed, and whoever has it is
   await expect(chip(/^Authority.*has it/)).not.toBeChecked();
   await expect(chip(/^Customer/)).toBeChecked();
 });
+
+test('withdrawing cancels a waiting email, and nobody is then ticked for the report', async ({
+  tester,
+  page,
+}) => {
+  await tester.signInSeeded({}, withReports(1));
+  await tester.tap('Reports');
+  await tester.open('B10');
+  await tester.tap('Email');
+  await tester.tap('Send');
+  await tester.tap('Withdraw this report');
+  await tester.sees('That will be cancelled');
+  await tester.fill({Reason: 'Wrong device'});
+  await tester.tap('Withdraw', tester.sheet);
+  await tester.sees('Cancelled', {exact: true});
+  await expect(tester.button('Mark filed')).toHaveCount(0);
+  await tester.tap('Email');
+  await expect(tester.sheet.getByText(/^Withdrawn on/)).toBeVisible();
+  await expect(page.getByRole('checkbox', {checked: true})).toHaveCount(0);
+});

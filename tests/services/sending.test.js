@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {
+  filingFormSchemaOn,
   getFilingDeadline,
   listCorrectedAddresses,
   listOwedAddresses,
@@ -20,12 +21,15 @@ import {
   readToFile,
 } from 'services/records/filing';
 import {removeRecord} from 'services/records/removal';
+import {newWithdrawal, saveWithdrawal} from 'services/records/reports';
 import {
   cancelEmail,
   queueEmail,
   queueEmails,
+  redirectEmail,
   retryEmail,
 } from 'services/records/sending';
+import {completeDraft, readCurrent} from 'services/records/testing';
 import {readHoldUp} from 'services/sync/outbox';
 import {dismissProblem, listSyncProblems} from 'services/sync/problems';
 import {readSyncCounts} from 'services/sync/unsent';
@@ -154,7 +158,7 @@ test('a corrected address is offered, and its success clears the failure on ever
   });
   const corrected = listCorrectedAddresses(await lastSend(a), await read(a));
   assert.deepEqual(corrected, ['new@harbor.example']);
-  await queueEmail(a.db, report, to(...corrected));
+  await redirectEmail(a.db, await lastSend(a), corrected);
   await settle();
   for (const {db} of [a, b]) {
     assert.deepEqual(await readSyncCounts(db), NOTHING_WAITS);
@@ -254,6 +258,76 @@ test('a failed email of many reports is one problem, and one Retry sends it whol
   assert.deepEqual(
     server.smtp.received.map(mail => mail.attachments.length),
     [3],
+  );
+});
+
+test('a customer’s refused address is not hidden by their other one, and its whole email goes to the new address', async t => {
+  const {a, server, world, settle} = await twoPhones(t, {
+    fields: {customer: {otherEmails: ['accounts@harbor.example']}},
+  });
+  const reports = await addReports(a.db, world, 3);
+  server.smtp.refusing.add(CUSTOMER);
+  await queueEmails(a.db, reports, {roles: ['customer'], message: ''});
+  await settle();
+  const [{record: failed}] = await listSyncProblems(a.db, {page: 0});
+  const listOffered = async () =>
+    listCorrectedAddresses(failed, await readDelivery(a.db, failed.reportId));
+  assert.deepEqual(await listOffered(), []);
+
+  await updateRecord(a.db, 'customer', world.customer.id, {
+    email: 'new@harbor.example',
+  });
+  await redirectEmail(a.db, failed, await listOffered());
+  await settle();
+  assert.deepEqual(
+    server.smtp.received.map(mail => [
+      ...mail.recipients,
+      mail.attachments.length,
+    ]),
+    [
+      ['accounts@harbor.example', 3],
+      ['new@harbor.example', 3],
+    ],
+  );
+  assert.deepEqual(await readSyncCounts(a.db), NOTHING_WAITS);
+});
+
+test('a report that is corrected or withdrawn leaves its waiting email, and Retry does not bring it back', async t => {
+  const {a, server, world, settle} = await twoPhones(t);
+  const reports = await addReports(a.db, world, 3);
+  const [corrected, withdrawn, kept] = reports;
+  await queueEmails(a.db, reports, {roles: ['authority'], message: ''});
+  await completeDraft(
+    a.db,
+    newCorrection({id: randomUUID(), report: corrected}),
+    await readCurrent(a.db, corrected.deviceId),
+  );
+  await saveWithdrawal(a.db, {
+    ...newWithdrawal(withdrawn),
+    reason: 'Wrong device',
+  });
+  server.smtp.refusing.add(AUTHORITY);
+  await settle();
+  server.smtp.refusing.clear();
+  await retryEmail(a.db, (await readDelivery(a.db, kept.id)).sends[0]);
+  await settle();
+  assert.deepEqual(
+    server.smtp.received.map(mail => mail.attachments.map(it => it.filename)),
+    [['backflow-test_14-Dock-St_S2_2026-11-02.pdf']],
+  );
+  assert.equal(await countToFile(a.db), 1);
+});
+
+test('no report is marked filed before its test', () => {
+  const schema = filingFormSchemaOn('2026-11-09', [
+    {testDate: '2026-11-02'},
+    {testDate: '2026-11-05'},
+  ]);
+  assert.deepEqual(
+    ['2026-11-04', '2026-11-05'].map(
+      filedOn => schema.safeParse({filedOn}).success,
+    ),
+    [false, true],
   );
 });
 

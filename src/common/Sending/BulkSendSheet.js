@@ -6,7 +6,13 @@ import {Stack} from 'common/Layout/Layout';
 import Banner from 'common/Banner/Banner';
 import {Small} from 'common/Text/Text';
 import VerifyBanner from 'common/VerifyBanner/VerifyBanner';
-import {bulkEmailFormSchema, joinParts, planEmails, ROLES} from 'domain/index';
+import {
+  bulkEmailFormSchema,
+  joinParts,
+  namesCustomer,
+  planEmails,
+  ROLES,
+} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import uniq from 'lodash/uniq';
@@ -62,6 +68,9 @@ export default function BulkSendSheet({roles = ROLES, onClose, ...props}) {
     role,
     emails: planEmails(items, role),
   })).filter(({emails}) => emails.length > 0);
+  const leftOut = items.filter(
+    item => item.delivery.customer === 'none' && !namesCustomer(item),
+  );
   return (
     <FormSheet
       title={words.title(reports.length)}
@@ -80,6 +89,9 @@ export default function BulkSendSheet({roles = ROLES, onClose, ...props}) {
       ) : (
         <Banner text={words.nobody} />
       )}
+      {leftOut.length > 0 ? (
+        <Banner tone="caution" text={words.otherCustomer(leftOut.length)} />
+      ) : null}
       <FormField name="message" kind="note" label={strings.email.message} />
     </FormSheet>
   );

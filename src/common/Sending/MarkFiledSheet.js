@@ -15,7 +15,7 @@ export default function MarkFiledSheet({reports, onClose}) {
     <FormSheet
       title={words.markTitle(reports.length)}
       action={words.mark}
-      schema={filingFormSchemaOn(today)}
+      schema={filingFormSchemaOn(today, reports)}
       values={{filedOn: today, confirmation: ''}}
       save={(db, values) => markFiled(db, reports, values)}
       onSaved={() => toast(words.marked)}

@@ -64,7 +64,7 @@ function NextDeviceButton({device}) {
 }
 
 /** A completed report has no Edit. On the day of the test, its main action leads on. */
-export function LockedActions({report, current, round}) {
+export function LockedActions({report, description, state, current, round}) {
   const [sending, setSending] = useState(false);
   const next = round?.nextDevice;
   return (
@@ -89,7 +89,12 @@ export function LockedActions({report, current, round}) {
         {round ? <NextDeviceButton device={next} /> : null}
       </ButtonRow>
       {sending ? (
-        <SendSheet reportId={report.id} onClose={() => setSending(false)} />
+        <SendSheet
+          reportId={report.id}
+          stands={state === 'standing'}
+          notices={description.notices}
+          onClose={() => setSending(false)}
+        />
       ) : null}
     </>
   );

@@ -58,7 +58,10 @@ export default function ReportView({navigation, route}) {
           <Banner key={text} tone="caution" text={text} />
         ))}
         <NextSteps {...view.data} />
-        <SendsCard reportId={report.id} />
+        <SendsCard
+          reportId={report.id}
+          stands={view.data.state === 'standing'}
+        />
         {description.tables.map(table => (
           <ReadingsCard key={table.title} {...table} />
         ))}

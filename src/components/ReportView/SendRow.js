@@ -8,7 +8,7 @@ import {useRead} from 'hooks/useRead';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {useSelector} from 'react-redux';
-import {cancelEmail, queueEmail, retryEmail} from 'services/records/sending';
+import {cancelEmail, redirectEmail, retryEmail} from 'services/records/sending';
 import {readHoldUp} from 'services/sync/outbox';
 import {selectSession} from 'store/session/slice';
 import styles from './styles';
@@ -41,7 +41,7 @@ function Waiting({send}) {
 
 function Failure({send, item}) {
   const write = useWrite();
-  const {error, delivered, failureKind, message} = send;
+  const {error, delivered, failureKind} = send;
   const recipients = listCorrectedAddresses(send, item);
   return (
     <Banner tone={LOOKS[failureKind ?? 'failed'].tone} text={error}>
@@ -51,7 +51,7 @@ function Failure({send, item}) {
       {recipients.length > 0 ? (
         <Button
           label={words.sendTo(recipients.join(', '))}
-          onPress={() => write(queueEmail, item.report, {recipients, message})}
+          onPress={() => write(redirectEmail, send, recipients)}
         />
       ) : (
         <Button

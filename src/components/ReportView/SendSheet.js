@@ -9,6 +9,7 @@ import {
   emailFormSchema,
   listOwedAddresses,
   listUsualAddresses,
+  namesCustomer,
   ROLES,
 } from 'domain/index';
 import {useRead} from 'hooks/useRead';
@@ -63,7 +64,7 @@ function Recipients({choices, value, onChange, ...field}) {
   );
 }
 
-function SendForm({onClose, ...props}) {
+function SendForm({stands, notices, onClose, ...props}) {
   // It is for the report that it opened on, whatever sync brings meanwhile.
   const [item] = useState(props.item);
   const [news, setNews] = useState(null);
@@ -72,6 +73,15 @@ function SendForm({onClose, ...props}) {
       from === item.report.id && setNews(strings.sync.moved(cause)),
   );
   const choices = listChoices(item);
+  const cautions = [
+    news,
+    ...notices,
+    !namesCustomer(item) &&
+      words.otherCustomer(
+        item.report.frozen.header.customer.name,
+        item.parties.customer.name,
+      ),
+  ].filter(Boolean);
   return (
     <FormSheet
       title={words.title}
@@ -79,14 +89,18 @@ function SendForm({onClose, ...props}) {
       schema={emailFormSchema}
       values={{
         id: newId(),
-        chosen: uniq(ROLES.flatMap(role => listOwedAddresses(item, role))),
+        chosen: stands
+          ? uniq(ROLES.flatMap(role => listOwedAddresses(item, role)))
+          : [],
         others: '',
         message: '',
       }}
       save={(db, request) => queueEmail(db, item.report, request)}
       onSaved={() => toast(words.queued)}
       onClose={onClose}>
-      {news ? <Banner tone="caution" text={news} /> : null}
+      {cautions.map(text => (
+        <Banner key={text} tone="caution" text={text} />
+      ))}
       <VerifyBanner />
       {choices.length > 0 ? (
         <FormField name="chosen" as={Recipients} choices={choices} />
@@ -102,7 +116,8 @@ function SendForm({onClose, ...props}) {
   );
 }
 
-export default function SendSheet({reportId, onClose}) {
+/** Nobody is owed a report that no longer `stands`. `notices` are those that it prints. */
+export default function SendSheet({reportId, ...props}) {
   const {data: item} = useRead(readDelivery, reportId);
-  return item ? <SendForm item={item} onClose={onClose} /> : null;
+  return item ? <SendForm item={item} {...props} /> : null;
 }

@@ -30,7 +30,7 @@ function Filing({filing}) {
 }
 
 /** Who has a completed report, and each of its emails. */
-export default function SendsCard({reportId}) {
+export default function SendsCard({reportId, stands}) {
   const {data: item} = useRead(readDelivery, reportId);
   const [marking, setMarking] = useState(false);
   if (!item || !isLocked('report', item.report)) {
@@ -41,6 +41,7 @@ export default function SendsCard({reportId}) {
     <Card
       title={words.title}
       aside={
+        stands &&
         delivery.authority === 'none' && (
           <Button
             kind="plain"

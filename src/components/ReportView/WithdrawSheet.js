@@ -1,5 +1,6 @@
 import FormField from 'common/Form/FormField';
 import FormSheet from 'common/Form/FormSheet';
+import WaitingEmailBanner from 'common/Sending/WaitingEmailBanner';
 import {Body, Small} from 'common/Text/Text';
 import {withdrawalSchema} from 'domain/index';
 import strings from 'localization/strings';
@@ -19,6 +20,7 @@ export default function WithdrawSheet({report, onClose}) {
       onSaved={() => toast(words.done)}
       onClose={onClose}>
       <Body>{words.text}</Body>
+      <WaitingEmailBanner reportId={report.id} />
       <FormField name="reason" label={words.reason} />
       <Small>{words.resend}</Small>
     </FormSheet>

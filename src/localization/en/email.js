@@ -29,6 +29,10 @@ export default {
     },
     withOthers: 'In one email with other reports.',
     cancel: 'Cancel email',
+    willCancel:
+      'This report is waiting to be emailed. That will be cancelled, so that no one gets the old version.',
+    otherCustomer: (named, present) =>
+      `This report names ${named}, but the site’s customer is now ${present}.`,
     sendAgain: 'Send again',
     sendTo: address => `Send to ${address}`,
     many: {
@@ -38,7 +42,9 @@ export default {
       plan: (reports, emails) =>
         `${counted(reports, 'report')} in ${counted(emails, 'email')}`,
       others: count => `and ${grouped(count)} more`,
-      nobody: 'Everyone with an email address has these reports already.',
+      nobody: 'There is no address left to send these to.',
+      otherCustomer: count =>
+        `Left out for the customer: ${counted(count, 'report')} made under another customer name. Email each from its own screen.`,
       queued: 'Emails queued',
     },
     partly: addresses =>

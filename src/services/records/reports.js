@@ -8,10 +8,11 @@ import last from 'lodash/last';
 import {pageClause} from 'services/database/sql';
 import {newId} from 'services/ids';
 import {readListedDevice} from './devices';
-import {saveRecord} from './edits';
+import {edit} from './edits';
 import {readHistory} from './history';
 import {readRecord, readRecords} from './reads';
 import {toReportRows} from './reportRows';
+import {planCancelling} from './sending';
 import {readNextDevice, readSiteProgress} from './siteRound';
 import {readCurrent} from './testing';
 
@@ -129,4 +130,7 @@ export const newWithdrawal = ({id: reportId, deviceId}) => ({
 });
 
 export const saveWithdrawal = (db, withdrawal) =>
-  saveRecord(db, 'withdrawal', withdrawal);
+  edit(db, async () => [
+    {type: 'withdrawal', record: withdrawal},
+    ...(await planCancelling(db, withdrawal.reportId)),
+  ]);

@@ -1,7 +1,13 @@
-import {MAX_REQUEST_IDS, planEmails} from 'domain/index';
+import {
+  isOpenFailure,
+  listCorrectedAddresses,
+  MAX_REQUEST_IDS,
+  planEmails,
+} from 'domain/index';
 import strings from 'localization/strings';
+import isEqual from 'lodash/isEqual';
 import {newId} from 'services/ids';
-import {readDeliveries} from './deliveries';
+import {readDeliveries, readDelivery} from './deliveries';
 import {edit} from './edits';
 import {readFirst, readRecords} from './reads';
 
@@ -22,6 +28,16 @@ const makeSend = (reportId, fields) => ({
     sentAt: null,
   },
 });
+
+const makeBatch = (reportIds, {recipients, message}) => {
+  const email = {
+    batchId: reportIds.length > 1 ? newId() : null,
+    requestIds: [newId()],
+    recipients,
+    message,
+  };
+  return reportIds.map(reportId => makeSend(reportId, email));
+};
 
 /** Queues one report. It is found by its completion, for sync may just have given it a new id. */
 export const queueEmail = (db, {id, deviceId, completedAt}, request) =>
@@ -44,31 +60,48 @@ export const queueEmails = (db, reports, {roles, message}) =>
     const items = await readDeliveries(db, reports);
     return roles
       .flatMap(role => planEmails(items, role))
-      .flatMap(({address, reportIds}) => {
-        const email = {
-          batchId: newId(),
-          requestIds: [newId()],
-          recipients: [address],
-          message,
-        };
-        return reportIds.map(reportId => makeSend(reportId, email));
-      });
+      .flatMap(({address, reportIds}) =>
+        makeBatch(reportIds, {recipients: [address], message}),
+      );
   });
 
-/** Changes all the sends of the email that `send` is in, where they have this `status`. */
-export const changeSends = (db, {id, batchId}, status, change) =>
+/** The sends of the email that `send` is in, where they are still 'queued' or 'failed'. */
+async function readEmailSends(db, {id, batchId}, status) {
+  const sends = await readRecords(
+    db,
+    'emailSend',
+    'AND status = ? AND emailId = ?',
+    [status, batchId ?? id],
+  );
+  return status === 'failed' ? sends.filter(isOpenFailure) : sends;
+}
+
+/** Queues all of a failed email again, for the `recipients` that have taken its address's place. */
+export const redirectEmail = (db, send, recipients) =>
   edit(db, async () => {
-    const sends = await readRecords(
-      db,
-      'emailSend',
-      "AND status = ? AND emailId = ? AND failureKind IS NOT 'superseded'",
-      [status, batchId ?? id],
-    );
-    return sends.map(send => ({
-      type: 'emailSend',
-      record: {...send, ...change(send)},
-    }));
+    const reportIds = [];
+    for (const {id, reportId} of await readEmailSends(db, send, 'failed')) {
+      const item = await readDelivery(db, reportId);
+      const failed = item.sends.find(each => each.id === id);
+      if (isEqual(listCorrectedAddresses(failed, item), recipients)) {
+        reportIds.push(reportId);
+      }
+    }
+    return makeBatch(reportIds, {recipients, message: send.message});
   });
+
+const toEdit = (send, fields) => ({
+  type: 'emailSend',
+  record: {...send, ...fields},
+});
+
+/** Changes all the sends of the email that `send` is in, where they have this `status`. */
+export const changeSends = (db, send, status, change) =>
+  edit(db, async () =>
+    (await readEmailSends(db, send, status)).map(each =>
+      toEdit(each, change(each)),
+    ),
+  );
 
 export function retryEmail(db, send) {
   const requestId = newId();
@@ -89,3 +122,17 @@ export const CANCELLED = {
 
 export const cancelEmail = (db, send) =>
   changeSends(db, send, 'queued', () => CANCELLED);
+
+/** A report's sends that have not left this phone. */
+export const listWaitingSends = (db, reportId) =>
+  readRecords(
+    db,
+    'emailSend',
+    `AND reportId = ? AND +status = 'queued'
+    AND EXISTS (SELECT 1 FROM unsent u WHERE u.type = 'emailSend' AND u.id = emailSends.id)`,
+    [reportId],
+  );
+
+/** The edits that take a report out of the emails that wait, once it no longer counts. */
+export const planCancelling = async (db, reportId) =>
+  (await listWaitingSends(db, reportId)).map(send => toEdit(send, CANCELLED));

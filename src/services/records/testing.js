@@ -12,6 +12,7 @@ import {selectValue} from 'services/database/sql';
 import {edit} from './edits';
 import {readHistory} from './history';
 import {readRecord, readRecords} from './reads';
+import {planCancelling} from './sending';
 import {readTester} from './tester';
 import {readPlace} from './sites';
 
@@ -103,7 +104,10 @@ export const completeDraft = (db, draft, current) =>
     async () => {
       const history = await readHistory(db, draft.deviceId);
       const record = completeReport(draft, {...current, history}, new Date());
-      return [{type: 'report', record}];
+      return [
+        {type: 'report', record},
+        ...(await planCancelling(db, record.replacesId)),
+      ];
     },
     {ofDraft: true},
   );

@@ -1,5 +1,6 @@
 import Button from 'common/Button/Button';
 import Banner from 'common/Banner/Banner';
+import WaitingEmailBanner from 'common/Sending/WaitingEmailBanner';
 import {asPlainTest} from 'domain/index';
 import strings from 'localization/strings';
 import {useFormPart} from '../formState';
@@ -28,6 +29,7 @@ function getRetestWarning({draft, basis}) {
 const selectBanner = state => {
   const {draft, basis} = state;
   return {
+    correctsId: basis.replacesId,
     corrects: basis.replacesNumber,
     retestOf: basis.before?.number,
     isBeforeFailure:
@@ -40,6 +42,7 @@ const selectBanner = state => {
 /** Names the report that the draft corrects or follows. */
 export default function HistoryBanner({edit}) {
   const {
+    correctsId,
     corrects,
     retestOf,
     isBeforeFailure,
@@ -62,6 +65,7 @@ export default function HistoryBanner({edit}) {
           text={correctionWarning ?? words.corrects(corrects)}
         />
       ) : null}
+      {correctsId ? <WaitingEmailBanner reportId={correctsId} /> : null}
     </>
   );
 }
