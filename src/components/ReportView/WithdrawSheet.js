@@ -20,7 +20,7 @@ export default function WithdrawSheet({report, onClose}) {
       onSaved={() => toast(words.done)}
       onClose={onClose}>
       <Body>{words.text}</Body>
-      <WaitingEmailBanner reportId={report.id} />
+      <WaitingEmailBanner reportId={report.id} number={report.frozen.number} />
       <FormField name="reason" label={words.reason} />
       <Small>{words.resend}</Small>
     </FormSheet>

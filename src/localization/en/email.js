@@ -29,8 +29,8 @@ export default {
     },
     withOthers: 'In one email with other reports.',
     cancel: 'Cancel email',
-    willCancel:
-      'This report is waiting to be emailed. That will be cancelled, so that no one gets the old version.',
+    willCancel: number =>
+      `Report ${number} is waiting to be emailed. That will be cancelled.`,
     otherCustomer: (named, present) =>
       `This report names ${named}, but the site’s customer is now ${present}.`,
     sendAgain: 'Send again',

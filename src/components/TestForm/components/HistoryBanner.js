@@ -65,7 +65,9 @@ export default function HistoryBanner({edit}) {
           text={correctionWarning ?? words.corrects(corrects)}
         />
       ) : null}
-      {correctsId ? <WaitingEmailBanner reportId={correctsId} /> : null}
+      {correctsId ? (
+        <WaitingEmailBanner reportId={correctsId} number={corrects} />
+      ) : null}
     </>
   );
 }
