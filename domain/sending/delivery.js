@@ -72,10 +72,10 @@ export function planEmails(items, role) {
     }));
 }
 
-/** The last day for filing a report, if its authority sets one. A correction's days start again. */
-export const getFilingDeadline = ({testDate, replacesId, frozen}, authority) =>
+/** The last day for filing a report, if its authority sets one. The days start again for the correction of a filed report. */
+export const getFilingDeadline = ({testDate, isRefiling, frozen}, authority) =>
   authority?.filingDays
-    ? plusDays(replacesId ? frozen.completedOn : testDate, authority.filingDays)
+    ? plusDays(isRefiling ? frozen.completedOn : testDate, authority.filingDays)
     : null;
 
 /** Where a failed send went to an address that has since been put right: the new ones. */

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {
+  completeReport,
   filingFormSchemaOn,
   getFilingDeadline,
   listCorrectedAddresses,
@@ -377,6 +378,29 @@ test('To file holds standing reports until they are filed; a correction is filed
     reports.map(({id}) => id).sort(),
     [second.id, correction.id].sort(),
   );
+});
+
+test('a correction has new days for filing only if an earlier version was filed', async () => {
+  const db = await openPhoneDatabase();
+  const world = await storeWorld(db, {authority: {filingDays: 5}});
+  const [report] = await addReports(db, world, 1);
+  const correct = each =>
+    completeReport(
+      newCorrection({id: randomUUID(), report: each}),
+      world,
+      new Date(2026, 10, 20, 12),
+    );
+  const first = correct(report);
+  await saveRecord(db, 'report', first);
+  await saveRecord(db, 'report', correct(first));
+  async function listDeadlines() {
+    const [{authority, oldest}] = await listAuthoritiesOwed(db);
+    const {reports} = await readToFile(db, authority.id);
+    return [oldest, ...reports].map(it => getFilingDeadline(it, authority));
+  }
+  assert.deepEqual(await listDeadlines(), ['2026-11-07', '2026-11-07']);
+  await markFiled(db, [report], {filedOn: '2026-11-03', confirmation: ''});
+  assert.deepEqual(await listDeadlines(), ['2026-11-25', '2026-11-25']);
 });
 
 test('the Reports list is newest first, can be searched, and says who has each', async () => {

@@ -44,7 +44,7 @@ export default {
       others: count => `and ${grouped(count)} more`,
       nobody: 'There is no address left to send these to.',
       otherCustomer: count =>
-        `Left out for the customer: ${counted(count, 'report')} made under another customer name. Email each from its own screen.`,
+        `Left out for the customer: ${counted(count, 'report')} made under another name. If only the name has changed, email each from its own screen.`,
       queued: 'Emails queued',
     },
     partly: addresses =>

@@ -22,6 +22,17 @@ const TO_FILE_BY_SITE = `FROM reports r CROSS JOIN devices d ON d.id = r.deviceI
 
 const AUTHORITY_ID = `coalesce(s.authorityId, '${NO_AUTHORITY}')`;
 
+/** Whether `r` corrects a report that was filed, as those of 0.1.0 are taken to be. */
+const IS_REFILING = `(r.replacesId IS NOT NULL AND EXISTS (
+  WITH RECURSIVE earlier (id) AS (
+    SELECT r.replacesId UNION SELECT p.replacesId FROM earlier CROSS JOIN reports p USING (id))
+  SELECT 1 FROM earlier CROSS JOIN reports p USING (id) WHERE +p.unfiled IS NOT 1))`;
+
+const parseOwed = row => ({
+  ...parseBody(row),
+  isRefiling: Boolean(row.isRefiling),
+});
+
 export const countToFile = db =>
   selectValue(db, `SELECT count(*) FROM reports WHERE ${TO_FILE}`);
 
@@ -29,18 +40,18 @@ export const countToFile = db =>
 export async function listAuthoritiesOwed(db) {
   // With min(), SQLite takes the other columns from the row that has the least.
   const rows = await db.select(
-    `SELECT g.id, g.count, a.body AS authority, r.body FROM (
+    `SELECT g.id, g.count, a.body AS authority, r.body, ${IS_REFILING} AS isRefiling FROM (
       SELECT ${AUTHORITY_ID} AS id, count(*) AS count, r.id AS reportId,
-        min(CASE WHEN r.replacesId IS NULL THEN r.testDate ELSE r.completedAt END) AS since
+        min(CASE WHEN ${IS_REFILING} THEN r.completedAt ELSE r.testDate END) AS since
       ${TO_FILE_BY_SITE} GROUP BY 1) g
     CROSS JOIN reports r ON r.id = g.reportId
     LEFT JOIN authorities a ON a.id = g.id ORDER BY g.since, g.id`,
   );
-  return rows.map(({id, count, authority, body}) => ({
+  return rows.map(({id, count, authority, ...row}) => ({
     id,
     count,
     authority: JSON.parse(authority),
-    oldest: parseBody({body}),
+    oldest: parseOwed(row),
   }));
 }
 
@@ -51,15 +62,16 @@ export async function readToFile(db, authorityId) {
     readRecord(db, 'authority', authorityId),
     selectValue(db, `SELECT count(*) ${owed}`, [authorityId]),
     db.select(
-      `SELECT body FROM (SELECT r.id AS reportId ${owed} ORDER BY r.testDate, r.completedAt LIMIT ${MAX_AT_ONCE})
-      CROSS JOIN reports ON id = reportId ORDER BY testDate, completedAt`,
+      `SELECT body, ${IS_REFILING} AS isRefiling
+      FROM (SELECT r.id AS reportId ${owed} ORDER BY r.testDate, r.completedAt LIMIT ${MAX_AT_ONCE})
+      CROSS JOIN reports r ON id = reportId ORDER BY testDate, completedAt`,
       [authorityId],
     ),
   ]);
   return {
     authority,
     total,
-    reports: await toReportRows(db, rows.map(parseBody)),
+    reports: await toReportRows(db, rows.map(parseOwed)),
   };
 }
 
