@@ -20,7 +20,6 @@ function* mailLinkAgain(api) {
   }
 }
 
-/** Resolves with whether the server answered. */
 function* refreshAccount(api) {
   // Sync reports a server that cannot be reached, and will bring us here again.
   const answer = yield call(() => api.readSession().catch(() => null));
@@ -33,21 +32,15 @@ function* refreshAccount(api) {
       yield put(syncRequested());
     }
   }
-  return Boolean(answer);
 }
 
-/**
- * Asks after the account once, since another phone may have changed its address,
- * and then after each sync for as long as the address is not confirmed.
- */
+/** Asks after the account at each sync: its address can be changed or confirmed elsewhere. */
 export function* followAccount({api}) {
   yield takeLeading(verificationRequested, mailLinkAgain, api);
-  let answered = false;
   while (true) {
     const {payload: failure} = yield take(syncEnded);
-    const {account} = yield select(selectSession);
-    if (!failure && !(answered && account.verified)) {
-      answered = yield call(refreshAccount, api);
+    if (failure?.code !== 'offline') {
+      yield call(refreshAccount, api);
     }
   }
 }
