@@ -1,7 +1,7 @@
 import {toRecordKey, listChildLinks, withId} from 'domain/index';
 import {TABLES} from 'services/records/tables/index';
 import {readVersions} from 'services/records/versions';
-import {settleStatements} from './unsent';
+import {OUTBOX, settleStatements} from './unsent';
 
 // Until the server has taken a report, a conflict may give it a new id. So what
 // names it waits, and moves with it.
@@ -25,11 +25,11 @@ export function waitsForReport(type) {
     : '0';
 }
 
-/** Whether a record is being held back. Emails are, but by the outbox. */
+/** Whether a record is being held back from a push. A waiting email is in none. */
 export async function isAnyWaiting(db) {
-  const queries = LINKS.filter(({type}) => type !== 'emailSend').map(
+  const queries = LINKS.map(
     ({type, field}) =>
-      `SELECT 1 ${joinUnsent(type)} AND r.${field} IS NOT NULL AND ${waitsForReport(type)}`,
+      `SELECT 1 ${joinUnsent(type)} AND u.position < ${OUTBOX} AND r.${field} IS NOT NULL AND ${waitsForReport(type)}`,
   );
   return (await db.select(`${queries.join(' UNION ALL ')} LIMIT 1`)).length > 0;
 }
