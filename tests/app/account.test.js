@@ -58,6 +58,8 @@ test('a tester who mistyped the address carries on under the right one', async (
   const {db, types} = await signUpWithRecords();
   await claimAddress();
   await relaunchSignedOut();
+  relaunch();
+  await sees(/as tester@example\.com.*create an account with the right one/);
   system.email = 'right@example.com';
   await tap('Create account');
   await tap('Bring them over');
@@ -122,6 +124,18 @@ test('once the address is confirmed, a restart with no signal does not ask again
   await tap('Settings');
   await sees('Change password');
   expect(screen.queryByText('Confirm your email address')).toBeNull();
+});
+
+test('a phone that stays open learns of an address that another phone changed', async () => {
+  await signUp();
+  const resync = () => [false, true].forEach(on => system.setOnline(on));
+  onServer('UPDATE accounts SET verifiedAt = 1');
+  resync();
+  await waitFor(() => expect(getAccount().verified).toBe(true));
+  onServer("UPDATE accounts SET email = 'new@example.com', verifiedAt = NULL");
+  resync();
+  await tap('Settings');
+  await sees(/opened a link mailed to new@example\.com/);
 });
 
 test('deleting the account offers the export, and empties the server and the phone', async () => {

@@ -13,6 +13,8 @@ export default {
     forgot: 'Forgot password',
     expired:
       'Your session has ended. Sign in again: your records are still on this phone.',
+    expiredUnconfirmed: address =>
+      `Your session has ended, and your records are still on this phone. Sign in again as ${address}. If that address was mistyped and no longer lets you in, create an account with the right one.`,
     noServer: 'This build has no server. Set API_URL to an https:// address.',
   },
   settings: {

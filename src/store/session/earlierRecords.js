@@ -11,8 +11,17 @@ import {cancelReminders} from 'store/reminders/sagas';
 // an account which the server set aside, or lost in a restore.
 
 /** For a session that the server refused, so that the next one can follow on. */
-export const rememberAccount = ({id, email}) =>
-  writeSecret('earlierAccount', {id, email});
+export const rememberAccount = ({id, email, verified}) =>
+  writeSecret('earlierAccount', {id, email, verified});
+
+/** What Sign-in says until a session follows one that the server refused. */
+export async function explainRefusal() {
+  const earlier = await readSecret('earlierAccount').catch(() => null);
+  const {expired, expiredUnconfirmed} = strings.signIn;
+  return (
+    earlier && (earlier.verified ? expired : expiredUnconfirmed(earlier.email))
+  );
+}
 
 async function moveRecords(fromId, db) {
   const from = await openDatabase(fromId, openDriver);

@@ -25,7 +25,11 @@ import {
   leaveRemindersRunning,
 } from 'store/reminders/sagas';
 import {keepInSync} from 'store/sync/sagas';
-import {bringEarlierRecords, rememberAccount} from './earlierRecords';
+import {
+  bringEarlierRecords,
+  explainRefusal,
+  rememberAccount,
+} from './earlierRecords';
 import {awaitSignIn, findSessionAtLaunch} from './signingIn';
 import {
   accountChanged,
@@ -84,13 +88,12 @@ function* accountWork(session, context) {
   );
 }
 
-/** Clears up after a session, and returns what Sign-in should say of it. */
 function* finishSession(session, db, ending) {
   yield* retryUntilOk(removeSecret, 'session');
   if (sessionRefused.match(ending)) {
     yield* retryUntilOk(rememberAccount, session.account);
     yield* retryUntilOk(leaveRemindersRunning, db);
-    return strings.signIn.expired;
+    return;
   }
   yield* retryUntilOk(cancelReminders, db);
   if (accountDeleted.match(ending)) {
@@ -99,7 +102,6 @@ function* finishSession(session, db, ending) {
   } else {
     yield spawn(endSession, session);
   }
-  return null;
 }
 
 function* runSession(session, {dispatch, onDatabase}) {
@@ -113,14 +115,17 @@ function* runSession(session, {dispatch, onDatabase}) {
   const ending = yield take([signOutRequested, sessionRefused, accountDeleted]);
   close();
   yield cancel(work);
-  return yield* finishSession(session, db, ending);
+  yield* finishSession(session, db, ending);
 }
 
 export function* runSessions(context) {
   let {session, problem} = yield call(findSessionAtLaunch);
   while (true) {
-    session ??= yield call(awaitSignIn, problem);
-    problem = yield call(runSession, session, context);
-    session = null;
+    session ??= yield call(
+      awaitSignIn,
+      problem ?? (yield call(explainRefusal)),
+    );
+    yield call(runSession, session, context);
+    session = problem = null;
   }
 }
