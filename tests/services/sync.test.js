@@ -174,6 +174,7 @@ test('a report completed on two phones is kept twice, and the email goes with th
     ],
     [6, 7.7, 'complete'],
   );
+  assert.equal(problem.device.serial, world.device.serial);
   assert.notEqual(problem.record.frozen.number, first.frozen.number);
   assert.deepEqual(
     moves.map(({from, to}) => [from, to]),
@@ -323,6 +324,8 @@ test('after a restore the phones send everything again, and no email twice', asy
   const before = versionsOn(a.db);
   await server.db.deleteFrom('records').execute();
   await startNewEpoch(server.db);
+  await a.sync();
+  assert.deepEqual(await readSyncCounts(a.db), NOTHING_WAITS);
   await settle();
   assert.deepEqual(versionsOn(a.db), before);
   assert.equal(

@@ -3,7 +3,7 @@ import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
 import {ButtonRow} from 'common/Layout/Layout';
 import Banner from 'common/Banner/Banner';
-import {Small} from 'common/Text/Text';
+import {Body, Small} from 'common/Text/Text';
 import {
   formatDevice,
   formatGauge,
@@ -53,10 +53,11 @@ function findScreen(type, record) {
 const nameField = problem =>
   problem.replace(/^\w+(?=: )/, field => labels[field] ?? field);
 
-export default function ProblemCard({type, record, problem, kind}) {
+export default function ProblemCard({type, record, device, problem, kind}) {
   const navigation = useNavigation();
   const write = useWrite();
-  const refusedReport = kind === 'refused' && isLocked(type, record);
+  const locked = isLocked(type, record);
+  const refusedReport = kind === 'refused' && locked;
   const title = joinParts(
     [
       words.types[type] ?? startCase(type),
@@ -77,8 +78,9 @@ export default function ProblemCard({type, record, problem, kind}) {
 
   return (
     <Card title={title}>
+      {device ? <Body>{formatDevice(device)}</Body> : null}
       <Banner tone="caution" text={nameField(problem)} />
-      <Small>{words.help[refusedReport ? 'refusedReport' : kind]}</Small>
+      <Small>{(locked ? words.helpLocked : words.help)[kind]}</Small>
       <ButtonRow>
         <Button
           label={words.open}

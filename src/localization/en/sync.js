@@ -44,12 +44,16 @@ export default {
     help: {
       refused:
         'The server refused it. It is safe on this phone, and is sent again with every sync. Open it to put it right.',
-      refusedReport:
-        'The server refused it, so it has gone to no one. Reopen it, put it right, and complete it again.',
       conflict:
-        'Both are kept. This one is yours, under a new number: compare them, and correct or discard one if need be.',
+        'Both drafts are kept, and this one is yours. Complete the right one, and discard the other.',
       failedSend:
         'It has not reached everyone. Open the report to retry, or to send it to another address.',
+    },
+    helpLocked: {
+      refused:
+        'The server refused it, so it has gone to no one. Reopen it, put it right, and complete it again.',
+      conflict:
+        'Both are kept, and this one is yours, under a new number. Compare them, and withdraw one if need be.',
     },
     newerRecord:
       'This record was saved by a newer version. Update the app to change it.',

@@ -6,10 +6,17 @@ import {CANCELLED} from 'services/records/sending';
 import {readVersions} from 'services/records/versions';
 import {PROBLEMS} from './unsent';
 
+/** The device that a report, an email or the like is about. */
+async function findDevice(db, record) {
+  const {reportId} = record;
+  const about = reportId ? await readRecord(db, 'report', reportId) : record;
+  return about?.deviceId ? readRecord(db, 'device', about.deviceId) : null;
+}
+
 export async function listSyncProblems(db, {page}) {
   const rows = await db.select(`${PROBLEMS} ORDER BY 5, 3 ${pageClause(page)}`);
   const versions = await readVersions(db, rows);
-  return rows.map(({kind, type, id, problem}) => {
+  const problems = rows.map(async ({kind, type, id, problem}) => {
     const {record} = versions.get(toRecordKey(type, id));
     return {
       id: `${kind}/${id}`,
@@ -17,8 +24,10 @@ export async function listSyncProblems(db, {page}) {
       type,
       record,
       problem: problem ?? record.error,
+      device: await findDevice(db, record),
     };
   });
+  return Promise.all(problems);
 }
 
 const DISMISSALS = {
