@@ -10,6 +10,9 @@ import {syncSlice} from './sync/slice';
 
 const SLICES = [conditionsSlice, remindersSlice, sessionSlice, syncSlice];
 
+// The checks of a development build would also warn whenever the machine is busy.
+const UNTIMED = {warnAfter: Infinity};
+
 /**
  * `start` runs the sagas and returns a function that stops them. Its listener
  * gets each account's database, which like the token stays out of the state.
@@ -18,7 +21,12 @@ export function createStore() {
   const sagas = createSagaMiddleware();
   const store = configureStore({
     reducer: Object.fromEntries(SLICES.map(it => [it.name, it.reducer])),
-    middleware: defaults => defaults({thunk: false}).concat(sagas),
+    middleware: defaults =>
+      defaults({
+        thunk: false,
+        immutableCheck: UNTIMED,
+        serializableCheck: UNTIMED,
+      }).concat(sagas),
   });
 
   function start(onDatabase) {

@@ -58,8 +58,8 @@ for (const release of readdirSync(RELEASES)) {
       );
       const descriptions = reports.map(report => describeReport(report));
       assert.deepEqual(
-        expected.reports.map((old, place) =>
-          listLostLines(old, reportText(descriptions[place])),
+        expected.reports.map((text, place) =>
+          listLostLines(text, reportText(descriptions[place])),
         ),
         reports.map(() => []),
       );

@@ -156,7 +156,7 @@ export class DueSimulation {
     const chosen = pick(this.devices.filter(it => !waiting.includes(it)));
     if (chance(0.3)) {
       this.#change(chosen, {archived: !chosen.record.archived});
-    } else if (chance(0.3)) {
+    } else if (chance(0.35)) {
       this.#enterDue(chosen, today + below(90), today);
     }
     if (chance(0.03)) {
