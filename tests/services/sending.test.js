@@ -160,7 +160,8 @@ test('a corrected address is offered, and its success clears the failure on ever
   const corrected = listCorrectedAddresses(await lastSend(a), await read(a));
   assert.deepEqual(corrected, ['new@harbor.example']);
   await redirectEmail(a.db, await lastSend(a), corrected);
-  await settle();
+  await a.sync();
+  await b.sync();
   for (const {db} of [a, b]) {
     assert.deepEqual(await readSyncCounts(db), NOTHING_WAITS);
   }
@@ -317,6 +318,26 @@ test('a report that is corrected or withdrawn leaves its waiting email, and Retr
     [['backflow-test_14-Dock-St_S2_2026-11-02.pdf']],
   );
   assert.equal(await countToFile(a.db), 1);
+});
+
+test('a report that is withdrawn while an earlier email goes is left out of the next', async t => {
+  const {a, server, world} = await twoPhones(t);
+  const reports = await addReports(a.db, world, 2);
+  await queueEmails(a.db, reports, {roles: ROLES, message: ''});
+  a.afterAnswer = async ({url}) => {
+    if (url.includes('/email')) {
+      a.afterAnswer = null;
+      await saveWithdrawal(a.db, {
+        ...newWithdrawal(reports[1]),
+        reason: 'Wrong device',
+      });
+    }
+  };
+  await a.sync();
+  assert.deepEqual(
+    server.smtp.received.map(mail => mail.attachments.length),
+    [2, 1],
+  );
 });
 
 test('no report is marked filed before its test', () => {

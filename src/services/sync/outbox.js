@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import intersectionBy from 'lodash/intersectionBy';
 import last from 'lodash/last';
 import pick from 'lodash/pick';
 import {changeSends} from 'services/records/sending';
@@ -44,27 +45,33 @@ const readWaiting = db =>
 /**
  * Asks the server for each waiting email, with those of its reports that the
  * server has. Emails wait here until the tester's own address is confirmed.
+ * False if there was none to ask for.
  */
 export async function sendOutbox(context) {
   const {db, api} = context;
   const emails = Object.values(groupBy(await readWaiting(db), 'emailId'));
   if (emails.length === 0) {
-    return;
+    return false;
   }
   const {account, canMail} = await api.readSession();
   if (canMail && !account.verified) {
-    return;
+    return false;
   }
   for (const rows of emails) {
-    // The tester may have cancelled it while those before it went.
-    const [stillWaits] = await db.select(
-      'SELECT 1 FROM unsent WHERE id = ? AND changeId = ?',
-      [rows[0].id, rows[0].changeId],
+    // The tester may have cancelled it, or withdrawn a report of it, while those before it went.
+    const unsent = await db.select(
+      `SELECT id, changeId FROM unsent WHERE position = ${OUTBOX}`,
     );
-    if (stillWaits) {
-      await requestEmail(context, rows);
+    const waiting = intersectionBy(
+      rows,
+      unsent,
+      row => `${row.id} ${row.changeId}`,
+    );
+    if (waiting.length > 0) {
+      await requestEmail(context, waiting);
     }
   }
+  return true;
 }
 
 /** What a queued send is waiting for: a refused 'report', a 'connection' or the 'mailServer'. */

@@ -22,7 +22,10 @@ export async function syncOnce({db, api, onProgress}) {
     await checkServer(context);
     await pushAll(context);
     await pullAll(context);
-    await sendOutbox(context);
+    if (await sendOutbox(context)) {
+      // An email that went may have cleared an earlier failure.
+      await pullAll(context);
+    }
   } catch (error) {
     if (!(error instanceof Restored)) {
       throw error;
