@@ -297,6 +297,22 @@ test('“Couldn’t test” books the return, makes no report and moves no due d
   );
 });
 
+test('a visit is not done while the tester is to come back the same day', async () => {
+  const {db, world, progress} = await setUp({device: dueOn('2027-01-10')});
+  const couldNotTest = returnOn =>
+    saveCouldNotTest(db, {
+      siteId: world.site.id,
+      deviceIds: [world.device.id],
+      visitedOn: TODAY,
+      reason: 'No access',
+      returnOn,
+    });
+  await couldNotTest(TODAY);
+  assert.deepEqual(await progress(TODAY), [[0, 0, 1]]);
+  await couldNotTest(null);
+  assert.deepEqual(await progress(TODAY), [[0, 1, 0]]);
+});
+
 test('Home shows a licence from the lead days before it expires', async () => {
   const {db} = await setUp({tester: {licenceExpiry: plusDays(TODAY, 31)}});
   assert.equal((await readHome(db, TODAY)).licenceExpiry, null);

@@ -50,8 +50,9 @@ export async function readBooking(db, siteId, today) {
  * not be tested) and `remaining`. One that got a day to return today is still today's.
  */
 export async function listTodaysVisits(db, today) {
-  const visited =
-    'SELECT deviceId FROM visits WHERE visitedOn = ? AND deleted = 0';
+  // A device that the tester comes back to on the same day is still to do.
+  const visited = `SELECT deviceId FROM visits
+    WHERE visitedOn = ? AND deleted = 0 AND returnOn IS NOT visitedOn`;
   const atSite =
     'devices d INDEXED BY devices_site WHERE siteId = b.siteId AND listed = 1';
   const untested = 'd.lastTestedOn IS NOT ?';

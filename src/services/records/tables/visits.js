@@ -1,5 +1,5 @@
 export const visits = {
-  columns: ['visitedOn'],
-  copy: ({visitedOn}) => ({visitedOn}),
+  columns: ['visitedOn', 'returnOn'],
+  copy: ({visitedOn, returnOn}) => ({visitedOn, returnOn}),
   indexes: {device: 'deviceId, visitedOn', day: 'visitedOn'},
 };
