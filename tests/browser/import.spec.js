@@ -16,6 +16,7 @@ test('1,500 devices are imported, and one is found by part of its serial and tes
   const rows = deviceRows(1500, today());
   await tester.tap('Import a spreadsheet');
   await tester.chooseFile(makeCsv(rows));
+  await tester.sees(/^\S+" \(\d+ mm\)/);
   await tester.tap('Import 1,500 devices');
   await tester.sees('1,500 devices imported');
 

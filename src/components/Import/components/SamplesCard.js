@@ -10,8 +10,10 @@ import {
   joinParts,
 } from 'domain/index';
 import {headings} from 'domain/spreadsheets/index';
+import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {View} from 'react-native';
+import {readTester} from 'services/records/tester';
 import styles from '../styles';
 import ShowMore from './ShowMore';
 
@@ -29,10 +31,10 @@ function describeNextTest({archived}, {lastResult, nextDue}) {
   return {label, icon: 'calendar-outline'};
 }
 
-function Sample({device, site, customer, standing}) {
+function Sample({device, site, customer, standing, unit}) {
   const details = joinParts(
     [
-      device.sizeMm && formatSize(device.sizeMm),
+      device.sizeMm && formatSize(device.sizeMm, unit),
       standing.lastTestedOn && words.lastTest(formatDay(standing.lastTestedOn)),
     ],
     ' · ',
@@ -53,11 +55,12 @@ function Sample({device, site, customer, standing}) {
 
 /** The new devices as they were read, with dates and sizes spelled out. */
 export default function SamplesCard({devices}) {
+  const unit = useRead(readTester).data?.unit;
   const added = devices.filter(it => it.isNew);
   return added.length > 0 ? (
     <Card title={words.samples}>
       <ShowMore items={added} atFirst={3}>
-        {sample => <Sample key={sample.row} {...sample} />}
+        {sample => <Sample key={sample.row} {...sample} unit={unit} />}
       </ShowMore>
     </Card>
   ) : null;
