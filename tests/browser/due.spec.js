@@ -103,8 +103,26 @@ test('a failed device shows its retest deadline, and “Couldn’t test” goes 
   await tester.open(/^RPZ · A4471/);
   await tester.sees('No access');
   await tester.sees(deadline);
+  await tester.tap('Edit');
+  await tester.sees('lists show its retest deadline');
   await tester.home();
   await tester.sees('1 couldn’t be tested');
   await tester.tap('Booked visits: 1');
   await tester.sees(`Booked ${short(7)}`);
+});
+
+test('with large text, a due row shows its customer’s whole name', async ({
+  context,
+  page,
+  tester,
+}) => {
+  const browser = await context.newCDPSession(page);
+  await browser.send('Page.enable');
+  await browser.send('Page.setFontSizes', {fontSizes: {standard: 32}});
+  await tester.signInSeeded({device: dueIn(5)});
+  await tester.tap('Due in 30 days: 1');
+  const hidden = await tester
+    .text('Harbor Laundry')
+    .evaluate(name => name.scrollWidth - name.clientWidth);
+  expect(hidden).toBe(0);
 });
