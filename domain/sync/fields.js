@@ -1,5 +1,7 @@
+import isEmpty from 'lodash/isEmpty.js';
 import isEqual from 'lodash/isEqual.js';
 import memoize from 'lodash/memoize.js';
+import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 import union from 'lodash/union.js';
 import {RECORD_TYPES} from '../schemas/recordTypes.js';
@@ -61,6 +63,18 @@ export function keepUnknownFields(record, sent, parsed = record) {
     }
   }
   return kept;
+}
+
+/**
+ * An older app sends a value back without the parts that it does not know.
+ * This gives its `record` with those parts, in each value that it left as `stored`.
+ */
+export function keepNewerParts(type, record, stored) {
+  const untouched = groupFields(type, record).filter(group => {
+    const [sent, held] = [record, stored].map(each => pick(each, group));
+    return !isEmpty(sent) && isEqual(keepUnknownFields(sent, held), held);
+  });
+  return {...record, ...pick(stored, untouched.flat())};
 }
 
 /** The values that a type's fields have until they are set. */

@@ -10,6 +10,7 @@ import {
   hasSeen,
   isLocked,
   isSameContent,
+  keepNewerParts,
   makeCopyId,
   mergeVersions,
   pickLater,
@@ -77,9 +78,12 @@ function resolveEdit(stored, change, given) {
   if (change.deleted && hasUnseenWork(stored, change)) {
     return {losers: [change]};
   }
+  const sent = pickBy(change.record, (value, field) => given.includes(field));
   const edit = {
     ...change,
-    record: pickBy(change.record, (value, field) => given.includes(field)),
+    record: change.clock
+      ? sent
+      : keepNewerParts(change.type, sent, stored.record),
   };
   const {record, clock, lost} = mergeVersions(stored, edit);
   const {neverOverwritten} = RECORD_TYPES[change.type];

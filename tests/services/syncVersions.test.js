@@ -59,6 +59,34 @@ test('a field that an older app leaves out of its edit keeps its value', async t
   assert.deepEqual([accountNo, city], ['AC-7', 'Westport']);
 });
 
+test('an older app’s edit keeps the newer parts of the values that it leaves alone', async t => {
+  const {tester, a, world, settle} = await twoPhones(t);
+  const due = {dueOn: '2027-03-01', enteredOn: '2026-11-02'};
+  const enteredDue = {...due, enteredAt: '2026-11-02T16:00:00.000Z'};
+  const pastCalibrations = ['2025-06-01'];
+  await updateRecord(a.db, 'device', world.device.id, {enteredDue});
+  await updateRecord(a.db, 'gauge', world.gauge.id, {pastCalibrations});
+  await settle();
+  async function editOnOlderApp(type, fields) {
+    const {id} = world[type];
+    const {record, updatedAt} = await findPulled(tester, id);
+    const edited = {...omit(record, 'pastCalibrations'), ...fields};
+    await tester.push([aChange(type, edited, {updatedAt: updatedAt + 1})]);
+    await settle();
+    return readRecord(a.db, type, id);
+  }
+  const gauge = await editOnOlderApp('gauge', {make: 'Other'});
+  assert.deepEqual(gauge, {...world.gauge, make: 'Other', pastCalibrations});
+  const device = await editOnOlderApp('device', {
+    enteredDue: due,
+    make: 'Other',
+  });
+  assert.deepEqual(device, {...world.device, make: 'Other', enteredDue});
+  const moved = {...due, dueOn: '2027-04-01'};
+  const redated = await editOnOlderApp('device', {enteredDue: moved});
+  assert.deepEqual(redated.enteredDue, moved);
+});
+
 test('a caller that names no format gets only the types and keys of 0.1.0', async t => {
   const {server, tester, a, world, settle} = await twoPhones(t);
   await saveRecord(a.db, 'booking', aBooking(world));
