@@ -36,6 +36,11 @@ const stamp = z.coerce.number().int().nonnegative().default(0);
 const querystring = z.object({
   since: stamp.describe('The last cursor that the phone has stored'),
   checkpoint: stamp.describe('The last checkpoint that it was given'),
+  epoch: z
+    .string()
+    .max(100)
+    .optional()
+    .describe('The last epoch that it was given'),
 });
 
 const types = z
@@ -94,8 +99,14 @@ function limitNesting(app) {
 export async function syncRoutes(app, {db}) {
   limitNesting(app);
 
+  /** Whether the caller has seen a history that the server no longer has. */
+  const isRestored = async ({account, query: {epoch, checkpoint}}) =>
+    (Boolean(epoch) && epoch !== (await readEpoch(db))) ||
+    !(await knowsCheckpoint(db, account.id, checkpoint));
+
   /** Read after the records, so that the checkpoint covers them. */
-  async function readState({account, query, headers: sent}) {
+  async function readState(request) {
+    const {account, headers: sent} = request;
     const always = {epoch: await readEpoch(db), now: Date.now()};
     return sent['x-record-format'] === 1
       ? always
@@ -103,7 +114,7 @@ export async function syncRoutes(app, {db}) {
           ...always,
           format: RECORD_FORMAT,
           checkpoint: await readCheckpoint(db, account.id),
-          restored: !(await knowsCheckpoint(db, account.id, query.checkpoint)),
+          restored: await isRestored(request),
         };
   }
 
@@ -144,6 +155,10 @@ export async function syncRoutes(app, {db}) {
     },
     async handler(request) {
       const {account, query, body, headers: sent} = request;
+      // It may be a late request, whose conflicts were settled in the history that is gone.
+      if (await isRestored(request)) {
+        return {results: [], cursor: null, ...(await readState(request))};
+      }
       const format = sent['x-record-format'];
       const checked = await checkChanges(body.changes, {
         accountId: account.id,

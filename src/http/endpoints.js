@@ -23,9 +23,12 @@ const timeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** Every call that the app makes. Each resolves with the answer's body. */
 export function endpoints(client, installationId) {
-  const sync = ({cursor, checkpoint}, {headers, query = '', ...request}) =>
+  const sync = (
+    {cursor, checkpoint, epoch},
+    {headers, query = '', ...request},
+  ) =>
     client.request({
-      url: `/sync?since=${cursor}&checkpoint=${checkpoint}${query}`,
+      url: `/sync?since=${cursor}&checkpoint=${checkpoint}&epoch=${epoch ?? ''}${query}`,
       headers: {
         ...headers,
         'X-Device-Id': installationId,

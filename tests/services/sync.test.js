@@ -19,6 +19,7 @@ import {readSyncCounts} from 'services/sync/unsent';
 import {startNewEpoch} from '../../server/sync/epoch.js';
 import {versionsOn} from '../support/phone.js';
 import {
+  aChange,
   aCustomer,
   aDevice,
   aDraft,
@@ -359,4 +360,17 @@ test('a restore that nobody announced is noticed, even after another phone has p
   await b.sync();
   await settle();
   assert.deepEqual(await readRecord(b.db, 'customer', lost.id), lost);
+});
+
+test('a push that was made before a restore and arrives after it changes nothing', async t => {
+  const {server, tester} = await twoPhones(t);
+  const {epoch, cursor} = await tester.pull();
+  await startNewEpoch(server.db);
+  const {restored, results} = await tester.post(
+    `/sync?epoch=${epoch}`,
+    {changes: [aChange('customer', aCustomer())]},
+    {'x-record-format': '2'},
+  );
+  assert.deepEqual([restored, results], [true, []]);
+  assert.deepEqual((await tester.pull(cursor)).changes, []);
 });
