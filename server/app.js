@@ -1,3 +1,4 @@
+import {createGunzip} from 'node:zlib';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
@@ -29,6 +30,9 @@ const CONTENT_POLICY = {
   upgradeInsecureRequests: null,
 };
 
+// Each chunk is a trip to another thread and back.
+const ZLIB_CHUNK = 256 * 1024;
+
 // A query may hold a single-use code, so only the path is logged.
 const loggedPart = ({method, url, ip}) => ({
   method,
@@ -42,8 +46,9 @@ async function addPlugins(app) {
   });
   await app.register(compress, {
     encodings: ['gzip'],
-    // Each chunk is a trip to another thread and back.
-    zlibOptions: {level: 1, chunkSize: 256 * 1024},
+    zlibOptions: {level: 1, chunkSize: ZLIB_CHUNK},
+    // The plugin does not apply its options to requests.
+    zlib: {createGunzip: () => createGunzip({chunkSize: ZLIB_CHUNK})},
   });
   await app.register(rateLimit, {global: false});
   await app.register(swagger, {

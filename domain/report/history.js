@@ -1,4 +1,3 @@
-import groupBy from 'lodash/groupBy.js';
 import last from 'lodash/last.js';
 import sortBy from 'lodash/sortBy.js';
 import takeRightWhile from 'lodash/takeRightWhile.js';
@@ -35,13 +34,18 @@ function placeAfterParents(items, getParentId, getKey) {
   return places;
 }
 
+const compare = (one, other) => Number(one > other) - Number(one < other);
+
 const sortByPlace = (items, places) =>
-  sortBy(items, [
-    item => places.get(item.id).key,
-    item => places.get(item.id).depth,
-    item => places.get(item.id).ownKey,
-    'id',
-  ]);
+  [...items].sort(({id}, {id: otherId}) => {
+    const [one, other] = [places.get(id), places.get(otherId)];
+    return (
+      compare(one.key, other.key) ||
+      one.depth - other.depth ||
+      compare(one.ownKey, other.ownKey) ||
+      compare(id, otherId)
+    );
+  });
 
 /** A report and its corrections are one test, and the last completed stands. */
 function groupIntoTests(completed) {
@@ -50,11 +54,14 @@ function groupIntoTests(completed) {
     report => report.replacesId,
     report => report.completedAt ?? '',
   );
-  const groups = groupBy(
-    sortByPlace(completed, places),
-    report => places.get(report.id).rootId,
-  );
-  return Object.entries(groups).map(([id, versions]) => ({
+  const groups = new Map();
+  for (const report of sortByPlace(completed, places)) {
+    const {rootId} = places.get(report.id);
+    const versions = groups.get(rootId) ?? [];
+    versions.push(report);
+    groups.set(rootId, versions);
+  }
+  return [...groups].map(([id, versions]) => ({
     id,
     versions,
     report: last(versions),
@@ -90,9 +97,10 @@ export function buildHistory(reports, withdrawals = []) {
   const unsorted = groupIntoTests(
     reports.filter(report => report.status === 'complete'),
   );
-  const byReportId = new Map(
-    unsorted.flatMap(test => test.versions.map(({id}) => [id, test])),
-  );
+  const byReportId = new Map();
+  for (const test of unsorted) {
+    test.versions.forEach(({id}) => byReportId.set(id, test));
+  }
   const findTest = reportId => byReportId.get(reportId);
   for (const withdrawal of sortBy(withdrawals, ['withdrawnOn', 'id'])) {
     const test = findTest(withdrawal.reportId);

@@ -53,9 +53,13 @@ export function keepUnknownFields(record, sent, parsed = record) {
   let kept = record;
   for (const field of Object.keys(sent)) {
     const known = hasOwn(parsed, field);
+    const value = sent[field];
+    if (known && !isObject(value)) {
+      continue;
+    }
     const whole = known
-      ? keepUnknownFields(record[field], sent[field], parsed[field])
-      : sent[field];
+      ? keepUnknownFields(record[field], value, parsed[field])
+      : value;
     if (!known || whole !== record[field]) {
       kept = Array.isArray(kept)
         ? Object.assign([...kept], {[field]: whole})

@@ -45,7 +45,8 @@ function findFailure(
 function assessValve(
   valve,
   readings,
-  {deviceType, unit, criteria: {limits, options}, lastReadings},
+  {deviceType, unit, lastReadings},
+  {limits, options},
 ) {
   const {field, role, assembly, kind, defaultPsi} = valve;
   const reading = readings[field];
@@ -90,9 +91,7 @@ export function assessTest(test) {
   const readings = byField(valve =>
     getCountedReading(test.readings, valve, criteria.options),
   );
-  const fields = byField(valve =>
-    assessValve(valve, readings, {...test, criteria}),
-  );
+  const fields = byField(valve => assessValve(valve, readings, test, criteria));
   const listFields = key =>
     Object.keys(fields).filter(field => fields[field][key]);
   const verdicts = Object.values(fields).map(field => field.verdict);

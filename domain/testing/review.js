@@ -1,5 +1,3 @@
-import mapValues from 'lodash/mapValues.js';
-import pickBy from 'lodash/pickBy.js';
 import {assessTest} from './assessment.js';
 import {isOutOfCalibration} from './calibration.js';
 import {formatDay} from '../dates.js';
@@ -12,6 +10,17 @@ import {refusals} from '../wording/index.js';
 export const OVERRIDE_REASON_LENGTH = 10;
 
 export const OPPOSITE_RESULT = {pass: 'fail', fail: 'pass'};
+
+/** An object of those `[field, finding]` pairs that have a finding. */
+export function collectFindings(pairs) {
+  const findings = {};
+  for (const [field, finding] of pairs) {
+    if (finding) {
+      findings[field] = finding;
+    }
+  }
+  return findings;
+}
 
 /** Why a typed pressure cannot be read, or null. */
 function entryProblem(text, unit) {
@@ -107,21 +116,23 @@ export function reviewReport(report, basis, today, lastReadings) {
     overrideTo,
     result: (reasonGiven && overrideTo) || result,
     warnings: [...warnings, ...otherWarnings(report, basis)],
-    doubts: pickBy({
-      ...mapValues(fields, 'doubt'),
-      linePressure: doubtLinePressure(linePressure, unit),
-    }),
-    problems: pickBy({
-      testDate: testDateProblem(report, basis, today),
-      gaugeId: !basis.gauge && refusals.gauge,
-      gaugeCertDate: certDateProblem(report, today),
-      ...Object.fromEntries(readingProblems(fields, unit)),
-      linePressure: entryProblem(linePressure.text, unit),
-      testTime: testTime?.trim() && !parseTime(testTime) && refusals.time,
-      overrideReason:
+    doubts: collectFindings([
+      ...Object.keys(fields).map(name => [name, fields[name].doubt]),
+      ['linePressure', doubtLinePressure(linePressure, unit)],
+    ]),
+    problems: collectFindings([
+      ['testDate', testDateProblem(report, basis, today)],
+      ['gaugeId', !basis.gauge && refusals.gauge],
+      ['gaugeCertDate', certDateProblem(report, today)],
+      ...readingProblems(fields, unit),
+      ['linePressure', entryProblem(linePressure.text, unit)],
+      ['testTime', testTime?.trim() && !parseTime(testTime) && refusals.time],
+      [
+        'overrideReason',
         overrideTo &&
-        !reasonGiven &&
-        refusals.overrideReason(OVERRIDE_REASON_LENGTH),
-    }),
+          !reasonGiven &&
+          refusals.overrideReason(OVERRIDE_REASON_LENGTH),
+      ],
+    ]),
   };
 }

@@ -1,13 +1,11 @@
-import intersection from 'lodash/intersection.js';
 import isEqual from 'lodash/isEqual.js';
 import mapValues from 'lodash/mapValues.js';
 import omit from 'lodash/omit.js';
-import pickBy from 'lodash/pickBy.js';
 import {VALVES_BY_TYPE} from '../devices.js';
 import {refusals} from '../wording/index.js';
 import {isMarkOnly} from './limits.js';
 import {parsePressure} from './pressure.js';
-import {reviewReport} from './review.js';
+import {collectFindings, reviewReport} from './review.js';
 import {parseTime} from './time.js';
 
 const FIRST_WARNINGS = [
@@ -70,21 +68,27 @@ export function verifyReport(report, today) {
   const {frozen} = report;
   const review = reviewReport(report, frozen, today);
   const checked = warnings =>
-    intersection(CHECKED_WARNINGS[getRulesVersion(report)], warnings);
+    CHECKED_WARNINGS[getRulesVersion(report)].filter(it =>
+      warnings.includes(it),
+    );
   const differs = (ours, theirs) =>
     !isEqual(ours, theirs) && refusals.notFromReadings;
-  const entries = {...report.readings, linePressure: report.linePressure};
+  const entries = [
+    ...Object.entries(report.readings),
+    ['linePressure', report.linePressure],
+  ];
   const lacksLimit = valve =>
     !isMarkOnly(valve, frozen.options) && !(valve.field in frozen.limits);
-  return {
-    ...pickBy({
-      ...mapValues(
-        entries,
-        ({text, value}) =>
-          parsePressure(text, report.unit).value !== value &&
-          refusals.notAsTyped,
+  return collectFindings([
+    ...entries.map(([field, {text, value}]) => [
+      field,
+      parsePressure(text, report.unit).value !== value && refusals.notAsTyped,
+    ]),
+    ...Object.entries({
+      verdicts: differs(
+        mapValues(review.fields, field => field.verdict),
+        frozen.verdicts,
       ),
-      verdicts: differs(mapValues(review.fields, 'verdict'), frozen.verdicts),
       computedResult: differs(review.computedResult, frozen.computedResult),
       warnings: differs(checked(review.warnings), checked(frozen.warnings)),
       limits:
@@ -93,6 +97,6 @@ export function verifyReport(report, today) {
       result: differs(review.result, report.result),
       override: differs(review.overrideTo !== null, report.override),
     }),
-    ...review.problems,
-  };
+    ...Object.entries(review.problems),
+  ]);
 }

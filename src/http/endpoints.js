@@ -6,10 +6,10 @@ import {gzipBody} from './gzipBody';
 const WORTH_COMPRESSING = 4000;
 
 /** JSON that is text already, as the body and options of a request. */
-export function jsonBody(json) {
+export async function jsonBody(json) {
   const compressed = json.length >= WORTH_COMPRESSING;
   return {
-    data: compressed ? gzipBody(json) : json,
+    data: compressed ? await gzipBody(json) : json,
     headers: {
       'Content-Type': 'application/json',
       ...(compressed && {'Content-Encoding': 'gzip'}),

@@ -1,5 +1,7 @@
-import {gzipSync, strToU8} from 'fflate';
+/* eslint-env browser */
 
 /** The body to send with `Content-Encoding: gzip`, where nothing else compresses it. */
 export const gzipBody = text =>
-  gzipSync(strToU8(text), {level: 1}).slice().buffer;
+  new Response(
+    new Response(text).body.pipeThrough(new CompressionStream('gzip')),
+  ).arrayBuffer();

@@ -13,10 +13,14 @@ export function replaceRows(table, rows) {
   const columns = Object.keys(rows[0] ?? {});
   const size = Math.min(MAX_ROWS, Math.floor(MAX_PARAMS / columns.length));
   const tuple = `(${marks(columns.length)})`;
-  return chunk(rows, size).map(part => [
-    `INSERT OR REPLACE INTO ${table} (${columns}) VALUES ${part.map(() => tuple)}`,
-    part.flatMap(row => columns.map(column => row[column])),
-  ]);
+  return chunk(rows, size).map(part => {
+    const params = [];
+    part.forEach(row => columns.forEach(column => params.push(row[column])));
+    return [
+      `INSERT OR REPLACE INTO ${table} (${columns}) VALUES ${part.map(() => tuple)}`,
+      params,
+    ];
+  });
 }
 
 /** A statement with one `IN (?)`, repeated as needed to cover all values. */

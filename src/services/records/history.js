@@ -1,7 +1,5 @@
 import {buildHistory, getReportState, isLocked} from 'domain/index';
-import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
-import uniqBy from 'lodash/uniqBy';
 import {forAll, selectForAll} from 'services/database/sql';
 import {parseBody, readRecords} from './reads';
 import {REPORT_SUMMARY} from './tables/reports';
@@ -24,6 +22,20 @@ const changesHistory = ({type, record, reopened}) =>
 const listChangedHistories = versions =>
   uniq(versions.filter(changesHistory).map(({record}) => record.deviceId));
 
+/** By device id, its records that are not deleted. A later version replaces an earlier one. */
+function groupByDevice(versions) {
+  const latest = new Map(versions.map(it => [it.record.id, it]));
+  const groups = new Map();
+  for (const {record, deleted} of latest.values()) {
+    if (!deleted) {
+      const group = groups.get(record.deviceId) ?? [];
+      group.push(record);
+      groups.set(record.deviceId, group);
+    }
+  }
+  return groups;
+}
+
 /**
  * The histories of many devices, by id, as they will be once `versions` are
  * stored. A stored report has only the fields of `REPORT_SUMMARY`.
@@ -41,28 +53,21 @@ export async function readHistories(db, deviceIds, versions = []) {
       deviceIds,
     ),
   ]);
-  const added = groupBy(versions.filter(changesHistory), 'type');
-  const reports = groupBy(
-    uniqBy(
-      [...(added.report ?? []).map(it => it.record), ...storedReports],
-      'id',
-    ),
-    'deviceId',
-  );
-  const withdrawals = groupBy(
-    uniqBy(
-      [
-        ...(added.withdrawal ?? []),
-        ...storedWithdrawals.map(row => ({...row, record: parseBody(row)})),
-      ],
-      'record.id',
-    )
-      .filter(it => !it.deleted)
-      .map(it => it.record),
-    'deviceId',
-  );
+  const listAdded = type =>
+    versions.filter(it => it.type === type && changesHistory(it));
+  const reports = groupByDevice([
+    ...storedReports.map(record => ({record})),
+    ...listAdded('report').map(({record}) => ({record})),
+  ]);
+  const withdrawals = groupByDevice([
+    ...storedWithdrawals.map(row => ({...row, record: parseBody(row)})),
+    ...listAdded('withdrawal'),
+  ]);
   return new Map(
-    deviceIds.map(id => [id, buildHistory(reports[id] ?? [], withdrawals[id])]),
+    deviceIds.map(id => [
+      id,
+      buildHistory(reports.get(id) ?? [], withdrawals.get(id)),
+    ]),
   );
 }
 
@@ -71,12 +76,12 @@ export function reportStateStatements(histories) {
   const outdated = {standing: [], replaced: [], withdrawn: []};
   for (const history of histories.values()) {
     // A report that is about to be stored has no column yet, and starts as standing.
-    for (const {id, state: stored = 'standing'} of history.tests.flatMap(
-      test => test.versions,
-    )) {
-      const state = getReportState(history, id);
-      if (state !== stored) {
-        outdated[state].push(id);
+    for (const {versions} of history.tests) {
+      for (const {id, state: stored = 'standing'} of versions) {
+        const state = getReportState(history, id);
+        if (state !== stored) {
+          outdated[state].push(id);
+        }
       }
     }
   }

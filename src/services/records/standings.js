@@ -1,6 +1,5 @@
 import {getDueRules, getStanding} from 'domain/index';
 import isEqual from 'lodash/isEqual';
-import isMatch from 'lodash/isMatch';
 import uniq from 'lodash/uniq';
 import {selectForAll} from 'services/database/sql';
 import {readHistories, readHistoriesAfter} from './history';
@@ -105,7 +104,7 @@ export async function computeStandings(
   );
   const rows = [
     ...[...added.values()].map(device => ({device})),
-    ...stored.map(row => ({...row, device: parseBody(row)})),
+    ...stored.map(row => ({device: parseBody(row), before: row})),
   ];
   const findAuthority = await readAuthorityFinder(
     db,
@@ -113,12 +112,15 @@ export async function computeStandings(
     unstored,
   );
   const standings = new Map();
-  for (const {device, ...before} of rows) {
+  for (const {device, before} of rows) {
     const columns = standing.copy(
       getStanding(device, histories.get(device.id), findAuthority(device)),
     );
     // An older report changes nothing, and its device need not be written.
-    if (!isMatch(before, columns)) {
+    if (
+      !before ||
+      standing.columns.some(name => before[name] !== columns[name])
+    ) {
       standings.set(device.id, columns);
     }
   }

@@ -12,12 +12,11 @@ function listReportIds({type, record}) {
   return type === 'filing' || type === 'emailSend' ? [record.reportId] : [];
 }
 
-/** The statements that bring the column in line, once the versions are stored. */
+/** The statements that bring the column in line, once the versions are stored. A row that is right is not written. */
 export const unfiledStatements = versions =>
   forAll(
-    `UPDATE reports SET unfiled =
-      NOT EXISTS (SELECT 1 FROM filings WHERE id = reports.id AND deleted = 0) AND
-      NOT EXISTS (SELECT 1 FROM emailSends WHERE reportId = reports.id AND reachedAuthority = 1)
-    WHERE id IN (?) AND +unfiled IS NOT NULL`,
+    `UPDATE reports SET unfiled = NOT unfiled WHERE id IN (?) AND +unfiled = (
+      EXISTS (SELECT 1 FROM filings WHERE id = reports.id AND deleted = 0) OR
+      EXISTS (SELECT 1 FROM emailSends WHERE reportId = reports.id AND reachedAuthority = 1))`,
     uniq(versions.flatMap(listReportIds)),
   );

@@ -13,24 +13,30 @@ const MAX_CHARACTERS = 2e6;
 // More than any chain of corrections and retests. What is left goes with the next sync.
 const MAX_ROUNDS = 10;
 
+/** The first `{position, type}` in the queue from `position` on, if any. */
+async function findGroup(db, position) {
+  const [group] = await db.select(
+    `SELECT position, type FROM unsent
+    WHERE position BETWEEN ${position} AND ${OUTBOX - 1} ORDER BY position LIMIT 1`,
+  );
+  return group;
+}
+
 /** The next unsent rows after `last`, in order, each with its record as stored. */
 async function readBatch(db, last) {
-  const groups = await db.select(
-    `SELECT position, min(type) AS type FROM unsent
-    WHERE position BETWEEN ${last.position} AND ${OUTBOX - 1} GROUP BY position`,
-  );
   const batch = [];
-  for (const {position, type} of groups) {
-    if (batch.length < PUSH_SIZE) {
-      const rows = await db.select(
-        `SELECT position, type, u.id, r.updatedAt, r.changeId, r.deleted, r.clock, r.body
-        FROM unsent u CROSS JOIN ${TABLES[type].name} r ON r.id = u.id
-        WHERE position = ${position} AND u.id > ? AND NOT ${waitsForReport(type)}
-        ORDER BY u.id LIMIT ${PUSH_SIZE - batch.length}`,
-        [position === last.position ? last.id : ''],
-      );
-      batch.push(...rows);
-    }
+  let group = await findGroup(db, last.position);
+  while (group && batch.length < PUSH_SIZE) {
+    const {position, type} = group;
+    const rows = await db.select(
+      `SELECT position, type, u.id, r.updatedAt, r.changeId, r.deleted, r.clock, r.body
+      FROM unsent u CROSS JOIN ${TABLES[type].name} r ON r.id = u.id
+      WHERE position = ${position} AND u.id > ? AND NOT ${waitsForReport(type)}
+      ORDER BY u.id LIMIT ${PUSH_SIZE - batch.length}`,
+      [position === last.position ? last.id : ''],
+    );
+    batch.push(...rows);
+    group = await findGroup(db, position + 1);
   }
   let size = 0;
   return batch.filter(row => (size += row.body.length) < MAX_CHARACTERS);
@@ -40,7 +46,7 @@ async function prepareAfter(db, last) {
   const rows = await readBatch(db, last);
   return {
     rows,
-    body: jsonBody(`{"changes":[${rows.map(versionJson).join(',')}]}`),
+    body: await jsonBody(`{"changes":[${rows.map(versionJson).join(',')}]}`),
   };
 }
 

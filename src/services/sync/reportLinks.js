@@ -1,4 +1,5 @@
 import {toRecordKey, listChildLinks, withId} from 'domain/index';
+import uniq from 'lodash/uniq';
 import {TABLES} from 'services/records/tables/index';
 import {readVersions} from 'services/records/versions';
 import {OUTBOX, settleStatements} from './unsent';
@@ -15,21 +16,23 @@ const LINKS = [
 const joinUnsent = type =>
   `FROM unsent u CROSS JOIN ${TABLES[type].name} r ON r.id = u.id WHERE u.type = '${type}'`;
 
+const listLinkColumns = type =>
+  LINKS.filter(link => link.type === type).map(({field}) => `r.${field}`);
+
 /** The SQL condition under which the row `r` of a type's table has to wait. */
 export function waitsForReport(type) {
-  const columns = LINKS.filter(link => link.type === type).map(
-    ({field}) => `r.${field}`,
+  const conditions = listLinkColumns(type).map(
+    column =>
+      `${column} IS NOT NULL AND EXISTS (SELECT 1 FROM unsent w WHERE w.id = ${column} AND w.type = 'report' AND w.problem IS NULL)`,
   );
-  return columns.length > 0
-    ? `EXISTS (SELECT 1 FROM unsent w WHERE w.id IN (${columns}) AND w.type = 'report' AND w.problem IS NULL)`
-    : '0';
+  return `(${conditions.join(' OR ') || 0})`;
 }
 
 /** Whether a record is being held back from a push. A waiting email is in none. */
 export async function isAnyWaiting(db) {
-  const queries = LINKS.map(
-    ({type, field}) =>
-      `SELECT 1 ${joinUnsent(type)} AND u.position < ${OUTBOX} AND r.${field} IS NOT NULL AND ${waitsForReport(type)}`,
+  const queries = uniq(LINKS.map(link => link.type)).map(
+    type =>
+      `SELECT 1 ${joinUnsent(type)} AND u.position < ${OUTBOX} AND ${waitsForReport(type)}`,
   );
   return (await db.select(`${queries.join(' UNION ALL ')} LIMIT 1`)).length > 0;
 }

@@ -1,5 +1,4 @@
 import {toSearchKey, tracksFiling} from 'domain/index';
-import pick from 'lodash/pick';
 
 const COPIED = [
   'status',
@@ -17,7 +16,12 @@ export const reports = {
   // `state` is what `getReportState` says; history.js keeps it up to date.
   columns: [...COPIED, 'state', 'numberKey', 'unfiled INTEGER'],
   copy: report => ({
-    ...pick(report, COPIED),
+    status: report.status,
+    testDate: report.testDate,
+    completedAt: report.completedAt,
+    result: report.result,
+    replacesId: report.replacesId,
+    retestOfId: report.retestOfId,
     state: report.status === 'draft' ? 'draft' : 'standing',
     unfiled: tracksFiling(report) ? 1 : null,
     numberKey: report.frozen.number ? toSearchKey(report.frozen.number) : null,

@@ -16,10 +16,10 @@ export const STANDING_FIELDS = [
 export const standing = {
   columns: ['dueKey', ...STANDING_FIELDS],
   copy: fields => ({
-    ...fields,
     dueKey: [fields.nextDue ?? NO_DUE_DATE, fields.retestBy]
       .filter(Boolean)
       .sort()[0],
+    ...fields,
   }),
   indexes: {
     result: 'lastResult, listed',
