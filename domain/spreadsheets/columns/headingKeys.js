@@ -26,8 +26,8 @@ const listWords = text =>
  */
 export function listHeadingKeys(heading) {
   const text = fold(heading.slice(0, 100).replace(/([a-z])([A-Z])/g, '$1 $2'));
-  const hasQualifier = text.match(BRACKETS)?.some(it => QUALIFIER.test(it));
-  return [text, hasQualifier ? '' : text.replace(BRACKETS, ' ')]
+  const hasOnlyHints = text.match(BRACKETS)?.every(it => !QUALIFIER.test(it));
+  return (hasOnlyHints ? [text, text.replace(BRACKETS, ' ')] : [text])
     .map(listWords)
     .flatMap(words => [words.join(''), [...words].sort().join('')])
     .filter(Boolean);

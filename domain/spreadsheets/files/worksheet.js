@@ -6,17 +6,19 @@ const MAX_COLUMNS = 2 ** 14;
 // A merged range takes about as much memory as this many cells.
 const MERGE_COST = 10;
 
+const BEFORE_A = 'A'.charCodeAt(0) - 1;
+
 /** "C7" gives `{place: 2, row: 7}`. */
 function parseReference(reference) {
-  const [, letters, digits] = /^([A-Z]{1,3})(\d+)$/.exec(reference) ?? [];
-  if (!letters) {
+  if (!/^[A-Z]{1,3}\d+$/.test(reference)) {
     throw new Error(words.file.badCell(reference.slice(0, 20)));
   }
-  const column = [...letters].reduce(
-    (sum, letter) => sum * 26 + parseInt(letter, 36) - 9,
-    0,
-  );
-  return {place: column - 1, row: Number(digits)};
+  let column = 0;
+  let at = 0;
+  for (; reference.charCodeAt(at) > BEFORE_A; at++) {
+    column = column * 26 + reference.charCodeAt(at) - BEFORE_A;
+  }
+  return {place: column - 1, row: Number(reference.slice(at))};
 }
 
 /** A workbook writes a control character as in _x000D_. */

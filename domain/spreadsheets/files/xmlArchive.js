@@ -57,10 +57,11 @@ export function openXmlArchive(bytes) {
       }
       function getAttribute(wanted) {
         const attributes = getAttributes() || {};
-        const key = Object.keys(attributes).find(
-          each => withoutPrefix(each) === wanted,
-        );
-        return key && decode(attributes[key]);
+        for (const key in attributes) {
+          if (withoutPrefix(key) === wanted) {
+            return decode(attributes[key]);
+          }
+        }
       }
       open?.(name, getAttribute, parent);
     });

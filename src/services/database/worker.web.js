@@ -42,6 +42,21 @@ async function openPool() {
 // The library refuses an empty list for a statement with no parameters.
 const bindable = params => (params.length > 0 ? params : undefined);
 
+/** A large batch repeats a few statements, so each is prepared once. */
+function runAll(db, statements) {
+  const prepared = new Map();
+  try {
+    for (const [sql, params] of statements) {
+      if (!prepared.has(sql)) {
+        prepared.set(sql, db.prepare(sql));
+      }
+      prepared.get(sql).bind(bindable(params)).stepReset();
+    }
+  } finally {
+    prepared.forEach(statement => statement.finalize());
+  }
+}
+
 const methods = {
   async open(name) {
     pool ??= await openPool();
@@ -66,11 +81,7 @@ const methods = {
     const statements = [...(staged.get(key) ?? []), ...last];
     staged.delete(key);
     const db = databases.get(name);
-    db.transaction(() => {
-      for (const [sql, params] of statements) {
-        db.exec({sql, bind: bindable(params)});
-      }
-    });
+    db.transaction(() => runAll(db, statements));
   },
 };
 

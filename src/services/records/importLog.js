@@ -39,10 +39,13 @@ export const trimStatements = (kept, dropped) => [
 
 function toEntry(type, record, blanks) {
   const defaults = getDefaults(type);
-  const written = Object.entries(record).filter(
-    ([field, value]) => value !== defaults[field],
-  );
-  return {type, record: Object.fromEntries(written), blanks};
+  const written = {};
+  for (const field of Object.keys(record)) {
+    if (record[field] !== defaults[field]) {
+      written[field] = record[field];
+    }
+  }
+  return {type, record: written, blanks};
 }
 
 export function logStatements(earlier, fileName, {records, filled}) {

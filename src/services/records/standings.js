@@ -63,12 +63,16 @@ async function listDevicesWithNewRules(db, versions) {
 
 /** Gives a function from a device to its authority. An unstored record comes before a stored one. */
 async function readAuthorityFinder(db, devices, unstored) {
-  const sites = await readAuthorityIds(db, uniq(devices.map(it => it.siteId)));
+  const listStored = ids => uniq(ids).filter(id => id && !unstored.has(id));
+  const sites = await readAuthorityIds(
+    db,
+    listStored(devices.map(it => it.siteId)),
+  );
   const getAuthorityId = ({siteId}) =>
     (unstored.get(siteId) ?? sites.get(siteId))?.authorityId;
   const authorities = await readAuthorities(
     db,
-    uniq(devices.map(getAuthorityId)).filter(Boolean),
+    listStored(devices.map(getAuthorityId)),
   );
   return device => {
     const id = getAuthorityId(device);
