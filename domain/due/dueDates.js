@@ -1,6 +1,6 @@
 import last from 'lodash/last.js';
 import takeRightWhile from 'lodash/takeRightWhile.js';
-import {latestDayOnEarth, plusDays} from '../dates.js';
+import {latestDayOnEarth, plusDays, plusMonths} from '../dates.js';
 import {buildHistory} from '../report/history.js';
 import {
   DEFAULT_INTERVAL_MONTHS,
@@ -91,9 +91,22 @@ export function getStanding(device, history, authority) {
 export const standingOf = (device, reports, withdrawals, authority) =>
   getStanding(device, buildHistory(reports, withdrawals), authority);
 
+/** The fixed date that a correction sets, going by the one that its `first` version set. */
+function findFixedDue(
+  {testDate},
+  first,
+  {intervalMonths = DEFAULT_INTERVAL_MONTHS},
+) {
+  const {nextDue} = first.frozen.due;
+  const dueOn = plusMonths(nextDue, -intervalMonths);
+  return testDate === first.testDate
+    ? nextDue
+    : nextDueAfter({testDate, dueOn, intervalMonths, fixedDate: true});
+}
+
 /**
  * The `{nextDue, retestBy}` that a newly completed report sets, whatever was
- * tested after it. `history` is the device's without that report.
+ * tested or entered after its test. `history` is the device's without that report.
  */
 export function getDueSetBy(report, {device, authority, history}) {
   const earlier = history?.tests ?? [];
@@ -102,11 +115,21 @@ export function getDueSetBy(report, {device, authority, history}) {
     earlier.flatMap(test => test.withdrawal ?? []),
   );
   const before = standing.slice(0, Math.max(0, standing.indexOf(report)));
-  const isImportLater = device.importedTest?.testDate > report.testDate;
+  const [first] = findTest(report.id).versions;
+  const {importedTest, enteredDue} = device;
+  const isEntryLater = enteredDue && !isCompletedAfter(first, enteredDue);
   const {nextDue, retestBy} = getStanding(
-    isImportLater ? {...device, importedTest: null} : device,
+    {
+      ...device,
+      importedTest:
+        importedTest?.testDate > report.testDate ? null : importedTest,
+      enteredDue: isEntryLater ? null : enteredDue,
+    },
     {standing: [...before, report], findTest},
     authority,
   );
-  return {nextDue, retestBy};
+  // The later entry has overwritten the date that fixed dates counted from.
+  return isEntryLater && getDueRules(authority).fixedDate && first.frozen?.due
+    ? {nextDue: findFixedDue(report, first, device), retestBy}
+    : {nextDue, retestBy};
 }

@@ -158,3 +158,23 @@ test('a report says which dates it set, whatever was tested after it', () => {
     {nextDue: '2028-01-12', retestBy: '2027-01-27'},
   );
 });
+
+test('a correction does not print a due date that was entered after its test', () => {
+  const first = report('2026-03-02', {
+    frozen: {due: {nextDue: '2027-03-15', retestBy: null}},
+  });
+  const printed = (testDate, authority) =>
+    getDueSetBy(
+      report(testDate, {...TYPED_TODAY, id: 'new', replacesId: first.id}),
+      {
+        device: entered('2029-09-09', '2026-11-01'),
+        authority,
+        history: buildHistory([first]),
+      },
+    ).nextDue;
+  assert.equal(printed('2026-03-02'), '2027-03-02');
+  assert.equal(printed('2026-02-03'), '2027-02-03');
+  assert.equal(printed('2026-03-02', FIXED), '2027-03-15');
+  assert.equal(printed('2026-02-03', FIXED), '2027-03-15');
+  assert.equal(printed('2025-03-02', FIXED), '2026-03-15');
+});
