@@ -1,3 +1,4 @@
+import uniqBy from 'lodash/uniqBy';
 import {edit} from 'services/records/edits';
 import {notifier} from 'services/reminders/notifier';
 import {rebuildSchedule} from 'services/reminders/schedule';
@@ -38,11 +39,11 @@ test('three years of 1,500 devices on a phone: no reminder is missed, doubled or
   await edit(db, () => simulation.takeEdits());
   let lastShown = 0;
 
-  /** Each notification has to count exactly those that are owed, and be its day's only one. */
+  /** Each notification has to count those that are owed, a failed one by its retest, and be its day's only one. */
   function checkShown() {
     for (const {title, at} of notifications.shown.splice(0)) {
       const day = dayNumber(at);
-      const owed = simulation.give(day);
+      const owed = uniqBy(simulation.give(day).reverse(), 'id');
       const counts = [-1, 0, 1].map(
         sign => owed.filter(({due}) => Math.sign(due - day) === sign).length,
       );

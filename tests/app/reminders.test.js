@@ -178,3 +178,29 @@ test('an edit moves the schedule, and a new day moves Home’s counts', async ()
   await tap('Archive');
   await waitFor(() => expect(pending()).toHaveLength(1));
 });
+
+test('a failed device that is also overdue is counted once, and reminded of once', async () => {
+  notifications.allow();
+  const failed = {
+    ...dueOn('2026-12-01'),
+    importedTest: {testDate: '2026-12-02', result: 'fail'},
+  };
+  const {db, world} = await phoneWith(null, {device: failed});
+  const addDevices = list =>
+    edit(db, () =>
+      list.map(fields => ({
+        type: 'device',
+        record: aDevice({siteId: world.site.id, ...fields}),
+      })),
+    );
+  await rebuildSchedule(db, notifier);
+  await addDevices([failed, failed, dueOn('2026-12-01')]);
+  await rebuildSchedule(db, notifier);
+  notifications.passTimeTo(at('2027-01-07', '10'));
+  await rebuildSchedule(db, notifier);
+  notifications.passTimeTo(at('2027-01-08', '10'));
+  expect(notifications.shown).toMatchObject([
+    {title: 'Retest overdue'},
+    {title: '3 overdue', body: expect.stringContaining('2 failed devices')},
+  ]);
+});

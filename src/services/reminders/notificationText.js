@@ -11,6 +11,7 @@ import {
   summarizeReminders,
 } from 'domain/index';
 import strings from 'localization/strings';
+import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import max from 'lodash/max';
 import minBy from 'lodash/minBy';
@@ -26,6 +27,21 @@ const toSentences = parts =>
     .filter(Boolean)
     .map(part => part.replace(/\.?$/, '.'))
     .join(' ');
+
+/** A failed device that is also due is counted once, for its retest. */
+function countOnce(groups) {
+  const retests = groupBy(
+    groups.filter(({kind}) => kind === 'retest'),
+    it => ['test', it.testDueOn, it.testRemindedOn],
+  );
+  return groups
+    .map(group => {
+      const {kind, dueOn, remindedOn, count} = group;
+      const failed = sumBy(retests[[kind, dueOn, remindedOn]], 'count');
+      return {...group, count: count - failed};
+    })
+    .filter(({count}) => count > 0);
+}
 
 /** The group whose first device a notification names: the one that is due soonest. */
 const findFirstGroup = groups => minBy(groups.filter(isAboutDevice), 'dueOn');
@@ -86,7 +102,11 @@ async function readNamedDevices(db, notifications) {
 }
 
 /** Gives planned notifications their `title`, `body`, and what a tap `opens`. */
-export async function wordNotifications(db, notifications) {
+export async function wordNotifications(db, planned) {
+  const notifications = planned.map(it => ({
+    ...it,
+    groups: countOnce(it.groups),
+  }));
   const devices = await readNamedDevices(db, notifications);
   const gauges = keyBy(await readRecords(db, 'gauge'), 'id');
   return notifications.map((notification, place) => {
@@ -99,7 +119,7 @@ export async function wordNotifications(db, notifications) {
     const {sentences, ...text} = word(notification, {device, gauges});
     const isLast = place === notifications.length - 1;
     return {
-      ...notification,
+      ...planned[place],
       ...text,
       body: toSentences([...sentences, isLast && words.openApp]),
     };

@@ -12,6 +12,10 @@ const TARGETS = {
   licence: {table: 'testers', due: 'licenceExpiry', where: 'deleted = 0'},
 };
 
+/** A failed device can be in a group of tests too. These columns say which. */
+const TEST_GROUP = `t.nextDue AS testDueOn, coalesce((SELECT remindedOn FROM reminded
+  WHERE targetId = t.id AND kind = 'test' AND dueOn = t.nextDue), '') AS testRemindedOn`;
+
 const REMINDED_ON = "coalesce(r.remindedOn, '')";
 
 function fromTargets(kind) {
@@ -23,13 +27,17 @@ function fromTargets(kind) {
 
 /** The groups that `planNotifications` takes. `members` changes when one comes or goes. */
 export async function readGroups(db) {
-  const byKind = Object.entries(TARGETS).map(([kind, {due}]) =>
-    db.select(
+  const byKind = Object.entries(TARGETS).map(([kind, {due}]) => {
+    const [columns, keys] =
+      kind === 'retest'
+        ? [`, ${TEST_GROUP}`, ', testDueOn, testRemindedOn']
+        : ['', ''];
+    return db.select(
       `SELECT '${kind}' AS kind, t.${due} AS dueOn, ${REMINDED_ON} AS remindedOn,
-        count(*) AS count, min(t.id) AS firstId, total(t.rowid) AS members
-      ${fromTargets(kind)} GROUP BY 2, 3`,
-    ),
-  );
+        count(*) AS count, min(t.id) AS firstId, total(t.rowid) AS members ${columns}
+      ${fromTargets(kind)} GROUP BY 2, 3 ${keys}`,
+    );
+  });
   return (await Promise.all(byKind)).flat();
 }
 
