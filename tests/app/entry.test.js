@@ -119,6 +119,22 @@ test('a site moves to an owner who is added on the spot', async () => {
   expect(customer.name).toBe('Quay Holdings');
 });
 
+test('a move says what becomes of the site’s contact', async () => {
+  const {db, world} = await open('site', {site: {contactName: 'Dana'}});
+  await tap('Move to another customer');
+  await type('Search', 'quay holdings');
+  await tap('Add the new owner');
+  await sees('The site’s contact is removed: Dana.');
+  await tap('Cancel');
+  await tap('Keep the site’s contact', {role: 'checkbox'});
+  await tap('Add the new owner');
+  await sees('The site’s contact stays: Dana.');
+  await tap('Add and move');
+  await sees('Quay Holdings');
+  const {site} = await readPlace(db, world.site.id);
+  expect(site.contactName).toBe('Dana');
+});
+
 test('a new site follows its town’s authority until one is chosen, and a namesake is offered', async () => {
   const {db} = await open('customer');
   await tap('Add site');

@@ -13,7 +13,7 @@ import {
   removalObstacle,
   removeRecord,
 } from 'services/records/removal';
-import {moveSiteToNew, readPlace} from 'services/records/sites';
+import {moveSite, moveSiteToNew, readPlace} from 'services/records/sites';
 import {openPhoneDatabase, storeWorld, versionsOn} from '../support/phone.js';
 import {
   aCustomer,
@@ -159,4 +159,27 @@ test('a device with only a draft says how to delete it', async () => {
   await saveRecord(db, 'report', aDraft(world));
   await saveRecord(db, 'report', aReport(world));
   assert.match(await obstacle(), /only be archived/);
+});
+
+test('a moved site loses the old owner’s contact, unless it is kept', async () => {
+  const site = {
+    contactName: 'Dana',
+    contactPhone: '555 0199',
+    contactEmail: 'dana@harbor.example',
+  };
+  const {db, world} = await setUp({site});
+  const {id} = world.site;
+  const readContact = async () => {
+    const place = await readPlace(db, id);
+    return Object.keys(site).map(field => place.site[field]);
+  };
+  await moveSiteToNew(db, id, aCustomer(), {keepContact: true});
+  await moveSite(db, id, world.customer.id, {keepContact: true});
+  assert.deepEqual(await readContact(), Object.values(site));
+  const buyer = aCustomer();
+  await moveSiteToNew(db, id, buyer);
+  assert.deepEqual(await readContact(), ['', '', null]);
+  await saveRecord(db, 'site', {...world.site, customerId: buyer.id});
+  await moveSite(db, id, world.customer.id);
+  assert.deepEqual(await readContact(), ['', '', null]);
 });

@@ -1,11 +1,13 @@
 import Button from 'common/Button/Button';
+import {Toggle} from 'common/Choices/Choices';
 import CustomerRow from 'common/CustomerRow/CustomerRow';
 import EmptyState from 'common/EmptyState/EmptyState';
+import {Row} from 'common/Layout/Layout';
 import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import SearchBox from 'common/SearchBox/SearchBox';
-import {formatSite} from 'domain/index';
+import {formatSite, joinParts} from 'domain/index';
 import {useOneAtATime} from 'hooks/useOneAtATime';
 import {useRead} from 'hooks/useRead';
 import {useSearch} from 'hooks/useSearch';
@@ -23,12 +25,20 @@ const words = strings.site;
 function OwnerPicker({site, onMoved}) {
   const [search, setSearch] = useState('');
   const [adding, setAdding] = useState(false);
+  const [keepContact, setKeepContact] = useState(false);
+  const contact = joinParts([
+    site.contactName,
+    site.contactPhone,
+    site.contactEmail,
+  ]);
+  const describe = keepContact ? words.keepsContact : words.dropsContact;
+  const points = contact ? [{tone: 'caution', text: describe(contact)}] : [];
   const customers = useSearch(listCustomers, {search, except: site.customerId});
   const write = useWrite();
   const moveTo = useOneAtATime(async ({id, name}) => {
     if (
-      (await confirm(words.confirmMove(name))) &&
-      (await write(moveSite, site.id, id))
+      (await confirm({...words.confirmMove(name), points})) &&
+      (await write(moveSite, site.id, id, {keepContact}))
     ) {
       onMoved();
     }
@@ -44,11 +54,22 @@ function OwnerPicker({site, onMoved}) {
       subtitle={formatSite(site)}
       tools={<SearchBox value={search} onChange={setSearch} />}
       footer={
-        <Button
-          icon="plus"
-          label={words.addOwner}
-          onPress={() => setAdding(true)}
-        />
+        <>
+          {contact ? (
+            <Row>
+              <Toggle
+                label={words.keepContact}
+                checked={keepContact}
+                onPress={() => setKeepContact(!keepContact)}
+              />
+            </Row>
+          ) : null}
+          <Button
+            icon="plus"
+            label={words.addOwner}
+            onPress={() => setAdding(true)}
+          />
+        </>
       }>
       <List
         pages={customers}
@@ -60,6 +81,8 @@ function OwnerPicker({site, onMoved}) {
       {adding ? (
         <NewOwnerSheet
           siteId={site.id}
+          keepContact={keepContact}
+          points={points}
           search={search}
           onPickLike={showInList}
           onSaved={onMoved}

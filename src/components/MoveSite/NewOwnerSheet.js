@@ -1,3 +1,4 @@
+import Banner from 'common/Banner/Banner';
 import {
   ContactFields,
   CustomerNameField,
@@ -11,7 +12,14 @@ import {moveSiteToNew} from 'services/records/sites';
 
 const words = strings.site;
 
-export default function NewOwnerSheet({siteId, search, onPickLike, ...props}) {
+export default function NewOwnerSheet({
+  siteId,
+  keepContact,
+  points,
+  search,
+  onPickLike,
+  ...props
+}) {
   return (
     <FormSheet
       {...props}
@@ -19,7 +27,12 @@ export default function NewOwnerSheet({siteId, search, onPickLike, ...props}) {
       action={words.addAndMove}
       schema={customerFormSchema}
       values={newCustomer(guessFromSearch(search).customer)}
-      save={(db, customer) => moveSiteToNew(db, siteId, customer)}>
+      save={(db, customer) =>
+        moveSiteToNew(db, siteId, customer, {keepContact})
+      }>
+      {points.map(point => (
+        <Banner key={point.text} {...point} />
+      ))}
       <Small>{words.moveNote}</Small>
       <CustomerNameField onPickLike={onPickLike} />
       <ContactFields />

@@ -79,6 +79,9 @@ export default {
     addOwner: 'Add the new owner',
     addAndMove: 'Add and move',
     moveNote: 'The site’s devices and their history go with it.',
+    keepContact: 'Keep the site’s contact',
+    dropsContact: contact => `The site’s contact is removed: ${contact}.`,
+    keepsContact: contact => `The site’s contact stays: ${contact}.`,
     noOtherCustomer: {title: 'No other customers'},
     confirmMove: name => ({
       title: `Move this site to ${name}?`,

@@ -25,18 +25,26 @@ export async function readPlace(db, siteId) {
   return customer && {site, customer, authority};
 }
 
+/** A site's own contact is most likely on the old owner's staff. */
+const NO_CONTACT = {contactName: '', contactPhone: '', contactEmail: null};
+
+const getMove = (customerId, {keepContact} = {}) => ({
+  customerId,
+  ...(!keepContact && NO_CONTACT),
+});
+
 /** Adds a customer and gives them the site, in one write. */
-export const moveSiteToNew = (db, siteId, customer) =>
+export const moveSiteToNew = (db, siteId, customer, options) =>
   edit(db, async () => [
     {type: 'customer', record: customer},
     {
       type: 'site',
       record: {
         ...(await readRecord(db, 'site', siteId)),
-        customerId: customer.id,
+        ...getMove(customer.id, options),
       },
     },
   ]);
 
-export const moveSite = (db, siteId, customerId) =>
-  updateRecord(db, 'site', siteId, {customerId});
+export const moveSite = (db, siteId, customerId, options) =>
+  updateRecord(db, 'site', siteId, getMove(customerId, options));
