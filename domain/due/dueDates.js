@@ -78,13 +78,13 @@ function findNextDue(device, tests, fixedDate) {
 export function getStanding(device, history, authority) {
   const {fixedDate, repairDays} = getDueRules(authority);
   const tests = listTests(device, history);
-  const {testDate = null, result = null} = last(tests) ?? {};
+  const {testDate = null, result = null, importedOn} = last(tests) ?? {};
+  const failedBy = result === 'fail' && (testDate ?? importedOn);
   return {
     nextDue: findNextDue(device, tests, fixedDate),
     lastResult: result,
     lastTestedOn: testDate,
-    retestBy:
-      result === 'fail' && testDate ? plusDays(testDate, repairDays) : null,
+    retestBy: failedBy ? plusDays(failedBy, repairDays) : null,
   };
 }
 

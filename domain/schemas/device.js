@@ -42,6 +42,8 @@ export const deviceSchema = z.object({
     z.object({
       testDate: optional(day),
       result: optional(choice(['pass', 'fail'])),
+      /** Of a failure with no date. Its days for a repair count from this one. */
+      importedOn: day.optional(),
     }),
   ),
   enteredDue: optional(

@@ -4,7 +4,7 @@ import {settleDates, settleSizes} from './cells/conventions.js';
 import {createCellReader, tidyCell} from './cells/readers.js';
 import {isNothing, unguardText} from './cells/textGuard.js';
 import {COLUMNS, listMissingColumns, matchTable} from './columns/match.js';
-import {getCustomerName, toFields} from './fields.js';
+import {getCustomerName, getResult, toFields} from './fields.js';
 import {headings, words} from './wording.js';
 
 const DATE_COLUMNS = ['installDate', 'lastTest', 'nextDue'];
@@ -15,8 +15,12 @@ const shorten = text => text.slice(0, 60);
 const nameColumn = (table, place) =>
   shorten(table.headings[place]) || words.column(place + 1);
 
+/** Such a date is the one that the last test met. After a failure, it is still open. */
+const isDueDateMet = values =>
+  values.nextDue <= values.lastTest && getResult(values) !== 'fail';
+
 /** A row's `values` by column, and its `faults`: the cells that could not be read. */
-function readCells(cells, {matched, readCell}) {
+function readCells(cells, {matched, columns, readCell}) {
   const values = {};
   const faults = [];
   for (const [column, place] of matched) {
@@ -29,6 +33,11 @@ function readCells(cells, {matched, readCell}) {
     if (cause) {
       faults.push({column, text, cause});
     }
+  }
+  if (isDueDateMet(values)) {
+    const text = tidyCell(cells[columns.nextDue]);
+    values.nextDue = undefined;
+    faults.push({column: 'nextDue', text, cause: words.causes.dueDateMet});
   }
   return {values, faults};
 }

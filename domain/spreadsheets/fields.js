@@ -10,6 +10,9 @@ const getPersonName = ({fullName, firstName, lastName}) =>
 export const getCustomerName = values =>
   values.customer ?? getPersonName(values);
 
+export const getResult = values =>
+  values.lastResult?.result ?? values.status?.result;
+
 /** A bare "100" under the heading "Suite" is "Suite 100". */
 function nameUnit(unit, heading = '') {
   const [word] = /suite|unit|apt|apartment/i.exec(heading) ?? [];
@@ -111,7 +114,7 @@ export const toFields = (values, unitHeading) => ({
   // Where the device stood as of this row.
   standing: {
     testDate: values.lastTest,
-    result: values.lastResult?.result ?? values.status?.result,
+    result: getResult(values),
     dueOn: values.nextDue,
     archived:
       values.archived ?? values.status?.archived ?? values.lastResult?.archived,

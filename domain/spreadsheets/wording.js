@@ -140,6 +140,8 @@ export const words = {
     dateOrder: order =>
       `not a date with the ${order === 'dmy' ? 'day' : 'month'} first`,
     future: 'it is in the future',
+    dueDateMet:
+      'it is not after the last test, so the due date follows from that test',
     yearsAway: years => `it is more than ${years} years away`,
   },
 };

@@ -187,3 +187,37 @@ test('a log’s row with no address joins its device, and makes no site', async 
     [['2027-03-15'], ['1 Elm St']],
   );
 });
+
+test('a failure with no date has its retest deadline from the day of the import', async () => {
+  const {devices} = await previewPlaces(
+    'Customer,Result',
+    'Acme,Fail',
+    'Acme,Pass',
+  );
+  assert.deepEqual(
+    devices.map(it => it.standing.retestBy),
+    ['2027-01-20', null],
+  );
+});
+
+test('a due date that the last test has met gives way to the next one, with a warning', async () => {
+  const {devices, warnings} = await previewPlaces(
+    'Customer,Last test,Result,Next due',
+    'Acme,2026-06-01,Pass,2026-06-01',
+    'Acme,2026-06-01,,2026-05-15',
+    'Acme,2026-06-01,Fail,2026-05-15',
+    'Acme,2026-06-01,Pass,2026-06-02',
+  );
+  assert.deepEqual(
+    devices.map(it => it.standing.nextDue),
+    ['2027-06-01', '2027-06-01', '2026-05-15', '2026-06-02'],
+  );
+  assert.deepEqual(
+    warnings.map(it => it.row),
+    [2, 3],
+  );
+  assert.match(
+    warnings[0].message,
+    /“2026-06-01”: it is not after the last test/,
+  );
+});

@@ -1,3 +1,4 @@
+import {toLocalDay} from '../../dates.js';
 import {hasBypass} from '../../devices.js';
 import {standingOf} from '../../due/dueDates.js';
 import {makeEnteredDue} from '../../due/nextDue.js';
@@ -8,10 +9,17 @@ import {joinKeys, toSerialKey} from './keys.js';
 import {listLeftovers} from './leftovers.js';
 import {joinNotes} from './merging.js';
 
+function toImportedTest({testDate = null, result = null}, now) {
+  if (!testDate && result === 'fail') {
+    return {testDate, result, importedOn: toLocalDay(now)};
+  }
+  return testDate || result ? {testDate, result} : null;
+}
+
 /** A device's fields from its rows. It adds to their warnings. */
 export function toDeviceFields(group, getGroup, now) {
   const {latest, fields, standing} = mergeDevice(group);
-  const {testDate = null, result = null, dueOn, archived} = standing;
+  const {dueOn, archived} = standing;
   const notes = joinNotes(
     group.entries.flatMap(entry => [
       ...entry.notes,
@@ -30,7 +38,7 @@ export function toDeviceFields(group, getGroup, now) {
     ...fields,
     bypass: hasBypass(fields.type) ? fields.bypass : null,
     notes: notes.slice(0, NOTE_LENGTH),
-    importedTest: testDate || result ? {testDate, result} : null,
+    importedTest: toImportedTest(standing, now),
     enteredDue: dueOn && makeEnteredDue(dueOn, now),
     archived,
   };

@@ -13,7 +13,7 @@ export function RetestPill({device: {lastTestedOn, retestBy}, ...props}) {
     <Pill
       tone="fail"
       label={describe(
-        formatShortDay(lastTestedOn, today),
+        lastTestedOn && formatShortDay(lastTestedOn, today),
         formatShortDay(retestBy, today),
       )}
       {...props}

@@ -17,6 +17,8 @@ const NEEDS = {
   undated: one => (one ? 'needs testing' : 'need testing'),
 };
 
+const failed = day => (day ? `Failed ${day}` : 'Failed');
+
 export default {
   home: {
     empty: 'Add your first customer to begin',
@@ -47,9 +49,9 @@ export default {
     near: (date, days) =>
       days === 0 ? 'Due today' : `${date} · in ${counted(days, 'day')}`,
     late: (date, days) => `${date} · ${counted(days, 'day')} overdue`,
-    retestBy: (failedOn, date) => `Failed ${failedOn} · retest by ${date}`,
+    retestBy: (failedOn, date) => `${failed(failedOn)} · retest by ${date}`,
     retestLate: (failedOn, date) =>
-      `Failed ${failedOn} · retest was due ${date}`,
+      `${failed(failedOn)} · retest was due ${date}`,
     testedOn: date => `Tested ${date}`,
     by: date => `Due by ${date}`,
     inMonth: month => `Due in ${month}`,
