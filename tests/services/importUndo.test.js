@@ -121,3 +121,28 @@ test('an undo reaches another phone, and spares the device that was tested there
     [2, 2, 2, 2, 1],
   );
 });
+
+test('a second import fills in an interval and repair days that are still the default, and can be undone', async () => {
+  const db = await openPhoneDatabase();
+  const list = months => [
+    'Customer,Address,Purveyor,Serial,Type,Frequency,Days,Status',
+    `Acme,1 Elm St,Bay Water,S1,RP,${months} months,30,Removed`,
+  ];
+  const columns = {intervalMonths: 5, repairDays: 6};
+  async function read() {
+    const [device] = await readRecords(db, 'device');
+    const [authority] = await readRecords(db, 'authority');
+    return [device.intervalMonths, authority.repairDays, device.archived];
+  }
+  await importInto(db, list(6), {
+    columns: {intervalMonths: null, repairDays: null, status: null},
+  });
+  assert.deepEqual(await read(), [12, 14, false]);
+  await importInto(db, list(6), {columns});
+  assert.deepEqual(await read(), [6, 30, false]);
+  await undoLast(db);
+  assert.deepEqual(await read(), [12, 14, false]);
+  await importInto(db, list(6), {columns});
+  await importInto(db, list(24), {columns});
+  assert.deepEqual(await read(), [6, 30, false]);
+});

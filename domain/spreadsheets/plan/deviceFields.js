@@ -44,12 +44,21 @@ export function toDeviceFields(group, getGroup, now) {
   };
 }
 
-const isDueAlready = (stored, {enteredDue}) =>
-  enteredDue?.dueOn === standingOf(stored, []).nextDue;
+/** Whether the file's date is the one that the device has, by its own interval and by the file's. */
+const isDueAlready = (stored, {enteredDue, intervalMonths}) =>
+  [stored.intervalMonths, intervalMonths ?? stored.intervalMonths].every(
+    months =>
+      enteredDue?.dueOn ===
+      standingOf({...stored, intervalMonths: months}, []).nextDue,
+  );
 
-/** What a file may fill in on a stored device. Once that has a report, its dates follow from it. */
+/**
+ * What a file may fill in on a stored device. It never archives one, and once
+ * that has a report, its dates follow from it.
+ */
 export const getFillable = (fields, stored, isTested) => ({
   ...fields,
+  archived: null,
   ...(isDueAlready(stored, fields) && {enteredDue: null}),
   ...(isTested && {importedTest: null, enteredDue: null}),
   ...(!hasBypass(stored.type) && {bypass: null}),
