@@ -1,12 +1,14 @@
 import {randomUUID} from 'node:crypto';
 import {isDeepStrictEqual} from 'node:util';
 import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 import uniq from 'lodash/uniq.js';
 import {
   covers,
   findWrite,
   getClock,
+  getDefaults,
   hasSeen,
   isLocked,
   isSameContent,
@@ -74,11 +76,27 @@ function makeMergedVersion(stored, change, merged) {
   };
 }
 
+/**
+ * A group changes as one, so a field that `record` leaves out of one would go back
+ * to its default. This gives `record` with the `stored` values of such fields.
+ */
+function completeGroups(type, record, stored) {
+  const withDefaults = RECORD_TYPES[type].fieldGroups
+    .filter(group => group.some(field => field in record))
+    .flat()
+    .filter(field => field in getDefaults(type));
+  return {...pick(stored, withDefaults), ...record};
+}
+
 function resolveEdit(stored, change, given) {
   if (change.deleted && hasUnseenWork(stored, change)) {
     return {losers: [change]};
   }
-  const sent = pickBy(change.record, (value, field) => given.includes(field));
+  const sent = completeGroups(
+    change.type,
+    pickBy(change.record, (value, field) => given.includes(field)),
+    stored.record,
+  );
   const edit = {
     ...change,
     record: change.clock

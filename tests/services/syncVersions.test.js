@@ -77,6 +77,11 @@ test('an older app’s edit keeps the newer parts of the values that it leaves a
   }
   const gauge = await editOnOlderApp('gauge', {make: 'Other'});
   assert.deepEqual(gauge, {...world.gauge, make: 'Other', pastCalibrations});
+  const recalibrated = {lastCalibrated: '2027-01-04'};
+  assert.deepEqual(await editOnOlderApp('gauge', recalibrated), {
+    ...gauge,
+    ...recalibrated,
+  });
   const device = await editOnOlderApp('device', {
     enteredDue: due,
     make: 'Other',
