@@ -4,15 +4,16 @@ import {useRef} from 'react';
 import {confirm} from 'services/prompts';
 
 /**
- * Asks before a screen with unsaved input is left. Returns a function that
+ * Asks before a screen with unsaved input is left. While it is `saving`, the
+ * screen stays, for the save leaves it or says why not. Returns a function that
  * leaves without asking, for use after a save.
  */
-export function useLeaveGuard(unsaved) {
+export function useLeaveGuard(unsaved, saving = false) {
   const navigation = useNavigation();
   const allowed = useRef(false);
 
   usePreventRemove(unsaved, async ({data}) => {
-    if (allowed.current || (await confirm(strings.leave))) {
+    if (allowed.current || (!saving && (await confirm(strings.leave)))) {
       navigation.dispatch(data.action);
     }
   });

@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {updateRecord} from 'services/records/edits';
 import {readRecord, readRecords} from 'services/records/reads';
 import {readPlace} from 'services/records/sites';
@@ -117,6 +117,20 @@ test('a site moves to an owner who is added on the spot', async () => {
   await sees('Quay Holdings');
   const {customer} = await readPlace(db, world.site.id);
   expect(customer.name).toBe('Quay Holdings');
+});
+
+test('Back in the instant after Save does not ask about discarding', async () => {
+  const {isStored} = await open('customer');
+  await tap('Edit');
+  await type('Customer name', 'Quay Holdings');
+  const [save, back] = ['Save', 'Back'].map(name =>
+    screen.getAllByRole('button', {name}).at(-1),
+  );
+  fireEvent.press(save);
+  fireEvent.press(back);
+  await isStored({name: 'Quay Holdings'});
+  await sees('Sites');
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
 });
 
 test('a move says what becomes of the site’s contact', async () => {

@@ -36,7 +36,8 @@ export default function FormScreen({
   const navigation = useNavigation();
   const remove = useRemoval();
   const form = useRecordForm(record);
-  const leave = useLeaveGuard(form.formState.isDirty);
+  const {isDirty, isSubmitting} = form.formState;
+  const leave = useLeaveGuard(isDirty, isSubmitting);
   const saveThen = next => () => form.submit(saved => leave(() => next(saved)));
   const removeRecord = () => {
     const {id} = record.values;

@@ -18,9 +18,9 @@ export default function FormSheet({
   ...record
 }) {
   const form = useRecordForm(record);
-  const {isDirty} = form.formState;
+  const {isDirty, isSubmitting} = form.formState;
   const [asking, setAsking] = useState(false);
-  const cancel = () => (isDirty ? setAsking(true) : onClose());
+  const cancel = () => (isDirty ? setAsking(!isSubmitting) : onClose());
   const save = () =>
     form.submit(saved => {
       onSaved?.(saved);
