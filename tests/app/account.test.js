@@ -1,5 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {TYPE_NAMES} from 'domain/index';
+import {DeviceEventEmitter} from 'react-native';
 import {openDatabase} from 'services/database/database';
 import {openDriver} from 'services/database/driver';
 import {edit} from 'services/records/edits';
@@ -155,4 +156,39 @@ test('deleting the account offers the export, and empties the server and the pho
   expect(onServer('SELECT id FROM accounts')).toEqual([]);
   expect(await countRecords(db)).toBe(0);
   expect(system.secrets.size).toBe(0);
+});
+
+test('a sync that is refused before the deletion’s answer arrives does not keep the records', async () => {
+  const {db} = await signUpWithRecords();
+  const emit = DeviceEventEmitter.emit.bind(DeviceEventEmitter);
+  const urls = new Map();
+  const answered = [];
+  let release;
+  const spy = jest
+    .spyOn(DeviceEventEmitter, 'emit')
+    .mockImplementation((event, values) => {
+      if (event === 'didReceiveNetworkResponse') {
+        urls.set(values[0], values[3]);
+      }
+      const url = event === 'didCompleteNetworkResponse' && urls.get(values[0]);
+      if (url && url.endsWith('/account/deletion')) {
+        release = () => emit(event, values);
+      } else {
+        answered.push(url);
+        emit(event, values);
+      }
+    });
+  await tap('Settings');
+  await tap('Delete account');
+  await type('Password', PASSWORD);
+  await tap('Delete account and records');
+  await waitFor(() => expect(release).toBeDefined());
+  [false, true].forEach(on => system.setOnline(on));
+  await waitFor(() =>
+    expect(answered).toContainEqual(expect.stringMatching(/refresh$/)),
+  );
+  spy.mockRestore();
+  release();
+  await sees('Sign in with email');
+  expect(await countRecords(db)).toBe(0);
 });

@@ -61,15 +61,26 @@ const saveSession = (session, changes) =>
 /** The API for one session. Once it is closed, no request or answer gets through. */
 async function connect(session, dispatch) {
   const ending = new AbortController();
+  let isDeleted = Promise.resolve(false);
   const client = createClient({
     baseURL: serverAddress(),
     signal: ending.signal,
     session,
     onRenewed: ({token}) => saveSession(session, {token}),
-    onRefused: () => dispatch(sessionRefused()),
+    // A deletion ends the session before its answer is here, and only that answer erases the records.
+    onRefused: async () => (await isDeleted) || dispatch(sessionRefused()),
   });
+  const api = endpoints(client, await installationId());
+  function deleteAccount(values) {
+    const request = api.deleteAccount(values);
+    isDeleted = request.then(
+      () => true,
+      () => false,
+    );
+    return request;
+  }
   return {
-    api: endpoints(client, await installationId()),
+    api: {...api, deleteAccount},
     close: () => ending.abort(),
   };
 }
