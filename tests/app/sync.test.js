@@ -1,10 +1,38 @@
-import {waitFor} from '@testing-library/react-native';
-import {saveRecord} from 'services/records/edits';
+import {screen, waitFor} from '@testing-library/react-native';
+import {openDatabase} from 'services/database/database';
+import {openDriver} from 'services/database/driver';
+import {edit, saveRecord} from 'services/records/edits';
 import {createStore} from 'store/index';
 import {selectSync} from 'store/sync/slice';
-import {aCustomer} from '../support/samples';
+import {aCustomer, aWorld, toEdits} from '../support/samples';
 import {system} from './phone/system';
-import {signedInPhone} from './tester';
+import {signUp, stored, withServer} from './signedUp';
+import {sees, signedInPhone, startTest, tap, typeReading} from './tester';
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
+
+/** From now on, `whenIdle()` resolves once no `setImmediate` callback is waiting. */
+function watchImmediates() {
+  const schedule = setImmediate;
+  let waiting = 0;
+  jest.spyOn(global, 'setImmediate').mockImplementation((callback, ...args) => {
+    waiting += 1;
+    return schedule(() => {
+      waiting -= 1;
+      callback(...args);
+    });
+  });
+  return {
+    async whenIdle() {
+      do {
+        await new Promise(schedule);
+      } while (waiting > 0);
+    },
+  };
+}
 
 test('an edit counts as pending from the instant that it is stored', async () => {
   const {db: seeded} = await signedInPhone();
@@ -27,12 +55,12 @@ test('an edit counts as pending from the instant that it is stored', async () =>
 test('with no answer, sync backs off to five minutes, never gives up, and wakes for the network', async () => {
   await signedInPhone();
   jest.useFakeTimers({doNotFake: ['setImmediate']});
-  // SQLite answers outside the fake clock, so it gets its turns after each timer.
+  const immediates = watchImmediates();
+  // SQLite answers outside the fake clock, which stands still until the app is idle.
   async function nextTimer() {
+    await immediates.whenIdle();
     jest.advanceTimersToNextTimer();
-    for (let turn = 0; turn < 200; turn++) {
-      await new Promise(setImmediate);
-    }
+    await immediates.whenIdle();
   }
   const tries = [];
   jest
@@ -59,4 +87,24 @@ test('with no answer, sync backs off to five minutes, never gives up, and wakes 
   }
   expect(tries[12] - tries[11]).toBeLessThan(60_000);
   stop();
+});
+
+describe('with a server', () => {
+  const {onServer} = withServer();
+  const count = type =>
+    onServer(`SELECT id FROM records WHERE type = '${type}'`).length;
+
+  test('Save draft sends the draft at once', async () => {
+    await signUp();
+    const {id} = JSON.parse(stored().password).account;
+    const db = await openDatabase(id, openDriver);
+    await edit(db, () => toEdits(aWorld({tester: {id}})));
+    screen.unmount();
+    await startTest();
+    await sees('Computed result');
+    await waitFor(() => expect(count('device')).toBe(1));
+    typeReading('Check valve 1', '6.2');
+    await tap('Save draft');
+    await waitFor(() => expect(count('report')).toBe(1), {timeout: 10_000});
+  });
 });

@@ -17,10 +17,12 @@ import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {Keyboard} from 'react-native';
+import {useDispatch} from 'react-redux';
 import {ask, confirm} from 'services/prompts';
 import {removeRecord} from 'services/records/removal';
 import {readReportView} from 'services/records/reports';
 import {completeDraft} from 'services/records/testing';
+import {syncRequested} from 'store/sync/slice';
 import {getCorrectionWarning} from '../components/HistoryBanner';
 import {getEntry, getPressureName} from '../readingState';
 
@@ -76,6 +78,7 @@ export function useFinishing(
   {failure, edit, save, finish, isClosed},
 ) {
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const db = useDatabase();
   const today = useToday();
   const clockWarning = useClockWarning();
@@ -127,6 +130,7 @@ export function useFinishing(
 
   async function saveDraft() {
     if (await save()) {
+      dispatch(syncRequested());
       await showReport();
     }
   }
