@@ -11,6 +11,7 @@ import {
   listFormerRoles,
   listUndelivered,
   listUsualAddresses,
+  makesUpFor,
 } from './recipients.js';
 
 /** A send with its roles: those that the server gave it or, until then, today's. */
@@ -88,6 +89,19 @@ export function listCorrectedAddresses(failed, item) {
     .flatMap(role => listAddresses(item, role));
   return uniq(addresses).filter(address => !includesAddress(tried, address));
 }
+
+/** Whether an email that is still waiting will make up for a failed one, once it has gone. */
+export const isBeingResent = (failed, {sends, parties}) =>
+  sends.some(
+    send =>
+      send.status === 'queued' &&
+      send.requestedAt >= failed.requestedAt &&
+      makesUpFor(
+        {...send, status: 'sent', delivered: send.recipients},
+        failed,
+        parties,
+      ),
+  );
 
 /** The reports of 0.1.0, which have no rules version, were filed without the app knowing. */
 export const tracksFiling = ({status, frozen}) =>

@@ -5,6 +5,7 @@ import {
   completeReport,
   filingFormSchemaOn,
   getFilingDeadline,
+  isBeingResent,
   listCorrectedAddresses,
   listOwedAddresses,
   newCorrection,
@@ -441,4 +442,33 @@ test('the Reports list is newest first, can be searched, and says who has each',
     [other.id, 'filed'],
   ]);
   assert.deepEqual(await list('a4471'), [[newest.id, 'none']]);
+});
+
+test('a failure is being resent only while a later email waits that will make up for it', () => {
+  const parties = {
+    customer: {email: 'new@x.example', otherEmails: []},
+    site: {},
+    authority: {reportEmail: 'water@x.example'},
+  };
+  const aSend = (role, address, fields) => ({
+    status: 'queued',
+    requestedAt: '2027-01-06T11:00:00.000Z',
+    recipients: [address],
+    delivered: [],
+    roles: {customer: [], authority: [], [role]: [address]},
+    ...fields,
+  });
+  const failed = aSend('customer', 'old@x.example', {
+    status: 'failed',
+    requestedAt: '2027-01-06T10:00:00.000Z',
+  });
+  const isResentBy = (...send) =>
+    isBeingResent(failed, {sends: [aSend(...send), failed], parties});
+  assert.equal(isResentBy('customer', 'new@x.example'), true);
+  assert.equal(isResentBy('customer', 'old@x.example'), true);
+  assert.equal(isResentBy('authority', 'water@x.example'), false);
+  assert.equal(
+    isResentBy('customer', 'new@x.example', {status: 'failed'}),
+    false,
+  );
 });

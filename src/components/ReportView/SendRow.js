@@ -3,7 +3,12 @@ import {Stack, Wrap} from 'common/Layout/Layout';
 import Banner from 'common/Banner/Banner';
 import Pill from 'common/Pill/Pill';
 import {Body, Small} from 'common/Text/Text';
-import {toLocalDay, formatDay, listCorrectedAddresses} from 'domain/index';
+import {
+  toLocalDay,
+  formatDay,
+  isBeingResent,
+  listCorrectedAddresses,
+} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
@@ -39,26 +44,33 @@ function Waiting({send}) {
   ) : null;
 }
 
-function Failure({send, item}) {
+function NextTry({send, item}) {
   const write = useWrite();
-  const {error, delivered, failureKind} = send;
+  if (isBeingResent(send, item)) {
+    return <Small tone="ink">{words.beingResent}</Small>;
+  }
   const recipients = listCorrectedAddresses(send, item);
+  return recipients.length > 0 ? (
+    <Button
+      label={words.sendTo(recipients.join(', '))}
+      onPress={() => write(redirectEmail, send, recipients)}
+    />
+  ) : (
+    <Button
+      label={send.failureKind ? words.sendAgain : strings.retry}
+      onPress={() => write(retryEmail, send)}
+    />
+  );
+}
+
+function Failure({send, item}) {
+  const {error, delivered, failureKind} = send;
   return (
     <Banner tone={LOOKS[failureKind ?? 'failed'].tone} text={error}>
       {delivered.length > 0 ? (
         <Small tone="ink">{words.partly(delivered.join(', '))}</Small>
       ) : null}
-      {recipients.length > 0 ? (
-        <Button
-          label={words.sendTo(recipients.join(', '))}
-          onPress={() => write(redirectEmail, send, recipients)}
-        />
-      ) : (
-        <Button
-          label={failureKind ? words.sendAgain : strings.retry}
-          onPress={() => write(retryEmail, send)}
-        />
-      )}
+      <NextTry send={send} item={item} />
     </Banner>
   );
 }

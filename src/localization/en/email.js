@@ -33,6 +33,7 @@ export default {
       `Report ${number} is waiting to be emailed. That will be cancelled.`,
     otherCustomer: (named, present) =>
       `This report names ${named}, but the site’s customer is now ${present}.`,
+    beingResent: 'A later email is waiting to go in its place.',
     sendAgain: 'Send again',
     sendTo: address => `Send to ${address}`,
     many: {
