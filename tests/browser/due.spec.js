@@ -100,6 +100,7 @@ test('a failed device shows its retest deadline, and “Couldn’t test” goes 
   await tester.pick('No access', tester.sheet);
   await tester.pick('In a week', tester.sheet);
   await tester.saveSheet({});
+  await tester.sees(`Couldn’t test ${short(0)}`);
   await tester.open(/^RPZ · A4471/);
   await tester.sees('No access');
   await tester.sees(deadline);

@@ -12,7 +12,7 @@ import {countDue, listDueSites} from 'services/records/dueLists';
 import {listVisitDevices, readDueSite} from 'services/records/dueSite';
 import {edit, saveRecord, updateRecord} from 'services/records/edits';
 import {readRecords} from 'services/records/reads';
-import {saveCouldNotTest} from 'services/records/visits';
+import {readOpenVisits, saveCouldNotTest} from 'services/records/visits';
 import {openPhoneDatabase, storeWorld} from '../support/phone.js';
 import {aDevice, aDraft, aReport, aSite} from '../support/samples.js';
 
@@ -311,6 +311,23 @@ test('a visit is not done while the tester is to come back the same day', async 
   assert.deepEqual(await progress(TODAY), [[0, 0, 1]]);
   await couldNotTest(null);
   assert.deepEqual(await progress(TODAY), [[0, 1, 0]]);
+});
+
+test('a device keeps its latest visit as a mark until it is tested', async () => {
+  const {db, world, record} = await setUp();
+  const {site, device} = world;
+  for (const visitedOn of [TODAY, '2027-01-04']) {
+    await saveCouldNotTest(db, {
+      siteId: site.id,
+      deviceIds: [device.id],
+      visitedOn,
+      reason: 'No access',
+      returnOn: null,
+    });
+  }
+  assert.equal((await readOpenVisits(db, site.id))[device.id].visitedOn, TODAY);
+  await record(device);
+  assert.deepEqual(await readOpenVisits(db, site.id), {});
 });
 
 test('Home shows a licence from the lead days before it expires', async () => {

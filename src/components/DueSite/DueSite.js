@@ -3,19 +3,32 @@ import CouldNotTestButton from 'common/CouldNotTest/CouldNotTestButton';
 import DeviceRow from 'common/DeviceRow/DeviceRow';
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
+import Pill from 'common/Pill/Pill';
 import Screen from 'common/Screen/Screen';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
-import {formatSiteInFull} from 'domain/index';
+import {formatShortDay, formatSiteInFull} from 'domain/index';
 import {usePages, useRead} from 'hooks/useRead';
 import {useStartTest} from 'hooks/useStartTest';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {listVisitDevices, readDueSite} from 'services/records/dueSite';
+import {readOpenVisits} from 'services/records/visits';
 import BookingCard from './BookingCard';
 import ContactCard from './ContactCard';
 
 const words = strings.booking;
+
+function CouldNotTestPill({device}) {
+  const visit = useRead(readOpenVisits, device.siteId).data?.[device.id];
+  const today = useToday();
+  return visit ? (
+    <Pill
+      icon="cancel"
+      label={strings.couldNotTest.on(formatShortDay(visit.visitedOn, today))}
+    />
+  ) : null;
+}
 
 /** One site of a due list: contact the customer, book the visit, and test. */
 export default function DueSite({navigation, route}) {
@@ -34,8 +47,9 @@ export default function DueSite({navigation, route}) {
       atSite
       device={device}
       onPress={() => navigation.navigate(ROUTES.device, {deviceId: device.id})}
-      onTest={() => startTest({deviceId: device.id})}
-    />
+      onTest={() => startTest({deviceId: device.id})}>
+      <CouldNotTestPill device={device} />
+    </DeviceRow>
   );
   return (
     <Screen

@@ -101,6 +101,7 @@ export default {
   },
   couldNotTest: {
     title: 'Couldn’t test',
+    on: date => `Couldn’t test ${date}`,
     several: count => `For the ${counted(count, 'device')} not tested today.`,
     reason: 'Reason',
     reasons: [

@@ -1,8 +1,10 @@
+import keyBy from 'lodash/keyBy';
 import {newId} from 'services/ids';
 import {selectForAll} from 'services/database/sql';
 import {planBooking} from './bookings';
 import {AWAITED_DEVICES} from './dueConditions';
 import {edit} from './edits';
+import {parseBody} from './reads';
 
 /** A return is for the devices that could not be tested, and those that a standing booking waits for. */
 async function planReturn(db, {siteId, deviceIds, visitedOn, returnOn}) {
@@ -34,3 +36,14 @@ export const saveCouldNotTest = (db, visit) =>
       ...(returnOn ? [await planReturn(db, visit)] : []),
     ];
   });
+
+/** By device id, the latest visit to each of a site's devices that no test has followed. */
+export async function readOpenVisits(db, siteId) {
+  const rows = await db.select(
+    `SELECT v.body FROM devices d INDEXED BY devices_site CROSS JOIN visits v ON v.deviceId = d.id
+    WHERE d.siteId = ? AND d.listed = 1 AND +v.deleted = 0
+    AND v.visitedOn > coalesce(d.lastTestedOn, '') ORDER BY v.visitedOn, v.rowid`,
+    [siteId],
+  );
+  return keyBy(rows.map(parseBody), 'deviceId');
+}
