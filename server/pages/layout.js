@@ -1,26 +1,29 @@
 import {markup} from '../../domain/markup.js';
+import {PALETTE} from '../../domain/palette.js';
 import {PRODUCT} from '../wording.js';
 import {pages, privacySections} from './wording.js';
+
+const {action, fail, ground, ink, line, muted, outline, surface} = PALETTE;
 
 const STYLE = markup`
 @font-face { font-family: Poppins; src: url(/assets/Poppins-Regular.ttf); font-display: swap }
 @font-face { font-family: Poppins; font-weight: 600; src: url(/assets/Poppins-SemiBold.ttf); font-display: swap }
 * { box-sizing: border-box }
-body { margin: 0; padding: 24px 16px; background: #F6F6F6; color: #021526; font: 1rem/1.5 Poppins, sans-serif }
+body { margin: 0; padding: 24px 16px; background: ${ground}; color: ${ink}; font: 1rem/1.5 Poppins, sans-serif }
 main { max-width: 420px; margin: 0 auto }
 header { display: flex; gap: 12px; align-items: center; margin-bottom: 20px; font-size: 1.125rem; font-weight: 600 }
-section { padding: 16px; border: 1px solid #E0E0E0; border-radius: 8px; background: #FFF; box-shadow: 0 1px 2px #0215260F }
-h1 { margin: 0; padding-bottom: 12px; border-bottom: 1px solid #E0E0E0; font-size: 1.375rem; font-weight: 600 }
+section { padding: 16px; border: 1px solid ${line}; border-radius: 8px; background: ${surface}; box-shadow: 0 1px 2px ${ink}0F }
+h1 { margin: 0; padding-bottom: 12px; border-bottom: 1px solid ${line}; font-size: 1.375rem; font-weight: 600 }
 h2 { margin: 20px 0 -12px; font-size: 1rem; font-weight: 600 }
 p { overflow-wrap: anywhere }
-label { display: block; margin: 16px 0 4px; color: #484848 }
+label { display: block; margin: 16px 0 4px; color: ${muted} }
 input, button { width: 100%; min-height: 52px; padding: 0 12px; border-radius: 8px; font: inherit }
-input { border: 1px solid #8A8A8A; color: inherit }
-input[aria-invalid=true] { border: 2px solid #D80001 }
-button { margin-top: 20px; border: 0; background: #C43A19; color: #FFF; font-weight: 600; cursor: pointer }
+input { border: 1px solid ${outline}; color: inherit }
+input[aria-invalid=true] { border: 2px solid ${fail} }
+button { margin-top: 20px; border: 0; background: ${action}; color: ${surface}; font-weight: 600; cursor: pointer }
 button:active { opacity: .7 }
-small { display: block; margin-top: 4px; color: #484848; font-size: .875rem }
-[role=alert] { color: #D80001; font-weight: 600 }
+small { display: block; margin-top: 4px; color: ${muted}; font-size: .875rem }
+[role=alert] { color: ${fail}; font-weight: 600 }
 nav { display: flex; flex-wrap: wrap; justify-content: space-between; margin-top: 8px }
 a { padding: 12px 4px; color: inherit; font-weight: 600 }
 `;

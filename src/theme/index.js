@@ -1,35 +1,38 @@
+import {PALETTE} from 'domain/palette';
 import mapValues from 'lodash/mapValues';
 import {Platform} from 'react-native';
 import {scaled} from './textScale';
 
-const INK = '#021526';
-
 /** `action` fills a screen's one main button. Red is for a failure; a link or a choice is ink. */
 export const colors = {
-  ground: '#F6F6F6',
-  surface: '#FFFFFF',
-  line: '#E0E0E0',
-  outline: '#8A8A8A',
-  ink: INK,
-  muted: '#484848',
+  ground: PALETTE.ground,
+  surface: PALETTE.surface,
+  line: PALETTE.line,
+  outline: PALETTE.outline,
+  ink: PALETTE.ink,
+  muted: PALETTE.muted,
   placeholder: '#6D6D6D',
-  accent: '#F2522E',
+  accent: PALETTE.accent,
   tint: '#FFE8E3',
-  action: '#C43A19',
-  link: INK,
+  action: PALETTE.action,
+  link: PALETTE.ink,
 };
 
 /** Each state's text colour and ground, 4.5:1 or better, and its icon. */
 export const tones = {
-  pass: {color: '#2E7D32', ground: '#EDF7ED', icon: 'check-circle'},
-  fail: {color: '#D80001', ground: '#FFF0F0', icon: 'close-circle'},
-  caution: {color: '#8A5300', ground: '#FFF3E0', icon: 'alert'},
+  pass: {color: PALETTE.pass, ground: '#EDF7ED', icon: 'check-circle'},
+  fail: {color: PALETTE.fail, ground: '#FFF0F0', icon: 'close-circle'},
+  caution: {
+    color: PALETTE.caution,
+    ground: PALETTE.cautionGround,
+    icon: 'alert',
+  },
   neutral: {
     color: colors.muted,
     ground: '#EDEDED',
     icon: 'information-outline',
   },
-  chosen: {color: INK, ground: '#E6EAEE', icon: 'check-circle'},
+  chosen: {color: PALETTE.ink, ground: '#E6EAEE', icon: 'check-circle'},
 };
 
 /** Text colours by `tone`: a state such as 'fail', or a colour's name such as 'muted'. */
@@ -41,6 +44,9 @@ export const radius = {card: 8, control: 10, sheet: 16, round: 999};
 
 /** The least height and width of anything that is tapped. */
 export const TARGET = 48;
+
+/** From this text scale on, what shared a line takes more than one. */
+export const LARGE_TEXT = 1.4;
 
 const font = (weight, size, lineHeight) => ({
   // Poppins has no Cyrillic or CJK. A phone falls back by itself; a browser would pick a serif.
