@@ -54,3 +54,32 @@ test('after a site’s last device, Next device opens the picker, with Home behi
   await tester.tap('Back');
   await expect(tester.button('Settings')).toBeVisible();
 });
+
+test('with large text, a report’s title and number are whole', async ({
+  context,
+  page,
+  tester,
+}) => {
+  const browser = await context.newCDPSession(page);
+  await browser.send('Page.enable');
+  await browser.send('Page.setFontSizes', {fontSizes: {standard: 32}});
+  await page.setViewportSize({width: 360, height: 740});
+  await tester.signInSeeded({}, withReport({cv1: '4.2'}));
+  await tester.tap('Failed, needs retest: 1');
+  await tester.open('Harbor Laundry');
+  await tester.open(/^RPZ · A4471/);
+  await tester.open(/\d{8}-/);
+  await expect(tester.button('Repair and retest')).toBeVisible();
+  const hidden = await page
+    .getByRole('heading', {name: 'Report', exact: true})
+    .evaluate(title =>
+      [...title.parentElement.children].map(
+        line =>
+          line.scrollWidth -
+          line.clientWidth +
+          line.scrollHeight -
+          line.clientHeight,
+      ),
+    );
+  expect(hidden).toEqual([0, 0]);
+});

@@ -5,10 +5,13 @@ import {Small, Title} from 'common/Text/Text';
 import strings from 'localization/strings';
 import {memo} from 'react';
 import {View} from 'react-native';
+import {LARGE_TEXT} from 'theme/index';
+import {useTextScale} from 'theme/textScale';
 import styles from './styles';
 
 function TitleBar({title, subtitle, root, actions}) {
   const navigation = useNavigation();
+  const lines = useTextScale() < LARGE_TEXT ? 1 : 2;
   return (
     <View style={[styles.titleRow, root && styles.rootTitleRow]}>
       {root ? null : (
@@ -19,10 +22,10 @@ function TitleBar({title, subtitle, root, actions}) {
         />
       )}
       <Grow>
-        <Title numberOfLines={subtitle ? 1 : 2} maxFontSizeMultiplier={1.5}>
+        <Title numberOfLines={subtitle ? lines : 2} maxFontSizeMultiplier={1.5}>
           {title}
         </Title>
-        {subtitle ? <Small numberOfLines={1}>{subtitle}</Small> : null}
+        {subtitle ? <Small numberOfLines={lines}>{subtitle}</Small> : null}
       </Grow>
       {actions}
     </View>

@@ -1,22 +1,26 @@
-import Button from 'common/Button/Button';
+import Button, {IconButton} from 'common/Button/Button';
 import {Stack} from 'common/Layout/Layout';
 import Meter from 'common/Meter/Meter';
 import {useShareReports} from 'hooks/useShareReports';
 import strings from 'localization/strings';
+import {LARGE_TEXT} from 'theme/index';
+import {useTextScale} from 'theme/textScale';
 
 const words = strings.printing;
 
-/** For a title bar: shares one completed report as a PDF. */
+/** For a title bar: shares one completed report as a PDF. With large text, the title needs its word's room. */
 export default function ShareButton({reportId}) {
   const {share, progress} = useShareReports();
-  return (
-    <Button
-      kind="plain"
-      icon="share-variant-outline"
-      label={words.share}
-      disabled={Boolean(progress)}
-      onPress={() => share([reportId])}
-    />
+  const props = {
+    icon: 'share-variant-outline',
+    label: words.share,
+    disabled: Boolean(progress),
+    onPress: () => share([reportId]),
+  };
+  return useTextScale() < LARGE_TEXT ? (
+    <Button kind="plain" {...props} />
+  ) : (
+    <IconButton {...props} />
   );
 }
 

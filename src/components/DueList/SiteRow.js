@@ -6,11 +6,9 @@ import {DuePill} from 'common/Pill/Pill';
 import {Small, Strong} from 'common/Text/Text';
 import {formatSite, getSiteContact, joinParts} from 'domain/index';
 import strings from 'localization/strings';
+import {LARGE_TEXT} from 'theme/index';
 import {useTextScale} from 'theme/textScale';
 import styles from './styles';
-
-/** From this size of text on, half a line holds too little of a name. */
-const LARGE_TEXT = 1.4;
 
 /** A site on a due list, in three lines: who, where and when. */
 export default function SiteRow({row, onPress}) {
