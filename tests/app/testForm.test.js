@@ -11,26 +11,16 @@ import {
   enterReadings,
   fillIn,
   monthsAway,
+  openForm,
   PASSING,
   reading,
   relaunch,
   sees,
-  signedInPhone,
-  startTest,
   tap,
   today,
   type,
   typeReading,
 } from './tester';
-
-async function openForm(fields) {
-  const phone = await signedInPhone(fields);
-  await startTest();
-  await sees(
-    fields?.tester?.unit === null ? 'Pressure unit' : 'Computed result',
-  );
-  return phone;
-}
 
 async function complete() {
   await tap('Complete');

@@ -10,26 +10,16 @@ import {
   launch,
   mark,
   monthsAway,
+  openForm,
   PASSING,
   reading,
   sees,
   signedInPhone,
-  startTest,
   tap,
   today,
   type,
   typeReading,
 } from './tester';
-
-async function openForm(fields, makeReports = () => []) {
-  const phone = await signedInPhone(fields);
-  for (const report of makeReports(phone.world)) {
-    await saveRecord(phone.db, 'report', report);
-  }
-  await startTest();
-  await sees('Computed result');
-  return phone;
-}
 
 async function openDraft(fields) {
   const phone = await signedInPhone();

@@ -9,7 +9,7 @@ import {toLocalDay, plusMonths} from 'domain/index';
 import {openDatabase} from 'services/database/database';
 import {openDriver} from 'services/database/driver';
 import {writeSecret} from 'services/keychain';
-import {edit} from 'services/records/edits';
+import {edit, saveRecord} from 'services/records/edits';
 import App from '../../src/app';
 import {aWorld, toEdits} from '../support/samples';
 
@@ -107,4 +107,17 @@ export async function startTest(serial = /A4471/) {
   launch();
   await tap('New test');
   await tap(serial);
+}
+
+/** The test form on a new phone, which has the reports that `makeReports(world)` gives. */
+export async function openForm(fields, makeReports = () => []) {
+  const phone = await signedInPhone(fields);
+  for (const report of makeReports(phone.world)) {
+    await saveRecord(phone.db, 'report', report);
+  }
+  await startTest();
+  await sees(
+    fields?.tester?.unit === null ? 'Pressure unit' : 'Computed result',
+  );
+  return phone;
 }
