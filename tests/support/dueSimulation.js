@@ -154,9 +154,10 @@ export class DueSimulation {
       this.#correctADate(today);
     }
     const chosen = pick(this.devices.filter(it => !waiting.includes(it)));
-    if (chance(0.3)) {
+    const togglesArchive = chance(0.3);
+    if (togglesArchive) {
       this.#change(chosen, {archived: !chosen.record.archived});
-    } else if (chance(0.35)) {
+    } else if (chance(0.3)) {
       this.#enterDue(chosen, today + below(90), today);
     }
     if (chance(0.03)) {
