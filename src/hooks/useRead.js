@@ -25,11 +25,17 @@ const makeOptions = (db, read, args) => ({
   queryFn: () => read(db, ...args),
 });
 
+const WHOLE = {useLibraryHook: useQuery, prefetch: 'prefetchQuery'};
+const PAGED = {
+  useLibraryHook: useInfiniteQuery,
+  prefetch: 'prefetchInfiniteQuery',
+};
+
 /**
  * Runs one of React Query's hooks for a screen. A screen behind others does not
  * read, and catches up when it is back. None opens on a stale copy.
  */
-function useScreenQuery(useLibraryHook, options) {
+function useScreenQuery({useLibraryHook, prefetch}, options) {
   const client = getQueryClient(useDatabase());
   const navigation = useNavigation();
   useEffect(
@@ -45,6 +51,10 @@ function useScreenQuery(useLibraryHook, options) {
   const [openedStale] = useState(
     () => client.getQueryState(options.queryKey)?.isInvalidated,
   );
+  // The hook would start a new read only once the screen is drawn. This way SQLite works meanwhile.
+  if (!client.getQueryState(options.queryKey) && navigation.isFocused()) {
+    client[prefetch](options);
+  }
   const query = useLibraryHook(
     {
       ...options,
@@ -68,11 +78,11 @@ export const readAhead = (db, read, ...args) =>
 
 /** Runs `read(db, ...args)`, and again whenever the records change. */
 export const useRead = (read, ...args) =>
-  useScreenQuery(useQuery, makeOptions(useDatabase(), read, args));
+  useScreenQuery(WHOLE, makeOptions(useDatabase(), read, args));
 
 /** The same for the test form, which need not read again as its own draft is written. */
 export const useReadBesideDraft = (read, ...args) =>
-  useScreenQuery(useQuery, {
+  useScreenQuery(WHOLE, {
     ...makeOptions(useDatabase(), read, args),
     meta: {besideDraft: true},
   });
@@ -80,7 +90,7 @@ export const useReadBesideDraft = (read, ...args) =>
 /** The same for `list(db, {...filter, page})`, a page at a time. */
 export function usePages(list, filter = {}) {
   const db = useDatabase();
-  const query = useScreenQuery(useInfiniteQuery, {
+  const query = useScreenQuery(PAGED, {
     queryKey: [getReadId(list), 'pages', filter],
     queryFn: ({pageParam: page}) => list(db, {...filter, page}),
     initialPageParam: 0,

@@ -22,7 +22,7 @@ function Results({search, navigation}) {
   const hasTop = top && top.reports.length + top.customers.length > 0;
   const header = hasTop && (
     <>
-      <TopMatches {...top} search={search} />
+      <TopMatches {...top} />
       {devices.data?.length > 0 && <Heading>{strings.device.list}</Heading>}
     </>
   );

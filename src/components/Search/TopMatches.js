@@ -5,15 +5,11 @@ import ReportRow from 'common/ReportRow/ReportRow';
 import {Heading} from 'common/Text/Text';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
+import {memo} from 'react';
 
 const words = strings.search;
 
-export default function TopMatches({
-  search,
-  reports,
-  customers,
-  moreCustomers,
-}) {
+function TopMatches({search, reports, customers, moreCustomers}) {
   const navigation = useNavigation();
   const open = (route, params) => () => navigation.push(route, params);
   return (
@@ -44,3 +40,5 @@ export default function TopMatches({
     </>
   );
 }
+
+export default memo(TopMatches);

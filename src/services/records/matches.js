@@ -26,6 +26,7 @@ export async function readTopMatches(db, search) {
     }),
   ]);
   return {
+    search,
     reports,
     customers: customers.slice(0, SHOWN),
     moreCustomers: customers.length > SHOWN,

@@ -33,8 +33,9 @@ const selectByNumber = column => `
   SELECT ${column} FROM reports WHERE numberKey BETWEEN ? AND ? || 'z' UNION ALL
   SELECT ${column} FROM reports WHERE id BETWEEN ? AND ? || 'z' AND +numberKey IS NOT NULL`;
 
+// The customers' set is built only once a device is missing from the sites'.
 const DEVICE_MATCHES = `instr(searchText, ?) OR +siteId IN (
-  SELECT id FROM sites WHERE instr(searchText, ?) UNION ALL
+  SELECT id FROM sites WHERE instr(searchText, ?)) OR +siteId IN (
   SELECT s.id FROM customers c CROSS JOIN sites s ON s.customerId = c.id
   WHERE c.deleted = 0 AND instr(c.searchText, ?))`;
 
