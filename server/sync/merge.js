@@ -108,7 +108,8 @@ class Merge {
         return {status: 422, message: refusals.noParent(missing)};
       }
     }
-    if (copy) {
+    // After a restore the copy may be here already, and have been worked on since.
+    if (copy && !(await this.ledger.load([getRef(copy)]))[0]) {
       this.#putAlongside(copy);
     }
     if (version) {

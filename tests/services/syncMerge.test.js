@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
-import {withReading} from 'domain/index';
+import {makeCopyId, withReading} from 'domain/index';
 import {saveRecord, updateRecord} from 'services/records/edits';
 import {openDraft} from 'services/records/openDraft';
 import {readRecord, readRecords} from 'services/records/reads';
@@ -186,6 +186,24 @@ inEitherOrder(
     assert.deepEqual(await listReadings(b), ['draft 7.2']);
   },
 );
+
+test('a draft that is kept beside its completed report never replaces a copy made earlier', async t => {
+  const phones = await twoPhones(t);
+  const {a, b, world, settle} = phones;
+  const draft = await shareDraft(phones);
+  const [typed] = await typeReading(a, draft, '7.2');
+  const copy = aDraft(world, {id: makeCopyId(typed), typed: {cv1: '7.3'}});
+  await saveRecord(a.db, 'report', completed(copy, world));
+  await a.sync();
+  await saveRecord(
+    b.db,
+    'report',
+    completed(aDraft(world, {id: draft.id}), world),
+  );
+  await b.sync();
+  await settle();
+  assert.deepEqual(await listReadings(b), ['complete 6.0', 'complete 7.3']);
+});
 
 /** A test form on a phone, as far as storage goes. */
 function openForm({db}, stored) {
