@@ -26,7 +26,7 @@ test('21 devices are tested and their reports sent to both parties in at most 14
   tester,
   smtp,
 }) => {
-  await tester.signInSeeded({}, world =>
+  await tester.signInSeeded({device: {locationDesc: 'Basement'}}, world =>
     asEdits('device', moreDevices(world, 20)),
   );
   await confirmSignUp(smtp);

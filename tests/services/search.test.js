@@ -7,7 +7,7 @@ import {readTopMatches} from 'services/records/matches';
 import {readRecords} from 'services/records/reads';
 import {reportSearch} from 'services/records/search';
 import {openPhoneDatabase, storeWorld} from '../support/phone.js';
-import {aDraft, aReport, aSite} from '../support/samples.js';
+import {aDevice, aDraft, aReport, aSite} from '../support/samples.js';
 
 const REPORT_ID = '1a2b3c4d-0000-4000-8000-000000000001';
 
@@ -171,4 +171,19 @@ test('the top matches are completed reports by number, and customers by their ow
   await storeWorld(db);
   await storeWorld(db);
   assert.deepEqual(await count('eastport'), [0, 3, true]);
+});
+
+test('devices that fall due together are listed by site, in the order of its round', async () => {
+  const db = await openPhoneDatabase();
+  const rooms = ['Room 2', 'Room 10', 'Yard', ''];
+  for (const {site} of [await storeWorld(db), await storeWorld(db)]) {
+    for (const locationDesc of rooms.slice(0, -1)) {
+      await saveRecord(db, 'device', aDevice({siteId: site.id, locationDesc}));
+    }
+  }
+  const devices = await listDevices(db, {page: 0});
+  assert.deepEqual(
+    devices.map(it => it.locationDesc),
+    [...rooms, ...rooms],
+  );
 });

@@ -7,11 +7,14 @@ import {readFirst, readRecord} from './reads';
 import {deviceSearch} from './search';
 import {STANDING_FIELDS} from './tables/standing';
 
+/** Of the devices `d` that fall due together, a site's stay together, in the order of its round. */
+export const DUE_ORDER = 'd.dueKey, d.siteId, d.locationKey, d.id';
+
 /**
  * Devices as lists show them: with their standing, site and customer. `chosen`
  * is a query for their ids, and `order` may use the tables p (that query) and d.
  */
-export async function readListed(db, chosen, params, order = 'd.dueKey, d.id') {
+export async function readListed(db, chosen, params, order = DUE_ORDER) {
   const rows = await db.select(
     `SELECT d.body, s.body AS site, c.body AS customer, 
       ${STANDING_FIELDS.map(name => `d.${name}`)},
@@ -36,8 +39,8 @@ export function listDevices(db, {search = '', archived = false, page}) {
   const match = deviceSearch(search);
   return readListed(
     db,
-    `SELECT id FROM devices WHERE ${archived ? 'listed = 0 AND +deleted = 0' : 'listed = 1'}
-    ${match.sql} ORDER BY dueKey, id ${pageClause(page)}`,
+    `SELECT id FROM devices d WHERE ${archived ? 'listed = 0 AND +deleted = 0' : 'listed = 1'}
+    ${match.sql} ORDER BY ${DUE_ORDER} ${pageClause(page)}`,
     match.params,
   );
 }

@@ -1,7 +1,7 @@
 import {DUE_SOON_DAYS, plusDays} from 'domain/index';
 import {pageClause} from 'services/database/sql';
 import {readBooking} from './bookings';
-import {readListed} from './devices';
+import {DUE_ORDER, readListed} from './devices';
 import {AWAITED_IDS, getBookingRanges, getListCondition} from './dueConditions';
 import {readPlace} from './sites';
 import {readTester} from './tester';
@@ -26,7 +26,7 @@ function getWanted({siteId, list, today}) {
 }
 
 const AT_SITE =
-  'FROM devices INDEXED BY devices_site WHERE siteId = ? AND listed = 1';
+  'FROM devices d INDEXED BY devices_site WHERE siteId = ? AND listed = 1';
 
 /** A page of the devices that a visit is for, and then those tested today. */
 export function listVisitDevices(db, {page, ...filter}) {
@@ -34,9 +34,9 @@ export function listVisitDevices(db, {page, ...filter}) {
   return readListed(
     db,
     `SELECT id, lastTestedOn IS ? AS done ${AT_SITE} AND (done OR ${wanted.sql})
-    ORDER BY done, dueKey, id ${pageClause(page)}`,
+    ORDER BY done, ${DUE_ORDER} ${pageClause(page)}`,
     [filter.today, filter.siteId, ...wanted.params],
-    'p.done, d.dueKey, d.id',
+    `p.done, ${DUE_ORDER}`,
   );
 }
 
@@ -47,7 +47,7 @@ export function listVisitDevices(db, {page, ...filter}) {
 export async function readDueSite(db, filter) {
   const {siteId} = filter;
   const {sql, params} = getWanted(filter);
-  const from = `${AT_SITE} AND ${sql} ORDER BY dueKey, id`;
+  const from = `${AT_SITE} AND ${sql} ORDER BY ${DUE_ORDER}`;
   const [place, booking, tester, wanted, named] = await Promise.all([
     readPlace(db, siteId),
     readBooking(db, siteId, filter.today),

@@ -34,7 +34,7 @@ export const devices = {
     ]),
   }),
   indexes: {
-    due: 'listed, dueKey, id, siteId, searchText',
+    due: 'listed, dueKey, siteId, locationKey, id, searchText',
     site: 'siteId, listed, dueKey',
     location: 'siteId, listed, locationKey',
     serial: 'serialKey',
