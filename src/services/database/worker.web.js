@@ -1,11 +1,14 @@
 import loadSqlite from '@sqlite.org/sqlite-wasm';
 import {expose} from 'comlink';
 import mapValues from 'lodash/mapValues';
+import {makeRunner} from './statement.web';
 
 // The browser lets only a worker write files synchronously, as SQLite needs to.
 
-// One tab holds the file, so its cache never goes stale.
+// One tab holds the file, so its cache never goes stale. Each page that is written
+// is a slow call to the browser, so a new file gets large ones.
 const SETTINGS = `
+  PRAGMA page_size = 32768;
   PRAGMA locking_mode = EXCLUSIVE;
   PRAGMA synchronous = FULL;
   PRAGMA cache_size = -65536;
@@ -14,6 +17,7 @@ const SETTINGS = `
 const databases = new Map();
 const staged = new Map();
 let pool;
+let runStatement;
 
 // A failed write reaches us as a bare "disk I/O error". Only the library's log has its cause.
 let fileError;
@@ -32,6 +36,7 @@ const withCause =
 
 async function openPool() {
   const sqlite = await loadSqlite();
+  runStatement = makeRunner(sqlite);
   return sqlite.installOpfsSAHPoolVfs({
     forceReinitIfPreviouslyFailed: true,
     // Otherwise a failed start, as with storage full, deletes every database.
@@ -39,19 +44,16 @@ async function openPool() {
   });
 }
 
-// The library refuses an empty list for a statement with no parameters.
-const bindable = params => (params.length > 0 ? params : undefined);
-
-/** A large batch repeats a few statements, so each is prepared once. */
-function runAll(db, statements) {
+/** Runs `work(run)`. A large batch repeats a few statements, so each is prepared once. */
+function withStatements(db, work) {
   const prepared = new Map();
   try {
-    for (const [sql, params] of statements) {
+    return work((sql, params) => {
       if (!prepared.has(sql)) {
         prepared.set(sql, db.prepare(sql));
       }
-      prepared.get(sql).bind(bindable(params)).stepReset();
-    }
+      return runStatement(prepared.get(sql), params);
+    });
   } finally {
     prepared.forEach(statement => statement.finalize());
   }
@@ -70,7 +72,7 @@ const methods = {
   },
 
   select: (name, sql, params) =>
-    databases.get(name).selectObjects(sql, bindable(params)),
+    withStatements(databases.get(name), run => run(sql, params)),
 
   /** Holds the first statements of a batch, until `commit` brings the last. */
   stage(key, statements) {
@@ -81,7 +83,9 @@ const methods = {
     const statements = [...(staged.get(key) ?? []), ...last];
     staged.delete(key);
     const db = databases.get(name);
-    db.transaction(() => runAll(db, statements));
+    db.transaction(() =>
+      withStatements(db, run => statements.forEach(each => run(...each))),
+    );
   },
 };
 
