@@ -15,7 +15,7 @@ import {
   summarizeReminders,
   URGENCIES,
 } from '../../domain/index.js';
-import {readById, readParents} from './records.js';
+import {readById, readParents} from '../sync/reads.js';
 import {digestWords as words} from './wording.js';
 
 const MAX_DEVICES_PER_SECTION = 50;

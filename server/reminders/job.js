@@ -6,7 +6,7 @@ import {LIFETIMES} from '../limits.js';
 import {RecordStore} from '../sync/store.js';
 import {yieldToRequests} from '../yieldToRequests.js';
 import {listUnplannedAccounts, planAccount} from './planning.js';
-import {readTester} from './records.js';
+import {readTester} from '../sync/reads.js';
 import {dayIn} from './timeZone.js';
 
 const TESTERS_AT_ONCE = 10;

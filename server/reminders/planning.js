@@ -2,7 +2,7 @@ import chunk from 'lodash/chunk.js';
 import {remindersFor} from '../../domain/index.js';
 import {withAccountLock} from '../sync/accountLock.js';
 import {yieldToRequests} from '../yieldToRequests.js';
-import {readTester} from './records.js';
+import {readTester} from '../sync/reads.js';
 import {readDueDates} from './targets.js';
 
 // Reminder rows follow the records. This runs in the job and not in a push, so

@@ -1,28 +1,19 @@
-import groupBy from 'lodash/groupBy.js';
 import {getCalibrationDue, standingOf} from '../../domain/index.js';
-import {readParents} from './records.js';
+import {readAuthorityFinder, readByDevice} from '../sync/reads.js';
 
 async function readDeviceDates(store, ids) {
   const devices = (await store.readRecords('device', ids)).filter(
     device => !device.archived,
   );
-  const readByDevice = async type =>
-    groupBy(await store.readRecords(type, ids, 'parentId'), 'deviceId');
-  const reports = await readByDevice('report');
-  const withdrawals = await readByDevice('withdrawal');
-  const sites = await readParents(store, 'site', devices, 'siteId');
-  const authorities = await readParents(
-    store,
-    'authority',
-    sites,
-    'authorityId',
-  );
+  const reports = await readByDevice(store, 'report', ids);
+  const withdrawals = await readByDevice(store, 'withdrawal', ids);
+  const findAuthority = await readAuthorityFinder(store, devices);
   return devices.flatMap(device => {
     const {nextDue, retestBy} = standingOf(
       device,
       reports[device.id] ?? [],
       withdrawals[device.id],
-      authorities[sites[device.siteId]?.authorityId],
+      findAuthority(device),
     );
     return [
       {kind: 'test', targetId: device.id, dueOn: nextDue},

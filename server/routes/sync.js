@@ -1,87 +1,16 @@
-import * as z from 'zod';
-import {PUSH_SIZE, RECORD_FORMAT} from '../../domain/index.js';
+import {RECORD_FORMAT} from '../../domain/index.js';
 import {PUSH_BYTES} from '../limits.js';
 import {Refusal} from '../refusal.js';
 import {noteTimeZone} from '../reminders/timeZone.js';
 import {withAccountLock} from '../sync/accountLock.js';
-import {changeSchema} from '../sync/check.js';
 import {knowsCheckpoint, readCheckpoint} from '../sync/checkpoints.js';
 import {readEpoch} from '../sync/epoch.js';
 import {checkChanges, pageJson, pull, push} from '../sync/exchange.js';
 import {MAX_NESTING, nestsTooDeep} from '../sync/nesting.js';
+import {readSnapshot} from '../sync/snapshot.js';
 import {RecordStore} from '../sync/store.js';
 import {refusals} from '../sync/wording.js';
-import {BEARER} from './bearer.js';
-
-const headers = z.looseObject({
-  'x-device-id': z
-    .string()
-    .regex(/^[\w-]{1,100}$/)
-    .describe('Names the phone or browser'),
-  'x-time-zone': z
-    .string()
-    .max(100)
-    .optional()
-    .describe('An IANA name; the reminder job goes by it'),
-  'x-record-format': z.coerce
-    .number()
-    .int()
-    .min(1)
-    .default(1)
-    .describe('The newest record format that the caller knows'),
-});
-
-const stamp = z.coerce.number().int().nonnegative().default(0);
-
-const querystring = z.object({
-  since: stamp.describe('The last cursor that the phone has stored'),
-  checkpoint: stamp.describe('The last checkpoint that it was given'),
-  epoch: z
-    .string()
-    .max(100)
-    .optional()
-    .describe('The last epoch that it was given'),
-});
-
-const types = z
-  .string()
-  .regex(/^[\w,]{1,2000}$/)
-  .default(
-    'tester,passRule,authority,gauge,customer,site,device,report,emailSend',
-  )
-  .describe('The record types that the caller wants, with commas between');
-
-const state = {
-  epoch: z.string().describe('Changes when the server is restored'),
-  now: z.int().describe('The server’s clock, in milliseconds'),
-  format: z.int().optional().describe('The server’s record format'),
-  checkpoint: z.int().optional(),
-  restored: z
-    .boolean()
-    .optional()
-    .describe('The server has lost writes that the phone’s checkpoint covers'),
-};
-
-const pushAnswer = z.object({
-  ...state,
-  cursor: z.int().nullable(),
-  results: z.array(
-    z.object({
-      status: z.literal([200, 409, 422]),
-      message: z.string().optional(),
-      version: changeSchema
-        .optional()
-        .describe('What the server holds, where that is not what was sent'),
-    }),
-  ),
-});
-
-const pullAnswer = z.object({
-  ...state,
-  cursor: z.int(),
-  more: z.boolean(),
-  changes: z.array(changeSchema),
-});
+import {pullSchema, pushSchema, snapshotSchema} from './syncSchemas.js';
 
 /** Refuses deep nesting before Fastify's own parser gets the body. */
 function limitNesting(app) {
@@ -118,41 +47,24 @@ export async function syncRoutes(app, {db}) {
         };
   }
 
-  app.get('/sync', {
-    schema: {
-      summary: 'Pull a page of changes',
-      security: BEARER,
-      headers,
-      querystring: querystring.extend({types}),
-      response: {200: pullAnswer},
-    },
-    async handler(request, reply) {
-      const {account, query, headers: sent} = request;
-      await noteTimeZone(db, account, sent['x-time-zone']);
-      const page = await pull(new RecordStore(db, account.id), {
-        since: query.since,
-        types: query.types.split(','),
-        format: sent['x-record-format'],
-      });
-      return reply
-        .type('application/json; charset=utf-8')
-        .send(pageJson(page, await readState(request)));
-    },
-  });
+  const sendPage = readPage => async (request, reply) => {
+    const {account, query, headers: sent} = request;
+    await noteTimeZone(db, account, sent['x-time-zone']);
+    const page = await readPage(new RecordStore(db, account.id), {
+      ...query,
+      format: sent['x-record-format'],
+    });
+    return reply
+      .type('application/json; charset=utf-8')
+      .send(pageJson(page, await readState(request)));
+  };
+
+  app.get('/sync', {schema: pullSchema}, sendPage(pull));
+  app.get('/sync/snapshot', {schema: snapshotSchema}, sendPage(readSnapshot));
 
   app.post('/sync', {
     bodyLimit: PUSH_BYTES,
-    schema: {
-      summary: 'Push changes, each of which gets its own answer',
-      security: BEARER,
-      headers,
-      querystring,
-      // Each change is checked apart, so that a bad one holds up no other.
-      body: z.object({
-        changes: z.array(z.unknown().describe('As in a pull')).max(PUSH_SIZE),
-      }),
-      response: {200: pushAnswer},
-    },
+    schema: pushSchema,
     async handler(request) {
       const {account, query, body, headers: sent} = request;
       // It may be a late request, whose conflicts were settled in the history that is gone.

@@ -27,6 +27,26 @@ const REPLACED_COLUMNS = [
   'body',
 ];
 
+const PULLED_COLUMNS = [
+  'type',
+  'id',
+  'parentId',
+  'stamp',
+  'updatedAt',
+  'changeId',
+  'deleted',
+  'clock',
+  'body',
+];
+
+/** The records in rows of one type that are not deleted, with today's defaults. */
+export function toRecords(type, rows) {
+  const defaults = getDefaults(type);
+  return rows
+    .filter(row => !row.deleted)
+    .map(row => ({...defaults, ...JSON.parse(row.body)}));
+}
+
 const getParentIds = ({type, record}) => {
   const [parentId = null, otherParentId = null] = Object.keys(
     RECORD_TYPES[type].parents,
@@ -92,10 +112,7 @@ export class RecordStore {
       ['deleted', 'body'],
       column,
     );
-    const defaults = getDefaults(type);
-    return rows
-      .filter(row => !row.deleted)
-      .map(row => ({...defaults, ...JSON.parse(row.body)}));
+    return toRecords(type, rows);
   }
 
   async readSetAside(changes) {
@@ -133,17 +150,7 @@ export class RecordStore {
   readAfter(stamp, limit, types = TYPE_NAMES) {
     return (
       this.#from('records')
-        .select([
-          'type',
-          'id',
-          'parentId',
-          'stamp',
-          'updatedAt',
-          'changeId',
-          'deleted',
-          'clock',
-          'body',
-        ])
+        .select(PULLED_COLUMNS)
         .where('stamp', '>', stamp)
         // As an expression, it cannot tempt the planner away from the index on stamps.
         .where(sql`type || ''`, 'in', types)
@@ -151,6 +158,37 @@ export class RecordStore {
         .limit(limit)
         .execute()
     );
+  }
+
+  /** A type's rows whose `column` lies `after` one id and `upTo` another, if that is given. */
+  #inRange(type, column, {after, upTo}) {
+    return this.#from('records')
+      .where('type', '=', type)
+      .where(column, '>', after)
+      .$if(Boolean(upTo), query => query.where(column, '<=', upTo))
+      .orderBy(column);
+  }
+
+  readRange(type, column, range) {
+    return this.#inRange(type, column, range).select(PULLED_COLUMNS).execute();
+  }
+
+  /** The range, cut short at its row number `count` if it has as many. */
+  async limitRange(type, column, range, count) {
+    const row = await this.#inRange(type, column, range)
+      .select(column)
+      .limit(1)
+      .offset(count - 1)
+      .executeTakeFirst();
+    return row ? {...range, upTo: row[column]} : range;
+  }
+
+  async countRecords(types) {
+    const {count} = await this.#from('records')
+      .select(eb => eb.fn.countAll().as('count'))
+      .where('type', 'in', types)
+      .executeTakeFirst();
+    return count;
   }
 
   #makeRow(version, columns) {

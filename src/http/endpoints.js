@@ -25,10 +25,10 @@ const timeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 export function endpoints(client, installationId) {
   const sync = (
     {cursor, checkpoint, epoch},
-    {headers, query = '', ...request},
+    {headers, path = '', query = '', ...request},
   ) =>
     client.request({
-      url: `/sync?since=${cursor}&checkpoint=${checkpoint}&epoch=${epoch ?? ''}${query}`,
+      url: `/sync${path}?since=${cursor}&checkpoint=${checkpoint}&epoch=${epoch ?? ''}${query}`,
       headers: {
         ...headers,
         'X-Device-Id': installationId,
@@ -41,6 +41,12 @@ export function endpoints(client, installationId) {
     ...accountEndpoints(client),
     pull: (state, types) =>
       sync(state, {method: 'GET', query: `&types=${types}`}),
+    readSnapshot: ({snapshot: {types, place}, ...state}) =>
+      sync(state, {
+        method: 'GET',
+        path: '/snapshot',
+        query: `&types=${types}${place ? `&place=${place}` : ''}`,
+      }),
     push: (state, body) => sync(state, {method: 'POST', ...body}),
     emailReport: (reportId, request) =>
       client.post(`/reports/${reportId}/email`, request),

@@ -40,7 +40,7 @@ test('a new phone whose first pull fails says so, and not that the account is em
   await tester.signInSeeded();
   const context = await browser.newContext({serviceWorkers: 'block'});
   const fresh = makeTester(await context.newPage());
-  await context.route('**/sync?*', route =>
+  await context.route(/\/sync[?/]/, route =>
     route.fulfill({contentType: 'text/html', body: '<p>Log in to Wi-Fi'}),
   );
   await fresh.signIn();
@@ -144,7 +144,7 @@ test('Sync now shows progress at once while the server hangs, beside the last co
 }) => {
   await tester.signInSeeded();
   await tester.open('Synced');
-  await tester.page.context().route('**/sync?*', () => {});
+  await tester.page.context().route(/\/sync[?/]/, () => {});
   await tester.tap('Sync now');
   await expect(tester.button('Syncing')).toBeDisabled();
   await tester.sees(/\d{4}, \d\d:\d\d$/);

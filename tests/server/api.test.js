@@ -129,6 +129,7 @@ test('every endpoint that the OpenAPI description secures refuses a stranger', a
     'post /account/password': 401,
     'post /account/deletion': 401,
     'get /sync': 401,
+    'get /sync/snapshot': 401,
     'post /sync': 401,
     'post /reports/{id}/email': 401,
   });

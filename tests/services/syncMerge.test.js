@@ -8,7 +8,7 @@ import {readRecord, readRecords} from 'services/records/reads';
 import {removeRecord} from 'services/records/removal';
 import {readTester, updateTester} from 'services/records/tester';
 import {listSyncProblems} from 'services/sync/problems';
-import {readPulledTypes} from 'services/sync/pull';
+import {haveRecordsArrived} from 'services/sync/syncState';
 import {pruneSyncData} from '../../server/sync/pruning.js';
 import {aDraft, completed} from '../support/samples.js';
 import {openWatchedPhone, twoPhones} from '../support/twoPhones.js';
@@ -82,12 +82,12 @@ inEitherOrder(
 test('a new phone that has pulled nothing overwrites nothing', async t => {
   const {server, tester, a, world} = await twoPhones(t);
   const fresh = await openWatchedPhone(server, tester.session, 'fresh');
-  assert.equal(await readPulledTypes(fresh.db), null);
+  assert.equal(await haveRecordsArrived(fresh.db), false);
   await updateTester(fresh.db, {unit: 'kPa'});
   await fresh.sync();
   await a.sync();
   assert.deepEqual(await readTester(a.db), {...world.tester, unit: 'kPa'});
-  assert.notEqual(await readPulledTypes(fresh.db), null);
+  assert.equal(await haveRecordsArrived(fresh.db), true);
 });
 
 test('a form that was open while an edit arrived does not undo it', async t => {

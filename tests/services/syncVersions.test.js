@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {bookingSchema} from 'domain/index';
 import omit from 'lodash/omit.js';
-import {metaStatements} from 'services/database/meta';
+import {readSyncState, syncStateStatements} from 'services/sync/syncState';
 import {saveRecord, updateRecord} from 'services/records/edits';
 import {readRecord, readRecords} from 'services/records/reads';
 import {readSyncCounts} from 'services/sync/unsent';
@@ -117,7 +117,12 @@ test('an upgraded phone fetches the types that it did not ask for before', async
   await saveRecord(a.db, 'booking', aBooking(world));
   await settle();
   b.db.sqlite.exec('DELETE FROM bookings');
-  await b.db.batch(metaStatements('pulledTypes', ['tester', 'site']));
+  await b.db.batch(
+    syncStateStatements({
+      ...(await readSyncState(b.db)),
+      types: ['tester', 'site'],
+    }),
+  );
   await b.sync();
   assert.deepEqual(await readRecords(b.db, 'booking'), [aBooking(world)]);
 });

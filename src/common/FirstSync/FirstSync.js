@@ -3,7 +3,7 @@ import EmptyState from 'common/EmptyState/EmptyState';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {useDispatch, useSelector} from 'react-redux';
-import {readPulledTypes} from 'services/sync/pull';
+import {haveRecordsArrived} from 'services/sync/syncState';
 import {selectSync, syncRequested} from 'store/sync/slice';
 
 const words = strings.sync.first;
@@ -34,9 +34,9 @@ function NotArrived() {
 
 /** Goes around an empty state, which is true only once the account's records have arrived. */
 export default function FirstSync({children}) {
-  const {data: pulled} = useRead(readPulledTypes);
-  if (pulled === undefined) {
+  const {data: arrived} = useRead(haveRecordsArrived);
+  if (arrived === undefined) {
     return null;
   }
-  return pulled ? children : <NotArrived />;
+  return arrived ? children : <NotArrived />;
 }

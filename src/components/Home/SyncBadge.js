@@ -12,7 +12,16 @@ const words = strings.sync;
 /** Failures that waiting will not cure. */
 const BLOCKING = ['storageFull', 'olderServer'];
 
-function chooseLook({counts, synced, received, failure}) {
+function formatProgress({received, total, ready}) {
+  if (!total) {
+    return words.receiving(received);
+  }
+  // A record that changes meanwhile can come twice.
+  const percent = Math.min(99, Math.floor((100 * received) / total));
+  return (ready ? words.receivingEarlier : words.receivingShare)(percent);
+}
+
+function chooseLook({counts, synced, progress, failure}) {
   const alert = label => ({tone: 'fail', icon: 'cloud-alert-outline', label});
   if (BLOCKING.includes(failure?.code)) {
     return alert(words.failure(failure.code));
@@ -20,8 +29,8 @@ function chooseLook({counts, synced, received, failure}) {
   if (counts.attention > 0) {
     return alert(words.attention(counts.attention));
   }
-  if (received > 0) {
-    return {icon: 'cloud-download-outline', label: words.receiving(received)};
+  if (progress) {
+    return {icon: 'cloud-download-outline', label: formatProgress(progress)};
   }
   if (counts.pending > 0) {
     return {

@@ -20,6 +20,8 @@ export default {
       waiting: 'Getting your records',
       failed: 'Your records have not arrived yet',
       meanwhile: 'Whatever you enter in the meantime is kept.',
+      unfinished:
+        'Some of your records have not reached this phone yet. Try again when Home says “Synced”.',
     },
     draftNews: {
       updated: 'Another phone has changed this draft. Its changes are shown.',
@@ -33,6 +35,8 @@ export default {
     never: 'Not yet',
     pending: count => `${grouped(count)} pending`,
     receiving: count => `Receiving: ${counted(count, 'record')}`,
+    receivingShare: percent => `Receiving: ${percent}%`,
+    receivingEarlier: percent => `Earlier tests: ${percent}%`,
     attention: count =>
       `${grouped(count)} ${count === 1 ? 'needs' : 'need'} attention`,
     waiting: 'Changes waiting',

@@ -94,10 +94,9 @@ const MIGRATIONS = [
   ],
   // From here on, record tables follow their declarations; see records/layout.js.
   [
-    `INSERT INTO meta SELECT 'pulledTypes',
-      '["tester","passRule","authority","gauge","customer","site","device","report","emailSend"]'
-    FROM meta WHERE name = 'link'`,
-    "UPDATE meta SET name = 'syncState' WHERE name = 'link'",
+    `UPDATE meta SET name = 'syncState', value =
+      '{"types":["tester","passRule","authority","gauge","customer","site","device","report","emailSend"],'
+      || substr(value, 2) WHERE name = 'link'`,
     // A device can now have a retest deadline beside its due date.
     ...addReminderKind('noticeTargets', 'day', 'day, kind, targetId'),
     ...addReminderKind('reminded', 'remindedOn', 'targetId, kind, dueOn'),

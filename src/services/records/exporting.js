@@ -1,6 +1,7 @@
 import {deviceExport, reportExport} from 'domain/spreadsheets/index';
 import keyBy from 'lodash/keyBy';
 import map from 'lodash/map';
+import {requireAllRecords} from 'services/sync/syncState';
 import {addDeliveries} from './deliveries';
 import {readListed} from './devices';
 import {readHistories} from './history';
@@ -8,6 +9,7 @@ import {PAGE_LIMIT, readAllPages, readRecordsById} from './bulkReads';
 import {parseBody, readRecords} from './reads';
 
 export async function exportDevices(db) {
+  await requireAllRecords(db);
   const authorities = keyBy(await readRecords(db, 'authority'), 'id');
   const chosen = `SELECT id FROM devices WHERE +deleted = 0 AND id > ? ORDER BY id ${PAGE_LIMIT}`;
   const lines = await readAllPages(
@@ -28,6 +30,7 @@ export async function exportDevices(db) {
 }
 
 export async function exportReports(db) {
+  await requireAllRecords(db);
   const lines = await readAllPages(
     id =>
       db.select(

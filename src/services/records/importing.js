@@ -1,11 +1,13 @@
 import {previewImport} from 'domain/spreadsheets/index';
 import {newId} from 'services/ids';
+import {requireAllRecords} from 'services/sync/syncState';
 import {PAGE_LIMIT, readAllPages} from './bulkReads';
 import {edit} from './edits';
 import {logStatements, readImports} from './importLog';
 import {readRecords} from './reads';
 
 async function readStored(db) {
+  await requireAllRecords(db);
   const stored = {};
   for (const type of ['authority', 'customer', 'site', 'device']) {
     stored[type] = await readAllPages(id =>

@@ -1,16 +1,13 @@
 import {toRecordKey, TYPE_NAMES} from 'domain/index';
 import difference from 'lodash/difference';
-import {metaStatements, readMeta} from 'services/database/meta';
+import union from 'lodash/union';
 import {selectForAll} from 'services/database/sql';
 import {versionStatements} from 'services/records/versions';
 import {overlap} from './overlap';
 import {checkAnswer, syncStateStatements} from './syncState';
 
-/** The types of which this phone has had every record, or null before its first whole pull. */
-export const readPulledTypes = db => readMeta(db, 'pulledTypes');
-
 /** A record with an unsent edit is left alone: its push will bring the merged version. */
-async function storePage(db, state, changes) {
+async function storePage(db, state, {changes, ready}) {
   const unsent = await selectForAll(
     db,
     'SELECT type, id FROM unsent WHERE id IN (?)',
@@ -22,49 +19,72 @@ async function storePage(db, state, changes) {
   );
   await db.batch(
     [...(await versionStatements(db, versions)), ...syncStateStatements(state)],
-    {unseen: versions.length === 0},
+    {unseen: versions.length === 0 && !ready},
   );
 }
 
-/** Pulls page after page. `onCursor` hears of each page's cursor before it is stored. */
-async function pullPages(
-  {db, api, state, onProgress},
-  {types, since, onCursor},
-) {
-  const request = cursor => api.pull({...state, cursor}, types);
-  let received = 0;
-  let page = await request(since);
-  while (page) {
+/**
+ * Stores each page with the sync state, so that a pull can stop anywhere.
+ * `advance(page)` moves that state on, and gives the progress if more is to come.
+ */
+async function pullPages({db, state, onProgress}, request, advance) {
+  let next = await request();
+  while (next) {
+    const page = next;
     await checkAnswer(db, state, page);
-    const {changes, cursor, more} = page;
-    onCursor?.(cursor);
-    [page] = await overlap(more && request(cursor), () =>
-      db.exclusively(() => storePage(db, state, changes)),
+    const progress = advance(page);
+    [next] = await overlap(progress && request(), () =>
+      db.exclusively(() => storePage(db, state, page)),
     );
-    received += changes.length;
-    if (page) {
-      onProgress?.(received);
+    if (progress) {
+      onProgress?.(progress);
     }
   }
 }
 
-/** Each page is stored with its cursor, so that a pull can stop anywhere. */
+function pullChanges(context) {
+  const {api, state} = context;
+  let received = 0;
+  function advance({changes, cursor, more}) {
+    state.cursor = cursor;
+    received += changes.length;
+    return more && {received};
+  }
+  return pullPages(context, () => api.pull(state, TYPE_NAMES), advance);
+}
+
+function pullSnapshot(context) {
+  const {api, state} = context;
+  function advance({changes, cursor, next, ready, total}) {
+    const {snapshot} = state;
+    if (!snapshot.place && state.types.length === 0) {
+      state.cursor = cursor;
+    }
+    if (ready) {
+      state.types = union(state.types, snapshot.types);
+    }
+    state.snapshot = next && {
+      types: snapshot.types,
+      place: next,
+      total: total ?? snapshot.total,
+      received: (snapshot.received ?? 0) + changes.length,
+      ready,
+    };
+    return state.snapshot;
+  }
+  return pullPages(context, () => api.readSnapshot(state), advance);
+}
+
+/** A new phone starts from a snapshot, as does an updated one for the types that are new to it. */
 export async function pullAll(context) {
-  const {db, state} = context;
-  const pulled = await readPulledTypes(db);
-  const added = difference(TYPE_NAMES, pulled ?? TYPE_NAMES);
-  // The cursor has passed the records of types that an earlier release did not ask for.
-  if (added.length > 0) {
-    await pullPages(context, {types: added, since: 0});
+  const {state} = context;
+  if (state.snapshot) {
+    await pullSnapshot(context);
   }
-  await pullPages(context, {
-    types: TYPE_NAMES,
-    since: state.cursor,
-    onCursor: cursor => (state.cursor = cursor),
-  });
-  if (!pulled || added.length > 0) {
-    await db.exclusively(() =>
-      db.batch(metaStatements('pulledTypes', TYPE_NAMES)),
-    );
+  const types = difference(TYPE_NAMES, state.types);
+  if (types.length > 0) {
+    state.snapshot = {types};
+    await pullSnapshot(context);
   }
+  await pullChanges(context);
 }

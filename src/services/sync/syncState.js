@@ -10,6 +10,10 @@ const NEVER_SYNCED = {
   epoch: null,
   cursor: 0,
   checkpoint: 0,
+  /** The record types that have arrived, and that the cursor keeps up to date. */
+  types: [],
+  /** The snapshot that is on its way: its `types`, next `place` and progress. */
+  snapshot: null,
   serverFormat: null,
   /** The server's time at its last answer, and how far that was ahead of the phone's. */
   serverTime: null,
@@ -21,6 +25,17 @@ export const readSyncState = async db => ({
   ...NEVER_SYNCED,
   ...(await readMeta(db, 'syncState')),
 });
+
+/** Whether the account's records have arrived, but perhaps for earlier reports. */
+export const haveRecordsArrived = async db =>
+  (await readSyncState(db)).types.length > 0;
+
+/** For work that would come out wrong with only a part of the records. */
+export async function requireAllRecords(db) {
+  if ((await readSyncState(db)).snapshot) {
+    throw new Error(strings.sync.first.unfinished);
+  }
+}
 
 /** The statements that store the state, to go in one batch with what it covers. */
 export const syncStateStatements = state => metaStatements('syncState', state);
@@ -42,7 +57,7 @@ export async function checkAnswer(db, state, answer) {
     });
   }
   if (restored || (state.epoch && state.epoch !== epoch)) {
-    const restart = {...state, epoch, cursor: 0, checkpoint: 0};
+    const restart = {...state, epoch, cursor: 0, checkpoint: 0, snapshot: null};
     await db.exclusively(() =>
       db.batch([...requeueStatements(), ...syncStateStatements(restart)], {
         unseen: true,

@@ -92,7 +92,7 @@ export function* keepInSync({db, api, dispatch}) {
   yield fork(followStatus, db);
   const urgent = yield actionChannel(isUrgent, buffers.sliding(1));
   const typed = yield actionChannel(isTyping, buffers.sliding(1));
-  const onProgress = received => dispatch(pullProgressed(received));
+  const onProgress = progress => dispatch(pullProgressed(progress));
   let failures = 0;
   while (true) {
     let wait;

@@ -16,8 +16,8 @@ const initialState = {
   running: false,
   /** Whether an exchange has ever finished in this session. */
   synced: false,
-  /** How many records a long pull has brought so far. */
-  received: 0,
+  /** How many records a long pull has `received`; for a snapshot also its `total`, and whether it is `ready`. */
+  progress: null,
   /** The `message` and `code` of the error that ended the last exchange. */
   failure: null,
 };
@@ -46,13 +46,13 @@ export const syncSlice = createSlice({
       state.serverClock = payload;
     },
     pullProgressed(state, {payload}) {
-      state.received = payload;
+      state.progress = payload;
     },
     syncEnded(state, {payload: failure = null}) {
       Object.assign(state, {
         failure,
         running: false,
-        received: 0,
+        progress: null,
         synced: state.synced || !failure,
       });
     },

@@ -29,8 +29,7 @@ export const reports = {
   indexes: {
     device: 'deviceId',
     status: 'status, deleted, completedAt',
-    state: 'state, completedAt',
-    unfiled: 'unfiled, state',
-    number: 'numberKey, deviceId',
+    state: 'state, unfiled',
+    number: 'numberKey',
   },
 };

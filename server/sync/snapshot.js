@@ -1,0 +1,98 @@
+import difference from 'lodash/difference.js';
+import * as z from 'zod';
+import {PULL_SIZE, TYPE_NAMES, versionJson} from '../../domain/index.js';
+import {readCheckpoint} from './checkpoints.js';
+import {findEarlierReports} from './earlierReports.js';
+
+// A snapshot is all of an account's records, in the order that suits a new phone.
+// It has parts, each read by ranges of ids. A page's place is `cursor.part.after`:
+// the account's last stamp as the snapshot began, the part, and the last id sent.
+
+const REPORTS_AT_ONCE = 2000;
+
+async function readType(store, {part, after}) {
+  const range = await store.limitRange(part, 'id', {after}, PULL_SIZE);
+  return {...range, rows: await store.readRange(part, 'id', range)};
+}
+
+/** The next devices, all of their reports, and the ids of the `earlier` among those. */
+async function readDevices(store, after) {
+  const range = await store.limitRange(
+    'report',
+    'parentId',
+    await store.limitRange('device', 'id', {after}, PULL_SIZE),
+    REPORTS_AT_ONCE,
+  );
+  const devices = await store.readRange('device', 'id', range);
+  const reports = await store.readRange('report', 'parentId', range);
+  const earlier = await findEarlierReports(store, devices, reports);
+  return {range, devices, reports, earlier};
+}
+
+async function readCurrent(store, {after}) {
+  const {range, devices, reports, earlier} = await readDevices(store, after);
+  const current = reports.filter(({id}) => !earlier.has(id));
+  return {...range, rows: [...devices, ...current]};
+}
+
+async function readEarlier(store, {after, cursor}) {
+  const {range, reports, earlier} = await readDevices(store, after);
+  // After a write, there is no telling which reports were left for this part.
+  const unchanged =
+    cursor === (await readCheckpoint(store.db, store.accountId));
+  return {
+    ...range,
+    rows: unchanged ? reports.filter(({id}) => earlier.has(id)) : reports,
+  };
+}
+
+const TOGETHER = ['device', 'report'];
+const READERS = {current: readCurrent, earlier: readEarlier};
+
+const PART_NAMES = [...TYPE_NAMES, ...Object.keys(READERS)].join('|');
+
+export const placeSchema = z
+  .string()
+  .regex(
+    new RegExp(`^\\d{1,16}\\.(${PART_NAMES})\\.[\\w-]{0,36}$`),
+    'has to be the `next` of the page before',
+  )
+  .transform(place => {
+    const [cursor, part, after] = place.split('.');
+    return {cursor: Number(cursor), part, after};
+  })
+  .describe('The `next` of the page before');
+
+/** A device comes after all that its due date depends on, and with its latest report. */
+function listParts(types) {
+  const known = TYPE_NAMES.filter(type => types.includes(type));
+  return TOGETHER.every(type => known.includes(type))
+    ? [...difference(known, TOGETHER), ...Object.keys(READERS)]
+    : known;
+}
+
+/** The page at a `place`, or the first. Its `changes` are JSON already. */
+export async function readSnapshot(store, {types, place}) {
+  const parts = listParts(types);
+  const cursor =
+    place?.cursor ?? (await readCheckpoint(store.db, store.accountId));
+  let {part, after} = place ?? {part: parts[0], after: ''};
+  const rows = [];
+  while (part && rows.length < PULL_SIZE) {
+    const read = READERS[part] ?? readType;
+    const page = await read(store, {part, after, cursor});
+    rows.push(...page.rows);
+    after = page.upTo ?? '';
+    if (after) {
+      break;
+    }
+    part = parts[parts.indexOf(part) + 1];
+  }
+  return {
+    cursor,
+    next: part ? [cursor, part, after].join('.') : null,
+    ready: !part || part === 'earlier',
+    ...(!place && {total: await store.countRecords(types)}),
+    changes: rows.map(versionJson),
+  };
+}
