@@ -1,13 +1,21 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import times from 'lodash/times.js';
 import {listCustomers} from 'services/records/customers';
 import {listDevices, setArchived} from 'services/records/devices';
-import {saveRecord} from 'services/records/edits';
+import {edit, saveRecord} from 'services/records/edits';
 import {readTopMatches} from 'services/records/matches';
 import {readRecords} from 'services/records/reads';
-import {reportSearch} from 'services/records/search';
+import {deviceSearch, reportSearch} from 'services/records/search';
 import {openPhoneDatabase, storeWorld} from '../support/phone.js';
-import {aDevice, aDraft, aReport, aSite} from '../support/samples.js';
+import {randomFrom} from '../support/random.js';
+import {
+  aCustomer,
+  aDevice,
+  aDraft,
+  aReport,
+  aSite,
+} from '../support/samples.js';
 
 const REPORT_ID = '1a2b3c4d-0000-4000-8000-000000000001';
 
@@ -53,7 +61,7 @@ async function setUp() {
 async function find(db, search) {
   const devices = await listDevices(db, {search, page: 0});
   const customers = await listCustomers(db, {search, page: 0});
-  const {sql, params} = reportSearch(search);
+  const {sql, params} = await reportSearch(db, search);
   const reports = await readRecords(db, 'report', sql, params);
   const sorted = (rows, pick) => rows.map(pick).sort();
   assert.deepEqual(
@@ -186,4 +194,48 @@ test('devices that fall due together are listed by site, in the order of its rou
     devices.map(it => it.locationDesc),
     [...rooms, ...rooms],
   );
+});
+
+test('rare and common words, in any mix, find just the devices that have them all', async () => {
+  const db = await openPhoneDatabase();
+  const {pick, chance, below} = randomFrom(1);
+  const common = ['oak', 'elm', 'ash'];
+  const rare = ['quay', 'wharf', 'jetty', 'pier'];
+  const word = () => pick(chance(0.03) ? rare : common);
+  const customers = times(150, () => aCustomer({name: word(), email: null}));
+  const sites = times(200, () =>
+    aSite({customerId: pick(customers).id, address: word()}),
+  );
+  const devices = times(300, () =>
+    aDevice({siteId: pick(sites).id, locationDesc: word()}),
+  );
+  await edit(db, () =>
+    Object.entries({customer: customers, site: sites, device: devices}).flatMap(
+      ([type, records]) => records.map(record => ({type, record})),
+    ),
+  );
+  const listOwnWords = device => {
+    const site = sites.find(({id}) => id === device.siteId);
+    const {name} = customers.find(({id}) => id === site.customerId);
+    return [name, site.address, device.locationDesc];
+  };
+  for (let round = 0; round < 100; round++) {
+    const words = times(1 + below(3), () => pick([...common, ...rare]));
+    const {sql, params} = await deviceSearch(db, words.join(' '));
+    assert.deepEqual(
+      (await readRecords(db, 'device', sql, params)).map(it => it.id).sort(),
+      devices
+        .filter(it => words.every(each => listOwnWords(it).includes(each)))
+        .map(it => it.id)
+        .sort(),
+      words.join(' '),
+    );
+  }
+});
+
+test('a search that is repeated after an edit finds what the edit added', async () => {
+  const {db, dairy} = await setUp();
+  assert.deepEqual(await find(db, 'pump'), []);
+  await saveRecord(db, 'device', {...dairy.device, locationDesc: 'Pump shed'});
+  assert.deepEqual(await find(db, 'pump'), ['X9']);
 });

@@ -32,8 +32,8 @@ export async function readListedCustomers(db, {search, match, limit}) {
 }
 
 /** A page of the customers that `search` finds, without the one whose id is `except`. */
-export function listCustomers(db, {search = '', except = '', page}) {
-  const {sql, params} = customerSearch(search);
+export async function listCustomers(db, {search = '', except = '', page}) {
+  const {sql, params} = await customerSearch(db, search);
   return readListedCustomers(db, {
     search,
     match: {sql: `AND id != ? ${sql}`, params: [except, ...params]},

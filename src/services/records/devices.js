@@ -35,11 +35,11 @@ export async function readListed(db, chosen, params, order = DUE_ORDER) {
 }
 
 /** A page of the devices in service, or of the archived ones, soonest due first. */
-export function listDevices(db, {search = '', archived = false, page}) {
-  const match = deviceSearch(search);
+export async function listDevices(db, {search = '', archived = false, page}) {
+  const match = await deviceSearch(db, search);
   return readListed(
     db,
-    `SELECT id FROM devices d WHERE ${archived ? 'listed = 0 AND +deleted = 0' : 'listed = 1'}
+    `SELECT id FROM devices d ${match.index} WHERE ${archived ? 'listed = 0 AND +deleted = 0' : 'listed = 1'}
     ${match.sql} ORDER BY ${DUE_ORDER} ${pageClause(page)}`,
     match.params,
   );

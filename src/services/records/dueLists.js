@@ -12,8 +12,9 @@ import {deviceSearch} from './search';
 export const isBookingList = list => list === 'booked' || list === 'missed';
 
 /** The FROM and WHERE for the devices that a list's filter leaves. */
-function fromDevices({list, search = '', hideBooked, today}) {
-  const parts = [getListCondition(list, today), deviceSearch(search)];
+async function fromDevices(db, {list, search = '', hideBooked, today}) {
+  const match = await deviceSearch(db, search);
+  const parts = [getListCondition(list, today), match];
   if (hideBooked) {
     parts.push({
       sql: `AND +id NOT IN (${AWAITED_IDS})`,
@@ -21,14 +22,14 @@ function fromDevices({list, search = '', hideBooked, today}) {
     });
   }
   return {
-    sql: `FROM devices WHERE ${parts.map(part => part.sql).join(' ')}`,
+    sql: `FROM devices ${match.index} WHERE ${parts.map(part => part.sql).join(' ')}`,
     params: parts.flatMap(part => part.params),
   };
 }
 
 /** How many `devices` and `sites` a due list has. */
 export async function countDue(db, filter) {
-  const {sql, params} = fromDevices(filter);
+  const {sql, params} = await fromDevices(db, filter);
   const [counts] = await db.select(
     `SELECT count(*) AS devices, count(DISTINCT siteId) AS sites ${sql}`,
     params,
@@ -73,7 +74,7 @@ function toRow({site, customer, booking, waits, ...row}, {order, today}) {
  * the dates of the one due first, and its `booking`. In suburb order it has a `suburb`.
  */
 export async function listDueSites(db, {page, ...filter}) {
-  const from = fromDevices(filter);
+  const from = await fromDevices(db, filter);
   const sortKey = getSortKey(filter);
   // Beside min(), SQLite takes `id` from the row that has the least.
   const rows = await db.select(

@@ -92,9 +92,9 @@ export async function listUnsentAtSite(db, siteId, today) {
 
 /** A page of completed reports, the newest first. */
 export async function listReports(db, {search = '', page}) {
-  const match = reportSearch(search);
+  const match = await reportSearch(db, search);
   const rows = await db.select(
-    `SELECT body FROM reports WHERE status = 'complete' AND deleted = 0 ${match.sql}
+    `SELECT body FROM reports ${match.index} WHERE status = 'complete' AND deleted = 0 ${match.sql}
     ORDER BY completedAt DESC ${pageClause(page)}`,
     match.params,
   );

@@ -1,90 +1,96 @@
-import {mayBeReportNumber, splitSearch} from 'domain/index';
+import {mayBeReportNumber} from 'domain/index';
+import {findOwners, listWords, repeatFor, selectByNumber} from './searchWords';
 
 // A search gives `{sql, params}`: conditions to add to a WHERE over the table
-// that it names. In a condition, each ? is the word that is looked for. Parents
-// and children match through sets of ids, which SQLite builds once for a word;
-// looking them up row by row is ten times slower when a word is common.
+// that it names; and an `index` clause, to put after that table in the FROM.
+// Parents and children match through sets of ids, which SQLite builds once for a
+// word; looking them up row by row is ten times slower when a word is common.
 
-const MAX_WORDS = 8;
+const SCOPE_INDEXES = {
+  devices: 'INDEXED BY devices_site',
+  reports: 'INDEXED BY reports_device',
+};
 
-/** The longest word is likely the rarest, so it comes first. */
-const listWords = search =>
-  splitSearch(search)
-    .slice(0, MAX_WORDS)
-    .sort((one, other) => other.length - one.length);
+/** For each table, a condition that leaves only the rows of some customers, or else all. */
+function makeScope(owners) {
+  const among = sql => (owners ? sql : '1');
+  const sites = `customerId IN (${owners})`;
+  const devices = `siteId IN (SELECT id FROM sites WHERE ${sites})`;
+  return {
+    customers: among(`id IN (${owners})`),
+    sites: among(sites),
+    devices: among(devices),
+    reports: among(`deviceId IN (SELECT id FROM devices WHERE ${devices})`),
+  };
+}
 
-const repeatFor = (condition, word) =>
-  Array(condition.split('?').length - 1).fill(word);
-
-/** Every word has to match `byText` or, if it may be a report's number, `byNumber`. */
-function matchEveryWord(search, {byText, byNumber}) {
+/**
+ * In `table`, every word has to match `byText` or, if it may be a report's number,
+ * `byNumber`. `describe(scope)` gives those two.
+ */
+const makeSearch = (table, describe) => async (db, search) => {
   const words = listWords(search);
+  const owners = await findOwners(db, words);
+  const scope = makeScope(owners);
+  const {byText, byNumber} = describe(scope);
   const conditions = words.map(word =>
     byNumber && mayBeReportNumber(word) ? `${byNumber} OR ${byText}` : byText,
   );
   return {
-    sql: conditions.map(condition => `AND (${condition})`).join(' '),
+    index: (owners && SCOPE_INDEXES[table]) ?? '',
+    sql: [scope[table], ...conditions].map(it => `AND (${it})`).join(' '),
     params: words.flatMap((word, place) => repeatFor(conditions[place], word)),
   };
-}
-
-// A number's second half is the start of the report's id, so both use an index.
-const selectByNumber = column => `
-  SELECT ${column} FROM reports WHERE numberKey BETWEEN ? AND ? || 'z' UNION ALL
-  SELECT ${column} FROM reports WHERE id BETWEEN ? AND ? || 'z' AND +numberKey IS NOT NULL`;
+};
 
 // The customers' set is built only once a device is missing from the sites'.
-const DEVICE_MATCHES = `instr(searchText, ?) OR +siteId IN (
-  SELECT id FROM sites WHERE instr(searchText, ?)) OR +siteId IN (
-  SELECT s.id FROM customers c CROSS JOIN sites s ON s.customerId = c.id
-  WHERE c.deleted = 0 AND instr(c.searchText, ?))`;
+const deviceMatches = scope => `instr(searchText, ?) OR +siteId IN (
+  SELECT id FROM sites WHERE ${scope.sites} AND instr(searchText, ?)) OR +siteId IN (
+  SELECT id FROM sites WHERE customerId IN (
+    SELECT id FROM customers WHERE ${scope.customers} AND +deleted = 0 AND instr(searchText, ?)))`;
 
 /** Narrows `devices` by their own text, their site's, their customer's or a report's number. */
-export const deviceSearch = search =>
-  matchEveryWord(search, {
-    byText: DEVICE_MATCHES,
-    byNumber: `+id IN (${selectByNumber('deviceId')})`,
-  });
+export const deviceSearch = makeSearch('devices', scope => ({
+  byText: deviceMatches(scope),
+  byNumber: `+id IN (${selectByNumber('deviceId')})`,
+}));
 
 /** Narrows `reports` by their number, or by the text of their device, site or customer. */
-export const reportSearch = search =>
-  matchEveryWord(search, {
-    byText: `+deviceId IN (SELECT id FROM devices WHERE ${DEVICE_MATCHES})`,
-    byNumber: `+id IN (${selectByNumber('id')})`,
-  });
+export const reportSearch = makeSearch('reports', scope => ({
+  byText: `+deviceId IN (SELECT id FROM devices WHERE ${scope.devices} AND (${deviceMatches(scope)}))`,
+  byNumber: `+id IN (${selectByNumber('id')})`,
+}));
 
 /** The same, but one word has to be a report's number. Null if none can be. */
-export function reportNumberSearch(search) {
+export async function reportNumberSearch(db, search) {
   const number = listWords(search).find(mayBeReportNumber);
   if (!number) {
     return null;
   }
   const byNumber = `AND id IN (${selectByNumber('id')})`;
-  const {sql, params} = reportSearch(search);
+  const {sql, params} = await reportSearch(db, search);
   return {
     sql: `${byNumber} ${sql}`,
     params: [...repeatFor(byNumber, number), ...params],
   };
 }
 
-const CUSTOMER_MATCHES = `instr(searchText, ?) OR +id IN (
-  SELECT customerId FROM sites WHERE deleted = 0 AND instr(searchText, ?))`;
+const customerMatches = scope => `instr(searchText, ?) OR +id IN (
+  SELECT customerId FROM sites WHERE ${scope.sites} AND deleted = 0 AND instr(searchText, ?))`;
 
 /** Narrows `customers` by their own text or their sites'. */
-export const customerOrSiteSearch = search =>
-  matchEveryWord(search, {byText: CUSTOMER_MATCHES});
+export const customerOrSiteSearch = makeSearch('customers', scope => ({
+  byText: customerMatches(scope),
+}));
 
 const ownsDevice = condition => `+id IN (SELECT s.customerId
-  FROM devices d CROSS JOIN sites s ON s.id = d.siteId WHERE ${condition})`;
+  FROM devices d CROSS JOIN sites s ON s.id = d.siteId WHERE +d.listed = 1 AND ${condition})`;
 
 /** Narrows `customers` by their own text, their sites', their devices' or a report's number. */
-export const customerSearch = search =>
-  matchEveryWord(search, {
-    byText: `${CUSTOMER_MATCHES} OR ${ownsDevice('d.listed = 1 AND instr(d.searchText, ?)')}`,
-    byNumber: ownsDevice(
-      `d.id IN (${selectByNumber('deviceId')}) AND +d.listed = 1`,
-    ),
-  });
+export const customerSearch = makeSearch('customers', scope => ({
+  byText: `${customerMatches(scope)} OR ${ownsDevice(`${scope.devices} AND instr(d.searchText, ?)`)}`,
+  byNumber: ownsDevice(`d.id IN (${selectByNumber('deviceId')})`),
+}));
 
 /** An ORDER BY term over `sites`: those with the most words of `search` come first. */
 export function siteRanking(search) {
