@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk.js';
 
-const SLICE = 200;
+const SLICE = 500;
 
 /** Lets the screen draw and answer a tap. */
 export const yieldToUi = () => new Promise(resolve => setTimeout(resolve));

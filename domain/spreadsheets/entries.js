@@ -5,6 +5,7 @@ import {createCellReader, tidyCell} from './cells/readers.js';
 import {isNothing, unguardText} from './cells/textGuard.js';
 import {COLUMNS, listMissingColumns, matchTable} from './columns/match.js';
 import {getCustomerName, getResult, toFields} from './fields.js';
+import {remember} from './remember.js';
 import {headings, words} from './wording.js';
 
 const DATE_COLUMNS = ['installDate', 'lastTest', 'nextDue'];
@@ -20,15 +21,16 @@ const isDueDateMet = values =>
   values.nextDue <= values.lastTest && getResult(values) !== 'fail';
 
 /** A row's `values` by column, and its `faults`: the cells that could not be read. */
-function readCells(cells, {matched, columns, readCell}) {
+function readCells(cells, {matched, columns}) {
   const values = {};
   const faults = [];
-  for (const [column, place] of matched) {
-    const text = tidyCell(cells[place]);
+  for (const {column, place, read} of matched) {
+    const cell = read(cells[place]);
+    const {text} = cell;
     const {value, cause} =
       column.startsWith('bypass') && !hasBypass(values.type) && !isNothing(text)
         ? {cause: words.causes.noBypass}
-        : readCell(column, text);
+        : cell;
     values[column] = value;
     if (cause) {
       faults.push({column, text, cause});
@@ -110,13 +112,14 @@ function listFileColumns(table) {
 
 function settleConventions(table, columns, choices, today) {
   const getHeading = column => table.headings[columns[column]] ?? '';
+  const getText = remember(cell => unguardText(tidyCell(cell)));
   const listCells = names =>
     names
       .filter(column => Number.isInteger(columns[column]))
       .flatMap(column =>
         table.rows.map(({row, cells}) => ({
           row,
-          text: unguardText(tidyCell(cells[columns[column]])),
+          text: getText(cells[columns[column]]),
         })),
       );
   return {
@@ -135,6 +138,17 @@ function settleConventions(table, columns, choices, today) {
     today,
   };
 }
+
+/** Each column that has a place. Its cells repeat, so `read(cell)` works each out once. */
+const listMatched = (columns, readCell) =>
+  COLUMNS.filter(column => Number.isInteger(columns[column])).map(column => ({
+    column,
+    place: columns[column],
+    read: remember(cell => {
+      const text = tidyCell(cell);
+      return {text, ...readCell(column, text)};
+    }),
+  }));
 
 /**
  * Reads each of a table's rows as an entry (see fields.js) or a problem. `choices`
@@ -162,13 +176,10 @@ export async function readEntries(table, choices, {today, onProgress}) {
   const layout = {
     table,
     columns,
-    matched: COLUMNS.map(column => [column, columns[column]]).filter(
-      ([, place]) => Number.isInteger(place),
-    ),
+    matched: listMatched(columns, createCellReader(conventions)),
     toNotes: unused
       .map(({place}) => place)
       .filter(place => choices.toNotes?.includes(place)),
-    readCell: createCellReader(conventions),
   };
   const entries = [];
   const problems = [];

@@ -1,4 +1,4 @@
-import memoize from 'lodash/memoize.js';
+import {remember} from '../remember.js';
 import {words} from '../wording.js';
 import {readDateCell, readHeadingOrder} from './dates.js';
 import {readHeadingUnit, readSizeCell} from './sizes.js';
@@ -55,7 +55,7 @@ const ask = (name, {text, row}) => ({
  * `read(text)` gives `{value}` or `{cause}`.
  */
 export function settleDates(cells, headings, answer, today) {
-  const read = memoize(text => readDateCell(text, today));
+  const read = remember(text => readDateCell(text, today));
   const found = survey(cells, read, ['dmy', 'mdy']);
   const [first] = [...found.doubtful, ...found.strays, ...found.agreeing];
   const order =
@@ -77,7 +77,7 @@ export function settleDates(cells, headings, answer, today) {
 
 /** The same for the unit of sizes that state none. */
 export function settleSizes(cells, heading, answer) {
-  const read = memoize(readSizeCell);
+  const read = remember(readSizeCell);
   const found = survey(cells, read, ['mm', 'inch']);
   const stated = new Set(cells.map(it => read(it.text).unit).filter(Boolean));
   const byOthers =

@@ -113,7 +113,6 @@ function listReaders({dates, sizes, today, intervalHeading}) {
 /** Gives `readCell(column, text)`, which gives `{}` for a cell that says nothing. */
 export function createCellReader(conventions) {
   const readers = listReaders(conventions);
-  const readWith = memoize(column => memoize(readers[column]));
   return function readCell(column, cell) {
     if (
       isNothing(cell) &&
@@ -133,7 +132,7 @@ export function createCellReader(conventions) {
       return {cause: refusals.tooLong(max).toLowerCase()};
     }
     if (readers[column]) {
-      return readWith(column)(text);
+      return readers[column](text);
     }
     const lineBreak = column === 'address' ? ', ' : ' ';
     const line = () => text.replace(/,?\s*\n\s*/g, lineBreak).slice(0, max);

@@ -1,4 +1,3 @@
-import maxBy from 'lodash/maxBy.js';
 import {matchColumns} from '../columns/match.js';
 
 const FEWEST_HEADINGS = 3;
@@ -9,13 +8,14 @@ const MOST_HEADINGS = 300;
  * the first. The score is 0 if no row could be headings.
  */
 export function findHeadings(rows) {
-  const scored = rows.map((cells, index) => {
+  let best = {score: 0};
+  rows.forEach((cells, index) => {
     const filled = cells.filter(cell => cell?.trim()).slice(0, MOST_HEADINGS);
-    const score =
-      filled.length < FEWEST_HEADINGS
-        ? 0
-        : 1 + Object.keys(matchColumns(filled)).length;
-    return {index, score};
+    // A row with too few cells to beat the best need not be matched.
+    if (filled.length >= Math.max(FEWEST_HEADINGS, best.score)) {
+      const score = 1 + Object.keys(matchColumns(filled)).length;
+      best = score > best.score ? {index, score} : best;
+    }
   });
-  return maxBy(scored, 'score') ?? {score: 0};
+  return best;
 }

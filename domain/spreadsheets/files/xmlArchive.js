@@ -58,7 +58,10 @@ export function openXmlArchive(bytes) {
       function getAttribute(wanted) {
         const attributes = getAttributes() || {};
         for (const key in attributes) {
-          if (withoutPrefix(key) === wanted) {
+          if (
+            key === wanted ||
+            (key.includes(':') && withoutPrefix(key) === wanted)
+          ) {
             return decode(attributes[key]);
           }
         }

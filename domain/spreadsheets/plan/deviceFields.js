@@ -1,7 +1,6 @@
-import {toLocalDay} from '../../dates.js';
 import {hasBypass} from '../../devices.js';
-import {standingOf} from '../../due/dueDates.js';
-import {makeEnteredDue} from '../../due/nextDue.js';
+import {getStanding} from '../../due/dueDates.js';
+import {EMPTY_HISTORY} from '../../report/history.js';
 import {NOTE_LENGTH} from '../../schemas/fields.js';
 import {headings, words} from '../wording.js';
 import {mergeDevice} from './devices.js';
@@ -9,15 +8,15 @@ import {joinKeys, toSerialKey} from './keys.js';
 import {listLeftovers} from './leftovers.js';
 import {joinNotes} from './merging.js';
 
-function toImportedTest({testDate = null, result = null}, now) {
+function toImportedTest({testDate = null, result = null}, importedOn) {
   if (!testDate && result === 'fail') {
-    return {testDate, result, importedOn: toLocalDay(now)};
+    return {testDate, result, importedOn};
   }
   return testDate || result ? {testDate, result} : null;
 }
 
-/** A device's fields from its rows. It adds to their warnings. */
-export function toDeviceFields(group, getGroup, now) {
+/** A device's fields from its rows. It adds to their warnings. `entered` is an `enteredDue` of the import's time. */
+export function toDeviceFields(group, getGroup, entered) {
   const {latest, fields, standing} = mergeDevice(group);
   const {dueOn, archived} = standing;
   const notes = joinNotes(
@@ -38,8 +37,8 @@ export function toDeviceFields(group, getGroup, now) {
     ...fields,
     bypass: hasBypass(fields.type) ? fields.bypass : null,
     notes: notes.slice(0, NOTE_LENGTH),
-    importedTest: toImportedTest(standing, now),
-    enteredDue: dueOn && makeEnteredDue(dueOn, now),
+    importedTest: toImportedTest(standing, entered.enteredOn),
+    enteredDue: dueOn && {...entered, dueOn},
     archived,
   };
 }
@@ -49,7 +48,7 @@ const isDueAlready = (stored, {enteredDue, intervalMonths}) =>
   [stored.intervalMonths, intervalMonths ?? stored.intervalMonths].every(
     months =>
       enteredDue?.dueOn ===
-      standingOf({...stored, intervalMonths: months}, []).nextDue,
+      getStanding({...stored, intervalMonths: months}, EMPTY_HISTORY).nextDue,
   );
 
 /**

@@ -9,7 +9,7 @@ export const joinNotes = notes => uniq(notes.filter(Boolean)).join('\n');
 
 /** One record's fields from several rows': the first value of each, and all the notes. */
 export function mergeFields(rows, notesField) {
-  const merged = rows.reduce(fillBlanks, {...rows[0]});
+  const merged = rows.slice(1).reduce(fillBlanks, {...rows[0]});
   if (notesField) {
     const notes = joinNotes(rows.map(row => row[notesField]));
     merged[notesField] = notes.slice(0, NOTE_LENGTH);

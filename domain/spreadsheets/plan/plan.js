@@ -1,5 +1,7 @@
 import keyBy from 'lodash/keyBy.js';
-import {standingOf} from '../../due/dueDates.js';
+import {getStanding} from '../../due/dueDates.js';
+import {makeEnteredDue} from '../../due/nextDue.js';
+import {EMPTY_HISTORY} from '../../report/history.js';
 import {createChanges} from './changes.js';
 import {getFillable, linkReplacements, toDeviceFields} from './deviceFields.js';
 import {findPlacedEntry, toImportKey} from './devices.js';
@@ -26,6 +28,7 @@ export async function planImport(entries, stored, {now, newId, onProgress}) {
   const changes = createChanges(newId);
   const obtainSite = await planPlaces(groups, getGroup, changes);
   const tested = new Set(stored.testedIds);
+  const entered = makeEnteredDue(null, now);
 
   function addDevice(group, fields) {
     const site = obtainSite(getGroup.site(findPlacedEntry(group)));
@@ -35,7 +38,7 @@ export async function planImport(entries, stored, {now, newId, onProgress}) {
 
   function planDevice(group) {
     const {stored: base, entries: rows} = group;
-    const fields = toDeviceFields(group, getGroup, now);
+    const fields = toDeviceFields(group, getGroup, entered);
     const isTested = tested.has(base?.id);
     const device = base
       ? changes.fill('device', base, getFillable(fields, base, isTested))
@@ -45,7 +48,7 @@ export async function planImport(entries, stored, {now, newId, onProgress}) {
       isNew: !base,
       device,
       replacedSerial: rows.find(it => it.replacedSerial)?.replacedSerial,
-      standing: isTested ? null : standingOf(device, []),
+      standing: isTested ? null : getStanding(device, EMPTY_HISTORY),
     };
   }
   const devices = await mapInSlices(groups.device, planDevice, onProgress);

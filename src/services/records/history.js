@@ -1,4 +1,9 @@
-import {buildHistory, getReportState, isLocked} from 'domain/index';
+import {
+  buildHistory,
+  EMPTY_HISTORY,
+  getReportState,
+  isLocked,
+} from 'domain/index';
 import uniq from 'lodash/uniq';
 import {forAll, selectForAll} from 'services/database/sql';
 import {parseBody, readRecords} from './reads';
@@ -66,7 +71,9 @@ export async function readHistories(db, deviceIds, versions = []) {
   return new Map(
     deviceIds.map(id => [
       id,
-      buildHistory(reports.get(id) ?? [], withdrawals.get(id)),
+      reports.has(id)
+        ? buildHistory(reports.get(id), withdrawals.get(id))
+        : EMPTY_HISTORY,
     ]),
   );
 }

@@ -37,7 +37,8 @@ export const trimStatements = (kept, dropped) => [
   ]),
 ];
 
-function toEntry(type, record, blanks) {
+/** A record without its defaults, which the schema fills in faster than it checks them. */
+function omitDefaults(type, record) {
   const defaults = getDefaults(type);
   const written = {};
   for (const field of Object.keys(record)) {
@@ -45,25 +46,29 @@ function toEntry(type, record, blanks) {
       written[field] = record[field];
     }
   }
-  return {type, record: written, blanks};
+  return written;
 }
 
-export function logStatements(earlier, fileName, {records, filled}) {
-  const entries = [
-    ...Object.entries(records).flatMap(([type, ofType]) =>
-      ofType.map(record => toEntry(type, record)),
-    ),
-    ...filled.map(({type, base, fields}) =>
-      toEntry(type, {...base, ...fields}, pick(base, Object.keys(fields))),
-    ),
-  ];
+/** What a preview writes, as the log's entries. They serve as edits too. */
+export const listEntries = ({records, filled}) => [
+  ...Object.entries(records).flatMap(([type, ofType]) =>
+    ofType.map(record => ({type, record: omitDefaults(type, record)})),
+  ),
+  ...filled.map(({type, base, fields}) => ({
+    type,
+    record: omitDefaults(type, {...base, ...fields}),
+    blanks: pick(base, Object.keys(fields)),
+  })),
+];
+
+export function logStatements(earlier, fileName, entries) {
   const pages = chunk(entries, ENTRIES_PER_PAGE);
   const summary = {
     id: newId(),
     fileName,
     importedOn: toLocalDay(new Date()),
-    added: records.device.length,
-    filled: filled.length,
+    added: entries.filter(it => it.type === 'device' && !it.blanks).length,
+    filled: entries.filter(it => it.blanks).length,
     pages: pages.length,
   };
   const all = [summary, ...earlier];

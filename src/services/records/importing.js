@@ -3,7 +3,7 @@ import {newId} from 'services/ids';
 import {requireAllRecords} from 'services/sync/syncState';
 import {PAGE_LIMIT, readAllPages} from './bulkReads';
 import {edit} from './edits';
-import {logStatements, readImports} from './importLog';
+import {listEntries, logStatements, readImports} from './importLog';
 import {readRecords} from './reads';
 
 async function readStored(db) {
@@ -31,16 +31,6 @@ export async function previewTable(db, table, choices, onProgress) {
   return {...preview, table, choices, revision};
 }
 
-const listEdits = ({records, filled}) => [
-  ...Object.entries(records).flatMap(([type, ofType]) =>
-    ofType.map(record => ({type, record})),
-  ),
-  ...filled.map(({type, base, fields}) => ({
-    type,
-    record: {...base, ...fields},
-  })),
-];
-
 /**
  * Saves all that a preview does in one write, with the log by which it can be
  * undone. It plans again if records changed since, and resolves with what it saved.
@@ -48,16 +38,18 @@ const listEdits = ({records, filled}) => [
 export async function saveImport(db, preview, {fileName, onProgress} = {}) {
   let saved = preview;
   let earlier;
+  let entries;
   async function plan() {
     if (preview.revision !== db.revision()) {
       saved = await previewTable(db, preview.table, preview.choices);
     }
     earlier = await readImports(db);
-    return listEdits(saved);
+    entries = listEntries(saved);
+    return entries;
   }
   await edit(db, plan, {
     onProgress,
-    alongside: () => logStatements(earlier, fileName, saved),
+    alongside: () => logStatements(earlier, fileName, entries),
   });
   return saved;
 }
