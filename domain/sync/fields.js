@@ -1,7 +1,5 @@
-import isEmpty from 'lodash/isEmpty.js';
 import isEqual from 'lodash/isEqual.js';
 import memoize from 'lodash/memoize.js';
-import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 import union from 'lodash/union.js';
 import {RECORD_TYPES} from '../schemas/recordTypes.js';
@@ -69,16 +67,28 @@ export function keepUnknownFields(record, sent, parsed = record) {
   return kept;
 }
 
+const pickOwn = (object, fields) =>
+  Object.fromEntries(
+    fields.filter(it => hasOwn(object, it)).map(it => [it, object[it]]),
+  );
+
 /**
- * An older app sends a value back without the parts that it does not know.
- * This gives its `record` with those parts, in each value that it left as `stored`.
+ * What a change writes, so that nothing `stored` is lost for being left out: only
+ * the groups with a field in the set of those `given`, and each of them whole.
  */
-export function keepNewerParts(type, record, stored) {
-  const untouched = groupFields(type, record).filter(group => {
-    const [sent, held] = [record, stored].map(each => pick(each, group));
-    return !isEmpty(sent) && isEqual(keepUnknownFields(sent, held), held);
+export function keepOmitted({type, record, clock}, given, stored) {
+  const entries = groupFields(type, record).flatMap(group => {
+    const written = group.filter(field => given.has(field));
+    const held = pickOwn(stored, group);
+    const sent = {
+      ...pickOwn(held, Object.keys(getDefaults(type))),
+      ...pickOwn(record, written),
+    };
+    // An older app sends a value back without the parts that it does not know.
+    const untouched = !clock && isEqual(keepUnknownFields(sent, held), held);
+    return written.length > 0 ? Object.entries(untouched ? held : sent) : [];
   });
-  return {...record, ...pick(stored, untouched.flat())};
+  return Object.fromEntries(entries);
 }
 
 /** The values that a type's fields have until they are set. */

@@ -1,18 +1,15 @@
 import {randomUUID} from 'node:crypto';
 import {isDeepStrictEqual} from 'node:util';
 import omit from 'lodash/omit.js';
-import pick from 'lodash/pick.js';
-import pickBy from 'lodash/pickBy.js';
 import uniq from 'lodash/uniq.js';
 import {
   covers,
   findWrite,
   getClock,
-  getDefaults,
   hasSeen,
   isLocked,
   isSameContent,
-  keepNewerParts,
+  keepOmitted,
   makeCopyId,
   mergeVersions,
   pickLater,
@@ -76,32 +73,13 @@ function makeMergedVersion(stored, change, merged) {
   };
 }
 
-/**
- * A group changes as one, so a field that `record` leaves out of one would go back
- * to its default. This gives `record` with the `stored` values of such fields.
- */
-function completeGroups(type, record, stored) {
-  const withDefaults = RECORD_TYPES[type].fieldGroups
-    .filter(group => group.some(field => field in record))
-    .flat()
-    .filter(field => field in getDefaults(type));
-  return {...pick(stored, withDefaults), ...record};
-}
-
 function resolveEdit(stored, change, given) {
   if (change.deleted && hasUnseenWork(stored, change)) {
     return {losers: [change]};
   }
-  const sent = completeGroups(
-    change.type,
-    pickBy(change.record, (value, field) => given.includes(field)),
-    stored.record,
-  );
   const edit = {
     ...change,
-    record: change.clock
-      ? sent
-      : keepNewerParts(change.type, sent, stored.record),
+    record: keepOmitted(change, new Set(given), stored.record),
   };
   const {record, clock, lost} = mergeVersions(stored, edit);
   const {neverOverwritten} = RECORD_TYPES[change.type];

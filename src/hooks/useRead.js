@@ -2,6 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
+  usePrefetchInfiniteQuery,
+  usePrefetchQuery,
   useQuery,
 } from '@tanstack/react-query';
 import memoize from 'lodash/memoize';
@@ -25,17 +27,17 @@ const makeOptions = (db, read, args) => ({
   queryFn: () => read(db, ...args),
 });
 
-const WHOLE = {useLibraryHook: useQuery, prefetch: 'prefetchQuery'};
+const WHOLE = {useLibraryHook: useQuery, usePrefetch: usePrefetchQuery};
 const PAGED = {
   useLibraryHook: useInfiniteQuery,
-  prefetch: 'prefetchInfiniteQuery',
+  usePrefetch: usePrefetchInfiniteQuery,
 };
 
 /**
  * Runs one of React Query's hooks for a screen. A screen behind others does not
  * read, and catches up when it is back. None opens on a stale copy.
  */
-function useScreenQuery({useLibraryHook, prefetch}, options) {
+function useScreenQuery({useLibraryHook, usePrefetch}, options) {
   const client = getQueryClient(useDatabase());
   const navigation = useNavigation();
   useEffect(
@@ -52,9 +54,7 @@ function useScreenQuery({useLibraryHook, prefetch}, options) {
     () => client.getQueryState(options.queryKey)?.isInvalidated,
   );
   // The hook would start a new read only once the screen is drawn. This way SQLite works meanwhile.
-  if (!client.getQueryState(options.queryKey) && navigation.isFocused()) {
-    client[prefetch](options);
-  }
+  usePrefetch(options, client);
   const query = useLibraryHook(
     {
       ...options,

@@ -117,9 +117,7 @@ test('with large text, a due row shows its customer’s whole name', async ({
   page,
   tester,
 }) => {
-  const browser = await context.newCDPSession(page);
-  await browser.send('Page.enable');
-  await browser.send('Page.setFontSizes', {fontSizes: {standard: 32}});
+  await tester.setTextSize(200);
   await tester.signInSeeded({device: dueIn(5)});
   await tester.tap('Due in 30 days: 1');
   const hidden = await tester

@@ -60,9 +60,7 @@ test('with large text, a report’s title and number are whole', async ({
   page,
   tester,
 }) => {
-  const browser = await context.newCDPSession(page);
-  await browser.send('Page.enable');
-  await browser.send('Page.setFontSizes', {fontSizes: {standard: 32}});
+  await tester.setTextSize(200);
   await page.setViewportSize({width: 360, height: 740});
   await tester.signInSeeded({}, withReport({cv1: '4.2'}));
   await tester.tap('Failed, needs retest: 1');

@@ -100,6 +100,15 @@ export class Tester {
     return expect(this.text(text, options).first()).toBeVisible();
   }
 
+  /** As the browser's own setting. It applies from the next page load. */
+  async setTextSize(percent) {
+    const browser = await this.page.context().newCDPSession(this.page);
+    await browser.send('Page.enable');
+    await browser.send('Page.setFontSizes', {
+      fontSizes: {standard: (16 * percent) / 100},
+    });
+  }
+
   async home() {
     await this.page.goto(this.url);
     await expect(this.button('Settings')).toBeVisible();

@@ -6,16 +6,23 @@ import {TABLES} from './tables/index';
 export const PAGE_LIMIT = 'LIMIT 500';
 
 /**
- * Reads a whole table a page at a time, so that the screen keeps answering.
- * `readAfter(id)` gives the next rows by id, and `convert` what to keep of them.
+ * Runs `work` on a whole table a page at a time, so that the screen keeps
+ * answering. `readAfter(id)` gives the next rows by id.
  */
-export async function readAllPages(readAfter, convert = page => page) {
-  const all = [];
+export async function forEachPage(readAfter, work) {
   let page = await readAfter('');
   while (page.length > 0) {
-    all.push(...(await convert(page)));
+    await work(page);
     page = await readAfter(page[page.length - 1].id);
   }
+}
+
+/** All that `convert` keeps of those pages. */
+export async function readAllPages(readAfter, convert = page => page) {
+  const all = [];
+  await forEachPage(readAfter, async page =>
+    all.push(...(await convert(page))),
+  );
   return all;
 }
 

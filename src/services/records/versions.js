@@ -6,14 +6,13 @@ import {
 } from 'domain/index';
 import groupBy from 'lodash/groupBy';
 import {replaceRows, selectForAll} from 'services/database/sql';
+import {forEachPage, PAGE_LIMIT} from './bulkReads';
 import {readHistoriesAfter, reportStateStatements} from './history';
 import {computeStandings} from './standings';
 import {TABLES} from './tables/index';
 import {unfiledStatements} from './unfiled';
 
 const VERSION_COLUMNS = 'updatedAt, changeId, deleted, clock, body';
-
-const PAGE = 500;
 
 const byType = items => Object.entries(groupBy(items, 'type'));
 
@@ -34,18 +33,15 @@ export async function readVersions(db, wanted) {
 }
 
 /** Runs `work` on every stored version of a type, tombstones too, a page at a time. */
-export async function forEachVersionPage(db, type, work) {
-  const readAfter = id =>
-    db.select(
-      `SELECT id, ${VERSION_COLUMNS} FROM ${TABLES[type].name} WHERE id > ? ORDER BY id LIMIT ${PAGE}`,
-      [id],
-    );
-  let rows = await readAfter('');
-  while (rows.length > 0) {
-    await work(rows.map(row => parseVersion({...row, type})));
-    rows = await readAfter(rows[rows.length - 1].id);
-  }
-}
+export const forEachVersionPage = (db, type, work) =>
+  forEachPage(
+    id =>
+      db.select(
+        `SELECT id, ${VERSION_COLUMNS} FROM ${TABLES[type].name} WHERE id > ? ORDER BY id ${PAGE_LIMIT}`,
+        [id],
+      ),
+    rows => work(rows.map(row => parseVersion({...row, type}))),
+  );
 
 function makeRow(version, standing) {
   const {type, record, deleted} = version;

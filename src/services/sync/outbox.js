@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
-import intersectionBy from 'lodash/intersectionBy';
 import last from 'lodash/last';
 import pick from 'lodash/pick';
+import {selectForAll} from 'services/database/sql';
 import {changeSends} from 'services/records/sending';
 import {storeAnswers} from './answers';
 import {OUTBOX} from './unsent';
@@ -34,13 +34,10 @@ async function requestEmail({db, api}, rows) {
   }
 }
 
-const readWaiting = db =>
-  db.select(
-    `SELECT type, u.id, u.changeId, s.emailId, s.body
-    FROM unsent u CROSS JOIN emailSends s ON s.id = u.id
-    WHERE position = ${OUTBOX} AND s.reportId NOT IN (SELECT id FROM unsent WHERE type = 'report')
-    ORDER BY s.updatedAt, s.rowid`,
-  );
+const WAITING = `FROM unsent u CROSS JOIN emailSends s ON s.id = u.id
+  WHERE position = ${OUTBOX} AND s.reportId NOT IN (SELECT id FROM unsent WHERE type = 'report')`;
+
+const OLDEST_FIRST = 'ORDER BY s.updatedAt, s.rowid';
 
 /**
  * Asks the server for each waiting email, with those of its reports that the
@@ -49,26 +46,25 @@ const readWaiting = db =>
  */
 export async function sendOutbox(context) {
   const {db, api} = context;
-  const emails = Object.values(groupBy(await readWaiting(db), 'emailId'));
-  if (emails.length === 0) {
+  const sends = await db.select(
+    `SELECT s.id, s.emailId ${WAITING} ${OLDEST_FIRST}`,
+  );
+  if (sends.length === 0) {
     return false;
   }
   const {account, canMail} = await api.readSession();
   if (canMail && !account.verified) {
     return false;
   }
-  for (const rows of emails) {
-    // The tester may have cancelled it, or withdrawn a report of it, while those before it went.
-    const unsent = await db.select(
-      `SELECT id, changeId FROM unsent WHERE position = ${OUTBOX}`,
+  for (const ofEmail of Object.values(groupBy(sends, 'emailId'))) {
+    // Read only now: it may have been cancelled while those before it went.
+    const rows = await selectForAll(
+      db,
+      `SELECT type, u.id, u.changeId, s.body ${WAITING} AND u.id IN (?) ${OLDEST_FIRST}`,
+      ofEmail.map(send => send.id),
     );
-    const waiting = intersectionBy(
-      rows,
-      unsent,
-      row => `${row.id} ${row.changeId}`,
-    );
-    if (waiting.length > 0) {
-      await requestEmail(context, waiting);
+    if (rows.length > 0) {
+      await requestEmail(context, rows);
     }
   }
   return true;
