@@ -1,69 +1,101 @@
 import assert from 'node:assert/strict';
-import {readdirSync, readFileSync} from 'node:fs';
 import {test} from 'node:test';
 import Database from 'better-sqlite3';
 import {describeReport, reportText} from 'domain/index';
+import difference from 'lodash/difference.js';
+import isMatch from 'lodash/isMatch.js';
+import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 import {listDevices} from 'services/records/devices';
 import {readRecords} from 'services/records/reads';
 import {readSyncCounts} from 'services/sync/unsent';
-import {getSqliteFile} from '../../server/database/sqlite.js';
+import {deliverNext} from '../../server/mail/delivery.js';
 import {openPhone, versionsOn} from '../support/phone.js';
 import {listLostLines} from '../support/releasedText.js';
-import {serve} from '../support/server.js';
+import {
+  isWaiting,
+  listDeliveries,
+  listFixtures,
+  readStoredRecords,
+  restoreServer,
+} from '../support/releases.js';
+import {serveWithMail} from '../support/server.js';
 import {newFolder} from '../support/serverProcess.js';
 import {enter} from '../support/signUp.js';
 
-// Each folder holds SQL dumps of a phone and its server, as that release left
-// them, with what they have to give. A released folder never changes.
-const RELEASES = new URL('releases/', import.meta.url);
+/** The lines that a release printed and that today's text lacks. 0.1.0 had other words for some. */
+const compareText = (fixture, released, text) =>
+  fixture.name.startsWith('0.1.0')
+    ? listLostLines(released, text)
+    : difference(released.split('\n'), text.split('\n'));
 
-for (const release of readdirSync(RELEASES)) {
-  const read = name =>
-    readFileSync(new URL(`${release}/${name}`, RELEASES), 'utf8');
+async function assertWhole(db, fixture, stored) {
+  const expected = JSON.parse(fixture.read('expected.json'));
+  assert.equal(versionsOn(db).length, expected.records);
+  const records = readStoredRecords(db.sqlite);
+  for (const [key, record] of Object.entries(stored)) {
+    assert.ok(isWaiting(record) || isMatch(records[key], record), key);
+  }
 
-  test(`what release ${release} stored opens whole, and goes on syncing`, async t => {
+  const devices = await listDevices(db, {page: 0});
+  assert.deepEqual(
+    sortBy(devices, 'serial').map(device =>
+      pick(device, 'serial', 'nextDue', 'hasDraft'),
+    ),
+    sortBy(expected.devices, 'serial'),
+  );
+
+  const reports = await readRecords(
+    db,
+    'report',
+    "AND status = 'complete' ORDER BY id",
+  );
+  const descriptions = reports.map(report => describeReport(report));
+  assert.deepEqual(
+    expected.reports.map((text, place) =>
+      compareText(fixture, text, reportText(descriptions[place])),
+    ),
+    reports.map(() => []),
+  );
+  assert.equal(
+    descriptions.filter(it => it.certification.signed).length,
+    expected.signedReports ?? 0,
+  );
+}
+
+for (const fixture of listFixtures('phone.sql')) {
+  test(`what a phone and its server stored with ${fixture.name} opens whole, and then syncs`, async t => {
     const DATA_DIR = newFolder();
-    new Database(getSqliteFile({dataDir: DATA_DIR}))
-      .exec(read('server.sql'))
-      .close();
-    const {url} = await serve(t, {DATA_DIR});
+    const serverSends = restoreServer(fixture, DATA_DIR);
+    const {url, smtp, context} = await serveWithMail(t, {DATA_DIR});
     const session = await enter(url, 'sign-in');
-    const old = await openPhone(session, 'old', {
-      baseURL: url,
-      sqlite: new Database(':memory:').exec(read('phone.sql')),
-    });
+    const sqlite = new Database(':memory:').exec(
+      String(fixture.read('phone.sql')),
+    );
+    const stored = readStoredRecords(sqlite);
+    const old = await openPhone(session, 'old', {baseURL: url, sqlite});
     const fresh = await openPhone(session, 'fresh', {baseURL: url});
-    const expected = JSON.parse(read('expected.json'));
-    assert.equal((await readSyncCounts(old.db)).pending, expected.pending);
+    const {pending} = JSON.parse(fixture.read('expected.json'));
+    assert.equal((await readSyncCounts(old.db)).pending, pending);
+    await assertWhole(old.db, fixture, stored);
 
+    await deliverNext(context);
     await old.sync();
     await fresh.sync();
     assert.deepEqual(versionsOn(fresh.db), versionsOn(old.db));
     for (const {db} of [old, fresh]) {
-      const devices = await listDevices(db, {page: 0});
-      const reports = await readRecords(
-        db,
-        'report',
-        "AND status = 'complete' ORDER BY id",
-      );
-      assert.equal(versionsOn(db).length, expected.records);
-      assert.deepEqual(
-        sortBy(devices, 'serial').map(({serial, nextDue, hasDraft}) => ({
-          serial,
-          nextDue,
-          hasDraft,
-        })),
-        sortBy(expected.devices, 'serial'),
-      );
-      const descriptions = reports.map(report => describeReport(report));
-      assert.deepEqual(
-        expected.reports.map((text, place) =>
-          listLostLines(text, reportText(descriptions[place])),
-        ),
-        reports.map(() => []),
-      );
-      assert.ok(descriptions.every(it => !it.certification.signed));
+      await assertWhole(db, fixture, stored);
+      const counts = await readSyncCounts(db);
+      assert.deepEqual([counts.pending, counts.sending], [0, 0]);
     }
+    const sends = uniqBy(
+      [...Object.values(stored).filter(isWaiting), ...serverSends],
+      'id',
+    );
+    assert.deepEqual(
+      listDeliveries(smtp, sends),
+      sends.map(send => send.recipients),
+    );
   });
 }
