@@ -21,23 +21,28 @@ function hashInputs(inputs) {
   return hash.update(process.versions.modules).digest('hex');
 }
 
-/** Runs npm unless `folder` was last made from these same inputs. */
-function make(folder, inputs, npmArgs) {
+/** Runs `work` unless `folder` was last made from these same inputs. Says whether it did. */
+function make(folder, inputs, work) {
   const stamp = path.join(ROOT, folder, '.inputs');
   const hash = hashInputs(inputs);
-  if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== hash) {
-    mustRun('npm', npmArgs);
+  const outdated = !existsSync(stamp) || readFileSync(stamp, 'utf8') !== hash;
+  if (outdated) {
+    work();
     writeFileSync(stamp, hash);
   }
+  return outdated;
 }
 
 /** Installs the packages and builds the browser app, where they are out of date. */
 export function setUp() {
   const packages = ['package-lock.json', 'patches'];
-  make('node_modules', packages, ['ci', '--include=dev']);
+  const installed = make('node_modules', packages, () =>
+    mustRun('npm', ['ci', '--include=dev']),
+  );
   make(
     'dist',
     [...packages, 'domain', 'src', 'web', 'vite.config.js'],
-    ['run', 'build'],
+    // Installing ends with a build.
+    () => installed || mustRun('npm', ['run', 'build']),
   );
 }
