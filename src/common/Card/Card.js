@@ -1,20 +1,32 @@
-import {Grow} from 'common/Layout/Layout';
+import {Grow, Wrap} from 'common/Layout/Layout';
 import {Body, Heading, Small} from 'common/Text/Text';
 import {View} from 'react-native';
+import {LARGE_TEXT} from 'theme/index';
+import {useTextScale} from 'theme/textScale';
 import styles from './styles';
+
+/** With large text, an `aside` that has no room drops under the title. */
+function CardTitle({title, aside}) {
+  return useTextScale() < LARGE_TEXT ? (
+    <View style={styles.top}>
+      <Grow>
+        <Heading>{title}</Heading>
+      </Grow>
+      <View style={styles.aside}>{aside}</View>
+    </View>
+  ) : (
+    <Wrap style={[styles.top, styles.largeTop]}>
+      <Heading>{title}</Heading>
+      {aside}
+    </Wrap>
+  );
+}
 
 /** A white card: a title over a hairline, with an `aside` such as a button. */
 export default function Card({title, aside, children, style, ...props}) {
   return (
     <View style={[styles.card, style]} {...props}>
-      {title ? (
-        <View style={styles.top}>
-          <Grow>
-            <Heading>{title}</Heading>
-          </Grow>
-          <View style={styles.aside}>{aside}</View>
-        </View>
-      ) : null}
+      {title ? <CardTitle title={title} aside={aside} /> : null}
       {children}
     </View>
   );

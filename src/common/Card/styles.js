@@ -9,6 +9,7 @@ export default StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
   },
+  largeTop: {justifyContent: 'space-between', rowGap: 0},
   // A button is taller than the title, and must not make the card so.
   aside: {marginVertical: -space.m, maxWidth: '50%'},
   // A value with no room beside its label drops below it.

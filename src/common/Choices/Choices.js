@@ -22,7 +22,11 @@ export function Toggle({
   invalid,
   onPress,
 }) {
-  const empty = role === 'radio' ? 'circle-outline' : 'checkbox-blank-outline';
+  const [empty, ticked] =
+    role === 'radio'
+      ? ['circle-outline', 'check-circle']
+      : ['checkbox-blank-outline', 'checkbox-marked'];
+  const icon = tone === 'chosen' ? ticked : tones[tone].icon;
   return (
     <Tap
       role={role}
@@ -34,7 +38,7 @@ export function Toggle({
         checked && chosenLook(tone),
       ]}>
       <Icon
-        name={checked ? tones[tone].icon : empty}
+        name={checked ? icon : empty}
         size={20}
         tone={checked ? tone : 'placeholder'}
       />

@@ -22,6 +22,8 @@ export default StyleSheet.create({
     ...shapes.row,
     gap: space.xs,
     maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
     paddingHorizontal: space.m,
     borderWidth: 1,
     borderColor: colors.line,

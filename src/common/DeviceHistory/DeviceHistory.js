@@ -9,6 +9,8 @@ import {ROUTES} from 'navigation/routes';
 import {listHistoryWithVisits} from 'services/records/reports';
 import ImportedTestRow from './ImportedTestRow';
 
+const {noTests} = strings.device;
+
 /** Under `header`: a device's drafts, tests and visits, newest first, and its imported test. */
 export default function DeviceHistory({device, header}) {
   const navigation = useNavigation();
@@ -40,7 +42,11 @@ export default function DeviceHistory({device, header}) {
       header={header}
       renderRow={renderRow}
       empty={
-        <EmptyState icon="clipboard-text-outline" {...strings.device.noTests} />
+        <EmptyState
+          icon="clipboard-text-outline"
+          title={noTests.title}
+          text={device.archived ? null : noTests.text}
+        />
       }
     />
   );

@@ -35,11 +35,12 @@ export default function GaugeFields() {
   return (
     <>
       <FormField name="make" label={labels.make} />
-      <FormField name="serial" label={labels.serial} kind="code" />
+      <FormField name="serial" label={labels.serial} kind="code" required />
       <FormField
         name="lastCalibrated"
         label={strings.gauge.lastCalibrated}
         as={DateField}
+        required
       />
       <FormField
         name="intervalMonths"

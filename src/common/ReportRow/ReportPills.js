@@ -38,7 +38,7 @@ export default function ReportPills({report}) {
     <>
       <ResultPill result={result} />
       {outdated ? <Pill tone="caution" label={words.outdated} /> : null}
-      <DeliveryPills delivery={delivery} />
+      <DeliveryPills report={report} delivery={delivery} />
     </>
   ) : (
     <>

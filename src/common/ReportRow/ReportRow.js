@@ -9,6 +9,10 @@ import ReportPills from './ReportPills';
  */
 export default function ReportRow({report, atDevice, children, ...props}) {
   const {device} = report;
+  // During a first sync, a report can arrive before its device does.
+  if (!device) {
+    return null;
+  }
   const title = formatReportTitle(report);
   const text = atDevice
     ? {title, lines: [report.frozen.number]}

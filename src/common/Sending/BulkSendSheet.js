@@ -18,9 +18,11 @@ import strings from 'localization/strings';
 import uniq from 'lodash/uniq';
 import xor from 'lodash/xor';
 import {useState} from 'react';
+import {View} from 'react-native';
 import {toast} from 'services/prompts';
 import {readDeliveries} from 'services/records/deliveries';
 import {queueEmails} from 'services/records/sending';
+import styles from './styles';
 
 const words = strings.email.many;
 
@@ -30,11 +32,14 @@ function describePlan(emails) {
   const reportIds = uniq(emails.flatMap(email => email.reportIds));
   const addresses = uniq(emails.map(email => email.address));
   const hidden = addresses.length - ADDRESSES_SHOWN;
-  const list = joinParts([
-    ...addresses.slice(0, ADDRESSES_SHOWN),
-    hidden > 0 && words.others(hidden),
-  ]);
-  return `${words.plan(reportIds.length, emails.length)}: ${list}`;
+  return joinParts(
+    [
+      words.plan(reportIds.length, emails.length),
+      ...addresses.slice(0, ADDRESSES_SHOWN),
+      hidden > 0 && words.others(hidden),
+    ],
+    '\n',
+  );
 }
 
 function RoleChoices({plans, value, onChange, error}) {
@@ -42,14 +47,14 @@ function RoleChoices({plans, value, onChange, error}) {
     <Field label={strings.email.to} error={error}>
       <Stack>
         {plans.map(({role, emails}) => (
-          <Stack key={role}>
+          <View key={role} style={styles.role}>
             <Toggle
               label={words.roles[role]}
               checked={value.includes(role)}
               onPress={() => onChange(xor(value, [role]))}
             />
             <Small>{describePlan(emails)}</Small>
-          </Stack>
+          </View>
         ))}
       </Stack>
     </Field>

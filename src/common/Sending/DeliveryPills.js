@@ -1,5 +1,5 @@
 import Pill from 'common/Pill/Pill';
-import {ROLES} from 'domain/index';
+import {ROLES, tracksFiling} from 'domain/index';
 import strings from 'localization/strings';
 
 const LOOKS = {
@@ -9,9 +9,11 @@ const LOOKS = {
   none: {icon: 'email-off-outline'},
 };
 
-/** Whether the customer and the authority have a report. */
-export default function DeliveryPills({delivery}) {
-  return ROLES.map(role => (
+/** Whether the customer and the authority have a report. One of 0.1.0 is never called "Not filed". */
+export default function DeliveryPills({report, delivery}) {
+  const isKnown = role =>
+    role === 'customer' || delivery[role] !== 'none' || tracksFiling(report);
+  return ROLES.filter(isKnown).map(role => (
     <Pill
       key={role}
       label={strings.filing.states[role][delivery[role]]}

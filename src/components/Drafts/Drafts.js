@@ -11,11 +11,7 @@ export default function Drafts({navigation}) {
   const drafts = usePages(listDrafts);
   const open = ({id: reportId, deviceId}) =>
     navigation.navigate(ROUTES.testForm, {reportId, deviceId});
-  // During a first sync, a draft can arrive before its device does.
-  const row = draft =>
-    draft.device ? (
-      <ReportRow report={draft} onPress={() => open(draft)} />
-    ) : null;
+  const row = draft => <ReportRow report={draft} onPress={() => open(draft)} />;
   return (
     <Screen title={strings.home.tiles.drafts}>
       <List

@@ -14,20 +14,22 @@ import styles from './styles';
 export default function SiteRow({row, onPress}) {
   const {site, customer, count, booking, suburb} = row;
   const {name, phone} = getSiteContact(site, customer);
-  const Line = useTextScale() < LARGE_TEXT ? Row : Wrap;
+  const isLarge = useTextScale() >= LARGE_TEXT;
+  const Line = isLarge ? Wrap : Row;
+  const lines = isLarge ? 3 : 1;
   return (
     <Tap style={styles.row} onPress={onPress}>
       <Line style={styles.line}>
-        <Strong numberOfLines={1}>{customer.name}</Strong>
+        <Strong numberOfLines={lines}>{customer.name}</Strong>
         <Small tone="ink" style={styles.aside}>
           {strings.deviceCount(count)}
         </Small>
       </Line>
       <Line style={styles.line}>
-        <Small numberOfLines={1}>
+        <Small numberOfLines={lines}>
           {joinParts([formatSite(site), !suburb && site.city])}
         </Small>
-        <Small numberOfLines={1} style={styles.aside}>
+        <Small numberOfLines={lines} style={!isLarge && styles.aside}>
           {name || phone}
         </Small>
       </Line>

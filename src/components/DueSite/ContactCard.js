@@ -6,7 +6,12 @@ import Icon from 'common/Icon/Icon';
 import {Row, Wrap} from 'common/Layout/Layout';
 import {ContactedPill} from 'common/Pill/BookingPill';
 import {Body, Small} from 'common/Text/Text';
-import {getSiteContact, joinParts, toDialable} from 'domain/index';
+import {
+  formatSiteInFull,
+  getSiteContact,
+  joinParts,
+  toDialable,
+} from 'domain/index';
 import {useToday} from 'hooks/useToday';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
@@ -18,7 +23,18 @@ import styles from './styles';
 
 const words = strings.booking;
 
-/** Whom to call about a visit, the ways to do it, and how to get in. */
+function Detail({icon, text}) {
+  return text ? (
+    <Row>
+      <Icon name={icon} size={18} tone="muted" />
+      <Small selectable tone="ink">
+        {text}
+      </Small>
+    </Row>
+  ) : null;
+}
+
+/** Where a visit is, whom to call about it, and how to get in. */
 export default function ContactCard({visit}) {
   const navigation = useNavigation();
   const today = useToday();
@@ -38,6 +54,7 @@ export default function ContactCard({visit}) {
 
   return (
     <Card style={styles.card}>
+      <Detail icon="map-marker-outline" text={formatSiteInFull(site)} />
       <Wrap style={styles.spread}>
         <Body selectable>
           {joinParts([name, phone || email], ' · ') || words.noContact}
@@ -66,12 +83,7 @@ export default function ContactCard({visit}) {
           />
         ) : null}
       </Wrap>
-      {site.accessNotes ? (
-        <Row>
-          <Icon name="key-outline" size={18} tone="muted" />
-          <Small tone="ink">{site.accessNotes}</Small>
-        </Row>
-      ) : null}
+      <Detail icon="key-outline" text={site.accessNotes} />
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import List from 'common/List/List';
 import Pill from 'common/Pill/Pill';
 import Screen from 'common/Screen/Screen';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
-import {formatShortDay, formatSiteInFull} from 'domain/index';
+import {formatShortDay} from 'domain/index';
 import {usePages, useRead} from 'hooks/useRead';
 import {useStartTest} from 'hooks/useStartTest';
 import {useToday} from 'hooks/useToday';
@@ -40,7 +40,7 @@ export default function DueSite({navigation, route}) {
   if (!isReady(visit)) {
     return <LoadingOrErrorScreen title={words.devices} query={visit} />;
   }
-  const {site, customer, wanted} = visit.data;
+  const {customer, wanted} = visit.data;
   const untested = wanted.filter(it => it.lastTestedOn !== filter.today);
   const renderRow = device => (
     <DeviceRow
@@ -54,7 +54,6 @@ export default function DueSite({navigation, route}) {
   return (
     <Screen
       title={customer.name}
-      subtitle={formatSiteInFull(site)}
       actions={
         <IconButton
           icon="information-outline"

@@ -9,6 +9,8 @@ import strings from 'localization/strings';
 import partition from 'lodash/partition';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
+import {LARGE_TEXT} from 'theme/index';
+import {useTextScale} from 'theme/textScale';
 import styles from './styles';
 
 const words = strings.home;
@@ -31,14 +33,15 @@ function getLook({tested, skipped, remaining}) {
 function Visit({site, customer, ...progress}) {
   const navigation = useNavigation();
   const {tested, skipped, remaining} = progress;
+  const lines = useTextScale() < LARGE_TEXT ? 1 : 3;
   const open = () =>
     navigation.navigate(ROUTES.dueSite, {list: 'booked', siteId: site.id});
   return (
     <Tap style={styles.visit} onPress={open}>
       <Icon {...getLook(progress)} />
       <Grow>
-        <Strong numberOfLines={1}>{customer.name}</Strong>
-        <Small numberOfLines={1}>
+        <Strong numberOfLines={lines}>{customer.name}</Strong>
+        <Small numberOfLines={lines}>
           {joinParts([formatSite(site), site.city])}
         </Small>
         <Small tone="ink">

@@ -2,7 +2,6 @@ import Button from 'common/Button/Button';
 import {Toggle} from 'common/Choices/Choices';
 import CustomerRow from 'common/CustomerRow/CustomerRow';
 import EmptyState from 'common/EmptyState/EmptyState';
-import {Row} from 'common/Layout/Layout';
 import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
@@ -54,25 +53,23 @@ function OwnerPicker({site, onMoved}) {
       subtitle={formatSite(site)}
       tools={<SearchBox value={search} onChange={setSearch} />}
       footer={
-        <>
-          {contact ? (
-            <Row>
-              <Toggle
-                label={words.keepContact}
-                checked={keepContact}
-                onPress={() => setKeepContact(!keepContact)}
-              />
-            </Row>
-          ) : null}
-          <Button
-            icon="plus"
-            label={words.addOwner}
-            onPress={() => setAdding(true)}
-          />
-        </>
+        <Button
+          icon="plus"
+          label={words.addOwner}
+          onPress={() => setAdding(true)}
+        />
       }>
       <List
         pages={customers}
+        header={
+          contact && (
+            <Toggle
+              label={words.keepContact}
+              checked={keepContact}
+              onPress={() => setKeepContact(!keepContact)}
+            />
+          )
+        }
         renderRow={customer => (
           <CustomerRow customer={customer} onPress={() => moveTo(customer)} />
         )}

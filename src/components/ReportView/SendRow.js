@@ -85,7 +85,7 @@ export default function SendRow({send, item}) {
         <Pill label={words.statuses[state]} {...LOOKS[state]} />
         <Small>{formatDay(day)}</Small>
       </Wrap>
-      <Body>{send.recipients.join(', ')}</Body>
+      <Body>{send.recipients.join('\n')}</Body>
       {send.batchId && state !== 'sent' ? (
         <Small>{words.withOthers}</Small>
       ) : null}

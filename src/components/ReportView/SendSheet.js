@@ -53,7 +53,11 @@ function Recipients({choices, value, onChange, ...field}) {
           <Chip
             key={address}
             role="checkbox"
-            icon={value.includes(address) ? 'check-circle' : 'circle-outline'}
+            icon={
+              value.includes(address)
+                ? 'checkbox-marked'
+                : 'checkbox-blank-outline'
+            }
             label={label}
             checked={value.includes(address)}
             onPress={() => onChange(xor(value, [address]))}

@@ -37,6 +37,10 @@ export default function SendsCard({reportId, stands}) {
     return null;
   }
   const {report, delivery, sends, filing} = item;
+  // Nobody is owed a replaced or withdrawn report.
+  if (!stands && !filing && sends.length === 0) {
+    return null;
+  }
   return (
     <Card
       title={words.title}
@@ -51,7 +55,7 @@ export default function SendsCard({reportId, stands}) {
         )
       }>
       <Wrap>
-        <DeliveryPills delivery={delivery} />
+        <DeliveryPills report={report} delivery={delivery} />
       </Wrap>
       {filing ? <Filing filing={filing} /> : null}
       {sends.map(send => (

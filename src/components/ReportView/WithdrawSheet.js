@@ -21,7 +21,7 @@ export default function WithdrawSheet({report, onClose}) {
       onClose={onClose}>
       <Body>{words.text}</Body>
       <WaitingEmailBanner reportId={report.id} number={report.frozen.number} />
-      <FormField name="reason" label={words.reason} />
+      <FormField name="reason" label={words.reason} required />
       <Small>{words.resend}</Small>
     </FormSheet>
   );

@@ -14,7 +14,7 @@ export default function DeadlinePill({report, authority}) {
   return (
     <Pill
       label={strings.filing.deadline(days)}
-      tone="caution"
+      tone={days > 0 ? 'neutral' : 'caution'}
       icon={days < 0 ? 'calendar-alert' : 'calendar-clock'}
     />
   );

@@ -17,7 +17,12 @@ const NEEDS = {
   undated: one => (one ? 'needs testing' : 'need testing'),
 };
 
-const failed = day => (day ? `Failed ${day}` : 'Failed');
+/** Keeps a date on one line. */
+const noWrap = date => date.replace(/ /g, '\u00a0');
+
+const failed = day => (day ? `Failed ${noWrap(day)}` : 'Failed');
+
+const NEAR_DAYS = ['Due today', 'Due tomorrow'];
 
 export default {
   home: {
@@ -47,11 +52,12 @@ export default {
     none: 'No due date',
     on: date => `Due ${date}`,
     near: (date, days) =>
-      days === 0 ? 'Due today' : `${date} · in ${counted(days, 'day')}`,
+      NEAR_DAYS[days] ?? `${date} · in ${counted(days, 'day')}`,
     late: (date, days) => `${date} · ${counted(days, 'day')} overdue`,
-    retestBy: (failedOn, date) => `${failed(failedOn)} · retest by ${date}`,
+    retestBy: (failedOn, date) =>
+      `${failed(failedOn)} · retest by ${noWrap(date)}`,
     retestLate: (failedOn, date) =>
-      `${failed(failedOn)} · retest was due ${date}`,
+      `${failed(failedOn)} · retest was due ${noWrap(date)}`,
     testedOn: date => `Tested ${date}`,
     by: date => `Due by ${date}`,
     inMonth: month => `Due in ${month}`,

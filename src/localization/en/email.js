@@ -39,9 +39,9 @@ export default {
     many: {
       title: count => `Email ${counted(count, 'report')}`,
       atSite: 'Those at this site that have not been sent',
-      roles: {customer: 'To the customer', authority: 'To the water authority'},
+      roles: {customer: 'Customer', authority: 'Water authority'},
       plan: (reports, emails) =>
-        `${counted(reports, 'report')} in ${counted(emails, 'email')}`,
+        `${counted(reports, 'report')} in ${counted(emails, 'email')}, to:`,
       others: count => `and ${grouped(count)} more`,
       nobody: 'There is no address left to send these to.',
       otherCustomer: count =>

@@ -1,0 +1,6 @@
+import {StyleSheet} from 'react-native';
+import {space} from 'theme/index';
+
+export default StyleSheet.create({
+  role: {gap: space.xs},
+});
