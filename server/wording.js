@@ -18,7 +18,7 @@ export const errors = {
   taken: 'This address already has an account. Sign in instead.',
   emailInUse: 'Another account has this address.',
   notListed:
-    'This server does not take this address. Ask the person who runs it.',
+    'This email address is not allowed on this server. Ask the person who runs it.',
   wrongLogin: 'The email or password is wrong',
   wrongPassword: 'The password is wrong',
   overLimit: ({max, what, window}, wait) =>

@@ -11,7 +11,7 @@ export const pages = {
   signUp: 'Create account',
   signUpClosed: {
     title: 'No new accounts',
-    text: 'This server takes no new accounts. Ask the person who runs it.',
+    text: 'This server is closed to new accounts. Ask the person who runs it.',
   },
   startFromApp: {
     title: 'Start from the app',
@@ -51,7 +51,7 @@ export const pages = {
     },
     verify: {
       title: 'This link has expired',
-      text: 'If your address still needs confirming, open Settings in the app and tap “Mail me the link”.',
+      text: 'If your address still needs confirming, open Settings in the app and tap “Email me the link”.',
     },
   },
   deleteAccount: 'Delete account',

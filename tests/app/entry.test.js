@@ -138,7 +138,7 @@ test('a move says what becomes of the site’s contact', async () => {
   await tap('Move to another customer');
   await type('Search', 'quay holdings');
   await tap('Add the new owner');
-  await sees('The site’s contact is removed: Dana.');
+  await sees('The site’s contact will be removed: Dana.');
   await tap('Cancel');
   await tap('Keep the site’s contact', {role: 'checkbox'});
   await tap('Add the new owner');

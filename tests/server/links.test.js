@@ -102,7 +102,7 @@ onBothDatabases('mailed links', fresh => {
       /expired/,
     );
     await server.db.updateTable('codes').set({expiresAt: 1}).execute();
-    await assertPage(fetch(verify), 410, /expired.*Mail me the link/s);
+    await assertPage(fetch(verify), 410, /expired.*Email me the link/s);
     await assertPage(fetch(reset), 410, /expired.*"\/forgot"/s);
     await assertPage(
       postForm(`${server.url}/forgot`, {email: EMAIL}),

@@ -33,7 +33,7 @@ export const CONTACT_FIELDS = ['contactName', 'phone', 'email', 'otherEmails'];
 export function ContactFields() {
   return (
     <>
-      <FormField name="contactName" label={words.contactName} />
+      <FormField name="contactName" label={labels.contactName} />
       <FormField name="phone" label={labels.phone} kind="phone" />
       <EmailFields />
     </>

@@ -1,6 +1,6 @@
 import Pill, {DraftPill, resultLook, ResultPill} from 'common/Pill/Pill';
 import DeliveryPills from 'common/Sending/DeliveryPills';
-import {terms} from 'domain/index';
+import {printed, terms} from 'domain/index';
 import strings from 'localization/strings';
 
 const words = strings.report;
@@ -13,7 +13,7 @@ export function StatePill({state}) {
     <Pill
       tone="caution"
       icon={STATE_ICONS[state]}
-      label={words.states[state]}
+      label={printed.states[state]}
     />
   );
 }

@@ -1,7 +1,7 @@
 import DateField from 'common/Field/DateField';
 import FormField from 'common/Form/FormField';
 import FormSheet from 'common/Form/FormSheet';
-import {filingFormSchemaOn} from 'domain/index';
+import {filingFormSchemaOn, labels} from 'domain/index';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {toast} from 'services/prompts';
@@ -23,10 +23,10 @@ export default function MarkFiledSheet({reports, onClose}) {
       <FormField
         name="confirmation"
         kind="code"
-        label={words.confirmation}
+        label={labels.confirmation}
         hint={words.confirmationHint}
       />
-      <FormField name="filedOn" as={DateField} label={words.filedOn} />
+      <FormField name="filedOn" as={DateField} label={labels.filedOn} />
     </FormSheet>
   );
 }

@@ -50,7 +50,7 @@ export default function SiteCard({site, customer, authority}) {
         way="email"
         value={site.contactEmail}
       />
-      <Fact label={words.accessNotes} value={site.accessNotes} />
+      <Fact label={labels.accessNotes} value={site.accessNotes} />
       <Button
         kind="plain"
         icon="swap-horizontal"

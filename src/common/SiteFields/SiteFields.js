@@ -2,11 +2,8 @@ import Pair from 'common/Field/Pair';
 import FormField from 'common/Form/FormField';
 import {useFieldValues} from 'common/Form/FieldScope';
 import {getDefaults, labels} from 'domain/index';
-import strings from 'localization/strings';
 import {newId} from 'services/ids';
 import AuthorityField from './AuthorityField';
-
-const words = strings.site;
 
 export const newSite = fields => ({
   ...getDefaults('site'),
@@ -21,14 +18,14 @@ export function AddressFields({isNew, autoFocus}) {
     <>
       <FormField
         name="address"
-        label={words.address}
+        label={labels.streetAddress}
         required={!label.trim()}
         autoFocus={autoFocus}
       />
-      <FormField name="city" label={words.city} />
+      <FormField name="city" label={labels.city} />
       <Pair>
         <FormField name="region" label={labels.region} />
-        <FormField name="postcode" label={words.postcode} kind="code" />
+        <FormField name="postcode" label={labels.postcode} kind="code" />
       </Pair>
       <FormField name="authorityId" as={AuthorityField} suggest={isNew} />
     </>

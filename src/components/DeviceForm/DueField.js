@@ -1,5 +1,5 @@
 import DateField from 'common/Field/DateField';
-import {makeEnteredDue} from 'domain/index';
+import {makeEnteredDue, printed} from 'domain/index';
 import strings from 'localization/strings';
 import isEqual from 'lodash/isEqual';
 import {useState} from 'react';
@@ -24,7 +24,7 @@ export default function DueField({nextDue, failed}) {
   return (
     <DateField
       ref={field.ref}
-      label={words.nextDue}
+      label={printed.nextDue}
       hint={failed ? words.nextDueFailedHint : words.nextDueHint}
       error={fieldState.error?.message}
       optional={field.value?.dueOn === shown}

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
 import {Small} from 'common/Text/Text';
+import {printed} from 'domain/index';
 import {useStartTest} from 'hooks/useStartTest';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
@@ -18,7 +19,7 @@ export default function LockedCard({report, current, state, round}) {
   const startTest = useStartTest({replace: true});
   const [withdrawing, setWithdrawing] = useState(false);
   return (
-    <Card title={words.states[state] ?? words.lockedTitle}>
+    <Card title={printed.states[state] ?? words.lockedTitle}>
       {state === 'standing' ? (
         <>
           <Small>{words.lockedText}</Small>

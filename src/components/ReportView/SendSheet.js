@@ -7,6 +7,7 @@ import Banner from 'common/Banner/Banner';
 import VerifyBanner from 'common/VerifyBanner/VerifyBanner';
 import {
   emailFormSchema,
+  labels,
   listOwedAddresses,
   listUsualAddresses,
   namesCustomer,
@@ -34,7 +35,7 @@ function listChoices({parties, sends}) {
     ...ROLES.flatMap(role =>
       usual[role].map(address => [words.roles[role], address]),
     ),
-    [words.siteContact, parties.site.contactEmail],
+    [labels.siteContact, parties.site.contactEmail],
   ].filter(([, address]) => address);
   return uniqBy(named, 1).map(([name, address]) => {
     const label = `${name}: ${address}`;

@@ -3,7 +3,7 @@ import Card, {Fact} from 'common/Card/Card';
 import {Wrap} from 'common/Layout/Layout';
 import DeliveryPills from 'common/Sending/DeliveryPills';
 import MarkFiledSheet from 'common/Sending/MarkFiledSheet';
-import {formatDay, isLocked} from 'domain/index';
+import {formatDay, isLocked, labels} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
@@ -22,8 +22,8 @@ function Filing({filing}) {
     write(removeRecord, 'filing', filing.id);
   return (
     <>
-      <Fact label={words.filedOn} value={formatDay(filing.filedOn)} />
-      <Fact label={words.confirmation} value={filing.confirmation} />
+      <Fact label={labels.filedOn} value={formatDay(filing.filedOn)} />
+      <Fact label={labels.confirmation} value={filing.confirmation} />
       <Button kind="plain" label={words.unmark} onPress={unmark} />
     </>
   );

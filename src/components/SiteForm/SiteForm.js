@@ -64,7 +64,7 @@ export default function SiteForm({navigation, route}) {
         />
         <UseBillingAddress address={customer.data.address} />
         <AddressFields isNew={!siteId} />
-        <FormField name="accessNotes" label={words.accessNotes} kind="note" />
+        <FormField name="accessNotes" label={labels.accessNotes} kind="note" />
       </Card>
       <FoldedFields names={Object.keys(FOLDED)} summary={words.more}>
         {Object.entries(FOLDED).map(([name, props]) => (

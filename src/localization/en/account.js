@@ -27,8 +27,8 @@ export default {
     connecting: 'Connecting to the server',
     unverified: 'Confirm your email address',
     unverifiedText: address =>
-      `Reports can be emailed once you have opened a link mailed to ${address}. If that address is wrong, change it in Settings.`,
-    sendLink: 'Mail me the link',
+      `To email reports, first open the link sent to ${address}. If that address is wrong, change it in Settings.`,
+    sendLink: 'Email me the link',
     linkSent: 'The link is on its way.',
     password: 'Password',
     changeEmail: 'Change email address',
@@ -52,9 +52,9 @@ export default {
     // By the name of a sync count.
     leftAtSignOut: {
       changes: count =>
-        `${counted(count, 'change')} not yet synced. Syncing goes on when you sign in again.`,
+        `${counted(count, 'change')} not yet synced. Syncing continues when you sign in again.`,
       emails: count =>
-        `${counted(count, 'email')} not yet sent. Sending goes on when you sign in again.`,
+        `${counted(count, 'email')} not yet sent. Sending continues when you sign in again.`,
       failedEmails: count =>
         `${counted(count, 'email')} failed. You can retry after you sign in again.`,
     },
@@ -69,7 +69,7 @@ export default {
     deleted: 'Account deleted',
     bringRecords: (from, to) => ({
       title: 'Bring your records over?',
-      body: `This phone has records saved as ${from}. That address was never confirmed, and its owner has claimed it. The records can go on as ${to}.`,
+      body: `This phone has records saved as ${from}. That address was never confirmed, and its owner has claimed it. You can move the records to ${to}.`,
       choices: [
         {label: 'Bring them over', value: true},
         {label: 'They are not mine', value: false},

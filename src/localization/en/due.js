@@ -82,7 +82,6 @@ export default {
   },
   booking: {
     ways: {call: 'Call', text: 'Text', email: 'Email'},
-    contact: 'Contact',
     noContact: 'No phone number or email yet.',
     addContact: 'Add contact details',
     contacted: (way, date) => `${CONTACTED[way] ?? 'Contacted'} ${date}`,
@@ -117,13 +116,13 @@ export default {
       'Unsafe to reach',
     ],
     returnOn: 'Return on',
-    returnHint: 'Books the site. The due date stays.',
+    returnHint: 'Books a return visit. The due date does not change.',
     planned: date => `Return on ${date}`,
     saved: 'Noted in the test history',
     remove: date => `Delete the visit of ${date}`,
     removeQuestion: {
       title: 'Delete this visit?',
-      body: 'A booking to return stays.',
+      body: 'If you booked a return visit, it stays booked.',
       action: 'Delete',
     },
   },

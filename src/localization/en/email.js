@@ -6,7 +6,6 @@ export default {
     title: 'Email this report',
     to: 'To',
     roles: {customer: 'Customer', authority: 'Authority'},
-    siteContact: 'Site contact',
     hasIt: label => `${label} (has it)`,
     others: 'Other addresses',
     othersHint: 'Separate addresses with commas.',
@@ -23,7 +22,7 @@ export default {
     },
     waitsFor: {
       confirmation: 'It goes out once you have confirmed your own address.',
-      report: 'The server has refused this report. Open Sync to put it right.',
+      report: 'The server has refused this report. Open Sync to fix it.',
       connection: 'It goes out as soon as there is a connection.',
       mailServer: 'The server is sending it.',
     },
@@ -38,12 +37,12 @@ export default {
     sendTo: address => `Send to ${address}`,
     many: {
       title: count => `Email ${counted(count, 'report')}`,
-      atSite: 'Those at this site that have not been sent',
+      atSite: 'Reports for this site that are not sent yet',
       roles: {customer: 'Customer', authority: 'Water authority'},
       plan: (reports, emails) =>
         `${counted(reports, 'report')} in ${counted(emails, 'email')}, to:`,
       others: count => `and ${grouped(count)} more`,
-      nobody: 'There is no address left to send these to.',
+      nobody: 'Everyone with an email address already has these reports.',
       otherCustomer: count =>
         `Left out for the customer: ${counted(count, 'report')} made under another name. If only the name has changed, email each from its own screen.`,
       queued: 'Emails queued',
@@ -82,8 +81,6 @@ export default {
     chooseNone: 'Choose none',
     mark: 'Mark filed',
     markTitle: count => `Mark ${counted(count, 'report')} filed`,
-    filedOn: 'Filed on',
-    confirmation: 'Confirmation number',
     confirmationHint: 'From the authority’s portal, if it gave one.',
     marked: 'Marked filed',
     unmark: 'Mark not filed',

@@ -9,7 +9,7 @@ export default {
   recordsUnopened:
     'The records on this phone could not be opened. Check that it has free space, then retry.',
   appNotLoaded:
-    'A part of it could not be loaded, perhaps because it has just been updated.',
+    'Part of the app could not be loaded, perhaps because it has just been updated.',
   screenError: {
     title: 'This screen could not be shown',
     text: 'Your records and test drafts are safe.',

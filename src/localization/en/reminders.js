@@ -37,7 +37,7 @@ export default {
     banners: {
       unasked: {
         title: 'Never miss a due date',
-        text: 'Allow notifications to hear, at most once a day, of tests and calibrations that are coming due.',
+        text: 'Get a notification, at most once a day, when tests and calibrations are coming due.',
       },
       denied: {
         title: 'Notifications are off',

@@ -6,7 +6,6 @@ export default {
     lockedText: 'To change it, make a correction. Both reports are kept.',
     lockedPill: 'Locked',
     kinds: {test: 'Test', retest: 'Retest', correction: 'Correction'},
-    states: {replaced: 'Replaced', withdrawn: 'Withdrawn'},
     draftResults: {
       pass: 'Would pass',
       fail: 'Would fail',
@@ -41,7 +40,7 @@ export default {
         {label: 'Continue draft', value: 'draft'},
         {label: 'Start a new one', value: 'new'},
       ],
-      body: draft => `${draft}\nGo on with it, or leave it and start afresh.`,
+      body: draft => `${draft}\nContinue it, or keep it and start a new one.`,
     },
     form: {
       corrects: number => `Replaces report ${number}. Both are kept.`,
@@ -51,7 +50,7 @@ export default {
       correctedMeanwhile: number =>
         `Report ${number} has corrected this test since you began. This draft does not have its changes, and will replace it.`,
       withdrawnMeanwhile:
-        'This test has been withdrawn, so its correction will count for nothing.',
+        'This test has been withdrawn, so this correction will not count.',
       failureWithdrawn:
         'The failed test has been withdrawn, so this is no longer a retest.',
       failureCorrected: number =>
@@ -60,7 +59,7 @@ export default {
     overtaken: {
       title: device => `${device} was corrected on two phones`,
       text: (standing, replaced) =>
-        `Report ${standing} was completed last, so it stands. Report ${replaced} is replaced.`,
+        `Report ${standing} was completed last, so it is the one that counts. Report ${replaced} is replaced.`,
       open: 'Check the report',
     },
   },

@@ -70,7 +70,7 @@ export default {
     archived: 'Of these, removed and archived',
     alreadyThere: 'Devices already here',
     filled: 'Records with blanks to fill in',
-    repeatedRows: 'Further rows of the same devices',
+    repeatedRows: 'Extra rows for the same devices',
     undoHint:
       'Nothing that you have is overwritten. You can undo the import from Settings → Import devices.',
     problems: {
@@ -79,7 +79,7 @@ export default {
     },
     warnings: {
       title: count => `${counted(count, 'row')} to check`,
-      hint: 'These come in. A cell that cannot be read goes into the device’s notes.',
+      hint: 'These are imported. A cell that cannot be read goes into the device’s notes.',
     },
     needsRetest: 'Needs a retest',
     samples: 'The first devices',
@@ -100,7 +100,7 @@ export default {
       busy: 'Undoing…',
       question: {
         title: 'Undo this import?',
-        body: 'All that it added or filled in is taken out again. Whatever you have edited, tested, called or booked since then stays.',
+        body: 'Everything that it added or filled in is removed. Anything that you have edited, tested, called or booked since then stays.',
         action: 'Undo import',
       },
       done: ({removed, kept}) =>

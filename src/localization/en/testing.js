@@ -4,14 +4,6 @@ export default {
     pickHint: 'Soonest due first',
     noDevices: 'A test needs a customer, a site and a device.',
     pickCustomer: 'Choose a customer',
-    draftExists: {
-      title: 'This device has a draft',
-      body: 'Go on with it, or leave it and start afresh.',
-      choices: [
-        {label: 'Continue draft', value: 'draft'},
-        {label: 'Start a new one', value: 'new'},
-      ],
-    },
     noDrafts: {
       title: 'No drafts',
       text: 'A test that you leave unfinished waits here.',
@@ -23,7 +15,7 @@ export default {
       title: 'Correct other details',
       summary: 'Unit, gauge, limits, names and addresses',
       about:
-        'Change them at their source. You can then take them into this correction.',
+        'Edit the gauge, limits, customer, site or device first. Then come back here to use the new details.',
       header: 'Customer, site, device or tester details have changed since.',
       takeHeader: 'Use today’s details',
       gauge: name => `The gauge is now ${name}.`,
@@ -42,7 +34,8 @@ export default {
     certConfirmed: date => `Confirmed ${date}`,
     certified: date => `Gauge certified ${date}`,
     notCertified: 'Gauge certification not confirmed',
-    certUnknown: 'Enter the one that held on the test day.',
+    certUnknown:
+      'Enter the date of the certificate that was valid on the test day.',
     updateGauge: 'Update the gauge to this date',
     gaugeUpdated: 'Gauge updated',
     minimum: limit => `Min ${limit}`,
@@ -65,7 +58,7 @@ export default {
     },
     unusuallyHigh: 'Unusually high reading',
     notAboveRelief: 'Check valve 1 is not above relief',
-    skippable: 'Optional. Leave it blank to skip it.',
+    skippable: 'Optional. You can leave it blank.',
     optional: 'Optional',
     moreSummary: 'Time, installation, comments and unit',
     installed: {true: 'Properly installed', false: 'Not properly installed'},
@@ -117,7 +110,7 @@ export default {
   limits: {
     title: 'Pass limits',
     about:
-      'A reading passes at or above its limit. Completed reports keep the limits they were judged by.',
+      'A reading passes at or above its limit. Changing a limit does not change completed reports.',
     shownIn: 'Show limits in',
     editLabel: type => `Edit ${type} limits`,
     usual: limit => `The default is ${limit}.`,
@@ -126,7 +119,7 @@ export default {
     cv2MarkOnly: 'No check valve 2 reading',
     cv2MarkOnlyAbout: 'It is only marked closed tight or leaked.',
     useBuffer: 'Require a buffer',
-    bufferAbout: 'Check valve 1 has to be this much above the relief valve.',
+    bufferAbout: 'Check valve 1 has to be a set amount above the relief valve.',
     buffer: 'Buffer',
     reset: 'Restore the defaults',
     confirmReset: type => ({
