@@ -25,14 +25,14 @@ export function setZoneError(ms) {
   zoneErrorMs = ms;
 }
 
-const onSystemClock = instant => new Date(Number(instant) + zoneErrorMs);
+const toSystemTime = instant => new Date(Number(instant) + zoneErrorMs);
 
 /** The local day on which a Date falls. */
-export const toLocalDay = date => toDay(onSystemClock(date));
+export const toLocalDay = date => toDay(toSystemTime(date));
 
 /** An instant in local time, by a date-fns pattern. */
 export const formatInstant = (instant, pattern) =>
-  format(onSystemClock(instant), pattern);
+  format(toSystemTime(instant), pattern);
 
 /** The instant at which a day's local hour begins. */
 export const instantAt = (day, hour) =>

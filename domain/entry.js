@@ -46,7 +46,7 @@ export function guessFromSearch(search) {
 }
 
 /** Why to ask before a device is archived: 'failed', 'overdue' or null. */
-export function getArchiveConcern({lastResult, nextDue}, today) {
+export function getArchiveWarning({lastResult, nextDue}, today) {
   if (lastResult === 'fail') {
     return 'failed';
   }

@@ -15,7 +15,7 @@ import {BODY_BYTES} from './limits.js';
 import {createMailer} from './mail/mailer.js';
 import {apiRoutes} from './routes/api.js';
 import {browserAppRoutes} from './routes/browserApp.js';
-import {answerTo} from './routes/errors.js';
+import {toErrorResponse} from './routes/errors.js';
 import {addHealthRoute} from './routes/health.js';
 import {pageRoutes} from './routes/pages.js';
 import {sessionRoutes} from './routes/session.js';
@@ -34,7 +34,7 @@ const CONTENT_POLICY = {
 const ZLIB_CHUNK = 256 * 1024;
 
 // A query may hold a single-use code, so only the path is logged.
-const loggedPart = ({method, url, ip}) => ({
+const serializeRequest = ({method, url, ip}) => ({
   method,
   path: url.split('?')[0],
   ip,
@@ -82,13 +82,13 @@ export async function buildApp({
     bodyLimit: BODY_BYTES,
     requestTimeout: 120_000,
     trustProxy: settings.trustProxy,
-    logger: {level: settings.logLevel, serializers: {req: loggedPart}},
+    logger: {level: settings.logLevel, serializers: {req: serializeRequest}},
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.decorateRequest('account', null);
   app.setErrorHandler((error, request, reply) => {
-    const {status, message} = answerTo(error, request);
+    const {status, message} = toErrorResponse(error, request);
     return reply.code(status).send({message});
   });
   await addPlugins(app);

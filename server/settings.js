@@ -3,7 +3,7 @@ import pickBy from 'lodash/pickBy.js';
 import * as z from 'zod';
 import {ALLOWANCES} from './limits.js';
 
-const address = (protocol, example) =>
+const optionalUrl = (protocol, example) =>
   z.url({protocol, error: `must be an address such as ${example}`}).optional();
 
 const environment = z
@@ -15,7 +15,7 @@ const environment = z
       .max(65535)
       .default(4680),
     HOST: z.string().default('127.0.0.1'),
-    PUBLIC_URL: address(/^https?$/, 'https://backflow.example.com'),
+    PUBLIC_URL: optionalUrl(/^https?$/, 'https://backflow.example.com'),
     DATA_DIR: z
       .string()
       .default('backflow-data')
@@ -25,7 +25,7 @@ const environment = z
         'must be outside node_modules, which an install wipes',
       ),
     DATABASE_URL: z.string().optional(),
-    SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),
+    SMTP_URL: optionalUrl(/^smtps?$/, 'smtps://user:password@mail.example.com'),
     MAIL_FROM: z.string().optional(),
     MAIL_PER_DAY: z.coerce
       .number('must be a number of recipients')

@@ -5,32 +5,32 @@ import {getSignatureViewBox, SIGNATURE_STROKE} from './signature.js';
 
 const COLUMNS = Object.entries(printed.readingColumns);
 
-const warningList = warnings =>
+const warningsHtml = warnings =>
   warnings.length > 0 &&
   markup`
 <div class="caution">${printed.warnings}<ul>${warnings.map(text => markup`<li>${text}</li>`)}</ul></div>`;
 
-const cell = (row, key) =>
+const cellHtml = (row, key) =>
   key === 'verdict'
     ? markup`<td class="${row.verdict}">${terms.results[row.verdict]}</td>`
     : markup`<td>${row[key]}</td>`;
 
-const readings = ({title, rows, note, warnings}) => markup`
+const readingsHtml = ({title, rows, note, warnings}) => markup`
 <section><h2>${title}</h2><table>
 <tr>${COLUMNS.map(([, name]) => markup`<th scope="col">${name}</th>`)}</tr>
-${rows.map(row => markup`<tr>${COLUMNS.map(([key]) => cell(row, key))}</tr>`)}
-</table>${note && markup`<p class="muted">${note}</p>`}${warningList(warnings)}</section>`;
+${rows.map(row => markup`<tr>${COLUMNS.map(([key]) => cellHtml(row, key))}</tr>`)}
+</table>${note && markup`<p class="muted">${note}</p>`}${warningsHtml(warnings)}</section>`;
 
-const fact = ({label, value}) =>
+const factHtml = ({label, value}) =>
   markup`<tr><th scope="row">${label}</th><td><bdi>${value}</bdi></td></tr>`;
 
-const facts = ({title, rows}) => markup`
-<section><h2>${title}</h2><table class="facts">${rows.map(fact)}</table></section>`;
+const factsHtml = ({title, rows}) => markup`
+<section><h2>${title}</h2><table class="facts">${rows.map(factHtml)}</table></section>`;
 
-const pair = (left, right) => markup`
-<table role="presentation" class="pair"><tr><td>${facts(left)}</td><td>${facts(right)}</td></tr></table>`;
+const twoColumnsHtml = (left, right) => markup`
+<table role="presentation" class="pair"><tr><td>${factsHtml(left)}</td><td>${factsHtml(right)}</td></tr></table>`;
 
-function head(description) {
+function headHtml(description) {
   const {title, letterhead, number, testDate, result, tone} = description;
   const remarks = [
     description.state,
@@ -45,12 +45,12 @@ function head(description) {
 }
 
 // Some mail readers leave out SVG, so the line under it says that it is signed.
-const signature = path => markup`
+const signatureHtml = path => markup`
 <svg aria-hidden="true" height="100%" viewBox="${getSignatureViewBox(path)}"><path d="${path}" fill="none" stroke="currentColor" stroke-width="${SIGNATURE_STROKE}" stroke-linecap="round" stroke-linejoin="round"/></svg>`;
 
-const certify = ({statement, signed, signaturePath}) => markup`
+const certificationHtml = ({statement, signed, signaturePath}) => markup`
 <section><h2>${printed.certification}</h2><p>${statement}</p>
-<div class="signature">${signaturePath && signature(signaturePath)}</div>
+<div class="signature">${signaturePath && signatureHtml(signaturePath)}</div>
 <p class="signed">${signed ?? printed.signHere}</p></section>`;
 
 /** A page from `describeReport`'s result, under a `message` if any. */
@@ -61,14 +61,14 @@ export function reportHtml(description, message) {
     title: `${title} ${number}`,
     message,
     body: [
-      head(description),
+      headHtml(description),
       notices.map(text => markup`<p class="caution">${text}</p>`),
-      warningList(warnings),
-      pair(place, device),
-      tables.map(readings),
-      facts(remarks),
-      pair(test, tester),
-      certification && certify(certification),
+      warningsHtml(warnings),
+      twoColumnsHtml(place, device),
+      tables.map(readingsHtml),
+      factsHtml(remarks),
+      twoColumnsHtml(test, tester),
+      certification && certificationHtml(certification),
     ],
   });
 }

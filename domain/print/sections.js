@@ -4,14 +4,14 @@ import {formatAddress, formatGauge, joinParts} from '../naming.js';
 import {labels, printed, terms} from '../wording/index.js';
 import {formatReading} from './readings.js';
 
-const dayText = day => day && formatDay(day);
+const formatOptionalDay = day => day && formatDay(day);
 
 /** An address that was typed on several lines, on one. */
 const joinLines = (text = '') =>
   joinParts(text.split('\n').map(line => line.trim().replace(/,$/, '')));
 
 /** For the rows that an authority looks for even when they are empty. */
-const orMissing = value => value || printed.notRecorded;
+const orNotRecorded = value => value || printed.notRecorded;
 
 const section = (title, rows) => ({
   title,
@@ -27,8 +27,8 @@ const describePlace = ({customer, site, authority}) =>
     [labels.phone, customer.phone],
     [printed.mailingAddress, joinLines(customer.address)],
     [labels.site, site.label],
-    [printed.serviceAddress, orMissing(formatAddress(site))],
-    [labels.authority, orMissing(authority?.name)],
+    [printed.serviceAddress, orNotRecorded(formatAddress(site))],
+    [labels.authority, orNotRecorded(authority?.name)],
     [labels.accountNo, site.accountNo],
   ]);
 
@@ -48,7 +48,7 @@ export function describeDevice(device, unit) {
     [labels.location, device.locationDesc],
     [labels.protects, device.protects],
     [labels.hazard, terms.hazards[device.hazard]],
-    [labels.installDate, dayText(device.installDate)],
+    [labels.installDate, formatOptionalDay(device.installDate)],
     [labels.bypassMake, bypass.make],
     [labels.bypassModel, bypass.model],
     [labels.bypassSerial, bypass.serial],
@@ -58,16 +58,16 @@ export function describeDevice(device, unit) {
 
 const describeTest = (report, {links, due}) =>
   section(printed.test, [
-    [labels.testDate, orMissing(dayText(report.testDate))],
+    [labels.testDate, orNotRecorded(formatOptionalDay(report.testDate))],
     [printed.testTime, report.testTime],
     due?.retestBy
-      ? [printed.retestBy, dayText(due.retestBy)]
-      : [printed.nextDue, dayText(due?.nextDue)],
+      ? [printed.retestBy, formatOptionalDay(due.retestBy)]
+      : [printed.nextDue, formatOptionalDay(due?.nextDue)],
     [printed.installation, printed.installations[report.installation]],
     [printed.properlyInstalled, printed.yesNo[report.properlyInstalled]],
     [
       labels.linePressure,
-      orMissing(formatReading(report.linePressure, report.unit)),
+      orNotRecorded(formatReading(report.linePressure, report.unit)),
     ],
     ...SHUT_OFFS.map(name => [terms.shutOffs[name], terms.marks[report[name]]]),
     [
@@ -94,12 +94,12 @@ function describeRemarks(report, {earlierRepairs}) {
 
 const describeTester = ({gaugeCertDate, frozen: {gauge, header}}) =>
   section(printed.gaugeAndTester, [
-    [labels.gauge, orMissing(gauge && formatGauge(gauge))],
-    [labels.certDate, orMissing(dayText(gaugeCertDate))],
-    [labels.tester, orMissing(header.tester.name)],
+    [labels.gauge, orNotRecorded(gauge && formatGauge(gauge))],
+    [labels.certDate, orNotRecorded(formatOptionalDay(gaugeCertDate))],
+    [labels.tester, orNotRecorded(header.tester.name)],
     [labels.company, header.tester.company],
-    [labels.licenceNo, orMissing(header.tester.licenceNo)],
-    [labels.licenceExpiry, dayText(header.tester.licenceExpiry)],
+    [labels.licenceNo, orNotRecorded(header.tester.licenceNo)],
+    [labels.licenceExpiry, formatOptionalDay(header.tester.licenceExpiry)],
   ]);
 
 /** A report's facts by section, each as `{title, rows: [{label, value}]}`. */

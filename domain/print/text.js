@@ -4,7 +4,7 @@ import {labels, printed, terms} from '../wording/index.js';
 const block = (title, lines) =>
   joinParts([title.toUpperCase(), ...lines], '\n');
 
-const reading = ({label, value, limit, mark, verdict}) =>
+const readingText = ({label, value, limit, mark, verdict}) =>
   `${label}: ${joinParts([
     value,
     limit && `${printed.readingColumns.limit.toLowerCase()} ${limit}`,
@@ -12,10 +12,10 @@ const reading = ({label, value, limit, mark, verdict}) =>
     terms.results[verdict],
   ])}`;
 
-const readings = ({title, rows, note, warnings}) =>
-  block(title, [...rows.map(reading), note, ...warnings]);
+const readingsText = ({title, rows, note, warnings}) =>
+  block(title, [...rows.map(readingText), note, ...warnings]);
 
-const facts = ({title, rows}) =>
+const factsText = ({title, rows}) =>
   block(
     title,
     rows.map(row => `${row.label}: ${row.value}`),
@@ -49,8 +49,8 @@ export const reportText = ({
       ]),
       ...notices,
       warnings.length > 0 && block(printed.warnings, warnings),
-      ...tables.map(readings),
-      ...Object.values(sections).map(facts),
+      ...tables.map(readingsText),
+      ...Object.values(sections).map(factsText),
       certification?.statement,
       certification?.signed,
     ],

@@ -11,7 +11,7 @@ import {getDueSetBy} from '../due/dueDates.js';
 import {buildHeader} from '../schemas/header.js';
 import {criteriaFor} from '../testing/limits.js';
 import {reviewReport} from '../testing/review.js';
-import {settleEntries} from '../testing/verification.js';
+import {applyReview} from '../testing/verification.js';
 import {addToHistory, EMPTY_HISTORY} from './history.js';
 import {copyFailures, linkDraft} from './links.js';
 
@@ -33,9 +33,10 @@ export const isCurrentHeader = (header, current) =>
   isEqual(omitBlanks(header), omitBlanks(getCurrentHeader(header, current)));
 
 /**
- * What a draft is judged by. The header, gauge and limits are those that it has
- * frozen already (a correction has), and otherwise the `current` records'. Its
- * links to other reports (see `linkDraft`) always follow the current history.
+ * Makes a `basis`, which a draft is judged by: `{header, gauge, limits, options}`.
+ * They are those that it has frozen already (a correction has), and otherwise the
+ * `current` records'. It also holds the draft's links to other reports (see
+ * `linkDraft`), which always follow the current history.
  */
 export function getBasis(draft, current) {
   const {frozen, unit, gaugeId} = draft;
@@ -80,11 +81,11 @@ function addFailures(report, history, now) {
   return {...report, frozen: {...report.frozen, before: {...before, failures}}};
 }
 
-function settle(draft, current, now) {
+function judgeDraft(draft, current, now) {
   const {history = EMPTY_HISTORY} = current;
   const {replacesId, retestOfId, ...basis} = getBasis(draft, current);
   const review = reviewReport(draft, basis, toLocalDay(now));
-  const report = settleEntries(
+  const report = applyReview(
     {...draft, replacesId, retestOfId},
     omit(basis, 'retestedOn'),
     review,
@@ -94,15 +95,22 @@ function settle(draft, current, now) {
 
 /** A draft in the shape of a completed report, for showing only. */
 export const previewReport = (draft, current, today) =>
-  settle(draft, current, new Date(`${today}T23:59:59`)).report;
+  judgeDraft(draft, current, new Date(`${today}T23:59:59`)).report;
 
 /** Made from the id, so that phones with no signal never hand out the same one. */
 const makeNumber = ({id, testDate}) =>
   `${testDate.replace(/-/g, '')}-${id.slice(0, 8).toUpperCase()}`;
 
-/** Locks a draft with everything that it shows. Throws if it is not ready. */
+/**
+ * Locks a draft, and throws if it is not ready. Its `frozen` then holds all that
+ * it shows beyond what was typed, so that no later edit of a record changes it:
+ *
+ * - From its basis: `header`, `gauge`, `limits`, `options`, `before` and `replacesNumber`.
+ * - From its review: `verdicts`, `computedResult` and `warnings`.
+ * - `number`, `completedOn`, `rulesVersion`, and the `due` dates that it sets.
+ */
 export function completeReport(draft, current, now) {
-  const {report, problems} = settle(draft, current, now);
+  const {report, problems} = judgeDraft(draft, current, now);
   const [problem] = Object.values(problems);
   if (problem) {
     throw new Error(problem);

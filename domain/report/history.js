@@ -5,21 +5,21 @@ import takeWhile from 'lodash/takeWhile.js';
 import uniq from 'lodash/uniq.js';
 
 /**
- * Places each item after the parent that it names, whatever a phone's clock
+ * Ranks each item after the parent that it names, whatever a phone's clock
  * said: it takes its parent's key where that is the later one. Gives each
  * item's `{rootId, key, depth, ownKey}` by id. A parent that is absent is a root.
  */
-function placeAfterParents(items, getParentId, getKey) {
+function rankAfterParents(items, getParentId, getKey) {
   const byId = new Map(items.map(item => [item.id, item]));
-  const places = new Map();
+  const ranks = new Map();
   for (const item of items) {
     const path = new Set();
     let id = item.id;
-    while (byId.has(id) && !places.has(id) && !path.has(id)) {
+    while (byId.has(id) && !ranks.has(id) && !path.has(id)) {
       path.add(id);
       id = getParentId(byId.get(id));
     }
-    let above = places.get(id) ?? {rootId: id, key: '', depth: 0};
+    let above = ranks.get(id) ?? {rootId: id, key: '', depth: 0};
     for (const each of [...path].reverse()) {
       const ownKey = getKey(byId.get(each));
       above = {
@@ -28,17 +28,17 @@ function placeAfterParents(items, getParentId, getKey) {
         depth: above.depth + 1,
         ownKey,
       };
-      places.set(each, above);
+      ranks.set(each, above);
     }
   }
-  return places;
+  return ranks;
 }
 
 const compare = (one, other) => Number(one > other) - Number(one < other);
 
-const sortByPlace = (items, places) =>
+const sortByRank = (items, ranks) =>
   [...items].sort(({id}, {id: otherId}) => {
-    const [one, other] = [places.get(id), places.get(otherId)];
+    const [one, other] = [ranks.get(id), ranks.get(otherId)];
     return (
       compare(one.key, other.key) ||
       one.depth - other.depth ||
@@ -49,14 +49,14 @@ const sortByPlace = (items, places) =>
 
 /** A report and its corrections are one test, and the last completed stands. */
 function groupIntoTests(completed) {
-  const places = placeAfterParents(
+  const ranks = rankAfterParents(
     completed,
     report => report.replacesId,
     report => report.completedAt ?? '',
   );
   const groups = new Map();
-  for (const report of sortByPlace(completed, places)) {
-    const {rootId} = places.get(report.id);
+  for (const report of sortByRank(completed, ranks)) {
+    const {rootId} = ranks.get(report.id);
     const versions = groups.get(rootId) ?? [];
     versions.push(report);
     groups.set(rootId, versions);
@@ -71,7 +71,7 @@ function groupIntoTests(completed) {
 
 /** By test date, then by when the first version was completed. */
 function sortTests(tests, findTest) {
-  const places = placeAfterParents(
+  const ranks = rankAfterParents(
     tests,
     ({report}) => {
       const failed = findTest(report.retestOfId);
@@ -79,7 +79,7 @@ function sortTests(tests, findTest) {
     },
     ({report, versions}) => `${report.testDate} ${versions[0].completedAt}`,
   );
-  return sortByPlace(tests, places);
+  return sortByRank(tests, ranks);
 }
 
 /**

@@ -11,7 +11,7 @@ import {
   listFormerRoles,
   listUndelivered,
   listUsualAddresses,
-  makesUpFor,
+  resolvesFailure,
 } from './recipients.js';
 
 /** A send with its roles: those that the server gave it or, until then, today's. */
@@ -40,12 +40,12 @@ export function summarizeDelivery(sends, filing) {
 }
 
 /** A site can change hands, and a report is for the customer that it names. */
-export const namesCustomer = ({report, parties}) =>
+export const isForCurrentCustomer = ({report, parties}) =>
   toNameKey(report.frozen.header.customer.name) ===
   toNameKey(parties.customer.name);
 
 const listAddresses = (item, role) =>
-  role === 'authority' || namesCustomer(item)
+  role === 'authority' || isForCurrentCustomer(item)
     ? listUsualAddresses(item.parties)[role]
     : [];
 
@@ -96,7 +96,7 @@ export const isBeingResent = (failed, {sends, parties}) =>
     send =>
       send.status === 'queued' &&
       send.requestedAt >= failed.requestedAt &&
-      makesUpFor(
+      resolvesFailure(
         {...send, status: 'sent', delivered: send.recipients},
         failed,
         parties,

@@ -48,7 +48,7 @@ export const listFormerRoles = (address, {roles}, parties) =>
   );
 
 /** Whether a `later` send of a report has done all that a `failed` one left undone. */
-export const makesUpFor = (later, failed, parties) =>
+export const resolvesFailure = (later, failed, parties) =>
   listUndelivered(failed).every(address => {
     const hadRole = ROLES.some(role => failed.roles?.[role].includes(address));
     // An address that stood for no one was most likely mistyped, and has been typed again.

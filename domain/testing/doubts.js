@@ -17,7 +17,7 @@ const LEADING_ZERO = /^0\d+$/;
 const toHundredths = value => Math.round(value * 100);
 
 /** Moves the decimal point. It rounds down, so that a guess never lifts a reading over its limit. */
-const shift = (value, places) =>
+const movePoint = (value, places) =>
   Math.floor(
     places > 0
       ? toHundredths(value) * 10 ** places
@@ -29,9 +29,11 @@ const suggest = value => ({
 });
 
 /** The value with its point moved by the fewest places that make it `isLikely`. */
-const guess = (value, direction, isLikely) =>
+const suggestLikelyValue = (value, direction, isLikely) =>
   suggest(
-    [1, 2, 3].map(places => shift(value, places * direction)).find(isLikely),
+    [1, 2, 3]
+      .map(places => movePoint(value, places * direction))
+      .find(isLikely),
   );
 
 /** `last` is the valve's last reading, if that was in the same unit. */
@@ -44,11 +46,11 @@ export function doubtReading(
   }
   const digits = text.trim();
   if (LEADING_ZERO.test(digits)) {
-    return suggest(shift(value, 1 - digits.length));
+    return suggest(movePoint(value, 1 - digits.length));
   }
   const usual = convertLimit(defaultPsi, 'psi', unit);
   const isLikely = each => each < usual * DOUBTED_FACTOR || last > each / 2;
-  return isLikely(value) ? null : guess(value, -1, isLikely);
+  return isLikely(value) ? null : suggestLikelyValue(value, -1, isLikely);
 }
 
 export function doubtLinePressure({value, kept}, unit) {
@@ -56,7 +58,7 @@ export function doubtLinePressure({value, kept}, unit) {
     each >= LOW_LINE_PRESSURE[unit] && each <= MAX_PRESSURE[unit];
   return kept || value === null || isLikely(value)
     ? null
-    : guess(value, 1, isLikely);
+    : suggestLikelyValue(value, 1, isLikely);
 }
 
 /** A pass limit far above or below its default, `usual`. */
@@ -65,7 +67,7 @@ export function doubtLimit({value, kept}, usual) {
     each < usual * DOUBTED_FACTOR && each > usual / DOUBTED_FACTOR;
   return kept || !value || isLikely(value)
     ? null
-    : guess(value, value > usual ? -1 : 1, isLikely);
+    : suggestLikelyValue(value, value > usual ? -1 : 1, isLikely);
 }
 
 /**

@@ -94,9 +94,13 @@ export const hasLostOverride = ({override, overrideFor, overrideTo}, review) =>
   Boolean(override || overrideFor) && overrideTo !== review.result;
 
 /**
- * Judges a whole report against its basis: its header, gauge, limits and history.
- * `problems` block Complete and `doubts` are asked about; both are by field, in
- * form order. `warnings` are printed. `lastReadings` are as for `assessTest`.
+ * Makes a `review`: a whole report judged against its basis (see `getBasis`).
+ * `lastReadings` are as for `assessTest`.
+ *
+ * - `fields`: each valve's reading and verdict, as `assessTest` gives them.
+ * - `computedResult`, and `result`, which differs once `overrideTo` has a reason.
+ * - `warnings`: the names of those that are printed.
+ * - `doubts` are asked about and `problems` block Complete. Both are by field, in form order.
  */
 export function reviewReport(report, basis, today, lastReadings) {
   const {unit, readings, linePressure, testTime} = report;

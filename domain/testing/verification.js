@@ -39,7 +39,7 @@ export function hasNewerRules(report) {
 }
 
 /** A reviewed draft with its entries tidied, and its basis and outcome frozen. */
-export const settleEntries = (draft, basis, review) => ({
+export const applyReview = (draft, basis, review) => ({
   ...omit(draft, 'overrideFor'),
   testTime: parseTime(draft.testTime ?? ''),
   readings: mapValues(review.fields, 'reading'),

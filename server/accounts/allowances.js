@@ -13,7 +13,7 @@ export class OverLimit extends Refusal {
 }
 
 /** Refuses as `spendAllowance` would, but counts nothing. */
-export async function checkRoom(db, allowance, amount) {
+export async function checkAllowance(db, allowance, amount) {
   const now = Date.now();
   const {used = 0, expiresAt = now + allowance.window} =
     (await db

@@ -1,5 +1,5 @@
 import {ALLOWANCES} from '../limits.js';
-import {checkRoom, spendAllowance} from './allowances.js';
+import {checkAllowance, spendAllowance} from './allowances.js';
 import {hashSecret} from './secrets.js';
 
 /** The same for all addresses that reach one inbox. Gmail ignores dots. */
@@ -50,7 +50,7 @@ export const sendForAccount = (context, {email}, message) =>
 /** Rejects with OverLimit if the account could not mail so many recipients now. */
 export async function checkRecipients({db, settings}, {email}, count) {
   for (const allowance of listAllowances(settings, 'recipients', email)) {
-    await checkRoom(db, allowance, count);
+    await checkAllowance(db, allowance, count);
   }
 }
 

@@ -4,21 +4,22 @@ import {clearAllowance, spendAllowance} from './allowances.js';
 import {hashSecret} from './secrets.js';
 
 // Keyboards differ in how they compose accents. The library's default is Argon2id.
-const compose = password => password.normalize('NFKC');
+const normalizePassword = password => password.normalize('NFKC');
 
-export const hashPassword = password => argon2.hash(compose(password));
+export const hashPassword = password =>
+  argon2.hash(normalizePassword(password));
 
-const getTries = email => ({
+const getSignInAllowance = email => ({
   ...ALLOWANCES.signIn,
   id: `signIn:${hashSecret(email)}`,
 });
 
 export const forgetWrongPasswords = (db, email) =>
-  clearAllowance(db, getTries(email));
+  clearAllowance(db, getSignInAllowance(email));
 
 /** The account with that address and password, or null. Every form shares one count of wrong tries. */
 export async function matchPassword(db, {email, password}) {
-  await spendAllowance(db, getTries(email));
+  await spendAllowance(db, getSignInAllowance(email));
   const account = await db
     .selectFrom('accounts')
     .selectAll()
@@ -26,7 +27,7 @@ export async function matchPassword(db, {email, password}) {
     .executeTakeFirst();
   if (
     !account ||
-    !(await argon2.verify(account.passwordHash, compose(password)))
+    !(await argon2.verify(account.passwordHash, normalizePassword(password)))
   ) {
     return null;
   }

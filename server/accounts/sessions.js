@@ -4,7 +4,7 @@ import {hashSecret, newSecret} from './secrets.js';
 // A session has one token. After a refresh, the token before it can only
 // refresh again, and only until the new one is used: a lost reply costs nothing.
 
-const eitherToken = token => eb =>
+const matchesEitherToken = token => eb =>
   eb.or({tokenHash: hashSecret(token), previousHash: hashSecret(token)});
 
 export const describeAccount = ({
@@ -70,7 +70,7 @@ export async function refreshSession(db, oldToken) {
       previousHash: hashSecret(oldToken),
       issuedAt: now,
     })
-    .where(eitherToken(oldToken))
+    .where(matchesEitherToken(oldToken))
     .where('issuedAt', '>', now - LIFETIMES.idleSession)
     .execute();
   const session = await findSession(db, token);
@@ -78,7 +78,7 @@ export async function refreshSession(db, oldToken) {
 }
 
 export const endSession = (db, token) =>
-  db.deleteFrom('sessions').where(eitherToken(token)).execute();
+  db.deleteFrom('sessions').where(matchesEitherToken(token)).execute();
 
 export const endSessions = (db, accountId, keptToken = '') =>
   db

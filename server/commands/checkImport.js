@@ -17,7 +17,7 @@ const FLAGS = {
 };
 
 /** The place of `wanted` among `names`, or an error that lists them. */
-function placeAmong(names, wanted, flag) {
+function findIndexByName(names, wanted, flag) {
   const place = names.findIndex(name => fold(name) === fold(wanted));
   if (place < 0) {
     throw new Error(`${flag}: "${wanted}" is not one of: ${names.join(', ')}`);
@@ -25,24 +25,24 @@ function placeAmong(names, wanted, flag) {
   return place;
 }
 
-const pickAmong = (names, wanted, flag) =>
-  wanted && names[placeAmong(names, wanted, flag)];
+const findByName = (names, wanted, flag) =>
+  wanted && names[findIndexByName(names, wanted, flag)];
 
 function readChoices(flags, table) {
   const columns = (flags.column ?? []).map(pair => {
     const [column, heading] = pair.split(/[=](.*)/s);
     return [
-      pickAmong(COLUMNS, column, '--column'),
-      heading ? placeAmong(table.headings, heading, '--column') : null,
+      findByName(COLUMNS, column, '--column'),
+      heading ? findIndexByName(table.headings, heading, '--column') : null,
     ];
   });
   return {
     columns: Object.fromEntries(columns),
     toNotes: flags['to-notes']?.map(heading =>
-      placeAmong(table.headings, heading, '--to-notes'),
+      findIndexByName(table.headings, heading, '--to-notes'),
     ),
-    dateOrder: pickAmong(['dmy', 'mdy'], flags['date-order'], '--date-order'),
-    sizeUnit: pickAmong(['mm', 'inch'], flags['size-unit'], '--size-unit'),
+    dateOrder: findByName(['dmy', 'mdy'], flags['date-order'], '--date-order'),
+    sizeUnit: findByName(['mm', 'inch'], flags['size-unit'], '--size-unit'),
   };
 }
 
@@ -61,7 +61,7 @@ export async function run(file, flags) {
   const tables = await readTables(await readFile(file));
   const names = tables.map(({name}) => name);
   const table =
-    tables[flags.sheet ? placeAmong(names, flags.sheet, '--sheet') : 0];
+    tables[flags.sheet ? findIndexByName(names, flags.sheet, '--sheet') : 0];
   const preview = await previewImport(
     table,
     readChoices(flags, table),

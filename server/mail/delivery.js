@@ -1,7 +1,7 @@
 import {
   includesAddress,
   isOpenFailure,
-  makesUpFor,
+  resolvesFailure,
 } from '../../domain/index.js';
 import {sendForAccount} from '../accounts/mailAllowances.js';
 import {LIFETIMES} from '../limits.js';
@@ -12,7 +12,7 @@ import {reportMail} from './reportMail.js';
 import {listWaiting, readParties, readSends, writeSends} from './sends.js';
 
 /** Takes a queued email for this process alone. A dead process's lease runs out. */
-async function lease(db, only = {}) {
+async function leaseNextEmail(db, only = {}) {
   const now = Date.now();
   const free = eb => eb.and([eb('leasedUntil', '<=', now), eb.and(only)]);
   for (const candidate of await db
@@ -39,7 +39,7 @@ const explainRefusals = refused =>
   refused.map(({address, cause}) => `${address}: ${cause}`).join('\n');
 
 /** Hands an email to the mail server. Gives those who `got` it and, unless that is all, the failure. */
-async function attempt(context, accountId, sends) {
+async function trySending(context, accountId, sends) {
   const {db} = context;
   const to = listWaiting(sends);
   const account = await db
@@ -95,7 +95,7 @@ async function findSuperseded(store, sends) {
     const later = sends.find(send => send.reportId === other.reportId);
     if (
       later.id !== other.id &&
-      makesUpFor(later, other, await readParties(store, other.reportId))
+      resolvesFailure(later, other, await readParties(store, other.reportId))
     ) {
       superseded.push({...other, failureKind: 'superseded'});
     }
@@ -106,7 +106,7 @@ async function findSuperseded(store, sends) {
 /** Delivers one queued email, or the one that `only` names. False if there was none. */
 export async function deliverNext(context, only) {
   const {db} = context;
-  const leased = await lease(db, only);
+  const leased = await leaseNextEmail(db, only);
   if (!leased) {
     return false;
   }
@@ -117,7 +117,7 @@ export async function deliverNext(context, only) {
     .map(id => stored[id]?.record)
     .filter(send => send?.status === 'queued');
   const outcome =
-    queued.length > 0 && (await attempt(context, accountId, queued));
+    queued.length > 0 && (await trySending(context, accountId, queued));
   await withAccountLock(db, accountId, async store => {
     const sends = queued.map(send => applyOutcome(send, outcome));
     await writeSends(store, sends);

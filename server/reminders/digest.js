@@ -23,7 +23,7 @@ const MAX_DEVICES_PER_SECTION = 50;
 const listTargetIds = reminders => reminders.map(it => it.targetId);
 
 /** A paragraph for each gauge, and for the licence. */
-async function describeOwn(store, reminders) {
+async function describeGaugesAndLicence(store, reminders) {
   const gauges = await readById(store, 'gauge', listTargetIds(reminders));
   return reminders.map(it =>
     describeReminder(it, formatGauge(gauges[it.targetId] ?? {})),
@@ -59,7 +59,7 @@ async function writeSection(store, urgency, reminders) {
   const more = ofDevices.length - MAX_DEVICES_PER_SECTION;
   return [
     words.headings[urgency],
-    ...(await describeOwn(store, own)),
+    ...(await describeGaugesAndLicence(store, own)),
     ...(await describeSites(
       store,
       ofDevices.slice(0, MAX_DEVICES_PER_SECTION),

@@ -7,14 +7,14 @@ import {RecordStore} from '../sync/store.js';
 import {yieldToRequests} from '../yieldToRequests.js';
 import {listUnplannedAccounts, planAccount} from './planning.js';
 import {readTester} from './records.js';
-import {dayIn} from './timeZone.js';
+import {getDayInZone} from './timeZone.js';
 
 const TESTERS_AT_ONCE = 10;
 
 /** The wait after the first failure in a row, the second, and so on. */
 const RETRY_HOURS = [0.5, 2, 8, 24];
 
-const dueBy = (db, day) =>
+const selectDueReminders = (db, day) =>
   db.selectFrom('reminders').where('sent', '=', 0).where('fireOn', '<=', day);
 
 async function markSent(db, accountId, reminders) {
@@ -40,7 +40,7 @@ async function remind({db, notifier}, account, today) {
   if ((await notifier.getStatus(recipient)) !== 'granted') {
     return 0;
   }
-  const due = await dueBy(db, today)
+  const due = await selectDueReminders(db, today)
     .select(['id', 'kind', 'targetId', 'dueOn', 'fireOn'])
     .where('accountId', '=', account.id)
     .execute();
@@ -63,7 +63,7 @@ function backOff({digestFailures}, now) {
 
 /** Reminds an account unless it was today already, or another process is doing so. */
 async function remindOnce(context, account, now) {
-  const today = dayIn(account.timeZone, now);
+  const today = getDayInZone(account.timeZone, now);
   if (account.remindedOn === today) {
     return 0;
   }
@@ -97,7 +97,11 @@ const listAccountsToRemind = (db, now) =>
     // One that is half planned waits for the next run.
     .whereRef('lastStamp', '=', 'plannedStamp')
     .where('digestRetryAt', '<=', Number(now))
-    .where('id', 'in', dueBy(db, latestDayOnEarth(now)).select('accountId'))
+    .where(
+      'id',
+      'in',
+      selectDueReminders(db, latestDayOnEarth(now)).select('accountId'),
+    )
     .orderBy('digestFailures')
     .execute();
 
@@ -108,7 +112,7 @@ const listAccountsToRemind = (db, now) =>
 export async function runReminderJob({db, notifier, signal, now = new Date()}) {
   const outcome = {reminders: 0, testers: 0, failures: []};
 
-  async function workThrough(accounts, work) {
+  async function forEachAccount(accounts, work) {
     for (const account of accounts) {
       if (signal?.aborted) {
         return;
@@ -120,14 +124,14 @@ export async function runReminderJob({db, notifier, signal, now = new Date()}) {
     }
   }
 
-  await workThrough(await listUnplannedAccounts(db), account =>
+  await forEachAccount(await listUnplannedAccounts(db), account =>
     planAccount(db, account, signal),
   );
   // The workers share one iterator, so each takes the next tester when it is free.
   const waiting = (await listAccountsToRemind(db, now)).values();
   await Promise.all(
     times(TESTERS_AT_ONCE, () =>
-      workThrough(waiting, async account => {
+      forEachAccount(waiting, async account => {
         const count = await remindOnce({db, notifier}, account, now);
         outcome.reminders += count;
         outcome.testers += Math.sign(count);

@@ -22,7 +22,8 @@ const TARGET_COLUMNS = {
 };
 
 /** The lead days and an authority's rules can move any reminder. */
-const movesAll = ({type}) => type === 'tester' || type === 'authority';
+const affectsAllReminders = ({type}) =>
+  type === 'tester' || type === 'authority';
 
 const selectRecords = (db, accountId) =>
   db.selectFrom('records').where('accountId', '=', accountId);
@@ -57,7 +58,7 @@ const readDevicesAt = (db, accountId, sites) =>
 async function listChangedTargets(db, account, since) {
   const ids = new Set();
   for await (const rows of readChanges(db, account, since)) {
-    if (since > 0 && rows.some(movesAll)) {
+    if (since > 0 && rows.some(affectsAllReminders)) {
       return listChangedTargets(db, account, 0);
     }
     // A site may have gone to another authority.

@@ -1,5 +1,5 @@
 /** The day at an instant in a time zone. Throws if there is no such zone. */
-export function dayIn(timeZone, instant) {
+export function getDayInZone(timeZone, instant) {
   const format = new Intl.DateTimeFormat('en', {
     timeZone,
     year: 'numeric',
@@ -14,7 +14,7 @@ export function dayIn(timeZone, instant) {
 
 function isZone(name) {
   try {
-    return Boolean(dayIn(name, 0));
+    return Boolean(getDayInZone(name, 0));
   } catch {
     return false;
   }

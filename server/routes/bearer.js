@@ -7,7 +7,7 @@ export const BEARER = [{bearer: []}];
 export const readToken = request =>
   /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1] ?? '';
 
-export function orSignIn(found) {
+export function requireSession(found) {
   if (!found) {
     throw new Refusal(401, errors.noSession);
   }
@@ -16,5 +16,7 @@ export function orSignIn(found) {
 
 /** An onRequest hook that sets `request.account`, from the token alone. */
 export const requireAccount = db => async request => {
-  request.account = orSignIn(await findSessionAccount(db, readToken(request)));
+  request.account = requireSession(
+    await findSessionAccount(db, readToken(request)),
+  );
 };

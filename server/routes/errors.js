@@ -3,7 +3,7 @@ import {Refusal} from '../refusal.js';
 import {errors} from '../wording.js';
 
 /** What to tell the caller about an error. Our own faults go to the log. */
-export function answerTo(error, request) {
+export function toErrorResponse(error, request) {
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     const {bodyLimit} = request.routeOptions;
     return {status: 413, message: errors.tooLarge(bodyLimit)};

@@ -5,7 +5,7 @@ import {FormClosed} from '../pages/FormClosed.js';
 import {FORMS} from '../pages/forms.js';
 import {formPage, messagePage, privacyPage} from '../pages/layout.js';
 import {pages} from '../pages/wording.js';
-import {answerTo} from './errors.js';
+import {toErrorResponse} from './errors.js';
 import {toRateLimit} from './rateLimit.js';
 
 const schema = {hide: true};
@@ -70,7 +70,7 @@ function addForm(app, context, path, form) {
       if (failure instanceof FormClosed) {
         throw failure;
       }
-      const {status, message} = answerTo(failure, request);
+      const {status, message} = toErrorResponse(failure, request);
       return showProblems(status, [[failure.field ?? 'form', message]]);
     }
   });
@@ -80,7 +80,7 @@ function addForm(app, context, path, form) {
 export async function pageRoutes(app, context) {
   await app.register(formbody);
   app.setErrorHandler((error, request, reply) => {
-    const {status, message} = answerTo(error, request);
+    const {status, message} = toErrorResponse(error, request);
     const page = error.page ?? {title: pages.problem, text: message};
     return show(reply, status, messagePage(page));
   });

@@ -9,7 +9,7 @@ import {
 import {findSetAside} from '../accounts/setAside.js';
 import {Refusal} from '../refusal.js';
 import {errors} from '../wording.js';
-import {BEARER, orSignIn, requireAccount, readToken} from './bearer.js';
+import {BEARER, requireSession, requireAccount, readToken} from './bearer.js';
 
 export const accountSchema = z.object({
   id: z.uuid(),
@@ -70,7 +70,7 @@ export async function sessionRoutes(app, {db, mailer}) {
       response: {200: session},
     },
     handler: async request =>
-      orSignIn(await refreshSession(db, readToken(request))),
+      requireSession(await refreshSession(db, readToken(request))),
   });
 
   app.delete('/session', {

@@ -6,7 +6,7 @@ import {
   formatSite,
   formatSiteDetail,
   formatSiteInFull,
-  getArchiveConcern,
+  getArchiveWarning,
   guessFromSearch,
   makeDeviceFormSchema,
   splitAddress,
@@ -127,7 +127,7 @@ test('a bypass is kept only on a detector assembly, and only if it says somethin
 
 test('archiving is questioned for a failed or an overdue device only', () => {
   const concern = (lastResult, nextDue) =>
-    getArchiveConcern({lastResult, nextDue}, TODAY);
+    getArchiveWarning({lastResult, nextDue}, TODAY);
   assert.deepEqual(
     [
       concern('fail', '2027-11-02'),

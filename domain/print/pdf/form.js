@@ -15,7 +15,7 @@ import {
   STYLES,
   sumHeights,
 } from './strips.js';
-import {tidyText} from './wrap.js';
+import {normalizeText} from './wrap.js';
 
 // The report's parts as strips. Each is as wide as the print area, `width`.
 
@@ -36,7 +36,7 @@ const SIGNATURE = {width: 230, height: 36};
 
 const wideRow = (paragraph, width, look) => boxRow([{width, paragraph}], look);
 
-const heading = (text, width) => [
+const layOutHeading = (text, width) => [
   gap(SECTION_GAP),
   ...wideRow({text, style: STYLES.heading}, width, {
     ground: PRINT_COLORS.shade,
@@ -44,7 +44,7 @@ const heading = (text, width) => [
   }).map(strip => ({...strip, keepWithNext: true})),
 ];
 
-const caution = (text, width) =>
+const layOutCaution = (text, width) =>
   wideRow({text, style: STYLES.strong, color: PRINT_COLORS.caution}, width, {
     ground: PRINT_COLORS.cautionGround,
     border: PRINT_COLORS.caution,
@@ -59,7 +59,7 @@ function packFacts(rows, width) {
   for (const {label, value} of rows) {
     const needed = Math.max(
       measureText(label, STYLES.label),
-      ...tidyText(value)
+      ...normalizeText(value)
         .split('\n')
         .map(line => measureText(line, STYLES.body)),
     );
@@ -81,8 +81,8 @@ function packFacts(rows, width) {
   });
 }
 
-const facts = ({title, rows}, width) => [
-  ...heading(title, width),
+const layOutFacts = ({title, rows}, width) => [
+  ...layOutHeading(title, width),
   ...packFacts(rows, width).flatMap(row =>
     boxRow(
       row.map(({label, value, span}) => ({
@@ -112,20 +112,20 @@ const readingCell = (row, key) =>
       }
     : {text: row[key], style: key === 'value' ? STYLES.strong : STYLES.body};
 
-const readings = ({title, rows, note, warnings}, width) =>
+const layOutReadings = ({title, rows, note, warnings}, width) =>
   keepTogether([
-    ...heading(title, width),
+    ...layOutHeading(title, width),
     ...tableRow(
       key => ({text: printed.readingColumns[key], style: STYLES.label}),
       width,
     ),
     ...rows.flatMap(row => tableRow(key => readingCell(row, key), width)),
     ...(note ? wideRow({text: note, style: STYLES.note}, width) : []),
-    ...listWarnings(warnings).flatMap(text => caution(text, width)),
+    ...listWarnings(warnings).flatMap(text => layOutCaution(text, width)),
   ]);
 
 /** The statement, beside the signature on its line. */
-function certify({statement, signed, signaturePath}, width) {
+function layOutCertification({statement, signed, signaturePath}, width) {
   const box = {x: width - SIGNATURE.width, width: SIGNATURE.width};
   const left = setLines(
     {text: statement, style: STYLES.body},
@@ -155,16 +155,16 @@ export function layOutForm(description, width) {
     ...layOutHead(description, width),
     ...[...notices, ...listWarnings(warnings)].flatMap(text => [
       gap(SECTION_GAP),
-      ...caution(text, width),
+      ...layOutCaution(text, width),
     ]),
-    ...[place, device, test].flatMap(section => facts(section, width)),
-    ...tables.flatMap(table => readings(table, width)),
-    ...facts(remarks, width),
+    ...[place, device, test].flatMap(section => layOutFacts(section, width)),
+    ...tables.flatMap(table => layOutReadings(table, width)),
+    ...layOutFacts(remarks, width),
     // The signature never stands alone on a page.
     ...keepTogether([
-      ...facts(tester, width),
+      ...layOutFacts(tester, width),
       gap(SECTION_GAP),
-      certify(certification, width),
+      layOutCertification(certification, width),
     ]),
   ];
 }

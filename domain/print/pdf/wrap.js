@@ -1,7 +1,7 @@
 import {measureText} from './font.js';
 
 /** Joins accents to their letters, and leaves out what would draw nothing in any font. */
-export const tidyText = text =>
+export const normalizeText = text =>
   text
     .normalize()
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
@@ -16,7 +16,7 @@ export const tidyText = text =>
 export function wrapText(text, width, style) {
   const measure = part => measureText(part, style);
   const lines = [];
-  for (const paragraph of tidyText(text).split('\n')) {
+  for (const paragraph of normalizeText(text).split('\n')) {
     let line = '';
     let used = 0;
     const add = piece => {

@@ -3,7 +3,7 @@ import {getDefaults, labels} from 'domain/index';
 import strings from 'localization/strings';
 import {newId} from 'services/ids';
 import EmailFields from './EmailFields';
-import LikeCustomers from './LikeCustomers';
+import SimilarCustomers from './SimilarCustomers';
 
 const words = strings.customer;
 
@@ -14,7 +14,7 @@ export const newCustomer = fields => ({
   ...fields,
 });
 
-export function CustomerNameField({autoFocus, onPickLike}) {
+export function CustomerNameField({autoFocus, onPickSimilar}) {
   return (
     <>
       <FormField
@@ -23,7 +23,7 @@ export function CustomerNameField({autoFocus, onPickLike}) {
         required
         autoFocus={autoFocus}
       />
-      <LikeCustomers onPick={onPickLike} />
+      <SimilarCustomers onPick={onPickSimilar} />
     </>
   );
 }

@@ -9,7 +9,7 @@ import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {newId} from 'services/ids';
 import {findSameSerial, readMakesAndModels} from 'services/records/devices';
-import RememberedField from './RememberedField';
+import SuggestingTextField from './SuggestingTextField';
 import SizeField from './SizeField';
 
 const words = strings.device;
@@ -52,7 +52,7 @@ function MakeAndModel() {
       <FormField
         name="make"
         label={labels.make}
-        as={RememberedField}
+        as={SuggestingTextField}
         earlier={data?.makes}
         listLabel={words.earlierMakes}
       />
@@ -60,7 +60,7 @@ function MakeAndModel() {
         name="model"
         label={labels.model}
         kind="code"
-        as={RememberedField}
+        as={SuggestingTextField}
         earlier={data?.models}
         listLabel={words.earlierModels}
       />

@@ -7,8 +7,8 @@ import strings from 'localization/strings';
 import {useState} from 'react';
 import {Keyboard, Platform} from 'react-native';
 import {colors} from 'theme/index';
-import Beside from './Beside';
-import DateFace, {dateText} from './DateFace';
+import InputWithButton from './InputWithButton';
+import DateDisplay, {formatDateValue} from './DateDisplay';
 
 /** The system's calendar: a dialog on Android, and under the field on iOS. */
 export default function DatePicker({label, value, invalid, beside, onChange}) {
@@ -36,11 +36,11 @@ export default function DatePicker({label, value, invalid, beside, onChange}) {
 
   return (
     <>
-      <Beside button={beside}>
-        <Tap aria-label={`${label}: ${dateText(value)}`} onPress={open}>
-          <DateFace value={value} invalid={invalid} />
+      <InputWithButton button={beside}>
+        <Tap aria-label={`${label}: ${formatDateValue(value)}`} onPress={open}>
+          <DateDisplay value={value} invalid={invalid} />
         </Tap>
-      </Beside>
+      </InputWithButton>
       {unfolded ? (
         <>
           <DateTimePicker

@@ -1,8 +1,8 @@
 import {isDay} from 'domain/index';
 import {useState} from 'react';
 import {radius, space, type} from 'theme/index';
-import Beside from './Beside';
-import DateFace from './DateFace';
+import InputWithButton from './InputWithButton';
+import DateDisplay from './DateDisplay';
 
 const overlay = visible => ({
   position: 'absolute',
@@ -31,8 +31,8 @@ export default function DatePicker({label, value, invalid, beside, onChange}) {
   }
 
   return (
-    <Beside button={beside}>
-      <DateFace value={value} invalid={invalid} />
+    <InputWithButton button={beside}>
+      <DateDisplay value={value} invalid={invalid} />
       <input
         type="date"
         min="1900-01-01"
@@ -46,6 +46,6 @@ export default function DatePicker({label, value, invalid, beside, onChange}) {
         onChange={change}
         style={overlay(typed !== null)}
       />
-    </Beside>
+    </InputWithButton>
   );
 }

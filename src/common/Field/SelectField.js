@@ -1,5 +1,5 @@
 import strings from 'localization/strings';
-import Beside from './Beside';
+import InputWithButton from './InputWithButton';
 import DropDown from './DropDown';
 import Field from './Field';
 
@@ -19,7 +19,7 @@ export default function SelectField({
 }) {
   return (
     <Field ref={ref} label={label} {...remark}>
-      <Beside button={beside}>
+      <InputWithButton button={beside}>
         <DropDown
           label={label}
           options={optional && value ? [...options, NOT_SET] : options}
@@ -30,7 +30,7 @@ export default function SelectField({
             onChange(chosen === NOT_SET.value ? null : chosen)
           }
         />
-      </Beside>
+      </InputWithButton>
     </Field>
   );
 }

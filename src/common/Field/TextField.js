@@ -1,6 +1,6 @@
 import {useRef} from 'react';
 import {TextInput} from 'react-native';
-import Beside from './Beside';
+import InputWithButton from './InputWithButton';
 import Field from './Field';
 import styles from './styles';
 
@@ -41,7 +41,7 @@ export default function TextField({
   const input = useRef(null);
   return (
     <Field ref={ref} input={input} label={label} {...remark}>
-      <Beside button={beside}>
+      <InputWithButton button={beside}>
         <TextInput
           ref={input}
           aria-label={label}
@@ -60,7 +60,7 @@ export default function TextField({
             remark.error && styles.invalid,
           ]}
         />
-      </Beside>
+      </InputWithButton>
       {below}
     </Field>
   );

@@ -16,7 +16,7 @@ import {saveRecord} from 'services/records/edits';
 const words = strings.authority;
 
 /** Points out a namesake, which `onPick` can take in its place. It does not block the save. */
-function LikeAuthorities({onPick}) {
+function SimilarAuthorities({onPick}) {
   const [id, name] = useFieldValues('id', 'name');
   const {data: alike = []} = useRead(findLikeAuthorities, {id, name});
   return alike.length > 0 ? (
@@ -62,7 +62,7 @@ export default function AuthoritySheet({authority, onSaved, onClose}) {
       onSaved={onSaved}
       onClose={onClose}>
       <FormField name="name" label={words.name} required />
-      <LikeAuthorities onPick={onSaved && pickInstead} />
+      <SimilarAuthorities onPick={onSaved && pickInstead} />
       <FormField name="reportEmail" label={words.email} kind="email" />
       <FoldedFields
         inline

@@ -9,7 +9,7 @@ import VerifyBanner from 'common/VerifyBanner/VerifyBanner';
 import {
   bulkEmailFormSchema,
   joinParts,
-  namesCustomer,
+  isForCurrentCustomer,
   planEmails,
   ROLES,
 } from 'domain/index';
@@ -74,7 +74,7 @@ export default function BulkSendSheet({roles = ROLES, onClose, ...props}) {
     emails: planEmails(items, role),
   })).filter(({emails}) => emails.length > 0);
   const leftOut = items.filter(
-    item => item.delivery.customer === 'none' && !namesCustomer(item),
+    item => item.delivery.customer === 'none' && !isForCurrentCustomer(item),
   );
   return (
     <FormSheet

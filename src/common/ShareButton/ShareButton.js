@@ -1,6 +1,6 @@
 import Button, {IconButton} from 'common/Button/Button';
 import {Stack} from 'common/Layout/Layout';
-import Meter from 'common/Meter/Meter';
+import ProgressBar from 'common/ProgressBar/ProgressBar';
 import {useShareReports} from 'hooks/useShareReports';
 import strings from 'localization/strings';
 import {LARGE_TEXT} from 'theme/index';
@@ -37,7 +37,7 @@ export function ShareManyButton({reportIds}) {
         disabled={Boolean(progress) || reportIds.length === 0}
         onPress={() => share(reportIds)}
       />
-      {progress ? <Meter share={progress.done / progress.total} /> : null}
+      {progress ? <ProgressBar share={progress.done / progress.total} /> : null}
     </Stack>
   );
 }

@@ -1,4 +1,4 @@
-import Pair from 'common/Field/Pair';
+import FieldPair from 'common/Field/FieldPair';
 import FormField from 'common/Form/FormField';
 import {useFieldValues} from 'common/Form/FieldScope';
 import {getDefaults, labels} from 'domain/index';
@@ -23,10 +23,10 @@ export function AddressFields({isNew, autoFocus}) {
         autoFocus={autoFocus}
       />
       <FormField name="city" label={labels.city} />
-      <Pair>
+      <FieldPair>
         <FormField name="region" label={labels.region} />
         <FormField name="postcode" label={labels.postcode} kind="code" />
-      </Pair>
+      </FieldPair>
       <FormField name="authorityId" as={AuthorityField} suggest={isNew} />
     </>
   );

@@ -5,7 +5,7 @@ import {ButtonRow} from 'common/Layout/Layout';
 import {
   describeDevice,
   formatDevice,
-  getArchiveConcern,
+  getArchiveWarning,
   getDefaults,
   labels,
 } from 'domain/index';
@@ -37,7 +37,7 @@ function DeviceLink({label, device}) {
 
 function ArchiveButton({device}) {
   const write = useWrite();
-  const concern = getArchiveConcern(device, useToday());
+  const concern = getArchiveWarning(device, useToday());
   const archive = useOneAtATime(async () => {
     if (!concern || (await confirm(words.confirmArchive[concern]))) {
       await write(setArchived, device.id, true);

@@ -1,5 +1,5 @@
 import Button from 'common/Button/Button';
-import DeviceHistory from 'common/DeviceHistory/DeviceHistory';
+import DeviceHistory from './DeviceHistory';
 import Screen from 'common/Screen/Screen';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import {formatDevice, labels} from 'domain/index';

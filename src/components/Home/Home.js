@@ -1,7 +1,7 @@
 import Button, {IconButton} from 'common/Button/Button';
 import {Wrap} from 'common/Layout/Layout';
 import ListRow from 'common/List/ListRow';
-import OvertakenBanner from 'common/OvertakenBanner/OvertakenBanner';
+import TwoCorrectionsBanner from './components/TwoCorrectionsBanner';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
 import LoadingOrError, {isReady} from 'common/Screen/LoadingOrError';
@@ -14,14 +14,14 @@ import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {readHome} from 'services/records/due';
-import LicenceBanner from './LicenceBanner';
-import ReminderBanner from './ReminderBanner';
+import LicenceBanner from './components/LicenceBanner';
+import ReminderBanner from './components/ReminderBanner';
 import styles from './styles';
-import SyncBadge from './SyncBadge';
-import Tiles from './Tiles';
-import TodaysVisits from './TodaysVisits';
-import {useTappedNotification} from './useTappedNotification';
-import Welcome from './Welcome';
+import SyncBadge from './components/SyncBadge';
+import Tiles from './components/Tiles';
+import TodaysVisits from './components/TodaysVisits';
+import {useTappedNotification} from './hooks/useTappedNotification';
+import Welcome from './components/Welcome';
 
 export default function Home({navigation}) {
   const today = useToday();
@@ -55,7 +55,7 @@ export default function Home({navigation}) {
             <Body tone="muted">{formatDay(today)}</Body>
             <SyncBadge />
           </Wrap>
-          <OvertakenBanner />
+          <TwoCorrectionsBanner />
           <ReminderBanner />
           {counts.empty ? <Welcome /> : null}
           <TodaysVisits visits={visits} />

@@ -1,6 +1,6 @@
 import Button from 'common/Button/Button';
 import EmptyState from 'common/EmptyState/EmptyState';
-import Meter from 'common/Meter/Meter';
+import ProgressBar from 'common/ProgressBar/ProgressBar';
 import Banner from 'common/Banner/Banner';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
@@ -26,7 +26,7 @@ function Footer({preview, progress, open, save}) {
     return (
       <>
         <Small>{words.working(percent)}</Small>
-        <Meter
+        <ProgressBar
           share={progress}
           role="progressbar"
           aria-label={words.importTitle}

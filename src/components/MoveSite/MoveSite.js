@@ -81,7 +81,7 @@ function OwnerPicker({site, onMoved}) {
           keepContact={keepContact}
           points={points}
           search={search}
-          onPickLike={showInList}
+          onPickSimilar={showInList}
           onSaved={onMoved}
           onClose={() => setAdding(false)}
         />

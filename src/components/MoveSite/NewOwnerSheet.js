@@ -17,7 +17,7 @@ export default function NewOwnerSheet({
   keepContact,
   points,
   search,
-  onPickLike,
+  onPickSimilar,
   ...props
 }) {
   return (
@@ -34,7 +34,7 @@ export default function NewOwnerSheet({
         <Banner key={point.text} {...point} />
       ))}
       <Small>{words.moveNote}</Small>
-      <CustomerNameField onPickLike={onPickLike} />
+      <CustomerNameField onPickSimilar={onPickSimilar} />
       <ContactFields />
     </FormSheet>
   );

@@ -11,14 +11,14 @@ import {useRead} from 'hooks/useRead';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {readReportView} from 'services/records/reports';
-import HistoryBanners from './HistoryBanners';
-import LockedCard from './LockedCard';
-import MovedBanner from './MovedBanner';
-import NextSteps from './NextSteps';
-import ReadingsCard from './ReadingsCard';
-import {DraftActions, LockedActions} from './ReportActions';
-import ResultBanner from './ResultBanner';
-import SendsCard from './SendsCard';
+import HistoryBanners from './components/HistoryBanners';
+import LockedCard from './components/LockedCard';
+import MovedBanner from './components/MovedBanner';
+import NextSteps from './components/NextSteps';
+import ReadingsCard from './components/ReadingsCard';
+import {DraftActions, LockedActions} from './components/ReportActions';
+import ResultBanner from './components/ResultBanner';
+import SendsCard from './components/SendsCard';
 
 const words = strings.report;
 

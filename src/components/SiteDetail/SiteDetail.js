@@ -6,7 +6,7 @@ import Pill from 'common/Pill/Pill';
 import Screen from 'common/Screen/Screen';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import SiteSendRow from 'common/Sending/SiteSendRow';
-import SiteCard from 'common/SiteCard/SiteCard';
+import SiteCard from './SiteCard';
 import {Heading} from 'common/Text/Text';
 import {isDoneInRound, labels} from 'domain/index';
 import {usePages, useRead} from 'hooks/useRead';

@@ -1,5 +1,5 @@
 import Card from 'common/Card/Card';
-import Meter from 'common/Meter/Meter';
+import ProgressBar from 'common/ProgressBar/ProgressBar';
 import {Strong} from 'common/Text/Text';
 import {isRoundUnderWay} from 'domain/index';
 import {useRead} from 'hooks/useRead';
@@ -13,7 +13,7 @@ export default function SiteProgress({siteId}) {
   return data && isRoundUnderWay(data) ? (
     <Card>
       <Strong>{strings.report.progress(data.done, data.total)}</Strong>
-      <Meter share={data.done / data.total} aria-hidden />
+      <ProgressBar share={data.done / data.total} aria-hidden />
     </Card>
   ) : null;
 }

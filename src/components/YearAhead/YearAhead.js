@@ -2,7 +2,7 @@ import {Tap} from 'common/Button/Button';
 import Card from 'common/Card/Card';
 import {Grow, Row} from 'common/Layout/Layout';
 import ListRow from 'common/List/ListRow';
-import Meter from 'common/Meter/Meter';
+import ProgressBar from 'common/ProgressBar/ProgressBar';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
@@ -28,7 +28,7 @@ function Month({month, count, most, onPress}) {
         </Grow>
         <Strong>{strings.count(count)}</Strong>
       </Row>
-      <Meter share={count / most} />
+      <ProgressBar share={count / most} />
     </Tap>
   );
 }

@@ -37,7 +37,7 @@ export function useImport(onImported) {
     return report;
   }
 
-  function want(table, chosen) {
+  function requestPreview(table, chosen) {
     wanted.current = [table, chosen];
     setChoices(chosen);
   }
@@ -51,7 +51,7 @@ export function useImport(onImported) {
   }
 
   function show(table, chosen) {
-    want(table, chosen);
+    requestPreview(table, chosen);
     return run(refresh);
   }
 
@@ -63,7 +63,7 @@ export function useImport(onImported) {
       checkFileSize(picked.size);
       const tables = await readTables(await picked.read());
       setFile({name: picked.name, tables});
-      want(tables[0], {});
+      requestPreview(tables[0], {});
       await refresh();
     }
   }

@@ -10,7 +10,7 @@ import {
   labels,
   listOwedAddresses,
   listUsualAddresses,
-  namesCustomer,
+  isForCurrentCustomer,
   ROLES,
 } from 'domain/index';
 import {useRead} from 'hooks/useRead';
@@ -81,7 +81,7 @@ function SendForm({stands, notices, onClose, ...props}) {
   const cautions = [
     news,
     ...notices,
-    !namesCustomer(item) &&
+    !isForCurrentCustomer(item) &&
       words.otherCustomer(
         item.report.frozen.header.customer.name,
         item.parties.customer.name,

@@ -8,7 +8,7 @@ import {ROUTES} from 'navigation/routes';
 import {findLikeCustomers} from 'services/records/customers';
 
 /** Points out a likely duplicate, which a tap opens or gives to `onPick`. It does not block the save. */
-export default function LikeCustomers({onPick}) {
+export default function SimilarCustomers({onPick}) {
   const navigation = useNavigation();
   const [id, name] = useFieldValues('id', 'name');
   const {data: alike = []} = useRead(findLikeCustomers, {id, name});

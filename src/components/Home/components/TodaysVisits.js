@@ -11,7 +11,7 @@ import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
 import {LARGE_TEXT} from 'theme/index';
 import {useTextScale} from 'theme/textScale';
-import styles from './styles';
+import styles from '../styles';
 
 const words = strings.home;
 

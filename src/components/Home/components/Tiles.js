@@ -10,7 +10,7 @@ import {ROUTES} from 'navigation/routes';
 import {View} from 'react-native';
 import {tones} from 'theme/index';
 import {useTextScale} from 'theme/textScale';
-import styles from './styles';
+import styles from '../styles';
 
 const LABELS = {...strings.home.tiles, toFile: strings.filing.toFile};
 

@@ -6,7 +6,7 @@ import {Body, Small, Title} from 'common/Text/Text';
 import {joinParts} from 'domain/index';
 import strings from 'localization/strings';
 import {View} from 'react-native';
-import styles from './styles';
+import styles from '../styles';
 
 export default function ReadingsCard({title, rows, note, warnings}) {
   return (

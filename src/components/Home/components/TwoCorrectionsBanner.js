@@ -15,7 +15,7 @@ import {
 const words = strings.report.overtaken;
 
 /** Says which of two phones' corrections stands, until the tester has looked at it. */
-export default function OvertakenBanner() {
+export default function TwoCorrectionsBanner() {
   const navigation = useNavigation();
   const write = useWrite();
   const {data} = useRead(readUntoldOvertaken, useToday());

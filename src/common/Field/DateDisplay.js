@@ -5,15 +5,15 @@ import strings from 'localization/strings';
 import {View} from 'react-native';
 import styles from './styles';
 
-export const dateText = value =>
+export const formatDateValue = value =>
   value ? formatDay(value) : strings.chooseDate;
 
 /** How a date field looks at rest, on a phone and in a browser. */
-export default function DateFace({value, invalid}) {
+export default function DateDisplay({value, invalid}) {
   return (
     <View style={[styles.date, invalid && styles.invalid]}>
       <Icon name="calendar-outline" size={20} tone="muted" />
-      <Body tone={value ? 'ink' : 'placeholder'}>{dateText(value)}</Body>
+      <Body tone={value ? 'ink' : 'placeholder'}>{formatDateValue(value)}</Body>
     </View>
   );
 }

@@ -5,7 +5,7 @@ import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useSelector} from 'react-redux';
 import {selectSync} from 'store/sync/slice';
-import styles from './styles';
+import styles from '../styles';
 
 const words = strings.sync;
 

@@ -2,7 +2,11 @@ import DropDown from 'common/Field/DropDown';
 import TextField from 'common/Field/TextField';
 
 /** Free text, with a drop-down of what was entered before. */
-export default function RememberedField({earlier = [], listLabel, ...props}) {
+export default function SuggestingTextField({
+  earlier = [],
+  listLabel,
+  ...props
+}) {
   const options = earlier.map(name => ({value: name, label: name}));
   return (
     <TextField

@@ -5,7 +5,7 @@ import {useTextScale} from 'theme/textScale';
 import styles from './styles';
 
 /** Two short fields side by side; one under the other when the text is large. */
-export default function Pair({children}) {
+export default function FieldPair({children}) {
   const flexBasis = 130 * useTextScale();
   return (
     <Wrap style={styles.pair}>

@@ -7,7 +7,7 @@ import styles from './styles';
 const MAX_BASIS = 240;
 
 /** A control with a `button` at its side; under it, when large text leaves no room. */
-export default function Beside({button, children}) {
+export default function InputWithButton({button, children}) {
   const flexBasis = Math.min(150 * useTextScale(), MAX_BASIS);
   return (
     <Wrap>

@@ -16,7 +16,7 @@ import {useSelector} from 'react-redux';
 import {cancelEmail, redirectEmail, retryEmail} from 'services/records/sending';
 import {readHoldUp} from 'services/sync/outbox';
 import {selectSession} from 'store/session/slice';
-import styles from './styles';
+import styles from '../styles';
 
 const words = strings.email;
 
