@@ -31,7 +31,7 @@ const TO_REPORT = [
   [/\d{8}-/, 'Completed and locked'],
 ];
 
-test('the lists that Home opens', async () => {
+test('each list on Home opens, and Back returns to Home', async () => {
   await openApp();
   const back = ['Back', 'Year ahead'];
   await follow(
@@ -63,7 +63,7 @@ test('the lists that Home opens', async () => {
   expect(screen.getByLabelText('Serial number')).toHaveDisplayValue('G-1001');
 });
 
-test('a customer, its site and its device, each with its form', async () => {
+test('the screens and forms of a customer, its site and its device open', async () => {
   await openApp();
   await follow(
     ['Customers', 'Harbor Laundry'],
@@ -91,7 +91,7 @@ test('a customer, its site and its device, each with its form', async () => {
   expect(screen.getByText(/25 mm/)).toBeOnTheScreen();
 });
 
-test('a report, its email, its retest and its correction', async () => {
+test('a report opens its email sheet, its retest and its correction', async () => {
   await openApp();
   await follow(
     ...TO_REPORT,
@@ -125,7 +125,7 @@ test('a correction offers today’s details once they differ', async () => {
   expect(screen.queryByText('Use today’s details')).not.toBeOnTheScreen();
 });
 
-test('Settings, and what it opens', async () => {
+test('each screen and sheet under Settings opens', async () => {
   await openApp();
   await follow(
     ['Settings', 'Sample Tester'],

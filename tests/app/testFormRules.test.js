@@ -41,8 +41,8 @@ async function readLatest(db) {
 
 const tick = name => tap(name, {role: 'checkbox'});
 
-describe('a slip', () => {
-  test('of 14 for 1.4 is asked about, and one tap puts it right', async () => {
+describe('a mistake', () => {
+  test('of 14 for 1.4 is asked about, and one tap corrects it', async () => {
     const {db} = await openForm({}, world => [
       aReport(world, {testDate: monthsAway(-12), typed: {cv2: '1.25'}}),
     ]);

@@ -38,7 +38,7 @@ test('after an early reminder, only a test’s reminder on the day is left', () 
   );
 });
 
-test('a retest deadline is called to mind on its day only', () => {
+test('a retest deadline has a reminder on its day only', () => {
   assert.deepEqual(reminderDates({...DUE, kind: 'retest', leadDays: 30}), [
     DUE.dueOn,
   ]);

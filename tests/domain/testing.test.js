@@ -168,7 +168,7 @@ describe('an override', () => {
     }
   });
 
-  test('is missed once an edit ends it, unless its result stands anyway', () => {
+  test('is reported as lost once an edit ends it, unless the result is the same anyway', () => {
     const toFail = domain.withOverride(
       aDraft(world, {overrideReason: 'The body is cracked'}),
       'fail',

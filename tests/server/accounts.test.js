@@ -238,7 +238,7 @@ onBothDatabases('accounts', fresh => {
       await assertPage(
         submitPage(listed.url, 'sign-up', fields),
         403,
-        /does not take/,
+        /is not allowed/,
       );
       assert.equal((await post('/account/email', fields)).code, 403);
     }

@@ -54,7 +54,7 @@ const listMentions = async (db, ...texts) =>
   (await dump(db)).filter(row => texts.some(text => row.includes(text)));
 
 onBothDatabases('deleting an account', fresh => {
-  test('it needs the password, leaves no row, and touches no other account', async t => {
+  test('deleting needs the password, leaves no row, and touches no other account', async t => {
     const {db, signUp, readLink} = await serveWithMail(t, await fresh());
     const staying = await signUp('staying@example.com');
     const {account, post, push, pull} = await signUp(EMAIL);

@@ -128,7 +128,7 @@ onBothDatabases('mailed links', fresh => {
     assert.deepEqual(await pull(server, await signInAnew(server)), []);
   });
 
-  test('reset-password brings an honest owner’s records back, beside newer ones', async t => {
+  test('reset-password brings the real owner’s records back, beside newer ones', async t => {
     const server = await serveWithMail(t, await fresh());
     const {before} = await loseAddress(server);
     const owner = await signInAnew(server);

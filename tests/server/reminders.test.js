@@ -79,7 +79,7 @@ onBothDatabases('the reminder job', fresh => {
     assert.deepEqual(await runAt('2027-01-20'), [['test 2027-01-06']]);
   });
 
-  test('it goes by the tester’s time zone', async t => {
+  test('a reminder’s day is that of the tester’s time zone', async t => {
     const {tester, runAt} = await setUp(t, await fresh());
     await tester.pull(0, {'x-time-zone': 'America/Los_Angeles'});
     await tester.pull(0, {'x-time-zone': 'Not/AZone'});
@@ -135,7 +135,7 @@ onBothDatabases('the reminder job', fresh => {
     assert.deepEqual(await runAt('2027-01-24'), [['retest 2027-01-18']]);
   });
 
-  test('a licence is called to mind once, the lead days before it expires', async t => {
+  test('a licence has one reminder, the lead days before it expires', async t => {
     const {runAt, change} = await setUp(t, await fresh(), '2028-01-01');
     await change('tester', {licenceExpiry: '2027-03-01'});
     assert.deepEqual(

@@ -190,7 +190,7 @@ test('a record with children cannot be deleted, nor a tested device change its t
     site: /devices first/,
     device: /only be archived/,
     gauge: /retired/,
-    authority: /site names/,
+    authority: /site uses/,
   };
   for (const [type, reason] of Object.entries(reasons)) {
     await assert.rejects(removeRecord(db, type, world[type].id), reason);

@@ -31,6 +31,7 @@ import {
   NOTHING_WAITS,
   twoPhones as openTwoPhones,
 } from '../support/twoPhones.js';
+import {withClockOff} from './clock.js';
 
 const HOUR = 3600_000;
 
@@ -43,14 +44,6 @@ async function twoPhones(t) {
     nameOn: async ({db}) =>
       (await readRecord(db, 'customer', customer.id)).name,
   };
-}
-
-/** Runs a phone's edit with its clock off by `ms`. */
-async function withClockOff(t, ms, work) {
-  const realNow = Date.now;
-  const clock = t.mock.method(Date, 'now', () => realNow() + ms);
-  await work();
-  clock.mock.restore();
 }
 
 const email = (recipients = ['office@harbor.example']) => ({
@@ -90,8 +83,7 @@ test('an edit on a slow clock survives, and a fast clock does not win for ever',
   assert.equal(await nameOn(a), 'Slow');
   await withClockOff(t, 24 * HOUR, () => rename(a, 'Fast'));
   await a.sync();
-  await new Promise(resolve => setTimeout(resolve, 100));
-  await rename(b, 'Later');
+  await withClockOff(t, HOUR, () => rename(b, 'Later'));
   await settle();
   assert.equal(await nameOn(a), 'Later');
 });

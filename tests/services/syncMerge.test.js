@@ -12,6 +12,7 @@ import {readPulledTypes} from 'services/sync/pull';
 import {pruneSyncData} from '../../server/sync/pruning.js';
 import {aDraft, completed} from '../support/samples.js';
 import {openWatchedPhone, twoPhones} from '../support/twoPhones.js';
+import {withClockOff} from './clock.js';
 
 const DAY = 24 * 3600_000;
 
@@ -24,7 +25,7 @@ function inEitherOrder(title, body) {
     test(`${title}: ${first} syncs first`, async t => {
       const phones = await twoPhones(t);
       const settle = () => phones[first].sync().then(phones.settle);
-      await body({...phones, settle});
+      await body({...phones, settle}, t);
     });
   }
 }
@@ -60,11 +61,12 @@ inEitherOrder(
 
 inEitherOrder(
   'of two edits to one field the later wins, and the other is kept aside',
-  async ({server, a, b, world, settle}) => {
+  async ({server, a, b, world, settle}, t) => {
     const {id} = world.customer;
     await updateRecord(a.db, 'customer', id, {phone: '111', notes: 'Dog'});
-    await new Promise(resolve => setTimeout(resolve, 200));
-    await updateRecord(b.db, 'customer', id, {phone: '222'});
+    await withClockOff(t, 60_000, () =>
+      updateRecord(b.db, 'customer', id, {phone: '222'}),
+    );
     await settle();
     const {phone, notes} = await readRecord(a.db, 'customer', id);
     assert.deepEqual([phone, notes], ['222', 'Dog']);

@@ -1,0 +1,46 @@
+import {screen} from '@testing-library/react-native';
+import omit from 'lodash/omit';
+import {edit, saveRecord} from 'services/records/edits';
+import {aReport, aWorld, toEdits} from '../support/samples';
+import {launch, sees, signedInPhone, tap} from './tester';
+
+test('To file lists an authority with a deadline before one with none, whose report is older', async () => {
+  const {db, world} = await signedInPhone();
+  const other = aWorld({
+    tester: world.tester,
+    authority: {name: 'Ashby Water', filingDays: 5},
+  });
+  await edit(db, () => toEdits(other));
+  await saveRecord(db, 'report', aReport(world, {testDate: '2026-11-02'}));
+  await saveRecord(db, 'report', aReport(other, {testDate: '2026-12-02'}));
+  launch();
+  await tap('To file: 2');
+  await sees('Ashby Water');
+  expect(screen.getAllByText(/ Water$/).map(it => it.props.children)).toEqual([
+    'Ashby Water',
+    'Eastport Water',
+  ]);
+});
+
+test('a report of 0.1.0, which may have been filed on paper, is not called “Not filed”', async () => {
+  const {db, world} = await signedInPhone();
+  const report = aReport(world);
+  await saveRecord(db, 'report', omit(report, 'frozen.rulesVersion'));
+  launch();
+  await tap('Reports');
+  await sees('Not sent to customer');
+  expect(screen.queryByText('Not filed')).toBeNull();
+});
+
+test('Reports leaves out a report whose device has not arrived yet', async () => {
+  const {db, world} = await signedInPhone();
+  const other = aWorld({tester: world.tester, device: {serial: 'B2'}});
+  await edit(db, () => toEdits(other));
+  await saveRecord(db, 'report', aReport(world));
+  await saveRecord(db, 'report', aReport(other));
+  await db.batch([['DELETE FROM devices WHERE id = ?', [other.device.id]]]);
+  launch();
+  await tap('Reports');
+  await sees('RPZ · A4471');
+  expect(screen.queryByText('RPZ · B2')).toBeNull();
+});
