@@ -136,7 +136,7 @@ test('a phone that stays open learns of an address that another phone changed', 
   onServer("UPDATE accounts SET email = 'new@example.com', verifiedAt = NULL");
   resync();
   await tap('Settings');
-  await sees(/opened a link mailed to new@example\.com/);
+  await sees(/open the link sent to new@example\.com/);
 });
 
 test('deleting the account offers the export, and empties the server and the phone', async () => {

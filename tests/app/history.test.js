@@ -124,7 +124,7 @@ test('two drafts of a device are told apart, and New test offers only the test',
   await tap('Back');
   await tap('New test');
   await tap(/A4471/);
-  await sees(/^Test · No date yet\sGo on/);
+  await sees(/^Test · No date yet\sContinue it/);
   await tap('Continue draft');
   await sees('Complete');
   expect(screen.queryByText(/^Replaces report/)).toBeNull();

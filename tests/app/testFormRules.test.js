@@ -98,7 +98,7 @@ describe('a mistake', () => {
 
   test('of blank repairs on a retest is asked about', async () => {
     const {db} = await openForm({}, world => [
-      aReport(world, {testDate: today(), typed: {cv1: '4.2'}}),
+      aReport(world, {testDate: plusDays(today(), -1), typed: {cv1: '4.2'}}),
     ]);
     await sees('Before repair: 4.2 psi');
     await fillIn();

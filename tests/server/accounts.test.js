@@ -246,12 +246,12 @@ onBothDatabases('accounts', fresh => {
     await assertPage(
       fetch(`${url}/sign-up?${FROM_PHONE}`),
       403,
-      /no new accounts/,
+      /closed to new accounts/,
     );
     await assertPage(
       submitPage(url, 'sign-up', {email: 'b@example.com', password: PASSWORD}),
       403,
-      /no new accounts/,
+      /closed to new accounts/,
     );
     assert.ok((await enter(url, 'sign-in')).token);
   });
