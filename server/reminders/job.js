@@ -6,8 +6,8 @@ import {LIFETIMES} from '../limits.js';
 import {RecordStore} from '../sync/store.js';
 import {yieldToRequests} from '../yieldToRequests.js';
 import {listUnplannedAccounts, planAccount} from './planning.js';
-import {readTester} from './records.js';
 import {getDayInZone} from './timeZone.js';
+import {readTester} from '../sync/reads.js';
 
 const TESTERS_AT_ONCE = 10;
 
