@@ -238,7 +238,7 @@ onBothDatabases('accounts', fresh => {
       await assertPage(
         submitPage(listed.url, 'sign-up', fields),
         403,
-        /does not take/,
+        /is not allowed/,
       );
       assert.equal((await post('/account/email', fields)).code, 403);
     }
@@ -246,12 +246,12 @@ onBothDatabases('accounts', fresh => {
     await assertPage(
       fetch(`${url}/sign-up?${FROM_PHONE}`),
       403,
-      /no new accounts/,
+      /closed to new accounts/,
     );
     await assertPage(
       submitPage(url, 'sign-up', {email: 'b@example.com', password: PASSWORD}),
       403,
-      /no new accounts/,
+      /closed to new accounts/,
     );
     assert.ok((await enter(url, 'sign-in')).token);
   });

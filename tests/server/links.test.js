@@ -102,7 +102,7 @@ onBothDatabases('mailed links', fresh => {
       /expired/,
     );
     await server.db.updateTable('codes').set({expiresAt: 1}).execute();
-    await assertPage(fetch(verify), 410, /expired.*Mail me the link/s);
+    await assertPage(fetch(verify), 410, /expired.*Email me the link/s);
     await assertPage(fetch(reset), 410, /expired.*"\/forgot"/s);
     await assertPage(
       postForm(`${server.url}/forgot`, {email: EMAIL}),
@@ -128,7 +128,7 @@ onBothDatabases('mailed links', fresh => {
     assert.deepEqual(await pull(server, await signInAnew(server)), []);
   });
 
-  test('reset-password brings an honest owner’s records back, beside newer ones', async t => {
+  test('reset-password brings the real owner’s records back, beside newer ones', async t => {
     const server = await serveWithMail(t, await fresh());
     const {before} = await loseAddress(server);
     const owner = await signInAnew(server);

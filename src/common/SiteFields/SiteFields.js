@@ -1,12 +1,9 @@
-import Pair from 'common/Field/Pair';
+import FieldPair from 'common/Field/FieldPair';
 import FormField from 'common/Form/FormField';
 import {useFieldValues} from 'common/Form/FieldScope';
 import {getDefaults, labels} from 'domain/index';
-import strings from 'localization/strings';
 import {newId} from 'services/ids';
 import AuthorityField from './AuthorityField';
-
-const words = strings.site;
 
 export const newSite = fields => ({
   ...getDefaults('site'),
@@ -21,15 +18,15 @@ export function AddressFields({isNew, autoFocus}) {
     <>
       <FormField
         name="address"
-        label={words.address}
+        label={labels.streetAddress}
         required={!label.trim()}
         autoFocus={autoFocus}
       />
-      <FormField name="city" label={words.city} />
-      <Pair>
+      <FormField name="city" label={labels.city} />
+      <FieldPair>
         <FormField name="region" label={labels.region} />
-        <FormField name="postcode" label={words.postcode} kind="code" />
-      </Pair>
+        <FormField name="postcode" label={labels.postcode} kind="code" />
+      </FieldPair>
       <FormField name="authorityId" as={AuthorityField} suggest={isNew} />
     </>
   );

@@ -17,7 +17,12 @@ const NEEDS = {
   undated: one => (one ? 'needs testing' : 'need testing'),
 };
 
-const failed = day => (day ? `Failed ${day}` : 'Failed');
+/** Keeps a date on one line. */
+const noWrap = date => date.replace(/ /g, '\u00a0');
+
+const failed = day => (day ? `Failed ${noWrap(day)}` : 'Failed');
+
+const NEAR_DAYS = ['Due today', 'Due tomorrow'];
 
 export default {
   home: {
@@ -47,11 +52,12 @@ export default {
     none: 'No due date',
     on: date => `Due ${date}`,
     near: (date, days) =>
-      days === 0 ? 'Due today' : `${date} · in ${counted(days, 'day')}`,
+      NEAR_DAYS[days] ?? `${date} · in ${counted(days, 'day')}`,
     late: (date, days) => `${date} · ${counted(days, 'day')} overdue`,
-    retestBy: (failedOn, date) => `${failed(failedOn)} · retest by ${date}`,
+    retestBy: (failedOn, date) =>
+      `${failed(failedOn)} · retest by ${noWrap(date)}`,
     retestLate: (failedOn, date) =>
-      `${failed(failedOn)} · retest was due ${date}`,
+      `${failed(failedOn)} · retest was due ${noWrap(date)}`,
     testedOn: date => `Tested ${date}`,
     by: date => `Due by ${date}`,
     inMonth: month => `Due in ${month}`,
@@ -76,7 +82,6 @@ export default {
   },
   booking: {
     ways: {call: 'Call', text: 'Text', email: 'Email'},
-    contact: 'Contact',
     noContact: 'No phone number or email yet.',
     addContact: 'Add contact details',
     contacted: (way, date) => `${CONTACTED[way] ?? 'Contacted'} ${date}`,
@@ -111,13 +116,13 @@ export default {
       'Unsafe to reach',
     ],
     returnOn: 'Return on',
-    returnHint: 'Books the site. The due date stays.',
+    returnHint: 'Books a return visit. The due date does not change.',
     planned: date => `Return on ${date}`,
     saved: 'Noted in the test history',
     remove: date => `Delete the visit of ${date}`,
     removeQuestion: {
       title: 'Delete this visit?',
-      body: 'A booking to return stays.',
+      body: 'If you booked a return visit, it stays booked.',
       action: 'Delete',
     },
   },

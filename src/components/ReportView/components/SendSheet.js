@@ -7,9 +7,10 @@ import Banner from 'common/Banner/Banner';
 import VerifyBanner from 'common/VerifyBanner/VerifyBanner';
 import {
   emailFormSchema,
+  labels,
   listOwedAddresses,
   listUsualAddresses,
-  namesCustomer,
+  isForCurrentCustomer,
   ROLES,
 } from 'domain/index';
 import {useRead} from 'hooks/useRead';
@@ -34,7 +35,7 @@ function listChoices({parties, sends}) {
     ...ROLES.flatMap(role =>
       usual[role].map(address => [words.roles[role], address]),
     ),
-    [words.siteContact, parties.site.contactEmail],
+    [labels.siteContact, parties.site.contactEmail],
   ].filter(([, address]) => address);
   return uniqBy(named, 1).map(([name, address]) => {
     const label = `${name}: ${address}`;
@@ -53,7 +54,11 @@ function Recipients({choices, value, onChange, ...field}) {
           <Chip
             key={address}
             role="checkbox"
-            icon={value.includes(address) ? 'check-circle' : 'circle-outline'}
+            icon={
+              value.includes(address)
+                ? 'checkbox-marked'
+                : 'checkbox-blank-outline'
+            }
             label={label}
             checked={value.includes(address)}
             onPress={() => onChange(xor(value, [address]))}
@@ -76,7 +81,7 @@ function SendForm({stands, notices, onClose, ...props}) {
   const cautions = [
     news,
     ...notices,
-    !namesCustomer(item) &&
+    !isForCurrentCustomer(item) &&
       words.otherCustomer(
         item.report.frozen.header.customer.name,
         item.parties.customer.name,

@@ -3,7 +3,7 @@ import Card, {Fact} from 'common/Card/Card';
 import {Wrap} from 'common/Layout/Layout';
 import DeliveryPills from 'common/Sending/DeliveryPills';
 import MarkFiledSheet from 'common/Sending/MarkFiledSheet';
-import {formatDay, isLocked} from 'domain/index';
+import {formatDay, isLocked, labels} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
@@ -22,8 +22,8 @@ function Filing({filing}) {
     write(removeRecord, 'filing', filing.id);
   return (
     <>
-      <Fact label={words.filedOn} value={formatDay(filing.filedOn)} />
-      <Fact label={words.confirmation} value={filing.confirmation} />
+      <Fact label={labels.filedOn} value={formatDay(filing.filedOn)} />
+      <Fact label={labels.confirmation} value={filing.confirmation} />
       <Button kind="plain" label={words.unmark} onPress={unmark} />
     </>
   );
@@ -37,6 +37,10 @@ export default function SendsCard({reportId, stands}) {
     return null;
   }
   const {report, delivery, sends, filing} = item;
+  // Nobody is owed a replaced or withdrawn report.
+  if (!stands && !filing && sends.length === 0) {
+    return null;
+  }
   return (
     <Card
       title={words.title}
@@ -51,7 +55,7 @@ export default function SendsCard({reportId, stands}) {
         )
       }>
       <Wrap>
-        <DeliveryPills delivery={delivery} />
+        <DeliveryPills report={report} delivery={delivery} />
       </Wrap>
       {filing ? <Filing filing={filing} /> : null}
       {sends.map(send => (

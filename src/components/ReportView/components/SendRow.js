@@ -16,7 +16,7 @@ import {useSelector} from 'react-redux';
 import {cancelEmail, redirectEmail, retryEmail} from 'services/records/sending';
 import {readHoldUp} from 'services/sync/outbox';
 import {selectSession} from 'store/session/slice';
-import styles from './styles';
+import styles from '../styles';
 
 const words = strings.email;
 
@@ -85,7 +85,7 @@ export default function SendRow({send, item}) {
         <Pill label={words.statuses[state]} {...LOOKS[state]} />
         <Small>{formatDay(day)}</Small>
       </Wrap>
-      <Body>{send.recipients.join(', ')}</Body>
+      <Body>{send.recipients.join('\n')}</Body>
       {send.batchId && state !== 'sent' ? (
         <Small>{words.withOthers}</Small>
       ) : null}
