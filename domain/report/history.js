@@ -82,10 +82,19 @@ function sortTests(tests, findTest) {
   return sortByRank(tests, ranks);
 }
 
+/** All that a history and a due date need of a report, besides its id. */
+export const SUMMARY_FIELDS = [
+  'status',
+  'testDate',
+  'completedAt',
+  'result',
+  'replacesId',
+  'retestOfId',
+];
+
 /**
  * What one device's reports and withdrawals amount to. They may come in any
- * order, and drafts are left out. Of a report it reads only `id`, `status`,
- * `testDate`, `completedAt`, `replacesId` and `retestOfId`.
+ * order, and drafts are left out. A report may hold only its summary.
  *
  * - `tests`: every test, oldest first, as `{versions, report, withdrawal}`.
  *   `report` is the last of its `versions`. To withdraw one is to withdraw all.

@@ -1,12 +1,13 @@
+import groupBy from 'lodash/groupBy.js';
 import {getCalibrationDue, standingOf} from '../../domain/index.js';
-import {readAuthorityFinder, readByDevice} from '../sync/reads.js';
+import {readAuthorityFinder, readWithdrawals} from '../sync/reads.js';
 
 async function readDeviceDates(store, ids) {
   const devices = (await store.readRecords('device', ids)).filter(
     device => !device.archived,
   );
-  const reports = await readByDevice(store, 'report', ids);
-  const withdrawals = await readByDevice(store, 'withdrawal', ids);
+  const reports = groupBy(await store.readSummaries(ids), 'deviceId');
+  const withdrawals = await readWithdrawals(store, ids);
   const findAuthority = await readAuthorityFinder(store, devices);
   return devices.flatMap(device => {
     const {nextDue, retestBy} = standingOf(

@@ -1,8 +1,8 @@
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
 import {buildHistory, getStanding} from '../../domain/index.js';
-import {readAuthorityFinder, readByDevice} from './reads.js';
-import {toRecords} from './store.js';
+import {readAuthorityFinder, readWithdrawals} from './reads.js';
+import {toRecords, toSummaries} from './recordRows.js';
 
 /**
  * The reports of a device that neither its due date nor its next test depends on.
@@ -27,12 +27,8 @@ function listEarlier(device, reports, authority) {
 /** The ids of the reports that a new phone can wait for, given some devices' rows and all of their reports'. */
 export async function findEarlierReports(store, deviceRows, reportRows) {
   const devices = toRecords('device', deviceRows);
-  const reports = groupBy(toRecords('report', reportRows), 'deviceId');
-  const withdrawals = await readByDevice(
-    store,
-    'withdrawal',
-    Object.keys(reports),
-  );
+  const reports = groupBy(toSummaries(reportRows), 'deviceId');
+  const withdrawals = await readWithdrawals(store, Object.keys(reports));
   const findAuthority = await readAuthorityFinder(store, devices);
   const earlier = devices
     .filter(({id}) => reports[id] && !withdrawals[id])

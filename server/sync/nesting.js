@@ -6,18 +6,23 @@ const STEPS = new Int8Array(256);
 Buffer.from('[{').forEach(byte => (STEPS[byte] = 1));
 Buffer.from(']}').forEach(byte => (STEPS[byte] = -1));
 
+function findClosingQuote(bytes, opening) {
+  const {length} = bytes;
+  let at = opening + 1;
+  while (at < length && bytes[at] !== QUOTE) {
+    at += bytes[at] === BACKSLASH ? 2 : 1;
+  }
+  return at;
+}
+
 /** Looks at JSON's bytes, because parsing deep nesting is what takes the time and memory. */
 export function nestsTooDeep(bytes) {
   let depth = 0;
-  let inString = false;
   for (let at = 0; at < bytes.length && depth <= MAX_NESTING; at++) {
-    const byte = bytes[at];
-    if (byte === QUOTE) {
-      inString = !inString;
-    } else if (!inString) {
-      depth += STEPS[byte];
-    } else if (byte === BACKSLASH) {
-      at++;
+    if (bytes[at] === QUOTE) {
+      at = findClosingQuote(bytes, at);
+    } else {
+      depth += STEPS[bytes[at]];
     }
   }
   return depth > MAX_NESTING;

@@ -18,9 +18,12 @@ export const readParents = (store, type, records, field) =>
     Object.values(records).map(record => record[field]),
   );
 
-/** The records of a type whose first parent is one of these devices, by its id. */
-export const readByDevice = async (store, type, deviceIds) =>
-  groupBy(await store.readRecords(type, deviceIds, 'parentId'), 'deviceId');
+/** By device id. */
+export const readWithdrawals = async (store, deviceIds) =>
+  groupBy(
+    await store.readRecords('withdrawal', deviceIds, 'parentId'),
+    'deviceId',
+  );
 
 /** Gives a function from one of these devices to its authority, if it has one. */
 export async function readAuthorityFinder(store, devices) {

@@ -1,8 +1,10 @@
 import difference from 'lodash/difference.js';
+import partition from 'lodash/partition.js';
 import * as z from 'zod';
 import {PULL_SIZE, TYPE_NAMES, versionJson} from '../../domain/index.js';
 import {readCheckpoint} from './checkpoints.js';
 import {findEarlierReports} from './earlierReports.js';
+import {SUMMARY_COLUMNS} from './recordRows.js';
 
 // A snapshot is all of an account's records, in the order that suits a new phone.
 // It has parts, each read by ranges of ids. A page's place is `cursor.part.after`:
@@ -15,7 +17,7 @@ async function readType(store, {part, after}) {
   return {...range, rows: await store.readRange(part, 'id', range)};
 }
 
-/** The next devices, all of their reports, and the ids of the `earlier` among those. */
+/** The next devices, and their reports in two lists: the `current` and the `earlier`. */
 async function readDevices(store, after) {
   const range = await store.limitRange(
     'report',
@@ -24,26 +26,32 @@ async function readDevices(store, after) {
     REPORTS_AT_ONCE,
   );
   const devices = await store.readRange('device', 'id', range);
-  const reports = await store.readRange('report', 'parentId', range);
-  const earlier = await findEarlierReports(store, devices, reports);
-  return {range, devices, reports, earlier};
+  const reports = await store.readRange(
+    'report',
+    'parentId',
+    range,
+    SUMMARY_COLUMNS,
+  );
+  const earlierIds = await findEarlierReports(store, devices, reports);
+  const [earlier, current] = partition(
+    reports.map(({id}) => ({type: 'report', id})),
+    ({id}) => earlierIds.has(id),
+  );
+  return {range, devices, current, earlier};
 }
 
 async function readCurrent(store, {after}) {
-  const {range, devices, reports, earlier} = await readDevices(store, after);
-  const current = reports.filter(({id}) => !earlier.has(id));
-  return {...range, rows: [...devices, ...current]};
+  const {range, devices, current} = await readDevices(store, after);
+  return {...range, rows: [...devices, ...(await store.readRows(current))]};
 }
 
 async function readEarlier(store, {after, cursor}) {
-  const {range, reports, earlier} = await readDevices(store, after);
+  const {range, current, earlier} = await readDevices(store, after);
   // After a write, there is no telling which reports were left for this part.
   const unchanged =
     cursor === (await readCheckpoint(store.db, store.accountId));
-  return {
-    ...range,
-    rows: unchanged ? reports.filter(({id}) => earlier.has(id)) : reports,
-  };
+  const wanted = unchanged ? earlier : [...current, ...earlier];
+  return {...range, rows: await store.readRows(wanted)};
 }
 
 const TOGETHER = ['device', 'report'];

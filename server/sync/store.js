@@ -3,29 +3,22 @@ import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import uniq from 'lodash/uniq.js';
 import {
-  getDefaults,
   listChildLinks,
   parseVersion,
   RECORD_TYPES,
   serializeVersion,
   TYPE_NAMES,
 } from '../../domain/index.js';
+import {
+  copyColumns,
+  PARENT_COLUMNS,
+  SUMMARY_COLUMNS,
+  toRecords,
+  toSummaries,
+  upsertRows,
+} from './recordRows.js';
 
 const ROWS_AT_ONCE = 1000;
-
-// For a record's first two parents. A further one must never be deleted.
-const PARENT_COLUMNS = ['parentId', 'otherParentId'];
-
-const REPLACED_COLUMNS = [
-  'stamp',
-  'updatedAt',
-  'changeId',
-  'deleted',
-  'source',
-  'clock',
-  ...PARENT_COLUMNS,
-  'body',
-];
 
 const PULLED_COLUMNS = [
   'type',
@@ -38,21 +31,6 @@ const PULLED_COLUMNS = [
   'clock',
   'body',
 ];
-
-/** The records in rows of one type that are not deleted, with today's defaults. */
-export function toRecords(type, rows) {
-  const defaults = getDefaults(type);
-  return rows
-    .filter(row => !row.deleted)
-    .map(row => ({...defaults, ...JSON.parse(row.body)}));
-}
-
-const getParentIds = ({type, record}) => {
-  const [parentId = null, otherParentId = null] = Object.keys(
-    RECORD_TYPES[type].parents,
-  ).map(field => record[field]);
-  return {parentId, otherParentId};
-};
 
 /** One account's records in SQL. Every query here is bound to that account. */
 export class RecordStore {
@@ -115,6 +93,16 @@ export class RecordStore {
     return toRecords(type, rows);
   }
 
+  /** Of the reports of some devices. */
+  async readSummaries(deviceIds) {
+    const refs = deviceIds.map(id => ({type: 'report', id}));
+    return toSummaries(await this.#read(refs, SUMMARY_COLUMNS, 'parentId'));
+  }
+
+  readRows(refs) {
+    return this.#read(refs, PULLED_COLUMNS);
+  }
+
   async readSetAside(changes) {
     const changeIds = uniq(changes.map(change => change.changeId));
     return changeIds.length === 0
@@ -169,8 +157,8 @@ export class RecordStore {
       .orderBy(column);
   }
 
-  readRange(type, column, range) {
-    return this.#inRange(type, column, range).select(PULLED_COLUMNS).execute();
+  readRange(type, column, range, columns = PULLED_COLUMNS) {
+    return this.#inRange(type, column, range).select(columns).execute();
   }
 
   /** The range, cut short at its row number `count` if it has as many. */
@@ -204,31 +192,12 @@ export class RecordStore {
     // A stamp is the time in microseconds, and never repeats or goes back.
     const nextStamp = () =>
       (this.lastStamp = Math.max(this.lastStamp + 1, Date.now() * 1000));
-    for (const part of chunk(versions, ROWS_AT_ONCE)) {
-      await this.db
-        .insertInto('records')
-        .values(
-          part.map(version =>
-            this.#makeRow(version, {
-              ...getParentIds(version),
-              stamp: nextStamp(),
-            }),
-          ),
-        )
-        .onConflict(conflict =>
-          conflict
-            .columns(['accountId', 'type', 'id'])
-            .doUpdateSet(eb =>
-              Object.fromEntries(
-                REPLACED_COLUMNS.map(name => [
-                  name,
-                  eb.ref(`excluded.${name}`),
-                ]),
-              ),
-            ),
-        )
-        .execute();
-    }
+    await upsertRows(
+      this.db,
+      versions.map(version =>
+        this.#makeRow(version, {...copyColumns(version), stamp: nextStamp()}),
+      ),
+    );
     for (const part of chunk(lost, ROWS_AT_ONCE)) {
       await this.db
         .insertInto('lostVersions')

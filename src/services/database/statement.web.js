@@ -7,6 +7,21 @@ const decoder = new TextDecoder('utf-8', {ignoreBOM: true});
 // UTF-8 takes at most this many bytes for each of a string's characters.
 const MAX_BYTES = 3;
 
+/** Up to this length, copying plain letters takes less than a call to the encoder. */
+const SHORT = 100;
+
+/** Writes a text as UTF-8, and gives its length in bytes. */
+function writeText(text, heap, address) {
+  let at = 0;
+  const end = text.length < SHORT ? text.length : 0;
+  while (at < end && text.charCodeAt(at) < 0x80) {
+    heap[address + at] = text.charCodeAt(at++);
+  }
+  return at === text.length
+    ? at
+    : encoder.encodeInto(text, heap.subarray(address)).written;
+}
+
 export function makeRunner({capi, wasm}) {
   const c = wasm.exports;
 
@@ -16,7 +31,7 @@ export function makeRunner({capi, wasm}) {
     let free = address;
     params.forEach((value, index) => {
       if (typeof value === 'string') {
-        const {written} = encoder.encodeInto(value, heap.subarray(free));
+        const written = writeText(value, heap, free);
         c.sqlite3_bind_text(
           statement,
           index + 1,

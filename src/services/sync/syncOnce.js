@@ -20,6 +20,10 @@ export async function syncOnce({db, api, onProgress}) {
   const context = {db, api, onProgress, state: await readSyncState(db)};
   try {
     await checkServer(context);
+    // Otherwise a new phone's snapshot would bring back all that it had just pushed.
+    if (context.state.types.length === 0 && !context.state.snapshot) {
+      await pullAll(context);
+    }
     await pushAll(context);
     await pullAll(context);
     if (await sendOutbox(context)) {

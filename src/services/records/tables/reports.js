@@ -1,20 +1,11 @@
-import {toSearchKey, tracksFiling} from 'domain/index';
-
-const COPIED = [
-  'status',
-  'testDate',
-  'completedAt',
-  'result',
-  'replacesId',
-  'retestOfId',
-];
+import {SUMMARY_FIELDS, toSearchKey, tracksFiling} from 'domain/index';
 
 /** What a history and a due date need of a report. */
-export const REPORT_SUMMARY = ['deviceId', 'state', ...COPIED];
+export const REPORT_SUMMARY = ['deviceId', 'state', ...SUMMARY_FIELDS];
 
 export const reports = {
   // `state` is what `getReportState` says; history.js keeps it up to date.
-  columns: [...COPIED, 'state', 'numberKey', 'unfiled INTEGER'],
+  columns: [...SUMMARY_FIELDS, 'state', 'numberKey', 'unfiled INTEGER'],
   copy: report => ({
     status: report.status,
     testDate: report.testDate,

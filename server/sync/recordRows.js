@@ -1,0 +1,70 @@
+import {CompiledQuery} from 'kysely';
+import chunk from 'lodash/chunk.js';
+import memoize from 'lodash/memoize.js';
+import {getDefaults, RECORD_TYPES, SUMMARY_FIELDS} from '../../domain/index.js';
+
+// The rows of the `records` table. Besides a version's own columns, each has the
+// ids of its first two parents and, for a report, a `summary`.
+
+/** A further parent must never be deleted. */
+export const PARENT_COLUMNS = ['parentId', 'otherParentId'];
+
+const KEY_COLUMNS = ['accountId', 'type', 'id'];
+
+const ROWS_A_STATEMENT = 100;
+
+/** The columns that are copied from a version's record. */
+export function copyColumns({type, record}) {
+  const [parentId = null, otherParentId = null] = Object.keys(
+    RECORD_TYPES[type].parents,
+  ).map(field => record[field]);
+  const summary =
+    type === 'report' ? JSON.stringify(record, SUMMARY_FIELDS) : null;
+  return {parentId, otherParentId, summary};
+}
+
+/** The records in rows of one type that are not deleted, with today's defaults. */
+export function toRecords(type, rows) {
+  const defaults = getDefaults(type);
+  return rows
+    .filter(row => !row.deleted)
+    .map(row => ({...defaults, ...JSON.parse(row.body)}));
+}
+
+export const SUMMARY_COLUMNS = ['id', 'parentId', 'deleted', 'summary'];
+
+/** The summaries in reports' rows that are not deleted. */
+export const toSummaries = rows =>
+  rows
+    .filter(row => !row.deleted)
+    .map(({id, parentId, summary}) =>
+      Object.assign(JSON.parse(summary), {id, deviceId: parentId}),
+    );
+
+// Building the query takes as long as running it, so that is done once for each size.
+const compileUpsert = memoize(
+  (db, rows) =>
+    db
+      .insertInto('records')
+      .values(rows)
+      .onConflict(conflict =>
+        conflict.columns(KEY_COLUMNS).doUpdateSet(eb =>
+          Object.fromEntries(
+            Object.keys(rows[0])
+              .filter(name => !KEY_COLUMNS.includes(name))
+              .map(name => [name, eb.ref(`excluded.${name}`)]),
+          ),
+        ),
+      )
+      .compile().sql,
+  (db, rows) => `${db.getExecutor().adapter.constructor.name} ${rows.length}`,
+);
+
+/** Inserts or replaces rows, which all have the same keys in the same order. */
+export async function upsertRows(db, rows) {
+  for (const part of chunk(rows, ROWS_A_STATEMENT)) {
+    const values = [];
+    part.forEach(row => values.push(...Object.values(row)));
+    await db.executeQuery(CompiledQuery.raw(compileUpsert(db, part), values));
+  }
+}
