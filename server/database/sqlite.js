@@ -11,6 +11,7 @@ import {
 import {DATABASE_WAITS} from '../limits.js';
 
 const RETRY_MS = 20;
+const LOG_BYTES = 40 * 2 ** 20;
 
 export const getSqliteFile = ({dataDir}) => path.join(dataDir, 'server.sqlite');
 
@@ -53,11 +54,14 @@ export async function createSqliteDialect(settings) {
   const {default: Database} = await import('better-sqlite3');
   mkdirSync(settings.dataDir, {recursive: true, mode: 0o700});
   const database = new Database(getSqliteFile(settings));
+  // It applies to a new file. A report takes half of a default page.
+  database.pragma('page_size = 16384');
   database.pragma('journal_mode = WAL');
   // An answered request has to survive a power cut.
   database.pragma('synchronous = FULL');
   // A large push touches many index pages; this writes each back once, not every time.
-  database.pragma('wal_autocheckpoint = 10000');
+  const pageSize = database.pragma('page_size', {simple: true});
+  database.pragma(`wal_autocheckpoint = ${LOG_BYTES / pageSize}`);
   database.pragma('temp_store = MEMORY');
   database.pragma('secure_delete = ON');
   database.pragma('busy_timeout = 0');
