@@ -14,6 +14,12 @@ const words = strings.report.draftExists;
 const askAboutDraft = draft =>
   ask({...words, body: words.body(formatReportTitle(draft))});
 
+const readFormAhead = (db, params) =>
+  Promise.all([
+    readAhead(db, readTestStart, params),
+    readAhead(db, readCurrent, params.deviceId),
+  ]);
+
 /**
  * Gives a function that opens the test form for `{deviceId}`, for a retest if
  * the device has failed, or for a correction of the report that `corrects` names.
@@ -23,22 +29,23 @@ export function useStartTest({replace = false} = {}) {
   const navigation = useNavigation();
   const write = useWrite();
 
-  async function open(db, params) {
-    await Promise.all([
-      readAhead(db, readTestStart, params),
-      readAhead(db, readCurrent, params.deviceId),
-    ]);
+  const open = params =>
     navigation[replace ? 'replace' : 'navigate'](ROUTES.testForm, params);
-  }
 
   return useOneAtATime(start =>
     write(async db => {
-      const draft = await findDraft(db, start);
+      const fresh = {...start, reportId: newId()};
+      const [draft] = await Promise.all([
+        findDraft(db, start),
+        readFormAhead(db, fresh),
+      ]);
       const choice = draft ? await askAboutDraft(draft) : 'new';
       if (choice === 'new') {
-        await open(db, {...start, reportId: newId()});
+        open(fresh);
       } else if (choice === 'draft') {
-        await open(db, {deviceId: start.deviceId, reportId: draft.id});
+        const stored = {deviceId: start.deviceId, reportId: draft.id};
+        await readFormAhead(db, stored);
+        open(stored);
       }
     }),
   );

@@ -79,6 +79,8 @@ export const shapes = {
   column: {width: '100%', maxWidth: 640, alignSelf: 'center'},
   // As a flex box, a browser lays out all that scrolls twice at every change.
   scrolling: Platform.select({web: {display: 'block'}, default: {}}),
+  // For a view of a fixed size: a browser then lays out a change inside it, and nothing around it.
+  contained: Platform.select({web: {contain: 'size layout'}, default: {}}),
   card: {
     backgroundColor: colors.surface,
     borderColor: colors.line,

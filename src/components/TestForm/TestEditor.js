@@ -75,7 +75,9 @@ function Editor({form, start}) {
 function TestEditor({start, current}) {
   const [form] = useState(() => createFormStore(start, current));
   useLayoutEffect(() => {
-    form.set({current});
+    if (current !== form.getState().current) {
+      form.set({current});
+    }
   }, [form, current]);
   return (
     <Provider store={form} context={FormContext}>

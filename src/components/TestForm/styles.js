@@ -1,8 +1,11 @@
 import {StyleSheet} from 'react-native';
 import {colors, radius, shapes, space, tones, type} from 'theme/index';
 
-/** The least width of a pressure's input, before the system's text size is applied. */
-export const INPUT_WIDTH = 76;
+/** The least size of a pressure's input. */
+export const getInputRoom = scale => ({
+  flexBasis: 76 * scale,
+  height: 22 + 38 * scale,
+});
 
 /** The room under a pressure. Larger text needs taller lines, more of them, and a row for a doubt's answers. */
 export const getStatusRoom = scale => ({
@@ -30,12 +33,15 @@ export default StyleSheet.create({
   certButton: {minHeight: 60},
   reading: {...shapes.card, ...snug, gap: 6},
   spread: {justifyContent: 'space-between', rowGap: 0},
+  withUnit: {flexGrow: 1, flexShrink: 1},
+  pressureRoom: {flexGrow: 1, minWidth: 0},
   pressure: {
     ...shapes.input,
+    ...shapes.contained,
     ...type.reading,
-    flexGrow: 1,
-    minWidth: 0,
-    minHeight: 60,
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
     paddingHorizontal: space.s,
   },
   invalid: shapes.invalid,
@@ -44,6 +50,7 @@ export default StyleSheet.create({
   hint: {...status, backgroundColor: colors.ground},
   failure: {
     ...status,
+    ...shapes.contained,
     position: 'absolute',
     inset: 0,
     pointerEvents: 'none',

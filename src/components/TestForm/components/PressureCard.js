@@ -1,6 +1,6 @@
 import Button from 'common/Button/Button';
 import {useAnchor} from 'common/Field/Field';
-import {Wrap} from 'common/Layout/Layout';
+import {Row, Wrap} from 'common/Layout/Layout';
 import {Heading, Small, Strong} from 'common/Text/Text';
 import {joinParts, READING_LENGTH} from 'domain/index';
 import strings from 'localization/strings';
@@ -14,7 +14,7 @@ import {
   getPressureName,
   isInvalid,
 } from '../readingState';
-import styles, {INPUT_WIDTH} from '../styles';
+import styles, {getInputRoom} from '../styles';
 import PressureStatus from './PressureStatus';
 
 const words = strings.test;
@@ -26,20 +26,18 @@ function PressureInput({field, ...props}) {
     useFormPart(state => isInvalid(state, field)),
   );
   return (
-    <TextInput
-      {...props}
-      aria-invalid={invalid}
-      inputMode="decimal"
-      submitBehavior="submit"
-      autoComplete="off"
-      maxLength={READING_LENGTH}
-      value={text}
-      style={[
-        styles.pressure,
-        {flexBasis: INPUT_WIDTH * useTextScale()},
-        invalid && styles.invalid,
-      ]}
-    />
+    <View style={[styles.pressureRoom, getInputRoom(useTextScale())]}>
+      <TextInput
+        {...props}
+        aria-invalid={invalid}
+        inputMode="decimal"
+        submitBehavior="submit"
+        autoComplete="off"
+        maxLength={READING_LENGTH}
+        value={text}
+        style={[styles.pressure, invalid && styles.invalid]}
+      />
+    </View>
   );
 }
 
@@ -82,19 +80,21 @@ export default function PressureCard({
       {onType ? (
         <Wrap>
           {prompt ? <Small>{prompt}</Small> : null}
-          <PressureInput
-            ref={input}
-            field={field}
-            aria-label={strings.withUnit(
-              joinParts([name, prompt?.toLowerCase()], ' '),
-              unit,
-            )}
-            enterKeyHint={isLast ? 'done' : 'next'}
-            onChangeText={onType}
-            onFocus={() => ref.current.reveal()}
-            onSubmitEditing={next}
-          />
-          <Strong tone="muted">{unit}</Strong>
+          <Row style={styles.withUnit}>
+            <PressureInput
+              ref={input}
+              field={field}
+              aria-label={strings.withUnit(
+                joinParts([name, prompt?.toLowerCase()], ' '),
+                unit,
+              )}
+              enterKeyHint={isLast ? 'done' : 'next'}
+              onChangeText={onType}
+              onFocus={() => ref.current.reveal()}
+              onSubmitEditing={next}
+            />
+            <Strong tone="muted">{unit}</Strong>
+          </Row>
           <Button
             label={isLast ? strings.done : words.next}
             style={styles.next}
