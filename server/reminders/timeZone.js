@@ -21,7 +21,7 @@ function isZone(name) {
 }
 
 /** Remembers where the tester last synced from. An unknown zone changes nothing. */
-export async function noteTimeZone(db, account, timeZone) {
+export async function saveTimeZone(db, account, timeZone) {
   if (timeZone && timeZone !== account.timeZone && isZone(timeZone)) {
     await db
       .updateTable('accounts')

@@ -1,7 +1,7 @@
 import {RECORD_FORMAT} from '../../domain/index.js';
 import {PUSH_BYTES} from '../limits.js';
 import {Refusal} from '../refusal.js';
-import {noteTimeZone} from '../reminders/timeZone.js';
+import {saveTimeZone} from '../reminders/timeZone.js';
 import {withAccountLock} from '../sync/accountLock.js';
 import {knowsCheckpoint, readCheckpoint} from '../sync/checkpoints.js';
 import {readEpoch} from '../sync/epoch.js';
@@ -49,7 +49,7 @@ export async function syncRoutes(app, {db}) {
 
   const sendPage = readPage => async (request, reply) => {
     const {account, query, headers: sent} = request;
-    await noteTimeZone(db, account, sent['x-time-zone']);
+    await saveTimeZone(db, account, sent['x-time-zone']);
     const page = await readPage(new RecordStore(db, account.id), {
       ...query,
       format: sent['x-record-format'],

@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {describeReport} from 'domain/index';
 import fc from 'fast-check';
-import {findLikeCustomers, listCustomers} from 'services/records/customers';
+import {findSimilarCustomers, listCustomers} from 'services/records/customers';
 import {
   findSameSerial,
   listDevices,
@@ -227,10 +227,10 @@ test('likely duplicates are found, and makes narrow the models', async () => {
   });
   await addDevice({make: 'Febco', model: '765', serial: 'H1'});
   assert.equal(
-    (await findLikeCustomers(db, {id: '', name: 'harbor  laundry'})).length,
+    (await findSimilarCustomers(db, {id: '', name: 'harbor  laundry'})).length,
     1,
   );
-  assert.equal((await findLikeCustomers(db, world.customer)).length, 0);
+  assert.equal((await findSimilarCustomers(db, world.customer)).length, 0);
   assert.deepEqual(
     serials(await findSameSerial(db, {id: '', serial: ' a4471'})),
     ['A4471'],

@@ -5,13 +5,13 @@ import Banner from 'common/Banner/Banner';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-import {findLikeCustomers} from 'services/records/customers';
+import {findSimilarCustomers} from 'services/records/customers';
 
 /** Points out a likely duplicate, which a tap opens or gives to `onPick`. It does not block the save. */
 export default function SimilarCustomers({onPick}) {
   const navigation = useNavigation();
   const [id, name] = useFieldValues('id', 'name');
-  const {data: alike = []} = useRead(findLikeCustomers, {id, name});
+  const {data: alike = []} = useRead(findSimilarCustomers, {id, name});
   const open = customer =>
     navigation.push(ROUTES.customer, {customerId: customer.id});
   return alike.length > 0 ? (

@@ -1,6 +1,6 @@
 import {Tap} from 'common/Button/Button';
 import Icon from 'common/Icon/Icon';
-import {useAnnouncement} from 'common/Remark/useAnnouncement';
+import {useAnnouncement} from 'common/FieldMessages/useAnnouncement';
 import {Small, Strong} from 'common/Text/Text';
 import strings from 'localization/strings';
 import {View} from 'react-native';

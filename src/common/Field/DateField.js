@@ -12,7 +12,7 @@ export default function DateField({
   beside,
   below,
   onChange,
-  ...remark
+  ...messages
 }) {
   const clear = optional && value && (
     <IconButton
@@ -22,11 +22,11 @@ export default function DateField({
     />
   );
   return (
-    <Field ref={ref} label={label} {...remark}>
+    <Field ref={ref} label={label} {...messages}>
       <DatePicker
         label={label}
         value={value}
-        invalid={Boolean(remark.error)}
+        invalid={Boolean(messages.error)}
         beside={clear || beside}
         onChange={onChange}
       />

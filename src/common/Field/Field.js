@@ -1,4 +1,4 @@
-import Remark from 'common/Remark/Remark';
+import FieldMessages from 'common/FieldMessages/FieldMessages';
 import {useReveal} from 'common/Screen/Scroller';
 import {Small} from 'common/Text/Text';
 import strings from 'localization/strings';
@@ -13,7 +13,7 @@ import styles from './styles';
 export function useAnchor(ref, input) {
   const scrollTo = useReveal();
   const anchor = useRef(null);
-  // The keyboard may have covered the field, or the remark under it.
+  // The keyboard may have covered the field, or the message under it.
   useEffect(() => {
     const shown = Keyboard.addListener('keyboardDidShow', () => {
       if (input?.current?.isFocused()) {
@@ -36,14 +36,14 @@ export function useAnchor(ref, input) {
   return anchor;
 }
 
-/** A label, a control, and the control's `Remark` under it. */
+/** A label, a control, and the control's `FieldMessages` under it. */
 export default function Field({
   ref,
   input,
   label,
   required,
   children,
-  ...remark
+  ...messages
 }) {
   const anchor = useAnchor(ref, input);
   return (
@@ -53,7 +53,7 @@ export default function Field({
         {required ? <Small tone="placeholder">{strings.required}</Small> : null}
       </View>
       {children}
-      <Remark {...remark} />
+      <FieldMessages {...messages} />
     </View>
   );
 }

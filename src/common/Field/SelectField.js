@@ -15,16 +15,16 @@ export default function SelectField({
   disabled,
   beside,
   onChange,
-  ...remark
+  ...messages
 }) {
   return (
-    <Field ref={ref} label={label} {...remark}>
+    <Field ref={ref} label={label} {...messages}>
       <InputWithButton button={beside}>
         <DropDown
           label={label}
           options={optional && value ? [...options, NOT_SET] : options}
           value={value}
-          invalid={Boolean(remark.error)}
+          invalid={Boolean(messages.error)}
           disabled={disabled}
           onChange={chosen =>
             onChange(chosen === NOT_SET.value ? null : chosen)

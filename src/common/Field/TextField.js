@@ -36,17 +36,17 @@ export default function TextField({
   autoFocus,
   beside,
   below,
-  ...remark
+  ...messages
 }) {
   const input = useRef(null);
   return (
-    <Field ref={ref} input={input} label={label} {...remark}>
+    <Field ref={ref} input={input} label={label} {...messages}>
       <InputWithButton button={beside}>
         <TextInput
           ref={input}
           aria-label={label}
-          aria-invalid={Boolean(remark.error)}
-          aria-required={remark.required}
+          aria-invalid={Boolean(messages.error)}
+          aria-required={messages.required}
           value={String(value ?? '')}
           onChangeText={onChange}
           onBlur={onBlur}
@@ -57,7 +57,7 @@ export default function TextField({
           style={[
             styles.input,
             kind === 'note' && styles.note,
-            remark.error && styles.invalid,
+            messages.error && styles.invalid,
           ]}
         />
       </InputWithButton>

@@ -1,4 +1,4 @@
-import Folded from 'common/Folded/Folded';
+import Collapsible from 'common/Collapsible/Collapsible';
 import has from 'lodash/has';
 import {useFormState} from 'react-hook-form';
 import {useFieldPath} from './FieldScope';
@@ -7,5 +7,7 @@ import {useFieldPath} from './FieldScope';
 export default function FoldedFields({names, ...props}) {
   const paths = names.map(useFieldPath());
   const {errors} = useFormState({name: paths});
-  return <Folded {...props} keepOpen={paths.some(path => has(errors, path))} />;
+  return (
+    <Collapsible {...props} keepOpen={paths.some(path => has(errors, path))} />
+  );
 }

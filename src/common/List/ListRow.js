@@ -3,6 +3,8 @@ import Icon from 'common/Icon/Icon';
 import {Grow, Wrap} from 'common/Layout/Layout';
 import {Small, Strong} from 'common/Text/Text';
 import {View} from 'react-native';
+import {LARGE_TEXT} from 'theme/index';
+import {useTextScale} from 'theme/textScale';
 import styles from './styles';
 
 /** A card that opens something, if it has `onPress`. `children` are its pills; `action` sits beside it. */
@@ -15,14 +17,15 @@ export default function ListRow({
   children,
 }) {
   const Content = onPress ? Tap : View;
+  const factor = useTextScale() < LARGE_TEXT ? 1 : 2;
   return (
     <View style={styles.card}>
       <Content style={styles.row} onPress={onPress}>
         {icon ? <Icon name={icon} /> : null}
         <Grow>
-          <Strong numberOfLines={3}>{title}</Strong>
+          <Strong numberOfLines={3 * factor}>{title}</Strong>
           {lines.filter(Boolean).map((line, place) => (
-            <Small key={place} numberOfLines={2}>
+            <Small key={place} numberOfLines={2 * factor}>
               {line}
             </Small>
           ))}

@@ -21,7 +21,7 @@ function TitleBar({title, subtitle, root, actions}) {
           onPress={navigation.goBack}
         />
       )}
-      <Grow>
+      <Grow style={!actions && styles.titlesAlone}>
         <Title numberOfLines={subtitle ? lines : 2} maxFontSizeMultiplier={1.5}>
           {title}
         </Title>

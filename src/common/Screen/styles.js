@@ -13,6 +13,7 @@ export default StyleSheet.create({
     minHeight: 60,
     padding: space.xs,
   },
+  titlesAlone: {paddingRight: space.s},
   rootTitleRow: {paddingLeft: space.l},
   tools: {...shapes.column, gap: space.s, padding: space.m, paddingTop: 0},
   main: {flex: 1},

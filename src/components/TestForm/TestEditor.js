@@ -44,7 +44,7 @@ function Editor({form, start}) {
   const controls = {edit: drafting.edit, flow};
   return (
     <Screen
-      title={words.titles[kind]}
+      title={strings.report.kinds[kind]}
       subtitle={formatDevice(device)}
       footer={
         <TestFooter

@@ -4,7 +4,7 @@ import {createContext} from 'react';
 import {createSelectorHook, createStoreHook, shallowEqual} from 'react-redux';
 
 // An open test form has a store of its own. Each part selects only what it
-// shows, so a key redraws one input and its remark, and not the form.
+// shows, so a key redraws one input and its message, and not the form.
 
 export const FormContext = createContext(null);
 

@@ -65,7 +65,7 @@ export function getStatus(state, {field, role, assembly}) {
   // How check valve 1 compares with the relief valve comes out when the relief valve is read.
   const cv1 = role === 'relief' ? fields[getField(assembly, 'cv1')] : {};
   const warnings = {
-    high: unusuallyHigh && words.unusuallyHigh,
+    high: unusuallyHigh && terms.warnings.unusuallyHigh,
     notAbove: cv1.notAboveRelief && words.notAboveRelief,
   };
   const explain = cause => words.failures[cause](formatCriteria(state, field));

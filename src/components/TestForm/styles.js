@@ -24,7 +24,7 @@ const status = {
 
 export default StyleSheet.create({
   snug,
-  // This card's fields keep room for a remark, which is space enough.
+  // This card's fields keep room for a message, which is space enough.
   dates: {...snug, gap: 0, paddingBottom: space.xs},
   gauge: {gap: space.xs},
   gaugeName: {columnGap: 0, rowGap: 0},

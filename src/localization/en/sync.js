@@ -47,7 +47,7 @@ export default {
     needsAttention: 'Needs attention',
     help: {
       refused:
-        'The server refused it. It is safe on this phone, and is sent again with every sync. Open it to put it right.',
+        'The server refused it. It is safe on this phone, and is sent again with every sync. Open it to fix it.',
       conflict:
         'Both drafts are kept, and this one is yours. Complete the right one, and discard the other.',
       failedSend:
@@ -55,9 +55,9 @@ export default {
     },
     helpLocked: {
       refused:
-        'The server refused it, so it has gone to no one. Reopen it, put it right, and complete it again.',
+        'The server refused it, so it has gone to no one. Reopen it, fix it, and complete it again.',
       conflict:
-        'Both are kept, and this one is yours, under a new number. Compare them, and withdraw one if need be.',
+        'Both are kept, and this one is yours, under a new number. Compare them, and withdraw one if needed.',
     },
     newerRecord:
       'This record was saved by a newer version. Update the app to change it.',

@@ -1,6 +1,5 @@
 export default {
   test: {
-    titles: {test: 'Test', retest: 'Retest', correction: 'Correction'},
     pickHint: 'Soonest due first',
     noDevices: 'A test needs a customer, a site and a device.',
     pickCustomer: 'Choose a customer',
@@ -56,7 +55,6 @@ export default {
       leaked: () => 'leaked',
       didNotOpen: () => 'did not open',
     },
-    unusuallyHigh: 'Unusually high reading',
     notAboveRelief: 'Check valve 1 is not above relief',
     skippable: 'Optional. You can leave it blank.',
     optional: 'Optional',

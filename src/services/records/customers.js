@@ -42,7 +42,7 @@ export async function listCustomers(db, {search = '', except = '', page}) {
 }
 
 /** Other customers whose name differs only in case, punctuation or "Inc". */
-export async function findLikeCustomers(db, {id, name}) {
+export async function findSimilarCustomers(db, {id, name}) {
   const key = toNameKey(name);
   return key
     ? readListedCustomers(db, {

@@ -27,7 +27,11 @@ export async function readTestSettings(db) {
   return {tester, gauges, passRules, passOptions};
 }
 
-/** The records that a draft of this device reads until it is completed. */
+/**
+ * `current`: the records that a draft of this device reads until it is completed, or null.
+ * They are its `customer`, `site`, `authority`, `device`, `predecessor` and `history`, and
+ * the `tester`, `gauges`, `passRules` and `passOptions`.
+ */
 export async function readCurrent(db, deviceId) {
   const device = await readRecord(db, 'device', deviceId);
   const [place, settings, history] = await Promise.all([

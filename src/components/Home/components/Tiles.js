@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import Appear from 'common/Appear/Appear';
+import FadeIn from 'common/FadeIn/FadeIn';
 import {Tap} from 'common/Button/Button';
 import Icon from 'common/Icon/Icon';
 import {Row} from 'common/Layout/Layout';
@@ -56,11 +56,11 @@ function LargeTile({name, count}) {
   return (
     <TileTap name={name} count={count} style={[styles.tile, {flexBasis}]}>
       <Row style={styles.spread}>
-        <Appear key={count}>
+        <FadeIn key={count}>
           <Figure tone={tone === 'neutral' ? 'ink' : tone}>
             {strings.count(count)}
           </Figure>
-        </Appear>
+        </FadeIn>
         <View style={[styles.disc, {backgroundColor: tones[tone].ground}]}>
           <Icon name={icon} size={22} tone={tone} />
         </View>
@@ -91,11 +91,11 @@ export default function Tiles({counts}) {
   return (
     <>
       {large.length > 0 ? (
-        <Appear style={styles.tiles}>
+        <FadeIn style={styles.tiles}>
           {large.map(name => (
             <LargeTile key={name} name={name} count={counts[name]} />
           ))}
-        </Appear>
+        </FadeIn>
       ) : null}
       {small.length > 0 ? (
         <View style={styles.smallTiles}>

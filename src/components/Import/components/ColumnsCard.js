@@ -1,5 +1,5 @@
 import SelectField from 'common/Field/SelectField';
-import Folded from 'common/Folded/Folded';
+import Collapsible from 'common/Collapsible/Collapsible';
 import {COLUMNS, headings} from 'domain/spreadsheets/index';
 import strings from 'localization/strings';
 import ShowMore from './ShowMore';
@@ -24,7 +24,7 @@ export default function ColumnsCard({preview, choices, choose}) {
     });
   }
   return (
-    <Folded
+    <Collapsible
       title={words.columns}
       summary={words.columnsSummary(fileColumns.length - unused.length)}>
       <ShowMore items={fileColumns} atFirst={50}>
@@ -40,6 +40,6 @@ export default function ColumnsCard({preview, choices, choose}) {
           />
         )}
       </ShowMore>
-    </Folded>
+    </Collapsible>
   );
 }

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import {Chip} from 'common/Choices/Choices';
-import Folded from 'common/Folded/Folded';
+import Collapsible from 'common/Collapsible/Collapsible';
 import {Wrap} from 'common/Layout/Layout';
 import Banner from 'common/Banner/Banner';
 import TesterSheet from 'common/RecordFields/TesterSheet';
@@ -91,11 +91,11 @@ export default function CorrectionCard({edit}) {
   }));
   return (
     <>
-      <Folded title={words.title} summary={words.summary}>
+      <Collapsible title={words.title} summary={words.summary}>
         <UnitChoice edit={edit} />
         <Small>{words.about}</Small>
         <SourceLinks current={current} gaugeId={draft.gaugeId} />
-      </Folded>
+      </Collapsible>
       {listUpdates({draft, basis, current}).map(({text, label, take}) => (
         <Banner key={label} tone="caution" icon="refresh" text={text}>
           <Button label={label} onPress={() => edit(take)} />

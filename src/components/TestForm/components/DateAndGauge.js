@@ -2,7 +2,7 @@ import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
 import DateField from 'common/Field/DateField';
 import {useAnchor} from 'common/Field/Field';
-import Remark from 'common/Remark/Remark';
+import FieldMessages from 'common/FieldMessages/FieldMessages';
 import {
   doubtTestDate,
   labels,
@@ -59,7 +59,7 @@ export default function DateAndGauge({edit, flow}) {
         style={styles.gauge}>
         <Gauge edit={edit} />
         <CertButton edit={edit} flow={flow} />
-        <Remark
+        <FieldMessages
           reserve={1}
           warnings={[lapsed && terms.warnings.gaugeOutOfCalibration]}
         />

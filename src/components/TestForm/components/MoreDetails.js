@@ -1,5 +1,5 @@
 import {useAnchor} from 'common/Field/Field';
-import Folded from 'common/Folded/Folded';
+import Collapsible from 'common/Collapsible/Collapsible';
 import {INSTALLATIONS, joinParts, parseTime, printed} from 'domain/index';
 import strings from 'localization/strings';
 import {View} from 'react-native';
@@ -42,7 +42,7 @@ export default function MoreDetails({edit, flow}) {
   }));
   return (
     <View ref={useAnchor(flow.getAnchor('testTime'))} collapsable={false}>
-      <Folded summary={summary} keepOpen={Boolean(error)}>
+      <Collapsible summary={summary} keepOpen={Boolean(error)}>
         <DraftText
           name="testTime"
           kind="decimal"
@@ -70,7 +70,7 @@ export default function MoreDetails({edit, flow}) {
           edit={edit}
         />
         {correcting ? null : <UnitChoice edit={edit} />}
-      </Folded>
+      </Collapsible>
     </View>
   );
 }

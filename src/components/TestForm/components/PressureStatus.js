@@ -1,8 +1,8 @@
-import Appear from 'common/Appear/Appear';
+import FadeIn from 'common/FadeIn/FadeIn';
 import Doubt from 'common/Doubt/Doubt';
 import Icon from 'common/Icon/Icon';
 import {Grow} from 'common/Layout/Layout';
-import {useAnnouncement} from 'common/Remark/useAnnouncement';
+import {useAnnouncement} from 'common/FieldMessages/useAnnouncement';
 import {Alarm, Small, Strong} from 'common/Text/Text';
 import {joinParts, withDoubtAnswered} from 'domain/index';
 import strings from 'localization/strings';
@@ -45,10 +45,10 @@ const Hint = memo(function Hint({text}) {
   );
 });
 
-function Remarks({error, warnings}) {
+function Messages({error, warnings}) {
   const tone = error ? 'fail' : 'caution';
   return (
-    <Appear style={[styles.status, {backgroundColor: tones[tone].ground}]}>
+    <FadeIn style={[styles.status, {backgroundColor: tones[tone].ground}]}>
       <Icon name={error ? 'alert-circle' : tones[tone].icon} tone={tone} />
       <Grow>
         {error ? <Strong tone="fail">{error}</Strong> : null}
@@ -58,7 +58,7 @@ function Remarks({error, warnings}) {
           </Small>
         ))}
       </Grow>
-    </Appear>
+    </FadeIn>
   );
 }
 
@@ -83,7 +83,7 @@ export default function PressureStatus({valve, hint, edit}) {
       return <Doubt text={doubted} suggestion={suggestion} onAnswer={answer} />;
     }
     return !failure && (error || warnings.length > 0) ? (
-      <Remarks error={error} warnings={warnings} />
+      <Messages error={error} warnings={warnings} />
     ) : (
       <Hint text={hint} />
     );

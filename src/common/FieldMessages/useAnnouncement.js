@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo, Platform} from 'react-native';
 
-/** Reads a remark out on iOS, which has no live regions. */
+/** Reads a message out on iOS, which has no live regions. */
 export function useAnnouncement(text) {
   useEffect(() => {
     if (text && Platform.OS === 'ios') {

@@ -12,7 +12,7 @@ import styles from './styles';
  * A section that stays folded until it is tapped. `summary` says what is inside.
  * `keepOpen` unfolds it, as for an error in it. `inline` leaves out the card.
  */
-export default function Folded({
+export default function Collapsible({
   title = strings.moreDetails,
   summary,
   startOpen = false,

@@ -1,4 +1,4 @@
-import Appear from 'common/Appear/Appear';
+import FadeIn from 'common/FadeIn/FadeIn';
 import Icon from 'common/Icon/Icon';
 import {Small} from 'common/Text/Text';
 import {View} from 'react-native';
@@ -10,10 +10,10 @@ import {useAnnouncement} from './useAnnouncement';
 function Line({text, tone}) {
   useAnnouncement(text);
   return (
-    <Appear style={styles.line}>
+    <FadeIn style={styles.line}>
       <Icon name={tones[tone].icon} size={18} tone={tone} />
       <Small tone={tone}>{text}</Small>
-    </Appear>
+    </FadeIn>
   );
 }
 
@@ -21,13 +21,18 @@ function Line({text, tone}) {
  * The errors and warnings under a field, read out as they come; otherwise its
  * `hint`. It holds room for `reserve` lines, so that they push nothing down.
  */
-export default function Remark({error, warnings = [], hint, reserve = 0}) {
+export default function FieldMessages({
+  error,
+  warnings = [],
+  hint,
+  reserve = 0,
+}) {
   const scale = useTextScale();
   const lines = [
     error && {text: error, tone: 'fail'},
     ...warnings.map(text => text && {text, tone: 'caution'}),
   ].filter(Boolean);
-  // Larger text wraps, so each remark needs more lines as well as taller ones.
+  // Larger text wraps, so each message needs more lines as well as taller ones.
   const minHeight = reserve * LINE_HEIGHT * scale * Math.ceil(scale - 0.05);
   return (
     <View style={{minHeight}}>

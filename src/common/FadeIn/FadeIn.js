@@ -1,7 +1,7 @@
 import Animated, {css, useReducedMotion} from 'react-native-reanimated';
 
 const styles = css.create({
-  appear: {
+  fadeIn: {
     animationName: css.keyframes({
       from: {opacity: 0.4, transform: [{translateY: -4}]},
     }),
@@ -13,7 +13,7 @@ const styles = css.create({
  * Slides its content into the place that it already holds, so nothing around
  * it moves. Change its `key` to play it again.
  */
-export default function Appear({style, ...props}) {
+export default function FadeIn({style, ...props}) {
   const still = useReducedMotion();
-  return <Animated.View {...props} style={[style, !still && styles.appear]} />;
+  return <Animated.View {...props} style={[style, !still && styles.fadeIn]} />;
 }
