@@ -11,6 +11,8 @@ export default defineConfig({
   use: {
     viewport: {width: 360, height: 740},
     hasTouch: true,
+    // Filling its cache is slow, so only the files that start the app offline allow one.
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: {executablePath: findProgram('chromium')},

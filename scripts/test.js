@@ -8,6 +8,10 @@ import {runAndCapture} from './shell.js';
 // Each stage keeps about two cores busy.
 const STAGES_AT_ONCE = Math.max(1, Math.floor(availableParallelism() / 2));
 
+// The app's tests read the real clock, so they run in a zone where it is about noon.
+const hoursPastNoon = new Date().getUTCHours() - 12;
+const AT_NOON = {TZ: `Etc/GMT${hoursPastNoon < 0 ? '' : '+'}${hoursPastNoon}`};
+
 const nodeTests = folders => ({
   run: results =>
     runAndCapture('node', [
@@ -31,7 +35,7 @@ const STAGES = {
       runAndCapture(
         'npx',
         ['playwright', 'test', '--workers=2', '--reporter=list,json'],
-        {PLAYWRIGHT_JSON_OUTPUT_FILE: results},
+        {...AT_NOON, PLAYWRIGHT_JSON_OUTPUT_FILE: results},
       ),
     count(json) {
       const {expected, unexpected} = JSON.parse(json).stats;
@@ -40,12 +44,11 @@ const STAGES = {
   },
   app: {
     run: results =>
-      runAndCapture('npx', [
-        'jest',
-        '--maxWorkers=2',
-        '--json',
-        `--outputFile=${results}`,
-      ]),
+      runAndCapture(
+        'npx',
+        ['jest', '--maxWorkers=2', '--json', `--outputFile=${results}`],
+        AT_NOON,
+      ),
     count(json) {
       const {numPassedTests, numFailedTests} = JSON.parse(json);
       return [numPassedTests, numFailedTests];

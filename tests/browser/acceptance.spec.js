@@ -7,6 +7,8 @@ import {linkIn} from '../support/smtp.js';
 import {expect, test} from './fixtures.js';
 import {daysAway, monthsAway, today} from './tester.js';
 
+test.use({serviceWorkers: 'allow'});
+
 async function confirmAddress(context, smtp) {
   const page = await context.newPage();
   await page.goto(linkIn(smtp.received.pop()));

@@ -58,13 +58,7 @@ for (const percent of [100, 200]) {
   test.describe(`360 wide, text at ${percent}%, dark system theme`, () => {
     test.use({colorScheme: 'dark'});
 
-    test.beforeEach(async ({page, context}) => {
-      const browser = await context.newCDPSession(page);
-      await browser.send('Page.enable');
-      await browser.send('Page.setFontSizes', {
-        fontSizes: {standard: (16 * percent) / 100},
-      });
-    });
+    test.beforeEach(({tester}) => tester.setTextSize(percent));
 
     test('the test form and the report are accessible', async ({
       tester,

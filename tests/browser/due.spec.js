@@ -113,7 +113,6 @@ test('a failed device shows its retest deadline, and “Couldn’t test” goes 
 });
 
 test('with large text, a due row shows its customer’s whole name', async ({
-  context,
   page,
   tester,
 }) => {

@@ -56,7 +56,6 @@ test('after a site’s last device, Next device opens the picker, with Home behi
 });
 
 test('with large text, a report’s title and number are whole', async ({
-  context,
   page,
   tester,
 }) => {

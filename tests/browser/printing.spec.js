@@ -5,6 +5,8 @@ import {aChange, aReport, aWorld, toChanges} from '../support/samples.js';
 import {call, enter} from '../support/signUp.js';
 import {expect, test} from './fixtures.js';
 
+test.use({serviceWorkers: 'allow'});
+
 /** Signs in to an account with reports for an authority that has no email. */
 async function withReports(tester, count = 1) {
   const {token, account} = await enter(tester.url, 'sign-up');

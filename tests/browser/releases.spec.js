@@ -26,8 +26,6 @@ async function pullRecords(url) {
   return changes;
 }
 
-test.use({serviceWorkers: 'block'});
-
 for (const fixture of listFixtures('browser.zip')) {
   const releaseTest = test.extend({
     async server({smtp}, provide) {

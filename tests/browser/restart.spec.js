@@ -4,6 +4,8 @@ import {expect, test} from './fixtures.js';
 import {today} from './tester.js';
 import {startUpgradingProxy} from './upgradingProxy.js';
 
+test.use({serviceWorkers: 'allow'});
+
 const listCachedWorkers = page =>
   page.evaluate(async () => {
     const [name] = await caches.keys();

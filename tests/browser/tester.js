@@ -151,7 +151,12 @@ export class Tester {
       body: {changes},
     });
     expect(results.filter(result => result.status !== 200)).toEqual([]);
-    await this.signIn();
+    await this.page.goto(`${this.url}/health`);
+    await this.page.evaluate(
+      session => localStorage.setItem('session', JSON.stringify(session)),
+      {token, account},
+    );
+    await this.home();
     await this.sees('Synced');
     return world;
   }

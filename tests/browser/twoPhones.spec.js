@@ -38,7 +38,7 @@ test('a new phone whose first pull fails says so, and not that the account is em
   makeTester,
 }) => {
   await tester.signInSeeded();
-  const context = await browser.newContext({serviceWorkers: 'block'});
+  const context = await browser.newContext();
   const fresh = makeTester(await context.newPage());
   await context.route(/\/sync[?/]/, route =>
     route.fulfill({contentType: 'text/html', body: '<p>Log in to Wi-Fi'}),
