@@ -1,5 +1,5 @@
 import {defineConfig} from '@playwright/test';
-import {findProgram} from './scripts/programs.js';
+import {getChromiumOptions} from './scripts/programs.js';
 
 export default defineConfig({
   testDir: 'tests/browser',
@@ -15,6 +15,6 @@ export default defineConfig({
     serviceWorkers: 'block',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: {executablePath: findProgram('chromium')},
+    launchOptions: getChromiumOptions(),
   },
 });

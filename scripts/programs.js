@@ -43,6 +43,12 @@ export function findProgram(name) {
   return process.env[variable] || places().find(existsSync);
 }
 
+/** For Playwright. Without hinting, text is as wide as on a phone. */
+export const getChromiumOptions = () => ({
+  executablePath: findProgram('chromium'),
+  args: ['--font-render-hinting=none'],
+});
+
 /** Installs missing programs where apt can, and otherwise says what to do. */
 export function ensurePrograms(...names) {
   const missing = names.filter(name => !findProgram(name));

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {headings} from 'domain/spreadsheets/index';
 import fc from 'fast-check';
+import times from 'lodash/times.js';
 import {readDevice, saveDevice} from 'services/records/devices';
 import {saveRecord, updateRecord} from 'services/records/edits';
 import {saveImport} from 'services/records/importing';
@@ -230,4 +232,25 @@ test('an import is saved whole or not at all', async () => {
     /disk is full/,
   );
   assert.deepEqual([versionsOn(db), await readLastImport(db)], [[], null]);
+});
+
+test('an authority’s new repair days apply to all of a long list’s new devices', async () => {
+  const db = await openPhoneDatabase();
+  await storeWorld(db);
+  await importInto(
+    db,
+    [
+      `Customer,Address,Serial,Type,Last test,Result,Water authority,${headings.repairDays}`,
+      ...times(
+        600,
+        place => `Mill,1 Elm St,S${place},RPZ,2026-03-01,Fail,Eastport Water,5`,
+      ),
+    ].join('\n'),
+  );
+  assert.deepEqual(
+    await db.select(
+      "SELECT retestBy, count(*) AS count FROM devices WHERE lastResult = 'fail' GROUP BY 1",
+    ),
+    [{retestBy: '2026-03-06', count: 600}],
+  );
 });

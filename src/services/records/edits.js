@@ -16,6 +16,7 @@ import {newId} from 'services/ids';
 import {readSyncState} from 'services/sync/syncState';
 import {queueStatements} from 'services/sync/unsent';
 import {readRecord} from './reads';
+import {indexUnstored} from './unstored';
 import {readVersions, versionStatements} from './versions';
 
 function check(type, record) {
@@ -114,18 +115,24 @@ async function stampEdits(db, edits) {
  */
 export const edit = (db, plan, {onProgress, alongside, ...news} = {}) =>
   db.exclusively(async () => {
+    const inHalf = start => done => onProgress?.(start + done / 2);
     const written = [];
+    await inSlices(
+      await plan(),
+      async edits => written.push(...(await stampEdits(db, edits))),
+      inHalf(0),
+    );
+    const unstored = indexUnstored(written);
     const statements = [];
-    const unstored = new Map();
-    async function prepare(edits) {
-      const versions = await stampEdits(db, edits);
-      written.push(...versions);
-      statements.push(
-        ...(await versionStatements(db, versions, unstored)),
-        ...queueStatements(versions),
-      );
-    }
-    await inSlices(await plan(), prepare, onProgress);
+    await inSlices(
+      written,
+      async versions =>
+        statements.push(
+          ...(await versionStatements(db, versions, unstored)),
+          ...queueStatements(versions),
+        ),
+      inHalf(0.5),
+    );
     if (written.length > 0) {
       await db.batch([...statements, ...(alongside?.() ?? [])], {
         edited: true,

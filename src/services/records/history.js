@@ -1,13 +1,9 @@
-import {
-  buildHistory,
-  EMPTY_HISTORY,
-  getReportState,
-  isLocked,
-} from 'domain/index';
+import {buildHistory, EMPTY_HISTORY, getReportState} from 'domain/index';
 import uniq from 'lodash/uniq';
 import {forAll, selectForAll} from 'services/database/sql';
 import {parseBody, readRecords} from './reads';
 import {REPORT_SUMMARY} from './tables/reports';
+import {changesHistory} from './unstored';
 
 /** One device's history (see `buildHistory`), with its reports whole. */
 export async function readHistory(db, deviceId) {
@@ -19,13 +15,6 @@ export async function readHistory(db, deviceId) {
   ]);
   return buildHistory(reports, withdrawals);
 }
-
-const changesHistory = ({type, record, reopened}) =>
-  type === 'withdrawal' || reopened || isLocked(type, record);
-
-/** The devices whose history these versions change. */
-const listChangedHistories = versions =>
-  uniq(versions.filter(changesHistory).map(({record}) => record.deviceId));
 
 /** By device id, its records that are not deleted. A later version replaces an earlier one. */
 function groupByDevice(versions) {
@@ -42,10 +31,10 @@ function groupByDevice(versions) {
 }
 
 /**
- * The histories of many devices, by id, as they will be once `versions` are
- * stored. A stored report has only the fields of `REPORT_SUMMARY`.
+ * The histories of many devices, by id, as they will be once what is `unstored`
+ * is stored. A stored report has only the fields of `REPORT_SUMMARY`.
  */
-export async function readHistories(db, deviceIds, versions = []) {
+export async function readHistories(db, deviceIds, unstored) {
   const [storedReports, storedWithdrawals] = await Promise.all([
     selectForAll(
       db,
@@ -58,8 +47,8 @@ export async function readHistories(db, deviceIds, versions = []) {
       deviceIds,
     ),
   ]);
-  const listAdded = type =>
-    versions.filter(it => it.type === type && changesHistory(it));
+  const added = deviceIds.flatMap(id => unstored?.byDevice.get(id) ?? []);
+  const listAdded = type => added.filter(it => it.type === type);
   const reports = groupByDevice([
     ...storedReports.map(record => ({record})),
     ...listAdded('report').map(({record}) => ({record})),
@@ -97,13 +86,11 @@ export function reportStateStatements(histories) {
   );
 }
 
-/** The histories that storing `versions` bears on, as they will then be. */
-export const readHistoriesAfter = (db, versions) =>
-  readHistories(
-    db,
-    uniq([
-      ...versions.filter(it => it.type === 'device').map(it => it.record.id),
-      ...listChangedHistories(versions),
-    ]),
-    versions,
-  );
+/** The histories that storing `versions` bears on, as they will be once all that is `unstored` is stored. */
+export function readHistoriesAfter(db, versions, unstored) {
+  const deviceIds = uniq([
+    ...versions.filter(it => it.type === 'device').map(it => it.record.id),
+    ...versions.filter(changesHistory).map(it => it.record.deviceId),
+  ]);
+  return readHistories(db, deviceIds, unstored);
+}

@@ -2,7 +2,7 @@ import {getDueRules, getStanding} from 'domain/index';
 import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
 import {selectForAll} from 'services/database/sql';
-import {readHistories, readHistoriesAfter} from './history';
+import {readHistories} from './history';
 import {parseBody} from './reads';
 import {standing} from './tables/standing';
 
@@ -81,30 +81,21 @@ async function readAuthorityFinder(db, devices, unstored) {
 }
 
 /**
- * The columns of `standing`, by device id, of the devices that new versions
- * bear on, as they will be once the versions are stored. Calls that prepare
- * one batch share `unstored`, in which its sites and authorities collect by id.
+ * The columns of `standing`, by device id, of the devices that new versions bear
+ * on, as they will be once all that is `unstored` is stored. `changed` is what
+ * `readHistoriesAfter` gives.
  */
-export async function computeStandings(
-  db,
-  versions,
-  known,
-  unstored = new Map(),
-) {
-  versions
-    .filter(({type}) => type === 'site' || type === 'authority')
-    .forEach(({record}) => unstored.set(record.id, record));
-  const changed = known ?? (await readHistoriesAfter(db, versions));
+export async function computeStandings(db, versions, changed, unstored) {
   const underNewRules = await listDevicesWithNewRules(db, versions);
   const histories = new Map([
-    ...(await readHistories(db, underNewRules)),
+    ...(await readHistories(db, underNewRules, unstored)),
     ...changed,
   ]);
   const added = pickRecords(versions, 'device');
   const stored = await selectForAll(
     db,
     `SELECT ${standing.columns}, body FROM devices WHERE id IN (?)`,
-    [...histories.keys()].filter(id => !added.has(id)),
+    [...histories.keys()].filter(id => !unstored.records.has(id)),
   );
   const rows = [
     ...[...added.values()].map(device => ({device})),
@@ -113,7 +104,7 @@ export async function computeStandings(
   const findAuthority = await readAuthorityFinder(
     db,
     rows.map(row => row.device),
-    unstored,
+    unstored.records,
   );
   const standings = new Map();
   for (const {device, before} of rows) {

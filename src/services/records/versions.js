@@ -11,6 +11,7 @@ import {readHistoriesAfter, reportStateStatements} from './history';
 import {computeStandings} from './standings';
 import {TABLES} from './tables/index';
 import {unfiledStatements} from './unfiled';
+import {indexUnstored} from './unstored';
 
 const VERSION_COLUMNS = 'updatedAt, changeId, deleted, clock, body';
 
@@ -53,11 +54,15 @@ function makeRow(version, standing) {
 
 /**
  * The statements that store versions, and the columns that follow from them.
- * Calls that prepare one batch share `unstored`; see `computeStandings`.
+ * If they are only a part of their batch, `unstored` is the index of all of it.
  */
-export async function versionStatements(db, given, unstored) {
+export async function versionStatements(
+  db,
+  given,
+  unstored = indexUnstored(given),
+) {
   const versions = given.map(fillDefaults);
-  const histories = await readHistoriesAfter(db, versions);
+  const histories = await readHistoriesAfter(db, versions, unstored);
   const standings = await computeStandings(db, versions, histories, unstored);
   const inserts = byType(versions).flatMap(([type, ofType]) =>
     replaceRows(
