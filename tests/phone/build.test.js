@@ -57,7 +57,8 @@ for (const platform of ['android', 'ios']) {
       );
       await run(
         HERMESC,
-        '-O',
+        // Optimising finds no more errors, and takes seven times as long.
+        '-O0',
         '-w',
         '-emit-binary',
         '-out',
