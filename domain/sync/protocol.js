@@ -12,9 +12,6 @@ export const RECORD_FORMAT = 2;
 /** The most changes in one push. */
 export const PUSH_SIZE = 500;
 
-/** The most changes in one page of a pull. */
-export const PULL_SIZE = 1000;
-
 /** How long a tombstone is kept for phones that have yet to hear of it. */
 export const TOMBSTONE_DAYS = 180;
 

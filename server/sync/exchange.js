@@ -1,13 +1,10 @@
 import omit from 'lodash/omit.js';
-import {
-  inSlices,
-  latestDayOnEarth,
-  PULL_SIZE,
-  versionJson,
-} from '../../domain/index.js';
+import {inSlices, latestDayOnEarth, versionJson} from '../../domain/index.js';
 import {checkChange} from './check.js';
 import {Ledger} from './ledger.js';
 import {mergeChanges} from './merge.js';
+
+const PULL_SIZE = 1000;
 
 /** A version or a row as a caller of that record format gets it. */
 export const presentVersion = (version, format) =>

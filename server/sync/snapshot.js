@@ -1,7 +1,7 @@
 import difference from 'lodash/difference.js';
 import partition from 'lodash/partition.js';
 import * as z from 'zod';
-import {PULL_SIZE, TYPE_NAMES, versionJson} from '../../domain/index.js';
+import {TYPE_NAMES, versionJson} from '../../domain/index.js';
 import {readCheckpoint} from './checkpoints.js';
 import {findEarlierReports} from './earlierReports.js';
 import {SUMMARY_COLUMNS} from './recordRows.js';
@@ -10,20 +10,24 @@ import {SUMMARY_COLUMNS} from './recordRows.js';
 // It has parts, each read by ranges of ids. A page's place is `cursor.part.after`:
 // the account's last stamp as the snapshot began, the part, and the last id sent.
 
-const REPORTS_AT_ONCE = 2000;
+// A phone stores a few large pages faster than many small ones. With five reports
+// a device, these give about 2,000 records a page in every part.
+const PAGE_SIZE = 2000;
+const DEVICES_AT_ONCE = 1000;
+const REPORTS_AT_ONCE = {current: 5000, earlier: 2500};
 
 async function readType(store, {part, after}) {
-  const range = await store.limitRange(part, 'id', {after}, PULL_SIZE);
+  const range = await store.limitRange(part, 'id', {after}, PAGE_SIZE);
   return {...range, rows: await store.readRange(part, 'id', range)};
 }
 
 /** The next devices, and their reports in two lists: the `current` and the `earlier`. */
-async function readDevices(store, after) {
+async function readDevices(store, {part, after}) {
   const range = await store.limitRange(
     'report',
     'parentId',
-    await store.limitRange('device', 'id', {after}, PULL_SIZE),
-    REPORTS_AT_ONCE,
+    await store.limitRange('device', 'id', {after}, DEVICES_AT_ONCE),
+    REPORTS_AT_ONCE[part],
   );
   const devices = await store.readRange('device', 'id', range);
   const reports = await store.readRange(
@@ -40,16 +44,16 @@ async function readDevices(store, after) {
   return {range, devices, current, earlier};
 }
 
-async function readCurrent(store, {after}) {
-  const {range, devices, current} = await readDevices(store, after);
+async function readCurrent(store, place) {
+  const {range, devices, current} = await readDevices(store, place);
   return {...range, rows: [...devices, ...(await store.readRows(current))]};
 }
 
-async function readEarlier(store, {after, cursor}) {
-  const {range, current, earlier} = await readDevices(store, after);
+async function readEarlier(store, place) {
+  const {range, current, earlier} = await readDevices(store, place);
   // After a write, there is no telling which reports were left for this part.
   const unchanged =
-    cursor === (await readCheckpoint(store.db, store.accountId));
+    place.cursor === (await readCheckpoint(store.db, store.accountId));
   const wanted = unchanged ? earlier : [...current, ...earlier];
   return {...range, rows: await store.readRows(wanted)};
 }
@@ -86,7 +90,7 @@ export async function readSnapshot(store, {types, place}) {
     place?.cursor ?? (await readCheckpoint(store.db, store.accountId));
   let {part, after} = place ?? {part: parts[0], after: ''};
   const rows = [];
-  while (part && rows.length < PULL_SIZE) {
+  while (part && rows.length < PAGE_SIZE) {
     const read = READERS[part] ?? readType;
     const page = await read(store, {part, after, cursor});
     rows.push(...page.rows);

@@ -22,8 +22,8 @@ import {onBothDatabases, serve} from '../support/server.js';
 import {call} from '../support/signUp.js';
 import {openWatchedPhone} from '../support/twoPhones.js';
 
-// Enough for several pages of each part.
-const DEVICES = 900;
+// Enough for two pages of devices, and two of earlier reports.
+const DEVICES = 1100;
 
 /** A device with up to five yearly tests, now and then with one that looks back. */
 function makeDeviceEdits(place, {below, chance, pick}) {
