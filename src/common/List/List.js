@@ -1,9 +1,14 @@
 import {Stack} from 'common/Layout/Layout';
 import LoadingOrError, {isReady} from 'common/Screen/LoadingOrError';
 import {useLatest} from 'hooks/useLatest';
-import {memo} from 'react';
+import {memo, useCallback} from 'react';
 import {FlatList} from 'react-native';
 import styles from './styles';
+
+const NO_ITEMS = [];
+const UNDER_FLOATING = [styles.list, styles.underFloating];
+
+const getKey = item => item.id;
 
 const Item = memo(function Item({render, item, previous}) {
   return render(item, previous);
@@ -21,27 +26,31 @@ export default function List({
   empty,
   floating,
 }) {
-  const items = isReady(pages) ? pages.data : [];
+  const items = isReady(pages) ? pages.data : NO_ITEMS;
   const render = useLatest(renderRow);
+  const instead = isReady(pages) ? empty : <LoadingOrError query={pages} />;
+  // Each prop keeps its identity where it can, or a key in a search box would redraw the list.
   return (
     <FlatList
       data={items}
-      renderItem={({item, index}) => (
-        <Item render={render} item={item} previous={items[index - 1]} />
+      renderItem={useCallback(
+        ({item, index}) => (
+          <Item render={render} item={item} previous={items[index - 1]} />
+        ),
+        [render, items],
       )}
-      keyExtractor={item => item.id}
-      onEndReached={pages.readMore}
+      keyExtractor={getKey}
+      onEndReached={useLatest(() => pages.readMore?.())}
       onEndReachedThreshold={2}
       initialNumToRender={8}
-      windowSize={7}
+      maxToRenderPerBatch={5}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header ? <Stack>{header}</Stack> : null}
       ListFooterComponent={footer || null}
-      ListEmptyComponent={
-        isReady(pages) ? empty : <LoadingOrError query={pages} />
-      }
+      ListEmptyComponent={items.length === 0 ? instead : null}
       style={styles.scroller}
-      contentContainerStyle={[styles.list, floating && styles.underFloating]}
+      contentContainerStyle={floating ? UNDER_FLOATING : styles.list}
     />
   );
 }

@@ -11,7 +11,7 @@ import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {View} from 'react-native';
 import {tones} from 'theme/index';
-import styles from './styles';
+import styles, {grounds} from './styles';
 
 /** A state, always as an icon and a word as well as a colour. A `bare` one has no ground. */
 export default function Pill({
@@ -21,11 +21,7 @@ export default function Pill({
   bare,
 }) {
   return (
-    <View
-      style={[
-        styles.label,
-        !bare && [styles.pill, {backgroundColor: tones[tone].ground}],
-      ]}>
+    <View style={[styles.label, !bare && [styles.pill, grounds[tone]]]}>
       <Icon name={icon} size={16} tone={tone} />
       <Small tone={tone}>{label}</Small>
     </View>

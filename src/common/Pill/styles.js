@@ -1,5 +1,10 @@
+import mapValues from 'lodash/mapValues';
 import {StyleSheet} from 'react-native';
-import {shapes, space} from 'theme/index';
+import {shapes, space, tones} from 'theme/index';
+
+export const grounds = StyleSheet.create(
+  mapValues(tones, ({ground}) => ({backgroundColor: ground})),
+);
 
 export default StyleSheet.create({
   label: {...shapes.row, gap: space.xs, maxWidth: '100%'},
