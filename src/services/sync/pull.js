@@ -33,12 +33,12 @@ async function pullPages({db, state, onProgress}, request, advance) {
     const page = next;
     await checkAnswer(db, state, page);
     const progress = advance(page);
-    [next] = await overlap(progress && request(), () =>
-      db.exclusively(() => storePage(db, state, page)),
-    );
-    if (progress) {
-      onProgress?.(progress);
-    }
+    [next] = await overlap(progress && request(), async () => {
+      await db.exclusively(() => storePage(db, state, page));
+      if (progress) {
+        onProgress?.(progress);
+      }
+    });
   }
 }
 
