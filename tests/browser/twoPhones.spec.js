@@ -53,6 +53,40 @@ test('a new phone whose first pull fails says so, and not that the account is em
   await expect(fresh.text('have not arrived')).toHaveCount(0);
 });
 
+test('a new phone that is cut off part-way says so, and not that nothing is due', async ({
+  tester,
+  browser,
+  makeTester,
+}) => {
+  await tester.signInSeeded();
+  const context = await browser.newContext();
+  const fresh = makeTester(await context.newPage());
+  // As in a large account, the first page ends before the devices.
+  await context.route(/\/sync\/snapshot/, async route => {
+    if (route.request().url().includes('place=')) {
+      return route.abort();
+    }
+    const page = await (await route.fetch()).json();
+    const changes = page.changes.filter(({type}) => type !== 'device');
+    const next = `${page.cursor}.current.`;
+    return route.fulfill({json: {...page, changes, next, ready: false}});
+  });
+  await fresh.signIn();
+  await fresh.sees('Not connected');
+  await fresh.sees('Some records are still to come');
+  await fresh.tap('Overdue: 0');
+  await fresh.sees('0 devices at 0 sites');
+  await fresh.sees('Some records are still to come');
+  await expect(fresh.text('No devices here')).toHaveCount(0);
+  await fresh.tap('Back');
+  await fresh.tap('New test');
+  await expect(fresh.button('Add customer')).toBeVisible();
+  await expect(fresh.text('No devices yet')).toHaveCount(0);
+  await context.unrouteAll();
+  await fresh.sees('A4471');
+  await expect(fresh.text('still to come')).toHaveCount(0);
+});
+
 test('an open customer form keeps the phone number that arrives from another phone', async ({
   tester,
   browser,

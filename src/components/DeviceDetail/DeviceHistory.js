@@ -38,6 +38,7 @@ export default function DeviceHistory({device, header}) {
 
   return (
     <List
+      ofReports
       pages={{data: entries, error, refetch}}
       header={header}
       renderRow={renderRow}

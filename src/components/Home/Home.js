@@ -17,6 +17,7 @@ import {readHome} from 'services/records/due';
 import LicenceBanner from './components/LicenceBanner';
 import ReminderBanner from './components/ReminderBanner';
 import styles from './styles';
+import StoppedSyncBanner from './components/StoppedSyncBanner';
 import SyncBadge from './components/SyncBadge';
 import Tiles from './components/Tiles';
 import TodaysVisits from './components/TodaysVisits';
@@ -57,7 +58,7 @@ export default function Home({navigation}) {
           </Wrap>
           <TwoCorrectionsBanner />
           <ReminderBanner />
-          {counts.empty ? <Welcome /> : null}
+          {counts.empty ? <Welcome /> : <StoppedSyncBanner />}
           <TodaysVisits visits={visits} />
           <Tiles counts={counts} />
           {licenceExpiry ? <LicenceBanner expiry={licenceExpiry} /> : null}

@@ -5,6 +5,7 @@ import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
 import NoMatches from 'common/SearchBox/NoMatches';
 import SearchBox from 'common/SearchBox/SearchBox';
+import {useMissingRecords} from 'hooks/useMissingRecords';
 import {useSearch} from 'hooks/useSearch';
 import {useStartTest} from 'hooks/useStartTest';
 import strings from 'localization/strings';
@@ -15,6 +16,7 @@ import {listDevices} from 'services/records/devices';
 export default function PickDevice({navigation}) {
   const [search, setSearch] = useState('');
   const devices = useSearch(listDevices, {search});
+  const missing = useMissingRecords();
   const startTest = useStartTest();
   const addCustomer = {
     label: strings.customer.add,
@@ -44,7 +46,7 @@ export default function PickDevice({navigation}) {
       title={strings.newTest}
       subtitle={strings.test.pickHint}
       actions={
-        devices.data?.length > 0 && (
+        (devices.data?.length > 0 || missing) && (
           <IconButton icon="account-plus-outline" {...addCustomer} />
         )
       }

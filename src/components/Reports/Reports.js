@@ -26,6 +26,7 @@ export default function Reports({navigation}) {
       title={words.reports}
       tools={<SearchBox value={search} onChange={setSearch} />}>
       <List
+        ofReports
         pages={pages}
         renderRow={renderRow}
         empty={<EmptyState icon="file-document-outline" {...empty} />}

@@ -66,6 +66,7 @@ export default function ToFileWith({route}) {
         )
       }>
       <List
+        ofReports
         pages={{data: reports.map(it => ({...it, chosen: isChosen(it)}))}}
         header={
           <>

@@ -20,6 +20,16 @@ export default {
       waiting: 'Getting your records',
       failed: 'Your records have not arrived yet',
       meanwhile: 'Whatever you enter in the meantime is kept.',
+      missing: {
+        records: {
+          title: 'Some records are still to come',
+          text: 'Lists and counts may be short until this phone has synced.',
+        },
+        earlierReports: {
+          title: 'Earlier tests are still to come',
+          text: 'Each device’s latest test is here, so its due date is right.',
+        },
+      },
       unfinished:
         'Some of your records have not reached this phone yet. Try again when Home says “Synced”.',
     },

@@ -30,6 +30,12 @@ export const readSyncState = async db => ({
 export const haveRecordsArrived = async db =>
   (await readSyncState(db)).types.length > 0;
 
+/** What a snapshot has still to bring: 'records' of any kind, only 'earlierReports', or null. */
+export async function readMissing(db) {
+  const {snapshot} = await readSyncState(db);
+  return snapshot && (snapshot.ready ? 'earlierReports' : 'records');
+}
+
 /** For work that would come out wrong with only a part of the records. */
 export async function requireAllRecords(db) {
   if ((await readSyncState(db)).snapshot) {
@@ -57,7 +63,9 @@ export async function checkAnswer(db, state, answer) {
     });
   }
   if (restored || (state.epoch && state.epoch !== epoch)) {
-    const restart = {...state, epoch, cursor: 0, checkpoint: 0, snapshot: null};
+    // A snapshot starts again, since its place means nothing to this server.
+    const snapshot = state.snapshot && {types: state.snapshot.types};
+    const restart = {...state, epoch, cursor: 0, checkpoint: 0, snapshot};
     await db.exclusively(() =>
       db.batch([...requeueStatements(), ...syncStateStatements(restart)], {
         unseen: true,
