@@ -13,12 +13,24 @@ import times from 'lodash/times.js';
 import {readDevice} from 'services/records/devices';
 import {edit, saveRecord, updateRecord} from 'services/records/edits';
 import {exportReports} from 'services/records/exporting';
-import {readTestStart} from 'services/records/testing';
-import {haveRecordsArrived} from 'services/sync/syncState';
+import {removeRecord} from 'services/records/removal';
+import {newWithdrawal, saveWithdrawal} from 'services/records/reports';
+import {
+  completeDraft,
+  readCurrent,
+  readTestStart,
+} from 'services/records/testing';
+import {syncOnce} from 'services/sync/syncOnce';
+import {
+  haveRecordsArrived,
+  readMissing,
+  readSyncState,
+  syncStateStatements,
+} from 'services/sync/syncState';
 import {storeWorld, versionsOn} from '../support/phone.js';
 import {randomFrom} from '../support/random.js';
 import {aDevice, aDraft, aReport, completed} from '../support/samples.js';
-import {onBothDatabases, serve} from '../support/server.js';
+import {onBothDatabases, serve, until} from '../support/server.js';
 import {call} from '../support/signUp.js';
 import {openWatchedPhone} from '../support/twoPhones.js';
 
@@ -176,6 +188,86 @@ onBothDatabases('a new phone', fresh => {
     await old.sync();
     assert.deepEqual(versionsOn(phones.fresh.db), versionsOn(old.db));
   });
+});
+
+/** A new phone that has every device, and whose signal went before the last of the earlier reports. */
+async function stopBeforeEarlierReports(t) {
+  const phones = await setUp(t);
+  const {fresh} = phones;
+  fresh.afterAnswer = ({url}) => assert.doesNotMatch(url, /earlier/);
+  await assert.rejects(fresh.sync(), {code: 'offline'});
+  fresh.afterAnswer = null;
+  assert.equal(await readMissing(fresh.db), 'earlierReports');
+  return phones;
+}
+
+test('work that needs a device’s earlier tests waits for them, and other work does not', async t => {
+  const {fresh} = await stopBeforeEarlierReports(t);
+  const {db} = fresh;
+  const [{deviceId}] = await db.select(
+    `SELECT deviceId FROM reports GROUP BY deviceId
+    HAVING count(*) = 1 AND result = 'pass' AND testDate > '2023' ORDER BY deviceId DESC`,
+  );
+  const current = await readCurrent(db, deviceId);
+  const report = current.history.latest;
+  const correction = newCorrection({id: randomUUID(), report});
+  const dates = {
+    testDate: plusDays(report.testDate, -1),
+    gaugeCertDate: plusDays(report.testDate, -30),
+  };
+  const redated = {...correction, ...dates};
+  const backdated = aDraft({...current, gauge: current.gauges[0]}, dates);
+  const withdrawal = {...newWithdrawal(report), reason: 'Wrong device'};
+  const notYet = /have not reached this phone/;
+  await assert.rejects(saveWithdrawal(db, withdrawal), notYet);
+  await assert.rejects(completeDraft(db, redated, current), notYet);
+  await assert.rejects(completeDraft(db, backdated, current), notYet);
+  await completeDraft(db, correction, current);
+
+  await fresh.sync();
+  assert.equal(await readMissing(db), null);
+  await completeDraft(db, backdated, current);
+  await saveWithdrawal(db, withdrawal);
+});
+
+test('a site whose devices have not come yet cannot be deleted', async t => {
+  const {old, fresh} = await setUp(t);
+  const id = 'ffffffff-ffff-4fff-bfff-ffffffffffff';
+  const {site} = await storeWorld(old.db, {device: {id}});
+  await old.sync();
+  fresh.afterAnswer = ({url}) => assert.doesNotMatch(url, /place=/);
+  await assert.rejects(fresh.sync(), {code: 'offline'});
+  assert.equal(await readMissing(fresh.db), 'records');
+  await assert.rejects(
+    removeRecord(fresh.db, 'site', site.id),
+    /have not reached this phone/,
+  );
+});
+
+test('a new phone still knows that records are missing after the server is restored', async t => {
+  const {old, fresh} = await stopBeforeEarlierReports(t);
+  const state = await readSyncState(fresh.db);
+  await fresh.db.batch(syncStateStatements({...state, epoch: 'earlier'}));
+  fresh.afterAnswer = ({method}) => assert.equal(method, 'get');
+  await assert.rejects(fresh.sync(), {code: 'offline'});
+  await assert.rejects(exportReports(fresh.db), /have not reached this phone/);
+  fresh.afterAnswer = null;
+  await fresh.sync();
+  assert.deepEqual(versionsOn(fresh.db), versionsOn(old.db));
+});
+
+test('a page’s progress is told once it is stored, without waiting for the next page', async t => {
+  const {fresh} = await setUp(t);
+  let told = 0;
+  let pages = 0;
+  fresh.afterAnswer = async ({url}) => {
+    if (url.startsWith('/sync/snapshot')) {
+      await until(() => told === pages);
+      pages += 1;
+    }
+  };
+  await syncOnce({...fresh, onProgress: () => (told += 1)});
+  assert.ok(told > 0);
 });
 
 test('a snapshot gives only the types that are named, and refuses a place that it did not give', async t => {

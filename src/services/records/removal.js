@@ -1,8 +1,12 @@
 import {listChildLinks, RECORD_TYPES} from 'domain/index';
 import strings from 'localization/strings';
+import {requireAllRecords} from 'services/sync/syncState';
 import {hasCompletedReport} from './devices';
 import {edit} from './edits';
 import {readFirst, readRecord, readRecords} from './reads';
+
+/** These reach a new phone before what is kept under them, and may only look unused. */
+const SENT_BEFORE_CHILDREN = ['authority', 'customer', 'site', 'gauge'];
 
 const goesWithParent = ({type}) => RECORD_TYPES[type].goesWithParent;
 
@@ -67,6 +71,9 @@ export const removeRecord = (db, type, id) =>
     const obstacle = await removalObstacle(db, type, id);
     if (obstacle) {
       throw new Error(obstacle);
+    }
+    if (SENT_BEFORE_CHILDREN.includes(type)) {
+      await requireAllRecords(db);
     }
     const record = await readRecord(db, type, id);
     if (!record) {

@@ -2,11 +2,13 @@ import {
   toLocalDay,
   describeReport,
   getReportState,
+  listReportsBefore,
   previewReport,
 } from 'domain/index';
 import last from 'lodash/last';
 import {pageClause} from 'services/database/sql';
 import {newId} from 'services/ids';
+import {requireAllRecords} from 'services/sync/syncState';
 import {readListedDevice} from './devices';
 import {edit} from './edits';
 import {readHistory} from './history';
@@ -130,7 +132,15 @@ export const newWithdrawal = ({id: reportId, deviceId}) => ({
 });
 
 export const saveWithdrawal = (db, withdrawal) =>
-  edit(db, async () => [
-    {type: 'withdrawal', record: withdrawal},
-    ...(await planCancelling(db, withdrawal.reportId)),
-  ]);
+  edit(db, async () => {
+    const {deviceId, reportId} = withdrawal;
+    const history = await readHistory(db, deviceId);
+    // The device goes back to its test before, which a new phone may not have yet.
+    if (listReportsBefore(history, reportId).length === 0) {
+      await requireAllRecords(db);
+    }
+    return [
+      {type: 'withdrawal', record: withdrawal},
+      ...(await planCancelling(db, reportId)),
+    ];
+  });

@@ -9,6 +9,7 @@ import {
 } from 'domain/index';
 import last from 'lodash/last';
 import {selectValue} from 'services/database/sql';
+import {requireAllRecords} from 'services/sync/syncState';
 import {edit} from './edits';
 import {readHistory} from './history';
 import {readRecord, readRecords} from './reads';
@@ -101,6 +102,16 @@ export async function readTestStart(db, start) {
   return {report, stored: Boolean(stored), lastReport: lastReport ?? null};
 }
 
+/** Whether a report's date puts it, or moves it, where the test before it may be missing from a new phone. */
+function needsEarlierTests({testDate, replacesId}, {standing: [oldest]}) {
+  return (
+    oldest &&
+    (replacesId === oldest.id
+      ? testDate !== oldest.testDate
+      : testDate < oldest.testDate)
+  );
+}
+
 /** Locks the report and moves the due date in one write, against the history as it then is. */
 export const completeDraft = (db, draft, current) =>
   edit(
@@ -108,6 +119,9 @@ export const completeDraft = (db, draft, current) =>
     async () => {
       const history = await readHistory(db, draft.deviceId);
       const record = completeReport(draft, {...current, history}, new Date());
+      if (needsEarlierTests(record, history)) {
+        await requireAllRecords(db);
+      }
       return [
         {type: 'report', record},
         ...(await planCancelling(db, record.replacesId)),
