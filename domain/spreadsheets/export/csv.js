@@ -20,7 +20,8 @@ export const plain = (heading, getValue) => [
 export const flag = (heading, getValue) =>
   plain(heading, row => (getValue(row) ? words.exported.yes : ''));
 
-const toLine = cells => `${Papa.unparse([cells])}\r\n`;
+// `join` makes one string of a line's many pieces now, and not of all lines' at the end.
+const toLine = cells => [Papa.unparse([cells]), '\r\n'].join('');
 
 /** Sorts without case or accents, and "9 Elm St" before "10 Elm St". */
 const toSortKey = parts =>
