@@ -50,13 +50,10 @@ export async function syncRoutes(app, {db}) {
   const sendPage = readPage => async (request, reply) => {
     const {account, query, headers: sent} = request;
     await saveTimeZone(db, account, sent['x-time-zone']);
-    const page = await readPage(new RecordStore(db, account.id), {
-      ...query,
-      format: sent['x-record-format'],
-    });
+    const page = await readPage(new RecordStore(db, account.id), query);
     return reply
       .type('application/json; charset=utf-8')
-      .send(pageJson(page, await readState(request)));
+      .send(pageJson(page, sent['x-record-format'], await readState(request)));
   };
 
   app.get('/sync', {schema: pullSchema}, sendPage(pull));

@@ -41,30 +41,17 @@ export async function push(store, {checked, since, installationId, format}) {
   };
 }
 
-/** A page of what changed after `since`. Its `changes` are JSON already. */
-export async function pull(store, {since, types, format}) {
+/** A page of what changed after `since`. */
+export async function pull(store, {since, types}) {
   const rows = await store.readAfter(since, PULL_SIZE, types);
-  const more = rows.length === PULL_SIZE;
+  const cursor = rows.at(-1)?.stamp ?? since;
+  return {more: rows.length === PULL_SIZE, cursor, rows};
+}
+
+/** A page as JSON, with the fields of `state`. Its rows become `changes` without being parsed. */
+export function pageJson({rows, ...page}, format, state) {
   const changes = rows.map(row =>
     versionJson(format > 1 ? row : {...row, clock: null}),
   );
-  // Settings come first too, so that a new phone never asks for what is known.
-  if (
-    since === 0 &&
-    more &&
-    types.includes('tester') &&
-    !rows.some(row => row.type === 'tester')
-  ) {
-    const settings = await store.readVersions([
-      {type: 'tester', id: store.accountId},
-    ]);
-    changes.push(
-      ...settings.map(each => JSON.stringify(presentVersion(each, format))),
-    );
-  }
-  return {more, cursor: rows.at(-1)?.stamp ?? since, changes};
+  return `${JSON.stringify({...state, ...page}).slice(0, -1)},"changes":[${changes.join(',')}]}`;
 }
-
-/** A pulled page as JSON, with the fields of `state`. */
-export const pageJson = ({changes, ...page}, state) =>
-  `${JSON.stringify({...state, ...page}).slice(0, -1)},"changes":[${changes.join(',')}]}`;

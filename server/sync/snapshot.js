@@ -1,7 +1,7 @@
 import difference from 'lodash/difference.js';
 import partition from 'lodash/partition.js';
 import * as z from 'zod';
-import {TYPE_NAMES, versionJson} from '../../domain/index.js';
+import {TYPE_NAMES} from '../../domain/index.js';
 import {readCheckpoint} from './checkpoints.js';
 import {findEarlierReports} from './earlierReports.js';
 import {SUMMARY_COLUMNS} from './recordRows.js';
@@ -83,7 +83,7 @@ function listParts(types) {
     : known;
 }
 
-/** The page at a `place`, or the first. Its `changes` are JSON already. */
+/** The page at a `place`, or the first. */
 export async function readSnapshot(store, {types, place}) {
   const parts = listParts(types);
   const cursor =
@@ -105,6 +105,6 @@ export async function readSnapshot(store, {types, place}) {
     next: part ? [cursor, part, after].join('.') : null,
     ready: !part || part === 'earlier',
     ...(!place && {total: await store.countRecords(types)}),
-    changes: rows.map(versionJson),
+    rows,
   };
 }

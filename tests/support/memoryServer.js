@@ -83,8 +83,6 @@ export function memoryAccount(id) {
         format: 1,
       }),
     pull: async (since = 0) =>
-      JSON.parse(
-        pageJson(await pull(store, {since, types: TYPE_NAMES, format: 1})),
-      ),
+      JSON.parse(pageJson(await pull(store, {since, types: TYPE_NAMES}), 1)),
   };
 }
