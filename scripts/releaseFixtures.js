@@ -26,7 +26,7 @@ import {until} from '../tests/support/server.js';
 import {startServer} from '../tests/support/serverProcess.js';
 import {confirmAddress, enter} from '../tests/support/signUp.js';
 import {linkIn, startSmtp} from '../tests/support/smtp.js';
-import {findProgram} from './programs.js';
+import {getChromiumOptions} from './programs.js';
 
 // Writes the fixture of the version in package.json, by using the working tree's
 // server, phone code and built browser app. See tests/support/releases.js.
@@ -172,9 +172,7 @@ async function makeFiles({server, smtp, browser}) {
   };
 }
 
-const browser = await chromium.launch({
-  executablePath: findProgram('chromium'),
-});
+const browser = await chromium.launch(getChromiumOptions());
 const smtp = await startSmtp();
 const server = await startServer(smtp.settings);
 try {

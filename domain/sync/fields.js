@@ -77,11 +77,12 @@ const pickOwn = (object, fields) =>
  * the groups with a field in the set of those `given`, and each of them whole.
  */
 export function keepOmitted({type, record, clock}, given, stored) {
+  const withDefaults = Object.keys(getDefaults(type));
   const entries = groupFields(type, record).flatMap(group => {
     const written = group.filter(field => given.has(field));
     const held = pickOwn(stored, group);
     const sent = {
-      ...pickOwn(held, Object.keys(getDefaults(type))),
+      ...pickOwn(held, withDefaults),
       ...pickOwn(record, written),
     };
     // An older app sends a value back without the parts that it does not know.

@@ -45,9 +45,6 @@ export const radius = {card: 8, control: 10, sheet: 16, round: 999};
 /** The least height and width of anything that is tapped. */
 export const TARGET = 48;
 
-/** From this text scale on, what shared a line takes more than one. */
-export const LARGE_TEXT = 1.4;
-
 const font = (weight, size, lineHeight) => ({
   // Poppins has no Cyrillic or CJK. A phone falls back by itself; a browser would pick a serif.
   fontFamily: `Poppins-${weight}${Platform.OS === 'web' ? ', sans-serif' : ''}`,

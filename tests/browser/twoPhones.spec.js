@@ -32,14 +32,20 @@ async function openDraft(tester) {
   await expect(tester.button('Complete')).toBeVisible();
 }
 
+/** A second phone for a seeded account, before it signs in. */
+async function openNewPhone(tester, browser, makeTester) {
+  await tester.signInSeeded();
+  const context = await browser.newContext();
+  const fresh = makeTester(await context.newPage());
+  return {context, fresh};
+}
+
 test('a new phone whose first pull fails says so, and not that the account is empty', async ({
   tester,
   browser,
   makeTester,
 }) => {
-  await tester.signInSeeded();
-  const context = await browser.newContext();
-  const fresh = makeTester(await context.newPage());
+  const {context, fresh} = await openNewPhone(tester, browser, makeTester);
   await context.route(/\/sync[?/]/, route =>
     route.fulfill({contentType: 'text/html', body: '<p>Log in to Wi-Fi'}),
   );
@@ -58,9 +64,7 @@ test('a new phone that is cut off part-way says so, and not that nothing is due'
   browser,
   makeTester,
 }) => {
-  await tester.signInSeeded();
-  const context = await browser.newContext();
-  const fresh = makeTester(await context.newPage());
+  const {context, fresh} = await openNewPhone(tester, browser, makeTester);
   // As in a large account, the first page ends before the devices.
   await context.route(/\/sync\/snapshot/, async route => {
     if (route.request().url().includes('place=')) {

@@ -58,10 +58,7 @@ export function openXmlArchive(bytes) {
       function getAttribute(wanted) {
         const attributes = getAttributes() || {};
         for (const key in attributes) {
-          if (
-            key === wanted ||
-            (key.includes(':') && withoutPrefix(key) === wanted)
-          ) {
+          if (withoutPrefix(key) === wanted) {
             return decode(attributes[key]);
           }
         }

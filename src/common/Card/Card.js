@@ -1,24 +1,23 @@
 import {Grow, Wrap} from 'common/Layout/Layout';
 import {Body, Heading, Small} from 'common/Text/Text';
 import {View} from 'react-native';
-import {LARGE_TEXT} from 'theme/index';
-import {useTextScale} from 'theme/textScale';
+import {useLargeText} from 'theme/useLargeText';
 import styles from './styles';
 
 /** With large text, an `aside` that has no room drops under the title. */
 function CardTitle({title, aside}) {
-  return useTextScale() < LARGE_TEXT ? (
+  return useLargeText() ? (
+    <Wrap style={[styles.top, styles.largeTop]}>
+      <Heading>{title}</Heading>
+      {aside}
+    </Wrap>
+  ) : (
     <View style={styles.top}>
       <Grow>
         <Heading>{title}</Heading>
       </Grow>
       <View style={styles.aside}>{aside}</View>
     </View>
-  ) : (
-    <Wrap style={[styles.top, styles.largeTop]}>
-      <Heading>{title}</Heading>
-      {aside}
-    </Wrap>
   );
 }
 

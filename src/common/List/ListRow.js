@@ -3,8 +3,7 @@ import Icon from 'common/Icon/Icon';
 import {Grow, Wrap} from 'common/Layout/Layout';
 import {Small, Strong} from 'common/Text/Text';
 import {View} from 'react-native';
-import {LARGE_TEXT} from 'theme/index';
-import {useTextScale} from 'theme/textScale';
+import {useLargeText} from 'theme/useLargeText';
 import styles from './styles';
 
 /** A card that opens something, if it has `onPress`. `children` are its pills; `action` sits beside it. */
@@ -17,7 +16,7 @@ export default function ListRow({
   children,
 }) {
   const Content = onPress ? Tap : View;
-  const factor = useTextScale() < LARGE_TEXT ? 1 : 2;
+  const factor = useLargeText() ? 2 : 1;
   return (
     <View style={styles.card}>
       <Content style={styles.row} onPress={onPress}>

@@ -5,13 +5,12 @@ import {Small, Title} from 'common/Text/Text';
 import strings from 'localization/strings';
 import {memo} from 'react';
 import {View} from 'react-native';
-import {LARGE_TEXT} from 'theme/index';
-import {useTextScale} from 'theme/textScale';
+import {useLargeText} from 'theme/useLargeText';
 import styles from './styles';
 
 function TitleBar({title, subtitle, root, actions}) {
   const navigation = useNavigation();
-  const lines = useTextScale() < LARGE_TEXT ? 1 : 2;
+  const lines = useLargeText() ? 2 : 1;
   return (
     <View style={[styles.titleRow, root && styles.rootTitleRow]}>
       {root ? null : (

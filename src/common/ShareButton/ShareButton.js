@@ -3,8 +3,7 @@ import {Stack} from 'common/Layout/Layout';
 import ProgressBar from 'common/ProgressBar/ProgressBar';
 import {useShareReports} from 'hooks/useShareReports';
 import strings from 'localization/strings';
-import {LARGE_TEXT} from 'theme/index';
-import {useTextScale} from 'theme/textScale';
+import {useLargeText} from 'theme/useLargeText';
 
 const words = strings.printing;
 
@@ -17,10 +16,10 @@ export default function ShareButton({reportId}) {
     disabled: Boolean(progress),
     onPress: () => share([reportId]),
   };
-  return useTextScale() < LARGE_TEXT ? (
-    <Button kind="plain" {...props} />
-  ) : (
+  return useLargeText() ? (
     <IconButton {...props} />
+  ) : (
+    <Button kind="plain" {...props} />
   );
 }
 

@@ -6,15 +6,14 @@ import {DuePill} from 'common/Pill/Pill';
 import {Small, Strong} from 'common/Text/Text';
 import {formatSite, getSiteContact, joinParts} from 'domain/index';
 import strings from 'localization/strings';
-import {LARGE_TEXT} from 'theme/index';
-import {useTextScale} from 'theme/textScale';
+import {useLargeText} from 'theme/useLargeText';
 import styles from './styles';
 
 /** A site on a due list, in three lines: who, where and when. */
 export default function SiteRow({row, onPress}) {
   const {site, customer, count, booking, suburb} = row;
   const {name, phone} = getSiteContact(site, customer);
-  const isLarge = useTextScale() >= LARGE_TEXT;
+  const isLarge = useLargeText();
   const Line = isLarge ? Wrap : Row;
   const lines = isLarge ? 3 : 1;
   return (

@@ -38,7 +38,7 @@ export async function readMissing(db) {
 
 /** For work that would come out wrong with only a part of the records. */
 export async function requireAllRecords(db) {
-  if ((await readSyncState(db)).snapshot) {
+  if (await readMissing(db)) {
     throw new Error(strings.sync.first.unfinished);
   }
 }

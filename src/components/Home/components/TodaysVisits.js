@@ -9,8 +9,7 @@ import strings from 'localization/strings';
 import partition from 'lodash/partition';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
-import {LARGE_TEXT} from 'theme/index';
-import {useTextScale} from 'theme/textScale';
+import {useLargeText} from 'theme/useLargeText';
 import styles from '../styles';
 
 const words = strings.home;
@@ -33,7 +32,7 @@ function getLook({tested, skipped, remaining}) {
 function Visit({site, customer, ...progress}) {
   const navigation = useNavigation();
   const {tested, skipped, remaining} = progress;
-  const lines = useTextScale() < LARGE_TEXT ? 1 : 3;
+  const lines = useLargeText() ? 3 : 1;
   const open = () =>
     navigation.navigate(ROUTES.dueSite, {list: 'booked', siteId: site.id});
   return (
