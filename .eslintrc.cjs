@@ -1,7 +1,13 @@
-const UI = ['common', 'components', 'navigation'];
+const UI = ['common', 'containers', 'components', 'navigation'];
 const STATE = ['store', 'hooks'];
 const EDGES = ['services', 'http'];
 const APP = [...UI, ...STATE, ...EDGES, 'theme', 'localization'];
+const ABOVE_SERVICES = ['server', ...UI, ...STATE];
+
+/** Each may import only those after it. */
+const DATA_LAYERS = ['sync', 'records', 'storage', 'database'].map(
+  name => `services/${name}`,
+);
 
 const folders = names => names.flatMap(name => [`/${name}/*`, `../**/${name}`]);
 
@@ -15,8 +21,7 @@ const forbid = (files, group) => ({
         patterns: [
           {
             group,
-            message:
-              'Imports run one way: components → store, hooks → services, http → domain; server → domain.',
+            message: 'Imports run one way; see docs/architecture.md.',
           },
         ],
       },
@@ -40,14 +45,21 @@ module.exports = {
     ),
     forbid(['server/**'], [...folders(['src', 'web']), 'react*']),
     forbid(['src/**'], folders(['server', 'web'])),
-    forbid(['src/common/**'], folders(['server', 'components'])),
+    forbid(['src/containers/**'], folders(['server', 'components'])),
     forbid(
-      ['src/store/**', 'src/hooks/**'],
-      folders(['server', 'common', 'components']),
+      ['src/common/**'],
+      folders(['server', 'components', 'containers', 'services/records']),
     ),
     forbid(
-      ['src/services/**', 'src/http/**'],
-      folders(['server', ...UI, ...STATE]),
+      ['src/store/**', 'src/hooks/**'],
+      folders(['server', 'common', 'containers', 'components']),
+    ),
+    forbid(['src/services/**', 'src/http/**'], folders(ABOVE_SERVICES)),
+    ...DATA_LAYERS.map((layer, place) =>
+      forbid(
+        [`src/${layer}/**`],
+        folders([...ABOVE_SERVICES, ...DATA_LAYERS.slice(0, place)]),
+      ),
     ),
     {
       files: ['server/**', 'scripts/**', 'tests/**', 'bench/**', '*.cjs'],

@@ -21,13 +21,13 @@ export const getDueRules = authority => ({
 
 /**
  * A device's tests, oldest first, the imported one among them. A corrected test
- * was completed when its first version was.
+ * was completed when its first revision was.
  */
 function listTests({importedTest}, {standing, findTest}) {
   const tests = standing.map(({id, testDate, result}) => ({
     testDate,
     result,
-    completedAt: findTest(id).versions[0].completedAt,
+    completedAt: findTest(id).revisions[0].completedAt,
   }));
   if (importedTest) {
     const earlier = tests.filter(it => it.testDate < importedTest.testDate);
@@ -75,7 +75,7 @@ function findNextDue(device, tests, fixedDate) {
  * What follows from a device's history and its authority's rules. `retestBy` is
  * null unless its last test failed.
  */
-export function getStanding(device, history, authority) {
+export function getDueStatus(device, history, authority) {
   const {fixedDate, repairDays} = getDueRules(authority);
   const tests = listTests(device, history);
   const {testDate = null, result = null, importedOn} = last(tests) ?? {};
@@ -89,9 +89,9 @@ export function getStanding(device, history, authority) {
 }
 
 export const standingOf = (device, reports, withdrawals, authority) =>
-  getStanding(device, buildHistory(reports, withdrawals), authority);
+  getDueStatus(device, buildHistory(reports, withdrawals), authority);
 
-/** The fixed date that a correction sets, going by the one that its `first` version set. */
+/** The fixed date that a correction sets, going by the one that its `first` revision set. */
 function findFixedDue(
   {testDate},
   first,
@@ -111,14 +111,14 @@ function findFixedDue(
 export function getDueSetBy(report, {device, authority, history}) {
   const earlier = history?.tests ?? [];
   const {standing, findTest} = buildHistory(
-    [...earlier.flatMap(test => test.versions), report],
+    [...earlier.flatMap(test => test.revisions), report],
     earlier.flatMap(test => test.withdrawal ?? []),
   );
   const before = standing.slice(0, Math.max(0, standing.indexOf(report)));
-  const [first] = findTest(report.id).versions;
+  const [first] = findTest(report.id).revisions;
   const {importedTest, enteredDue} = device;
   const isEntryLater = enteredDue && !isCompletedAfter(first, enteredDue);
-  const {nextDue, retestBy} = getStanding(
+  const {nextDue, retestBy} = getDueStatus(
     {
       ...device,
       importedTest:

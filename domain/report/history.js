@@ -57,19 +57,19 @@ function groupIntoTests(completed) {
   const groups = new Map();
   for (const report of sortByRank(completed, ranks)) {
     const {rootId} = ranks.get(report.id);
-    const versions = groups.get(rootId) ?? [];
-    versions.push(report);
-    groups.set(rootId, versions);
+    const revisions = groups.get(rootId) ?? [];
+    revisions.push(report);
+    groups.set(rootId, revisions);
   }
-  return [...groups].map(([id, versions]) => ({
+  return [...groups].map(([id, revisions]) => ({
     id,
-    versions,
-    report: last(versions),
+    revisions,
+    report: last(revisions),
     withdrawal: null,
   }));
 }
 
-/** By test date, then by when the first version was completed. */
+/** By test date, then by when the first revision was completed. */
 function sortTests(tests, findTest) {
   const ranks = rankAfterParents(
     tests,
@@ -77,7 +77,7 @@ function sortTests(tests, findTest) {
       const failed = findTest(report.retestOfId);
       return failed?.withdrawal ? null : failed?.id;
     },
-    ({report, versions}) => `${report.testDate} ${versions[0].completedAt}`,
+    ({report, revisions}) => `${report.testDate} ${revisions[0].completedAt}`,
   );
   return sortByRank(tests, ranks);
 }
@@ -96,11 +96,11 @@ export const SUMMARY_FIELDS = [
  * What one device's reports and withdrawals amount to. They may come in any
  * order, and drafts are left out. A report may hold only its summary.
  *
- * - `tests`: every test, oldest first, as `{versions, report, withdrawal}`.
- *   `report` is the last of its `versions`. To withdraw one is to withdraw all.
+ * - `tests`: every test, oldest first, as `{revisions, report, withdrawal}`.
+ *   `report` is the last of its `revisions`. To withdraw one is to withdraw all.
  * - `standing`: the reports that count, oldest first, one for a test at most.
  * - `latest`: the last of those, which gives the device its result, or null.
- * - `findTest(reportId)`: the test of which that report is a version.
+ * - `findTest(reportId)`: the test of which that report is a revision.
  */
 export function buildHistory(reports, withdrawals = []) {
   const unsorted = groupIntoTests(
@@ -108,7 +108,7 @@ export function buildHistory(reports, withdrawals = []) {
   );
   const byReportId = new Map();
   for (const test of unsorted) {
-    test.versions.forEach(({id}) => byReportId.set(id, test));
+    test.revisions.forEach(({id}) => byReportId.set(id, test));
   }
   const findTest = reportId => byReportId.get(reportId);
   for (const withdrawal of sortBy(withdrawals, ['withdrawnOn', 'id'])) {
@@ -143,7 +143,7 @@ export const findOpenFailure = ({latest}) =>
 /** The history as it would be with one more completed report. */
 export const addToHistory = ({tests}, report) =>
   buildHistory(
-    [...tests.flatMap(test => test.versions), report],
+    [...tests.flatMap(test => test.revisions), report],
     tests.flatMap(test => test.withdrawal ?? []),
   );
 
@@ -167,9 +167,9 @@ export const listFailuresBefore = (history, reportId) =>
   );
 
 /** The corrections that lost to another, which was made without knowing of them. */
-export function listOvertaken({versions, report}) {
-  const corrected = new Set(versions.map(it => it.replacesId));
-  return versions.filter(it => it !== report && !corrected.has(it.id));
+export function listOvertaken({revisions, report}) {
+  const corrected = new Set(revisions.map(it => it.replacesId));
+  return revisions.filter(it => it !== report && !corrected.has(it.id));
 }
 
 /** The earlier reports that a retest prints and that no longer stand. */

@@ -8,7 +8,7 @@ import {EMPTY_HISTORY, listOutdatedSources} from './history.js';
 import {copyFailedTest} from './links.js';
 
 const findReport = (history, id) =>
-  history.findTest(id)?.versions.find(it => it.id === id);
+  history.findTest(id)?.revisions.find(it => it.id === id);
 
 function describeOutdatedSource(history, id) {
   const {report, withdrawal} = history.findTest(id);
@@ -35,8 +35,8 @@ function listNotices(report, history) {
 /** A recipient may hold any earlier version, so the one that stands names them all. */
 function listLinks({id, replacesId, frozen}, history) {
   const test = history.findTest(id);
-  const versions = test?.report.id === id ? test.versions : [];
-  const others = versions.filter(it => ![id, replacesId].includes(it.id));
+  const revisions = test?.report.id === id ? test.revisions : [];
+  const others = revisions.filter(it => ![id, replacesId].includes(it.id));
   return [
     [words.corrects, frozen.replacesNumber],
     [words.alsoReplaces, others.map(it => it.frozen.number).join(', ')],

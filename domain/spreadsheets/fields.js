@@ -112,7 +112,7 @@ export const toFields = (values, unitHeading) => ({
   device: toDevice(values),
   replacedSerial: values.replacedSerial,
   // Where the device stood as of this row.
-  standing: {
+  dueStatus: {
     testDate: values.lastTest,
     result: getResult(values),
     dueOn: values.nextDue,

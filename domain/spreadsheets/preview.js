@@ -24,7 +24,8 @@ export async function previewImport(table, choices, stored, context) {
       .map(({row, warnings}) => ({row, message: warnings.join('\n')})),
     repeatedRows: entries.length - plan.devices.length,
     withoutDue: plan.devices.filter(
-      ({device, standing}) => standing && !standing.nextDue && !device.archived,
+      ({device, dueStatus}) =>
+        dueStatus && !dueStatus.nextDue && !device.archived,
     ).length,
   };
 }

@@ -46,13 +46,13 @@ function readChoices(flags, table) {
   };
 }
 
-const describeDevice = ({device, site, customer, standing}) => ({
+const describeDevice = ({device, site, customer, dueStatus}) => ({
   customer: customer.name,
   ...pick(site, ['address', 'city', 'region', 'postcode']),
   ...pick(device, ['serial', 'type', 'make', 'model', 'sizeMm']),
   ...pick(device, ['bypass', 'intervalMonths', 'archived', 'notes']),
-  lastTest: standing.lastTestedOn,
-  ...pick(standing, ['lastResult', 'nextDue']),
+  lastTest: dueStatus.lastTestedOn,
+  ...pick(dueStatus, ['lastResult', 'nextDue']),
 });
 
 /** Prints what importing a file into an empty account would do. */

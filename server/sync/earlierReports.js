@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
-import {buildHistory, getStanding} from '../../domain/index.js';
+import {buildHistory, getDueStatus} from '../../domain/index.js';
 import {readAuthorityFinder, readWithdrawals} from './reads.js';
 import {toRecords, toSummaries} from './recordRows.js';
 
@@ -17,8 +17,8 @@ function listEarlier(device, reports, authority) {
   return latest?.result === 'pass' &&
     !latest.retestOfId &&
     isEqual(
-      getStanding(device, history, authority),
-      getStanding(device, buildHistory([latest]), authority),
+      getDueStatus(device, history, authority),
+      getDueStatus(device, buildHistory([latest]), authority),
     )
     ? standing.slice(0, -1)
     : [];

@@ -1,4 +1,4 @@
-import {readMissing} from 'services/sync/syncState';
+import {readMissing} from 'services/storage/syncState';
 import {useRead} from './useRead';
 
 /** What `readMissing` gives. Earlier reports count only on a screen that is `ofReports`. */

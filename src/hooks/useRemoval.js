@@ -4,7 +4,7 @@ import {
   readRemovalQuestion,
   removalObstacle,
   removeRecord,
-} from 'services/records/removal';
+} from 'services/records/entry/removal';
 import {useOneAtATime} from './useOneAtATime';
 import {useWrite} from './useWrite';
 

@@ -4,7 +4,11 @@ import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {newId} from 'services/ids';
 import {ask} from 'services/prompts';
-import {findDraft, readCurrent, readTestStart} from 'services/records/testing';
+import {
+  findDraft,
+  readCurrent,
+  readTestStart,
+} from 'services/records/reports/testing';
 import {useOneAtATime} from './useOneAtATime';
 import {readAhead} from './useRead';
 import {useWrite} from './useWrite';

@@ -1,6 +1,6 @@
 import {yieldToUi, formatMailSubject, listFileNames} from 'domain/index';
 import {loadPdf} from './pdf';
-import {readDescription} from './records/descriptions';
+import {readDescription} from './records/reports/descriptions';
 import {sharePdfs} from './share';
 
 /** Makes each completed report's PDF and shares them together. `onProgress` gets how many are made. */

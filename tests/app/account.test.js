@@ -1,10 +1,10 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {TYPE_NAMES} from 'domain/index';
 import {DeviceEventEmitter} from 'react-native';
-import {openDatabase} from 'services/database/database';
+import {openDatabase} from 'services/storage/database';
 import {openDriver} from 'services/database/driver';
-import {edit} from 'services/records/edits';
-import {TABLES} from 'services/records/tables/index';
+import {edit} from 'services/storage/edits';
+import {TABLES} from 'services/storage/tables/index';
 import {aReport, aWorld, toEdits} from '../support/samples';
 import {PASSWORD} from '../support/signUp';
 import {system} from './phone/system';

@@ -1,7 +1,7 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {updateRecord} from 'services/records/edits';
-import {readRecord, readRecords} from 'services/records/reads';
-import {readPlace} from 'services/records/sites';
+import {updateRecord} from 'services/storage/edits';
+import {readRecord, readRecords} from 'services/storage/reads';
+import {readPlace} from 'services/records/entry/sites';
 import {launch, sees, signedInPhone, tap, type} from './tester';
 
 const LEADS_TO = {

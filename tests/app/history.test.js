@@ -1,9 +1,9 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {makeRetest, completeReport, newCorrection} from 'domain/index';
 import {newId} from 'services/ids';
-import {readDevice} from 'services/records/devices';
-import {edit} from 'services/records/edits';
-import {readHistory} from 'services/records/history';
+import {readDevice} from 'services/records/entry/devices';
+import {edit} from 'services/storage/edits';
+import {readHistory} from 'services/storage/history';
 import {aDevice, aDraft, aReport, completed} from '../support/samples';
 import {
   launch,

@@ -1,10 +1,10 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {strToU8} from 'fflate';
-import {openDatabase} from 'services/database/database';
+import {openDatabase} from 'services/storage/database';
 import {openDriver} from 'services/database/driver';
 import * as installation from 'services/installation';
-import {saveRecord} from 'services/records/edits';
-import {readRecords} from 'services/records/reads';
+import {saveRecord} from 'services/storage/edits';
+import {readRecords} from 'services/storage/reads';
 import {deviceRows} from '../support/deviceList';
 import {aGauge, aTester} from '../support/samples';
 import {files} from './phone/files';

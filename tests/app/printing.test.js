@@ -1,6 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {saveRecord} from 'services/records/edits';
-import {readSignature} from 'services/records/tester';
+import {saveRecord} from 'services/storage/edits';
+import {readSignature} from 'services/records/settings/tester';
 import {shareReports} from 'services/shareReports';
 import {readPdfText} from '../support/pdf';
 import {aReport} from '../support/samples';

@@ -1,5 +1,5 @@
 import uniqBy from 'lodash/uniqBy';
-import {edit} from 'services/records/edits';
+import {edit} from 'services/storage/edits';
 import {notifier} from 'services/reminders/notifier';
 import {rebuildSchedule} from 'services/reminders/schedule';
 import {DAYS, DueSimulation, toText} from '../support/dueSimulation';

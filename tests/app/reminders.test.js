@@ -1,7 +1,7 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {plusDays} from 'domain/index';
 import {AppState, Linking, Platform} from 'react-native';
-import {edit} from 'services/records/edits';
+import {edit} from 'services/storage/edits';
 import {notifier} from 'services/reminders/notifier';
 import {rebuildSchedule} from 'services/reminders/schedule';
 import {aDevice} from '../support/samples';

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import omit from 'lodash/omit';
-import {edit, saveRecord} from 'services/records/edits';
+import {edit, saveRecord} from 'services/storage/edits';
 import {aReport, aWorld, toEdits} from '../support/samples';
 import {launch, sees, signedInPhone, tap} from './tester';
 

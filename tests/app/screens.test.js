@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {saveRecord} from 'services/records/edits';
+import {saveRecord} from 'services/storage/edits';
 import {aReport} from '../support/samples';
 import {launch, monthsAway, sees, signedInPhone, tap, type} from './tester';
 

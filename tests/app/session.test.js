@@ -1,9 +1,9 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {Linking, Platform} from 'react-native';
-import {openDatabase} from 'services/database/database';
+import {openDatabase} from 'services/storage/database';
 import {openDriver} from 'services/database/driver';
 import {serverAddress} from 'services/installation';
-import {saveRecord} from 'services/records/edits';
+import {saveRecord} from 'services/storage/edits';
 import {aGauge} from '../support/samples';
 import {notifications} from './phone/notifications';
 import {storage} from './phone/storage';

@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {openDatabase} from 'services/database/database';
+import {openDatabase} from 'services/storage/database';
 import {openDriver} from 'services/database/driver';
-import {edit, saveRecord} from 'services/records/edits';
+import {edit, saveRecord} from 'services/storage/edits';
 import {createStore} from 'store/index';
 import {selectSync} from 'store/sync/slice';
 import {aCustomer, aWorld, toEdits} from '../support/samples';

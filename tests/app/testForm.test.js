@@ -1,9 +1,9 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {formatDay} from 'domain/index';
 import {AccessibilityInfo, Platform} from 'react-native';
-import {readDevice, saveDevice} from 'services/records/devices';
-import {saveRecord} from 'services/records/edits';
-import {readRecords} from 'services/records/reads';
+import {readDevice, saveDevice} from 'services/records/entry/devices';
+import {saveRecord} from 'services/storage/edits';
+import {readRecords} from 'services/storage/reads';
 import {aDevice, aReport} from '../support/samples';
 import {storage} from './phone/storage';
 import {

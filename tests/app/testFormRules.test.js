@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {formatDay, plusDays, recordCalibration} from 'domain/index';
-import {saveRecord} from 'services/records/edits';
-import {readRecords} from 'services/records/reads';
+import {saveRecord} from 'services/storage/edits';
+import {readRecords} from 'services/storage/reads';
 import {aDraft, aReport} from '../support/samples';
 import {
   card,

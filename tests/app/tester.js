@@ -6,10 +6,10 @@ import {
   within,
 } from '@testing-library/react-native';
 import {toLocalDay, plusMonths} from 'domain/index';
-import {openDatabase} from 'services/database/database';
+import {openDatabase} from 'services/storage/database';
 import {openDriver} from 'services/database/driver';
 import {writeSecret} from 'services/keychain';
-import {edit, saveRecord} from 'services/records/edits';
+import {edit, saveRecord} from 'services/storage/edits';
 import App from '../../src/app';
 import {aWorld, toEdits} from '../support/samples';
 

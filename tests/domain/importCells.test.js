@@ -39,7 +39,7 @@ async function assertColumn(heading, getValue, table) {
   );
 }
 
-const getDue = it => it.standing.nextDue;
+const getDue = it => it.dueStatus.nextDue;
 const getField = field => it => it.device[field];
 
 const dates = (cells, choices, heading = 'Next due') =>
@@ -211,7 +211,7 @@ test('a frequency gives the months between tests', async () => {
 });
 
 test('a result and a status are read by their words', async () => {
-  await assertColumn('Result', it => it.standing.lastResult, [
+  await assertColumn('Result', it => it.dueStatus.lastResult, [
     ['pass', 'PASSED.', 'P', 'Pass after repair'],
     ['fail', 'Failed', 'f'],
     [null, 'Not tested'],
@@ -227,7 +227,7 @@ test('a result and a status are read by their words', async () => {
     [false, 'Y'],
     [true, 'No'],
   ]);
-  await assertColumn('Status', it => it.standing.lastResult, [
+  await assertColumn('Status', it => it.dueStatus.lastResult, [
     ['pass', 'Pass'],
     ['fail', 'Fail'],
     [null, 'Active', 'Active', 'Active'],

@@ -107,9 +107,9 @@ for (const [form, file] of Object.entries({
     const {devices, problems, warnings} = await previewFile(file);
     assert.deepEqual([...problems, ...warnings], []);
     assert.deepEqual(
-      devices.map(({customer, site, device, standing}) => [
+      devices.map(({customer, site, device, dueStatus}) => [
         ...[customer.name, site.address, device.serial],
-        ...[device.type, device.sizeMm, standing.nextDue],
+        ...[device.type, device.sizeMm, dueStatus.nextDue],
       ]),
       [
         ['Café Élan', '3 Wharf Rd', '00123', 'RPZ', 25, '2027-02-23'],
@@ -169,7 +169,7 @@ test('a merged cell stands for every row that it covers, and no other blank is f
     ),
   );
   assert.deepEqual(
-    devices.map(it => [it.customer.name, it.standing.nextDue]),
+    devices.map(it => [it.customer.name, it.dueStatus.nextDue]),
     [
       ['Acme', '2027-03-04'],
       ['Acme', '2027-03-04'],

@@ -129,12 +129,12 @@ test('a log gives each device its latest test, in whatever order its rows are', 
         assert.equal(repeatedRows, 4);
         assert.deepEqual(
           devices
-            .map(({device, standing}) =>
+            .map(({device, dueStatus}) =>
               [
                 device.serial,
                 device.model,
-                standing.lastResult,
-                standing.nextDue,
+                dueStatus.lastResult,
+                dueStatus.nextDue,
                 device.archived,
               ].join(),
             )
@@ -181,7 +181,7 @@ test('a log’s row with no address joins its device, and makes no site', async 
   ]);
   assert.deepEqual(
     [
-      devices.map(it => it.standing.nextDue),
+      devices.map(it => it.dueStatus.nextDue),
       records.site.map(it => it.address),
     ],
     [['2027-03-15'], ['1 Elm St']],
@@ -195,7 +195,7 @@ test('a failure with no date has its retest deadline from the day of the import'
     'Acme,Pass',
   );
   assert.deepEqual(
-    devices.map(it => it.standing.retestBy),
+    devices.map(it => it.dueStatus.retestBy),
     ['2027-01-20', null],
   );
 });
@@ -209,7 +209,7 @@ test('a due date that the last test has met gives way to the next one, with a wa
     'Acme,2026-06-01,Pass,2026-06-02',
   );
   assert.deepEqual(
-    devices.map(it => it.standing.nextDue),
+    devices.map(it => it.dueStatus.nextDue),
     ['2027-06-01', '2027-06-01', '2026-05-15', '2026-06-02'],
   );
   assert.deepEqual(

@@ -5,14 +5,18 @@ import {
   bookVisit,
   listTodaysVisits,
   noteContact,
-} from 'services/records/bookings';
-import {readListedDevice, setArchived} from 'services/records/devices';
-import {readHome, readHomeCounts, readYearAhead} from 'services/records/due';
-import {countDue, listDueSites} from 'services/records/dueLists';
-import {listVisitDevices, readDueSite} from 'services/records/dueSite';
-import {edit, saveRecord, updateRecord} from 'services/records/edits';
-import {readRecords} from 'services/records/reads';
-import {readOpenVisits, saveCouldNotTest} from 'services/records/visits';
+} from 'services/records/due/bookings';
+import {readListedDevice, setArchived} from 'services/records/entry/devices';
+import {
+  readHome,
+  readHomeCounts,
+  readYearAhead,
+} from 'services/records/due/home';
+import {countDue, listDueSites} from 'services/records/due/lists';
+import {listVisitDevices, readDueSite} from 'services/records/due/dueSite';
+import {edit, saveRecord, updateRecord} from 'services/storage/edits';
+import {readRecords} from 'services/storage/reads';
+import {readOpenVisits, saveCouldNotTest} from 'services/records/due/visits';
 import {openPhoneDatabase, storeWorld} from '../support/phone.js';
 import {aDevice, aDraft, aReport, aSite} from '../support/samples.js';
 

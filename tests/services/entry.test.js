@@ -4,16 +4,19 @@ import {toLocalDay, makeEnteredDue} from 'domain/index';
 import {
   findLikeAuthorities,
   suggestAuthority,
-} from 'services/records/authorities';
-import {addCustomerWithDevice, listCustomers} from 'services/records/customers';
-import {readDevice, saveDevice} from 'services/records/devices';
-import {saveRecord} from 'services/records/edits';
+} from 'services/records/entry/authorities';
+import {
+  addCustomerWithDevice,
+  listCustomers,
+} from 'services/records/entry/customers';
+import {readDevice, saveDevice} from 'services/records/entry/devices';
+import {saveRecord} from 'services/storage/edits';
 import {
   readRemovalQuestion,
   removalObstacle,
   removeRecord,
-} from 'services/records/removal';
-import {moveSite, moveSiteToNew, readPlace} from 'services/records/sites';
+} from 'services/records/entry/removal';
+import {moveSite, moveSiteToNew, readPlace} from 'services/records/entry/sites';
 import {openPhoneDatabase, storeWorld, versionsOn} from '../support/phone.js';
 import {
   aCustomer,

@@ -3,9 +3,12 @@ import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import {saveDevice} from 'services/records/devices';
-import {saveRecord} from 'services/records/edits';
-import {exportDevices, exportReports} from 'services/records/exporting';
+import {saveDevice} from 'services/records/entry/devices';
+import {saveRecord} from 'services/storage/edits';
+import {
+  exportDevices,
+  exportReports,
+} from 'services/records/spreadsheets/exporting';
 import {importInto, listLiving} from '../support/importedAccount.js';
 import {openPhoneDatabase, storeWorld} from '../support/phone.js';
 import {SEEDED} from '../support/random.js';

@@ -10,18 +10,18 @@ import {
 import map from 'lodash/map.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
-import {readDevice} from 'services/records/devices';
-import {saveRecord} from 'services/records/edits';
+import {readDevice} from 'services/records/entry/devices';
+import {saveRecord} from 'services/storage/edits';
 import {
   markOvertakenTold,
   readUntoldOvertaken,
-} from 'services/records/overtaken';
+} from 'services/records/reports/overtaken';
 import {
   listDrafts,
   listHistory,
   listHistoryWithVisits,
-} from 'services/records/reports';
-import {findDraft, readTestStart} from 'services/records/testing';
+} from 'services/records/reports/reports';
+import {findDraft, readTestStart} from 'services/records/reports/testing';
 import {openPhoneDatabase, storeWorld} from '../support/phone.js';
 import {FAILING, reportingOn, stopClock} from '../support/reporting.js';
 import {aGauge, aReport, completed} from '../support/samples.js';
@@ -39,7 +39,7 @@ async function setUp(fields) {
     db,
     world,
     deviceId,
-    standing: async () =>
+    dueStatus: async () =>
       pick(await readDevice(db, deviceId), ['lastResult', 'nextDue']),
     rows: () => listHistory(db, {deviceId}),
   };
@@ -50,20 +50,20 @@ for (const [first, second, result] of [
   [FAILING, {}, 'pass'],
 ]) {
   test(`correcting the first of a day’s two tests leaves the ${result} of the second`, async () => {
-    const {begin, complete, record, standing} = await setUp();
+    const {begin, complete, record, dueStatus} = await setUp();
     const earlier = await record({typed: first});
     await complete(asPlainTest(await begin({typed: second})));
     await record({corrects: earlier, repairs: 'Cleaned'});
-    assert.equal((await standing()).lastResult, result);
+    assert.equal((await dueStatus()).lastResult, result);
   });
 }
 
 test('a correction replaces its report and moves the due date back', async () => {
-  const {record, rows, standing, print} = await setUp();
+  const {record, rows, dueStatus, print} = await setUp();
   const report = await record();
   const correction = await record({corrects: report, testDate: '2026-09-12'});
   assert.deepEqual(map(await rows(), 'state'), ['standing', 'replaced']);
-  assert.equal((await standing()).nextDue, '2027-09-12');
+  assert.equal((await dueStatus()).nextDue, '2027-09-12');
   assert.match(
     await print(report),
     new RegExp(`Replaced by report ${correction.frozen.number}`),
@@ -116,7 +116,7 @@ test('a retest takes its failed test as that stands when it is completed', async
 });
 
 test('a correction that waited as a draft replaces the one completed meanwhile', async () => {
-  const {begin, complete, record, rows, standing} = await setUp();
+  const {begin, complete, record, rows, dueStatus} = await setUp();
   const report = await record();
   const waiting = await begin({corrects: report, typed: FAILING});
   const second = await record({corrects: report, repairs: 'Cleaned'});
@@ -130,18 +130,18 @@ test('a correction that waited as a draft replaces the one completed meanwhile',
     'replaced',
     'replaced',
   ]);
-  assert.equal((await standing()).lastResult, 'fail');
+  assert.equal((await dueStatus()).lastResult, 'fail');
 });
 
 test('of two phones’ corrections the later stands, and the tester is told once', async () => {
-  const {db, world, begin, record, standing, print} = await setUp();
+  const {db, world, begin, record, dueStatus, print} = await setUp();
   const report = await record();
   const elsewhere = completed(await begin({corrects: report}), world);
   const here = await record({corrects: report, typed: FAILING});
   assert.equal(await readUntoldOvertaken(db, TODAY), null);
 
   await saveRecord(db, 'report', elsewhere);
-  assert.equal((await standing()).lastResult, 'fail');
+  assert.equal((await dueStatus()).lastResult, 'fail');
   assert.match(await print(elsewhere), /Replaced by report/);
   assert.match(
     await print(here),
@@ -157,14 +157,14 @@ test('of two phones’ corrections the later stands, and the tester is told once
 });
 
 test('a withdrawn test is kept with its corrections, marked so, and counts for nothing', async () => {
-  const {begin, record, withdraw, rows, standing, print} = await setUp();
+  const {begin, record, withdraw, rows, dueStatus, print} = await setUp();
   await record({testDate: '2026-07-01'});
   const wrong = await record({typed: FAILING});
   const correction = await record({corrects: wrong, repairs: 'Cleaned'});
   await assert.rejects(withdraw(correction, '  '), /reason/);
 
   await withdraw(correction, 'This was the RPZ next door');
-  assert.deepEqual(await standing(), {
+  assert.deepEqual(await dueStatus(), {
     lastResult: 'pass',
     nextDue: '2027-07-01',
   });
@@ -205,7 +205,7 @@ test('a retest prints the failed test under its own gauge, with its warning', as
 });
 
 test('a failed test cannot be redated past its retest, until that is withdrawn', async () => {
-  const {record, withdraw, standing} = await setUp();
+  const {record, withdraw, dueStatus} = await setUp();
   const failed = await record({typed: FAILING});
   const retest = await record({testDate: '2026-11-05'});
   await assert.rejects(
@@ -213,11 +213,11 @@ test('a failed test cannot be redated past its retest, until that is withdrawn',
     /retest/,
   );
   await record({corrects: failed, testDate: '2026-11-05'});
-  assert.equal((await standing()).lastResult, 'pass');
+  assert.equal((await dueStatus()).lastResult, 'pass');
 
   await withdraw(retest);
   await record({corrects: failed, testDate: '2026-11-06'});
-  assert.equal((await standing()).lastResult, 'fail');
+  assert.equal((await dueStatus()).lastResult, 'fail');
 });
 
 test('a retest prints every repair since the last pass, and none before it', async () => {

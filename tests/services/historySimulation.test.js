@@ -5,10 +5,10 @@ import last from 'lodash/last.js';
 import map from 'lodash/map.js';
 import uniqBy from 'lodash/uniqBy.js';
 import sortBy from 'lodash/sortBy.js';
-import {readDevice} from 'services/records/devices';
-import {saveRecord} from 'services/records/edits';
-import {listHistory} from 'services/records/reports';
-import {readSyncCounts} from 'services/sync/unsent';
+import {readDevice} from 'services/records/entry/devices';
+import {saveRecord} from 'services/storage/edits';
+import {listHistory} from 'services/records/reports/reports';
+import {readSyncCounts} from 'services/storage/unsent';
 import {openPhone, storeWorld} from '../support/phone.js';
 import {randomFrom} from '../support/random.js';
 import {reportingOn, stopClock} from '../support/reporting.js';
@@ -25,10 +25,10 @@ const STEPS = 30;
 const DAYS = ['2026-11-02', '2026-11-03', '2026-11-04'];
 const REFUSED_DATE = /failed test|retest/;
 
-const getStanding = ({versions}) => last(versions);
+const getStanding = ({revisions}) => last(revisions);
 
 const findTest = (tests, reportId) =>
-  tests.find(it => it.versions.some(({id}) => id === reportId));
+  tests.find(it => it.revisions.some(({id}) => id === reportId));
 
 /** What a phone does in one step. It knows only the reports in its own database. */
 function makeActions(phone, tests, random, seen) {
@@ -52,9 +52,9 @@ function makeActions(phone, tests, random, seen) {
     }
     const corrected = findTest(tests, draft.replacesId);
     if (corrected) {
-      corrected.versions.push(report);
+      corrected.revisions.push(report);
     } else {
-      tests.push({versions: [report], withdrawn: false});
+      tests.push({revisions: [report], withdrawn: false});
     }
     await checkFreshRetest(phone, report);
   }
@@ -117,7 +117,7 @@ async function checkOneStandsAtMost({db, deviceId}, tests) {
 
 async function checkPrints(phone, tests, seen) {
   for (const each of tests) {
-    for (const report of each.versions) {
+    for (const report of each.revisions) {
       const {description, state} = await phone.view(report);
       const text = reportText(description);
       const stands = !each.withdrawn && report === getStanding(each);
@@ -146,7 +146,7 @@ async function checkPrints(phone, tests, seen) {
       Object.keys(said).forEach(key => said[key] && seen.add(key));
       if (
         text.includes('Also replaces') &&
-        uniqBy(each.versions, 'replacesId').length < each.versions.length
+        uniqBy(each.revisions, 'replacesId').length < each.revisions.length
       ) {
         seen.add('overtaken');
       }
@@ -157,7 +157,7 @@ async function checkPrints(phone, tests, seen) {
 async function checkDevice({db, deviceId}, tests) {
   const counted = tests.filter(it => !it.withdrawn);
   const getTime = each =>
-    `${getStanding(each).testDate} ${each.versions[0].completedAt}`;
+    `${getStanding(each).testDate} ${each.revisions[0].completedAt}`;
   // Where an offline phone redated a failure past its retest, the retest still follows.
   function getRank(each) {
     const failed = findTest(counted, getStanding(each).retestOfId);

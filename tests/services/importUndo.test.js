@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {bookVisit, countBookings} from 'services/records/bookings';
-import {saveRecord, updateRecord} from 'services/records/edits';
-import {readImports, readLastImport} from 'services/records/importLog';
-import {readRecords} from 'services/records/reads';
-import {undoImport} from 'services/records/undoImport';
+import {bookVisit, countBookings} from 'services/records/due/bookings';
+import {saveRecord, updateRecord} from 'services/storage/edits';
+import {
+  readImports,
+  readLastImport,
+} from 'services/records/spreadsheets/importLog';
+import {readRecords} from 'services/storage/reads';
+import {undoImport} from 'services/records/spreadsheets/undoImport';
 import {makeCsv, deviceRows} from '../support/deviceList.js';
 import {
   countLiving,

@@ -3,10 +3,10 @@ import {test} from 'node:test';
 import {headings} from 'domain/spreadsheets/index';
 import fc from 'fast-check';
 import times from 'lodash/times.js';
-import {readDevice, saveDevice} from 'services/records/devices';
-import {saveRecord, updateRecord} from 'services/records/edits';
-import {saveImport} from 'services/records/importing';
-import {readLastImport} from 'services/records/importLog';
+import {readDevice, saveDevice} from 'services/records/entry/devices';
+import {saveRecord, updateRecord} from 'services/storage/edits';
+import {saveImport} from 'services/records/spreadsheets/importing';
+import {readLastImport} from 'services/records/spreadsheets/importLog';
 import {makeCsv, deviceRows} from '../support/deviceList.js';
 import {
   countLiving,

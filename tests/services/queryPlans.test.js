@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {readHome} from 'services/records/due';
-import {saveRecord} from 'services/records/edits';
+import {readHome} from 'services/records/due/home';
+import {saveRecord} from 'services/storage/edits';
 import {
   listAuthoritiesOwed,
   listReports,
   listUnsentAtSite,
   readToFile,
-} from 'services/records/filing';
-import {readReportView} from 'services/records/reports';
-import {readCurrent, readTestStart} from 'services/records/testing';
+} from 'services/records/sending/filing';
+import {readReportView} from 'services/records/reports/reports';
+import {readCurrent, readTestStart} from 'services/records/reports/testing';
 import {openPhoneDatabase, storeWorld} from '../support/phone.js';
 import {aDraft, aReport} from '../support/samples.js';
 

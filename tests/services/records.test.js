@@ -3,29 +3,32 @@ import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {describeReport} from 'domain/index';
 import fc from 'fast-check';
-import {findSimilarCustomers, listCustomers} from 'services/records/customers';
+import {
+  findSimilarCustomers,
+  listCustomers,
+} from 'services/records/entry/customers';
 import {
   findSameSerial,
   listDevices,
   readDevice,
   readMakesAndModels,
   saveDevice,
-} from 'services/records/devices';
-import {edit, saveRecord} from 'services/records/edits';
-import {removeRecord} from 'services/records/removal';
-import {listHistory, readReportView} from 'services/records/reports';
+} from 'services/records/entry/devices';
+import {edit, saveRecord} from 'services/storage/edits';
+import {removeRecord} from 'services/records/entry/removal';
+import {listHistory, readReportView} from 'services/records/reports/reports';
 import {
   readLimitTable,
   resetCriteria,
   saveCriteria,
-} from 'services/records/passLimits';
-import {updateTester} from 'services/records/tester';
-import {moveSite} from 'services/records/sites';
+} from 'services/records/settings/passLimits';
+import {updateTester} from 'services/records/settings/tester';
+import {moveSite} from 'services/records/entry/sites';
 import {
   completeDraft,
   readCurrent,
   readTestStart,
-} from 'services/records/testing';
+} from 'services/records/reports/testing';
 import {openPhoneDatabase, storeWorld, versionsOn} from '../support/phone.js';
 import {SEEDED} from '../support/random.js';
 import {aCustomer, aDevice, aDraft} from '../support/samples.js';

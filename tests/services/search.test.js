@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import times from 'lodash/times.js';
-import {listCustomers} from 'services/records/customers';
-import {listDevices, setArchived} from 'services/records/devices';
-import {edit, saveRecord} from 'services/records/edits';
-import {readTopMatches} from 'services/records/matches';
-import {readRecords} from 'services/records/reads';
-import {deviceSearch, reportSearch} from 'services/records/search';
+import {listCustomers} from 'services/records/entry/customers';
+import {listDevices, setArchived} from 'services/records/entry/devices';
+import {edit, saveRecord} from 'services/storage/edits';
+import {readTopMatches} from 'services/records/search/matches';
+import {readRecords} from 'services/storage/reads';
+import {deviceSearch, reportSearch} from 'services/records/search/search';
 import {openPhoneDatabase, storeWorld} from '../support/phone.js';
 import {randomFrom} from '../support/random.js';
 import {

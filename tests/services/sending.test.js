@@ -12,8 +12,8 @@ import {
   ROLES,
 } from 'domain/index';
 import omit from 'lodash/omit.js';
-import {readDelivery} from 'services/records/deliveries';
-import {edit, saveRecord, updateRecord} from 'services/records/edits';
+import {readDelivery} from 'services/records/sending/deliveries';
+import {edit, saveRecord, updateRecord} from 'services/storage/edits';
 import {
   countToFile,
   listAuthoritiesOwed,
@@ -21,20 +21,20 @@ import {
   listUnsentAtSite,
   markFiled,
   readToFile,
-} from 'services/records/filing';
-import {removeRecord} from 'services/records/removal';
-import {newWithdrawal, saveWithdrawal} from 'services/records/reports';
+} from 'services/records/sending/filing';
+import {removeRecord} from 'services/records/entry/removal';
+import {newWithdrawal, saveWithdrawal} from 'services/records/reports/reports';
 import {
   cancelEmail,
   queueEmail,
   queueEmails,
   redirectEmail,
   retryEmail,
-} from 'services/records/sending';
-import {completeDraft, readCurrent} from 'services/records/testing';
+} from 'services/records/sending/sending';
+import {completeDraft, readCurrent} from 'services/records/reports/testing';
 import {readHoldUp} from 'services/sync/outbox';
 import {dismissProblem, listSyncProblems} from 'services/sync/problems';
-import {readSyncCounts} from 'services/sync/unsent';
+import {readSyncCounts} from 'services/storage/unsent';
 import {openPhoneDatabase, storeWorld} from '../support/phone.js';
 import {
   aCustomer,

@@ -2,14 +2,14 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {newCorrection} from 'domain/index';
-import {readDescription} from 'services/records/descriptions';
-import {readRecord, readRecords} from 'services/records/reads';
+import {readDescription} from 'services/records/reports/descriptions';
+import {readRecord, readRecords} from 'services/storage/reads';
 import {
   readSignature,
   saveSignature,
   updateTester,
-} from 'services/records/tester';
-import {completeDraft, readCurrent} from 'services/records/testing';
+} from 'services/records/settings/tester';
+import {completeDraft, readCurrent} from 'services/records/reports/testing';
 import {openPhone, openPhoneDatabase, storeWorld} from '../support/phone.js';
 import {aSignature} from '../support/printSamples.js';
 import {aChange, aDraft, aReport} from '../support/samples.js';

@@ -3,11 +3,11 @@ import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {isDoneInRound} from 'domain/index';
 import map from 'lodash/map.js';
-import {saveRecord} from 'services/records/edits';
+import {saveRecord} from 'services/storage/edits';
 import {
   listDevicesByLocation,
   readSiteProgress,
-} from 'services/records/siteRound';
+} from 'services/records/due/siteRound';
 import {openPhoneDatabase, storeWorld} from '../support/phone.js';
 import {reportingOn, stopClock} from '../support/reporting.js';
 import {aDevice} from '../support/samples.js';

@@ -10,23 +10,23 @@ import {
 import keyBy from 'lodash/keyBy.js';
 import last from 'lodash/last.js';
 import times from 'lodash/times.js';
-import {readDevice} from 'services/records/devices';
-import {edit, saveRecord, updateRecord} from 'services/records/edits';
-import {exportReports} from 'services/records/exporting';
-import {removeRecord} from 'services/records/removal';
-import {newWithdrawal, saveWithdrawal} from 'services/records/reports';
+import {readDevice} from 'services/records/entry/devices';
+import {edit, saveRecord, updateRecord} from 'services/storage/edits';
+import {exportReports} from 'services/records/spreadsheets/exporting';
+import {removeRecord} from 'services/records/entry/removal';
+import {newWithdrawal, saveWithdrawal} from 'services/records/reports/reports';
 import {
   completeDraft,
   readCurrent,
   readTestStart,
-} from 'services/records/testing';
+} from 'services/records/reports/testing';
 import {syncOnce} from 'services/sync/syncOnce';
 import {
   haveRecordsArrived,
   readMissing,
   readSyncState,
   syncStateStatements,
-} from 'services/sync/syncState';
+} from 'services/storage/syncState';
 import {storeWorld, versionsOn} from '../support/phone.js';
 import {randomFrom} from '../support/random.js';
 import {aDevice, aDraft, aReport, completed} from '../support/samples.js';
@@ -122,7 +122,7 @@ async function syncByPages(phone, check) {
   return changes;
 }
 
-const readStandings = ({db}) =>
+const readDueStatuses = ({db}) =>
   db.select('SELECT id, dueKey, nextDue, lastResult, retestBy FROM devices');
 
 const readStates = ({db}) =>
@@ -131,21 +131,21 @@ const readStates = ({db}) =>
 onBothDatabases('a new phone', fresh => {
   test('never has a wrong due date, can test before the earlier reports come, and gets each record once', async t => {
     const phones = await setUp(t, await fresh());
-    const right = keyBy(await readStandings(phones.old), 'id');
+    const right = keyBy(await readDueStatuses(phones.old), 'id');
     const {db} = phones.fresh;
     let waitedForReports = false;
     const changes = await syncByPages(phones.fresh, async done => {
-      const standings = await readStandings(phones.fresh);
+      const dueStatuses = await readDueStatuses(phones.fresh);
       assert.deepEqual(
-        standings,
-        standings.map(({id}) => right[id]),
+        dueStatuses,
+        dueStatuses.map(({id}) => right[id]),
       );
       if (done || waitedForReports || !(await haveRecordsArrived(db))) {
         return;
       }
       waitedForReports = true;
-      assert.equal(standings.length, DEVICES + 2);
-      for (const {id: deviceId} of standings) {
+      assert.equal(dueStatuses.length, DEVICES + 2);
+      for (const {id: deviceId} of dueStatuses) {
         const start = {deviceId, reportId: deviceId};
         assert.deepEqual(
           await readTestStart(db, start),
@@ -168,7 +168,7 @@ onBothDatabases('a new phone', fresh => {
     const {old} = phones;
     const authorities = await old.db.select('SELECT id FROM authorities');
     await syncByPages(phones.fresh, async () => {
-      const [device] = await readStandings(phones.fresh);
+      const [device] = await readDueStatuses(phones.fresh);
       if (device) {
         const notes = randomUUID();
         await updateRecord(phones.fresh.db, 'device', device.id, {notes});
@@ -178,7 +178,7 @@ onBothDatabases('a new phone', fresh => {
       for (const {id} of authorities) {
         await updateRecord(old.db, 'authority', id, {fixedDueDates});
       }
-      const {id} = last(await readStandings(old));
+      const {id} = last(await readDueStatuses(old));
       const tested = await readDevice(old.db, id);
       const world = await storeWorld(old.db);
       await saveRecord(old.db, 'report', aReport({...world, device: tested}));

@@ -2,20 +2,20 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {newCorrection} from 'domain/index';
-import {markFiled} from 'services/records/filing';
-import {readHistory} from 'services/records/history';
-import {readDevice, saveDevice} from 'services/records/devices';
-import {edit, saveRecord} from 'services/records/edits';
-import {readRecord, readRecords} from 'services/records/reads';
-import {removeRecord} from 'services/records/removal';
-import {queueEmail} from 'services/records/sending';
+import {markFiled} from 'services/records/sending/filing';
+import {readHistory} from 'services/storage/history';
+import {readDevice, saveDevice} from 'services/records/entry/devices';
+import {edit, saveRecord} from 'services/storage/edits';
+import {readRecord, readRecords} from 'services/storage/reads';
+import {removeRecord} from 'services/records/entry/removal';
+import {queueEmail} from 'services/records/sending/sending';
 import {readHoldUp} from 'services/sync/outbox';
 import {
   dismissProblem,
   listSyncProblems,
   reopenRefusedReport,
 } from 'services/sync/problems';
-import {readSyncCounts} from 'services/sync/unsent';
+import {readSyncCounts} from 'services/storage/unsent';
 import {startNewEpoch} from '../../server/sync/epoch.js';
 import {versionsOn} from '../support/phone.js';
 import {

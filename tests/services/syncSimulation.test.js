@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import {isLocked, toRecordKey} from 'domain/index';
 import difference from 'lodash/difference.js';
 import omit from 'lodash/omit.js';
-import {readSyncCounts} from 'services/sync/unsent';
+import {readSyncCounts} from 'services/storage/unsent';
 import {
   openPhone,
   openPhoneDatabase,
@@ -84,11 +84,11 @@ async function simulate(t, seed) {
   );
   await observer.sync();
   const onServer = versionsOn(observer.db);
-  const standings = ({db}) =>
+  const dueStatuses = ({db}) =>
     db.select('SELECT id, dueKey, lastResult FROM devices ORDER BY id');
   for (const phone of phones) {
     assert.deepEqual(versionsOn(phone.db), onServer);
-    assert.deepEqual(await standings(phone), await standings(observer));
+    assert.deepEqual(await dueStatuses(phone), await dueStatuses(observer));
     assert.equal((await readSyncCounts(phone.db)).pending, 0);
     assert.deepEqual(await phone.db.select('SELECT problem FROM unsent'), []);
   }

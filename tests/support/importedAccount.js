@@ -1,6 +1,9 @@
 import {readTables} from 'domain/spreadsheets/index';
-import {previewTable, saveImport} from 'services/records/importing';
-import {readRecords} from 'services/records/reads';
+import {
+  previewTable,
+  saveImport,
+} from 'services/records/spreadsheets/importing';
+import {readRecords} from 'services/storage/reads';
 import {versionsOn} from './phone.js';
 
 /** Takes a file's bytes, text or lines. */

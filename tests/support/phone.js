@@ -1,9 +1,9 @@
 import Database from 'better-sqlite3';
 import {createClient} from 'http/client';
 import {endpoints} from 'http/endpoints';
-import {openDatabase} from 'services/database/database';
-import {edit} from 'services/records/edits';
-import {TABLES} from 'services/records/tables/index';
+import {openDatabase} from 'services/storage/database';
+import {edit} from 'services/storage/edits';
+import {TABLES} from 'services/storage/tables/index';
 import {syncOnce} from 'services/sync/syncOnce';
 import {runAsOnAndroid} from './oldSqlite.js';
 import {aWorld, toEdits} from './samples.js';

@@ -2,17 +2,17 @@ import {randomUUID} from 'node:crypto';
 import {mock} from 'node:test';
 import {reportText} from 'domain/index';
 import pick from 'lodash/pick.js';
-import {readRecord} from 'services/records/reads';
+import {readRecord} from 'services/storage/reads';
 import {
   newWithdrawal,
   readReportView,
   saveWithdrawal,
-} from 'services/records/reports';
+} from 'services/records/reports/reports';
 import {
   completeDraft,
   readCurrent,
   readTestStart,
-} from 'services/records/testing';
+} from 'services/records/reports/testing';
 import {aDraft} from './samples.js';
 
 export const FAILING = {cv1: '4.2'};

@@ -14,7 +14,7 @@ export const listBypassColumns = getDevice => [
   plain(`${headings.bypassSize} (mm)`, row => getDevice(row).bypass?.sizeMm),
 ];
 
-/** Takes devices with their standing, `site`, `customer`, `authority` and `replacedSerial`. */
+/** Takes devices with their due status, `site`, `customer`, `authority` and `replacedSerial`. */
 export const deviceExport = defineExport(
   [
     text(headings.customer, row => row.customer.name),

@@ -1,5 +1,5 @@
 import {hasBypass} from '../../devices.js';
-import {getStanding} from '../../due/dueDates.js';
+import {getDueStatus} from '../../due/dueDates.js';
 import {EMPTY_HISTORY} from '../../report/history.js';
 import {NOTE_LENGTH} from '../../schemas/fields.js';
 import {headings, words} from '../wording.js';
@@ -17,8 +17,8 @@ function toImportedTest({testDate = null, result = null}, importedOn) {
 
 /** A device's fields from its rows. It adds to their warnings. `entered` is an `enteredDue` of the import's time. */
 export function toDeviceFields(group, getGroup, entered) {
-  const {latest, fields, standing} = mergeDevice(group);
-  const {dueOn, archived} = standing;
+  const {latest, fields, dueStatus} = mergeDevice(group);
+  const {dueOn, archived} = dueStatus;
   const notes = joinNotes(
     group.entries.flatMap(entry => [
       ...entry.notes,
@@ -37,7 +37,7 @@ export function toDeviceFields(group, getGroup, entered) {
     ...fields,
     bypass: hasBypass(fields.type) ? fields.bypass : null,
     notes: notes.slice(0, NOTE_LENGTH),
-    importedTest: toImportedTest(standing, entered.enteredOn),
+    importedTest: toImportedTest(dueStatus, entered.enteredOn),
     enteredDue: dueOn && {...entered, dueOn},
     archived,
   };
@@ -48,7 +48,7 @@ const isDueAlready = (stored, {enteredDue, intervalMonths}) =>
   [stored.intervalMonths, intervalMonths ?? stored.intervalMonths].every(
     months =>
       enteredDue?.dueOn ===
-      getStanding({...stored, intervalMonths: months}, EMPTY_HISTORY).nextDue,
+      getDueStatus({...stored, intervalMonths: months}, EMPTY_HISTORY).nextDue,
   );
 
 /**

@@ -56,7 +56,7 @@ export const groupDevices = (entries, {getCustomer, getSite}) =>
       owner: getCustomer(entry).id,
       site: namesSite(entry) ? getSite(entry).id : '',
       type: entry.device.type,
-      testDate: entry.standing.testDate,
+      testDate: entry.dueStatus.testDate,
     }),
     listClues: ({owner, site, serial, make, model, location}) => [
       joinKeys(owner, serial, site, make, model, location),
@@ -118,26 +118,26 @@ const sortLatestFirst = entries =>
   orderBy(
     entries,
     [
-      ({standing}) => standing.testDate ?? '',
-      ({standing}) => standing.result === 'pass',
-      ({standing}) => standing.dueOn ?? '',
-      ({standing}) => !standing.archived,
+      ({dueStatus}) => dueStatus.testDate ?? '',
+      ({dueStatus}) => dueStatus.result === 'pass',
+      ({dueStatus}) => dueStatus.dueOn ?? '',
+      ({dueStatus}) => !dueStatus.archived,
     ],
     ['desc', 'desc', 'desc', 'desc'],
   );
 
-/** A group's `fields` and `standing`, as of the `latest` test among its rows. */
+/** A group's `fields` and `dueStatus`, as of the `latest` test among its rows. */
 export function mergeDevice({entries}) {
   const rows = entries.length > 1 ? sortLatestFirst(entries) : entries;
   const [latest] = rows;
   // An earlier test's due date and status are past. Those of a row with no test are not.
   const current = rows
-    .map(row => row.standing)
-    .filter(it => !it.testDate || it.testDate === latest.standing.testDate);
+    .map(row => row.dueStatus)
+    .filter(it => !it.testDate || it.testDate === latest.dueStatus.testDate);
   return {
     latest,
     fields: mergeFields(rows.map(row => row.device)),
-    standing: {
+    dueStatus: {
       ...mergeFields(current),
       archived: current.find(it => it.archived !== undefined)?.archived,
     },

@@ -1,5 +1,5 @@
 import keyBy from 'lodash/keyBy.js';
-import {getStanding} from '../../due/dueDates.js';
+import {getDueStatus} from '../../due/dueDates.js';
 import {makeEnteredDue} from '../../due/nextDue.js';
 import {EMPTY_HISTORY} from '../../report/history.js';
 import {createChanges} from './changes.js';
@@ -20,7 +20,7 @@ export const NOTHING_STORED = {
 /**
  * What importing entries would do, given the `stored` records by type: the new
  * `records` by type, and stored ones with blanks `filled`, as `{type, base, fields}`.
- * `devices` has each of the file's with its site, customer and standing.
+ * `devices` has each of the file's with its site, customer and due status.
  * It overwrites nothing and makes no reports.
  */
 export async function planImport(entries, stored, {now, newId, onProgress}) {
@@ -48,7 +48,7 @@ export async function planImport(entries, stored, {now, newId, onProgress}) {
       isNew: !base,
       device,
       replacedSerial: rows.find(it => it.replacedSerial)?.replacedSerial,
-      standing: isTested ? null : getStanding(device, EMPTY_HISTORY),
+      dueStatus: isTested ? null : getDueStatus(device, EMPTY_HISTORY),
     };
   }
   const devices = await mapInSlices(groups.device, planDevice, onProgress);

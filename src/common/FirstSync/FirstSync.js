@@ -3,7 +3,7 @@ import EmptyState from 'common/EmptyState/EmptyState';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {useDispatch, useSelector} from 'react-redux';
-import {haveRecordsArrived} from 'services/sync/syncState';
+import {haveRecordsArrived} from 'services/storage/syncState';
 import {selectSync, syncRequested} from 'store/sync/slice';
 
 const words = strings.sync.first;

@@ -6,7 +6,7 @@ import {useRecordForm} from 'hooks/useRecordForm';
 import strings from 'localization/strings';
 import {useState} from 'react';
 import {FormProvider} from 'react-hook-form';
-import {SaveFailure} from './FormScreen';
+import SaveFailure from './SaveFailure';
 
 /** A small form over the current screen. It is open for as long as it is rendered. */
 export default function FormSheet({

@@ -3,13 +3,13 @@ import EmptyState from 'common/EmptyState/EmptyState';
 import FloatingButton from 'common/List/FloatingButton';
 import List from 'common/List/List';
 import ListRow from 'common/List/ListRow';
-import AuthoritySheet from 'common/RecordFields/AuthoritySheet';
+import AuthoritySheet from 'containers/RecordFields/AuthoritySheet';
 import Screen from 'common/Screen/Screen';
 import {usePages} from 'hooks/useRead';
 import {useRemoval} from 'hooks/useRemoval';
 import strings from 'localization/strings';
 import {useState} from 'react';
-import {listAuthorities} from 'services/records/authorities';
+import {listAuthorities} from 'services/records/entry/authorities';
 
 const words = strings.authority;
 

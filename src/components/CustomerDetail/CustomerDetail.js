@@ -10,8 +10,8 @@ import {formatSite, formatSiteDetail, labels} from 'domain/index';
 import {usePages, useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-import {readRecord} from 'services/records/reads';
-import {listSites} from 'services/records/sites';
+import {readRecord} from 'services/storage/reads';
+import {listSites} from 'services/records/entry/sites';
 import ContactCard from './ContactCard';
 
 export default function CustomerDetail({navigation, route}) {

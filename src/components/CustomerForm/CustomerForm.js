@@ -3,16 +3,16 @@ import {
   ContactFields,
   CustomerNameField,
   newCustomer,
-} from 'common/CustomerFields/CustomerFields';
+} from 'containers/CustomerFields/CustomerFields';
 import FormField from 'common/Form/FormField';
-import FormScreen from 'common/Form/FormScreen';
+import FormScreen from 'containers/FormScreen/FormScreen';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import {customerFormSchema, guessFromSearch, labels} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-import {saveRecord} from 'services/records/edits';
-import {readRecord} from 'services/records/reads';
+import {saveRecord} from 'services/storage/edits';
+import {readRecord} from 'services/storage/reads';
 
 const words = strings.customer;
 

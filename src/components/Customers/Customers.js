@@ -1,18 +1,18 @@
 import {ChipChoices} from 'common/Choices/Choices';
-import CustomerRow from 'common/CustomerRow/CustomerRow';
-import DeviceRow from 'common/DeviceRow/DeviceRow';
+import CustomerRow from 'containers/CustomerRow/CustomerRow';
+import DeviceRow from 'containers/DeviceRow/DeviceRow';
 import EmptyState from 'common/EmptyState/EmptyState';
 import FloatingButton from 'common/List/FloatingButton';
 import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
-import NoMatches from 'common/SearchBox/NoMatches';
+import NoMatches from 'containers/NoMatches/NoMatches';
 import SearchBox from 'common/SearchBox/SearchBox';
 import {useSearch} from 'hooks/useSearch';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
-import {listCustomers} from 'services/records/customers';
-import {listDevices} from 'services/records/devices';
+import {listCustomers} from 'services/records/entry/customers';
+import {listDevices} from 'services/records/entry/devices';
 
 const EMPTY = {
   customers: strings.customer.empty,

@@ -16,8 +16,8 @@ import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {confirm} from 'services/prompts';
-import {setArchived} from 'services/records/devices';
-import {readTester} from 'services/records/tester';
+import {setArchived} from 'services/records/entry/devices';
+import {readTester} from 'services/records/settings/tester';
 
 const words = strings.device;
 

@@ -6,7 +6,7 @@ import {formatDevice, labels} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import {useStartTest} from 'hooks/useStartTest';
 import strings from 'localization/strings';
-import {readDevice} from 'services/records/devices';
+import {readDevice} from 'services/records/entry/devices';
 import DeviceSummary from './DeviceSummary';
 
 export default function DeviceDetail({route}) {

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import VisitRow from 'common/CouldNotTest/VisitRow';
+import VisitRow from 'containers/CouldNotTest/VisitRow';
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
-import ReportRow from 'common/ReportRow/ReportRow';
+import ReportRow from 'containers/ReportRow/ReportRow';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-import {listHistoryWithVisits} from 'services/records/reports';
+import {listHistoryWithVisits} from 'services/records/reports/reports';
 import ImportedTestRow from './ImportedTestRow';
 
 const {noTests} = strings.device;

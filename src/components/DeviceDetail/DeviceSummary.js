@@ -1,16 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
-import CouldNotTestButton from 'common/CouldNotTest/CouldNotTestButton';
+import CouldNotTestButton from 'containers/CouldNotTest/CouldNotTestButton';
 import {Wrap} from 'common/Layout/Layout';
 import ListRow from 'common/List/ListRow';
 import Banner from 'common/Banner/Banner';
-import DevicePills from 'common/Pill/DevicePills';
+import DevicePills from 'containers/Pills/DevicePills';
 import {Heading} from 'common/Text/Text';
 import {formatSite, formatSiteDetail} from 'domain/index';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-import {setArchived} from 'services/records/devices';
+import {setArchived} from 'services/records/entry/devices';
 import DeviceCard from './DeviceCard';
 import styles from './styles';
 

@@ -1,10 +1,10 @@
 import Card from 'common/Card/Card';
 import {Chip} from 'common/Choices/Choices';
-import BypassCard from 'common/DeviceFields/BypassCard';
+import BypassCard from 'containers/DeviceFields/BypassCard';
 import {
   listTypeOptions,
   NameplateFields,
-} from 'common/DeviceFields/DeviceFields';
+} from 'containers/DeviceFields/DeviceFields';
 import DateField from 'common/Field/DateField';
 import SelectField from 'common/Field/SelectField';
 import TextField from 'common/Field/TextField';

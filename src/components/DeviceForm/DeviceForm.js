@@ -1,5 +1,5 @@
-import {newDevice} from 'common/DeviceFields/DeviceFields';
-import FormScreen from 'common/Form/FormScreen';
+import {newDevice} from 'containers/DeviceFields/DeviceFields';
+import FormScreen from 'containers/FormScreen/FormScreen';
 import Banner from 'common/Banner/Banner';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import {formatSite, makeDeviceFormSchema} from 'domain/index';
@@ -9,8 +9,8 @@ import strings from 'localization/strings';
 import pick from 'lodash/pick';
 import {ROUTES} from 'navigation/routes';
 import {toast} from 'services/prompts';
-import {readDevice, saveDevice} from 'services/records/devices';
-import {readPlace} from 'services/records/sites';
+import {readDevice, saveDevice} from 'services/records/entry/devices';
+import {readPlace} from 'services/records/entry/sites';
 import DeviceCards from './DeviceCards';
 
 const words = strings.device;

@@ -1,11 +1,11 @@
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
-import ReportRow from 'common/ReportRow/ReportRow';
+import ReportRow from 'containers/ReportRow/ReportRow';
 import Screen from 'common/Screen/Screen';
 import {usePages} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-import {listDrafts} from 'services/records/reports';
+import {listDrafts} from 'services/records/reports/reports';
 
 export default function Drafts({navigation}) {
   const drafts = usePages(listDrafts);

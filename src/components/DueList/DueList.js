@@ -11,7 +11,7 @@ import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
-import {countDue, isBookingList} from 'services/records/dueLists';
+import {countDue, isBookingList} from 'services/records/due/lists';
 import SiteRow from './SiteRow';
 import styles from './styles';
 import {useDueSites} from './useDueSites';

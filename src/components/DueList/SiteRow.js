@@ -1,7 +1,7 @@
 import {Tap} from 'common/Button/Button';
 import {Row, Wrap} from 'common/Layout/Layout';
-import BookingPill from 'common/Pill/BookingPill';
-import {RetestPill} from 'common/Pill/DevicePills';
+import BookingPill from 'containers/Pills/BookingPill';
+import {RetestPill} from 'containers/Pills/DevicePills';
 import {DuePill} from 'common/Pill/Pill';
 import {Small, Strong} from 'common/Text/Text';
 import {formatSite, getSiteContact, joinParts} from 'domain/index';

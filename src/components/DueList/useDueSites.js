@@ -1,7 +1,7 @@
 import {usePages} from 'hooks/useRead';
 import takeRight from 'lodash/takeRight';
 import {useCallback, useRef} from 'react';
-import {listDueSites} from 'services/records/dueLists';
+import {listDueSites} from 'services/records/due/lists';
 
 // Each is two of a query's 999 parameters.
 const MAX_KEPT = 200;

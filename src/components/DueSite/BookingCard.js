@@ -1,13 +1,13 @@
 import Card from 'common/Card/Card';
 import {Row} from 'common/Layout/Layout';
-import BookingPill from 'common/Pill/BookingPill';
-import VisitDayField from 'common/VisitDayField/VisitDayField';
+import BookingPill from 'containers/Pills/BookingPill';
+import VisitDayField from 'containers/VisitDayField/VisitDayField';
 import {visitDaySchemaOn} from 'domain/index';
 import {useToday} from 'hooks/useToday';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {useState} from 'react';
-import {bookVisit} from 'services/records/bookings';
+import {bookVisit} from 'services/records/due/bookings';
 import styles from './styles';
 
 /** "Booked for" a day, which is saved as soon as it is chosen. */

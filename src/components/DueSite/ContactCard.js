@@ -4,7 +4,7 @@ import Card from 'common/Card/Card';
 import {CONTACT_ICONS} from 'common/ContactButton/ContactButton';
 import Icon from 'common/Icon/Icon';
 import {Row, Wrap} from 'common/Layout/Layout';
-import {ContactedPill} from 'common/Pill/BookingPill';
+import {ContactedPill} from 'containers/Pills/BookingPill';
 import {Body, Small} from 'common/Text/Text';
 import {
   formatSiteInFull,
@@ -17,7 +17,7 @@ import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {openContact} from 'services/contact';
-import {noteContact} from 'services/records/bookings';
+import {noteContact} from 'services/records/due/bookings';
 import {writeDueNotice} from './dueNotice';
 import styles from './styles';
 

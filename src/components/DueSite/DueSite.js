@@ -1,6 +1,6 @@
 import {IconButton} from 'common/Button/Button';
-import CouldNotTestButton from 'common/CouldNotTest/CouldNotTestButton';
-import DeviceRow from 'common/DeviceRow/DeviceRow';
+import CouldNotTestButton from 'containers/CouldNotTest/CouldNotTestButton';
+import DeviceRow from 'containers/DeviceRow/DeviceRow';
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
 import Pill from 'common/Pill/Pill';
@@ -12,8 +12,8 @@ import {useStartTest} from 'hooks/useStartTest';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-import {listVisitDevices, readDueSite} from 'services/records/dueSite';
-import {readOpenVisits} from 'services/records/visits';
+import {listVisitDevices, readDueSite} from 'services/records/due/dueSite';
+import {readOpenVisits} from 'services/records/due/visits';
 import BookingCard from './BookingCard';
 import ContactCard from './ContactCard';
 

@@ -2,12 +2,12 @@ import Card from 'common/Card/Card';
 import Choices from 'common/Choices/Choices';
 import Field from 'common/Field/Field';
 import FormField from 'common/Form/FormField';
-import FormScreen from 'common/Form/FormScreen';
-import GaugeFields, {gaugeForm} from 'common/RecordFields/GaugeFields';
+import FormScreen from 'containers/FormScreen/FormScreen';
+import GaugeFields, {gaugeForm} from 'containers/RecordFields/GaugeFields';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
-import {readRecord} from 'services/records/reads';
+import {readRecord} from 'services/storage/reads';
 
 const words = strings.gauge;
 

@@ -9,7 +9,7 @@ import {usePages, useRead} from 'hooks/useRead';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-import {hasGaugeInUse, listGauges} from 'services/records/gauges';
+import {hasGaugeInUse, listGauges} from 'services/records/settings/gauges';
 
 const words = strings.gauge;
 

@@ -1,6 +1,6 @@
 import Button from 'common/Button/Button';
 import {Toggle} from 'common/Choices/Choices';
-import CustomerRow from 'common/CustomerRow/CustomerRow';
+import CustomerRow from 'containers/CustomerRow/CustomerRow';
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
@@ -14,9 +14,9 @@ import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {useState} from 'react';
 import {confirm} from 'services/prompts';
-import {listCustomers} from 'services/records/customers';
-import {readRecord} from 'services/records/reads';
-import {moveSite} from 'services/records/sites';
+import {listCustomers} from 'services/records/entry/customers';
+import {readRecord} from 'services/storage/reads';
+import {moveSite} from 'services/records/entry/sites';
 import NewOwnerSheet from './NewOwnerSheet';
 
 const words = strings.site;

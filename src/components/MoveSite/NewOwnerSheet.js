@@ -3,12 +3,12 @@ import {
   ContactFields,
   CustomerNameField,
   newCustomer,
-} from 'common/CustomerFields/CustomerFields';
+} from 'containers/CustomerFields/CustomerFields';
 import FormSheet from 'common/Form/FormSheet';
 import {Small} from 'common/Text/Text';
 import {customerFormSchema, guessFromSearch} from 'domain/index';
 import strings from 'localization/strings';
-import {moveSiteToNew} from 'services/records/sites';
+import {moveSiteToNew} from 'services/records/entry/sites';
 
 const words = strings.site;
 

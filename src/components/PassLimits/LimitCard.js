@@ -6,7 +6,7 @@ import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {useState} from 'react';
 import {confirm} from 'services/prompts';
-import {resetCriteria} from 'services/records/passLimits';
+import {resetCriteria} from 'services/records/settings/passLimits';
 import LimitSheet from './LimitSheet';
 
 const words = strings.limits;

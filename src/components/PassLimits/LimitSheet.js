@@ -16,7 +16,7 @@ import {
 } from 'domain/index';
 import strings from 'localization/strings';
 import mapValues from 'lodash/mapValues';
-import {saveCriteria} from 'services/records/passLimits';
+import {saveCriteria} from 'services/records/settings/passLimits';
 
 const words = strings.limits;
 

@@ -7,7 +7,7 @@ import {UNITS} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {useState} from 'react';
-import {readLimitTable} from 'services/records/passLimits';
+import {readLimitTable} from 'services/records/settings/passLimits';
 import LimitCard from './LimitCard';
 
 const words = strings.limits;

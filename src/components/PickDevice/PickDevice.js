@@ -1,9 +1,9 @@
 import Button, {IconButton} from 'common/Button/Button';
-import DeviceRow from 'common/DeviceRow/DeviceRow';
+import DeviceRow from 'containers/DeviceRow/DeviceRow';
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
-import NoMatches from 'common/SearchBox/NoMatches';
+import NoMatches from 'containers/NoMatches/NoMatches';
 import SearchBox from 'common/SearchBox/SearchBox';
 import {useMissingRecords} from 'hooks/useMissingRecords';
 import {useSearch} from 'hooks/useSearch';
@@ -11,7 +11,7 @@ import {useStartTest} from 'hooks/useStartTest';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
-import {listDevices} from 'services/records/devices';
+import {listDevices} from 'services/records/entry/devices';
 
 export default function PickDevice({navigation}) {
   const [search, setSearch] = useState('');

@@ -4,19 +4,19 @@ import {
   ContactFields,
   CustomerNameField,
   newCustomer,
-} from 'common/CustomerFields/CustomerFields';
-import BypassCard from 'common/DeviceFields/BypassCard';
+} from 'containers/CustomerFields/CustomerFields';
+import BypassCard from 'containers/DeviceFields/BypassCard';
 import {
   listTypeOptions,
   NameplateFields,
   newDevice,
-} from 'common/DeviceFields/DeviceFields';
+} from 'containers/DeviceFields/DeviceFields';
 import ChoiceField from 'common/Field/ChoiceField';
 import FormField from 'common/Form/FormField';
 import FieldScope from 'common/Form/FieldScope';
 import FoldedFields from 'common/Form/FoldedFields';
-import FormScreen from 'common/Form/FormScreen';
-import {AddressFields, newSite} from 'common/SiteFields/SiteFields';
+import FormScreen from 'containers/FormScreen/FormScreen';
+import {AddressFields, newSite} from 'containers/SiteFields/SiteFields';
 import {
   guessFromSearch,
   labels,
@@ -28,7 +28,7 @@ import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
-import {addCustomerWithDevice} from 'services/records/customers';
+import {addCustomerWithDevice} from 'services/records/entry/customers';
 
 const words = strings.quickEntry;
 

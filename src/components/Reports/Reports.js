@@ -1,13 +1,13 @@
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
-import ReportRow from 'common/ReportRow/ReportRow';
+import ReportRow from 'containers/ReportRow/ReportRow';
 import Screen from 'common/Screen/Screen';
 import SearchBox from 'common/SearchBox/SearchBox';
 import {usePages} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
-import {listReports} from 'services/records/filing';
+import {listReports} from 'services/records/sending/filing';
 
 const words = strings.filing;
 

@@ -1,9 +1,9 @@
-import DeviceRow from 'common/DeviceRow/DeviceRow';
+import DeviceRow from 'containers/DeviceRow/DeviceRow';
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
-import NoMatches from 'common/SearchBox/NoMatches';
+import NoMatches from 'containers/NoMatches/NoMatches';
 import SearchBox from 'common/SearchBox/SearchBox';
 import {Heading} from 'common/Text/Text';
 import {splitSearch} from 'domain/index';
@@ -12,8 +12,8 @@ import {useSearch} from 'hooks/useSearch';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
-import {listDevices} from 'services/records/devices';
-import {readTopMatches} from 'services/records/matches';
+import {listDevices} from 'services/records/entry/devices';
+import {readTopMatches} from 'services/records/search/matches';
 import TopMatches from './TopMatches';
 
 function Results({search, navigation}) {

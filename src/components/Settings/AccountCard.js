@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import Card, {Fact} from 'common/Card/Card';
 import {ButtonRow} from 'common/Layout/Layout';
-import VerifyBanner from 'common/VerifyBanner/VerifyBanner';
+import VerifyBanner from 'containers/VerifyBanner/VerifyBanner';
 import {labels} from 'domain/index';
 import {useDatabase} from 'hooks/useDatabase';
 import strings from 'localization/strings';
@@ -11,7 +11,7 @@ import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {confirm, tell} from 'services/prompts';
 import {openPrivacyPage} from 'services/signIn';
-import {readSyncCounts} from 'services/sync/unsent';
+import {readSyncCounts} from 'services/storage/unsent';
 import {selectSession, signOutRequested} from 'store/session/slice';
 import {EmailSheet, PasswordSheet} from './AccountSheets';
 

@@ -3,14 +3,14 @@ import Card, {Fact} from 'common/Card/Card';
 import {Toggle} from 'common/Choices/Choices';
 import FormField from 'common/Form/FormField';
 import FormSheet from 'common/Form/FormSheet';
-import PermissionButton from 'common/PermissionButton/PermissionButton';
+import PermissionButton from 'containers/PermissionButton/PermissionButton';
 import {Small} from 'common/Text/Text';
 import {testerSchema} from 'domain/index';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {updateTester} from 'services/records/tester';
+import {updateTester} from 'services/records/settings/tester';
 import {selectReminders} from 'store/reminders/slice';
 
 const words = strings.reminders;

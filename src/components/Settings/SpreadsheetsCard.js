@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
-import ExportButtons from 'common/ExportButtons/ExportButtons';
+import ExportButtons from 'containers/ExportButtons/ExportButtons';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 

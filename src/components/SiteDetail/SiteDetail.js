@@ -1,11 +1,11 @@
 import Button from 'common/Button/Button';
-import DeviceRow from 'common/DeviceRow/DeviceRow';
+import DeviceRow from 'containers/DeviceRow/DeviceRow';
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
 import Pill from 'common/Pill/Pill';
 import Screen from 'common/Screen/Screen';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
-import SiteSendRow from 'common/Sending/SiteSendRow';
+import SiteSendRow from 'containers/Sending/SiteSendRow';
 import SiteCard from './SiteCard';
 import {Heading} from 'common/Text/Text';
 import {isDoneInRound, labels} from 'domain/index';
@@ -14,8 +14,8 @@ import {useStartTest} from 'hooks/useStartTest';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-import {listDevicesByLocation} from 'services/records/siteRound';
-import {readPlace} from 'services/records/sites';
+import {listDevicesByLocation} from 'services/records/due/siteRound';
+import {readPlace} from 'services/records/entry/sites';
 import SiteProgress from './SiteProgress';
 
 export default function SiteDetail({navigation, route}) {

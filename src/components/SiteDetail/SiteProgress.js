@@ -5,7 +5,7 @@ import {isRoundUnderWay} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
-import {readSiteProgress} from 'services/records/siteRound';
+import {readSiteProgress} from 'services/records/due/siteRound';
 
 /** How far the round of a site's devices has come. */
 export default function SiteProgress({siteId}) {

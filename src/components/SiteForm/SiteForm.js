@@ -2,16 +2,16 @@ import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
 import FormField from 'common/Form/FormField';
 import FoldedFields from 'common/Form/FoldedFields';
-import FormScreen from 'common/Form/FormScreen';
+import FormScreen from 'containers/FormScreen/FormScreen';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
-import {AddressFields, newSite} from 'common/SiteFields/SiteFields';
+import {AddressFields, newSite} from 'containers/SiteFields/SiteFields';
 import {labels, siteSchema, splitAddress} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useFormContext} from 'react-hook-form';
-import {saveRecord} from 'services/records/edits';
-import {readRecord} from 'services/records/reads';
+import {saveRecord} from 'services/storage/edits';
+import {readRecord} from 'services/storage/reads';
 
 const words = strings.site;
 

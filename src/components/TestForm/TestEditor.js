@@ -2,7 +2,7 @@ import Button from 'common/Button/Button';
 import BelowTheFold from 'common/Screen/BelowTheFold';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
-import SignatureCard from 'common/Signature/SignatureCard';
+import SignatureCard from 'containers/Signature/SignatureCard';
 import {formatDevice, getReportKind} from 'domain/index';
 import strings from 'localization/strings';
 import {memo, useLayoutEffect, useState} from 'react';

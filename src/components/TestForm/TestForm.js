@@ -1,4 +1,4 @@
-import UnitCard from 'common/RecordFields/UnitCard';
+import UnitCard from 'containers/RecordFields/UnitCard';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
@@ -6,7 +6,7 @@ import {useReadBesideDraft} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useEffect, useState} from 'react';
-import {readCurrent, readTestStart} from 'services/records/testing';
+import {readCurrent, readTestStart} from 'services/records/reports/testing';
 import TestEditor from './TestEditor';
 
 /** Finds the draft or its template, and asks for the unit before the first test. */

@@ -7,7 +7,7 @@ import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import sortBy from 'lodash/sortBy';
 import {ROUTES} from 'navigation/routes';
-import {listAuthoritiesOwed} from 'services/records/filing';
+import {listAuthoritiesOwed} from 'services/records/sending/filing';
 import DeadlinePill from './DeadlinePill';
 
 const words = strings.filing;

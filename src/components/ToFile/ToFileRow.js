@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {IconButton} from 'common/Button/Button';
-import ReportRow from 'common/ReportRow/ReportRow';
+import ReportRow from 'containers/ReportRow/ReportRow';
 import {formatDevice} from 'domain/index';
 import {ROUTES} from 'navigation/routes';
 import DeadlinePill from './DeadlinePill';

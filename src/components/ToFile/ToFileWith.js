@@ -4,14 +4,14 @@ import {ButtonRow} from 'common/Layout/Layout';
 import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
-import BulkSendSheet from 'common/Sending/BulkSendSheet';
-import MarkFiledSheet from 'common/Sending/MarkFiledSheet';
-import {ShareManyButton} from 'common/ShareButton/ShareButton';
+import BulkSendSheet from 'containers/Sending/BulkSendSheet';
+import MarkFiledSheet from 'containers/Sending/MarkFiledSheet';
+import {ShareManyButton} from 'containers/ShareButton/ShareButton';
 import {Small} from 'common/Text/Text';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {useState} from 'react';
-import {readToFile} from 'services/records/filing';
+import {readToFile} from 'services/records/sending/filing';
 import ChoiceBar from './ChoiceBar';
 import ToFileRow from './ToFileRow';
 

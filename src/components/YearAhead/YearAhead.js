@@ -12,7 +12,7 @@ import {useRead} from 'hooks/useRead';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-import {readYearAhead} from 'services/records/due';
+import {readYearAhead} from 'services/records/due/home';
 import styles from './styles';
 
 function Month({month, count, most, onPress}) {

@@ -92,7 +92,7 @@ const MIGRATIONS = [
     `CREATE TABLE reminded (
       targetId TEXT PRIMARY KEY NOT NULL, dueOn TEXT NOT NULL, remindedOn TEXT NOT NULL) WITHOUT ROWID`,
   ],
-  // From here on, record tables follow their declarations; see records/layout.js.
+  // From here on, record tables follow their declarations; see storage/layout.js.
   [
     `UPDATE meta SET name = 'syncState', value =
       '{"types":["tester","passRule","authority","gauge","customer","site","device","report","emailSend"],'

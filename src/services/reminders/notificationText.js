@@ -17,8 +17,8 @@ import max from 'lodash/max';
 import minBy from 'lodash/minBy';
 import sumBy from 'lodash/sumBy';
 import {forAll} from 'services/database/sql';
-import {readListed} from 'services/records/devices';
-import {readRecords} from 'services/records/reads';
+import {readListed} from 'services/records/entry/devices';
+import {readRecords} from 'services/storage/reads';
 
 const words = strings.notifications;
 

@@ -1,6 +1,6 @@
 import {planNotifications} from 'domain/index';
 import {metaStatements, readMeta} from 'services/database/meta';
-import {readTester} from 'services/records/tester';
+import {readTester} from 'services/records/settings/tester';
 import {wordNotifications} from './notificationText';
 import {coverStatement, readGroups} from './targets';
 

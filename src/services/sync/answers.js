@@ -1,9 +1,9 @@
 import {toRecordKey, makeCopyId, parseVersion} from 'domain/index';
 import groupBy from 'lodash/groupBy';
 import {selectForAll} from 'services/database/sql';
-import {versionStatements} from 'services/records/versions';
+import {versionStatements} from 'services/storage/versions';
 import {moveReport} from './reportLinks';
-import {queueStatements, settleStatements} from './unsent';
+import {queueStatements, settleStatements} from 'services/storage/unsent';
 
 /** Each row that was `sent`, with its result, unless its record was edited in the meantime. */
 async function matchAnswers(db, sent, results) {

@@ -2,9 +2,9 @@ import groupBy from 'lodash/groupBy';
 import last from 'lodash/last';
 import pick from 'lodash/pick';
 import {selectForAll} from 'services/database/sql';
-import {changeSends} from 'services/records/sending';
+import {changeSends} from 'services/records/sending/sending';
 import {storeAnswers} from './answers';
-import {OUTBOX} from './unsent';
+import {OUTBOX} from 'services/storage/unsent';
 
 /** Refusals that waiting will not cure. The tester sees them, with Retry. */
 const FINAL = [400, 404, 429];

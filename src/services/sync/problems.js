@@ -1,10 +1,10 @@
 import {toRecordKey, listChildLinks, reopenReport} from 'domain/index';
 import {pageClause, selectValue} from 'services/database/sql';
-import {edit} from 'services/records/edits';
-import {readRecord, readRecords} from 'services/records/reads';
-import {CANCELLED} from 'services/records/sending';
-import {readVersions} from 'services/records/versions';
-import {PROBLEMS} from './unsent';
+import {edit} from 'services/storage/edits';
+import {readRecord, readRecords} from 'services/storage/reads';
+import {CANCELLED} from 'services/records/sending/sending';
+import {readVersions} from 'services/storage/versions';
+import {PROBLEMS} from 'services/storage/unsent';
 
 /** The device that a report, an email or the like is about. */
 async function findDevice(db, record) {

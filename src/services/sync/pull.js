@@ -2,9 +2,9 @@ import {toRecordKey, TYPE_NAMES} from 'domain/index';
 import difference from 'lodash/difference';
 import union from 'lodash/union';
 import {selectForAll} from 'services/database/sql';
-import {versionStatements} from 'services/records/versions';
+import {versionStatements} from 'services/storage/versions';
 import {overlap} from './overlap';
-import {checkAnswer, syncStateStatements} from './syncState';
+import {checkAnswer, syncStateStatements} from 'services/storage/syncState';
 
 /** A record with an unsent edit is left alone: its push will bring the merged version. */
 async function storePage(db, state, {changes, ready}) {

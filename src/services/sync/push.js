@@ -1,11 +1,11 @@
 import {PUSH_SIZE, versionJson} from 'domain/index';
 import {jsonBody} from 'http/endpoints';
-import {TABLES} from 'services/records/tables/index';
+import {TABLES} from 'services/storage/tables/index';
 import {storeAnswers} from './answers';
 import {overlap} from './overlap';
 import {isAnyWaiting, waitsForReport} from './reportLinks';
-import {checkAnswer, syncStateStatements} from './syncState';
-import {OUTBOX} from './unsent';
+import {checkAnswer, syncStateStatements} from 'services/storage/syncState';
+import {OUTBOX} from 'services/storage/unsent';
 
 // Well under the server's limit in bytes, whatever the alphabet.
 const MAX_CHARACTERS = 2e6;

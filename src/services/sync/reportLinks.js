@@ -1,8 +1,8 @@
 import {toRecordKey, listChildLinks, withId} from 'domain/index';
 import uniq from 'lodash/uniq';
-import {TABLES} from 'services/records/tables/index';
-import {readVersions} from 'services/records/versions';
-import {OUTBOX, settleStatements} from './unsent';
+import {TABLES} from 'services/storage/tables/index';
+import {readVersions} from 'services/storage/versions';
+import {OUTBOX, settleStatements} from 'services/storage/unsent';
 
 // Until the server has taken a report, a conflict may give it a new id. So what
 // names it waits, and moves with it.

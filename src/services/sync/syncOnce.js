@@ -2,7 +2,7 @@ import {RECORD_FORMAT} from 'domain/index';
 import {sendOutbox} from './outbox';
 import {pullAll} from './pull';
 import {pushAll} from './push';
-import {checkAnswer, readSyncState, Restored} from './syncState';
+import {checkAnswer, readSyncState, Restored} from 'services/storage/syncState';
 
 /** A server of an older format would take a push and drop part of it, so it is asked first. */
 async function checkServer({db, api, state}) {

@@ -8,7 +8,7 @@ import {
   put,
   take,
 } from 'redux-saga/effects';
-import {openDatabase} from 'services/database/database';
+import {openDatabase} from 'services/storage/database';
 import {openDriver} from 'services/database/driver';
 import {readSecret, removeSecret, writeSecret} from 'services/keychain';
 import {notifier, watchNotificationTaps} from 'services/reminders/notifier';

@@ -1,10 +1,10 @@
 import strings from 'localization/strings';
-import {openDatabase} from 'services/database/database';
+import {openDatabase} from 'services/storage/database';
 import {openDriver} from 'services/database/driver';
 import {metaStatements, readMeta} from 'services/database/meta';
 import {readSecret, removeSecret, writeSecret} from 'services/keychain';
 import {ask} from 'services/prompts';
-import {copyRecords, eraseDatabase} from 'services/records/transfer';
+import {copyRecords, eraseDatabase} from 'services/storage/transfer';
 import {cancelReminders} from 'store/reminders/sagas';
 
 // A tester's records can be on this phone under another account's id: that of

@@ -12,12 +12,12 @@ import {
   takeEvery,
 } from 'redux-saga/effects';
 import {setAccountApi} from 'services/account';
-import {openDatabase} from 'services/database/database';
+import {openDatabase} from 'services/storage/database';
 import {openDriver} from 'services/database/driver';
 import {installationId, serverAddress} from 'services/installation';
 import {removeSecret, writeSecret} from 'services/keychain';
 import {toast} from 'services/prompts';
-import {eraseDatabase} from 'services/records/transfer';
+import {eraseDatabase} from 'services/storage/transfer';
 import {endSession} from 'services/signIn';
 import {
   cancelReminders,

@@ -13,8 +13,8 @@ import {
   take,
 } from 'redux-saga/effects';
 import {syncOnce} from 'services/sync/syncOnce';
-import {readSyncState} from 'services/sync/syncState';
-import {readSyncCounts} from 'services/sync/unsent';
+import {readSyncState} from 'services/storage/syncState';
+import {readSyncCounts} from 'services/storage/unsent';
 import {relay} from 'store/channels';
 import {foregrounded, networkChanged} from 'store/conditions/slice';
 import {

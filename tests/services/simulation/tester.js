@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import {saveRecord, updateRecord} from 'services/records/edits';
-import {readRecord, readRecords} from 'services/records/reads';
-import {removalObstacle, removeRecord} from 'services/records/removal';
-import {completeDraft, readCurrent} from 'services/records/testing';
+import {saveRecord, updateRecord} from 'services/storage/edits';
+import {readRecord, readRecords} from 'services/storage/reads';
+import {removalObstacle, removeRecord} from 'services/records/entry/removal';
+import {completeDraft, readCurrent} from 'services/records/reports/testing';
 import {aCustomer, aDevice, aDraft, aSite} from '../../support/samples.js';
 
 let counter = 0;

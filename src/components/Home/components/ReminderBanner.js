@@ -1,5 +1,5 @@
 import Banner from 'common/Banner/Banner';
-import PermissionButton from 'common/PermissionButton/PermissionButton';
+import PermissionButton from 'containers/PermissionButton/PermissionButton';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {useSelector} from 'react-redux';

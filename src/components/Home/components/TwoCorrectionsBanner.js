@@ -10,7 +10,7 @@ import {ROUTES} from 'navigation/routes';
 import {
   markOvertakenTold,
   readUntoldOvertaken,
-} from 'services/records/overtaken';
+} from 'services/records/reports/overtaken';
 
 const words = strings.report.overtaken;
 

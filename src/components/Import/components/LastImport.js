@@ -6,8 +6,8 @@ import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {useState} from 'react';
 import {confirm, toast} from 'services/prompts';
-import {readLastImport} from 'services/records/importLog';
-import {undoImport} from 'services/records/undoImport';
+import {readLastImport} from 'services/records/spreadsheets/importLog';
+import {undoImport} from 'services/records/spreadsheets/undoImport';
 
 const {lastImport: names, undo: words} = strings.spreadsheets;
 

@@ -13,7 +13,7 @@ import {headings} from 'domain/spreadsheets/index';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {View} from 'react-native';
-import {readTester} from 'services/records/tester';
+import {readTester} from 'services/records/settings/tester';
 import styles from '../styles';
 import ShowMore from './ShowMore';
 
@@ -31,11 +31,12 @@ function describeNextTest({archived}, {lastResult, nextDue}) {
   return {label, icon: 'calendar-outline'};
 }
 
-function Sample({device, site, customer, standing, unit}) {
+function Sample({device, site, customer, dueStatus, unit}) {
   const details = joinParts(
     [
       device.sizeMm && formatSize(device.sizeMm, unit),
-      standing.lastTestedOn && words.lastTest(formatDay(standing.lastTestedOn)),
+      dueStatus.lastTestedOn &&
+        words.lastTest(formatDay(dueStatus.lastTestedOn)),
     ],
     ' · ',
   );
@@ -46,8 +47,8 @@ function Sample({device, site, customer, standing, unit}) {
       <Small>{formatSiteInFull(site)}</Small>
       {details ? <Small>{details}</Small> : null}
       <Wrap>
-        <Pill {...describeNextTest(device, standing)} />
-        <ResultPill result={standing.lastResult} />
+        <Pill {...describeNextTest(device, dueStatus)} />
+        <ResultPill result={dueStatus.lastResult} />
       </Wrap>
     </View>
   );

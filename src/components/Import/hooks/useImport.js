@@ -5,7 +5,10 @@ import {useOneAtATime} from 'hooks/useOneAtATime';
 import throttle from 'lodash/throttle';
 import {useRef, useState} from 'react';
 import {pickFile} from 'services/files';
-import {previewTable, saveImport} from 'services/records/importing';
+import {
+  previewTable,
+  saveImport,
+} from 'services/records/spreadsheets/importing';
 
 // Drawing the progress at every pause would slow the work itself.
 const PROGRESS_EVERY_MS = 250;

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import ListRow from 'common/List/ListRow';
-import SiteSendRow from 'common/Sending/SiteSendRow';
+import SiteSendRow from 'containers/Sending/SiteSendRow';
 import {formatSite, isRoundUnderWay} from 'domain/index';
 import {useStartTest} from 'hooks/useStartTest';
 import strings from 'localization/strings';

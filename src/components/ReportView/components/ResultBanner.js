@@ -1,9 +1,9 @@
 import Card from 'common/Card/Card';
 import Icon from 'common/Icon/Icon';
 import {Grow, Row, Wrap} from 'common/Layout/Layout';
-import {RetestPill} from 'common/Pill/DevicePills';
+import {RetestPill} from 'containers/Pills/DevicePills';
 import Pill, {DraftPill, DuePill, resultLook} from 'common/Pill/Pill';
-import {StatePill} from 'common/ReportRow/ReportPills';
+import {StatePill} from 'containers/ReportRow/ReportPills';
 import {Small, Title} from 'common/Text/Text';
 import {printed, terms} from 'domain/index';
 import strings from 'localization/strings';

@@ -13,7 +13,11 @@ import {useRead} from 'hooks/useRead';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {useSelector} from 'react-redux';
-import {cancelEmail, redirectEmail, retryEmail} from 'services/records/sending';
+import {
+  cancelEmail,
+  redirectEmail,
+  retryEmail,
+} from 'services/records/sending/sending';
 import {readHoldUp} from 'services/sync/outbox';
 import {selectSession} from 'store/session/slice';
 import styles from '../styles';

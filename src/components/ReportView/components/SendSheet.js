@@ -4,7 +4,7 @@ import FormField from 'common/Form/FormField';
 import FormSheet from 'common/Form/FormSheet';
 import {Wrap} from 'common/Layout/Layout';
 import Banner from 'common/Banner/Banner';
-import VerifyBanner from 'common/VerifyBanner/VerifyBanner';
+import VerifyBanner from 'containers/VerifyBanner/VerifyBanner';
 import {
   emailFormSchema,
   labels,
@@ -22,8 +22,8 @@ import xor from 'lodash/xor';
 import {useState} from 'react';
 import {newId} from 'services/ids';
 import {toast} from 'services/prompts';
-import {readDelivery} from 'services/records/deliveries';
-import {queueEmail} from 'services/records/sending';
+import {readDelivery} from 'services/records/sending/deliveries';
+import {queueEmail} from 'services/records/sending/sending';
 
 const words = strings.email;
 

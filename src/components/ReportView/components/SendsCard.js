@@ -1,16 +1,16 @@
 import Button from 'common/Button/Button';
 import Card, {Fact} from 'common/Card/Card';
 import {Wrap} from 'common/Layout/Layout';
-import DeliveryPills from 'common/Sending/DeliveryPills';
-import MarkFiledSheet from 'common/Sending/MarkFiledSheet';
+import DeliveryPills from 'containers/Sending/DeliveryPills';
+import MarkFiledSheet from 'containers/Sending/MarkFiledSheet';
 import {formatDay, isLocked, labels} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {useState} from 'react';
 import {confirm} from 'services/prompts';
-import {readDelivery} from 'services/records/deliveries';
-import {removeRecord} from 'services/records/removal';
+import {readDelivery} from 'services/records/sending/deliveries';
+import {removeRecord} from 'services/records/entry/removal';
 import SendRow from './SendRow';
 
 const words = strings.filing;

@@ -1,11 +1,11 @@
 import FormField from 'common/Form/FormField';
 import FormSheet from 'common/Form/FormSheet';
-import WaitingEmailBanner from 'common/Sending/WaitingEmailBanner';
+import WaitingEmailBanner from 'containers/Sending/WaitingEmailBanner';
 import {Body, Small} from 'common/Text/Text';
 import {withdrawalSchema} from 'domain/index';
 import strings from 'localization/strings';
 import {toast} from 'services/prompts';
-import {newWithdrawal, saveWithdrawal} from 'services/records/reports';
+import {newWithdrawal, saveWithdrawal} from 'services/records/reports/reports';
 
 const words = strings.report.withdrawal;
 

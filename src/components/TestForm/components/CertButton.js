@@ -5,7 +5,7 @@ import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import noop from 'lodash/noop';
 import {toast} from 'services/prompts';
-import {updateRecord} from 'services/records/edits';
+import {updateRecord} from 'services/storage/edits';
 import {useField, useFormPart, useFormStore} from '../formState';
 import {getGauge, getOfferedCertDate} from '../gaugeState';
 import styles from '../styles';

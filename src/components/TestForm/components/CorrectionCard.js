@@ -4,7 +4,7 @@ import {Chip} from 'common/Choices/Choices';
 import Collapsible from 'common/Collapsible/Collapsible';
 import {Wrap} from 'common/Layout/Layout';
 import Banner from 'common/Banner/Banner';
-import TesterSheet from 'common/RecordFields/TesterSheet';
+import TesterSheet from 'containers/RecordFields/TesterSheet';
 import {Small} from 'common/Text/Text';
 import {
   getCurrentHeader,

@@ -4,7 +4,7 @@ import SelectField from 'common/Field/SelectField';
 import FormSheet from 'common/Form/FormSheet';
 import Icon from 'common/Icon/Icon';
 import {Grow, Wrap} from 'common/Layout/Layout';
-import GaugeFields, {gaugeForm} from 'common/RecordFields/GaugeFields';
+import GaugeFields, {gaugeForm} from 'containers/RecordFields/GaugeFields';
 import {Small, Strong} from 'common/Text/Text';
 import {formatDay, formatGauge, labels, withGauge} from 'domain/index';
 import {useToday} from 'hooks/useToday';

@@ -1,6 +1,6 @@
 import Button from 'common/Button/Button';
 import Banner from 'common/Banner/Banner';
-import WaitingEmailBanner from 'common/Sending/WaitingEmailBanner';
+import WaitingEmailBanner from 'containers/Sending/WaitingEmailBanner';
 import {asPlainTest} from 'domain/index';
 import strings from 'localization/strings';
 import {useFormPart} from '../formState';

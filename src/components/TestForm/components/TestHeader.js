@@ -1,6 +1,6 @@
 import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
-import TesterSheet from 'common/RecordFields/TesterSheet';
+import TesterSheet from 'containers/RecordFields/TesterSheet';
 import {Small, Strong} from 'common/Text/Text';
 import {formatSiteInFull, joinParts} from 'domain/index';
 import strings from 'localization/strings';

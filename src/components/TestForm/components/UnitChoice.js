@@ -1,6 +1,6 @@
 import Choices from 'common/Choices/Choices';
 import Field from 'common/Field/Field';
-import {UNIT_OPTIONS} from 'common/RecordFields/UnitCard';
+import {UNIT_OPTIONS} from 'containers/RecordFields/UnitCard';
 import {withUnit} from 'domain/index';
 import strings from 'localization/strings';
 import {useFormPart} from '../formState';

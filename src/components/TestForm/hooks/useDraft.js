@@ -3,7 +3,7 @@ import {yieldToUi} from 'domain/index';
 import {useDatabase} from 'hooks/useDatabase';
 import strings from 'localization/strings';
 import {useCallback, useEffect, useRef, useState} from 'react';
-import {openDraft} from 'services/records/openDraft';
+import {openDraft} from 'services/records/reports/openDraft';
 
 /**
  * Edits the form's draft, and stores every edit. Edits that come while a write

@@ -1,0 +1,59 @@
+import {Chip} from 'common/Choices/Choices';
+import TextField from 'common/Field/TextField';
+import FormField from 'common/Form/FormField';
+import FormSheet from 'common/Form/FormSheet';
+import {Wrap} from 'common/Layout/Layout';
+import {Small} from 'common/Text/Text';
+import VisitDayField from 'containers/VisitDayField/VisitDayField';
+import {couldNotTestSchemaOn} from 'domain/index';
+import {useToday} from 'hooks/useToday';
+import strings from 'localization/strings';
+import {toast} from 'services/prompts';
+import {saveCouldNotTest} from 'services/records/due/visits';
+
+const words = strings.couldNotTest;
+
+function ReasonField(field) {
+  return (
+    <>
+      <Wrap>
+        {words.reasons.map(reason => (
+          <Chip
+            key={reason}
+            role="radio"
+            label={reason}
+            checked={reason === field.value}
+            onPress={() => field.onChange(reason)}
+          />
+        ))}
+      </Wrap>
+      <TextField kind="sentence" {...field} />
+    </>
+  );
+}
+
+export default function CouldNotTestSheet({siteId, deviceIds, onClose}) {
+  const today = useToday();
+  const save = (db, values) =>
+    saveCouldNotTest(db, {...values, siteId, deviceIds, visitedOn: today});
+  return (
+    <FormSheet
+      title={words.title}
+      schema={couldNotTestSchemaOn(today)}
+      values={{reason: '', returnOn: null}}
+      save={save}
+      onSaved={() => toast(words.saved)}
+      onClose={onClose}>
+      {deviceIds.length > 1 ? (
+        <Small>{words.several(deviceIds.length)}</Small>
+      ) : null}
+      <FormField name="reason" as={ReasonField} label={words.reason} />
+      <FormField
+        name="returnOn"
+        as={VisitDayField}
+        label={words.returnOn}
+        hint={words.returnHint}
+      />
+    </FormSheet>
+  );
+}

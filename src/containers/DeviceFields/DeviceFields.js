@@ -1,0 +1,84 @@
+import {useNavigation} from '@react-navigation/native';
+import DeviceRow from 'containers/DeviceRow/DeviceRow';
+import FormField from 'common/Form/FormField';
+import {useFieldValues} from 'common/Form/FieldScope';
+import Banner from 'common/Banner/Banner';
+import {DEVICE_TYPES, getDefaults, labels} from 'domain/index';
+import {useRead} from 'hooks/useRead';
+import strings from 'localization/strings';
+import {ROUTES} from 'navigation/routes';
+import {newId} from 'services/ids';
+import {
+  findSameSerial,
+  readMakesAndModels,
+} from 'services/records/entry/devices';
+import SuggestingTextField from './SuggestingTextField';
+import SizeField from './SizeField';
+
+const words = strings.device;
+
+export const newDevice = fields => ({
+  ...getDefaults('device'),
+  id: newId(),
+  type: null,
+  serial: '',
+  ...fields,
+});
+
+/** The device types as options, under their long or their short `names`. */
+export const listTypeOptions = names =>
+  DEVICE_TYPES.map(type => ({value: type, label: names[type]}));
+
+/** Serials do repeat across makes, so this only points it out. */
+function SameSerial() {
+  const navigation = useNavigation();
+  const [id, serial] = useFieldValues('id', 'serial');
+  const {data: others = []} = useRead(findSameSerial, {id, serial});
+  return others.length > 0 ? (
+    <Banner tone="caution" text={words.sameSerial}>
+      {others.map(other => (
+        <DeviceRow
+          key={other.id}
+          device={other}
+          onPress={() => navigation.push(ROUTES.device, {deviceId: other.id})}
+        />
+      ))}
+    </Banner>
+  ) : null;
+}
+
+function MakeAndModel() {
+  const [make] = useFieldValues('make');
+  const {data} = useRead(readMakesAndModels, make);
+  return (
+    <>
+      <FormField
+        name="make"
+        label={labels.make}
+        as={SuggestingTextField}
+        earlier={data?.makes}
+        listLabel={words.earlierMakes}
+      />
+      <FormField
+        name="model"
+        label={labels.model}
+        kind="code"
+        as={SuggestingTextField}
+        earlier={data?.models}
+        listLabel={words.earlierModels}
+      />
+    </>
+  );
+}
+
+/** What is read off the device's nameplate. */
+export function NameplateFields() {
+  return (
+    <>
+      <FormField name="serial" label={labels.serial} kind="code" required />
+      <SameSerial />
+      <MakeAndModel />
+      <FormField name="sizeMm" label={labels.size} as={SizeField} />
+    </>
+  );
+}

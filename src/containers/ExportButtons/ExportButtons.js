@@ -1,0 +1,32 @@
+import Button from 'common/Button/Button';
+import {useSaveFile} from 'hooks/useSaveFile';
+import {useToday} from 'hooks/useToday';
+import strings from 'localization/strings';
+import {
+  exportDevices,
+  exportReports,
+} from 'services/records/spreadsheets/exporting';
+
+const words = strings.spreadsheets;
+
+function ExportButton({kind, readCsv}) {
+  const today = useToday();
+  const [save, busy] = useSaveFile();
+  return (
+    <Button
+      icon="tray-arrow-up"
+      label={busy ? words.exporting : words.exports[kind]}
+      disabled={busy}
+      onPress={() => save(`backflow-${kind}-${today}.csv`, 'text/csv', readCsv)}
+    />
+  );
+}
+
+export default function ExportButtons() {
+  return (
+    <>
+      <ExportButton kind="devices" readCsv={exportDevices} />
+      <ExportButton kind="reports" readCsv={exportReports} />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import {formatDay, formatShortDay, terms} from 'domain/index';
+import {useToday} from 'hooks/useToday';
+import strings from 'localization/strings';
+import Pill, {DraftPill, DuePill} from 'common/Pill/Pill';
+
+const words = strings.due;
+
+/** A failed device is shown by its retest deadline, not by next year's date. */
+export function RetestPill({device: {lastTestedOn, retestBy}, ...props}) {
+  const today = useToday();
+  const describe = retestBy < today ? words.retestLate : words.retestBy;
+  return (
+    <Pill
+      tone="fail"
+      label={describe(
+        lastTestedOn && formatShortDay(lastTestedOn, today),
+        formatShortDay(retestBy, today),
+      )}
+      {...props}
+    />
+  );
+}
+
+function LastTestPill({device: {lastResult, lastTestedOn}}) {
+  if (lastResult) {
+    return <Pill label={terms.results[lastResult]} tone={lastResult} />;
+  }
+  return lastTestedOn ? (
+    <Pill label={words.testedOn(formatDay(lastTestedOn))} icon="history" />
+  ) : null;
+}
+
+function DueStatusPills({device}) {
+  if (device.retestBy && !device.archived) {
+    return <RetestPill device={device} />;
+  }
+  return (
+    <>
+      {device.archived ? (
+        <Pill label={strings.device.archived} icon="archive-outline" />
+      ) : (
+        <DuePill dueOn={device.nextDue} />
+      )}
+      <LastTestPill device={device} />
+    </>
+  );
+}
+
+/** Where a listed device stands: when it is due, its last test, and any draft. */
+export default function DevicePills({device}) {
+  return (
+    <>
+      <DueStatusPills device={device} />
+      {device.hasDraft ? <DraftPill /> : null}
+    </>
+  );
+}

@@ -1,0 +1,126 @@
+import {toLocalDay, fold, makeEnteredDue, toSearchKey} from 'domain/index';
+import uniqBy from 'lodash/uniqBy';
+import strings from 'localization/strings';
+import {pageClause} from 'services/database/sql';
+import {edit, updateRecord} from 'services/storage/edits';
+import {readFirst, readRecord} from 'services/storage/reads';
+import {deviceSearch} from 'services/records/search/search';
+import {DUE_STATUS_FIELDS} from 'services/storage/tables/dueStatus';
+
+/** Of the devices `d` that fall due together, a site's stay together, in the order of its round. */
+export const DUE_ORDER = 'd.dueKey, d.siteId, d.locationKey, d.id';
+
+/**
+ * Devices as lists show them: with their due status, site and customer. `chosen`
+ * is a query for their ids, and `order` may use the tables p (that query) and d.
+ */
+export async function readListed(db, chosen, params, order = DUE_ORDER) {
+  const rows = await db.select(
+    `SELECT d.body, s.body AS site, c.body AS customer, 
+      ${DUE_STATUS_FIELDS.map(name => `d.${name}`)},
+      EXISTS (SELECT 1 FROM reports
+        WHERE deviceId = d.id AND +status = 'draft' AND deleted = 0) AS hasDraft
+    FROM (${chosen}) p CROSS JOIN devices d ON d.id = p.id
+    CROSS JOIN sites s ON s.id = d.siteId
+    CROSS JOIN customers c ON c.id = s.customerId ORDER BY ${order}`,
+    params,
+  );
+  return rows.map(({body, site, customer, hasDraft, ...dueStatus}) => ({
+    ...JSON.parse(body),
+    site: JSON.parse(site),
+    customer: JSON.parse(customer),
+    ...dueStatus,
+    hasDraft: Boolean(hasDraft),
+  }));
+}
+
+/** A page of the devices in service, or of the archived ones, soonest due first. */
+export async function listDevices(db, {search = '', archived = false, page}) {
+  const match = await deviceSearch(db, search);
+  return readListed(
+    db,
+    `SELECT id FROM devices d ${match.index} WHERE ${archived ? 'listed = 0 AND +deleted = 0' : 'listed = 1'}
+    ${match.sql} ORDER BY ${DUE_ORDER} ${pageClause(page)}`,
+    match.params,
+  );
+}
+
+export const findSameSerial = (db, {id, serial}) =>
+  readListed(
+    db,
+    'SELECT id FROM devices WHERE serialKey = ? AND id != ? AND +deleted = 0 LIMIT 3',
+    [toSearchKey(serial), id],
+  );
+
+export const hasCompletedReport = async (db, deviceId) =>
+  Boolean(
+    await readFirst(db, 'report', "AND deviceId = ? AND +status = 'complete'", [
+      deviceId,
+    ]),
+  );
+
+export async function readListedDevice(db, id) {
+  const [device] = await readListed(
+    db,
+    'SELECT id FROM devices WHERE id = ? AND deleted = 0',
+    [id],
+  );
+  return device ?? null;
+}
+
+/** A listed device with whether it was ever tested, and the devices before and after it. Or null. */
+export async function readDevice(db, id) {
+  const [device, tested, replacedBy] = await Promise.all([
+    readListedDevice(db, id),
+    hasCompletedReport(db, id),
+    readFirst(db, 'device', 'AND replacesId = ? ORDER BY listed DESC, id', [
+      id,
+    ]),
+  ]);
+  const replaces = await readRecord(db, 'device', device?.replacesId);
+  return device && {...device, tested, replaces, replacedBy};
+}
+
+/** Earlier makes, and the models of `make` (of any make when it is blank). */
+export async function readMakesAndModels(db, make) {
+  const rows = await db.select(
+    'SELECT DISTINCT make, model FROM devices WHERE deleted = 0 ORDER BY make, model',
+  );
+  const distinct = names => uniqBy(names.filter(Boolean), fold);
+  const ofMake = rows.filter(row => !make || fold(row.make) === fold(make));
+  return {
+    makes: distinct(rows.map(row => row.make)),
+    models: distinct(ofMake.map(row => row.model)),
+  };
+}
+
+/** A replacement is due at once, unless it was given a date. The old device is archived. */
+const planReplacement = (old, record) => [
+  {
+    type: 'device',
+    record: {
+      ...record,
+      enteredDue: record.enteredDue ?? makeEnteredDue(toLocalDay(new Date())),
+    },
+  },
+  {type: 'device', record: {...old, archived: true}},
+];
+
+export const saveDevice = (db, record, base) =>
+  edit(db, async () => {
+    const stored = await readRecord(db, 'device', record.id);
+    if (
+      stored &&
+      (base ?? stored).type !== record.type &&
+      (await hasCompletedReport(db, record.id))
+    ) {
+      throw new Error(strings.device.typeFixed);
+    }
+    const old = !stored && (await readRecord(db, 'device', record.replacesId));
+    return old
+      ? planReplacement(old, record)
+      : [{type: 'device', record, base}];
+  });
+
+export const setArchived = (db, id, archived) =>
+  updateRecord(db, 'device', id, {archived});

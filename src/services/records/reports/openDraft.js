@@ -1,0 +1,88 @@
+import {
+  applyChanges,
+  isLocked,
+  listChangedFields,
+  RECORD_TYPES,
+  withId,
+} from 'domain/index';
+import {newId} from 'services/ids';
+import {edit} from 'services/storage/edits';
+import {readRecord} from 'services/storage/reads';
+
+const {neverOverwritten} = RECORD_TYPES.report;
+
+const changesWork = (before, after) =>
+  listChangedFields('report', before, after).includes(neverOverwritten);
+
+/**
+ * Keeps the draft in an open form and its stored record in step, whatever sync
+ * brings. `form` has `getDraft()` and `replaceDraft(draft, news)`, where `news` is
+ * 'updated', or says why the draft is now a record of its own: 'completed' or 'split'.
+ */
+export function openDraft(db, form, isStored) {
+  /** The record as it was last read or written, and the form's draft at that time. */
+  let base = isStored ? form.getDraft() : null;
+  let saved = base;
+
+  function replace(draft, news) {
+    saved = saved === form.getDraft() ? draft : saved;
+    form.replaceDraft(draft, news);
+  }
+
+  function takeIn(stored) {
+    const draft = form.getDraft();
+    const completed = isLocked('report', stored);
+    if (
+      completed ||
+      (changesWork(base, stored) &&
+        changesWork(base, draft) &&
+        changesWork(stored, draft))
+    ) {
+      replace(withId(draft, newId()), completed ? 'completed' : 'split');
+      base = null;
+    } else if (listChangedFields('report', base, stored).length > 0) {
+      const versions = {base, edited: draft, latest: stored};
+      replace(applyChanges('report', versions), 'updated');
+      base = stored;
+    }
+  }
+
+  async function catchUp() {
+    const stored = base && (await readRecord(db, 'report', base.id));
+    if (stored) {
+      takeIn(stored);
+    }
+  }
+
+  return {
+    /** Stores the form's draft. It is marked as `typing`, for those who would react too often. */
+    async save({evenUnchanged = false} = {}) {
+      let draft;
+      const [version] = await edit(
+        db,
+        async () => {
+          await catchUp();
+          draft = form.getDraft();
+          return draft === saved && !evenUnchanged
+            ? []
+            : [{type: 'report', record: draft}];
+        },
+        {ofDraft: true, typing: true},
+      );
+      saved = draft;
+      base = version ? JSON.parse(JSON.stringify(version.record)) : base;
+    },
+
+    /** Follows the writes of sync, until the function that it returns is called. */
+    follow: onError =>
+      db.subscribe(({ofDraft, unseen, moved = []}) => {
+        const move = moved.find(({from}) => from === base?.id);
+        if (move) {
+          base = withId(base, move.to);
+          replace(withId(form.getDraft(), move.to), 'split');
+        } else if (!ofDraft && !unseen) {
+          db.exclusively(catchUp).catch(onError);
+        }
+      }),
+  };
+}

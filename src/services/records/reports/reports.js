@@ -1,0 +1,146 @@
+import {
+  toLocalDay,
+  describeReport,
+  getReportState,
+  listReportsBefore,
+  previewReport,
+} from 'domain/index';
+import last from 'lodash/last';
+import {pageClause} from 'services/database/sql';
+import {newId} from 'services/ids';
+import {requireAllRecords} from 'services/storage/syncState';
+import {readListedDevice} from 'services/records/entry/devices';
+import {edit} from 'services/storage/edits';
+import {readHistory} from 'services/storage/history';
+import {readRecord, readRecords} from 'services/storage/reads';
+import {toReportRows} from './reportRows';
+import {planCancelling} from 'services/records/sending/sending';
+import {readNextDevice, readSiteProgress} from 'services/records/due/siteRound';
+import {readCurrent} from './testing';
+
+/** A device's reports as rows: drafts, then the newest test first, each above what it replaced. */
+export async function listHistory(db, {deviceId}) {
+  const [drafts, {tests}] = await Promise.all([
+    readRecords(
+      db,
+      'report',
+      "AND deviceId = ? AND +status = 'draft' ORDER BY updatedAt DESC, id",
+      [deviceId],
+    ),
+    readHistory(db, deviceId),
+  ]);
+  const completed = tests.flatMap(test => test.revisions).reverse();
+  return toReportRows(db, [...drafts, ...completed]);
+}
+
+/** The same with the visits on which it could not be tested, each `{id, report}` or `{id, visit}`. */
+export async function listHistoryWithVisits(db, deviceId) {
+  const [reports, visits] = await Promise.all([
+    listHistory(db, {deviceId}),
+    readRecords(db, 'visit', 'AND deviceId = ? ORDER BY visitedOn, id', [
+      deviceId,
+    ]),
+  ]);
+  const entries = [];
+  const addVisitsAfter = day => {
+    while (last(visits)?.visitedOn > day) {
+      const visit = visits.pop();
+      entries.push({id: visit.id, visit});
+    }
+  };
+  for (const report of reports) {
+    if (['standing', 'withdrawn'].includes(report.state)) {
+      addVisitsAfter(report.testDate);
+    }
+    entries.push({id: report.id, report});
+  }
+  addVisitsAfter('');
+  return entries;
+}
+
+/** A page of drafts as rows, the last edited first. */
+export const listDrafts = async (db, {page}) =>
+  toReportRows(
+    db,
+    await readRecords(
+      db,
+      'report',
+      `AND status = 'draft' ORDER BY updatedAt DESC, id ${pageClause(page)}`,
+    ),
+  );
+
+/** Where the tester goes from a test that was completed today: on round its site. */
+async function readRound(db, {testDate}, device, today) {
+  const [progress, nextDevice] = await Promise.all([
+    readSiteProgress(db, device.siteId, today),
+    readNextDevice(db, device, testDate),
+  ]);
+  return {...progress, nextDevice};
+}
+
+/** Where a completed report stands among its device's others, and what comes next. */
+async function readFollowUp(db, report, {device, history}, today) {
+  const state = getReportState(history, report.id);
+  const isFresh =
+    state === 'standing' &&
+    !report.replacesId &&
+    report.frozen.completedOn === today;
+  const isLatest = history.latest?.id === report.id && !device.archived;
+  const [signature, listedDevice, round] = await Promise.all([
+    readRecord(db, 'signature', report.signatureId),
+    isLatest ? readListedDevice(db, device.id) : null,
+    isFresh ? readRound(db, report, device, today) : null,
+  ]);
+  return {
+    description: describeReport(report, {history, signature}),
+    state,
+    listedDevice,
+    round,
+  };
+}
+
+/**
+ * All that the Report view shows and offers, or null. `listedDevice` is there
+ * while the report gives a device in service its result, and `round` on the day
+ * that a test is completed.
+ */
+export async function readReportView(db, id, today) {
+  const report = await readRecord(db, 'report', id);
+  const current = report && (await readCurrent(db, report.deviceId));
+  if (!current) {
+    return null;
+  }
+  if (report.status === 'complete') {
+    return {
+      report,
+      current,
+      ...(await readFollowUp(db, report, current, today)),
+    };
+  }
+  const preview = previewReport(report, current, today);
+  const description = describeReport(preview, {history: current.history});
+  return {report, current, description, state: 'draft'};
+}
+
+/** A withdrawal of the report's test, which still needs its reason. */
+export const newWithdrawal = ({id: reportId, deviceId}) => ({
+  id: newId(),
+  deviceId,
+  reportId,
+  reason: '',
+  withdrawnOn: toLocalDay(new Date()),
+});
+
+export const saveWithdrawal = (db, withdrawal) =>
+  edit(db, async () => {
+    const {deviceId, reportId} = withdrawal;
+    const history = await readHistory(db, deviceId);
+    // The device goes back to its test before, which a new phone may not have yet.
+    if (listReportsBefore(history, reportId).length === 0) {
+      await requireAllRecords(db);
+    }
+    return [
+      {type: 'withdrawal', record: withdrawal},
+      ...(await planCancelling(db, reportId)),
+    ];
+  });

@@ -1,0 +1,131 @@
+import {
+  makeRetest,
+  completeReport,
+  findOpenFailure,
+  listReportsBefore,
+  newCorrection,
+  newTest,
+  suggestGauge,
+} from 'domain/index';
+import last from 'lodash/last';
+import {selectValue} from 'services/database/sql';
+import {requireAllRecords} from 'services/storage/syncState';
+import {edit} from 'services/storage/edits';
+import {readHistory} from 'services/storage/history';
+import {readRecord, readRecords} from 'services/storage/reads';
+import {planCancelling} from 'services/records/sending/sending';
+import {readTester} from 'services/records/settings/tester';
+import {readPlace} from 'services/records/entry/sites';
+
+/** The part of `readCurrent` that is the same for every device. */
+export async function readTestSettings(db) {
+  const [tester, gauges, passRules, passOptions] = await Promise.all([
+    readTester(db),
+    readRecords(db, 'gauge', 'ORDER BY sortKey, id'),
+    readRecords(db, 'passRule'),
+    readRecords(db, 'passOption'),
+  ]);
+  return {tester, gauges, passRules, passOptions};
+}
+
+/**
+ * `current`: the records that a draft of this device reads until it is completed, or null.
+ * They are its `customer`, `site`, `authority`, `device`, `predecessor` and `history`, and
+ * the `tester`, `gauges`, `passRules` and `passOptions`.
+ */
+export async function readCurrent(db, deviceId) {
+  const device = await readRecord(db, 'device', deviceId);
+  const [place, settings, history] = await Promise.all([
+    readPlace(db, device?.siteId),
+    readTestSettings(db),
+    readHistory(db, deviceId),
+  ]);
+  // Only a device's first report names the one that it replaced.
+  const predecessor = history.latest
+    ? null
+    : await readRecord(db, 'device', device?.replacesId);
+  return place && {...place, ...settings, device, predecessor, history};
+}
+
+/** The last edited draft of the same work: a test of the device, or a correction of that test. */
+export async function findDraft(db, {deviceId, corrects}) {
+  const drafts = await readRecords(
+    db,
+    'report',
+    "AND deviceId = ? AND +status = 'draft' ORDER BY updatedAt DESC",
+    [deviceId],
+  );
+  if (!corrects) {
+    return drafts.find(draft => !draft.replacesId) ?? null;
+  }
+  const {findTest} = await readHistory(db, deviceId);
+  return (
+    drafts.find(draft => findTest(draft.replacesId) === findTest(corrects)) ??
+    null
+  );
+}
+
+/** A correction if one is asked for, the retest of a failed device, or else a plain test. */
+async function readTemplate(db, {reportId: id, deviceId, corrects}, history) {
+  const corrected = history.findTest(corrects);
+  if (corrected) {
+    return newCorrection({id, report: corrected.report});
+  }
+  const [device, {unit}, activeGauges, lastUsedGaugeId] = await Promise.all([
+    readRecord(db, 'device', deviceId),
+    readTester(db),
+    readRecords(db, 'gauge', 'AND active = 1'),
+    selectValue(
+      db,
+      `SELECT gaugeId FROM reports WHERE status = 'complete' AND deleted = 0
+      ORDER BY completedAt DESC LIMIT 1`,
+    ),
+  ]);
+  const lastReport = history.latest;
+  const gaugeId = suggestGauge({activeGauges, lastReport, lastUsedGaugeId});
+  const test = newTest({id, deviceId, device, unit, gaugeId, lastReport});
+  const failed = findOpenFailure(history);
+  return failed ? makeRetest(failed, test) : test;
+}
+
+/**
+ * The stored report with this id or, until one is saved, its template.
+ * `lastReport` is that of the test before it.
+ */
+export async function readTestStart(db, start) {
+  const [stored, history] = await Promise.all([
+    readRecord(db, 'report', start.reportId),
+    readHistory(db, start.deviceId),
+  ]);
+  const report = stored ?? (await readTemplate(db, start, history));
+  const lastReport = last(listReportsBefore(history, report.replacesId));
+  return {report, stored: Boolean(stored), lastReport: lastReport ?? null};
+}
+
+/** Whether a report's date puts it, or moves it, where the test before it may be missing from a new phone. */
+function needsEarlierTests({testDate, replacesId}, {standing: [oldest]}) {
+  return (
+    oldest &&
+    (replacesId === oldest.id
+      ? testDate !== oldest.testDate
+      : testDate < oldest.testDate)
+  );
+}
+
+/** Locks the report and moves the due date in one write, against the history as it then is. */
+export const completeDraft = (db, draft, current) =>
+  edit(
+    db,
+    async () => {
+      const history = await readHistory(db, draft.deviceId);
+      const record = completeReport(draft, {...current, history}, new Date());
+      if (needsEarlierTests(record, history)) {
+        await requireAllRecords(db);
+      }
+      return [
+        {type: 'report', record},
+        ...(await planCancelling(db, record.replacesId)),
+      ];
+    },
+    {ofDraft: true},
+  );

@@ -1,0 +1,55 @@
+import {previewImport} from 'domain/spreadsheets/index';
+import {newId} from 'services/ids';
+import {requireAllRecords} from 'services/storage/syncState';
+import {PAGE_LIMIT, readAllPages} from 'services/storage/bulkReads';
+import {edit} from 'services/storage/edits';
+import {listEntries, logStatements, readImports} from './importLog';
+import {readRecords} from 'services/storage/reads';
+
+async function readStored(db) {
+  await requireAllRecords(db);
+  const stored = {};
+  for (const type of ['authority', 'customer', 'site', 'device']) {
+    stored[type] = await readAllPages(id =>
+      readRecords(db, type, `AND id > ? ORDER BY id ${PAGE_LIMIT}`, [id]),
+    );
+  }
+  const tested = await db.select(
+    "SELECT DISTINCT deviceId FROM reports WHERE state = 'standing'",
+  );
+  return {...stored, testedIds: tested.map(row => row.deviceId)};
+}
+
+/** What importing a table would do to this account. It changes nothing. */
+export async function previewTable(db, table, choices, onProgress) {
+  const revision = db.revision();
+  const preview = await previewImport(table, choices, await readStored(db), {
+    now: new Date(),
+    newId,
+    onProgress,
+  });
+  return {...preview, table, choices, revision};
+}
+
+/**
+ * Saves all that a preview does in one write, with the log by which it can be
+ * undone. It plans again if records changed since, and resolves with what it saved.
+ */
+export async function saveImport(db, preview, {fileName, onProgress} = {}) {
+  let saved = preview;
+  let earlier;
+  let entries;
+  async function plan() {
+    if (preview.revision !== db.revision()) {
+      saved = await previewTable(db, preview.table, preview.choices);
+    }
+    earlier = await readImports(db);
+    entries = listEntries(saved);
+    return entries;
+  }
+  await edit(db, plan, {
+    onProgress,
+    alongside: () => logStatements(earlier, fileName, entries),
+  });
+  return saved;
+}

@@ -1,0 +1,94 @@
+import {inSlices, listChildLinks, RECORD_TYPES, TYPE_NAMES} from 'domain/index';
+import groupBy from 'lodash/groupBy';
+import isEqual from 'lodash/isEqual';
+import {selectForAll} from 'services/database/sql';
+import {readRecordsById} from 'services/storage/bulkReads';
+import {edit} from 'services/storage/edits';
+import {readImports, readLog, trimStatements} from './importLog';
+import {TABLES} from 'services/storage/tables/index';
+
+/** The ids, among `ids`, that another record will still name once `undone` is saved. */
+async function findInUse(db, type, ids, undone) {
+  const inUse = new Set();
+  for (const link of listChildLinks(type)) {
+    const children = await selectForAll(
+      db,
+      `SELECT id, ${link.field} AS parentId FROM ${TABLES[link.type].name}
+      WHERE ${link.field} IN (?) AND +deleted = 0`,
+      ids,
+    );
+    for (const {id, parentId} of children) {
+      const change = undone.get(`${link.type} ${id}`);
+      if (!change || (!change.deleted && change.record[link.field])) {
+        inUse.add(parentId);
+      }
+    }
+  }
+  return inUse;
+}
+
+/** The ids of the sites that a log's entries added, and that were contacted or booked since. */
+async function findBookedSites(db, siteEntries = []) {
+  const rows = await selectForAll(
+    db,
+    'SELECT siteId FROM bookings WHERE id IN (?) AND +deleted = 0',
+    siteEntries.filter(it => !it.blanks).map(it => it.record.id),
+  );
+  return new Set(rows.map(row => row.siteId));
+}
+
+/**
+ * The `edits` that take back a log's entries, and the count of devices that are
+ * `kept`. A record stays if it was edited since, or if one that stays needs it.
+ */
+async function planUndo(db, entries) {
+  const byType = groupBy(entries, 'type');
+  const bookedSites = await findBookedSites(db, byType.site);
+  const undone = new Map();
+  let kept = 0;
+
+  async function undoSlice(type, slice) {
+    const ids = slice.map(entry => entry.record.id);
+    const stored = await readRecordsById(db, type, ids);
+    const inUse = await findInUse(db, type, ids, undone);
+    for (const {record, blanks} of slice) {
+      const now = stored[record.id];
+      const isEdited = !isEqual(now, RECORD_TYPES[type].schema.parse(record));
+      // A report or a visit relies on all of its device; a site needs only that its customer exists.
+      const isNeeded = inUse.has(record.id) && (!blanks || type === 'device');
+      const isBooked = bookedSites.has(record.siteId);
+      if (!isEdited && !isNeeded && !isBooked) {
+        undone.set(`${type} ${record.id}`, {
+          type,
+          record: {...now, ...blanks},
+          deleted: !blanks,
+        });
+      } else if (now && type === 'device') {
+        kept += 1;
+      }
+    }
+  }
+
+  for (const type of [...TYPE_NAMES].reverse()) {
+    await inSlices(byType[type] ?? [], slice => undoSlice(type, slice));
+  }
+  return {edits: [...undone.values()], kept};
+}
+
+/** Takes back an import of this phone's. Resolves with how many devices were `removed` and `kept`. */
+export async function undoImport(db, id, onProgress) {
+  let plan = {edits: [], kept: 0};
+  async function makePlan() {
+    const found = (await readImports(db)).find(it => it.id === id);
+    plan = found ? await planUndo(db, await readLog(db, found)) : plan;
+    return plan.edits;
+  }
+  await edit(db, makePlan, {onProgress});
+  // If this is cut short, undoing again finds nothing left to do.
+  await db.exclusively(async () => {
+    const others = (await readImports(db)).filter(it => it.id !== id);
+    await db.batch(trimStatements(others, [{id}]));
+  });
+  const removed = plan.edits.filter(it => it.type === 'device' && it.deleted);
+  return {removed: removed.length, kept: plan.kept};
+}

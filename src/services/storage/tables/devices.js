@@ -1,0 +1,45 @@
+import {terms, toLocationKey, toSearchKey, toSearchText} from 'domain/index';
+import {dueStatus} from './dueStatus';
+
+export const devices = {
+  revision: 2,
+  columns: [
+    'listed INTEGER',
+    'serialKey',
+    'make',
+    'model',
+    'locationKey',
+    'replacesId',
+    'searchText',
+    ...dueStatus.columns,
+  ],
+  copy: (device, deleted) => ({
+    listed: Number(!deleted && !device.archived),
+    serialKey: toSearchKey(device.serial),
+    make: device.make,
+    model: device.model,
+    locationKey: toLocationKey(device),
+    replacesId: device.replacesId,
+    searchText: toSearchText([
+      terms.shortDeviceTypes[device.type],
+      device.serial,
+      device.meterNo,
+      device.authorityRef,
+      device.make,
+      device.model,
+      device.locationDesc,
+      device.bypass?.serial,
+      device.bypass?.make,
+      device.bypass?.model,
+    ]),
+  }),
+  indexes: {
+    due: 'listed, dueKey, siteId, locationKey, id, searchText',
+    site: 'siteId, listed, dueKey',
+    location: 'siteId, listed, locationKey',
+    serial: 'serialKey',
+    replaces: 'replacesId',
+    make: 'deleted, make, model',
+    ...dueStatus.indexes,
+  },
+};

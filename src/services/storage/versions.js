@@ -1,0 +1,96 @@
+import {
+  fillDefaults,
+  toRecordKey,
+  parseVersion,
+  serializeVersion,
+} from 'domain/index';
+import groupBy from 'lodash/groupBy';
+import {replaceRows, selectForAll} from 'services/database/sql';
+import {forEachPage, PAGE_LIMIT} from './bulkReads';
+import {readHistoriesAfter, reportStateStatements} from './history';
+import {computeDueStatuses} from './dueStatuses';
+import {TABLES} from './tables/index';
+import {unfiledStatements} from './unfiled';
+import {indexUnstored} from './unstored';
+
+const VERSION_COLUMNS = 'updatedAt, changeId, deleted, clock, body';
+
+const byType = items => Object.entries(groupBy(items, 'type'));
+
+/** The stored versions of `{type, id}` pairs, tombstones too, by `toRecordKey`. */
+export async function readVersions(db, wanted) {
+  const versions = new Map();
+  for (const [type, items] of byType(wanted)) {
+    const rows = await selectForAll(
+      db,
+      `SELECT id, ${VERSION_COLUMNS} FROM ${TABLES[type].name} WHERE id IN (?)`,
+      items.map(item => item.id),
+    );
+    rows.forEach(row =>
+      versions.set(toRecordKey(type, row.id), parseVersion({...row, type})),
+    );
+  }
+  return versions;
+}
+
+/** Runs `work` on every stored version of a type, tombstones too, a page at a time. */
+export const forEachVersionPage = (db, type, work) =>
+  forEachPage(
+    id =>
+      db.select(
+        `SELECT id, ${VERSION_COLUMNS} FROM ${TABLES[type].name} WHERE id > ? ORDER BY id ${PAGE_LIMIT}`,
+        [id],
+      ),
+    rows => work(rows.map(row => parseVersion({...row, type}))),
+  );
+
+function makeRow(version, dueStatus) {
+  const {type, record, deleted} = version;
+  const {parentColumns, copy} = TABLES[type];
+  const row = serializeVersion(version);
+  parentColumns.forEach(column => (row[column] = record[column] ?? null));
+  return Object.assign(row, copy?.(record, deleted), dueStatus);
+}
+
+/**
+ * The statements that store versions, and the columns that follow from them.
+ * If they are only a part of their batch, `unstored` is the index of all of it.
+ */
+export async function versionStatements(
+  db,
+  given,
+  unstored = indexUnstored(given),
+) {
+  const versions = given.map(fillDefaults);
+  const histories = await readHistoriesAfter(db, versions, unstored);
+  const dueStatuses = await computeDueStatuses(
+    db,
+    versions,
+    histories,
+    unstored,
+  );
+  const inserts = byType(versions).flatMap(([type, ofType]) =>
+    replaceRows(
+      TABLES[type].name,
+      ofType.map(version =>
+        makeRow(
+          version,
+          type === 'device' && dueStatuses.get(version.record.id),
+        ),
+      ),
+    ),
+  );
+  versions.forEach(
+    ({type, record}) => type === 'device' && dueStatuses.delete(record.id),
+  );
+  const updates = [...dueStatuses].map(([id, columns]) => [
+    `UPDATE devices SET ${Object.keys(columns).map(name => `${name} = ?`)} WHERE id = ?`,
+    [...Object.values(columns), id],
+  ]);
+  return [
+    ...inserts,
+    ...updates,
+    ...reportStateStatements(histories),
+    ...unfiledStatements(versions),
+  ];
+}
