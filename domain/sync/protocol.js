@@ -7,7 +7,7 @@ import {v5} from 'uuid';
 // record, and only a record that was edited field by field has a clock.
 
 /** Rises with each release that adds a record type, a field or an allowed value. */
-export const RECORD_FORMAT = 2;
+export const RECORD_FORMAT = 3;
 
 /** The most changes in one push. */
 export const PUSH_SIZE = 500;
