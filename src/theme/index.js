@@ -3,11 +3,12 @@ import mapValues from 'lodash/mapValues';
 import {Platform} from 'react-native';
 import {scaled} from './textScale';
 
-/** `action` fills a screen's one main button. Red is for a failure; a link or a choice is ink. */
+/** `action` fills a screen's one main button. Red is for a failure; a chosen option is ink. */
 export const colors = {
   ground: PALETTE.ground,
   surface: PALETTE.surface,
   line: PALETTE.line,
+  divider: '#C9CDD1',
   outline: PALETTE.outline,
   ink: PALETTE.ink,
   muted: PALETTE.muted,
@@ -15,7 +16,8 @@ export const colors = {
   accent: PALETTE.accent,
   tint: '#FFE8E3',
   action: PALETTE.action,
-  link: PALETTE.ink,
+  // See-through, so that a quiet button suits a card, the ground and a banner.
+  quiet: 'rgba(2, 21, 38, 0.08)',
 };
 
 /** Each state's text colour and ground, 4.5:1 or better, and its icon. */

@@ -1,6 +1,7 @@
 import Icon from 'common/Icon/Icon';
-import {Strong} from 'common/Text/Text';
-import {Pressable} from 'react-native';
+import {Small, Strong} from 'common/Text/Text';
+import {Pressable, View} from 'react-native';
+import {tones} from 'theme/index';
 import styles from './styles';
 
 /** Anything that is tapped: large enough for a glove, and dimmed while pressed. */
@@ -19,29 +20,48 @@ export function Tap({style, onPress, ...props}) {
   );
 }
 
-const TONES = {filled: 'surface', settled: 'pass'};
-
-/** `kind` is 'filled' (a screen's main action), 'outlined', 'plain' or 'settled'. */
-export default function Button({
-  label,
-  icon,
-  kind = 'outlined',
-  style,
-  ...props
-}) {
-  const tone = TONES[kind] ?? 'ink';
-  const isLink = props.role === 'link';
-  // In ink and with no border, only an icon or a line shows that it can be tapped.
-  const underlined = isLink || (kind === 'plain' && !icon);
+/** Its face is lower than its target, so that it weighs less than what it stands beside. */
+function SmallButton({label, icon, checked, style, ...props}) {
+  const tone = checked ? 'surface' : 'ink';
   return (
-    <Tap style={[styles.button, styles[kind], style]} {...props}>
-      {icon ? <Icon name={icon} size={22} tone={tone} /> : null}
-      <Strong
-        tone={tone}
-        style={[!isLink && styles.label, underlined && styles.underlined]}>
+    <Tap aria-checked={checked} style={[styles.small, style]} {...props}>
+      <View style={[styles.smallFace, checked && styles.checked]}>
+        {icon ? <Icon name={icon} size={18} tone={tone} /> : null}
+        <Small tone={tone}>{label}</Small>
+      </View>
+    </Tap>
+  );
+}
+
+function FullButton({label, icon, filled, tone, style, ...props}) {
+  const ink = filled ? 'surface' : tone;
+  return (
+    <Tap
+      style={[
+        styles.button,
+        filled && styles.filled,
+        tone && {backgroundColor: tones[tone].ground},
+        style,
+      ]}
+      {...props}>
+      {icon ? <Icon name={icon} size={22} tone={ink} /> : null}
+      <Strong tone={ink} style={styles.label}>
         {label}
       </Strong>
     </Tap>
+  );
+}
+
+/**
+ * `kind` is 'filled' for the one main action of a screen or sheet, 'quiet' for
+ * any other step, and 'small' for what acts on one card, row or field.
+ * A quiet one takes a `tone`, such as 'pass' once its step is done.
+ */
+export default function Button({kind = 'quiet', ...props}) {
+  return kind === 'small' ? (
+    <SmallButton {...props} />
+  ) : (
+    <FullButton filled={kind === 'filled'} {...props} />
   );
 }
 

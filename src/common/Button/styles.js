@@ -1,36 +1,25 @@
 import {StyleSheet} from 'react-native';
-import {colors, radius, shapes, space, TARGET, tones} from 'theme/index';
+import {colors, radius, shapes, space, TARGET} from 'theme/index';
 
-const boxed = {minHeight: 52, paddingHorizontal: space.m, borderWidth: 1};
+const face = {
+  ...shapes.row,
+  gap: 6,
+  maxWidth: '100%',
+  justifyContent: 'center',
+  paddingVertical: space.xs,
+  paddingHorizontal: space.m,
+  borderRadius: radius.control,
+  backgroundColor: colors.quiet,
+};
 
 export default StyleSheet.create({
   tap: {minHeight: TARGET, minWidth: TARGET},
   pressed: {opacity: 0.6},
-  button: {
-    ...shapes.row,
-    gap: 6,
-    maxWidth: '100%',
-    justifyContent: 'center',
-    paddingVertical: space.xs,
-    borderRadius: radius.control,
-  },
+  button: {...face, minHeight: 52},
+  filled: {backgroundColor: colors.action},
   label: {textAlign: 'center'},
-  underlined: {textDecorationLine: 'underline'},
-  filled: {
-    ...boxed,
-    backgroundColor: colors.action,
-    borderColor: colors.action,
-  },
-  outlined: {
-    ...boxed,
-    backgroundColor: colors.surface,
-    borderColor: colors.ink,
-  },
-  settled: {
-    ...boxed,
-    backgroundColor: tones.pass.ground,
-    borderColor: tones.pass.color,
-  },
-  plain: {paddingHorizontal: space.xs},
+  small: {alignSelf: 'flex-start', justifyContent: 'center', maxWidth: '100%'},
+  smallFace: {...face, minHeight: 40},
+  checked: {backgroundColor: colors.ink},
   icon: {alignItems: 'center', justifyContent: 'center'},
 });

@@ -1,5 +1,7 @@
+import {Tap} from 'common/Button/Button';
+import Icon from 'common/Icon/Icon';
 import {Grow, Wrap} from 'common/Layout/Layout';
-import {Body, Heading, Small} from 'common/Text/Text';
+import {Body, Heading, Small, Strong} from 'common/Text/Text';
 import {View} from 'react-native';
 import {useLargeText} from 'theme/useLargeText';
 import styles from './styles';
@@ -42,6 +44,18 @@ export function Fact({label, value, children}) {
       {children ?? <Body selectable>{value}</Body>}
     </View>
   );
+}
+
+/** A `Fact` whose value leads somewhere: to a record, or with an `icon` to a call or an email. */
+export function LinkFact({label, value, icon = 'chevron-right', onPress}) {
+  return value ? (
+    <Fact label={label}>
+      <Tap role="link" style={styles.link} onPress={onPress}>
+        <Strong>{value}</Strong>
+        <Icon name={icon} size={20} tone="muted" />
+      </Tap>
+    </Fact>
+  ) : null;
 }
 
 export function FactCard({rows, children, ...props}) {

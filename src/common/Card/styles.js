@@ -15,4 +15,5 @@ export default StyleSheet.create({
   // A value with no room beside its label drops below it.
   fact: {...shapes.wrap, rowGap: 0, columnGap: space.l},
   label: {flexGrow: 1},
+  link: {...shapes.row, maxWidth: '100%', marginVertical: -space.m / 2},
 });

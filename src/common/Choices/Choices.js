@@ -1,55 +1,58 @@
-import {IconButton, Tap} from 'common/Button/Button';
+import Button, {IconButton, Tap} from 'common/Button/Button';
 import Icon from 'common/Icon/Icon';
 import {Row} from 'common/Layout/Layout';
-import {Small, Strong} from 'common/Text/Text';
+import {Body, Small, Strong} from 'common/Text/Text';
 import strings from 'localization/strings';
 import {View} from 'react-native';
 import {tones} from 'theme/index';
-import styles from './styles';
+import styles, {fills} from './styles';
 
-const chosenLook = tone => ({
-  backgroundColor: tones[tone].ground,
-  borderColor: tones[tone].color,
-  boxShadow: `0 0 0 1px ${tones[tone].color}`,
-});
-
-/** A big button that stays down. It keeps its size, so its neighbours stay put. */
-export function Toggle({
-  label,
-  checked,
-  tone = 'chosen',
-  role = 'checkbox',
-  invalid,
-  onPress,
-}) {
-  const [empty, ticked] =
-    role === 'radio'
-      ? ['circle-outline', 'check-circle']
-      : ['checkbox-blank-outline', 'checkbox-marked'];
-  const icon = tone === 'chosen' ? ticked : tones[tone].icon;
+/** A tick box and its words. The whole line is the target. */
+export function Toggle({label, checked, tone = 'chosen', onPress}) {
   return (
     <Tap
-      role={role}
+      role="checkbox"
+      aria-checked={checked}
+      onPress={onPress}
+      style={styles.toggle}>
+      <Icon
+        name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        size={28}
+        tone={checked ? tone : 'placeholder'}
+      />
+      <Body tone={checked ? tone : 'ink'}>{label}</Body>
+    </Tap>
+  );
+}
+
+/** It keeps its size when chosen, so its neighbours stay put. */
+function Segment({label, checked, tone = 'chosen', compact, onPress}) {
+  const Label = compact ? Small : Strong;
+  return (
+    <Tap
+      role="radio"
       aria-checked={checked}
       onPress={onPress}
       style={[
-        styles.toggle,
-        invalid && styles.invalid,
-        checked && chosenLook(tone),
+        styles.segment,
+        !compact && styles.large,
+        checked && fills[tone],
       ]}>
-      <Icon
-        name={checked ? icon : empty}
-        size={20}
-        tone={checked ? tone : 'placeholder'}
-      />
-      <Strong tone={checked ? tone : 'ink'}>{label}</Strong>
+      {compact ? null : (
+        <Icon
+          name={checked ? tones[tone].icon : 'circle-outline'}
+          size={20}
+          tone={checked ? 'surface' : 'placeholder'}
+        />
+      )}
+      <Label tone={checked ? 'surface' : 'ink'}>{label}</Label>
     </Tap>
   );
 }
 
 /**
- * One of a few `{value, label, tone}`. A second tap on it changes nothing, as
- * a glove often taps twice; an `optional` choice has a button that clears it.
+ * One of a few `{value, label, tone}`, as one joined control. A second tap changes
+ * nothing, as a glove often taps twice; an `optional` choice has a button that clears it.
  */
 export default function Choices({
   label,
@@ -57,17 +60,20 @@ export default function Choices({
   value,
   optional,
   invalid,
+  compact,
   onChange,
 }) {
   return (
     <Row style={styles.choices}>
-      <View role="radiogroup" aria-label={label} style={styles.group}>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={[styles.group, invalid && styles.invalid]}>
         {options.map(option => (
-          <Toggle
+          <Segment
             key={option.label}
-            role="radio"
             {...option}
-            invalid={invalid}
+            compact={compact}
             checked={option.value === value}
             onPress={() => onChange(option.value)}
           />
@@ -86,32 +92,21 @@ export default function Choices({
   );
 }
 
-/** A small pill to tap: a filter, a quick pick or a recipient. */
-export function Chip({label, icon, checked, ...props}) {
-  return (
-    <Tap
-      aria-checked={checked}
-      style={[styles.chip, checked && chosenLook('chosen')]}
-      {...props}>
-      {icon ? <Icon name={icon} size={18} /> : null}
-      <Small tone="ink">{label}</Small>
-    </Tap>
-  );
+/** A quick pick, a filter or a recipient: a small button that is ink while it is `checked`. */
+export function Chip(props) {
+  return <Button kind="small" {...props} />;
 }
 
-/** A row of chips that sorts or narrows a list. `options` maps value to label. */
-export function ChipChoices({label, options, value, onChange}) {
+/** Compact `Choices` that sort or narrow a list. `options` maps value to label. */
+export function ChipChoices({options, ...props}) {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.chips}>
-      {Object.entries(options).map(([key, name]) => (
-        <Chip
-          key={key}
-          role="radio"
-          label={name}
-          checked={key === value}
-          onPress={() => onChange(key)}
-        />
-      ))}
-    </View>
+    <Choices
+      compact
+      options={Object.entries(options).map(([value, label]) => ({
+        value,
+        label,
+      }))}
+      {...props}
+    />
   );
 }

@@ -1,33 +1,38 @@
+import mapValues from 'lodash/mapValues';
 import {StyleSheet} from 'react-native';
-import {colors, radius, shapes, space} from 'theme/index';
+import {colors, radius, shapes, space, tones} from 'theme/index';
+
+export const fills = StyleSheet.create(
+  mapValues(tones, ({color}) => ({backgroundColor: color})),
+);
 
 export default StyleSheet.create({
-  choices: {gap: 0},
-  group: {...shapes.wrap, flex: 1, alignItems: 'stretch'},
-  toggle: {
-    ...shapes.input,
+  toggle: {...shapes.row, maxWidth: '100%'},
+  choices: {gap: 0, maxWidth: '100%'},
+  // Its ground shows through the gaps as dividers, however the segments wrap.
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: 1,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radius.control,
+    backgroundColor: colors.divider,
+  },
+  invalid: shapes.invalid,
+  segment: {
     ...shapes.row,
     flexGrow: 1,
     gap: 6,
-    minHeight: 56,
-    minWidth: '40%',
     maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: space.s,
-    borderRadius: radius.control,
+    backgroundColor: colors.ground,
+    // The group would clip a keyboard's focus ring.
+    outlineOffset: -4,
   },
-  invalid: shapes.invalid,
-  chips: shapes.wrap,
-  chip: {
-    ...shapes.row,
-    gap: space.xs,
-    maxWidth: '100%',
-    justifyContent: 'center',
-    paddingVertical: space.xs,
-    paddingHorizontal: space.m,
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: 12,
-    backgroundColor: colors.surface,
-  },
+  large: {minHeight: 56, minWidth: '40%'},
 });

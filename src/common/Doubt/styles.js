@@ -17,10 +17,8 @@ export default StyleSheet.create({
     flex: 1,
     paddingHorizontal: 3,
     justifyContent: 'center',
-    borderWidth: 1,
-    borderColor: colors.ink,
     borderRadius: radius.card,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.quiet,
   },
   label: {textAlign: 'center'},
 });

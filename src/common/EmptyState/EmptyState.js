@@ -7,7 +7,7 @@ export default function EmptyState({icon, title, text, children}) {
   return (
     <View style={styles.empty}>
       <View style={styles.disc}>
-        <Icon name={icon} size={36} tone="link" />
+        <Icon name={icon} size={36} />
       </View>
       <Heading style={styles.centred}>{title}</Heading>
       {text ? (

@@ -18,13 +18,13 @@ function Option({item, isSelected, onPress}) {
       <Grow>
         <Body>{item.label}</Body>
       </Grow>
-      {isSelected ? <Icon name="check" tone="link" /> : null}
+      {isSelected ? <Icon name="check" /> : null}
     </Tap>
   );
 }
 
 const Arrow = () => <Icon name="chevron-down" tone="muted" />;
-const Close = () => <Strong tone="link">{strings.close}</Strong>;
+const Close = () => <Strong>{strings.close}</Strong>;
 const NoOptions = () => <Body style={styles.option}>{strings.noOptions}</Body>;
 
 const LOOK = {

@@ -31,7 +31,7 @@ export default function PromptDialog() {
   const buttons = prompt.choices.map(({label, value}, place) => (
     <Button
       key={label}
-      kind={place === 0 ? 'filled' : 'outlined'}
+      kind={place === 0 ? 'filled' : 'quiet'}
       label={label}
       onPress={() => answer(value)}
     />

@@ -1,6 +1,5 @@
-import {IconButton} from 'common/Button/Button';
+import Button, {IconButton} from 'common/Button/Button';
 import EmptyState from 'common/EmptyState/EmptyState';
-import FloatingButton from 'common/List/FloatingButton';
 import List from 'common/List/List';
 import ListRow from 'common/List/ListRow';
 import AuthoritySheet from 'containers/RecordFields/AuthoritySheet';
@@ -33,14 +32,21 @@ export default function Authorities() {
     />
   );
   return (
-    <Screen title={words.list}>
+    <Screen
+      title={words.list}
+      footer={
+        <Button
+          kind="filled"
+          icon="plus"
+          label={words.add}
+          onPress={() => setSheet({})}
+        />
+      }>
       <List
-        floating
         pages={authorities}
         renderRow={row}
         empty={<EmptyState icon="bank-outline" {...words.empty} />}
       />
-      <FloatingButton label={words.add} onPress={() => setSheet({})} />
       {sheet ? (
         <AuthoritySheet {...sheet} onClose={() => setSheet(null)} />
       ) : null}

@@ -19,7 +19,7 @@ export default function ContactCard({customer, sites = [], onEdit}) {
   return (
     <Card
       title={customer.name}
-      aside={<Button kind="plain" label={strings.edit} onPress={onEdit} />}>
+      aside={<Button kind="small" label={strings.edit} onPress={onEdit} />}>
       <Fact
         label={labels.contact}
         value={customer.contactName || strings.notSet}

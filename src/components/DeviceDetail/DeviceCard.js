@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
-import {Fact, FactCard} from 'common/Card/Card';
+import {Fact, FactCard, LinkFact} from 'common/Card/Card';
 import {ButtonRow} from 'common/Layout/Layout';
 import {
   describeDevice,
@@ -24,14 +24,11 @@ const words = strings.device;
 function DeviceLink({label, device}) {
   const navigation = useNavigation();
   return device ? (
-    <Fact label={label}>
-      <Button
-        kind="plain"
-        role="link"
-        label={formatDevice(device)}
-        onPress={() => navigation.push(ROUTES.device, {deviceId: device.id})}
-      />
-    </Fact>
+    <LinkFact
+      label={label}
+      value={formatDevice(device)}
+      onPress={() => navigation.push(ROUTES.device, {deviceId: device.id})}
+    />
   ) : null;
 }
 
@@ -45,7 +42,7 @@ function ArchiveButton({device}) {
   });
   return (
     <Button
-      kind="plain"
+      kind="small"
       icon="archive-outline"
       label={words.archive}
       onPress={archive}
@@ -65,7 +62,7 @@ export default function DeviceCard({device}) {
     <FactCard
       {...describeDevice(device, unit)}
       aside={
-        <Button kind="plain" label={strings.edit} onPress={openForm('edit')} />
+        <Button kind="small" label={strings.edit} onPress={openForm('edit')} />
       }>
       {isYearly ? null : (
         <Fact label={words.interval} value={words.months(intervalMonths)} />
@@ -76,7 +73,7 @@ export default function DeviceCard({device}) {
       {device.archived ? null : (
         <ButtonRow>
           <Button
-            kind="plain"
+            kind="small"
             icon="swap-horizontal"
             label={words.replace}
             onPress={openForm('replace')}

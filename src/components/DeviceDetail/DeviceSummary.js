@@ -54,7 +54,7 @@ export default function DeviceSummary({device}) {
       <Wrap style={styles.spread}>
         <Heading>{words.history}</Heading>
         {archived ? null : (
-          <CouldNotTestButton kind="plain" siteId={siteId} deviceIds={[id]} />
+          <CouldNotTestButton kind="small" siteId={siteId} deviceIds={[id]} />
         )}
       </Wrap>
     </>

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
-import {CONTACT_ICONS} from 'common/ContactButton/ContactButton';
+import {CONTACT_ICONS} from 'common/ContactFact/ContactFact';
 import Icon from 'common/Icon/Icon';
 import {Row, Wrap} from 'common/Layout/Layout';
 import {ContactedPill} from 'containers/Pills/BookingPill';

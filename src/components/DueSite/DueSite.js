@@ -73,7 +73,7 @@ export default function DueSite({navigation, route}) {
         footer={
           untested.length > 0 && (
             <CouldNotTestButton
-              kind="plain"
+              kind="small"
               siteId={siteId}
               deviceIds={untested.map(device => device.id)}
             />

@@ -1,5 +1,5 @@
+import Button from 'common/Button/Button';
 import EmptyState from 'common/EmptyState/EmptyState';
-import FloatingButton from 'common/List/FloatingButton';
 import List from 'common/List/List';
 import ListRow from 'common/List/ListRow';
 import Pill, {DuePill} from 'common/Pill/Pill';
@@ -32,9 +32,17 @@ export default function Gauges({navigation, route}) {
     </ListRow>
   );
   return (
-    <Screen title={dueOnly ? strings.home.tiles.gauges : words.list}>
+    <Screen
+      title={dueOnly ? strings.home.tiles.gauges : words.list}
+      footer={
+        <Button
+          kind="filled"
+          icon="plus"
+          label={words.add}
+          onPress={() => navigation.navigate(ROUTES.gaugeForm)}
+        />
+      }>
       <List
-        floating
         pages={gauges}
         renderRow={row}
         empty={
@@ -43,10 +51,6 @@ export default function Gauges({navigation, route}) {
             {...(dueOnly && anyInUse ? words.noneDue : words.empty)}
           />
         }
-      />
-      <FloatingButton
-        label={words.add}
-        onPress={() => navigation.navigate(ROUTES.gaugeForm)}
       />
     </Screen>
   );

@@ -44,7 +44,7 @@ export default function Home({navigation}) {
       tools={counts && !counts.empty && <SearchEntry />}
       footer={
         <Button
-          kind={counts?.empty ? 'outlined' : 'filled'}
+          kind={counts?.empty ? 'quiet' : 'filled'}
           icon="plus"
           label={strings.newTest}
           onPress={go(ROUTES.pickDevice)}

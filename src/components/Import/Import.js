@@ -43,7 +43,7 @@ function Footer({preview, progress, open, save}) {
     />
   ) : (
     <Button
-      kind={preview ? 'outlined' : 'filled'}
+      kind={preview ? 'quiet' : 'filled'}
       icon="file-table-outline"
       label={preview ? words.chooseAnother : words.chooseFile}
       onPress={open}
@@ -83,7 +83,7 @@ export default function Import({navigation}) {
           <EmptyState icon="file-table-outline" {...words.intro} />
         )}
         {canSave(preview) ? (
-          <Button kind="plain" label={words.chooseAnother} onPress={open} />
+          <Button kind="small" label={words.chooseAnother} onPress={open} />
         ) : null}
         {!preview && progress === null ? <LastImport /> : null}
       </Scroller>

@@ -41,7 +41,7 @@ export default function LimitCard({entry}) {
       title={terms.deviceTypes[deviceType]}
       aside={
         <Button
-          kind="plain"
+          kind="small"
           label={strings.edit}
           aria-label={words.editLabel(name)}
           onPress={() => setEditing(entry)}
@@ -51,7 +51,7 @@ export default function LimitCard({entry}) {
       {hasBypass(deviceType) ? <Small>{words.bypass}</Small> : null}
       {edited ? (
         <Button
-          kind="plain"
+          kind="small"
           icon="restore"
           label={words.reset}
           onPress={reset}

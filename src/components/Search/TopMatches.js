@@ -32,7 +32,7 @@ function TopMatches({search, reports, customers, moreCustomers}) {
       ))}
       {moreCustomers ? (
         <Button
-          kind="plain"
+          kind="small"
           label={words.allCustomers}
           onPress={open(ROUTES.customers, {search})}
         />

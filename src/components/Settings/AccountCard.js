@@ -55,9 +55,9 @@ export default function AccountCard() {
       />
       <Button icon="logout" label={words.signOut} onPress={signOut} />
       <ButtonRow>
-        <Button kind="plain" label={words.privacy} onPress={showPrivacy} />
+        <Button kind="small" label={words.privacy} onPress={showPrivacy} />
         <Button
-          kind="plain"
+          kind="small"
           label={words.delete}
           onPress={() => navigation.navigate(ROUTES.deleteAccount)}
         />

@@ -26,7 +26,7 @@ export default function RemindersCard({tester}) {
       title={words.title}
       aside={
         <Button
-          kind="plain"
+          kind="small"
           label={strings.edit}
           aria-label={words.edit}
           onPress={() => setEditing(true)}

@@ -27,7 +27,7 @@ function TesterCard({tester}) {
       title={words.tester}
       aside={
         <Button
-          kind="plain"
+          kind="small"
           label={strings.edit}
           aria-label={words.editTester}
           onPress={() => setEditing(true)}

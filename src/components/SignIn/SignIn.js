@@ -31,7 +31,7 @@ export default function SignIn() {
           <Body tone="muted">{words.pitch}</Body>
           {Object.entries(words.points).map(([icon, point]) => (
             <Row key={icon}>
-              <Icon name={icon} tone="link" />
+              <Icon name={icon} />
               <Body>{point}</Body>
             </Row>
           ))}
@@ -41,7 +41,7 @@ export default function SignIn() {
           {connecting ? <Connecting /> : null}
           <Button kind="filled" label={words.signIn} {...opens('sign-in')} />
           <Button label={words.signUp} {...opens('sign-up')} />
-          <Button kind="plain" label={words.forgot} {...opens('forgot')} />
+          <Button kind="small" label={words.forgot} {...opens('forgot')} />
         </Stack>
       </ScrollView>
     </SafeAreaView>

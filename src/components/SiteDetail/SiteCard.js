@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
-import Card, {Fact} from 'common/Card/Card';
+import Card, {Fact, LinkFact} from 'common/Card/Card';
 import ContactFact from 'common/ContactFact/ContactFact';
 import {Body} from 'common/Text/Text';
 import {formatSite, formatSiteDetail, labels} from 'domain/index';
@@ -20,20 +20,17 @@ export default function SiteCard({site, customer, authority}) {
       title={formatSite(site)}
       aside={
         <Button
-          kind="plain"
+          kind="small"
           label={strings.edit}
           onPress={open(ROUTES.siteForm, ids)}
         />
       }>
       {address ? <Body selectable>{address}</Body> : null}
-      <Fact label={labels.customer}>
-        <Button
-          kind="plain"
-          role="link"
-          label={customer.name}
-          onPress={open(ROUTES.customer, {customerId: customer.id})}
-        />
-      </Fact>
+      <LinkFact
+        label={labels.customer}
+        value={customer.name}
+        onPress={open(ROUTES.customer, {customerId: customer.id})}
+      />
       <Fact
         label={labels.authority}
         value={authority?.name ?? strings.notSet}
@@ -52,7 +49,7 @@ export default function SiteCard({site, customer, authority}) {
       />
       <Fact label={labels.accessNotes} value={site.accessNotes} />
       <Button
-        kind="plain"
+        kind="small"
         icon="swap-horizontal"
         label={words.move}
         onPress={open(ROUTES.moveSite, {siteId: site.id})}

@@ -25,7 +25,7 @@ const words = strings.test;
 function Discard({start, onPress}) {
   return useFormPart(({draft}) => start.stored || draft !== start.report) ? (
     <Button
-      kind="plain"
+      kind="small"
       icon="trash-can-outline"
       label={words.discard}
       onPress={onPress}

@@ -41,7 +41,7 @@ export default function EmailFields() {
       {email && others.length < MAX_OTHER_EMAILS ? (
         <Row>
           <Button
-            kind="plain"
+            kind="small"
             icon="plus"
             label={words.addEmail}
             onPress={() => setOthers([...others, ''])}

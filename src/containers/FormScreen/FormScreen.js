@@ -54,7 +54,7 @@ export default function FormScreen({
         <FormProvider {...form}>{children}</FormProvider>
         {removable ? (
           <Button
-            kind="plain"
+            kind="small"
             icon="trash-can-outline"
             label={removable.label}
             onPress={removeRecord}

@@ -27,7 +27,7 @@ export default function NoMatches({search, onAdd, children}) {
   const waysOn = onAdd && (
     <>
       <Button
-        kind={archived.length > 0 ? 'outlined' : 'filled'}
+        kind={archived.length > 0 ? 'quiet' : 'filled'}
         label={strings.customer.add}
         onPress={onAdd}
       />
@@ -56,7 +56,7 @@ export default function NoMatches({search, onAdd, children}) {
       ))}
       {archived.length > SHOWN ? (
         <Button
-          kind="plain"
+          kind="small"
           label={words.allArchived}
           onPress={() =>
             navigation.push(ROUTES.customers, {search, view: 'archived'})

@@ -1,4 +1,4 @@
-import {CONTACT_ICONS} from 'common/ContactButton/ContactButton';
+import {CONTACT_ICONS} from 'common/ContactFact/ContactFact';
 import {formatShortDay} from 'domain/index';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';

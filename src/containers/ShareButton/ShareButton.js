@@ -19,7 +19,7 @@ export default function ShareButton({reportId}) {
   return useLargeText() ? (
     <IconButton {...props} />
   ) : (
-    <Button kind="plain" {...props} />
+    <Button kind="small" {...props} />
   );
 }
 

@@ -75,7 +75,7 @@ export default function TodaysVisits({visits}) {
       ))}
       {visits.length > SHOWN_AT_FIRST ? (
         <Button
-          kind="plain"
+          kind="small"
           label={showsAll ? words.showFewer : words.showAll(visits.length)}
           onPress={() => setShowsAll(!showsAll)}
         />

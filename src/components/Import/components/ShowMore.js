@@ -12,7 +12,7 @@ export default function ShowMore({items, atFirst, children}) {
       {items.slice(0, shown).map(children)}
       {items.length > shown ? (
         <Button
-          kind="plain"
+          kind="small"
           label={strings.spreadsheets.showMore}
           onPress={() => setShown(shown + MORE_AT_ONCE)}
         />

@@ -81,7 +81,7 @@ export function LockedActions({report, description, state, current, round}) {
           <NewTestButton device={current.device} />
         )}
         <Button
-          kind={round ? 'outlined' : 'filled'}
+          kind={round ? 'quiet' : 'filled'}
           icon="email-outline"
           label={strings.email.action}
           onPress={() => setSending(true)}

@@ -24,7 +24,7 @@ function Filing({filing}) {
     <>
       <Fact label={labels.filedOn} value={formatDay(filing.filedOn)} />
       <Fact label={labels.confirmation} value={filing.confirmation} />
-      <Button kind="plain" label={words.unmark} onPress={unmark} />
+      <Button kind="small" label={words.unmark} onPress={unmark} />
     </>
   );
 }
@@ -48,7 +48,7 @@ export default function SendsCard({reportId, stands}) {
         stands &&
         delivery.authority === 'none' && (
           <Button
-            kind="plain"
+            kind="small"
             label={words.mark}
             onPress={() => setMarking(true)}
           />

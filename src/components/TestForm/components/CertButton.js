@@ -60,7 +60,7 @@ export default function CertButton({edit, flow}) {
     const date = formatDay(offered);
     if (certDate === offered) {
       return {
-        kind: 'settled',
+        tone: 'pass',
         icon: 'check-circle',
         label: words.certConfirmed(date),
         onPress: noop,

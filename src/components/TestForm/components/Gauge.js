@@ -60,7 +60,7 @@ function GaugeChoice({chosen, edit}) {
         onChange={choose}
       />
       <Button
-        kind="plain"
+        kind="small"
         icon="plus"
         label={strings.addNew}
         style={styles.start}
