@@ -62,6 +62,20 @@ module.exports = {
       ),
     ),
     {
+      files: ['server/**', 'domain/print/**', 'domain/report/*Description.js'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              'ImportSpecifier[imported.name=/^(format(Day|ShortDay|Time)|setAppLocale)$/]',
+            message:
+              'Use getReportWording(report) or getWording(tester.locale), not the app’s locale.',
+          },
+        ],
+      },
+    },
+    {
       files: ['server/**', 'scripts/**', 'tests/**', 'bench/**', '*.cjs'],
       env: {node: true},
     },

@@ -10,6 +10,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     viewport: {width: 360, height: 740},
+    // A new account takes its wording from this.
+    locale: 'en-AU',
     hasTouch: true,
     // Filling its cache is slow, so only the files that start the app offline allow one.
     serviceWorkers: 'block',

@@ -2,6 +2,7 @@ import {addDays} from 'date-fns/addDays';
 import {addMonths} from 'date-fns/addMonths';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
+import {getAppLocale, US_LOCALE} from './locale.js';
 
 // A "day" is a calendar date as text, such as '2027-01-06'. Days compare with
 // < and >, and read the same in every time zone.
@@ -54,7 +55,24 @@ export const plusDays = (day, days) => toDay(addDays(toLocalNoon(day), days));
 export const daysUntil = (day, today) =>
   differenceInCalendarDays(toLocalNoon(day), toLocalNoon(today));
 
-export const formatDay = day => format(toLocalNoon(day), 'd MMM yyyy');
+const defineFormats = patterns => ({
+  formatDay: day => format(toLocalNoon(day), patterns.day),
+  formatTime: time =>
+    format(new Date(2000, 0, 1, ...time.split(':')), patterns.time),
+});
+
+const FORMATS = defineFormats({day: 'd MMM yyyy', time: 'HH:mm'});
+const US_FORMATS = defineFormats({day: 'MMM d, yyyy', time: 'h:mm a'});
+
+export const getDateFormats = locale =>
+  locale === US_LOCALE ? US_FORMATS : FORMATS;
+
+/** "6 Jan 2027" or "Jan 6, 2027", by the app's locale. */
+export const formatDay = day => getDateFormats(getAppLocale()).formatDay(day);
+
+/** A time such as '14:01' as "14:01" or "2:01 PM", by the app's locale. */
+export const formatTime = time =>
+  getDateFormats(getAppLocale()).formatTime(time);
 
 /** The day at UTC+14. No tester's "today" is later, so the server allows it. */
 export const latestDayOnEarth = instant =>

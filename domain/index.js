@@ -2,6 +2,7 @@ export * from './dates.js';
 export * from './devices.js';
 export * from './due/index.js';
 export * from './entry.js';
+export * from './locale.js';
 export * from './naming.js';
 export * from './print/index.js';
 export * from './report/index.js';

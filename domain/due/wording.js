@@ -1,6 +1,8 @@
 import sumBy from 'lodash/sumBy.js';
 import {formatDay} from '../dates.js';
+import {getAppLocale} from '../locale.js';
 import {joinParts} from '../naming.js';
+import {getWording} from '../wording/index.js';
 import {getUrgency, URGENCIES} from './reminders.js';
 
 export const dueRefusals = {
@@ -10,7 +12,7 @@ export const dueRefusals = {
 
 /** A day without its year, unless that differs from today's. */
 export const formatShortDay = (day, today) =>
-  formatDay(day).replace(` ${today.slice(0, 4)}`, '');
+  formatDay(day).replace(new RegExp(`,? ${today.slice(0, 4)}`), '');
 
 const URGENCY_WORDS = {
   overdue: 'overdue',
@@ -31,21 +33,20 @@ export function summarizeReminders(items, today) {
   );
 }
 
-const DEADLINES = {
-  test: (name, date) => `${name}, due ${date}`,
-  retest: (name, date) => `${name} failed, retest by ${date}`,
-  gauge: (name, date) => `Gauge ${name}, calibration due ${date}`,
-  licence: (name, date) => `Your tester licence, valid until ${date}`,
-};
-
 /** One reminder in words. `name` is that of its device or gauge. */
-export const describeReminder = ({kind, dueOn}, name) =>
-  DEADLINES[kind](name, formatDay(dueOn));
+export const describeReminder = (
+  {kind, dueOn},
+  name,
+  wording = getWording(getAppLocale()),
+) => wording.reminderWords.deadlines[kind](name, wording.formatDay(dueOn));
 
 /** How to reach a site's contact, or '' if there is no way. */
-export function describeContact({name, phone, email}) {
+export function describeContact(
+  {name, phone, email},
+  {reminderWords} = getWording(getAppLocale()),
+) {
   if (phone) {
-    return name ? `Call ${name} on ${phone}` : `Call ${phone}`;
+    return name ? reminderWords.callPerson(name, phone) : `Call ${phone}`;
   }
   return email ? `Email ${email}` : '';
 }

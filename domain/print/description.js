@@ -1,9 +1,8 @@
-import {formatDay} from '../dates.js';
 import {formatDevice, joinParts} from '../naming.js';
 import {getReportKind} from '../report/drafts.js';
 import {EMPTY_HISTORY, getReportState} from '../report/history.js';
 import {describeHistory} from '../report/historyDescription.js';
-import {printed, terms} from '../wording/index.js';
+import {getReportWording, printed} from '../wording/index.js';
 import {describeReadings} from './readings.js';
 import {describeLetterhead, describeSections} from './sections.js';
 
@@ -22,9 +21,10 @@ function describeIdentity(report) {
   };
 }
 
-function describeCertification({signatureId, frozen}, signature) {
+function describeCertification(report, signature) {
+  const {signatureId, frozen} = report;
   const {name} = frozen.header.tester;
-  const day = formatDay(frozen.completedOn);
+  const day = getReportWording(report).formatDay(frozen.completedOn);
   return {
     statement: printed.statement(name, day),
     signed: signatureId ? printed.signedBy(name, day) : null,
@@ -45,10 +45,12 @@ export function describeReport(
 ) {
   const {frozen, result} = report;
   const {header} = frozen;
+  const {locale, terms, formatDay} = getReportWording(report);
   const {notices, title, before, ...rows} = describeHistory(report, history);
   const state = printed.states[getReportState(history, report.id)] ?? null;
   const own = {...report, ...frozen, deviceType: header.device.type};
   return {
+    locale,
     title: printed.title,
     letterhead: describeLetterhead(header.tester),
     paper: PAPER_BY_UNIT[report.unit],

@@ -1,7 +1,6 @@
 import uniq from 'lodash/uniq.js';
-import {formatDay} from '../dates.js';
 import {joinParts} from '../naming.js';
-import {printed, terms} from '../wording/index.js';
+import {getWording, printed, terms} from '../wording/index.js';
 
 // At four bytes a letter, a name stays within the 255 that file systems allow.
 const ADDRESS_LETTERS = 32;
@@ -55,7 +54,7 @@ export function formatMailSubject(descriptions) {
   const addresses = uniq(identities.map(it => toSubjectPart(it.address)));
   const days = uniq(identities.map(it => it.day))
     .sort()
-    .map(formatDay);
+    .map(getWording(descriptions[0].locale).formatDay);
   if (descriptions.length === 1) {
     return printed.subject(
       identities[0].kind,

@@ -1,10 +1,13 @@
-import {formatDay} from '../dates.js';
 import {formatSize, hasBypass, SHUT_OFFS} from '../devices.js';
+import {getAppLocale} from '../locale.js';
 import {formatAddress, formatGauge, joinParts} from '../naming.js';
-import {labels, printed, terms} from '../wording/index.js';
+import {
+  getReportWording,
+  getWording,
+  printed,
+  terms,
+} from '../wording/index.js';
 import {formatReading} from './readings.js';
-
-const formatOptionalDay = day => day && formatDay(day);
 
 /** An address that was typed on several lines, on one. */
 const joinLines = (text = '') =>
@@ -20,7 +23,7 @@ const section = (title, rows) => ({
     .map(([label, value]) => ({label, value})),
 });
 
-const describePlace = ({customer, site, authority}) =>
+const describePlace = ({customer, site, authority}, {labels}) =>
   section(printed.customerAndSite, [
     [labels.customer, customer.name],
     [labels.contact, customer.contactName],
@@ -33,7 +36,11 @@ const describePlace = ({customer, site, authority}) =>
   ]);
 
 /** A device's specifications, as the report and the device's screen list them. */
-export function describeDevice(device, unit) {
+export function describeDevice(
+  device,
+  unit,
+  {labels, formatDay} = getWording(getAppLocale()),
+) {
   const bypass = (hasBypass(device.type) && device.bypass) || {};
   const size = ({sizeMm}) => sizeMm && formatSize(sizeMm, unit);
   return section(labels.device, [
@@ -48,7 +55,7 @@ export function describeDevice(device, unit) {
     [labels.location, device.locationDesc],
     [labels.protects, device.protects],
     [labels.hazard, terms.hazards[device.hazard]],
-    [labels.installDate, formatOptionalDay(device.installDate)],
+    [labels.installDate, device.installDate && formatDay(device.installDate)],
     [labels.bypassMake, bypass.make],
     [labels.bypassModel, bypass.model],
     [labels.bypassSerial, bypass.serial],
@@ -56,13 +63,16 @@ export function describeDevice(device, unit) {
   ]);
 }
 
-const describeTest = (report, {links, due}) =>
+const describeTest = (report, {links, due}, {labels, formatDay, formatTime}) =>
   section(printed.test, [
-    [labels.testDate, orNotRecorded(formatOptionalDay(report.testDate))],
-    [printed.testTime, report.testTime],
+    [
+      labels.testDate,
+      orNotRecorded(report.testDate && formatDay(report.testDate)),
+    ],
+    [printed.testTime, report.testTime && formatTime(report.testTime)],
     due?.retestBy
-      ? [printed.retestBy, formatOptionalDay(due.retestBy)]
-      : [printed.nextDue, formatOptionalDay(due?.nextDue)],
+      ? [printed.retestBy, formatDay(due.retestBy)]
+      : [printed.nextDue, due?.nextDue && formatDay(due.nextDue)],
     [printed.installation, printed.installations[report.installation]],
     [printed.properlyInstalled, printed.yesNo[report.properlyInstalled]],
     [
@@ -77,7 +87,7 @@ const describeTest = (report, {links, due}) =>
     ...links,
   ]);
 
-function describeRemarks(report, {earlierRepairs}) {
+function describeRemarks(report, {earlierRepairs}, {labels}) {
   const {repairs, comments, result, overrideReason, frozen} = report;
   const override = [
     [labels.computedResult, terms.results[frozen.computedResult]],
@@ -92,24 +102,33 @@ function describeRemarks(report, {earlierRepairs}) {
   ]);
 }
 
-const describeTester = ({gaugeCertDate, frozen: {gauge, header}}) =>
+const describeTester = (
+  {gaugeCertDate, frozen: {gauge, header}},
+  {labels, formatDay},
+) =>
   section(printed.gaugeAndTester, [
     [labels.gauge, orNotRecorded(gauge && formatGauge(gauge))],
-    [labels.certDate, orNotRecorded(formatOptionalDay(gaugeCertDate))],
+    [labels.certDate, orNotRecorded(gaugeCertDate && formatDay(gaugeCertDate))],
     [labels.tester, orNotRecorded(header.tester.name)],
     [labels.company, header.tester.company],
     [labels.licenceNo, orNotRecorded(header.tester.licenceNo)],
-    [labels.licenceExpiry, formatOptionalDay(header.tester.licenceExpiry)],
+    [
+      labels.licenceExpiry,
+      header.tester.licenceExpiry && formatDay(header.tester.licenceExpiry),
+    ],
   ]);
 
 /** A report's facts by section, each as `{title, rows: [{label, value}]}`. */
-export const describeSections = (report, context) => ({
-  test: describeTest(report, context),
-  remarks: describeRemarks(report, context),
-  place: describePlace(report.frozen.header),
-  device: describeDevice(report.frozen.header.device, report.unit),
-  tester: describeTester(report),
-});
+export function describeSections(report, context) {
+  const wording = getReportWording(report);
+  return {
+    test: describeTest(report, context, wording),
+    remarks: describeRemarks(report, context, wording),
+    place: describePlace(report.frozen.header, wording),
+    device: describeDevice(report.frozen.header.device, report.unit, wording),
+    tester: describeTester(report, wording),
+  };
+}
 
 /** The head of the page: the company's name over its address and phone. */
 export const describeLetterhead = tester => ({

@@ -49,6 +49,7 @@ export function getBasis(draft, current) {
     ...frozen,
     ...linkDraft(draft, history),
     header,
+    locale: current.tester.locale,
     gauge: gauge
       ? pick(gauge, ['id', 'make', 'serial', 'intervalMonths'])
       : null,
@@ -105,7 +106,7 @@ const makeNumber = ({id, testDate}) =>
  * Locks a draft, and throws if it is not ready. Its `frozen` then holds all that
  * it shows beyond what was typed, so that no later edit of a record changes it:
  *
- * - From its basis: `header`, `gauge`, `limits`, `options`, `before` and `replacesNumber`.
+ * - From its basis: `header`, `locale`, `gauge`, `limits`, `options`, `before` and `replacesNumber`.
  * - From its review: `verdicts`, `computedResult` and `warnings`.
  * - `number`, `completedOn`, `rulesVersion`, and the `due` dates that it sets.
  */

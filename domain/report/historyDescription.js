@@ -1,9 +1,8 @@
 import isEqual from 'lodash/isEqual.js';
-import {formatDay} from '../dates.js';
 import {FIELDS_BY_TYPE} from '../devices.js';
 import {formatGauge, joinParts} from '../naming.js';
 import {historyWords as words} from '../wording/history.js';
-import {terms} from '../wording/index.js';
+import {getReportWording} from '../wording/index.js';
 import {EMPTY_HISTORY, listOutdatedSources} from './history.js';
 import {copyFailedTest} from './links.js';
 
@@ -22,6 +21,7 @@ function listNotices(report, history) {
   const test = history.findTest(report.id);
   if (test?.withdrawal) {
     const {withdrawnOn, reason} = test.withdrawal;
+    const {formatDay} = getReportWording(report);
     return [words.withdrawn(formatDay(withdrawnOn), reason)];
   }
   if (test && test.report.id !== report.id) {
@@ -61,6 +61,7 @@ function getFailedTest({retestOfId, frozen: {before, header}}, history) {
 }
 
 function describeRetest(report, history) {
+  const {terms, formatDay} = getReportWording(report);
   const {failures = [], ...failed} = getFailedTest(report, history);
   const {
     testDate,

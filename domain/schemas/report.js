@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {INSTALLATIONS} from '../devices.js';
+import {LOCALES} from '../locale.js';
 import {UNITS} from '../testing/pressure.js';
 import {refusals} from '../wording/index.js';
 import {choice, day, id, line, LINE_LENGTH, NOTE_LENGTH} from './fields.js';
@@ -25,6 +26,7 @@ const shutOff = choice(['held', 'leaked']).nullable();
 /** What a test is judged by. A correction has it frozen while it is still a draft. */
 const basis = z.object({
   header: headerSchema,
+  locale: choice(LOCALES).optional(),
   gauge,
   limits,
   options: options.optional(),

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {LOCALES} from '../locale.js';
 import {UNITS} from '../testing/pressure.js';
 import {choice, day, id, line, note, optional, wholeNumber} from './fields.js';
 
@@ -12,6 +13,8 @@ export const testerSchema = z.object({
   companyPhone: line,
   signatureId: optional(id),
   unit: optional(choice(UNITS)),
+  // With no default, a phone that has yet to receive it cannot overwrite it.
+  locale: choice(LOCALES).optional(),
   leadDays: wholeNumber(0, 180).default(30),
   emailDigest: z.boolean().default(true),
 });

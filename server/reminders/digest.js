@@ -10,6 +10,7 @@ import {
   formatSiteInFull,
   getSiteContact,
   getUrgency,
+  getWording,
   isAboutDevice,
   joinParts,
   summarizeReminders,
@@ -23,15 +24,15 @@ const MAX_DEVICES_PER_SECTION = 50;
 const listTargetIds = reminders => reminders.map(it => it.targetId);
 
 /** A paragraph for each gauge, and for the licence. */
-async function describeGaugesAndLicence(store, reminders) {
+async function describeGaugesAndLicence({store, wording}, reminders) {
   const gauges = await readById(store, 'gauge', listTargetIds(reminders));
   return reminders.map(it =>
-    describeReminder(it, formatGauge(gauges[it.targetId] ?? {})),
+    describeReminder(it, formatGauge(gauges[it.targetId] ?? {}), wording),
   );
 }
 
 /** A paragraph for each site: where it is, whom to call, and its devices. */
-async function describeSites(store, reminders) {
+async function describeSites({store, wording}, reminders) {
   const devices = await readById(store, 'device', listTargetIds(reminders));
   const sites = await readParents(store, 'site', devices, 'siteId');
   const customers = await readParents(store, 'customer', sites, 'customerId');
@@ -45,23 +46,24 @@ async function describeSites(store, reminders) {
     const customer = customers[site.customerId];
     const lines = [
       joinParts([customer.name, formatSiteInFull(site)]),
-      describeContact(getSiteContact(site, customer)),
+      describeContact(getSiteContact(site, customer), wording),
       ...atSite.map(
-        it => `- ${describeReminder(it, formatDevice(devices[it.targetId]))}`,
+        it =>
+          `- ${describeReminder(it, formatDevice(devices[it.targetId]), wording)}`,
       ),
     ];
     return joinParts(lines, '\n');
   });
 }
 
-async function writeSection(store, urgency, reminders) {
+async function writeSection(context, urgency, reminders) {
   const [ofDevices, own] = partition(sortBy(reminders, 'dueOn'), isAboutDevice);
   const more = ofDevices.length - MAX_DEVICES_PER_SECTION;
   return [
     words.headings[urgency],
-    ...(await describeGaugesAndLicence(store, own)),
+    ...(await describeGaugesAndLicence(context, own)),
     ...(await describeSites(
-      store,
+      context,
       ofDevices.slice(0, MAX_DEVICES_PER_SECTION),
     )),
     ...(more > 0 ? [words.more(more)] : []),
@@ -75,12 +77,14 @@ const keepOnePerTarget = reminders =>
     'targetId',
   );
 
-async function writeDigest(store, due, today) {
+async function writeDigest(context, due, today) {
   const reminders = keepOnePerTarget(due);
   const sections = groupBy(reminders, it => getUrgency(it.dueOn, today));
   const paragraphs = [];
   for (const urgency of URGENCIES.filter(it => sections[it])) {
-    paragraphs.push(...(await writeSection(store, urgency, sections[urgency])));
+    paragraphs.push(
+      ...(await writeSection(context, urgency, sections[urgency])),
+    );
   }
   return {
     subject: words.subject(summarizeReminders(reminders, today)),
@@ -95,8 +99,9 @@ export const digestNotifier = mailer => ({
       ? 'granted'
       : 'denied',
 
-  async schedule({account, reminders, today, store}) {
-    const digest = await writeDigest(store, reminders, today);
+  async schedule({account, tester, reminders, today, store}) {
+    const wording = getWording(tester.locale);
+    const digest = await writeDigest({store, wording}, reminders, today);
     try {
       await mailer.send({...digest, to: [account.email]});
     } catch (error) {

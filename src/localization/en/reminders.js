@@ -1,12 +1,5 @@
 import {counted} from './numbers';
 
-const SUBJECTS = {
-  test: 'Test',
-  retest: 'Retest',
-  gauge: 'Gauge calibration',
-  licence: 'Licence renewal',
-};
-
 function when(days) {
   if (days < 0) {
     return 'overdue';
@@ -48,7 +41,13 @@ export default {
     digestHint: 'At most one email a day, once your address is confirmed.',
   },
   notifications: {
-    one: (kind, days) => `${SUBJECTS[kind]} ${when(days)}`,
+    subjects: {
+      test: 'Test',
+      retest: 'Retest',
+      gauge: 'Gauge calibration',
+      licence: 'Licence renewal',
+    },
+    one: (subject, days) => `${subject} ${when(days)}`,
     first: place => `First: ${place}`,
     gauges: count => `${counted(count, 'gauge')} to recalibrate`,
     retests: count => `${counted(count, 'failed device')} to retest`,

@@ -54,7 +54,7 @@ const describeCall = ({customer, site}) =>
 
 function wordOne({day, groups: [group]}, {device, gauges}) {
   const {kind, dueOn, firstId} = group;
-  const title = words.one(kind, daysUntil(dueOn, day));
+  const title = words.one(words.subjects[kind], daysUntil(dueOn, day));
   if (device) {
     return {
       title,
