@@ -1,3 +1,4 @@
+import {getDefaults} from 'domain/index';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
@@ -9,9 +10,11 @@ import {forEachVersionPage, versionStatements} from './versions';
 // Record tables follow their declarations in tables/. All that differs between
 // releases is a copy of the records' bodies, and so can be made again.
 
-const LAYOUT = mapValues(TABLES, table =>
-  pick(table, ['parentColumns', 'columns', 'indexes', 'revision']),
-);
+const LAYOUT = mapValues(TABLES, (table, type) => ({
+  ...pick(table, ['parentColumns', 'columns', 'indexes', 'revision']),
+  // Storing a record again gives it the defaults of any new fields.
+  defaults: Object.keys(getDefaults(type)),
+}));
 
 const getName = column => column.split(' ')[0];
 
