@@ -76,6 +76,7 @@ export const shapes = {
     gap: space.s,
   },
   column: {width: '100%', maxWidth: 640, alignSelf: 'center'},
+  wideColumn: {width: '100%', maxWidth: 1440, marginHorizontal: 'auto'},
   // As a flex box, a browser lays out all that scrolls twice at every change.
   scrolling: Platform.select({web: {display: 'block'}, default: {}}),
   // For a view of a fixed size: a browser then lays out a change inside it, and nothing around it.

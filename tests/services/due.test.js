@@ -110,7 +110,7 @@ test('Home’s counts and the due lists agree, to the day', async () => {
     sites: 2,
   });
   assert.deepEqual(await rows('soon'), ['today ×3', 'elsewhere ×1']);
-  assert.deepEqual(await rows('soon', {order: 'suburb'}), [
+  assert.deepEqual(await rows('soon', {sort: {by: 'suburb'}}), [
     'elsewhere ×1',
     'today ×3',
   ]);
@@ -139,7 +139,7 @@ test('a suburb’s sites stay together, beside one whose name starts alike', asy
   ]) {
     await addDevice(address, TODAY, await addSite({city, address}));
   }
-  assert.deepEqual(await rows('soon', {order: 'suburb'}), [
+  assert.deepEqual(await rows('soon', {sort: {by: 'suburb'}}), [
     '9 Elm St ×1',
     'Tower Rd ×1',
     '1 Oak St ×1',

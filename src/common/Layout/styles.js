@@ -5,6 +5,7 @@ export default StyleSheet.create({
   row: shapes.row,
   wrap: shapes.wrap,
   stack: {gap: space.m},
+  columns: {flexDirection: 'row', alignItems: 'flex-start', gap: space.l},
   grow: {flex: 1, minWidth: 0},
   buttonRow: {...shapes.wrap, alignItems: 'stretch'},
   part: {flexGrow: 1, minWidth: '30%', maxWidth: '100%'},

@@ -2,6 +2,7 @@ import {createContext, useCallback, useContext, useRef} from 'react';
 import {ScrollView, View} from 'react-native';
 import {space} from 'theme/index';
 import styles from './styles';
+import {useWideScreen} from './WideScreen';
 
 const RevealContext = createContext(null);
 
@@ -23,7 +24,10 @@ export default function Scroller({children}) {
       style={styles.scroller}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}>
-      <View ref={content} collapsable={false} style={styles.content}>
+      <View
+        ref={content}
+        collapsable={false}
+        style={[styles.content, useWideScreen() && styles.wideContent]}>
         <RevealContext value={reveal}>{children}</RevealContext>
       </View>
     </ScrollView>

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {IconButton} from 'common/Button/Button';
-import {Grow} from 'common/Layout/Layout';
 import {Small, Title} from 'common/Text/Text';
 import strings from 'localization/strings';
 import {memo} from 'react';
@@ -8,11 +7,16 @@ import {View} from 'react-native';
 import {useLargeText} from 'theme/useLargeText';
 import styles from './styles';
 
-function TitleBar({title, subtitle, root, actions}) {
+function TitleBar({title, subtitle, root, tools, actions}) {
   const navigation = useNavigation();
   const lines = useLargeText() ? 2 : 1;
   return (
-    <View style={[styles.titleRow, root && styles.rootTitleRow]}>
+    <View
+      style={[
+        styles.titleRow,
+        root && styles.rootTitleRow,
+        tools && styles.wideTitleRow,
+      ]}>
       {root ? null : (
         <IconButton
           icon="arrow-left"
@@ -20,12 +24,17 @@ function TitleBar({title, subtitle, root, actions}) {
           onPress={navigation.goBack}
         />
       )}
-      <Grow style={!actions && styles.titlesAlone}>
+      <View
+        style={[
+          tools ? styles.titlesBesideTools : styles.titles,
+          !actions && styles.titlesAlone,
+        ]}>
         <Title numberOfLines={subtitle ? lines : 2} maxFontSizeMultiplier={1.5}>
           {title}
         </Title>
         {subtitle ? <Small numberOfLines={lines}>{subtitle}</Small> : null}
-      </Grow>
+      </View>
+      {tools ? <View style={styles.wideTools}>{tools}</View> : null}
       {actions}
     </View>
   );

@@ -1,5 +1,6 @@
 import {IconButton} from 'common/Button/Button';
 import Icon from 'common/Icon/Icon';
+import {useWideScreen} from 'common/Screen/WideScreen';
 import strings from 'localization/strings';
 import {TextInput, View} from 'react-native';
 import {colors} from 'theme/index';
@@ -7,7 +8,7 @@ import styles from './styles';
 
 export default function SearchBox({value, onChange, autoFocus}) {
   return (
-    <View style={styles.box}>
+    <View style={[styles.box, useWideScreen() && styles.besideTitle]}>
       <TextInput
         aria-label={strings.search.label}
         placeholder={strings.search.placeholder}

@@ -3,6 +3,7 @@ import {colors, shapes, space, TARGET, type} from 'theme/index';
 
 export default StyleSheet.create({
   box: {justifyContent: 'center'},
+  besideTitle: {flexGrow: 1},
   input: {
     ...shapes.input,
     ...type.body,

@@ -1,3 +1,4 @@
+import Button from 'common/Button/Button';
 import {ChipChoices} from 'common/Choices/Choices';
 import CustomerRow from 'containers/CustomerRow/CustomerRow';
 import DeviceRow from 'containers/DeviceRow/DeviceRow';
@@ -13,6 +14,8 @@ import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
 import {listCustomers} from 'services/records/entry/customers';
 import {listDevices} from 'services/records/entry/devices';
+import {useWide} from 'theme/useWide';
+import {CUSTOMER_COLUMNS, DEVICE_COLUMNS} from './columns';
 
 const EMPTY = {
   customers: strings.customer.empty,
@@ -22,21 +25,21 @@ const EMPTY = {
 
 function Results({view, search, navigation}) {
   const ofCustomers = view === 'customers';
+  const [sort, setSort] = useState({by: ofCustomers ? 'name' : 'due'});
   const pages = useSearch(ofCustomers ? listCustomers : listDevices, {
     search,
+    sort,
     archived: view === 'archived',
   });
+  const open = ({id}) =>
+    ofCustomers
+      ? navigation.push(ROUTES.customer, {customerId: id})
+      : navigation.push(ROUTES.device, {deviceId: id});
   const row = item =>
     ofCustomers ? (
-      <CustomerRow
-        customer={item}
-        onPress={() => navigation.push(ROUTES.customer, {customerId: item.id})}
-      />
+      <CustomerRow customer={item} onPress={() => open(item)} />
     ) : (
-      <DeviceRow
-        device={item}
-        onPress={() => navigation.push(ROUTES.device, {deviceId: item.id})}
-      />
+      <DeviceRow device={item} onPress={() => open(item)} />
     );
   const empty =
     search && view !== 'archived' ? (
@@ -47,13 +50,29 @@ function Results({view, search, navigation}) {
         {...(search ? strings.search.nothing : EMPTY[view])}
       />
     );
-  return <List floating pages={pages} renderRow={row} empty={empty} />;
+  return (
+    <List
+      floating
+      pages={pages}
+      renderRow={row}
+      columns={ofCustomers ? CUSTOMER_COLUMNS : DEVICE_COLUMNS}
+      sort={sort}
+      onSort={setSort}
+      onOpen={open}
+      empty={empty}
+    />
+  );
 }
 
 export default function Customers({navigation, route: {params}}) {
   const [search, setSearch] = useState(params?.search ?? '');
   const [view, setView] = useState(params?.view ?? 'customers');
   const {list, show, views, add} = strings.customer;
+  const isWide = useWide();
+  const adding = {
+    label: add,
+    onPress: () => navigation.navigate(ROUTES.customerForm, {search}),
+  };
   const tools = (
     <>
       <SearchBox value={search} onChange={setSearch} />
@@ -66,12 +85,13 @@ export default function Customers({navigation, route: {params}}) {
     </>
   );
   return (
-    <Screen title={list} tools={tools}>
+    <Screen
+      wide
+      title={list}
+      tools={tools}
+      actions={isWide && <Button kind="filled" icon="plus" {...adding} />}>
       <Results key={view} view={view} search={search} navigation={navigation} />
-      <FloatingButton
-        label={add}
-        onPress={() => navigation.navigate(ROUTES.customerForm, {search})}
-      />
+      {isWide ? null : <FloatingButton {...adding} />}
     </Screen>
   );
 }

@@ -11,7 +11,9 @@ import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
-import {countDue, isBookingList} from 'services/records/due/lists';
+import {countDue, getDateSort, isBookingList} from 'services/records/due/lists';
+import {useWide} from 'theme/useWide';
+import {makeColumns} from './columns';
 import SiteRow from './SiteRow';
 import styles from './styles';
 import {useDueSites} from './useDueSites';
@@ -39,11 +41,13 @@ function Count({filter}) {
 
 export default function DueList({navigation, route}) {
   const {list} = route.params;
-  const [order, setOrder] = useState('date');
+  const [sort, setSort] = useState(getDateSort(list));
+  const [columns] = useState(makeColumns);
+  const isWide = useWide();
   const [search, setSearch] = useState('');
   const [hideBooked, setHideBooked] = useState(false);
   const filter = {list, search, hideBooked, today: useToday()};
-  const {pages, keepPlace} = useDueSites({...filter, order});
+  const {pages, keepPlace} = useDueSites({...filter, sort});
 
   function open(row) {
     keepPlace(row);
@@ -62,12 +66,14 @@ export default function DueList({navigation, route}) {
     <>
       <SearchBox value={search} onChange={setSearch} />
       <Wrap style={styles.filters}>
-        <ChipChoices
-          label={words.order}
-          options={words.orders}
-          value={order}
-          onChange={setOrder}
-        />
+        {isWide ? null : (
+          <ChipChoices
+            label={words.order}
+            options={words.orders}
+            value={sort.by === 'suburb' ? 'suburb' : 'date'}
+            onChange={by => setSort(by === 'date' ? getDateSort(list) : {by})}
+          />
+        )}
         {isBookingList(list) ? null : (
           <Chip
             role="checkbox"
@@ -81,14 +87,19 @@ export default function DueList({navigation, route}) {
   );
   return (
     <Screen
+      wide
       title={getTitle(list)}
       subtitle={<Count filter={filter} />}
       tools={tools}>
       <List
-        // A new order or filter starts at the top.
-        key={`${order} ${hideBooked} ${search}`}
+        // A new filter starts at the top.
+        key={`${hideBooked} ${search}`}
         pages={pages}
         renderRow={renderRow}
+        columns={columns}
+        sort={sort}
+        onSort={setSort}
+        onOpen={open}
         empty={
           <EmptyState
             icon="calendar-check-outline"

@@ -9,6 +9,14 @@ import strings from 'localization/strings';
 import {useLargeText} from 'theme/useLargeText';
 import styles from './styles';
 
+export function SiteDue({row}) {
+  return row.retestBy ? (
+    <RetestPill bare device={row} />
+  ) : (
+    <DuePill bare dueOn={row.nextDue} />
+  );
+}
+
 /** A site on a due list, in three lines: who, where and when. */
 export default function SiteRow({row, onPress}) {
   const {site, customer, count, booking, suburb} = row;
@@ -33,11 +41,7 @@ export default function SiteRow({row, onPress}) {
         </Small>
       </Line>
       <Wrap style={styles.line}>
-        {row.retestBy ? (
-          <RetestPill bare device={row} />
-        ) : (
-          <DuePill bare dueOn={row.nextDue} />
-        )}
+        <SiteDue row={row} />
         <BookingPill bare booking={booking} />
       </Wrap>
     </Tap>

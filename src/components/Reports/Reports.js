@@ -1,5 +1,7 @@
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
+import {REPORT_COLUMNS} from 'containers/ReportRow/reportColumns';
+import DeliveryPills from 'containers/Sending/DeliveryPills';
 import ReportRow from 'containers/ReportRow/ReportRow';
 import Screen from 'common/Screen/Screen';
 import SearchBox from 'common/SearchBox/SearchBox';
@@ -7,28 +9,44 @@ import {usePages} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
+import {NEWEST_FIRST} from 'services/records/reports/reportOrder';
 import {listReports} from 'services/records/sending/filing';
 
 const words = strings.filing;
 
+const COLUMNS = [
+  ...REPORT_COLUMNS,
+  {
+    title: words.title,
+    flex: 3.6,
+    cell: it =>
+      it.state === 'standing' && (
+        <DeliveryPills report={it} delivery={it.delivery} />
+      ),
+  },
+];
+
 export default function Reports({navigation}) {
   const [search, setSearch] = useState('');
-  const pages = usePages(listReports, {search});
+  const [sort, setSort] = useState(NEWEST_FIRST);
+  const pages = usePages(listReports, {search, sort});
+  const open = ({id}) => navigation.navigate(ROUTES.report, {reportId: id});
   const renderRow = report => (
-    <ReportRow
-      report={report}
-      onPress={() => navigation.navigate(ROUTES.report, {reportId: report.id})}
-    />
+    <ReportRow report={report} onPress={() => open(report)} />
   );
   const empty = search ? strings.search.nothing : words.noReports;
   return (
     <Screen
+      wide
       title={words.reports}
       tools={<SearchBox value={search} onChange={setSearch} />}>
       <List
-        ofReports
         pages={pages}
         renderRow={renderRow}
+        columns={COLUMNS}
+        sort={sort}
+        onSort={setSort}
+        onOpen={open}
         empty={<EmptyState icon="file-document-outline" {...empty} />}
       />
     </Screen>

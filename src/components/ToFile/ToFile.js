@@ -32,7 +32,6 @@ export default function ToFile({navigation}) {
   return (
     <Screen title={words.toFile}>
       <List
-        ofReports
         pages={{data: data && sortByDeadline(data), error, refetch}}
         renderRow={renderRow}
         empty={<EmptyState icon="bank-check" {...words.allFiled} />}

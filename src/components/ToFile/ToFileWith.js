@@ -2,89 +2,88 @@ import Button from 'common/Button/Button';
 import EmptyState from 'common/EmptyState/EmptyState';
 import {ButtonRow} from 'common/Layout/Layout';
 import List from 'common/List/List';
+import {useChoice} from 'common/List/useChoice';
 import Screen from 'common/Screen/Screen';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
+import ReportRow from 'containers/ReportRow/ReportRow';
 import BulkSendSheet from 'containers/Sending/BulkSendSheet';
 import MarkFiledSheet from 'containers/Sending/MarkFiledSheet';
 import {ShareManyButton} from 'containers/ShareButton/ShareButton';
-import {Small} from 'common/Text/Text';
-import {useRead} from 'hooks/useRead';
+import {formatDevice} from 'domain/index';
+import {useDatabase} from 'hooks/useDatabase';
+import {usePages, useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
-import {useState} from 'react';
-import {readToFile} from 'services/records/sending/filing';
-import ChoiceBar from './ChoiceBar';
-import ToFileRow from './ToFileRow';
+import {ROUTES} from 'navigation/routes';
+import {useMemo, useState} from 'react';
+import {tell} from 'services/prompts';
+import {
+  listToFile,
+  listToFileIds,
+  readReports,
+  readToFile,
+} from 'services/records/sending/filing';
+import {makeColumns} from './columns';
+import DeadlinePill from './DeadlinePill';
 
 const words = strings.filing;
 
-/** The reports that one authority is owed. All start chosen, but those whose email is on its way. */
-export default function ToFileWith({route}) {
-  const owed = useRead(readToFile, route.params.authorityId);
-  const [choices, setChoices] = useState({});
+const listWithoutEmail = reports =>
+  reports.filter(it => it.delivery.authority === 'none').map(it => it.id);
+
+function OwedReports({authorityId, authority, reports, navigation}) {
+  const [sort, setSort] = useState({by: 'tested'});
   const [sheet, setSheet] = useState(null);
-  if (!isReady(owed)) {
-    return <LoadingOrErrorScreen title={words.toFile} query={owed} />;
-  }
-  const {authority, reports, total} = owed.data;
-  const isChosen = ({id, delivery}) =>
-    choices[id] ?? delivery.authority === 'none';
-  const chosen = reports.filter(isChosen);
-  const choose = (some, value) =>
-    setChoices(before => ({
-      ...before,
-      ...Object.fromEntries(some.map(({id}) => [id, value])),
-    }));
+  const db = useDatabase();
+  const pages = usePages(listToFile, {authorityId, sort});
+  const choice = useChoice(
+    listToFileIds,
+    {authorityId},
+    listWithoutEmail(reports),
+  );
+  const columns = useMemo(() => makeColumns(authority), [authority]);
+  const open = ({id}) => navigation.navigate(ROUTES.report, {reportId: id});
+  const openSheet = name =>
+    readReports(db, choice.ids).then(
+      chosen => setSheet({name, reports: chosen}),
+      error => tell(strings.notRead, error.message),
+    );
   const action = (name, label, kind) => (
     <Button
       kind={kind}
       label={label}
-      disabled={chosen.length === 0}
-      onPress={() => setSheet({name, reports: chosen})}
+      disabled={choice.ids.length === 0}
+      onPress={() => openSheet(name)}
     />
   );
   const byEmail = Boolean(authority?.reportEmail);
   const close = () => setSheet(null);
   return (
     <Screen
+      wide
       title={words.toFile}
-      subtitle={authority?.name ?? words.noAuthority}
-      tools={
-        reports.length > 0 && (
-          <ChoiceBar
-            chosen={chosen}
-            onChooseAll={value => choose(reports, value)}
-            all={chosen.length === reports.length}
-          />
-        )
-      }
-      footer={
-        reports.length > 0 && (
+      subtitle={authority?.name ?? words.noAuthority}>
+      <List
+        pages={pages}
+        renderRow={report => (
+          <ReportRow report={report} onPress={() => open(report)}>
+            <DeadlinePill report={report} authority={authority} />
+          </ReportRow>
+        )}
+        columns={columns}
+        sort={sort}
+        onSort={setSort}
+        onOpen={open}
+        choice={choice}
+        nameRow={({device, frozen}) =>
+          device ? formatDevice(device) : frozen.number
+        }
+        actions={
           <ButtonRow>
-            {action('mark', words.mark, byEmail ? 'outlined' : 'filled')}
+            {!byEmail && <ShareManyButton reportIds={choice.ids} />}
+            {action('mark', words.mark, byEmail ? 'quiet' : 'filled')}
             {byEmail && action('email', strings.email.action, 'filled')}
           </ButtonRow>
-        )
-      }>
-      <List
-        ofReports
-        pages={{data: reports.map(it => ({...it, chosen: isChosen(it)}))}}
-        header={
-          <>
-            {total > reports.length && (
-              <Small>{words.oldest(reports.length, total)}</Small>
-            )}
-            {!byEmail && chosen.length > 0 && (
-              <ShareManyButton reportIds={chosen.map(({id}) => id)} />
-            )}
-          </>
         }
-        renderRow={report => (
-          <ToFileRow
-            report={report}
-            authority={authority}
-            onToggle={() => choose([report], !report.chosen)}
-          />
-        )}
         empty={<EmptyState icon="bank-check" {...words.allFiled} />}
       />
       {sheet?.name === 'mark' ? (
@@ -98,5 +97,19 @@ export default function ToFileWith({route}) {
         />
       ) : null}
     </Screen>
+  );
+}
+
+/** The reports that one authority is owed. The oldest start chosen, but those whose email is on its way. */
+export default function ToFileWith({navigation, route: {params}}) {
+  const owed = useRead(readToFile, params.authorityId);
+  return isReady(owed) ? (
+    <OwedReports
+      {...owed.data}
+      authorityId={params.authorityId}
+      navigation={navigation}
+    />
+  ) : (
+    <LoadingOrErrorScreen title={words.toFile} query={owed} />
   );
 }

@@ -19,7 +19,7 @@ export function StatePill({state}) {
 }
 
 /** Only a result that counts has its colour; a draft that would fail is red too. */
-export default function ReportPills({report}) {
+export default function ReportPills({report, resultOnly}) {
   const {state, result, outdated, delivery} = report;
   const {icon} = resultLook(result);
   if (state === 'draft') {
@@ -38,7 +38,9 @@ export default function ReportPills({report}) {
     <>
       <ResultPill result={result} />
       {outdated ? <Pill tone="caution" label={words.outdated} /> : null}
-      <DeliveryPills report={report} delivery={delivery} />
+      {resultOnly ? null : (
+        <DeliveryPills report={report} delivery={delivery} />
+      )}
     </>
   ) : (
     <>

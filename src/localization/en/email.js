@@ -68,17 +68,12 @@ export default {
     toFile: 'To file',
     noAuthority: 'No water authority set',
     owed: count => counted(count, 'report'),
-    oldest: (shown, total) =>
-      `The oldest ${grouped(shown)} of ${grouped(total)}. The rest follow once these are filed.`,
     deadline(days) {
       if (days < 0) {
         return `${counted(-days, 'day')} late`;
       }
       return days === 0 ? 'File today' : `${counted(days, 'day')} left`;
     },
-    chosen: count => `${grouped(count)} chosen`,
-    chooseAll: 'Choose all',
-    chooseNone: 'Choose none',
     mark: 'Mark filed',
     markTitle: count => `Mark ${counted(count, 'report')} filed`,
     confirmationHint: 'From the authority’s portal, if it gave one.',

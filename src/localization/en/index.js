@@ -2,6 +2,7 @@ import account from './account';
 import due from './due';
 import email from './email';
 import general from './general';
+import lists from './lists';
 import phone from './phone';
 import printing from './printing';
 import records from './records';
@@ -16,6 +17,7 @@ export default {
   ...due,
   ...email,
   ...general,
+  ...lists,
   ...phone,
   ...printing,
   ...records,

@@ -1,4 +1,5 @@
 import {pageClause} from 'services/database/sql';
+import {getDirection} from 'services/database/sorting';
 import {parseBooking} from './bookings';
 import {
   AWAITED_DEVICES,
@@ -37,16 +38,33 @@ export async function countDue(db, filter) {
   return counts;
 }
 
-/** What sites are sorted by. One in `keptDates` keeps that place, whatever its date is now. */
-function getSortKey({list, order, keptDates = {}}) {
-  if (order === 'suburb') {
-    return {sql: '(SELECT cityKey FROM sites WHERE id = siteId)', params: []};
-  }
-  if (isBookingList(list)) {
-    return {
-      sql: '(SELECT bookedFor FROM bookings WHERE id = devices.siteId)',
-      params: [],
-    };
+/** The id of every site on a due list. */
+export async function listDueSiteIds(db, filter) {
+  const {sql, params} = await fromDevices(db, filter);
+  const rows = await db.select(`SELECT DISTINCT +siteId AS id ${sql}`, params);
+  return rows.map(row => row.id);
+}
+
+/** The `sort` that a list opens in. */
+export const getDateSort = list => ({
+  by: isBookingList(list) ? 'visit' : 'due',
+});
+
+const SORT_KEYS = {
+  customer: `(SELECT c.sortKey FROM sites s CROSS JOIN customers c ON c.id = s.customerId
+    WHERE s.id = siteId)`,
+  site: '(SELECT sortKey FROM sites WHERE id = siteId)',
+  suburb: '(SELECT cityKey FROM sites WHERE id = siteId)',
+  devices: 'count(*)',
+  // Any letter sorts after every day.
+  visit:
+    "coalesce((SELECT bookedFor FROM bookings WHERE id = devices.siteId), 'none')",
+};
+
+/** What sites are sorted by. By due date, one in `keptDates` keeps that place, whatever its date is now. */
+function getSortKey(sort, keptDates = {}) {
+  if (sort.by !== 'due') {
+    return {sql: SORT_KEYS[sort.by], params: []};
   }
   const kept = Object.entries(keptDates);
   return {
@@ -58,14 +76,14 @@ function getSortKey({list, order, keptDates = {}}) {
   };
 }
 
-function toRow({site, customer, booking, waits, ...row}, {order, today}) {
+function toRow({site, customer, booking, waits, ...row}, sort, today) {
   const place = JSON.parse(site);
   return {
     ...row,
     site: place,
     customer: JSON.parse(customer),
     booking: parseBooking({body: booking, waits}, today),
-    suburb: order === 'suburb' ? place.city : null,
+    suburb: sort.by === 'suburb' ? place.city : null,
   };
 }
 
@@ -75,18 +93,20 @@ function toRow({site, customer, booking, waits, ...row}, {order, today}) {
  */
 export async function listDueSites(db, {page, ...filter}) {
   const from = await fromDevices(db, filter);
-  const sortKey = getSortKey(filter);
+  const {sort = getDateSort(filter.list), keptDates, today} = filter;
+  const sortKey = getSortKey(sort, keptDates);
+  const direction = getDirection(sort);
   // Beside min(), SQLite takes `id` from the row that has the least.
   const rows = await db.select(
     `SELECT s.id, s.body AS site, c.body AS customer, b.body AS booking, p.count, p.firstDue,
       f.nextDue, f.lastTestedOn, f.retestBy,
       EXISTS (SELECT 1 FROM ${AWAITED_DEVICES} AND d.id = f.id) AS waits
     FROM (SELECT siteId, id, min(dueKey) AS firstDue, count(*) AS count, ${sortKey.sql} AS sortKey
-      ${from.sql} GROUP BY +siteId ORDER BY sortKey, siteId ${pageClause(page)}) p
+      ${from.sql} GROUP BY +siteId ORDER BY sortKey ${direction}, siteId ${pageClause(page)}) p
     CROSS JOIN devices f ON f.id = p.id CROSS JOIN sites s ON s.id = p.siteId
     CROSS JOIN customers c ON c.id = s.customerId
-    LEFT JOIN bookings b ON b.id = s.id AND b.deleted = 0 ORDER BY p.sortKey, p.siteId`,
+    LEFT JOIN bookings b ON b.id = s.id AND b.deleted = 0 ORDER BY p.sortKey ${direction}, p.siteId`,
     [...sortKey.params, ...from.params],
   );
-  return rows.map(row => toRow(row, filter));
+  return rows.map(row => toRow(row, sort, today));
 }

@@ -1,27 +1,40 @@
 import {formatAddress, toNameKey} from 'domain/index';
+import {orderTerms} from 'services/database/sorting';
 import {pageClause} from 'services/database/sql';
 import {edit} from 'services/storage/edits';
 import {parseBody} from 'services/storage/reads';
 import {customerSearch, siteRanking} from 'services/records/search/search';
 import {NO_DUE_DATE} from 'services/storage/tables/dueStatus';
 
+const SITES = 'FROM sites WHERE customerId = c.id AND deleted = 0';
+const DEVICES = `FROM sites s CROSS JOIN devices d ON d.siteId = s.id
+  WHERE s.customerId = c.id AND +d.listed = 1`;
+
+const ORDERS = {
+  name: [],
+  sites: [`(SELECT count(*) ${SITES})`],
+  devices: [`(SELECT count(*) ${DEVICES})`],
+  due: [`(SELECT coalesce(min(dueKey), '${NO_DUE_DATE}') ${DEVICES})`],
+};
+
 /**
- * Customers as lists show them, by name: each with its counts, its soonest due
+ * Customers as lists show them: each with its counts, its soonest due
  * date, and the `site` that fits `search` best. `match` and `limit` choose them.
  */
-export async function readListedCustomers(db, {search, match, limit}) {
+export async function readListedCustomers(
+  db,
+  {search, match, limit, sort = {by: 'name'}},
+) {
   const ranking = siteRanking(search);
-  const sites = 'FROM sites WHERE customerId = c.id AND deleted = 0';
-  const devices = `FROM sites s CROSS JOIN devices d ON d.siteId = s.id
-    WHERE s.customerId = c.id AND +d.listed = 1`;
+  const order = orderTerms(ORDERS, sort, ['c.sortKey', 'c.id']);
   const rows = await db.select(
-    `SELECT c.body, (SELECT count(*) ${sites}) AS siteCount,
-      (SELECT body ${sites} ORDER BY ${ranking.sql}, sortKey, id LIMIT 1) AS site,
-      (SELECT count(*) ${devices}) AS deviceCount,
-      (SELECT nullif(min(dueKey), '${NO_DUE_DATE}') ${devices}) AS nextDue
-    FROM (SELECT id FROM customers WHERE deleted = 0 ${match.sql}
-      ORDER BY sortKey, id ${limit}) p
-    CROSS JOIN customers c ON c.id = p.id ORDER BY c.sortKey, c.id`,
+    `SELECT c.body, (SELECT count(*) ${SITES}) AS siteCount,
+      (SELECT body ${SITES} ORDER BY ${ranking.sql}, sortKey, id LIMIT 1) AS site,
+      (SELECT count(*) ${DEVICES}) AS deviceCount,
+      (SELECT nullif(min(dueKey), '${NO_DUE_DATE}') ${DEVICES}) AS nextDue
+    FROM (SELECT id FROM customers c WHERE deleted = 0 ${match.sql}
+      ORDER BY ${order} ${limit}) p
+    CROSS JOIN customers c ON c.id = p.id ORDER BY ${order}`,
     [...ranking.params, ...match.params],
   );
   return rows.map(({body, site, ...counts}) => ({
@@ -32,11 +45,15 @@ export async function readListedCustomers(db, {search, match, limit}) {
 }
 
 /** A page of the customers that `search` finds, without the one whose id is `except`. */
-export async function listCustomers(db, {search = '', except = '', page}) {
+export async function listCustomers(
+  db,
+  {search = '', except = '', sort, page},
+) {
   const {sql, params} = await customerSearch(db, search);
   return readListedCustomers(db, {
     search,
     match: {sql: `AND id != ? ${sql}`, params: [except, ...params]},
+    sort,
     limit: pageClause(page),
   });
 }

@@ -1,6 +1,7 @@
 import {toLocalDay, fold, makeEnteredDue, toSearchKey} from 'domain/index';
 import uniqBy from 'lodash/uniqBy';
 import strings from 'localization/strings';
+import {orderTerms} from 'services/database/sorting';
 import {pageClause} from 'services/database/sql';
 import {edit, updateRecord} from 'services/storage/edits';
 import {readFirst, readRecord} from 'services/storage/reads';
@@ -34,14 +35,31 @@ export async function readListed(db, chosen, params, order = DUE_ORDER) {
   }));
 }
 
-/** A page of the devices in service, or of the archived ones, soonest due first. */
-export async function listDevices(db, {search = '', archived = false, page}) {
+/** What devices `d` are sorted by, here and in the lists of their reports. */
+export const DEVICE_ORDERS = {
+  serial: ['d.serialKey'],
+  location: ['d.locationKey'],
+  site: ['(SELECT sortKey FROM sites WHERE id = d.siteId)'],
+  customer: [
+    `(SELECT c.sortKey FROM sites s CROSS JOIN customers c ON c.id = s.customerId
+    WHERE s.id = d.siteId)`,
+  ],
+  due: [],
+};
+
+/** A page of the devices in service, or of the archived ones. */
+export async function listDevices(
+  db,
+  {search = '', archived = false, sort = {by: 'due'}, page},
+) {
+  const order = orderTerms(DEVICE_ORDERS, sort, DUE_ORDER.split(', '));
   const match = await deviceSearch(db, search);
   return readListed(
     db,
     `SELECT id FROM devices d ${match.index} WHERE ${archived ? 'listed = 0 AND +deleted = 0' : 'listed = 1'}
-    ${match.sql} ORDER BY ${DUE_ORDER} ${pageClause(page)}`,
+    ${match.sql} ORDER BY ${order} ${pageClause(page)}`,
     match.params,
+    order,
   );
 }
 

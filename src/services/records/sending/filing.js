@@ -2,14 +2,16 @@ import {listOwedAddresses, plusDays, ROLES} from 'domain/index';
 import {pageClause, selectValue} from 'services/database/sql';
 import {readDeliveries} from './deliveries';
 import {edit} from 'services/storage/edits';
+import {readRecordsById} from 'services/storage/bulkReads';
 import {parseBody, readRecord} from 'services/storage/reads';
+import {NEWEST_FIRST, orderReports} from 'services/records/reports/reportOrder';
 import {toReportRows} from 'services/records/reports/reportRows';
 import {reportSearch} from 'services/records/search/search';
 
 /** Stands for the authority of a site that has none. */
 export const NO_AUTHORITY = 'none';
 
-/** The most reports that are listed, and so sent or filed, in one go. */
+/** The most reports that start chosen. */
 const MAX_AT_ONCE = 200;
 
 /** A site offers to send the reports of this many days back. */
@@ -21,6 +23,8 @@ const TO_FILE_BY_SITE = `FROM reports r CROSS JOIN devices d ON d.id = r.deviceI
   CROSS JOIN sites s ON s.id = d.siteId WHERE ${TO_FILE}`;
 
 const AUTHORITY_ID = `coalesce(s.authorityId, '${NO_AUTHORITY}')`;
+
+const OWED = `${TO_FILE_BY_SITE} AND ${AUTHORITY_ID} = ?`;
 
 /** Whether `r` corrects a report that was filed, as those of 0.1.0 are taken to be. */
 const IS_REFILING = `(r.replacesId IS NOT NULL AND EXISTS (
@@ -55,24 +59,41 @@ export async function listAuthoritiesOwed(db) {
   }));
 }
 
-/** One `authority`, the oldest `reports` that it is owed, and their `total`. */
+async function readOwedRows(db, authorityId, sort, limit) {
+  const order = orderReports(sort);
+  const rows = await db.select(
+    `SELECT body, ${IS_REFILING} AS isRefiling
+    FROM (SELECT r.id AS reportId ${OWED} ORDER BY ${order} ${limit})
+    CROSS JOIN reports r ON id = reportId ORDER BY ${order}`,
+    [authorityId],
+  );
+  return toReportRows(db, rows.map(parseOwed));
+}
+
+/** One `authority`, and the oldest `reports` that it is owed. */
 export async function readToFile(db, authorityId) {
-  const owed = `${TO_FILE_BY_SITE} AND ${AUTHORITY_ID} = ?`;
-  const [authority, total, rows] = await Promise.all([
+  const [authority, reports] = await Promise.all([
     readRecord(db, 'authority', authorityId),
-    selectValue(db, `SELECT count(*) ${owed}`, [authorityId]),
-    db.select(
-      `SELECT body, ${IS_REFILING} AS isRefiling
-      FROM (SELECT r.id AS reportId ${owed} ORDER BY r.testDate, r.completedAt LIMIT ${MAX_AT_ONCE})
-      CROSS JOIN reports r ON id = reportId ORDER BY testDate, completedAt`,
-      [authorityId],
-    ),
+    readOwedRows(db, authorityId, {by: 'tested'}, `LIMIT ${MAX_AT_ONCE}`),
   ]);
-  return {
-    authority,
-    total,
-    reports: await toReportRows(db, rows.map(parseOwed)),
-  };
+  return {authority, reports};
+}
+
+/** A page of the reports that an authority is owed. */
+export const listToFile = (db, {authorityId, sort, page}) =>
+  readOwedRows(db, authorityId, sort, pageClause(page));
+
+export async function listToFileIds(db, {authorityId}) {
+  const rows = await db.select(
+    `SELECT r.id ${OWED} ORDER BY r.testDate, r.completedAt`,
+    [authorityId],
+  );
+  return rows.map(row => row.id);
+}
+
+export async function readReports(db, ids) {
+  const byId = await readRecordsById(db, 'report', ids);
+  return ids.map(id => byId[id]);
 }
 
 /** A site's recent, standing reports that could still be emailed to their customer or authority. */
@@ -90,15 +111,24 @@ export async function listUnsentAtSite(db, siteId, today) {
     .map(({report}) => report);
 }
 
-/** A page of completed reports, the newest first. */
-export async function listReports(db, {search = '', page}) {
+/** A page of completed reports. */
+export async function listReports(
+  db,
+  {search = '', sort = NEWEST_FIRST, page},
+) {
   const match = await reportSearch(db, search);
   const rows = await db.select(
-    `SELECT body FROM reports ${match.index} WHERE status = 'complete' AND deleted = 0 ${match.sql}
-    ORDER BY completedAt DESC ${pageClause(page)}`,
+    `SELECT id FROM reports r ${match.index} WHERE status = 'complete' AND deleted = 0 ${match.sql}
+    ORDER BY ${orderReports(sort)} ${pageClause(page)}`,
     match.params,
   );
-  return toReportRows(db, rows.map(parseBody));
+  return toReportRows(
+    db,
+    await readReports(
+      db,
+      rows.map(row => row.id),
+    ),
+  );
 }
 
 export const markFiled = (db, reports, {filedOn, confirmation}) =>

@@ -1,0 +1,19 @@
+import {useWideScreen} from 'common/Screen/WideScreen';
+import {View} from 'react-native';
+import styles from './styles';
+
+/** Puts each `Column` beside the last on a wide `Screen`, and otherwise under it. */
+export function Columns({children}) {
+  return (
+    <View style={useWideScreen() ? styles.columns : styles.stack}>
+      {children}
+    </View>
+  );
+}
+
+/** `flex` is its share of the width. */
+export function Column({flex = 1, children}) {
+  return (
+    <View style={[styles.stack, useWideScreen() && {flex}]}>{children}</View>
+  );
+}

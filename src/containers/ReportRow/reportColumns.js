@@ -1,0 +1,39 @@
+import {formatDay, formatDevice, formatSite} from 'domain/index';
+import strings from 'localization/strings';
+import ReportPills from './ReportPills';
+
+const words = strings.columns;
+
+/** The columns that every table of reports starts with. A report can arrive before its device. */
+export const REPORT_COLUMNS = [
+  {
+    title: words.customer,
+    sortBy: 'customer',
+    flex: 2.2,
+    cell: ({device, frozen}) => device?.customer.name ?? frozen.number,
+  },
+  {
+    title: words.site,
+    sortBy: 'site',
+    flex: 2,
+    cell: ({device}) => device && formatSite(device.site),
+  },
+  {
+    title: words.device,
+    sortBy: 'serial',
+    flex: 2.4,
+    cell: ({device}) => device && formatDevice(device),
+  },
+  {
+    title: words.tested,
+    sortBy: 'tested',
+    flex: 1.2,
+    cell: report => formatDay(report.testDate),
+  },
+  {
+    title: words.result,
+    sortBy: 'result',
+    flex: 1.3,
+    cell: report => <ReportPills report={report} resultOnly />,
+  },
+];
