@@ -1,12 +1,34 @@
-import {formatInstant} from '../dates.js';
+import {formatInstant, getDateFormats} from '../dates.js';
+import {US_LOCALE} from '../locale.js';
 
 // A number pad has no colon, so 1430 and 14.30 are times too.
-const TYPED_TIME = /^([01]?\d|2[0-3])[:.,]?([0-5]\d)$/;
+const TYPED_TIME = /^([01]?\d|2[0-3])[:.,]?([0-5]\d)(?: ?([AP]M))?$/;
 
 /** A typed time of day as 'HH:mm', or null if it is none. */
 export function parseTime(text) {
-  const [, hours, minutes] = TYPED_TIME.exec(text.trim()) ?? [];
-  return hours ? `${hours.padStart(2, '0')}:${minutes}` : null;
+  const [, typed, minutes, period] =
+    TYPED_TIME.exec(text.trim().toUpperCase()) ?? [];
+  if (!typed || (period === 'AM' && typed > 12)) {
+    return null;
+  }
+  const hours = period ? (typed % 12) + (period === 'PM' ? 12 : 0) : typed;
+  return `${String(hours).padStart(2, '0')}:${minutes}`;
+}
+
+/** A stored or half-typed time as a 12-hour field shows it: `{digits, period}`. */
+export function splitTime(text) {
+  const time = !text.endsWith('M') && parseTime(text);
+  const shown = time ? getDateFormats(US_LOCALE).formatTime(time) : text;
+  const [digits, period] = shown.split(/ (?=[AP]M$)/);
+  return {digits, period};
+}
+
+/** The reverse. A typed "a" or "p", or an hour past 12, overrules the `period`. */
+export function joinTime({digits, period}) {
+  const letter = /[AP]/.exec(digits.toUpperCase());
+  const clock = digits.replace(/[apm\s]/gi, '');
+  const asked = letter ? `${letter[0]}M` : period;
+  return clock && `${clock} ${parseTime(clock) >= '13:00' ? 'PM' : asked}`;
 }
 
 export const formatTimeOfDay = date => formatInstant(date, 'HH:mm');

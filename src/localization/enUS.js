@@ -27,6 +27,6 @@ export default {
     licence: number => `License ${number}`,
     addTester: 'Add your name and license',
     testerMissing: 'The report has no tester name or license number',
-    timeHint: 'Such as 230 for 2:30',
   },
+  time: {hint: 'Such as 230 for 2:30'},
 };

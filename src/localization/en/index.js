@@ -3,6 +3,7 @@ import due from './due';
 import email from './email';
 import general from './general';
 import lists from './lists';
+import locale from './locale';
 import phone from './phone';
 import printing from './printing';
 import records from './records';
@@ -18,6 +19,7 @@ export default {
   ...email,
   ...general,
   ...lists,
+  ...locale,
   ...phone,
   ...printing,
   ...records,

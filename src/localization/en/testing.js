@@ -60,7 +60,6 @@ export default {
     optional: 'Optional',
     moreSummary: 'Time, installation, comments and unit',
     installed: {true: 'Properly installed', false: 'Not properly installed'},
-    timeHint: '24-hour, such as 1430',
     repairPicks: [
       'Cleaned',
       'Flushed',

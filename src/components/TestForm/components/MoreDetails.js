@@ -1,9 +1,16 @@
 import {useAnchor} from 'common/Field/Field';
+import TimeField from 'common/Field/TimeField';
 import Collapsible from 'common/Collapsible/Collapsible';
-import {INSTALLATIONS, joinParts, parseTime, printed} from 'domain/index';
+import {
+  formatTime,
+  INSTALLATIONS,
+  joinParts,
+  parseTime,
+  printed,
+} from 'domain/index';
 import strings from 'localization/strings';
 import {View} from 'react-native';
-import {getProblem, useFormPart} from '../formState';
+import {getProblem, useField, useFormPart} from '../formState';
 import ChoiceField from './ChoiceField';
 import DraftText from './DraftText';
 import UnitChoice from './UnitChoice';
@@ -24,7 +31,7 @@ const ANSWERS = [true, false].map(value => ({
 const summarize = ({testTime, installation, properlyInstalled, comments}) =>
   joinParts(
     [
-      parseTime(testTime ?? ''),
+      parseTime(testTime ?? '') && formatTime(parseTime(testTime)),
       printed.installations[installation],
       words.installed[properlyInstalled],
       comments?.trim() && printed.comments,
@@ -40,16 +47,15 @@ export default function MoreDetails({edit, flow}) {
     error: getProblem(state, 'testTime'),
     correcting: Boolean(state.draft.replacesId),
   }));
+  const time = useField('testTime');
   return (
     <View ref={useAnchor(flow.getAnchor('testTime'))} collapsable={false}>
       <Collapsible summary={summary} keepOpen={Boolean(error)}>
-        <DraftText
-          name="testTime"
-          kind="decimal"
+        <TimeField
+          {...time}
           label={printed.testTime}
-          hint={words.timeHint}
           error={error}
-          edit={edit}
+          onChange={testTime => edit({testTime})}
         />
         <ChoiceField
           name="installation"

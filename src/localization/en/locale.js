@@ -1,0 +1,13 @@
+export default {
+  locale: {
+    title: 'Region',
+    names: {'en-US': 'United States', en: 'Other'},
+    example: (day, time) =>
+      `Sets the spelling, dates and times: ${day}, ${time}. Completed reports stay as they are.`,
+  },
+  time: {
+    hint: '24-hour, such as 1430',
+    period: 'AM or PM',
+    periods: {AM: 'AM', PM: 'PM'},
+  },
+};
