@@ -9,7 +9,9 @@ import {
 import memoize from 'lodash/memoize';
 import uniqueId from 'lodash/uniqueId';
 import {useEffect, useMemo, useState} from 'react';
+import {useSelector} from 'react-redux';
 import {isFullPage} from 'services/database/sql';
+import {selectLocale} from 'store/locale/slice';
 import {getQueryClient, LET_FINISH} from './queryClient';
 import {useDatabase} from './useDatabase';
 
@@ -40,6 +42,8 @@ const PAGED = {
 function useScreenQuery({useLibraryHook, usePrefetch}, options) {
   const client = getQueryClient(useDatabase());
   const navigation = useNavigation();
+  // The same records read differently in another locale, so a change redraws them.
+  useSelector(selectLocale);
   useEffect(
     () =>
       navigation.addListener('focus', () =>

@@ -3,12 +3,19 @@ import createSagaMiddleware from 'redux-saga';
 import {all} from 'redux-saga/effects';
 import {followConditions} from './conditions/sagas';
 import {conditionsSlice} from './conditions/slice';
+import {localeSlice} from './locale/slice';
 import {remindersSlice} from './reminders/slice';
 import {runSessions} from './session/sagas';
 import {sessionSlice} from './session/slice';
 import {syncSlice} from './sync/slice';
 
-const SLICES = [conditionsSlice, remindersSlice, sessionSlice, syncSlice];
+const SLICES = [
+  conditionsSlice,
+  localeSlice,
+  remindersSlice,
+  sessionSlice,
+  syncSlice,
+];
 
 // The checks of a development build would also warn whenever the machine is busy.
 const UNTIMED = {warnAfter: Infinity};

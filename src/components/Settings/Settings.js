@@ -15,6 +15,7 @@ import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
 import {readTester} from 'services/records/settings/tester';
 import AccountCard from './AccountCard';
+import LocaleCard from './LocaleCard';
 import RemindersCard from './RemindersCard';
 import SpreadsheetsCard from './SpreadsheetsCard';
 
@@ -64,6 +65,7 @@ export default function Settings({navigation}) {
         <TesterCard tester={tester.data} />
         <SignatureCard />
         <UnitCard unit={tester.data.unit} />
+        <LocaleCard locale={tester.data.locale} />
         <RemindersCard tester={tester.data} />
         <ListRow
           icon="tune-variant"

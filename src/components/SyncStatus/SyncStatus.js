@@ -4,7 +4,7 @@ import List from 'common/List/List';
 import Banner from 'common/Banner/Banner';
 import Screen from 'common/Screen/Screen';
 import {Heading, Small} from 'common/Text/Text';
-import {formatInstant} from 'domain/index';
+import {formatDay, formatTime, formatTimeOfDay, toLocalDay} from 'domain/index';
 import {useClockWarning} from 'hooks/useClockWarning';
 import {usePages} from 'hooks/useRead';
 import strings from 'localization/strings';
@@ -15,8 +15,10 @@ import ProblemCard from './ProblemCard';
 
 const words = strings.sync;
 
-const formatTime = time =>
-  time ? formatInstant(time, 'd MMM yyyy, HH:mm') : words.never;
+const formatLastSync = time =>
+  time
+    ? `${formatDay(toLocalDay(time))}, ${formatTime(formatTimeOfDay(time))}`
+    : words.never;
 
 export default function SyncStatus() {
   const dispatch = useDispatch();
@@ -35,7 +37,10 @@ export default function SyncStatus() {
       ) : null}
       {clockWarning ? <Banner tone="caution" text={clockWarning} /> : null}
       <Card>
-        <Fact label={words.last} value={formatTime(serverClock.serverTime)} />
+        <Fact
+          label={words.last}
+          value={formatLastSync(serverClock.serverTime)}
+        />
         <Fact label={words.waiting} value={strings.count(counts.changes)} />
         <Fact label={words.sending} value={strings.count(counts.sending)} />
         <Small>{words.about}</Small>

@@ -1,7 +1,10 @@
 export default {
   locale: {
     title: 'Region',
-    names: {'en-US': 'United States', en: 'Other'},
+    options: [
+      {value: 'en-US', label: 'US'},
+      {value: 'en', label: 'Elsewhere'},
+    ],
     example: (day, time) =>
       `Sets the spelling, dates and times: ${day}, ${time}. Completed reports stay as they are.`,
   },

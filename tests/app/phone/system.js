@@ -4,7 +4,11 @@ import {network} from './network';
 const secrets = new Map();
 const linkListeners = new Set();
 
+// Intl follows the phone's settings, and not those of the machine that runs the tests.
 const {DateTimeFormat} = Intl;
+Intl.DateTimeFormat = function (locale = system.locale, options) {
+  return new DateTimeFormat(locale, {timeZone: system.timeZone, ...options});
+};
 
 /** Fills in the hosted page on the real server, and gives where it sends the browser. */
 async function submitHostedPage(url) {
@@ -91,17 +95,16 @@ export const system = {
 
   /** Changes the phone's time zone as Hermes sees it: Intl follows, and Date does not. */
   travelTo(timeZone) {
-    Intl.DateTimeFormat = function (locale, options) {
-      return new DateTimeFormat(locale, {timeZone, ...options});
-    };
+    system.timeZone = timeZone;
   },
 
   reset() {
-    Intl.DateTimeFormat = DateTimeFormat;
     secrets.clear();
     Object.assign(system, {
       email: 'tester@example.com',
       killedWhileAway: false,
+      locale: 'en-AU',
+      timeZone: undefined,
     });
     system.config.API_URL = 'http://server.invalid';
     Linking.getInitialURL.mockResolvedValue(null);

@@ -6,12 +6,11 @@ import ShowMore from './ShowMore';
 
 const words = strings.spreadsheets;
 
-const OPTIONS = COLUMNS.map(value => ({value, label: headings[value]}));
-
 /** Which field each of the file's columns gives, and the way to change that. */
 export default function ColumnsCard({preview, choices, choose}) {
   const {fileColumns, unused} = preview;
   const columns = {...preview.columns, ...choices.columns};
+  const options = COLUMNS.map(value => ({value, label: headings[value]}));
   const listFields = place => COLUMNS.filter(it => columns[it] === place);
   function match(place, column) {
     const cleared = listFields(place).map(field => [field, null]);
@@ -34,7 +33,7 @@ export default function ColumnsCard({preview, choices, choose}) {
             optional
             label={name}
             hint={words.example(example)}
-            options={OPTIONS}
+            options={options}
             value={listFields(place).pop()}
             onChange={column => match(place, column)}
           />
