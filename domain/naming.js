@@ -1,4 +1,5 @@
 import findLastIndex from 'lodash/findLastIndex.js';
+import {isNamedByTester} from './devices.js';
 import {toSearchKey} from './search.js';
 import {terms} from './wording/index.js';
 
@@ -26,8 +27,12 @@ export const formatSiteInFull = site =>
 
 export const formatGauge = ({make, serial}) => joinParts([make, serial], ' · ');
 
-export const formatDevice = ({type, serial}) =>
-  `${terms.shortDeviceTypes[type]} · ${serial}`;
+/** A device's type by its short or long `names`, or as the tester has named it. */
+export const formatType = ({type, typeName}, names = terms.shortDeviceTypes) =>
+  (isNamedByTester(type) && typeName) || names[type];
+
+export const formatDevice = device =>
+  joinParts([formatType(device), device.serial], ' · ');
 
 const POSTCODE =
   /\s*\b(\d{4,6}(?:-\d{4})?|[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2}|[A-Z]\d[A-Z] ?\d[A-Z]\d)$/i;

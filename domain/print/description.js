@@ -1,3 +1,4 @@
+import {isInspected} from '../devices.js';
 import {formatDevice, joinParts} from '../naming.js';
 import {getReportKind} from '../report/drafts.js';
 import {EMPTY_HISTORY, getReportState} from '../report/history.js';
@@ -6,7 +7,9 @@ import {getReportWording, printed} from '../wording/index.js';
 import {describeReadings} from './readings.js';
 import {describeLetterhead, describeSections} from './sections.js';
 
-const PAPER_BY_UNIT = {psi: 'Letter', kPa: 'A4'};
+/** An inspection may have no unit to go by. */
+const choosePaper = (unit, locale) =>
+  (unit ? unit === 'psi' : locale === 'en-US') ? 'Letter' : 'A4';
 
 /** What tells one report from another in a file's name, a subject or a summary. */
 function describeIdentity(report) {
@@ -49,11 +52,12 @@ export function describeReport(
   const {notices, title, before, ...rows} = describeHistory(report, history);
   const state = printed.states[getReportState(history, report.id)] ?? null;
   const own = {...report, ...frozen, deviceType: header.device.type};
+  const hasReadings = report.unit && !isInspected(own.deviceType);
   return {
     locale,
     title: printed.title,
     letterhead: describeLetterhead(header.tester),
-    paper: PAPER_BY_UNIT[report.unit],
+    paper: choosePaper(report.unit, locale),
     number: frozen.number ?? printed.draft,
     testDate: report.testDate && formatDay(report.testDate),
     subject: `${formatDevice(header.device)} · ${header.customer.name}`,
@@ -64,7 +68,7 @@ export function describeReport(
     overridden: result !== frozen.computedResult,
     notices,
     warnings: frozen.warnings.map(code => terms.warnings[code]),
-    tables: [before, {...own, title, warnings: []}]
+    tables: [before, hasReadings && {...own, title, warnings: []}]
       .filter(Boolean)
       .map(describeReadings),
     sections: describeSections(report, {

@@ -15,11 +15,13 @@ const cellHtml = (row, key) =>
     ? markup`<td class="${row.verdict}">${terms.results[row.verdict]}</td>`
     : markup`<td>${row[key]}</td>`;
 
-const readingsHtml = ({title, rows, note, warnings}) => markup`
-<section><h2>${title}</h2><table>
+const tableHtml = rows => markup`<table>
 <tr>${COLUMNS.map(([, name]) => markup`<th scope="col">${name}</th>`)}</tr>
 ${rows.map(row => markup`<tr>${COLUMNS.map(([key]) => cellHtml(row, key))}</tr>`)}
-</table>${note && markup`<p class="muted">${note}</p>`}${warningsHtml(warnings)}</section>`;
+</table>`;
+
+const readingsHtml = ({title, rows, note, warnings}) => markup`
+<section><h2>${title}</h2>${rows.length > 0 && tableHtml(rows)}${note && markup`<p class="muted">${note}</p>`}${warningsHtml(warnings)}</section>`;
 
 const factHtml = ({label, value}) =>
   markup`<tr><th scope="row">${label}</th><td><bdi>${value}</bdi></td></tr>`;

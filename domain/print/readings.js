@@ -1,4 +1,4 @@
-import {listAssemblies, VALVES_BY_TYPE} from '../devices.js';
+import {listReliefAssemblies, VALVES_BY_TYPE} from '../devices.js';
 import {joinParts} from '../naming.js';
 import {BLANK_READING} from '../report/drafts.js';
 import {measureMargin} from '../testing/assessment.js';
@@ -44,7 +44,7 @@ function describeValve({field, kind}, {readings, unit, limits, verdicts}) {
 
 /** The buffer that was required, and what each assembly had. */
 function describeBuffer({deviceType, readings, unit, options}) {
-  const margins = listAssemblies(deviceType).map(assembly => {
+  const margins = listReliefAssemblies(deviceType).map(assembly => {
     const margin = measureMargin(readings, assembly);
     return (
       margin !== null &&
@@ -60,13 +60,21 @@ function describeBuffer({deviceType, readings, unit, options}) {
 /**
  * One test's readings as a table. Its `note` gives the rules and the gauge
  * that the rows do not, and its `warnings` are those of a failed earlier test.
+ * A failed earlier inspection has only the note.
  */
 export function describeReadings(test) {
-  const {title, note, warnings = [], deviceType, options} = test;
+  const {title, note, warnings = [], deviceType, options, limitsOf} = test;
   return {
     title,
     rows: VALVES_BY_TYPE[deviceType].map(valve => describeValve(valve, test)),
-    note: joinParts([options?.buffer && describeBuffer(test), note], ' '),
+    note: joinParts(
+      [
+        limitsOf && printed.limitsOf(limitsOf),
+        options?.buffer && describeBuffer(test),
+        note,
+      ],
+      ' ',
+    ),
     warnings,
   };
 }

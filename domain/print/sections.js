@@ -1,6 +1,6 @@
-import {formatSize, hasBypass, SHUT_OFFS} from '../devices.js';
+import {formatSize, hasBypass, isInspected, SHUT_OFFS} from '../devices.js';
 import {getAppLocale} from '../locale.js';
-import {formatAddress, formatGauge, joinParts} from '../naming.js';
+import {formatAddress, formatGauge, formatType, joinParts} from '../naming.js';
 import {
   getReportWording,
   getWording,
@@ -44,7 +44,7 @@ export function describeDevice(
   const bypass = (hasBypass(device.type) && device.bypass) || {};
   const size = ({sizeMm}) => sizeMm && formatSize(sizeMm, unit);
   return section(labels.device, [
-    [labels.type, terms.deviceTypes[device.type]],
+    [labels.type, formatType(device, terms.deviceTypes)],
     [labels.make, device.make],
     [labels.model, device.model],
     [labels.serial, device.serial],
@@ -63,8 +63,27 @@ export function describeDevice(
   ]);
 }
 
+const isInspection = ({frozen}) => isInspected(frozen.header.device.type);
+
+const listFindings = ({result, gap, gapUnit}, labels) => [
+  [labels.result, terms.results[result]],
+  [labels.gap, gap && joinParts([gap.trim(), gapUnit], ' ')],
+];
+
+const listMeasurements = (report, labels) => [
+  [
+    labels.linePressure,
+    orNotRecorded(formatReading(report.linePressure, report.unit)),
+  ],
+  ...SHUT_OFFS.map(name => [terms.shutOffs[name], terms.marks[report[name]]]),
+  [
+    printed.bypassMeterReading,
+    hasBypass(report.frozen.header.device.type) && report.bypassMeterReading,
+  ],
+];
+
 const describeTest = (report, {links, due}, {labels, formatDay, formatTime}) =>
-  section(printed.test, [
+  section(isInspection(report) ? labels.inspection : printed.test, [
     [
       labels.testDate,
       orNotRecorded(report.testDate && formatDay(report.testDate)),
@@ -75,15 +94,7 @@ const describeTest = (report, {links, due}, {labels, formatDay, formatTime}) =>
       : [printed.nextDue, due?.nextDue && formatDay(due.nextDue)],
     [printed.installation, printed.installations[report.installation]],
     [printed.properlyInstalled, printed.yesNo[report.properlyInstalled]],
-    [
-      labels.linePressure,
-      orNotRecorded(formatReading(report.linePressure, report.unit)),
-    ],
-    ...SHUT_OFFS.map(name => [terms.shutOffs[name], terms.marks[report[name]]]),
-    [
-      printed.bypassMeterReading,
-      hasBypass(report.frozen.header.device.type) && report.bypassMeterReading,
-    ],
+    ...(isInspection(report) ? listFindings : listMeasurements)(report, labels),
     ...links,
   ]);
 
@@ -102,21 +113,29 @@ function describeRemarks(report, {earlierRepairs}, {labels}) {
   ]);
 }
 
-const describeTester = (
-  {gaugeCertDate, frozen: {gauge, header}},
-  {labels, formatDay},
-) =>
-  section(printed.gaugeAndTester, [
-    [labels.gauge, orNotRecorded(gauge && formatGauge(gauge))],
-    [labels.certDate, orNotRecorded(gaugeCertDate && formatDay(gaugeCertDate))],
-    [labels.tester, orNotRecorded(header.tester.name)],
-    [labels.company, header.tester.company],
-    [labels.licenceNo, orNotRecorded(header.tester.licenceNo)],
-    [
-      labels.licenceExpiry,
-      header.tester.licenceExpiry && formatDay(header.tester.licenceExpiry),
-    ],
-  ]);
+function describeTester(report, {labels, formatDay}) {
+  const {
+    gaugeCertDate,
+    frozen: {gauge, header},
+  } = report;
+  const {name, company, licenceNo, licenceExpiry} = header.tester;
+  const tester = [
+    [labels.tester, orNotRecorded(name)],
+    [labels.company, company],
+    [labels.licenceNo, orNotRecorded(licenceNo)],
+    [labels.licenceExpiry, licenceExpiry && formatDay(licenceExpiry)],
+  ];
+  return isInspection(report)
+    ? section(labels.tester, tester)
+    : section(printed.gaugeAndTester, [
+        [labels.gauge, orNotRecorded(gauge && formatGauge(gauge))],
+        [
+          labels.certDate,
+          orNotRecorded(gaugeCertDate && formatDay(gaugeCertDate)),
+        ],
+        ...tester,
+      ]);
+}
 
 /** A report's facts by section, each as `{title, rows: [{label, value}]}`. */
 export function describeSections(report, context) {

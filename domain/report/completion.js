@@ -7,9 +7,10 @@ import omitBy from 'lodash/omitBy.js';
 import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 import {toLocalDay} from '../dates.js';
+import {isInspected} from '../devices.js';
 import {getDueSetBy} from '../due/dueDates.js';
 import {buildHeader} from '../schemas/header.js';
-import {criteriaFor} from '../testing/limits.js';
+import {getCurrentCriteria} from '../testing/limits.js';
 import {reviewReport} from '../testing/review.js';
 import {applyReview} from '../testing/verification.js';
 import {addToHistory, EMPTY_HISTORY} from './history.js';
@@ -40,7 +41,7 @@ export const isCurrentHeader = (header, current) =>
  */
 export function getBasis(draft, current) {
   const {frozen, unit, gaugeId} = draft;
-  const {passRules, passOptions, history = EMPTY_HISTORY} = current;
+  const {history = EMPTY_HISTORY} = current;
   const header = frozen.header ?? buildHeader(current);
   const gauge = [frozen.gauge, ...current.gauges].find(
     each => each?.id === gaugeId,
@@ -50,16 +51,12 @@ export function getBasis(draft, current) {
     ...linkDraft(draft, history),
     header,
     locale: current.tester.locale,
-    gauge: gauge
-      ? pick(gauge, ['id', 'make', 'serial', 'intervalMonths'])
-      : null,
+    gauge:
+      gauge && !isInspected(header.device.type)
+        ? pick(gauge, ['id', 'make', 'serial', 'intervalMonths'])
+        : null,
     ...(!frozen.limits &&
-      criteriaFor({
-        deviceType: header.device.type,
-        unit,
-        passRules,
-        passOptions,
-      })),
+      getCurrentCriteria(header.device.type, unit, current)),
   };
   return omitBy(basis, isUndefined);
 }

@@ -7,6 +7,7 @@ const KEPT_BY_DRAFT = [
   'gauge',
   'limits',
   'options',
+  'limitsOf',
   'before',
   'replacesNumber',
 ];
@@ -21,7 +22,7 @@ export const BLANK_READING = {
 /** The last report's gauge; failing that the only, or the last used, one. */
 export function suggestGauge({activeGauges, lastReport, lastUsedGaugeId}) {
   const ids = activeGauges.map(gauge => gauge.id);
-  if (lastReport) {
+  if (lastReport?.gaugeId) {
     return ids.includes(lastReport.gaugeId) ? lastReport.gaugeId : null;
   }
   if (ids.length === 1) {

@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual.js';
-import {FIELDS_BY_TYPE} from '../devices.js';
+import {FIELDS_BY_TYPE, isInspected} from '../devices.js';
 import {formatGauge, joinParts} from '../naming.js';
 import {historyWords as words} from '../wording/history.js';
 import {getReportWording} from '../wording/index.js';
@@ -81,6 +81,8 @@ function describeRetest(report, history) {
       title: beforeTitle(formatDay(testDate), number),
       note: joinParts(
         [
+          isInspected(failed.deviceType) &&
+            joinParts([words.failedInspection, failed.comments?.trim()], ': '),
           gauge && words.gauge(formatGauge(gauge), formatDay(gaugeCertDate)),
           override &&
             words.override(terms.results[override.result], override.reason),

@@ -1,6 +1,7 @@
 import min from 'lodash/min.js';
 import pick from 'lodash/pick.js';
 import takeRight from 'lodash/takeRight.js';
+import {isInspected} from '../devices.js';
 import {MAX_FAILURES} from '../schemas/reportHistory.js';
 import {listFailuresBefore, listRetests} from './history.js';
 
@@ -10,6 +11,8 @@ export const copyFailedTest = failed => ({
   ...pick(failed.frozen, ['number', 'limits', 'options', 'verdicts']),
   ...pick(failed.frozen, ['gauge', 'warnings']),
   deviceType: failed.frozen.header.device.type,
+  ...(isInspected(failed.frozen.header.device.type) &&
+    pick(failed, 'comments')),
   ...(failed.override && {
     override: {result: failed.result, reason: failed.overrideReason},
   }),

@@ -1,5 +1,12 @@
 import * as z from 'zod';
-import {email, id, optional, requiredLine, wholeNumber} from './fields.js';
+import {
+  email,
+  id,
+  line,
+  optional,
+  requiredLine,
+  wholeNumber,
+} from './fields.js';
 
 export const authoritySchema = z.object({
   id,
@@ -8,6 +15,8 @@ export const authoritySchema = z.object({
   fixedDueDates: z.boolean().default(false),
   repairDays: wholeNumber(1, 365).default(14),
   filingDays: optional(wholeNumber(1, 365)),
+  /** The number by which it knows the tester, if that is not their own. */
+  licenceNo: line,
 });
 
 export const authorityType = {schema: authoritySchema};

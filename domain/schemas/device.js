@@ -1,24 +1,23 @@
 import * as z from 'zod';
-import {DEVICE_TYPES, hasBypass, HAZARDS, SIZES_MM} from '../devices.js';
-import {refusals} from '../wording/index.js';
 import {
-  choice,
-  day,
-  id,
-  line,
-  note,
-  optional,
-  requiredLine,
-  wholeNumber,
-} from './fields.js';
+  DEVICE_TYPES,
+  hasBypass,
+  HAZARDS,
+  isInspected,
+  isNamedByTester,
+  SIZES_MM,
+} from '../devices.js';
+import {refusals} from '../wording/index.js';
+import {choice, day, id, line, note, optional, wholeNumber} from './fields.js';
 
-export const deviceSchema = z.object({
+const deviceFields = z.object({
   id,
   siteId: id,
   type: choice(DEVICE_TYPES),
+  typeName: line,
   make: line,
   model: line,
-  serial: requiredLine,
+  serial: line,
   sizeMm: optional(choice(SIZES_MM)),
   locationDesc: line,
   hazard: optional(choice(HAZARDS)),
@@ -57,14 +56,28 @@ export const deviceSchema = z.object({
   archived: z.boolean().default(false),
 });
 
+/** Asks for `field` where the type needs it, also while other fields are refused. */
+const requiredFor = (needsIt, field) =>
+  z.refine(device => !needsIt(device.type) || device[field], {
+    path: [field],
+    error: refusals.required,
+    when: ({value}) => Boolean(value),
+  });
+
+/** What is only inspected, such as an air gap, may have no nameplate. */
+const serialCheck = requiredFor(type => !isInspected(type), 'serial');
+
+export const deviceSchema = deviceFields.check(serialCheck);
+
 /** A form also refuses a future install date, and keeps a bypass only where there is one. */
 export const makeDeviceFormSchema = today =>
-  deviceSchema
+  deviceFields
     .extend({
       installDate: optional(
         day.refine(installed => installed <= today, refusals.future),
       ),
     })
+    .check(requiredFor(isNamedByTester, 'typeName'), serialCheck)
     .transform(device => {
       const kept =
         hasBypass(device.type) &&

@@ -32,6 +32,7 @@ const PARTS = {
   authority: z.object({name: line}),
   device: assembly.extend({
     type: choice(DEVICE_TYPES),
+    typeName: laterLine,
     replacedSerial: optional(line),
     locationDesc: line,
     hazard: choice(HAZARDS).nullable(),
@@ -65,6 +66,9 @@ export function buildHeader({predecessor, ...records}) {
     site: copy('site'),
     authority: records.authority ? copy('authority') : null,
     device: {...copy('device'), replacedSerial: predecessor?.serial ?? null},
-    tester: copy('tester'),
+    tester: {
+      ...copy('tester'),
+      licenceNo: records.authority?.licenceNo || records.tester.licenceNo,
+    },
   };
 }

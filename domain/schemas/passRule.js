@@ -5,7 +5,7 @@ import {doubtLimit} from '../testing/doubts.js';
 import {passRuleId} from '../testing/limits.js';
 import {MAX_PRESSURE, readEntry, UNITS} from '../testing/pressure.js';
 import {refusals} from '../wording/index.js';
-import {choice, requiredLine} from './fields.js';
+import {choice, id, optional, requiredLine} from './fields.js';
 
 /** A limit as `{text, kept}`. Zero would let every reading pass, and an odd one is asked about. */
 const typedLimit = (unit, usual) =>
@@ -26,6 +26,7 @@ export const typedCriteriaSchema = (unit, usual) =>
 
 export const passRuleSchema = z.object({
   id: requiredLine,
+  authorityId: optional(id),
   deviceType: choice(DEVICE_TYPES),
   field: choice(FIELDS),
   minValue: z.number().positive().max(MAX_PRESSURE.kPa),
@@ -34,6 +35,8 @@ export const passRuleSchema = z.object({
 
 export const passRuleType = {
   schema: passRuleSchema,
-  fixedId: ({deviceType, field}) => passRuleId(deviceType, field),
+  parents: {authorityId: 'authority'},
+  goesWithParent: true,
+  fixedId: passRuleId,
   fieldGroups: [['minValue', 'unit']],
 };

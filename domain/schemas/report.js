@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {INSTALLATIONS} from '../devices.js';
+import {GAP_UNITS, INSTALLATIONS} from '../devices.js';
 import {LOCALES} from '../locale.js';
 import {UNITS} from '../testing/pressure.js';
 import {refusals} from '../wording/index.js';
@@ -27,9 +27,10 @@ const shutOff = choice(['held', 'leaked']).nullable();
 const basis = z.object({
   header: headerSchema,
   locale: choice(LOCALES).optional(),
-  gauge,
+  gauge: gauge.nullable(),
   limits,
   options: options.optional(),
+  limitsOf: typed(LINE_LENGTH).optional(),
   ...historyFields,
 });
 
@@ -37,7 +38,7 @@ const draft = z.object({
   id,
   deviceId: id,
   status: z.literal('draft'),
-  unit: choice(UNITS),
+  unit: choice(UNITS).nullable(),
   testDate: day.nullable(),
   testTime: typed(LINE_LENGTH).nullish(),
   gaugeId: id.nullable(),
@@ -45,6 +46,9 @@ const draft = z.object({
   readings,
   linePressure: pressure,
   bypassMeterReading: typed(LINE_LENGTH).optional(),
+  inspectionResult: result.optional(),
+  gap: typed(LINE_LENGTH).optional(),
+  gapUnit: choice(GAP_UNITS).optional(),
   shutOff1: shutOff,
   shutOff2: shutOff,
   installation: choice(INSTALLATIONS).nullish(),
@@ -64,12 +68,11 @@ const draft = z.object({
   frozen: basis.partial(),
 });
 
+// An inspection has no gauge, and may have no unit. `verifyReport` asks a test for them.
 const completed = draft.extend({
   status: z.literal('complete'),
   testDate: day,
   testTime: z.iso.time({precision: -1}).nullish(),
-  gaugeId: id,
-  gaugeCertDate: day,
   result,
   completedAt: z.iso.datetime(),
   frozen: basis.extend({

@@ -29,14 +29,15 @@ export const historyFields = {
     .object({
       number: line,
       testDate: day,
-      unit: choice(UNITS),
+      unit: choice(UNITS).nullable(),
       readings,
       limits,
       options: options.optional(),
       verdicts,
       deviceType: choice(DEVICE_TYPES).optional(),
-      gauge: gauge.optional(),
-      gaugeCertDate: day.optional(),
+      gauge: gauge.nullish(),
+      gaugeCertDate: day.nullish(),
+      comments: z.string().max(NOTE_LENGTH).optional(),
       warnings: warnings.optional(),
       override: z
         .object({result, reason: z.string().max(NOTE_LENGTH)})

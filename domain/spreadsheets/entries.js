@@ -1,4 +1,4 @@
-import {hasBypass} from '../devices.js';
+import {hasBypass, isInspected} from '../devices.js';
 import {inSlices} from '../slices.js';
 import {settleDates, settleSizes} from './cells/conventions.js';
 import {createCellReader, tidyCell} from './cells/readers.js';
@@ -53,7 +53,7 @@ function listProblems(values, faults) {
     // A person's name does not stand in for a company's that is damaged.
     customer:
       !faults.some(it => it.column === 'customer') && getCustomerName(values),
-    serial: values.serial,
+    serial: values.serial || isInspected(values.type),
     type: values.type,
   };
   return Object.keys(required)

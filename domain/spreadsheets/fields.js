@@ -76,6 +76,7 @@ const toAuthority = values =>
     fixedDueDates: values.fixedDueDates,
     repairDays: values.repairDays,
     filingDays: values.filingDays,
+    licenceNo: values.testerNo,
   };
 
 function toBypass({bypassMake, bypassModel, bypassSerial, bypassSize}) {
@@ -91,6 +92,7 @@ function toBypass({bypassMake, bypassModel, bypassSerial, bypassSize}) {
 
 const toDevice = values => ({
   type: values.type,
+  typeName: values.typeName,
   make: values.make,
   model: values.model,
   serial: values.serial,

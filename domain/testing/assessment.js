@@ -1,4 +1,9 @@
-import {getField, hasReliefCheck, VALVES_BY_TYPE} from '../devices.js';
+import {
+  getField,
+  hasReliefCheck,
+  isInspected,
+  VALVES_BY_TYPE,
+} from '../devices.js';
 import {BLANK_READING} from '../report/drafts.js';
 import {doubtReading} from './doubts.js';
 import {criteriaFor, isMarkOnly} from './limits.js';
@@ -54,8 +59,9 @@ function assessValve(
     role === 'cv1' && hasReliefCheck(deviceType)
       ? measureMargin(readings, assembly)
       : null;
+  const limit = limits[field];
   const failure = findFailure(reading, {
-    limit: limits[field],
+    limit,
     margin,
     buffer: options?.buffer,
   });
@@ -65,7 +71,7 @@ function assessValve(
     !isMarkOnly(valve, options);
   const needsMark = kind === 'holds' && reading.closedTight === null;
   const unfailed = needsValue || needsMark ? 'incomplete' : 'pass';
-  const last = lastReadings?.[field]?.value;
+  const last = lastReadings?.[field];
   return {
     reading,
     verdict: failure ? 'fail' : unfailed,
@@ -74,7 +80,7 @@ function assessValve(
     needsMark,
     notAboveRelief: margin !== null && margin <= 0,
     unusuallyHigh: reading.value > GAUGE_SCALE[unit],
-    doubt: doubtReading(reading, {defaultPsi, unit, last}),
+    doubt: doubtReading(reading, {defaultPsi, unit, limit, last}),
   };
 }
 
@@ -82,6 +88,7 @@ function assessValve(
  * Judges the readings in the unit they were typed in, by `passRules` and
  * `passOptions`, unless a report's own frozen `criteria` are given.
  * `lastReadings` are the device's last ones, if they were in the same unit.
+ * A type that has no valves to read has the tester's `inspectionResult`.
  */
 export function assessTest(test) {
   const {deviceType, criteria = criteriaFor(test)} = test;
@@ -96,7 +103,9 @@ export function assessTest(test) {
     Object.keys(fields).filter(field => fields[field][key]);
   const verdicts = Object.values(fields).map(field => field.verdict);
   return {
-    result: ['fail', 'incomplete', 'pass'].find(it => verdicts.includes(it)),
+    result: isInspected(deviceType)
+      ? (test.inspectionResult ?? 'incomplete')
+      : ['fail', 'incomplete', 'pass'].find(it => verdicts.includes(it)),
     wouldFail: listFields('failure'),
     doubted: listFields('doubt'),
     warnings: [

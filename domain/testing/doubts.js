@@ -8,11 +8,15 @@ import {convertLimit, formatDecimal, MAX_PRESSURE} from './pressure.js';
 /** A lost decimal point is a factor of ten, and real values stay well within half of that. */
 const DOUBTED_FACTOR = 5;
 
+const HIGH_WHOLE_PSI = 10;
+
 const LOW_LINE_PRESSURE = {kPa: 100, psi: 15};
 
 const OLD_TEST_DAYS = 60;
 
 const LEADING_ZERO = /^0\d+$/;
+
+const WHOLE_NUMBER = /^\d+$/;
 
 const toHundredths = value => Math.round(value * 100);
 
@@ -36,10 +40,18 @@ const suggestLikelyValue = (value, direction, isLikely) =>
       .find(isLikely),
   );
 
-/** `last` is the valve's last reading, if that was in the same unit. */
+const hasPassed = ({value, closedTight}, limit) =>
+  value >= limit && closedTight !== false;
+
+/** A whole number may have lost its point, so it is held to closer bounds. */
+const isOddWholeNumber = (value, {unit, limit, last}) =>
+  (hasPassed(last, limit) && value >= last.value * 2) ||
+  (unit === 'psi' && value >= HIGH_WHOLE_PSI && !(last.value > value * 0.75));
+
+/** `limit` is the one in force, and `last` the valve's last reading, if that was in the same unit. */
 export function doubtReading(
   {text = '', value, kept},
-  {defaultPsi, unit, last},
+  {defaultPsi, unit, limit, last = {}},
 ) {
   if (kept || !value) {
     return null;
@@ -48,9 +60,17 @@ export function doubtReading(
   if (LEADING_ZERO.test(digits)) {
     return suggest(movePoint(value, 1 - digits.length));
   }
+  if (value < limit * 2) {
+    return null;
+  }
   const usual = convertLimit(defaultPsi, 'psi', unit);
-  const isLikely = each => each < usual * DOUBTED_FACTOR || last > each / 2;
-  return isLikely(value) ? null : suggestLikelyValue(value, -1, isLikely);
+  const isLikely = each =>
+    each < limit * 2 || each < usual * DOUBTED_FACTOR || last.value > each / 2;
+  const lostPoint =
+    WHOLE_NUMBER.test(digits) && isOddWholeNumber(value, {unit, limit, last});
+  return lostPoint || !isLikely(value)
+    ? suggestLikelyValue(value, -1, isLikely)
+    : null;
 }
 
 export function doubtLinePressure({value, kept}, unit) {

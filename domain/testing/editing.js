@@ -6,7 +6,7 @@ import {toLocalDay} from '../dates.js';
 import {FIELDS} from '../devices.js';
 import {BLANK_READING} from '../report/drafts.js';
 import {NOTE_LENGTH} from '../schemas/fields.js';
-import {convertCriteria, criteriaFor} from './limits.js';
+import {convertCriteria, getCurrentCriteria} from './limits.js';
 import {readEntry} from './pressure.js';
 import {formatTimeOfDay} from './time.js';
 
@@ -118,7 +118,8 @@ const unfreeze = (draft, keys) => ({
 export const withCurrentGauge = draft => unfreeze(draft, ['gauge']);
 
 /** A correction takes the limits and options as they are now. */
-export const withCurrentCriteria = draft => unfreeze(draft, CRITERIA);
+export const withCurrentCriteria = draft =>
+  unfreeze(draft, [...CRITERIA, 'limitsOf']);
 
 /** Another type of device has other limits. */
 export function withHeader(draft, header) {
@@ -129,26 +130,21 @@ export function withHeader(draft, header) {
   return {...draft, frozen: {...frozen, header}};
 }
 
-const getCurrentCriteria = ({frozen}, unit, {passRules, passOptions}) =>
-  criteriaFor({
-    deviceType: frozen.header.device.type,
-    unit,
-    passRules,
-    passOptions,
-  });
+const getCriteriaNow = ({frozen}, unit, current) =>
+  getCurrentCriteria(frozen.header.device.type, unit, current);
 
 /** Whether a draft is judged by the limits and options that are set now. */
 export const hasCurrentCriteria = (draft, current) =>
   !draft.frozen.limits ||
   isEqual(
     pick(draft.frozen, CRITERIA),
-    getCurrentCriteria(draft, draft.unit, current),
+    pick(getCriteriaNow(draft, draft.unit, current), CRITERIA),
   );
 
 /** A correction's own limits in another unit. Those still set are read afresh, and so not rounded twice. */
 const moveCriteria = (draft, unit, current) =>
   hasCurrentCriteria(draft, current)
-    ? getCurrentCriteria(draft, unit, current)
+    ? getCriteriaNow(draft, unit, current)
     : convertCriteria(draft.frozen, draft.unit, unit);
 
 /** For numbers that were typed under the wrong unit: they stay as they are. */

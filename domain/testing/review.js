@@ -1,13 +1,16 @@
 import {assessTest} from './assessment.js';
 import {isOutOfCalibration} from './calibration.js';
 import {formatDay} from '../dates.js';
-import {SHUT_OFFS} from '../devices.js';
+import {hasGap, isInspected, SHUT_OFFS} from '../devices.js';
 import {doubtLinePressure} from './doubts.js';
 import {MAX_PRESSURE, parsePressure} from './pressure.js';
 import {parseTime} from './time.js';
 import {refusals} from '../wording/index.js';
 
 export const OVERRIDE_REASON_LENGTH = 10;
+
+/** A length such as 50, 1.5 or 1 1/2. */
+const TYPED_GAP = /^(\d{1,4}|\d{0,4}[.,]\d{1,2}|(\d{1,3} )?\d{1,2}\/[1-9]\d?)$/;
 
 export const OPPOSITE_RESULT = {pass: 'fail', fail: 'pass'};
 
@@ -62,6 +65,19 @@ const readingProblems = (fields, unit) =>
     [`${name}Mark`, field.needsMark && refusals.mark],
   ]);
 
+/** What only a test with a gauge needs. */
+const measurementProblems = (report, basis, fields, today) => [
+  ['gaugeId', !(basis.gauge && report.gaugeId) && refusals.gauge],
+  ['gaugeCertDate', certDateProblem(report, today)],
+  ['unit', !report.unit && refusals.unit],
+  ...readingProblems(fields, report.unit),
+  ['linePressure', entryProblem(report.linePressure.text, report.unit)],
+];
+
+const gapProblem = ({gap = '', gapUnit}) =>
+  gap.trim() &&
+  (TYPED_GAP.test(gap.trim()) ? !gapUnit && refusals.gapUnit : refusals.gap);
+
 function otherWarnings(report, {gauge, header}) {
   const {testDate, gaugeCertDate: certDate} = report;
   const {licenceExpiry} = header.tester;
@@ -93,6 +109,19 @@ function findOverride({override, overrideTo, result}, computedResult) {
 export const hasLostOverride = ({override, overrideFor, overrideTo}, review) =>
   Boolean(override || overrideFor) && overrideTo !== review.result;
 
+const NOT_MEASURED = {
+  gaugeId: null,
+  gaugeCertDate: null,
+  linePressure: {text: '', value: null},
+  shutOff1: null,
+  shutOff2: null,
+  override: false,
+};
+
+/** A draft holds on to all that was typed when its device's type changes. An inspection counts none of a test's. */
+export const getCountedEntries = (draft, deviceType) =>
+  isInspected(deviceType) ? {...draft, ...NOT_MEASURED} : draft;
+
 /**
  * Makes a `review`: a whole report judged against its basis (see `getBasis`).
  * `lastReadings` are as for `assessTest`.
@@ -102,12 +131,15 @@ export const hasLostOverride = ({override, overrideFor, overrideTo}, review) =>
  * - `warnings`: the names of those that are printed.
  * - `doubts` are asked about and `problems` block Complete. Both are by field, in form order.
  */
-export function reviewReport(report, basis, today, lastReadings) {
+export function reviewReport(entered, basis, today, lastReadings) {
+  const deviceType = basis.header.device.type;
+  const report = getCountedEntries(entered, deviceType);
   const {unit, readings, linePressure, testTime} = report;
   const {fields, result, warnings} = assessTest({
-    deviceType: basis.header.device.type,
+    deviceType,
     unit,
     readings,
+    inspectionResult: report.inspectionResult,
     criteria: basis,
     lastReadings,
   });
@@ -126,10 +158,15 @@ export function reviewReport(report, basis, today, lastReadings) {
     ]),
     problems: collectFindings([
       ['testDate', testDateProblem(report, basis, today)],
-      ['gaugeId', !basis.gauge && refusals.gauge],
-      ['gaugeCertDate', certDateProblem(report, today)],
-      ...readingProblems(fields, unit),
-      ['linePressure', entryProblem(linePressure.text, unit)],
+      ...(isInspected(deviceType)
+        ? [
+            [
+              'inspectionResult',
+              !report.inspectionResult && refusals.inspectionResult,
+            ],
+          ]
+        : measurementProblems(report, basis, fields, today)),
+      ['gap', hasGap(deviceType) && gapProblem(report)],
       ['testTime', testTime?.trim() && !parseTime(testTime) && refusals.time],
       [
         'overrideReason',

@@ -1,11 +1,11 @@
 import isEqual from 'lodash/isEqual.js';
 import mapValues from 'lodash/mapValues.js';
 import omit from 'lodash/omit.js';
-import {VALVES_BY_TYPE} from '../devices.js';
+import {hasGap, isInspected, VALVES_BY_TYPE} from '../devices.js';
 import {refusals} from '../wording/index.js';
 import {isMarkOnly} from './limits.js';
 import {parsePressure} from './pressure.js';
-import {collectFindings, reviewReport} from './review.js';
+import {collectFindings, getCountedEntries, reviewReport} from './review.js';
 import {parseTime} from './time.js';
 
 const FIRST_WARNINGS = [
@@ -16,6 +16,8 @@ const FIRST_WARNINGS = [
   'licenceExpired',
 ];
 
+const SECOND_WARNINGS = [...FIRST_WARNINGS, 'bypassCv1NotAboveRelief'];
+
 /**
  * By version of the rules, the warnings that a report has to carry when its own
  * facts call for them. A warning that rests on a threshold of ours, such as
@@ -24,10 +26,11 @@ const FIRST_WARNINGS = [
  */
 const CHECKED_WARNINGS = {
   1: FIRST_WARNINGS,
-  2: [...FIRST_WARNINGS, 'bypassCv1NotAboveRelief'],
+  2: SECOND_WARNINGS,
+  3: SECOND_WARNINGS,
 };
 
-export const RULES_VERSION = 2;
+export const RULES_VERSION = 3;
 
 /** A report that names no version was completed under the first. */
 const getRulesVersion = report => report?.frozen?.rulesVersion ?? 1;
@@ -38,9 +41,17 @@ export function hasNewerRules(report) {
   return Number.isInteger(version) && version > RULES_VERSION;
 }
 
+/** What a report keeps of a draft, which may have been begun under another type. */
+const keepEntries = (draft, type) =>
+  omit(getCountedEntries(draft, type), [
+    'overrideFor',
+    ...(isInspected(type) ? [] : ['inspectionResult']),
+    ...(hasGap(type) && draft.gap?.trim() ? [] : ['gap', 'gapUnit']),
+  ]);
+
 /** A reviewed draft with its entries tidied, and its basis and outcome frozen. */
 export const applyReview = (draft, basis, review) => ({
-  ...omit(draft, 'overrideFor'),
+  ...keepEntries(draft, basis.header.device.type),
   testTime: parseTime(draft.testTime ?? ''),
   readings: mapValues(review.fields, 'reading'),
   repairs: draft.repairs.trim(),

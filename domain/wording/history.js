@@ -14,6 +14,7 @@ export const historyWords = {
   afterRepair: 'After repair',
   beforeRetest: (day, number) => `Earlier test: ${day}, report ${number}`,
   retest: 'Retest',
+  failedInspection: 'The device failed its inspection',
   gauge: (gauge, day) => `Gauge ${gauge}, certified ${day}`,
   override: (result, reason) => `Overridden to ${result}: ${reason}`,
   earlierRepairs: day => `Repairs on ${day}`,

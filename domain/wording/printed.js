@@ -30,6 +30,7 @@ export const printed = {
     holds: pressure => `Held at ${pressure}`,
     opens: pressure => `Opened at ${pressure}`,
   },
+  limitsOf: authority => `Judged by the limits set for ${authority}.`,
   markOnly: 'No reading required',
   buffer: pressure =>
     `Check valve 1 has to be at least ${pressure} above the relief valve.`,

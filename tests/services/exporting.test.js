@@ -65,13 +65,13 @@ const worlds = fc.record({
       contactEmail: always('site@x.example'),
     },
   ),
-  authority: fields('name', {
+  authority: fields('name licenceNo', {
     fixedDueDates: fc.boolean(),
     repairDays: always(7),
     filingDays: always(5),
   }),
   device: fields(
-    'make model serial locationDesc meterNo protects authorityRef',
+    'typeName make model serial locationDesc meterNo protects authorityRef',
     {
       type: always('DCDA'),
       bypass: fields('make model serial', {sizeMm: size}),

@@ -275,7 +275,7 @@ test('limits are edited in either unit, and go back to the defaults', async () =
   await saveRpzLimits(db, 'kPa', {cv1: 35, relief: 14, cv2: 6.9});
   await saveRpzLimits(db, 'psi', {...(await rpz('psi')), cv2: 2});
   assert.deepEqual(await rpz('kPa'), {cv1: 35, relief: 14, cv2: 13.8});
-  await resetCriteria(db, 'RPZ');
+  await resetCriteria(db, {deviceType: 'RPZ'});
   assert.deepEqual(await rpz('psi'), {cv1: 5, relief: 2, cv2: 1});
 });
 

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {
   completeReport,
   FIELDS_BY_TYPE,
+  isInspected,
   newTest,
   toLocalNoon,
   RECORD_TYPES,
@@ -83,6 +84,7 @@ const PASSING = {
   bypassCv1: '6.2',
   bypassRelief: '2.4',
   bypassCv2: '1.5',
+  bypassCv: '1.7',
 };
 
 /** A draft that is ready to complete. It passes in psi, unless `typed` says otherwise. */
@@ -104,7 +106,13 @@ export function aDraft(
       true,
     );
   }
-  return {...draft, testDate, gaugeCertDate: testDate, ...fields};
+  return {
+    ...draft,
+    testDate,
+    gaugeCertDate: testDate,
+    ...(isInspected(device.type) && {inspectionResult: 'pass'}),
+    ...fields,
+  };
 }
 
 export const completed = (draft, world) =>

@@ -103,6 +103,11 @@ const tableRow = (makeParagraph, width) =>
     {inset: 1.25},
   );
 
+const headingCell = key => ({
+  text: printed.readingColumns[key],
+  style: STYLES.label,
+});
+
 const readingCell = (row, key) =>
   key === 'verdict'
     ? {
@@ -115,10 +120,7 @@ const readingCell = (row, key) =>
 const layOutReadings = ({title, rows, note, warnings}, width) =>
   keepTogether([
     ...layOutHeading(title, width),
-    ...tableRow(
-      key => ({text: printed.readingColumns[key], style: STYLES.label}),
-      width,
-    ),
+    ...(rows.length > 0 ? tableRow(headingCell, width) : []),
     ...rows.flatMap(row => tableRow(key => readingCell(row, key), width)),
     ...(note ? wideRow({text: note, style: STYLES.note}, width) : []),
     ...listWarnings(warnings).flatMap(text => layOutCaution(text, width)),

@@ -1,5 +1,5 @@
 import {FIELDS, SHUT_OFFS} from '../../devices.js';
-import {formatAddress, formatGauge} from '../../naming.js';
+import {formatAddress, formatGauge, joinParts} from '../../naming.js';
 import {historyWords} from '../../wording/history.js';
 import {labels, printed, terms} from '../../wording/index.js';
 import {headings, words} from '../wording.js';
@@ -45,7 +45,15 @@ export const reportExport = defineExport(
     header(labels.accountNo, it => it.site.accountNo),
     header(labels.authority, it => it.authority?.name),
     ...listTextColumns(
-      ['type', 'make', 'model', 'serial', 'locationDesc', 'meterNo'],
+      [
+        'type',
+        'typeName',
+        'make',
+        'model',
+        'serial',
+        'locationDesc',
+        'meterNo',
+      ],
       getDevice,
     ),
     plain(`${headings.size} (mm)`, row => getDevice(row).sizeMm),
@@ -65,6 +73,7 @@ export const reportExport = defineExport(
     flag(terms.options.cv2MarkOnly, row => row.frozen.options?.cv2MarkOnly),
     plain(terms.options.buffer, row => row.frozen.options?.buffer),
     plain(labels.linePressure, row => row.linePressure.value),
+    text(labels.gap, row => joinParts([row.gap, row.gapUnit], ' ')),
     text(printed.bypassMeterReading, row => row.bypassMeterReading),
     ...SHUT_OFFS.map(name =>
       plain(terms.shutOffs[name], row => terms.marks[row[name]]),
@@ -81,7 +90,7 @@ export const reportExport = defineExport(
     ),
     plain(printed.nextDue, row => row.frozen.due?.nextDue),
     plain(printed.retestBy, row => row.frozen.due?.retestBy),
-    text(labels.gauge, row => formatGauge(row.frozen.gauge)),
+    text(labels.gauge, ({frozen: {gauge}}) => gauge && formatGauge(gauge)),
     plain(labels.certDate, row => row.gaugeCertDate),
     header(labels.tester, it => it.tester.name),
     header(labels.company, it => it.tester.company),

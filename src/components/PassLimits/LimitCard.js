@@ -32,7 +32,7 @@ export default function LimitCard({entry}) {
 
   async function reset() {
     if (await confirm(words.confirmReset(name))) {
-      await write(resetCriteria, deviceType);
+      await write(resetCriteria, entry);
     }
   }
 

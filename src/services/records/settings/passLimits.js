@@ -1,7 +1,10 @@
 import {
   DEVICE_TYPES,
-  mainLimitsFor,
+  editableLimitsFor,
+  isInspected,
+  listOwnRules,
   optionsFor,
+  passOptionId,
   passRuleId,
   UNITS,
 } from 'domain/index';
@@ -10,36 +13,32 @@ import {edit} from 'services/storage/edits';
 import {readRecord, readRecords} from 'services/storage/reads';
 import {readTester} from './tester';
 
-/** Each device type's limits and options, in the tester's unit unless another is chosen. */
-export async function readLimitTable(db, chosenUnit) {
+/**
+ * Each tested type's limits and options: those that hold under one authority, or with none
+ * the tester's. They are in the tester's unit unless another is chosen.
+ */
+export async function readLimitTable(db, chosenUnit, authorityId = null) {
   const unit = chosenUnit ?? (await readTester(db)).unit ?? UNITS[0];
   const passRules = await readRecords(db, 'passRule');
   const passOptions = await readRecords(db, 'passOption');
-  return DEVICE_TYPES.map(deviceType => {
-    const options = optionsFor({deviceType, unit, passOptions});
+  return DEVICE_TYPES.filter(type => !isInspected(type)).map(deviceType => {
+    const entry = {authorityId, deviceType, unit};
     return {
-      deviceType,
-      unit,
-      limits: mainLimitsFor({deviceType, unit, passRules}),
-      options,
-      edited:
-        !isEmpty(options) ||
-        passRules.some(rule => rule.deviceType === deviceType),
+      ...entry,
+      limits: editableLimitsFor({...entry, passRules}),
+      options: optionsFor({...entry, passOptions}),
+      edited: listOwnRules([...passRules, ...passOptions], entry).length > 0,
     };
   });
 }
 
-async function planOptions(db, deviceType, changes) {
+async function planOptions(db, owner, changes) {
   if (isEmpty(changes)) {
     return [];
   }
-  const stored = await readRecord(db, 'passOption', deviceType);
-  return [
-    {
-      type: 'passOption',
-      record: {id: deviceType, deviceType, ...stored, ...changes},
-    },
-  ];
+  const id = passOptionId(owner);
+  const stored = await readRecord(db, 'passOption', id);
+  return [{type: 'passOption', record: {id, ...owner, ...stored, ...changes}}];
 }
 
 /**
@@ -48,18 +47,14 @@ async function planOptions(db, deviceType, changes) {
  */
 export const saveCriteria = (db, shown, {limits, cv2MarkOnly, buffer}) =>
   edit(db, async () => {
-    const {deviceType, unit, options} = shown;
+    const {authorityId, deviceType, unit, options} = shown;
+    const owner = {authorityId, deviceType};
     const rules = Object.entries(limits)
       .filter(([field, minValue]) => minValue !== shown.limits[field])
-      .map(([field, minValue]) => ({
+      .map(([field, minValue]) => ({...owner, field, minValue, unit}))
+      .map(rule => ({
         type: 'passRule',
-        record: {
-          id: passRuleId(deviceType, field),
-          deviceType,
-          field,
-          minValue,
-          unit,
-        },
+        record: {id: passRuleId(rule), ...rule},
       }));
     const changes = {
       ...(cv2MarkOnly !== Boolean(options.cv2MarkOnly) && {cv2MarkOnly}),
@@ -67,15 +62,18 @@ export const saveCriteria = (db, shown, {limits, cv2MarkOnly, buffer}) =>
         buffer: buffer && {value: buffer, unit},
       }),
     };
-    return [...rules, ...(await planOptions(db, deviceType, changes))];
+    return [...rules, ...(await planOptions(db, owner, changes))];
   });
 
-export const resetCriteria = (db, deviceType) =>
+/** Removes what the owner of this `entry` of the table has set for its type. */
+export const resetCriteria = (db, entry) =>
   edit(db, async () => {
     const planRemoval = async type =>
-      (await readRecords(db, type))
-        .filter(record => record.deviceType === deviceType)
-        .map(record => ({type, record, deleted: true}));
+      listOwnRules(await readRecords(db, type), entry).map(record => ({
+        type,
+        record,
+        deleted: true,
+      }));
     return [
       ...(await planRemoval('passRule')),
       ...(await planRemoval('passOption')),
