@@ -1,11 +1,15 @@
 import FadeIn from 'common/FadeIn/FadeIn';
 import Icon from 'common/Icon/Icon';
 import {Small} from 'common/Text/Text';
+import {createContext, useContext, useLayoutEffect} from 'react';
 import {View} from 'react-native';
 import {tones} from 'theme/index';
 import {useTextScale} from 'theme/textScale';
 import styles, {LINE_HEIGHT} from './styles';
 import {useAnnouncement} from './useAnnouncement';
+
+/** Holds a function to call when an error comes into view. It gives one to call when the error has gone. */
+export const ErrorShownContext = createContext(null);
 
 function Line({text, tone}) {
   useAnnouncement(text);
@@ -28,6 +32,11 @@ export default function FieldMessages({
   reserve = 0,
 }) {
   const scale = useTextScale();
+  const noteShown = useContext(ErrorShownContext);
+  useLayoutEffect(
+    () => (error ? noteShown?.() : undefined),
+    [error, noteShown],
+  );
   const lines = [
     error && {text: error, tone: 'fail'},
     ...warnings.map(text => text && {text, tone: 'caution'}),

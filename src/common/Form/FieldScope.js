@@ -3,9 +3,9 @@ import {useWatch} from 'react-hook-form';
 
 const ScopeContext = createContext('');
 
-/** In a form of several records, the fields inside belong to the one under `name`. */
+/** In a form of several records, the fields inside belong to the one under `name`. With no name, they belong to the form itself. */
 export default function FieldScope({name, children}) {
-  return <ScopeContext value={`${name}.`}>{children}</ScopeContext>;
+  return <ScopeContext value={name ? `${name}.` : ''}>{children}</ScopeContext>;
 }
 
 /** Gives a function from a field's name to its path in the form. */

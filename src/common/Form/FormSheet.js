@@ -1,11 +1,11 @@
 import Button from 'common/Button/Button';
 import {ButtonRow} from 'common/Layout/Layout';
-import Banner from 'common/Banner/Banner';
+import DiscardQuestion from 'common/Sheet/DiscardQuestion';
 import Sheet from 'common/Sheet/Sheet';
 import {useRecordForm} from 'hooks/useRecordForm';
 import strings from 'localization/strings';
 import {useState} from 'react';
-import {FormProvider} from 'react-hook-form';
+import Form from './Form';
 import SaveFailure from './SaveFailure';
 
 /** A small form over the current screen. It is open for as long as it is rendered. */
@@ -27,15 +27,8 @@ export default function FormSheet({
       onClose();
     });
 
-  // The question is asked in place, because iOS shows one modal at a time.
   const footer = asking ? (
-    <>
-      <Banner tone="caution" title={strings.leave.title} />
-      <ButtonRow>
-        <Button label={strings.leave.cancel} onPress={() => setAsking(false)} />
-        <Button kind="filled" label={strings.leave.action} onPress={onClose} />
-      </ButtonRow>
-    </>
+    <DiscardQuestion onKeep={() => setAsking(false)} onDiscard={onClose} />
   ) : (
     <>
       <SaveFailure form={form} />
@@ -47,7 +40,7 @@ export default function FormSheet({
   );
   return (
     <Sheet title={title} footer={footer} onDismiss={cancel}>
-      <FormProvider {...form}>{children}</FormProvider>
+      <Form form={form}>{children}</Form>
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import {ButtonRow} from 'common/Layout/Layout';
+import Form from 'common/Form/Form';
 import SaveFailure from 'common/Form/SaveFailure';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
@@ -9,7 +10,6 @@ import {useRecordForm} from 'hooks/useRecordForm';
 import {useRemoval} from 'hooks/useRemoval';
 import strings from 'localization/strings';
 import {closeScreensFor} from 'navigation/actions';
-import {FormProvider} from 'react-hook-form';
 
 /**
  * A screen of `FormField` fields (see `useRecordForm`). It asks before a changed
@@ -51,7 +51,7 @@ export default function FormScreen({
   return (
     <Screen title={title} subtitle={subtitle} footer={footer}>
       <Scroller>
-        <FormProvider {...form}>{children}</FormProvider>
+        <Form form={form}>{children}</Form>
         {removable ? (
           <Button
             kind="small"
