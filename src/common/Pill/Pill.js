@@ -39,8 +39,8 @@ export function ResultPill({result}) {
   ) : null;
 }
 
-export function DraftPill() {
-  return <Pill label={strings.draft} icon="pencil" />;
+export function DraftPill(props) {
+  return <Pill label={strings.draft} icon="pencil" {...props} />;
 }
 
 function getDueLook(dueOn, today) {

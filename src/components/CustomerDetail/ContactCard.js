@@ -3,8 +3,12 @@ import Card, {Fact} from 'common/Card/Card';
 import ContactFact from 'common/ContactFact/ContactFact';
 import {formatAddress, labels, listEmails, toSearchKey} from 'domain/index';
 import strings from 'localization/strings';
+import {useTextScale} from 'theme/textScale';
 
 const words = strings.customer;
+
+/** The title bar may cut a longer name short, so the card then gives it whole. */
+const TITLE_LETTERS = 36;
 
 /** The only site's address is listed below, and is not written twice. */
 function describeBilling({address}, sites) {
@@ -16,10 +20,12 @@ function describeBilling({address}, sites) {
 }
 
 export default function ContactCard({customer, sites = [], onEdit}) {
+  const isLong = customer.name.length * useTextScale() > TITLE_LETTERS;
   return (
     <Card
-      title={customer.name}
+      title={words.details}
       aside={<Button kind="small" label={strings.edit} onPress={onEdit} />}>
+      <Fact label={words.name} value={isLong && customer.name} />
       <Fact
         label={labels.contact}
         value={customer.contactName || strings.notSet}

@@ -32,7 +32,7 @@ export default function CustomerDetail({navigation, route}) {
   );
   return (
     <Screen
-      title={labels.customer}
+      title={customer.data.name}
       footer={
         <Button
           kind="filled"

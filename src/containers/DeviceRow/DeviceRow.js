@@ -3,6 +3,7 @@ import ListRow from 'common/List/ListRow';
 import DevicePills from 'containers/Pills/DevicePills';
 import {formatAddress, formatDevice, joinParts} from 'domain/index';
 import strings from 'localization/strings';
+import CompactDeviceRow from './CompactDeviceRow';
 
 /**
  * A listed device. `atSite` leaves out the place, where the screen gives it.
@@ -16,18 +17,6 @@ export default function DeviceRow({
   ...props
 }) {
   const {site, customer, locationDesc} = device;
-  const text = atSite
-    ? {
-        title: formatDevice(device),
-        lines: [joinParts([device.make, device.model], ' '), locationDesc],
-      }
-    : {
-        title: customer.name,
-        lines: [
-          formatAddress(site) || site.label,
-          joinParts([formatDevice(device), locationDesc], ' · '),
-        ],
-      };
   const test = onTest && !device.archived && (
     <Button
       label={strings.due.test}
@@ -35,8 +24,19 @@ export default function DeviceRow({
       onPress={onTest}
     />
   );
+  if (atSite) {
+    return (
+      <CompactDeviceRow device={device} action={test} {...props}>
+        {children}
+      </CompactDeviceRow>
+    );
+  }
+  const lines = [
+    formatAddress(site) || site.label,
+    joinParts([formatDevice(device), locationDesc], ' · '),
+  ];
   return (
-    <ListRow {...text} action={test} {...props}>
+    <ListRow title={customer.name} lines={lines} action={test} {...props}>
       <DevicePills device={device} />
       {children}
     </ListRow>

@@ -21,37 +21,47 @@ export function RetestPill({device: {lastTestedOn, retestBy}, ...props}) {
   );
 }
 
-function LastTestPill({device: {lastResult, lastTestedOn}}) {
+function LastTestPill({device: {lastResult, lastTestedOn}, ...props}) {
   if (lastResult) {
-    return <Pill label={terms.results[lastResult]} tone={lastResult} />;
+    return (
+      <Pill label={terms.results[lastResult]} tone={lastResult} {...props} />
+    );
   }
   return lastTestedOn ? (
-    <Pill label={words.testedOn(formatDay(lastTestedOn))} icon="history" />
+    <Pill
+      label={words.testedOn(formatDay(lastTestedOn))}
+      icon="history"
+      {...props}
+    />
   ) : null;
 }
 
-function DueStatusPills({device}) {
+function DueStatusPills({device, ...props}) {
   if (device.retestBy && !device.archived) {
-    return <RetestPill device={device} />;
+    return <RetestPill device={device} {...props} />;
   }
   return (
     <>
       {device.archived ? (
-        <Pill label={strings.device.archived} icon="archive-outline" />
+        <Pill
+          label={strings.device.archived}
+          icon="archive-outline"
+          {...props}
+        />
       ) : (
-        <DuePill dueOn={device.nextDue} />
+        <DuePill dueOn={device.nextDue} {...props} />
       )}
-      <LastTestPill device={device} />
+      <LastTestPill device={device} {...props} />
     </>
   );
 }
 
 /** Where a listed device stands: when it is due, its last test, and any draft. */
-export default function DevicePills({device}) {
+export default function DevicePills({device, ...props}) {
   return (
     <>
-      <DueStatusPills device={device} />
-      {device.hasDraft ? <DraftPill /> : null}
+      <DueStatusPills device={device} {...props} />
+      {device.hasDraft ? <DraftPill {...props} /> : null}
     </>
   );
 }

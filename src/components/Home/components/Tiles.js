@@ -3,107 +3,93 @@ import FadeIn from 'common/FadeIn/FadeIn';
 import {Tap} from 'common/Button/Button';
 import Icon from 'common/Icon/Icon';
 import {Row} from 'common/Layout/Layout';
-import {Figure, Small} from 'common/Text/Text';
+import {Figure, Small, Strong} from 'common/Text/Text';
 import strings from 'localization/strings';
-import partition from 'lodash/partition';
 import {ROUTES} from 'navigation/routes';
 import {View} from 'react-native';
 import {tones} from 'theme/index';
-import {useTextScale} from 'theme/textScale';
+import {useLargeText} from 'theme/useLargeText';
 import styles from '../styles';
 
 const LABELS = {...strings.home.tiles, toFile: strings.filing.toFile};
 
 const dueList = list => [ROUTES.due, {list}];
 
-/** A tile is large if it has a `tone` and counts something. An `optional` one is hidden at zero. */
+/** In the order of the grid. A tile wears its `tone` only while it counts something. */
 const TILES = {
   overdue: {icon: 'calendar-alert', tone: 'caution', to: dueList('overdue')},
-  soon: {icon: 'calendar-clock', tone: 'neutral', to: dueList('soon')},
+  soon: {icon: 'calendar-clock', tone: 'chosen', to: dueList('soon')},
   failed: {icon: 'wrench-outline', tone: 'fail', to: dueList('failed')},
-  missed: {
-    icon: 'calendar-remove',
-    tone: 'caution',
-    to: dueList('missed'),
-    optional: true,
-  },
-  drafts: {icon: 'pencil-outline', tone: 'neutral', to: [ROUTES.drafts]},
-  toFile: {
-    icon: 'bank-outline',
-    tone: 'neutral',
-    to: [ROUTES.toFile],
-    optional: true,
-  },
+  drafts: {icon: 'pencil-outline', tone: 'chosen', to: [ROUTES.drafts]},
+  toFile: {icon: 'bank-outline', tone: 'chosen', to: [ROUTES.toFile]},
   gauges: {icon: 'gauge', tone: 'caution', to: [ROUTES.gauges, {only: 'due'}]},
-  booked: {to: dueList('booked'), optional: true},
-  undated: {to: dueList('undated'), optional: true},
 };
 
-function TileTap({name, count, ...props}) {
+/** Lesser counts, which share one strip under the tiles. */
+const STRIP = {
+  booked: {tone: 'chosen', to: dueList('booked')},
+  missed: {tone: 'caution', to: dueList('missed')},
+  undated: {tone: 'chosen', to: dueList('undated')},
+};
+
+function TileTap({name, count, to, ...props}) {
   const navigation = useNavigation();
   return (
     <Tap
       aria-label={`${LABELS[name]}: ${count}`}
-      onPress={() => navigation.navigate(...TILES[name].to)}
+      onPress={() => navigation.navigate(...to)}
       {...props}
     />
   );
 }
 
-function LargeTile({name, count}) {
-  const flexBasis = 140 * useTextScale();
-  const {icon, tone} = TILES[name];
+function Tile({icon, tone, ...tile}) {
+  const {name, count} = tile;
+  const ink = count > 0 ? tone : 'placeholder';
   return (
-    <TileTap name={name} count={count} style={[styles.tile, {flexBasis}]}>
+    <TileTap {...tile} style={[styles.tile, useLargeText() && styles.alone]}>
       <Row style={styles.spread}>
         <FadeIn key={count}>
-          <Figure tone={tone === 'neutral' ? 'ink' : tone}>
-            {strings.count(count)}
-          </Figure>
+          <Figure tone={ink}>{strings.count(count)}</Figure>
         </FadeIn>
-        <View style={[styles.disc, {backgroundColor: tones[tone].ground}]}>
-          <Icon name={icon} size={22} tone={tone} />
+        <View
+          style={[
+            styles.disc,
+            count > 0 && {backgroundColor: tones[tone].ground},
+          ]}>
+          <Icon name={icon} size={20} tone={ink} />
         </View>
       </Row>
-      <Small tone="ink">{LABELS[name]}</Small>
+      <Small tone={count > 0 ? 'ink' : 'muted'}>{LABELS[name]}</Small>
     </TileTap>
   );
 }
 
-function SmallTile({name, count}) {
+function StripCell({tone, ...tile}) {
+  const {name, count} = tile;
   return (
-    <TileTap name={name} count={count} style={styles.smallTile}>
-      <Small>{LABELS[name]}</Small>
-      <Small tone={count > 0 ? 'ink' : 'muted'}>{strings.count(count)}</Small>
+    <TileTap {...tile} style={[styles.cell, useLargeText() && styles.alone]}>
+      <Strong tone={count > 0 ? tone : 'placeholder'}>
+        {strings.count(count)}
+      </Strong>
+      <Small style={styles.centred}>{LABELS[name]}</Small>
     </TileTap>
   );
 }
 
-/** What needs doing comes first. With no customers yet, nothing at zero is shown. */
+/** Every tile keeps its place and size at any count, so a thumb learns where it is. A new account has none. */
 export default function Tiles({counts}) {
-  const shown = Object.keys(TILES).filter(
-    name => counts[name] > 0 || !(counts.empty || TILES[name].optional),
-  );
-  const [large, small] = partition(
-    shown,
-    name => counts[name] > 0 && TILES[name].tone,
-  );
+  if (counts.empty && !Object.keys(TILES).some(name => counts[name] > 0)) {
+    return null;
+  }
+  const draw = (Part, tiles) =>
+    Object.entries(tiles).map(([name, tile]) => (
+      <Part key={name} name={name} count={counts[name]} {...tile} />
+    ));
   return (
-    <>
-      {large.length > 0 ? (
-        <FadeIn style={styles.tiles}>
-          {large.map(name => (
-            <LargeTile key={name} name={name} count={counts[name]} />
-          ))}
-        </FadeIn>
-      ) : null}
-      {small.length > 0 ? (
-        <View style={styles.smallTiles}>
-          {small.map(name => (
-            <SmallTile key={name} name={name} count={counts[name]} />
-          ))}
-        </View>
-      ) : null}
-    </>
+    <FadeIn style={styles.tiles}>
+      {draw(Tile, TILES)}
+      <View style={styles.strip}>{draw(StripCell, STRIP)}</View>
+    </FadeIn>
   );
 }
