@@ -1,3 +1,4 @@
+import DoubleTapGuard from 'common/DoubleTapGuard/DoubleTapGuard';
 import ErrorBoundary from 'common/ErrorBoundary/ErrorBoundary';
 import PromptDialog from 'common/PromptDialog/PromptDialog';
 import Toasts from 'common/Toasts/Toasts';
@@ -20,11 +21,13 @@ export default function App() {
       <DatabaseContext value={db}>
         <SafeAreaProvider>
           <StatusBar barStyle="dark-content" />
-          <ErrorBoundary>
-            <AppStack />
-            <PromptDialog />
-            <Toasts />
-          </ErrorBoundary>
+          <DoubleTapGuard>
+            <ErrorBoundary>
+              <AppStack />
+              <PromptDialog />
+              <Toasts />
+            </ErrorBoundary>
+          </DoubleTapGuard>
         </SafeAreaProvider>
       </DatabaseContext>
     </Provider>

@@ -1,5 +1,6 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {guardLastTouch} from 'common/DoubleTapGuard/doubleTap';
 import ErrorBoundary from 'common/ErrorBoundary/ErrorBoundary';
 import * as screens from 'components/index';
 import SignIn from 'components/SignIn/SignIn';
@@ -44,6 +45,7 @@ export default function AppStack() {
     <NavigationContainer
       key={first}
       theme={THEME}
+      onStateChange={guardLastTouch}
       linking={makeLinking(first)}
       documentTitle={{formatter: () => strings.product}}>
       <Stack.Navigator

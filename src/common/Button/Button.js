@@ -1,3 +1,4 @@
+import {guardLastTouch} from 'common/DoubleTapGuard/doubleTap';
 import Icon from 'common/Icon/Icon';
 import {Small, Strong} from 'common/Text/Text';
 import {Pressable, View} from 'react-native';
@@ -9,7 +10,10 @@ export function Tap({style, onPress, ...props}) {
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={() => {
+        guardLastTouch();
+        onPress();
+      }}
       style={({pressed}) => [
         styles.tap,
         style,

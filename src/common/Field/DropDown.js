@@ -1,4 +1,5 @@
 import {Tap} from 'common/Button/Button';
+import {guardLastTouch} from 'common/DoubleTapGuard/doubleTap';
 import Icon from 'common/Icon/Icon';
 import {Grow} from 'common/Layout/Layout';
 import {Body, Strong} from 'common/Text/Text';
@@ -67,7 +68,10 @@ export default function DropDown({
       modalTitle={label}
       modalProps={{'aria-label': label}}
       open={open}
-      setOpen={setOpen}
+      setOpen={next => {
+        guardLastTouch();
+        setOpen(next);
+      }}
       onOpen={Keyboard.dismiss}
       items={options}
       value={value}

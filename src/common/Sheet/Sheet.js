@@ -1,13 +1,25 @@
+import {guardLastTouch} from 'common/DoubleTapGuard/doubleTap';
 import Scroller from 'common/Screen/Scroller';
 import {Title} from 'common/Text/Text';
+import {useLayoutEffect} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styles from './styles';
 
 /** A panel that rises from the bottom, within a thumb's reach. */
-export default function Sheet({title, footer, onDismiss, children}) {
+export default function Sheet({
+  title,
+  footer,
+  onDismiss,
+  onTouchOutside = onDismiss,
+  children,
+}) {
   const {top, bottom} = useSafeAreaInsets();
+  useLayoutEffect(() => {
+    guardLastTouch();
+    return guardLastTouch;
+  }, []);
   return (
     <Modal
       isVisible
@@ -17,7 +29,7 @@ export default function Sheet({title, footer, onDismiss, children}) {
       animationInTiming={150}
       backdropTransitionInTiming={150}
       backdropOpacity={0.5}
-      onBackdropPress={onDismiss}
+      onBackdropPress={onTouchOutside}
       onBackButtonPress={onDismiss}
       style={[styles.modal, {marginTop: top}]}>
       <KeyboardAvoidingView

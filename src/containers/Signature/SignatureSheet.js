@@ -1,6 +1,7 @@
 import Button from 'common/Button/Button';
 import {ButtonRow} from 'common/Layout/Layout';
 import Banner from 'common/Banner/Banner';
+import DiscardQuestion from 'common/Sheet/DiscardQuestion';
 import Sheet from 'common/Sheet/Sheet';
 import {Body} from 'common/Text/Text';
 import {isSignature} from 'domain/index';
@@ -16,6 +17,7 @@ const words = strings.signature;
 export default function SignatureSheet({onClose}) {
   const db = useDatabase();
   const [path, setPath] = useState('');
+  const [asking, setAsking] = useState(false);
   const [failure, setFailure] = useState(null);
   const save = useOneAtATime(async () => {
     try {
@@ -30,23 +32,32 @@ export default function SignatureSheet({onClose}) {
   const footer = (
     <>
       <SignaturePad path={path} onChange={setPath} />
-      <ButtonRow>
-        {path ? (
-          <Button label={words.clear} onPress={() => setPath('')} />
-        ) : (
-          <Button label={strings.cancel} onPress={onClose} />
-        )}
-        <Button
-          kind="filled"
-          label={strings.save}
-          disabled={!isSignature(path)}
-          onPress={save}
-        />
-      </ButtonRow>
+      {asking ? (
+        <DiscardQuestion onKeep={() => setAsking(false)} onDiscard={onClose} />
+      ) : (
+        <ButtonRow>
+          {path ? (
+            <Button label={words.clear} onPress={() => setPath('')} />
+          ) : (
+            <Button label={strings.cancel} onPress={onClose} />
+          )}
+          <Button
+            kind="filled"
+            label={strings.save}
+            disabled={!isSignature(path)}
+            onPress={save}
+          />
+        </ButtonRow>
+      )}
     </>
   );
   return (
-    <Sheet title={words.yours} footer={footer} onDismiss={onClose}>
+    <Sheet
+      title={words.yours}
+      footer={footer}
+      onDismiss={path ? () => setAsking(true) : onClose}
+      // The hand that signs often rests outside the sheet.
+      onTouchOutside={() => path || onClose()}>
       <Body>{words.hint}</Body>
       {failure ? (
         <Banner tone="fail" title={strings.notSaved} text={failure} />

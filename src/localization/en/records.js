@@ -43,6 +43,7 @@ export default {
     show: 'Show',
     views: {customers: 'Customers', devices: 'Devices', archived: 'Archived'},
     add: 'Add customer',
+    details: 'Details',
     edit: 'Edit customer',
     remove: 'Delete customer',
     name: 'Customer name',

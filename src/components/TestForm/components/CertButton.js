@@ -33,7 +33,7 @@ export default function CertButton({edit, flow}) {
       review.warnings.length === 0 &&
       Object.keys(draft.readings).length === 0
     ) {
-      flow.goOnUnasked();
+      flow.next();
     }
   }
 

@@ -28,7 +28,7 @@ function Marks({valve, edit, flow}) {
   }));
 
   function mark(value) {
-    if (value === closedTight || flow.isStrayTap(field)) {
+    if (value === closedTight) {
       return;
     }
     edit(draft => withMark(draft, field, value));
@@ -39,13 +39,7 @@ function Marks({valve, edit, flow}) {
       state.review.fields[field].verdict === 'pass' &&
       !Object.values(getStatus(state, valve)).some(Boolean)
     ) {
-      flow.goOnUnasked(field);
-    }
-  }
-
-  function toggleDidNotOpen() {
-    if (!flow.isStrayTap(field)) {
-      edit(draft => withDidNotOpen(draft, field, !didNotOpen));
+      flow.next(field);
     }
   }
 
@@ -64,7 +58,9 @@ function Marks({valve, edit, flow}) {
           label={terms.marks.didNotOpen}
           tone="fail"
           checked={didNotOpen}
-          onPress={toggleDidNotOpen}
+          onPress={() =>
+            edit(draft => withDidNotOpen(draft, field, !didNotOpen))
+          }
         />
       ) : null}
     </>

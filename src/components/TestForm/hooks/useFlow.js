@@ -4,43 +4,27 @@ import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import {LINE_PRESSURE} from '../readingState';
 
-const DOUBLE_TAP_MS = 500;
-
 /** These problems are shown in another field's part of the form. */
 const getPlace = problem =>
   problem === 'gaugeCertDate' ? 'gaugeId' : problem.replace(/Mark$/, '');
 
 function createFlow(form) {
   const getAnchor = memoize(() => ({current: null}));
-  let movedAt = 0;
 
   /** Goes to the pressure after `field`, or to the first. After the last, it puts the keyboard away. */
-  function goOn(field) {
+  function next(field) {
     const {header, options} = form.getState().basis;
     const steps = [...VALVES_BY_TYPE[header.device.type], LINE_PRESSURE];
-    const next = steps[steps.findIndex(step => step.field === field) + 1];
-    if (!next || isMarkOnly(next, options)) {
+    const following = steps[steps.findIndex(step => step.field === field) + 1];
+    if (!following || isMarkOnly(following, options)) {
       Keyboard.dismiss();
     }
-    getAnchor(next?.field).current?.focus();
+    getAnchor(following?.field).current?.focus();
   }
 
   return {
     getAnchor,
-    /** Goes on after a tap that was not "Next", and so may put a mark under the finger. */
-    goOnUnasked(field) {
-      movedAt = Date.now();
-      goOn(field);
-    },
-    /** Whether a tap on a valve that is still untouched is only the rest of that double tap. */
-    isStrayTap: field =>
-      Math.abs(Date.now() - movedAt) < DOUBLE_TAP_MS &&
-      !form.getState().draft.readings[field],
-    /** For "Next", after which every tap counts. */
-    next(field) {
-      movedAt = 0;
-      goOn(field);
-    },
+    next,
     /** Scrolls to a field, or to the problem of this name. */
     show(name) {
       Keyboard.dismiss();
