@@ -131,7 +131,7 @@ test('a type or value that only a newer app knows is refused with “Update the 
   const {tester, world} = await twoPhones(t);
   const changes = [
     aChange('invoice', {id: randomUUID()}),
-    aChange('device', {...world.device, type: 'AVB'}),
+    aChange('device', {...world.device, type: 'NEW'}),
     aChange('customer', aCustomer()),
   ];
   const {results} = await tester.post('/sync', {changes}, NEWER_APP);
@@ -150,7 +150,7 @@ test('a type or value that only a newer app knows is refused with “Update the 
 
 test('a record with a value that this app does not know cannot be edited, and says why', async t => {
   const {a, world} = await twoPhones(t);
-  a.db.sqlite.exec(`UPDATE devices SET body = replace(body, '"RPZ"', '"AVB"')`);
+  a.db.sqlite.exec(`UPDATE devices SET body = replace(body, '"RPZ"', '"NEW"')`);
   await assert.rejects(
     saveRecord(a.db, 'device', world.device),
     /Update the app/,
