@@ -1,7 +1,9 @@
-import {labels} from '../wording/index.js';
+import pick from 'lodash/pick.js';
+import {localize} from '../locale.js';
+import {enUS} from '../wording/enUS.js';
+import {labels} from '../wording/labels.js';
 
-/** Each column's heading in an export, and its name in messages. */
-export const headings = {
+const HEADINGS = {
   customer: labels.customer,
   fullName: 'Full name',
   firstName: 'First name',
@@ -61,6 +63,12 @@ export const headings = {
   status: 'Status',
   archived: 'Archived',
 };
+
+/** Each column's heading in an export, and its name in messages. An import knows every locale's. */
+export const headings = localize(HEADINGS, {
+  ...pick(enUS.labels, Object.keys(HEADINGS)),
+  billingPostcode: 'Billing ZIP code',
+});
 
 const SAVE_AS = 'Save it as “CSV UTF-8” or as an .xlsx workbook.';
 const SPLIT = 'Split it into several.';

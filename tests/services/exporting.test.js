@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
+import {setAppLocale} from 'domain/index';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import {saveDevice} from 'services/records/entry/devices';
@@ -13,6 +14,7 @@ import {importInto, listLiving} from '../support/importedAccount.js';
 import {openPhoneDatabase, storeWorld} from '../support/phone.js';
 import {SEEDED} from '../support/random.js';
 import {aDevice, aReport} from '../support/samples.js';
+import {NOT_US} from '../support/usEnglish.js';
 
 /** An export's rows, each with the cells under some headings. */
 function readCells(csv, ...headings) {
@@ -247,4 +249,25 @@ test('the report export says who has each report', async () => {
     ),
     [['No', 'Filed', '2026-11-03', 'C-17']],
   );
+});
+
+test('a US export has US headings, and imports back whole in any locale', async t => {
+  t.after(() => setAppLocale());
+  const source = await openPhoneDatabase();
+  await storeWorld(source, {
+    site: {region: 'MA'},
+    device: {installDate: '2019-05-06'},
+  });
+  setAppLocale('en-US');
+  const csv = await exportDevices(source);
+  assert.deepEqual(readCells(csv, 'City', 'State', 'Install date'), [
+    ['Eastport', 'MA', '2019-05-06'],
+  ]);
+  assert.doesNotMatch(csv + (await exportReports(source)), NOT_US);
+  for (const locale of ['en-US', 'en']) {
+    setAppLocale(locale);
+    const target = await openPhoneDatabase();
+    await importInto(target, csv);
+    assert.deepEqual(listWithoutIds(target), listWithoutIds(source));
+  }
 });

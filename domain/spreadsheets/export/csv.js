@@ -34,16 +34,18 @@ const toSortKey = parts =>
  * An export, made a page at a time: `toLines(rows)` for each, then `toCsv` of
  * all their lines, which are sorted by the texts that `getOrder(row)` lists.
  */
-export const defineExport = (columns, getOrder) => ({
-  toLines: rows =>
-    rows.map(row => ({
+export const defineExport = (listColumns, getOrder) => ({
+  toLines(rows) {
+    const columns = listColumns();
+    return rows.map(row => ({
       sortKey: toSortKey(getOrder(row)),
       line: toLine(columns.map(([, getValue]) => getValue(row))),
-    })),
+    }));
+  },
   toCsv: lines =>
     [
       // The byte order mark tells Excel that the file is UTF-8.
-      `\uFEFF${toLine(columns.map(([heading]) => heading))}`,
+      `\uFEFF${toLine(listColumns().map(([heading]) => heading))}`,
       ...sortBy(lines, 'sortKey').map(({line}) => line),
     ].join(''),
 });

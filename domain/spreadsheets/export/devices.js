@@ -16,7 +16,7 @@ export const listBypassColumns = getDevice => [
 
 /** Takes devices with their due status, `site`, `customer`, `authority` and `replacedSerial`. */
 export const deviceExport = defineExport(
-  [
+  () => [
     text(headings.customer, row => row.customer.name),
     ...listTextColumns(['contactName', 'email'], row => row.customer),
     text(headings.otherEmails, row => row.customer.otherEmails.join('; ')),

@@ -31,7 +31,7 @@ const getDevice = row => row.frozen.header.device;
 
 /** Takes completed reports, each with its `state`, `delivery`, and any `withdrawal` or `filing`. */
 export const reportExport = defineExport(
-  [
+  () => [
     text(printed.number, row => row.frozen.number),
     plain(labels.testDate, row => row.testDate),
     plain(printed.testTime, row => row.testTime),
