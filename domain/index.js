@@ -3,6 +3,8 @@ export * from './devices.js';
 export * from './due/index.js';
 export * from './entry.js';
 export * from './locale.js';
+export * from './keys.js';
+export * from './merging/index.js';
 export * from './naming.js';
 export * from './print/index.js';
 export * from './report/index.js';

@@ -1,6 +1,15 @@
 import uniqBy from 'lodash/uniqBy.js';
 import * as z from 'zod';
-import {email, id, line, note, optional, requiredLine} from './fields.js';
+import {
+  email,
+  formerSchema,
+  id,
+  line,
+  mergeFields,
+  note,
+  optional,
+  requiredLine,
+} from './fields.js';
 
 export const MAX_OTHER_EMAILS = 9;
 
@@ -11,11 +20,17 @@ export const customerSchema = z.object({
   email: optional(email),
   otherEmails: z.array(email).max(MAX_OTHER_EMAILS).default([]),
   phone: line,
+  otherPhone: line,
   address: note,
   notes: note,
   /** How the spreadsheet that it came from named it, whatever is edited later. */
   importKey: line,
+  former: optional(formerSchema),
+  ...mergeFields,
 });
+
+export const listPhones = ({phone, otherPhone}) =>
+  [phone, otherPhone].filter(Boolean);
 
 /** All of a customer's email addresses, the main one first. */
 export const listEmails = customer =>
@@ -28,7 +43,8 @@ export const customerFormSchema = customerSchema
   .extend({otherEmails: z.array(optional(email)).max(MAX_OTHER_EMAILS)})
   .transform(customer => {
     const [first = null, ...otherEmails] = listEmails(customer);
-    return {...customer, email: first, otherEmails};
+    const [phone = '', otherPhone = ''] = listPhones(customer);
+    return {...customer, phone, otherPhone, email: first, otherEmails};
   });
 
 export const customerType = {schema: customerSchema};

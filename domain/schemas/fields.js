@@ -40,3 +40,15 @@ export function wholeNumber(min, max) {
     z.int(refusal).min(min, refusal).max(max, refusal),
   );
 }
+
+export const MAX_ALIASES = 50;
+
+/** Of a record that can be merged; see merging/links.js. */
+export const mergeFields = {
+  mergedInto: optional(id),
+  /** Other names, street addresses or serials by which a search or an import finds it. */
+  aliases: z.array(text()).max(MAX_ALIASES).default([]),
+};
+
+/** "No longer a customer", said of a customer or a site. */
+export const formerSchema = z.object({since: day, reason: requiredLine});

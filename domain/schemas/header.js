@@ -63,7 +63,10 @@ export function buildHeader({predecessor, ...records}) {
   const copy = part => pick(records[part], Object.keys(PARTS[part].shape));
   return {
     customer: copy('customer'),
-    site: copy('site'),
+    site: {
+      ...copy('site'),
+      accountNo: records.device.accountNo || records.site.accountNo,
+    },
     authority: records.authority ? copy('authority') : null,
     device: {...copy('device'), replacedSerial: predecessor?.serial ?? null},
     tester: {

@@ -1,6 +1,14 @@
 import * as z from 'zod';
 import {refusals} from '../wording/index.js';
-import {email, id, line, note, optional} from './fields.js';
+import {
+  email,
+  formerSchema,
+  id,
+  line,
+  mergeFields,
+  note,
+  optional,
+} from './fields.js';
 
 export const siteSchema = z
   .object({
@@ -17,6 +25,8 @@ export const siteSchema = z
     contactPhone: line,
     contactEmail: optional(email),
     accessNotes: note,
+    former: optional(formerSchema),
+    ...mergeFields,
   })
   .refine(site => site.label || site.address, {
     path: ['address'],

@@ -4,6 +4,7 @@ export const labels = {
   contact: 'Contact',
   contactName: 'Contact name',
   phone: 'Phone',
+  otherPhone: 'Second phone',
   email: 'Email',
   otherEmails: 'Other emails',
   billingAddress: 'Billing address',

@@ -95,7 +95,11 @@ const listWithoutIds = db =>
     .map(({record}) =>
       JSON.parse(
         JSON.stringify(record, (key, value) =>
-          /^id$|Id$|^entered(On|At)|importKey/.test(key) ? undefined : value,
+          /^id$|Id$|^entered(On|At)|importKey|mergedInto|former|otherPhone/.test(
+            key,
+          )
+            ? undefined
+            : value,
         ),
       ),
     );

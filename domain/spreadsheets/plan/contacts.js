@@ -1,4 +1,4 @@
-import {toKey} from './keys.js';
+import {toKey} from '../../keys.js';
 
 /** A customer's field, and the site's field that takes it where it differs by site. */
 const CONTACT_FIELDS = {

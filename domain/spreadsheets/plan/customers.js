@@ -4,7 +4,7 @@ import union from 'lodash/union.js';
 import uniqBy from 'lodash/uniqBy.js';
 import {listEmails, MAX_OTHER_EMAILS} from '../../schemas/customer.js';
 import {LINE_LENGTH} from '../../schemas/fields.js';
-import {joinKeys, toAddressKey, toCustomerKey} from './keys.js';
+import {joinKeys, toAddressKey, toCustomerKey} from '../../keys.js';
 import {groupEntries, mapInSlices, matchStored} from './matching.js';
 import {mergeFields} from './merging.js';
 

@@ -4,7 +4,7 @@ import {EMPTY_HISTORY} from '../../report/history.js';
 import {NOTE_LENGTH} from '../../schemas/fields.js';
 import {headings, words} from '../wording.js';
 import {mergeDevice} from './devices.js';
-import {joinKeys, toSerialKey} from './keys.js';
+import {joinKeys, toSerialKey} from '../../keys.js';
 import {listLeftovers} from './leftovers.js';
 import {joinNotes} from './merging.js';
 

@@ -7,7 +7,7 @@ import {
   toCustomerKey,
   toKey,
   toSerialKey,
-} from './keys.js';
+} from '../../keys.js';
 import {groupEntries, mapInSlices, matchStored} from './matching.js';
 import {mergeFields} from './merging.js';
 

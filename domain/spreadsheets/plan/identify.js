@@ -6,7 +6,7 @@ import {
   matchDevices,
   toImportKey,
 } from './devices.js';
-import {agree, toAddressKey, toKey} from './keys.js';
+import {agree, toAddressKey, toKey} from '../../keys.js';
 import {groupEntries, matchStored} from './matching.js';
 import {groupSites, matchSites} from './sites.js';
 

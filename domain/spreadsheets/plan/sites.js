@@ -1,5 +1,5 @@
 import {words} from '../wording.js';
-import {agree, joinKeys, toAddressKey, toKey} from './keys.js';
+import {agree, joinKeys, toAddressKey, toKey} from '../../keys.js';
 import {groupEntries, mapInSlices, matchStored} from './matching.js';
 import {mergeFields} from './merging.js';
 

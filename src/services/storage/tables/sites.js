@@ -1,4 +1,10 @@
-import {fold, formatSite, toSearchKey, toSearchText} from 'domain/index';
+import {
+  fold,
+  formatSite,
+  toAddressKey,
+  toSearchKey,
+  toSearchText,
+} from 'domain/index';
 
 const SEARCHED = [
   'label',
@@ -14,16 +20,30 @@ const SEARCHED = [
 
 export const sites = {
   revision: 2,
-  columns: ['sortKey', 'cityKey', 'townKey', 'regionKey', 'searchText'],
+  columns: [
+    'sortKey',
+    'cityKey',
+    'townKey',
+    'regionKey',
+    'addressKey',
+    'former INTEGER',
+    'searchText',
+  ],
   copy: site => ({
     sortKey: fold(formatSite(site)),
     cityKey: `${fold(site.city) || '~'}\t${fold(site.address)}`,
     townKey: toSearchKey(site.city),
     regionKey: toSearchKey(site.region),
-    searchText: toSearchText(SEARCHED.map(field => site[field])),
+    addressKey: toAddressKey(site.address),
+    former: Number(Boolean(site.former)),
+    searchText: toSearchText([
+      ...SEARCHED.map(field => site[field]),
+      ...site.aliases,
+    ]),
   }),
   indexes: {
     customer: 'customerId, deleted, id, searchText',
+    address: 'addressKey, deleted, townKey, customerId',
     town: 'townKey, deleted, regionKey, authorityId',
   },
 };

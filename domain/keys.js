@@ -1,6 +1,6 @@
-import {fold, toSearchKey} from '../../search.js';
+import {fold, toSearchKey} from './search.js';
 
-// What an import compares, to tell that two rows, or a row and a record, mean the same.
+// What is compared to tell that two records, or rows of an import, mean the same.
 
 export const toKey = text => (text ? toSearchKey(text) || fold(text) : '');
 

@@ -1,0 +1,3 @@
+export * from './combine.js';
+export * from './likeness.js';
+export * from './links.js';
