@@ -29,6 +29,12 @@ const forbid = (files, group) => ({
   },
 });
 
+const LABEL_READ_AT_LOAD = {
+  selector:
+    'MemberExpression[object.name=/^(labels|headings)$/][property.name=/^(city|region|postcode|licence.*)$/]:not(:function *)',
+  message: 'This label follows the locale, so read it inside a function.',
+};
+
 module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native', 'plugin:react/jsx-runtime'],
@@ -78,6 +84,10 @@ module.exports = {
     {
       files: ['server/**', 'scripts/**', 'tests/**', 'bench/**', '*.cjs'],
       env: {node: true},
+    },
+    {
+      files: ['src/**'],
+      rules: {'no-restricted-syntax': ['error', LABEL_READ_AT_LOAD]},
     },
     {files: ['*.cjs'], parserOptions: {ecmaVersion: 2022}},
     {files: ['tests/app/**'], env: {jest: true}},
