@@ -3,6 +3,7 @@ import {AppRegistry, InteractionManager} from 'react-native';
 import {name} from '../app.json';
 import App from '../src/app';
 import {reloadApp} from '../src/services/installation';
+import {followKeyboard} from './keyboard';
 
 // Lists draw further rows through this. Without a deadline it waits for an idle
 // callback, which Chromium withholds after a scroll that moved nothing.
@@ -14,6 +15,8 @@ window.addEventListener('vite:preloadError', () => {
     reloadApp();
   }
 });
+
+followKeyboard();
 
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, {rootTag: document.getElementById('root')});

@@ -32,3 +32,11 @@ body {
 #root {
   display: flex;
 }
+
+/* A table's head stays in view, and would hide the row that the arrows go up to. */
+[data-row] [role='button'] {
+  scroll-margin: 56px;
+}
+[data-row] [role='row']:is(:hover, :has(:focus-visible)) {
+  filter: brightness(0.97);
+}

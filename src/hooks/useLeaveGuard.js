@@ -1,6 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import strings from 'localization/strings';
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
+import {askBeforeClosing} from 'services/installation';
 import {confirm} from 'services/prompts';
 
 /**
@@ -12,6 +13,7 @@ export function useLeaveGuard(unsaved, saving = false) {
   const navigation = useNavigation();
   const allowed = useRef(false);
 
+  useEffect(() => (unsaved ? askBeforeClosing() : undefined), [unsaved]);
   usePreventRemove(unsaved, async ({data}) => {
     if (allowed.current || (!saving && (await confirm(strings.leave)))) {
       navigation.dispatch(data.action);

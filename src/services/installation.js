@@ -23,3 +23,6 @@ export const appVersion = () => `${getVersion()} (${getBuildNumber()})`;
 
 /** Only a browser can load the app anew. */
 export const reloadApp = undefined;
+
+/** Only a browser asks before it closes the app. */
+export const askBeforeClosing = () => undefined;

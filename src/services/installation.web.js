@@ -13,3 +13,10 @@ export const appVersion = () => version;
 
 /** An upgrade removes the files of the version that an open page has yet to load. */
 export const reloadApp = () => window.location.reload();
+
+/** Has the browser ask before the page closes or gives way to another tab, until the returned function is called. */
+export function askBeforeClosing() {
+  const ask = event => event.preventDefault();
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
+}

@@ -60,18 +60,31 @@ test('a report and a draft are there after the browser restarts with no server',
   removeFolder(profile);
 });
 
-test('a second tab says that the app is open, and takes over once it is not', async ({
+test('a second tab offers to use the app here, and the first asks before it drops what was typed', async ({
   tester,
+  page,
   context,
   makeTester,
 }) => {
-  await tester.signUp();
+  await tester.signInSeeded();
+  await tester.startTest();
+  await tester.reading('Check valve 1').fill('6.3');
   const second = makeTester(await context.newPage());
   await second.page.goto(tester.url);
   await second.sees('open in another tab');
-  await tester.page.close();
-  await second.tap('Retry');
-  await second.sees('Add your first customer to begin');
+  await expect(second.text('cannot start')).toHaveCount(0);
+  await second.tap('Use it here');
+  await second.tap('Customers');
+  await second.tap('Add customer');
+  await second.fill({'Customer name': 'Ashby Dental'});
+
+  const question = second.page.waitForEvent('dialog');
+  await tester.tap('Use it here');
+  await (await question).dismiss();
+  await expect(second.field('Customer name')).toHaveValue('Ashby Dental');
+  await second.page.close();
+  await page.reload();
+  await expect(tester.reading('Check valve 1')).toHaveValue('6.3');
 });
 
 test('a second tab that was opened after an upgrade reaches Home once the first is closed', async ({
@@ -96,7 +109,7 @@ test('a second tab that was opened after an upgrade reaches Home once the first 
       .poll(() => listCachedWorkers(second.page))
       .toEqual([expect.stringContaining('.next.js')]);
     await tester.page.close();
-    await second.tap('Retry');
+    await second.tap('Use it here');
     await second.sees('Add your first customer to begin');
   } finally {
     proxy.stop();

@@ -6,6 +6,7 @@ import {useLatest} from 'hooks/useLatest';
 import {memo, useCallback, useEffect, useRef} from 'react';
 import {FlatList, View} from 'react-native';
 import ChoiceBar from './ChoiceBar';
+import {ROW_MARK} from './ListRow';
 import RowCheckbox from './RowCheckbox';
 import styles from './styles';
 import TableHead from './TableHead';
@@ -13,9 +14,6 @@ import TableRow from './TableRow';
 
 const NO_ITEMS = [];
 const UNDER_FLOATING = [styles.list, styles.underFloating];
-
-/** By this, a browser's arrow keys find the rows. */
-const ROW_MARK = {row: true};
 
 const AS_TABLE = {
   role: 'table',

@@ -6,6 +6,9 @@ import {View} from 'react-native';
 import {useLargeText} from 'theme/useLargeText';
 import styles from './styles';
 
+/** By this, a browser's arrow keys find the rows. */
+export const ROW_MARK = {row: true};
+
 /** A card that opens something, if it has `onPress`. `children` are its pills; `action` sits beside it. */
 export default function ListRow({
   icon,
@@ -18,7 +21,7 @@ export default function ListRow({
   const Content = onPress ? Tap : View;
   const factor = useLargeText() ? 2 : 1;
   return (
-    <View style={styles.card}>
+    <View dataSet={ROW_MARK} style={styles.card}>
       <Content style={styles.row} onPress={onPress}>
         {icon ? <Icon name={icon} /> : null}
         <Grow>

@@ -15,7 +15,6 @@ export default function Screen({wide, tools, footer, children, ...titleBar}) {
   const isWide = useWide() && Boolean(wide);
   return (
     <WideScreen value={isWide}>
-      {' '}
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-bottom}
@@ -32,7 +31,13 @@ export default function Screen({wide, tools, footer, children, ...titleBar}) {
           {children}
         </View>
         <View style={[footer && styles.footer, {paddingBottom: bottom}]}>
-          {footer ? <View style={styles.footerContent}>{footer}</View> : null}
+          {footer ? (
+            <View style={isWide && styles.wideContent}>
+              <View style={[styles.footerContent, isWide && styles.wideFooter]}>
+                {footer}
+              </View>
+            </View>
+          ) : null}
         </View>
       </KeyboardAvoidingView>
     </WideScreen>

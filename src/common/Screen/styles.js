@@ -31,5 +31,6 @@ export default StyleSheet.create({
     paddingHorizontal: space.m,
     paddingVertical: space.s,
   },
+  wideFooter: {width: '50%', alignSelf: 'flex-end'},
   spinner: {margin: space.xl},
 });

@@ -13,6 +13,7 @@ export default function SearchBox({value, onChange, autoFocus}) {
         aria-label={strings.search.label}
         placeholder={strings.search.placeholder}
         placeholderTextColor={colors.placeholder}
+        dataSet={{search: true}}
         value={value}
         onChangeText={onChange}
         autoFocus={autoFocus}

@@ -18,6 +18,7 @@ export default function DeviceDetail({route}) {
   }
   return (
     <Screen
+      wide
       title={formatDevice(device.data)}
       subtitle={device.data.customer.name}
       footer={

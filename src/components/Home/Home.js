@@ -1,4 +1,5 @@
 import Button, {IconButton} from 'common/Button/Button';
+import {Column, Columns} from 'common/Layout/Columns';
 import {Wrap} from 'common/Layout/Layout';
 import ListRow from 'common/List/ListRow';
 import TwoCorrectionsBanner from './components/TwoCorrectionsBanner';
@@ -33,6 +34,7 @@ export default function Home({navigation}) {
   return (
     <Screen
       root
+      wide={!counts?.empty}
       title={strings.product}
       actions={
         <IconButton
@@ -59,30 +61,36 @@ export default function Home({navigation}) {
           <TwoCorrectionsBanner />
           <ReminderBanner />
           {counts.empty ? <Welcome /> : <StoppedSyncBanner />}
-          <TodaysVisits visits={visits} />
-          <Tiles counts={counts} />
-          {licenceExpiry ? <LicenceBanner expiry={licenceExpiry} /> : null}
-          {hasReports ? <VerifyBanner /> : null}
-          <ListRow
-            icon="account-group-outline"
-            title={strings.customer.list}
-            onPress={go(ROUTES.customers)}
-          />
-          <ListRow
-            icon="file-document-outline"
-            title={strings.filing.reports}
-            onPress={go(ROUTES.reports)}
-          />
-          <ListRow
-            icon="calendar-month-outline"
-            title={strings.due.yearAhead}
-            onPress={go(ROUTES.yearAhead)}
-          />
-          <ListRow
-            icon="gauge"
-            title={strings.gauge.list}
-            onPress={go(ROUTES.gauges)}
-          />
+          <Columns>
+            <Column flex={2}>
+              <TodaysVisits visits={visits} />
+              <Tiles counts={counts} />
+            </Column>
+            <Column>
+              {licenceExpiry ? <LicenceBanner expiry={licenceExpiry} /> : null}
+              {hasReports ? <VerifyBanner /> : null}
+              <ListRow
+                icon="account-group-outline"
+                title={strings.customer.list}
+                onPress={go(ROUTES.customers)}
+              />
+              <ListRow
+                icon="file-document-outline"
+                title={strings.filing.reports}
+                onPress={go(ROUTES.reports)}
+              />
+              <ListRow
+                icon="calendar-month-outline"
+                title={strings.due.yearAhead}
+                onPress={go(ROUTES.yearAhead)}
+              />
+              <ListRow
+                icon="gauge"
+                title={strings.gauge.list}
+                onPress={go(ROUTES.gauges)}
+              />
+            </Column>
+          </Columns>
         </Scroller>
       ) : (
         <LoadingOrError query={home} />

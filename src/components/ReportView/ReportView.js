@@ -1,6 +1,7 @@
 import {IconButton} from 'common/Button/Button';
 import {FactCard} from 'common/Card/Card';
 import Banner from 'common/Banner/Banner';
+import {Column, Columns} from 'common/Layout/Columns';
 import BelowTheFold from 'common/Screen/BelowTheFold';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
@@ -31,6 +32,7 @@ export default function ReportView({navigation, route}) {
   const isDraft = report.status === 'draft';
   return (
     <Screen
+      wide
       title={words.title}
       subtitle={description.number}
       actions={
@@ -51,31 +53,37 @@ export default function ReportView({navigation, route}) {
         )
       }>
       <Scroller>
-        <MovedBanner reportId={route.params.reportId} />
-        <ResultBanner {...view.data} />
-        <HistoryBanners {...view.data} />
-        {description.warnings.map(text => (
-          <Banner key={text} tone="caution" text={text} />
-        ))}
-        <NextSteps {...view.data} />
-        <SendsCard
-          reportId={report.id}
-          stands={view.data.state === 'standing'}
-        />
-        {description.tables.map(table => (
-          <ReadingsCard key={table.title} {...table} />
-        ))}
-        <BelowTheFold>
-          {Object.values(description.sections).map(section => (
-            <FactCard key={section.title} {...section} />
-          ))}
-          {isDraft ? null : (
-            <>
-              <CertificationCard {...description.certification} />
-              <LockedCard {...view.data} />
-            </>
-          )}
-        </BelowTheFold>
+        <Columns>
+          <Column>
+            <MovedBanner reportId={route.params.reportId} />
+            <ResultBanner {...view.data} />
+            <HistoryBanners {...view.data} />
+            {description.warnings.map(text => (
+              <Banner key={text} tone="caution" text={text} />
+            ))}
+            <NextSteps {...view.data} />
+            <SendsCard
+              reportId={report.id}
+              stands={view.data.state === 'standing'}
+            />
+            {description.tables.map(table => (
+              <ReadingsCard key={table.title} {...table} />
+            ))}
+          </Column>
+          <Column>
+            <BelowTheFold>
+              {Object.values(description.sections).map(section => (
+                <FactCard key={section.title} {...section} />
+              ))}
+              {isDraft ? null : (
+                <>
+                  <CertificationCard {...description.certification} />
+                  <LockedCard {...view.data} />
+                </>
+              )}
+            </BelowTheFold>
+          </Column>
+        </Columns>
       </Scroller>
     </Screen>
   );

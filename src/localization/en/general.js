@@ -41,7 +41,11 @@ export default {
   },
   startup: {
     blocked: 'The app cannot start',
-    otherTab: 'It is open in another tab. Close that tab, then retry.',
+    otherTab: {
+      title: 'The app is open in another tab',
+      text: 'It works in one tab at a time. If it stays there, save what you typed in that tab and close it.',
+      action: 'Use it here',
+    },
     insecure:
       'A browser keeps records only for an https:// address or localhost.',
     newerData:

@@ -3,18 +3,11 @@ import strings from 'localization/strings';
 import chunk from 'lodash/chunk';
 import uniqueId from 'lodash/uniqueId';
 import {storageFullError} from 'services/storageFull';
+import {holdTabLock} from './tabLock.web';
 
-const HANDOVER_MS = 2000;
 const STATEMENTS_A_MESSAGE = 50;
 
-/** Browser SQLite opens in one tab only. The lock ends when the page does. */
-const holdTabLock = () =>
-  new Promise((resolve, reject) => {
-    const signal = AbortSignal.timeout(HANDOVER_MS);
-    navigator.locks
-      .request('database', {signal}, () => new Promise(() => resolve()))
-      .catch(() => reject(new Error(strings.startup.otherTab)));
-  });
+const writes = new Set();
 
 // With no room, Chromium throws, and Firefox writes only a part.
 const isStorageFull = ({name, message}) =>
@@ -32,7 +25,7 @@ async function startSqlite() {
   if (!window.isSecureContext) {
     throw new Error(strings.startup.insecure);
   }
-  await holdTabLock();
+  await holdTabLock(() => Promise.allSettled(writes));
   // Asks the browser not to clear the records when its disk runs low.
   navigator.storage.persist();
   const worker = new Worker(new URL('./worker.web.js', import.meta.url), {
@@ -44,6 +37,16 @@ async function startSqlite() {
   return {sqlite: wrap(worker), loadFailure};
 }
 
+/** Copying a large batch to the worker at once would hold up the screen. */
+async function sendBatch(sqlite, name, statements) {
+  const key = uniqueId();
+  const parts = chunk(statements, STATEMENTS_A_MESSAGE);
+  for (const part of parts.slice(0, -1)) {
+    await sqlite.stage(key, part);
+  }
+  await sqlite.commit(name, key, parts.at(-1) ?? []).catch(explain);
+}
+
 let started;
 
 export async function openDriver(name) {
@@ -53,14 +56,10 @@ export async function openDriver(name) {
   return {
     select: (sql, params = []) =>
       sqlite.select(name, sql, params).catch(explain),
-    // Copying a large batch to the worker at once would hold up the screen.
-    async batch(statements) {
-      const key = uniqueId();
-      const parts = chunk(statements, STATEMENTS_A_MESSAGE);
-      for (const part of parts.slice(0, -1)) {
-        await sqlite.stage(key, part);
-      }
-      await sqlite.commit(name, key, parts.at(-1) ?? []).catch(explain);
+    batch(statements) {
+      const write = sendBatch(sqlite, name, statements);
+      writes.add(write);
+      return write.finally(() => writes.delete(write));
     },
   };
 }

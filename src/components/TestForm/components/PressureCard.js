@@ -98,6 +98,7 @@ export default function PressureCard({
           <Button
             label={isLast ? strings.done : words.next}
             style={styles.next}
+            tabIndex={-1}
             onPress={next}
           />
         </Wrap>
