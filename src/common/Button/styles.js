@@ -18,7 +18,7 @@ export default StyleSheet.create({
   button: {...face, minHeight: 52},
   filled: {backgroundColor: colors.action},
   label: {textAlign: 'center'},
-  small: {alignSelf: 'flex-start', justifyContent: 'center', maxWidth: '100%'},
+  small: {justifyContent: 'center', maxWidth: '100%'},
   smallFace: {...face, minHeight: 40},
   checked: {backgroundColor: colors.ink},
   icon: {alignItems: 'center', justifyContent: 'center'},

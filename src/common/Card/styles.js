@@ -15,5 +15,11 @@ export default StyleSheet.create({
   // A value with no room beside its label drops below it.
   fact: {...shapes.wrap, rowGap: 0, columnGap: space.l},
   label: {flexGrow: 1},
-  link: {...shapes.row, maxWidth: '100%', marginVertical: -space.m / 2},
+  // Its target reaches into the gaps, so that its row is little taller than the others.
+  link: {
+    ...shapes.row,
+    maxWidth: '100%',
+    marginVertical: -space.m / 2,
+    paddingVertical: space.m / 2,
+  },
 });

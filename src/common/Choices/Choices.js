@@ -5,7 +5,11 @@ import {Body, Small, Strong} from 'common/Text/Text';
 import strings from 'localization/strings';
 import {View} from 'react-native';
 import {tones} from 'theme/index';
+import {useTextScale} from 'theme/textScale';
 import styles, {fills} from './styles';
+
+const getTickBox = checked =>
+  checked ? 'checkbox-marked' : 'checkbox-blank-outline';
 
 /** A tick box and its words. The whole line is the target. */
 export function Toggle({label, checked, tone = 'chosen', onPress}) {
@@ -16,7 +20,7 @@ export function Toggle({label, checked, tone = 'chosen', onPress}) {
       onPress={onPress}
       style={styles.toggle}>
       <Icon
-        name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        name={getTickBox(checked)}
         size={28}
         tone={checked ? tone : 'placeholder'}
       />
@@ -27,6 +31,7 @@ export function Toggle({label, checked, tone = 'chosen', onPress}) {
 
 /** It keeps its size when chosen, so its neighbours stay put. */
 function Segment({label, checked, tone = 'chosen', compact, onPress}) {
+  const flexBasis = 120 * useTextScale();
   const Label = compact ? Small : Strong;
   return (
     <Tap
@@ -35,7 +40,7 @@ function Segment({label, checked, tone = 'chosen', compact, onPress}) {
       onPress={onPress}
       style={[
         styles.segment,
-        !compact && styles.large,
+        !compact && [styles.large, {flexBasis}],
         checked && fills[tone],
       ]}>
       {compact ? null : (
@@ -94,7 +99,8 @@ export default function Choices({
 
 /** A quick pick, a filter or a recipient: a small button that is ink while it is `checked`. */
 export function Chip(props) {
-  return <Button kind="small" {...props} />;
+  const icon = props.role === 'checkbox' && getTickBox(props.checked);
+  return <Button kind="small" icon={icon} {...props} />;
 }
 
 /** Compact `Choices` that sort or narrow a list. `options` maps value to label. */

@@ -29,10 +29,15 @@ export default StyleSheet.create({
     gap: 6,
     maxWidth: '100%',
     justifyContent: 'center',
-    paddingHorizontal: space.s,
+    paddingHorizontal: space.m,
     backgroundColor: colors.ground,
     // The group would clip a keyboard's focus ring.
     outlineOffset: -4,
   },
-  large: {minHeight: 56, minWidth: '40%'},
+  large: {
+    minHeight: 56,
+    minWidth: '40%',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+  },
 });

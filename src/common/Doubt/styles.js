@@ -18,7 +18,7 @@ export default StyleSheet.create({
     paddingHorizontal: 3,
     justifyContent: 'center',
     borderRadius: radius.card,
-    backgroundColor: colors.quiet,
+    backgroundColor: colors.surface,
   },
   label: {textAlign: 'center'},
 });

@@ -13,7 +13,10 @@ import {View} from 'react-native';
 import {tones} from 'theme/index';
 import styles, {grounds} from './styles';
 
-/** A state, always as an icon and a word as well as a colour. A `bare` one has no ground. */
+/**
+ * A state, always as an icon and a word as well as a colour. A `bare` one has no
+ * ground, and nor has a neutral one, which would look like a button.
+ */
 export default function Pill({
   label,
   tone = 'neutral',
@@ -21,7 +24,11 @@ export default function Pill({
   bare,
 }) {
   return (
-    <View style={[styles.label, !bare && [styles.pill, grounds[tone]]]}>
+    <View
+      style={[
+        styles.label,
+        !bare && tone !== 'neutral' && [styles.pill, grounds[tone]],
+      ]}>
       <Icon name={icon} size={16} tone={tone} />
       <Small tone={tone}>{label}</Small>
     </View>
