@@ -6,6 +6,7 @@ export * from './locale.js';
 export * from './keys.js';
 export * from './merging/index.js';
 export * from './naming.js';
+export * from './phoneNumbers.js';
 export * from './print/index.js';
 export * from './report/index.js';
 export * from './schemas/index.js';

@@ -1,4 +1,5 @@
 import deburr from 'lodash/deburr.js';
+import {toLocalDigits} from './phoneNumbers.js';
 
 const withoutAccents = text =>
   /[^ -~]/.test(text) ? deburr(text.normalize('NFKD')) : text;
@@ -21,9 +22,6 @@ export const isPhoneNumber = text =>
   /^\d{3}[ .-]\d{4}$/.test(text.trim()) ||
   (/^\d{10,15}$/.test(toSearchKey(text)) && !/\d{8}-/.test(text));
 
-// A caller's number shows country and area codes that the record may lack.
-const LOCAL_DIGITS = 7;
-
 // "Smith and Sons" may be stored with "&", and "Elm Road" as "Elm Rd".
 const SPELLED_TWO_WAYS = new Set(
   `and street st road rd avenue ave drive dr lane ln court ct place pl
@@ -35,7 +33,7 @@ const SPELLED_TWO_WAYS = new Set(
 /** The words of a search, each of which has to be somewhere in a search text. */
 export function splitSearch(text) {
   if (isPhoneNumber(text)) {
-    return [toSearchKey(text).slice(-LOCAL_DIGITS)];
+    return [toLocalDigits(text)];
   }
   const words = text
     .split(/[\s,;]/)

@@ -1,31 +1,23 @@
-/** Whom to reach about a site: its own contact, or else its customer's. */
+/**
+ * Whom to reach about a site: its own contact, or else its customer's. `name`
+ * goes with the `phone`, and `emailName` with the `email`, which may be another person's.
+ */
 export function getSiteContact(site, customer) {
   const people = [
-    {name: site.contactName, phone: site.contactPhone},
-    {name: customer.contactName, phone: customer.phone},
+    {
+      name: site.contactName,
+      phone: site.contactPhone,
+      email: site.contactEmail,
+    },
+    {name: customer.contactName, phone: customer.phone, email: customer.email},
   ];
-  const person = people.find(it => it.phone) ?? people.find(it => it.name);
+  const findWith = field => people.find(person => person[field]);
+  const written = findWith('email');
+  const called = findWith('phone') ?? written ?? findWith('name');
   return {
-    name: person?.name ?? '',
-    phone: person?.phone ?? '',
-    email: site.contactEmail ?? customer.email ?? null,
+    name: called?.name ?? '',
+    phone: called?.phone ?? '',
+    email: written?.email ?? null,
+    emailName: written?.name ?? '',
   };
-}
-
-// Digits with their usual separators. Any other character ends a number.
-const NUMBERS = /\+?\(?\d(?:[\s().-]{0,3}\d){2,}/g;
-
-const MOST_DIGITS = 15;
-
-// Where only a space parts two numbers, the first ends with the group that has its tenth digit.
-const FIRST_OF_TWO = /^(?:\D*\d){10}\d*/;
-
-const keepDigits = text => text.replace(/[^\d+]/g, '');
-
-/** The first number in a phone field, as it is dialled, or ''. */
-export function toDialable(phone) {
-  const found = phone.match(NUMBERS) ?? [''];
-  const number = found.find(it => keepDigits(it).length >= 6) ?? found[0];
-  const isTwo = number.replace(/\D/g, '').length > MOST_DIGITS;
-  return keepDigits(isTwo ? FIRST_OF_TWO.exec(number)[0] : number);
 }

@@ -3,4 +3,5 @@ export * from './dueDates.js';
 export * from './nextDue.js';
 export * from './notifications.js';
 export * from './reminders.js';
+export * from './rounds.js';
 export * from './wording.js';

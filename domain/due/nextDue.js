@@ -32,9 +32,9 @@ export function nextDueAfter({
   return next;
 }
 
-/** A device's `enteredDue`, for a date that is typed in or imported at `now`. */
+/** An `enteredDue` for a date that is typed in or imported at `now`, while the device has no test. */
 export const makeEnteredDue = (dueOn, now = new Date()) => ({
   dueOn,
   enteredOn: toLocalDay(now),
-  enteredAt: now.toISOString(),
+  knownTestIds: [],
 });

@@ -13,7 +13,7 @@ import {buildHeader} from '../schemas/header.js';
 import {getCurrentCriteria} from '../testing/limits.js';
 import {reviewReport} from '../testing/review.js';
 import {applyReview} from '../testing/verification.js';
-import {addToHistory, EMPTY_HISTORY} from './history.js';
+import {addToHistory, EMPTY_HISTORY, listTestIds} from './history.js';
 import {copyFailures, linkDraft} from './links.js';
 
 /**
@@ -84,7 +84,7 @@ function judgeDraft(draft, current, now) {
   const {replacesId, retestOfId, ...basis} = getBasis(draft, current);
   const review = reviewReport(draft, basis, toLocalDay(now));
   const report = applyReview(
-    {...draft, replacesId, retestOfId},
+    {...draft, replacesId, retestOfId, knownTestIds: listTestIds(history)},
     omit(basis, 'retestedOn'),
     review,
   );

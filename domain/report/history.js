@@ -1,8 +1,10 @@
+import findLast from 'lodash/findLast.js';
 import last from 'lodash/last.js';
 import sortBy from 'lodash/sortBy.js';
 import takeRightWhile from 'lodash/takeRightWhile.js';
 import takeWhile from 'lodash/takeWhile.js';
 import uniq from 'lodash/uniq.js';
+import {MAX_KNOWN_TESTS} from '../schemas/knownTests.js';
 
 /**
  * Ranks each item after the parent that it names, whatever a phone's clock
@@ -69,15 +71,32 @@ function groupIntoTests(completed) {
   }));
 }
 
-/** By test date, then by when the first revision was completed. */
+/** By test date. Within a day a test follows those that its phone knew of, and clocks order the rest. */
+function sortByDay(tests, findTest) {
+  const ranks = rankAfterParents(
+    tests,
+    ({report, revisions: [{knownTestIds}]}) =>
+      findLast(
+        knownTestIds?.map(findTest),
+        known => known?.report.testDate === report.testDate,
+      )?.id,
+    ({report, revisions}) => `${report.testDate} ${revisions[0].completedAt}`,
+  );
+  return sortByRank(tests, ranks);
+}
+
+/** A retest follows its failed test, even one that was given a later date since. */
 function sortTests(tests, findTest) {
+  const places = new Map(
+    sortByDay(tests, findTest).map((test, place) => [test, place + 1]),
+  );
   const ranks = rankAfterParents(
     tests,
     ({report}) => {
       const failed = findTest(report.retestOfId);
       return failed?.withdrawal ? null : failed?.id;
     },
-    ({report, revisions}) => `${report.testDate} ${revisions[0].completedAt}`,
+    test => places.get(test),
   );
   return sortByRank(tests, ranks);
 }
@@ -90,6 +109,7 @@ export const SUMMARY_FIELDS = [
   'result',
   'replacesId',
   'retestOfId',
+  'knownTestIds',
 ];
 
 /**
@@ -123,6 +143,13 @@ export function buildHistory(reports, withdrawals = []) {
 }
 
 export const EMPTY_HISTORY = buildHistory([]);
+
+/** A test goes by its first revision, which no correction changes. */
+export const getTestId = test => test?.revisions[0].id ?? null;
+
+/** The `knownTestIds` of what is recorded with this history at hand, oldest first. */
+export const listTestIds = ({tests}) =>
+  tests.slice(-MAX_KNOWN_TESTS).map(getTestId);
 
 /** 'standing', 'replaced' or 'withdrawn', and 'draft' for any other report. */
 export function getReportState(history, reportId) {

@@ -9,6 +9,7 @@ import {
 } from '../devices.js';
 import {refusals} from '../wording/index.js';
 import {choice, day, id, line, note, optional, wholeNumber} from './fields.js';
+import {knownTestIds} from './knownTests.js';
 
 const deviceFields = z.object({
   id,
@@ -49,7 +50,11 @@ const deviceFields = z.object({
     z.object({
       dueOn: day,
       enteredOn: day,
+      /** Only 0.2.0 wrote this. */
       enteredAt: z.iso.datetime().optional(),
+      knownTestIds,
+      /** Of a replacement: the fixed date that its first test is for. */
+      inheritedDueOn: day.nullish(),
     }),
   ),
   replacesId: optional(id),

@@ -5,6 +5,7 @@ import {UNITS} from '../testing/pressure.js';
 import {refusals} from '../wording/index.js';
 import {choice, day, id, line, LINE_LENGTH, NOTE_LENGTH} from './fields.js';
 import {headerSchema} from './header.js';
+import {knownTestIds} from './knownTests.js';
 import {historyFields} from './reportHistory.js';
 import {
   gauge,
@@ -64,6 +65,7 @@ const draft = z.object({
   copiedFromId: id.nullable(),
   replacesId: id.nullable(),
   retestOfId: id.nullable(),
+  knownTestIds,
   signatureId: id.nullish(),
   frozen: basis.partial(),
 });

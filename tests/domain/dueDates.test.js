@@ -4,6 +4,8 @@ import fc from 'fast-check';
 import {
   buildHistory,
   getDueSetBy,
+  getInheritedDue,
+  isOldFailure,
   makeEnteredDue,
   nextDueAfter,
   plusDays,
@@ -24,8 +26,13 @@ const report = (testDate, fields) => ({
   ...fields,
 });
 
+/** A date as 0.2.0 stored it, with the time of its entry. */
 const entered = (dueOn, at = '2027-01-06T09:00Z') => ({
-  enteredDue: makeEnteredDue(dueOn, new Date(at)),
+  enteredDue: {
+    dueOn,
+    enteredOn: at.slice(0, 10),
+    enteredAt: new Date(at).toISOString(),
+  },
 });
 const TYPED_TODAY = {completedAt: '2027-01-06T10:00:00.000Z'};
 const FIXED = {fixedDueDates: true};
@@ -177,4 +184,104 @@ test('a correction does not print a due date that was entered after its test', (
   assert.equal(printed('2026-03-02', FIXED), '2027-03-15');
   assert.equal(printed('2026-02-03', FIXED), '2027-03-15');
   assert.equal(printed('2025-03-02', FIXED), '2026-03-15');
+});
+
+const failure = (testDate, fields) =>
+  report(testDate, {result: 'fail', ...fields});
+const due = (day, fields) => ({
+  enteredDue: {...makeEnteredDue(day), ...fields},
+});
+
+test('an entered date overrules the tests that its phone knew of, whatever the clocks say', () => {
+  const fast = report('2027-01-06', {completedAt: '2030-01-01T00:00:00.000Z'});
+  const slow = report('2027-01-06', {completedAt: '2020-01-01T00:00:00.000Z'});
+  const knowing = due('2027-03-01', {knownTestIds: [fast.id]});
+  const correction = report('2027-01-05', {replacesId: fast.id});
+  assert.equal(nextDue(knowing, [fast]), '2027-03-01');
+  assert.equal(nextDue(knowing, [fast, correction]), '2027-03-01');
+  assert.equal(nextDue(due('2027-03-01'), [slow]), '2028-01-06');
+});
+
+test('a round moves a fixed date once, however its tests were recorded', () => {
+  const failed = failure('2027-01-06');
+  const retestOfId = failed.id;
+  const rounds = {
+    'two failures': [
+      failed,
+      failure('2027-01-08', {retestOfId}),
+      report('2027-01-09', {retestOfId: '2027-01-08'}),
+    ],
+    'a phone that did not know of the failure': [failed, report('2027-01-08')],
+    'a retest on each of two phones': [
+      failed,
+      report('2027-01-08', {retestOfId}),
+      report('2027-01-09', {retestOfId}),
+    ],
+    'a failure corrected to a pass': [
+      failed,
+      report('2027-01-08', {retestOfId}),
+      report('2027-01-06', {id: 'new', replacesId: failed.id}),
+    ],
+    'two passes on one day': [
+      report('2027-01-06'),
+      report('2027-01-06', {id: 'other'}),
+    ],
+  };
+  for (const [name, reports] of Object.entries(rounds)) {
+    assert.equal(
+      nextDue(due('2026-06-01'), reports, FIXED),
+      '2027-06-01',
+      name,
+    );
+  }
+});
+
+test('a plain test starts a new round after a failure more than half an interval old', () => {
+  assert.equal(isOldFailure('2026-07-06', '2027-01-06'), false);
+  assert.equal(isOldFailure('2026-07-05', '2027-01-06'), true);
+  assert.equal(isOldFailure('2026-07-05', '2027-01-06', 24), false);
+  const after = fields => {
+    const reports = [failure('2026-01-10'), failure('2027-01-06', fields)];
+    const status = standingOf(due('2026-01-12'), reports, [], FIXED);
+    return [status.nextDue, status.retestBy];
+  };
+  assert.deepEqual(after(), ['2028-01-12', '2027-01-20']);
+  assert.deepEqual(after({retestOfId: '2026-01-10'}), [
+    '2027-01-12',
+    '2026-01-24',
+  ]);
+});
+
+test('the days for a repair count from an imported failure too', () => {
+  const importedTest = {
+    testDate: null,
+    result: 'fail',
+    importedOn: '2027-01-02',
+  };
+  assert.equal(
+    standingOf({importedTest}, [failure('2027-01-06')]).retestBy,
+    '2027-01-16',
+  );
+});
+
+test('under fixed dates a replacement is due at once, and then on the old device’s date', () => {
+  const replace = (old, reports = []) =>
+    due('2027-01-07', {
+      inheritedDueOn: getInheritedDue(old, buildHistory(reports)),
+    });
+  const failed = [failure('2027-01-06')];
+  const tested = [report('2027-01-08')];
+  for (const [device, expected] of [
+    [replace(due('2027-01-12')), '2028-01-12'],
+    [replace(due('2027-01-12'), failed), '2028-01-12'],
+    [replace(due('2026-06-01'), failed), '2027-06-01'],
+    [replace(due('2026-11-01'), [report('2026-10-20')]), '2027-11-01'],
+    [replace(replace(due('2027-11-01')), failed), '2027-11-01'],
+    [replace({}, failed), '2028-01-06'],
+    [replace({}), '2028-01-07'],
+  ]) {
+    assert.equal(nextDue(device, [], FIXED), '2027-01-07');
+    assert.equal(nextDue(device, tested, FIXED), expected);
+    assert.equal(nextDue(device, tested), '2028-01-08');
+  }
 });

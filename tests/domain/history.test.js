@@ -90,3 +90,17 @@ test('a chain of 20,000 corrections comes to its last', () => {
   );
   assert.equal(buildHistory(chain.reverse()).latest.id, 'r19999');
 });
+
+test('within a day a test follows those that its phone knew of, and an older one stays older', () => {
+  assertStanding(
+    [
+      report('fast', 14),
+      report('corrected', 15, {replacesId: 'fast'}),
+      report('next', 13, {knownTestIds: ['fast']}),
+      report('last', 12, {knownTestIds: ['fast', 'next', 'absent']}),
+      report('apart', 11, {knownTestIds: []}),
+      report('paper', 16, {testDate: '2026-11-01', knownTestIds: ['last']}),
+    ],
+    ['paper', 'apart', 'corrected', 'next', 'last'],
+  );
+});

@@ -51,6 +51,10 @@ test('the first number in a phone field is the one that is dialled', () => {
     '1 555 010 2200 555 010 2201': '15550102200',
     '(02) 9876 5432 ext. 12': '0298765432',
     'Unit 104: +61 412 345 678': '+61412345678',
+    '+39 06 6988 4857': '+390669884857',
+    '(+61) 0412 345 678': '+61412345678',
+    '555-0100 (555) 010-2201': '5550100',
+    '５５５－０１００': '5550100',
     'ask at the gate': '',
   };
   for (const [typed, number] of Object.entries(dialled)) {
@@ -58,11 +62,15 @@ test('the first number in a phone field is the one that is dialled', () => {
   }
 });
 
-test('a contact’s name goes with their own number', () => {
+test('a contact’s name goes with their own number and address', () => {
   const customer = {contactName: 'Dana', phone: '555-0100', email: 'a@b.test'};
   assert.deepEqual(
     getSiteContact({contactName: 'Lee', contactPhone: ''}, customer),
-    {name: 'Dana', phone: '555-0100', email: 'a@b.test'},
+    {name: 'Dana', phone: '555-0100', email: 'a@b.test', emailName: 'Dana'},
+  );
+  assert.deepEqual(
+    getSiteContact({contactName: 'Lee', contactEmail: 'lee@b.test'}, customer),
+    {name: 'Dana', phone: '555-0100', email: 'lee@b.test', emailName: 'Lee'},
   );
   assert.equal(
     getSiteContact({contactName: 'Lee', contactPhone: '555-0199'}, customer)

@@ -83,7 +83,11 @@ const worlds = fc.record({
       installDate: always('2019-05-06'),
       intervalMonths: fc.constantFrom(1, 2, 24),
       importedTest: always({testDate: '2026-02-03', result: 'fail'}),
-      enteredDue: always({dueOn: '2027-03-04', enteredOn: '2027-01-01'}),
+      enteredDue: always({
+        dueOn: '2027-03-04',
+        enteredOn: '2027-01-01',
+        knownTestIds: [],
+      }),
       archived: fc.boolean(),
     },
   ),

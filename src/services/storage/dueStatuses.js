@@ -1,4 +1,4 @@
-import {getDueRules, getDueStatus} from 'domain/index';
+import {getDueRules, getDueStatus, getTestId} from 'domain/index';
 import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
 import {selectForAll} from 'services/database/sql';
@@ -108,9 +108,11 @@ export async function computeDueStatuses(db, versions, changed, unstored) {
   );
   const dueStatuses = new Map();
   for (const {device, before} of rows) {
-    const columns = dueStatus.copy(
-      getDueStatus(device, histories.get(device.id), findAuthority(device)),
-    );
+    const history = histories.get(device.id);
+    const columns = dueStatus.copy({
+      ...getDueStatus(device, history, findAuthority(device)),
+      lastTestId: getTestId(history.findTest(history.latest?.id)),
+    });
     // An older report changes nothing, and its device need not be written.
     if (
       !before ||

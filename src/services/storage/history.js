@@ -50,7 +50,9 @@ export async function readHistories(db, deviceIds, unstored) {
   const added = deviceIds.flatMap(id => unstored?.byDevice.get(id) ?? []);
   const listAdded = type => added.filter(it => it.type === type);
   const reports = groupByDevice([
-    ...storedReports.map(record => ({record})),
+    ...storedReports.map(row => ({
+      record: {...row, knownTestIds: row.knownTestIds?.split(',')},
+    })),
     ...listAdded('report').map(({record}) => ({record})),
   ]);
   const withdrawals = groupByDevice([

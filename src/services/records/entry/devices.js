@@ -1,10 +1,14 @@
-import {toLocalDay, fold, makeEnteredDue, toSearchKey} from 'domain/index';
+import {fold, toSearchKey} from 'domain/index';
 import uniqBy from 'lodash/uniqBy';
 import strings from 'localization/strings';
 import {orderTerms} from 'services/database/sorting';
 import {pageClause} from 'services/database/sql';
 import {edit, updateRecord} from 'services/storage/edits';
 import {readFirst, readRecord} from 'services/storage/reads';
+import {
+  readReplacementDue,
+  withKnownTests,
+} from 'services/records/due/enteredDue';
 import {deviceSearch} from 'services/records/search/search';
 import {DUE_STATUS_FIELDS} from 'services/storage/tables/dueStatus';
 
@@ -113,12 +117,12 @@ export async function readMakesAndModels(db, make) {
 }
 
 /** A replacement is due at once, unless it was given a date. The old device is archived. */
-const planReplacement = (old, record) => [
+const planReplacement = async (db, old, record) => [
   {
     type: 'device',
     record: {
       ...record,
-      enteredDue: record.enteredDue ?? makeEnteredDue(toLocalDay(new Date())),
+      enteredDue: record.enteredDue ?? (await readReplacementDue(db, old)),
     },
   },
   {type: 'device', record: {...old, archived: true}},
@@ -136,8 +140,14 @@ export const saveDevice = (db, record, base) =>
     }
     const old = !stored && (await readRecord(db, 'device', record.replacesId));
     return old
-      ? planReplacement(old, record)
-      : [{type: 'device', record, base}];
+      ? planReplacement(db, old, record)
+      : [
+          {
+            type: 'device',
+            record: await withKnownTests(db, record, base ?? stored),
+            base,
+          },
+        ];
   });
 
 export const setArchived = (db, id, archived) =>

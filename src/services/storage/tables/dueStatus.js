@@ -14,7 +14,7 @@ export const DUE_STATUS_FIELDS = [
  * Lists go by `dueKey`: the retest deadline, where that is before the due date.
  */
 export const dueStatus = {
-  columns: ['dueKey', ...DUE_STATUS_FIELDS],
+  columns: ['dueKey', 'lastTestId', ...DUE_STATUS_FIELDS],
   copy: fields => ({
     dueKey: [fields.nextDue ?? NO_DUE_DATE, fields.retestBy]
       .filter(Boolean)

@@ -13,6 +13,7 @@ export const reports = {
     result: report.result,
     replacesId: report.replacesId,
     retestOfId: report.retestOfId,
+    knownTestIds: report.knownTestIds?.join() || null,
     state: report.status === 'draft' ? 'draft' : 'standing',
     unfiled: tracksFiling(report) ? 1 : null,
     numberKey: report.frozen.number ? toSearchKey(report.frozen.number) : null,
