@@ -78,7 +78,7 @@ test('the screens and forms of a customer, its site and its device open', async 
     ['Move to another customer', 'Add the new owner'],
     ['Back', 'Devices'],
     [/^RPZ · A4471/, 'Test history'],
-    ['Edit', /The type is fixed/],
+    ['Edit', /Earlier reports keep the type/],
     ['Back', 'Test history'],
     ['Replace', /Saving archives A4471/],
     ['Hazard rating', 'Medium'],

@@ -106,7 +106,7 @@ test('a tested device keeps its type, is replaced and not deleted, and can be re
   await tester.recordPass();
   await tester.tap('Back');
   await tester.tap('Edit');
-  await tester.sees('The type is fixed');
+  await tester.sees('Earlier reports keep the type');
   await tester.tap('Delete device');
   await tester.sees('can only be archived');
   await tester.tap('OK');

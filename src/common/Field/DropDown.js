@@ -9,22 +9,24 @@ import {Keyboard} from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import styles from './styles';
 
+const Arrow = () => <Icon name="chevron-down" tone="muted" />;
+
 function Option({item, isSelected, onPress}) {
   return (
     <Tap
       role="radio"
       aria-checked={isSelected}
       style={[styles.option, isSelected && styles.chosenOption]}
-      onPress={() => onPress(item)}>
+      onPress={item.onPress ?? (() => onPress(item))}>
       <Grow>
         <Body>{item.label}</Body>
       </Grow>
+      {item.onPress ? <Arrow /> : null}
       {isSelected ? <Icon name="check" /> : null}
     </Tap>
   );
 }
 
-const Arrow = () => <Icon name="chevron-down" tone="muted" />;
 const Close = () => <Strong>{strings.close}</Strong>;
 const NoOptions = () => <Body style={styles.option}>{strings.noOptions}</Body>;
 
@@ -46,7 +48,7 @@ const LOOK = {
 /**
  * A drop-down of `{value, label}`. Its list takes the whole screen, so that
  * every choice can be reached from anywhere in a form, at any text size.
- * `compact` shows the arrow alone.
+ * `compact` shows the arrow alone. An option with its own `onPress` leaves the list open.
  */
 export default function DropDown({
   label,

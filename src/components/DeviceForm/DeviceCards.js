@@ -1,10 +1,8 @@
 import Card from 'common/Card/Card';
 import {Chip} from 'common/Choices/Choices';
 import BypassCard from 'containers/DeviceFields/BypassCard';
-import {
-  listTypeOptions,
-  NameplateFields,
-} from 'containers/DeviceFields/DeviceFields';
+import {NameplateFields} from 'containers/DeviceFields/DeviceFields';
+import TypeFields from 'containers/DeviceFields/TypeFields';
 import DateField from 'common/Field/DateField';
 import SelectField from 'common/Field/SelectField';
 import TextField from 'common/Field/TextField';
@@ -17,7 +15,6 @@ import DueField from './DueField';
 
 const words = strings.device;
 
-const TYPE_OPTIONS = listTypeOptions(terms.deviceTypes);
 const HAZARD_OPTIONS = HAZARDS.map(value => ({
   value,
   label: terms.hazards[value],
@@ -42,15 +39,7 @@ export default function DeviceCards({tested, failed, nextDue}) {
   return (
     <>
       <Card>
-        <FormField
-          name="type"
-          label={labels.type}
-          as={SelectField}
-          options={TYPE_OPTIONS}
-          required={!tested}
-          disabled={tested}
-          hint={tested && words.typeFixed}
-        />
+        <TypeFields hint={tested && strings.deviceType.reportsKeep} />
         <NameplateFields />
       </Card>
       <BypassCard />

@@ -2,7 +2,7 @@ import {newDevice} from 'containers/DeviceFields/DeviceFields';
 import FormScreen from 'containers/FormScreen/FormScreen';
 import Banner from 'common/Banner/Banner';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
-import {formatSite, makeDeviceFormSchema} from 'domain/index';
+import {formatSite, formatType, makeDeviceFormSchema} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
@@ -71,7 +71,9 @@ export default function DeviceForm({navigation, route}) {
       also={!TITLES[mode] && {label: words.saveAndAdd, onSaved: addAnother}}
       removable={editing && {type: 'device', label: words.remove}}>
       {mode === 'replace' ? (
-        <Banner text={words.replacing(source.data.serial)} />
+        <Banner
+          text={words.replacing(source.data.serial || formatType(source.data))}
+        />
       ) : null}
       <DeviceCards
         tested={editing && source.data.tested}

@@ -25,13 +25,14 @@ const listRows = ({limits, options, unit}) => [
 ];
 
 export default function LimitCard({entry}) {
-  const {deviceType, edited} = entry;
+  const {authorityId, deviceType, limits, edited} = entry;
+  const restoring = authorityId ? words.useTesters : words.useDefaults;
   const [editing, setEditing] = useState(null);
   const write = useWrite();
   const name = terms.shortDeviceTypes[deviceType];
 
   async function reset() {
-    if (await confirm(words.confirmReset(name))) {
+    if (await confirm(restoring.confirm(name))) {
       await write(resetCriteria, entry);
     }
   }
@@ -48,12 +49,14 @@ export default function LimitCard({entry}) {
         />
       }
       rows={listRows(entry)}>
-      {hasBypass(deviceType) ? <Small>{words.bypass}</Small> : null}
+      {hasBypass(deviceType) && !limits.bypassCv ? (
+        <Small>{words.bypass}</Small>
+      ) : null}
       {edited ? (
         <Button
           kind="small"
           icon="restore"
-          label={words.reset}
+          label={restoring.label}
           onPress={reset}
         />
       ) : null}

@@ -6,23 +6,14 @@ import {
   newCustomer,
 } from 'containers/CustomerFields/CustomerFields';
 import BypassCard from 'containers/DeviceFields/BypassCard';
-import {
-  listTypeOptions,
-  NameplateFields,
-  newDevice,
-} from 'containers/DeviceFields/DeviceFields';
-import ChoiceField from 'common/Field/ChoiceField';
+import {NameplateFields, newDevice} from 'containers/DeviceFields/DeviceFields';
+import TypeFields from 'containers/DeviceFields/TypeFields';
 import FormField from 'common/Form/FormField';
 import FieldScope from 'common/Form/FieldScope';
 import FoldedFields from 'common/Form/FoldedFields';
 import FormScreen from 'containers/FormScreen/FormScreen';
 import {AddressFields, newSite} from 'containers/SiteFields/SiteFields';
-import {
-  guessFromSearch,
-  labels,
-  makeQuickEntrySchema,
-  terms,
-} from 'domain/index';
+import {guessFromSearch, labels, makeQuickEntrySchema} from 'domain/index';
 import {useStartTest} from 'hooks/useStartTest';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
@@ -31,8 +22,6 @@ import {useState} from 'react';
 import {addCustomerWithDevice} from 'services/records/entry/customers';
 
 const words = strings.quickEntry;
-
-const TYPE_OPTIONS = listTypeOptions(terms.shortDeviceTypes);
 
 function makeValues(search) {
   const guess = guessFromSearch(search);
@@ -69,13 +58,7 @@ export default function QuickEntry({navigation, route}) {
       </Card>
       <FieldScope name="device">
         <Card>
-          <FormField
-            name="type"
-            label={labels.type}
-            as={ChoiceField}
-            options={TYPE_OPTIONS}
-            required
-          />
+          <TypeFields inSight />
           <NameplateFields />
           <FormField
             name="locationDesc"

@@ -3,7 +3,7 @@ import DeviceRow from 'containers/DeviceRow/DeviceRow';
 import FormField from 'common/Form/FormField';
 import {useFieldValues} from 'common/Form/FieldScope';
 import Banner from 'common/Banner/Banner';
-import {DEVICE_TYPES, getDefaults, labels} from 'domain/index';
+import {getDefaults, isInspected, labels} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
@@ -25,12 +25,8 @@ export const newDevice = fields => ({
   ...fields,
 });
 
-/** The device types as options, under their long or their short `names`. */
-export const listTypeOptions = names =>
-  DEVICE_TYPES.map(type => ({value: type, label: names[type]}));
-
 /** Serials do repeat across makes, so this only points it out. */
-function SameSerial() {
+function SameSerial({inSheet}) {
   const navigation = useNavigation();
   const [id, serial] = useFieldValues('id', 'serial');
   const {data: others = []} = useRead(findSameSerial, {id, serial});
@@ -40,7 +36,11 @@ function SameSerial() {
         <DeviceRow
           key={other.id}
           device={other}
-          onPress={() => navigation.push(ROUTES.device, {deviceId: other.id})}
+          onPress={
+            inSheet
+              ? undefined
+              : () => navigation.push(ROUTES.device, {deviceId: other.id})
+          }
         />
       ))}
     </Banner>
@@ -71,12 +71,18 @@ function MakeAndModel() {
   );
 }
 
-/** What is read off the device's nameplate. */
-export function NameplateFields() {
+/** What is read off the device's nameplate. A sheet would cover any screen that it led to. */
+export function NameplateFields({inSheet}) {
+  const [type] = useFieldValues('type');
   return (
     <>
-      <FormField name="serial" label={labels.serial} kind="code" required />
-      <SameSerial />
+      <FormField
+        name="serial"
+        label={labels.serial}
+        kind="code"
+        required={!isInspected(type)}
+      />
+      <SameSerial inSheet={inSheet} />
       <MakeAndModel />
       <FormField name="sizeMm" label={labels.size} as={SizeField} />
     </>

@@ -66,7 +66,7 @@ export default function AuthoritySheet({authority, onSaved, onClose}) {
       <FormField name="reportEmail" label={words.email} kind="email" />
       <FoldedFields
         inline
-        names={['repairDays', 'filingDays']}
+        names={['repairDays', 'filingDays', 'licenceNo']}
         title={words.rules}
         summary={words.rulesSummary}>
         <FormField name="fixedDueDates" as={FixedDatesField} />
@@ -81,6 +81,12 @@ export default function AuthoritySheet({authority, onSaved, onClose}) {
           label={labels.filingDays}
           kind="whole"
           hint={words.filingHint}
+        />
+        <FormField
+          name="licenceNo"
+          label={labels.testerNo}
+          kind="code"
+          hint={words.testerNoHint}
         />
       </FoldedFields>
     </FormSheet>

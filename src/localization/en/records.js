@@ -116,7 +116,6 @@ export default {
         action: 'Archive',
       },
     },
-    typeFixed: 'The type is fixed once a device has a completed report.',
     sameSerial: 'Another device has this serial number',
     archived: 'Archived',
     archivedText: 'It has no reminders. Its history is kept.',
@@ -161,8 +160,10 @@ export default {
     remove: name => `Delete ${name}`,
     alike: 'You already have an authority with this name',
     use: name => `Use ${name}`,
-    rules: 'Due dates and deadlines',
-    rulesSummary: 'Fixed due dates, days to repair and to file',
+    rules: 'Its own rules',
+    rulesSummary: 'Fixed due dates, days to repair and to file, your number',
+    testerNoHint:
+      'If it has given you one, its reports print that in place of your usual number.',
     fixedHint:
       'A device stays due in the same month, even if it is tested early or late.',
     filingHint:

@@ -108,6 +108,13 @@ export default {
     title: 'Pass limits',
     about:
       'A reading passes at or above its limit. Changing a limit does not change completed reports.',
+    aboutAuthority:
+      'What you change here holds only at this authority’s sites. The rest follows your usual limits.',
+    short: 'Limits',
+    owner: 'Limits for',
+    everywhere: 'All sites (my usual limits)',
+    withOwn: authority => `${authority} (has its own)`,
+    of: authority => `Limits for ${authority}`,
     shownIn: 'Show limits in',
     editLabel: type => `Edit ${type} limits`,
     usual: limit => `The default is ${limit}.`,
@@ -118,11 +125,26 @@ export default {
     useBuffer: 'Require a buffer',
     bufferAbout: 'Check valve 1 has to be a set amount above the relief valve.',
     buffer: 'Buffer',
-    reset: 'Restore the defaults',
-    confirmReset: type => ({
-      title: `Restore the ${type} defaults?`,
-      body: 'Your own limits and options for this type are removed. Completed reports do not change.',
-      action: 'Restore',
-    }),
+    useDefaults: {
+      label: 'Restore the defaults',
+      confirm: type => ({
+        title: `Restore the ${type} defaults?`,
+        body: 'Your own limits and options for this type are removed. Completed reports do not change.',
+        action: 'Restore',
+      }),
+    },
+    useTesters: {
+      label: 'Use my usual limits',
+      confirm: type => ({
+        title: `Use your usual ${type} limits?`,
+        body: 'This authority’s own limits and options for this type are removed. Completed reports do not change.',
+        action: 'Use mine',
+      }),
+    },
+  },
+  deviceType: {
+    more: 'More types',
+    nameHint: 'Such as “Dual check”. It is inspected, with no gauge.',
+    reportsKeep: 'Earlier reports keep the type that they were made with.',
   },
 };

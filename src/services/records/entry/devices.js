@@ -1,6 +1,5 @@
 import {fold, toSearchKey} from 'domain/index';
 import uniqBy from 'lodash/uniqBy';
-import strings from 'localization/strings';
 import {orderTerms} from 'services/database/sorting';
 import {pageClause} from 'services/database/sql';
 import {edit, updateRecord} from 'services/storage/edits';
@@ -70,7 +69,7 @@ export async function listDevices(
 export const findSameSerial = (db, {id, serial}) =>
   readListed(
     db,
-    'SELECT id FROM devices WHERE serialKey = ? AND id != ? AND +deleted = 0 LIMIT 3',
+    "SELECT id FROM devices WHERE serialKey = ? AND serialKey != '' AND id != ? AND +deleted = 0 LIMIT 3",
     [toSearchKey(serial), id],
   );
 
@@ -131,13 +130,6 @@ const planReplacement = async (db, old, record) => [
 export const saveDevice = (db, record, base) =>
   edit(db, async () => {
     const stored = await readRecord(db, 'device', record.id);
-    if (
-      stored &&
-      (base ?? stored).type !== record.type &&
-      (await hasCompletedReport(db, record.id))
-    ) {
-      throw new Error(strings.device.typeFixed);
-    }
     const old = !stored && (await readRecord(db, 'device', record.replacesId));
     return old
       ? planReplacement(db, old, record)

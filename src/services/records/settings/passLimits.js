@@ -9,6 +9,7 @@ import {
   UNITS,
 } from 'domain/index';
 import isEmpty from 'lodash/isEmpty';
+import {readAuthorities} from 'services/records/entry/authorities';
 import {edit} from 'services/storage/edits';
 import {readRecord, readRecords} from 'services/storage/reads';
 import {readTester} from './tester';
@@ -30,6 +31,17 @@ export async function readLimitTable(db, chosenUnit, authorityId = null) {
       edited: listOwnRules([...passRules, ...passOptions], entry).length > 0,
     };
   });
+}
+
+/** Each authority's `id` and `name`, and whether it `hasOwn` limits or options. */
+export async function listLimitOwners(db) {
+  const [authorities, ...rules] = await Promise.all([
+    readAuthorities(db),
+    readRecords(db, 'passRule'),
+    readRecords(db, 'passOption'),
+  ]);
+  const owners = new Set(rules.flat().map(rule => rule.authorityId));
+  return authorities.map(({id, name}) => ({id, name, hasOwn: owners.has(id)}));
 }
 
 async function planOptions(db, owner, changes) {

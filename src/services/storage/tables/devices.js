@@ -1,4 +1,9 @@
-import {terms, toLocationKey, toSearchKey, toSearchText} from 'domain/index';
+import {
+  formatType,
+  toLocationKey,
+  toSearchKey,
+  toSearchText,
+} from 'domain/index';
 import {dueStatus} from './dueStatus';
 
 export const devices = {
@@ -21,7 +26,7 @@ export const devices = {
     locationKey: toLocationKey(device),
     replacesId: device.replacesId,
     searchText: toSearchText([
-      terms.shortDeviceTypes[device.type],
+      formatType(device),
       device.serial,
       device.meterNo,
       device.authorityRef,
