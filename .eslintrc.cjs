@@ -54,7 +54,16 @@ module.exports = {
     forbid(['src/containers/**'], folders(['server', 'components'])),
     forbid(
       ['src/common/**'],
-      folders(['server', 'components', 'containers', 'services/records']),
+      [
+        ...folders([
+          'server',
+          'components',
+          'containers',
+          'store',
+          ...DATA_LAYERS,
+        ]),
+        ...['useRead', 'useWrite', 'useDatabase'].map(it => `/hooks/${it}`),
+      ],
     ),
     forbid(
       ['src/store/**', 'src/hooks/**'],

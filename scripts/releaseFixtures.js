@@ -8,7 +8,7 @@ import pick from 'lodash/pick.js';
 import {listDevices} from 'services/records/entry/devices';
 import {saveRecord, updateRecord} from 'services/storage/edits';
 import {markFiled} from 'services/records/sending/filing';
-import {readRecord, readRecords} from 'services/storage/reads';
+import {readRecords} from 'services/storage/reads';
 import {removeRecord} from 'services/records/entry/removal';
 import {queueEmail} from 'services/records/sending/sending';
 import {saveSignature} from 'services/records/settings/tester';
@@ -36,8 +36,7 @@ const DATES = {testDate: daysAway(-7), gaugeCertDate: CALIBRATED};
 
 async function recordTest(db, world, fields) {
   const draft = await reportingOn(db, world).begin({...DATES, ...fields});
-  await completeDraft(db, draft, await readCurrent(db, draft.deviceId));
-  return readRecord(db, 'report', draft.id);
+  return completeDraft(db, draft, await readCurrent(db, draft.deviceId));
 }
 
 // The tests find each email by its message.

@@ -129,12 +129,3 @@ export function completeReport(draft, current, now) {
     frozen: {...locked.frozen, due: getDueSetBy(locked, current)},
   };
 }
-
-/** The same report, draft or complete, as a record of its own. */
-export const withId = (report, id) => ({
-  ...report,
-  id,
-  frozen: report.frozen.number
-    ? {...report.frozen, number: makeNumber({...report, id})}
-    : report.frozen,
-});

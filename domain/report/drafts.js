@@ -84,6 +84,16 @@ export const asPlainTest = retest => ({
   frozen: omit(retest.frozen, 'before'),
 });
 
+/** A draft that no longer corrects or follows any of these reports. */
+export function unlinkDraft(draft, reportIds) {
+  const test = reportIds.includes(draft.retestOfId)
+    ? asPlainTest(draft)
+    : draft;
+  return reportIds.includes(test.replacesId)
+    ? {...test, replacesId: null, frozen: omit(test.frozen, 'replacesNumber')}
+    : test;
+}
+
 /** A completed report as a draft that keeps all that it showed, and is signed afresh. */
 export const reopenReport = report => ({
   ...report,
@@ -98,7 +108,7 @@ export const reopenReport = report => ({
 export function newCorrection({id, report}) {
   const draft = reopenReport(report);
   return {
-    ...draft,
+    ...omit(draft, 'draftId'),
     id,
     replacesId: report.id,
     frozen: {...draft.frozen, replacesNumber: report.frozen.number},

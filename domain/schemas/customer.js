@@ -1,4 +1,6 @@
+import keyBy from 'lodash/keyBy.js';
 import uniqBy from 'lodash/uniqBy.js';
+import {v5} from 'uuid';
 import * as z from 'zod';
 import {
   email,
@@ -47,4 +49,20 @@ export const customerFormSchema = customerSchema
     return {...customer, phone, otherPhone, email: first, otherEmails};
   });
 
-export const customerType = {schema: customerSchema};
+/** Each address is a part. Its name stays in the clock for good, so that is a hash. */
+const parts = {
+  fields: ['email', 'otherEmails'],
+  split: customer => ({
+    main: customer.email,
+    ...keyBy(listEmails(customer), address => v5(address, v5.URL)),
+  }),
+  join({main, ...addresses}) {
+    const all = Object.values(addresses);
+    return {
+      email: all.includes(main) ? main : null,
+      otherEmails: all.filter(address => address !== main),
+    };
+  },
+};
+
+export const customerType = {schema: customerSchema, parts};

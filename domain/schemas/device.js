@@ -90,4 +90,16 @@ export const makeDeviceFormSchema = today =>
       return kept ? device : {...device, bypass: null};
     });
 
-export const deviceType = {schema: deviceSchema, parents: {siteId: 'site'}};
+const NO_BYPASS = {make: '', model: '', serial: '', sizeMm: null};
+
+export const deviceType = {
+  schema: deviceSchema,
+  parents: {siteId: 'site'},
+  parts: {
+    fields: ['bypass'],
+    split: ({bypass}) => bypass ?? NO_BYPASS,
+    join: bypass => ({
+      bypass: Object.values(bypass).some(Boolean) ? bypass : null,
+    }),
+  },
+};

@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues.js';
+import * as z from 'zod';
 import {authorityType} from './authority.js';
 import {bookingType} from './booking.js';
 import {customerType} from './customer.js';
@@ -20,10 +21,11 @@ import {withdrawalType} from './withdrawal.js';
 /**
  * Every type of record, parents before children. Each has a `schema`, and may have:
  * - `parents`: by field, the type of the record that it names and that has to exist.
- * - `goesWithParent`: it is deleted with its parent, where others prevent that.
+ * - `goesWithParent`: it is deleted with its parent, where others prevent that, and
+ *   comes back with it.
  * - `fixedId(record, accountId)`: the id that it has on every phone.
  * - `fieldGroups`: fields that only make sense together, and so change as one.
- * - `neverOverwritten`: a field of which two phones' edits are both kept, as two records.
+ * - `parts`: `fields` that hold several inputs, with how to `split` and `join` them.
  * - `outranks(stored, sent)`: whether the server's record stays, however late the other.
  * - `writtenWhole`: an edit replaces all of it.
  */
@@ -45,7 +47,14 @@ export const RECORD_TYPES = mapValues(
     filing: filingType,
     emailSend: emailSendType,
   },
-  type => ({parents: {}, fieldGroups: [], ...type}),
+  ({schema, ...type}) => ({
+    parents: {},
+    fieldGroups: [],
+    schema: type.goesWithParent
+      ? schema.safeExtend({deletedWithParent: z.boolean().optional()})
+      : schema,
+    ...type,
+  }),
 );
 
 export const TYPE_NAMES = Object.keys(RECORD_TYPES);
@@ -55,6 +64,13 @@ export const listParents = ({type, record}) =>
   Object.entries(RECORD_TYPES[type].parents)
     .filter(([field]) => record[field])
     .map(([field, parentType]) => ({type: parentType, id: record[field]}));
+
+/** The ids of the completed reports that a record is about, corrects or follows. */
+export const listNamedReports = ({type, record}) =>
+  (type === 'report'
+    ? [record.replacesId, record.retestOfId]
+    : [RECORD_TYPES[type].parents.reportId && record.reportId]
+  ).filter(Boolean);
 
 /** Each `{type, field}` by which a record can name one of `parentType`. */
 export const listChildLinks = parentType =>

@@ -62,6 +62,8 @@ const draft = z.object({
   overrideFor: typed(NOTE_LENGTH).optional(),
   overrideReason: typed(NOTE_LENGTH),
   completedAt: z.null(),
+  /** The draft that it was made from. */
+  draftId: id.optional(),
   copiedFromId: id.nullable(),
   replacesId: id.nullable(),
   retestOfId: id.nullable(),
@@ -99,5 +101,4 @@ export const reportType = {
     ['gaugeId', 'gaugeCertDate'],
     ['override', 'overrideTo', 'overrideFor', 'overrideReason'],
   ],
-  neverOverwritten: 'readings',
 };

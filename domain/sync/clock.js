@@ -1,9 +1,10 @@
 import has from 'lodash/has.js';
 import sortBy from 'lodash/sortBy.js';
-import {isLocked, RECORD_TYPES} from '../schemas/recordTypes.js';
+import {RECORD_TYPES} from '../schemas/recordTypes.js';
 
 // A version's clock says which write each of its fields comes from, and which
-// writes its phone knew of. A write is `[time, writer]`.
+// writes its phone knew of. A write is `[time, writer]`. One from a clock that ran
+// ahead is still known by that time, but has a third item: when it counts as made.
 //
 //   base    the last write of the whole record; its writer is that changeId
 //   fields  by field, the write that has changed it since
@@ -65,13 +66,10 @@ export function advanceClock(previous, version, fields, writer) {
   const write = [time, writer];
   return {
     base: clock.base,
-    // A locked record is never merged, so its fields' writes would only take room.
-    fields: isLocked(version.type, version.record)
-      ? {}
-      : {
-          ...clock.fields,
-          ...Object.fromEntries(fields.map(field => [field, write])),
-        },
+    fields: {
+      ...clock.fields,
+      ...Object.fromEntries(fields.map(field => [field, write])),
+    },
     seen: addToSeen(clock.seen, [write]),
   };
 }

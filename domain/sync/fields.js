@@ -1,9 +1,9 @@
 import isEqual from 'lodash/isEqual.js';
 import memoize from 'lodash/memoize.js';
-import pickBy from 'lodash/pickBy.js';
 import union from 'lodash/union.js';
 import {RECORD_TYPES} from '../schemas/recordTypes.js';
 import {getClock, NO_WRITE} from './clock.js';
+import {joinRecord, splitRecord} from './parts.js';
 
 /** The fields of some records, with those that change as one in a group. */
 export function groupFields(type, ...records) {
@@ -20,19 +20,22 @@ export function groupFields(type, ...records) {
 export const differIn = (fields, one, other) =>
   fields.some(field => !isEqual(one[field], other[field]));
 
-/** The fields that differ between two records, each with the rest of its group. */
-export const listChangedFields = (type, before, after) =>
-  groupFields(type, before, after)
+/** The fields and parts that differ between two records, each with the rest of its group. */
+export function listChangedFields(type, ...records) {
+  const [before, after] = records.map(record => splitRecord(type, record));
+  return groupFields(type, before, after)
     .filter(group => differIn(group, before, after))
     .flat();
+}
 
 /** What a tester changed from `base` to `edited`, made to the `latest` record. */
 export function applyChanges(type, {base, edited, latest}) {
   const changed = listChangedFields(type, base, edited);
-  return {
-    ...pickBy(latest, (value, field) => !changed.includes(field)),
-    ...pickBy(edited, (value, field) => changed.includes(field)),
-  };
+  const [mine, theirs] = [edited, latest].map(it => splitRecord(type, it));
+  const entries = union(Object.keys(mine), Object.keys(theirs)).flatMap(field =>
+    Object.entries(pickOwn(changed.includes(field) ? mine : theirs, [field])),
+  );
+  return joinRecord(type, Object.fromEntries(entries));
 }
 
 // Every pushed record is walked whole, and lodash's own checks take several times as long.
@@ -74,22 +77,15 @@ const pickOwn = (object, fields) =>
 
 /**
  * What a change writes, so that nothing `stored` is lost for being left out: only
- * the groups with a field in the set of those `given`, and each of them whole.
+ * the groups with a field among those `given`, and each of them whole.
  */
-export function keepOmitted({type, record, clock}, given, stored) {
-  const withDefaults = Object.keys(getDefaults(type));
-  const entries = groupFields(type, record).flatMap(group => {
-    const written = group.filter(field => given.has(field));
-    const held = pickOwn(stored, group);
-    const sent = {
-      ...pickOwn(held, withDefaults),
-      ...pickOwn(record, written),
-    };
-    // An older app sends a value back without the parts that it does not know.
-    const untouched = !clock && isEqual(keepUnknownFields(sent, held), held);
-    return written.length > 0 ? Object.entries(untouched ? held : sent) : [];
-  });
-  return Object.fromEntries(entries);
+export function keepOmitted({type, record}, given, stored) {
+  const {fieldGroups, parts} = RECORD_TYPES[type];
+  const alongside = [...fieldGroups, parts?.fields ?? []]
+    .filter(group => group.some(field => given.includes(field)))
+    .flat()
+    .filter(field => field in getDefaults(type));
+  return {...pickOwn(stored, alongside), ...pickOwn(record, given)};
 }
 
 /** The values that a type's fields have until they are set. */

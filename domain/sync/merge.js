@@ -1,21 +1,42 @@
 import has from 'lodash/has.js';
 import isEqual from 'lodash/isEqual.js';
+import maxBy from 'lodash/maxBy.js';
+import pickBy from 'lodash/pickBy.js';
+import {RECORD_TYPES} from '../schemas/recordTypes.js';
 import {addToSeen, covers, findWrite, getClock, hasSeen} from './clock.js';
 import {differIn, groupFields} from './fields.js';
+import {isPart, joinRecord, splitRecord} from './parts.js';
 
 /** Stands for the fields that no write has changed since the base. */
-const UNCHANGED = Symbol('unchanged');
+const UNCHANGED = '';
+
+const getTime = ([time, , countsAs = time]) => countsAs;
 
 /** One version as the merge sees it. No write counts as later than its version. */
 function makeSide(version) {
+  const {type, updatedAt} = version;
   const clock = getClock(version);
+  const values = splitRecord(type, version.record);
+  // A part with no write of its own was last written with its whole value.
+  const find = field =>
+    isPart(field) && RECORD_TYPES[type].parts && !has(clock.fields, [field])
+      ? maxBy(RECORD_TYPES[type].parts.fields.map(find), getTime)
+      : findWrite(clock, field);
+  const cap = write =>
+    getTime(write) > updatedAt ? [write[0], write[1], updatedAt] : write;
   return {
     version,
     clock,
-    write: field => findWrite(clock, field),
-    time: field => Math.min(findWrite(clock, field)[0], version.updatedAt),
-    knows: (other, field) => hasSeen(clock, other.write(field), other.clock),
-    holds: group => group.some(field => has(version.record, [field])),
+    values,
+    /** A part that was removed is in the clock alone. */
+    partWrites: pickBy(clock.fields, (write, field) => isPart(field)),
+    write: field => cap(find(field)),
+    time: field => getTime(cap(find(field))),
+    isKnownTo: (other, field) => hasSeen(other.clock, find(field), clock),
+    holds: group =>
+      group.some(field =>
+        isPart(field) ? Object.keys(values).some(isPart) : has(values, [field]),
+      ),
   };
 }
 
@@ -30,16 +51,16 @@ function decide(stored, change, group) {
   if (!change.holds(group) || !stored.holds(group)) {
     return {winner: change.holds(group) ? change : stored};
   }
-  if (stored.knows(change, field)) {
+  if (change.isKnownTo(stored, field)) {
     return {winner: stored};
   }
-  if (change.knows(stored, field)) {
+  if (stored.isKnownTo(change, field)) {
     return {winner: change};
   }
   const [winner, other] = isLater(change, stored, field)
     ? [change, stored]
     : [stored, change];
-  const undone = differIn(group, stored.version.record, change.version.record);
+  const undone = differIn(group, stored.values, change.values);
   return {winner, loser: undone ? other : undefined};
 }
 
@@ -56,8 +77,8 @@ export function pickLater(stored, change) {
 
 function mergeClocks([stored, change], writes) {
   const [older, newer] =
-    stored.knows(change, UNCHANGED) ||
-    !(change.knows(stored, UNCHANGED) || isLater(change, stored, UNCHANGED))
+    change.isKnownTo(stored, UNCHANGED) ||
+    !(stored.isKnownTo(change, UNCHANGED) || isLater(change, stored, UNCHANGED))
       ? [change, stored]
       : [stored, change];
   const {base} = newer.clock;
@@ -78,30 +99,42 @@ function mergeClocks([stored, change], writes) {
 
 /**
  * Joins two versions of a record: each field takes its later write. Gives the
- * `record` and its `clock`, and the `lost` edits: each a `version` and the
- * `fields` in which a write that did not know of it has undone it.
+ * `record` and its `clock`, and the `losers`: the versions with an edit that was
+ * undone by a write that did not know of it.
  */
 export function mergeVersions(stored, change) {
   const sides = [stored, change].map(makeSide);
   const values = [];
   const writes = [];
-  const lost = [];
-  for (const group of groupFields(change.type, stored.record, change.record)) {
+  const losers = new Set();
+  const named = [...sides].reverse().flatMap(it => [it.values, it.partWrites]);
+  for (const group of groupFields(change.type, ...named)) {
     const {winner, loser} = decide(...sides, group);
-    const {record} = winner.version;
-    for (const field of group.filter(name => has(record, [name]))) {
-      values.push([field, record[field]]);
+    for (const field of group) {
       writes.push([field, winner.write(group[0])]);
+      if (has(winner.values, [field])) {
+        values.push([field, winner.values[field]]);
+      }
     }
     if (loser) {
-      lost.push({version: loser.version, fields: group});
+      losers.add(loser.version);
     }
   }
   return {
-    record: Object.fromEntries(values),
+    record: joinRecord(change.type, Object.fromEntries(values)),
     clock: mergeClocks(sides, writes),
-    lost,
+    losers: [...losers],
   };
+}
+
+/** Whether `version` holds anything that `other` lacks, and was written without knowing of. */
+export function hasUnseenEdits(version, other) {
+  const [mine, theirs] = [version, other].map(makeSide);
+  return groupFields(version.type, mine.values).some(
+    group =>
+      !mine.isKnownTo(theirs, group[0]) &&
+      differIn(group, mine.values, theirs.values),
+  );
 }
 
 export const isSameContent = (one, other) =>

@@ -4,7 +4,7 @@ import {v5} from 'uuid';
 //
 // A version is a record with what sync needs to know of it:
 // {type, record, updatedAt, changeId, deleted, clock}. A tombstone keeps its
-// record, and only a record that was edited field by field has a clock.
+// record until that is erased. Only a record that was edited has a clock.
 
 /** Rises with each release that adds a record type, a field or an allowed value. */
 export const RECORD_FORMAT = 3;
@@ -12,8 +12,11 @@ export const RECORD_FORMAT = 3;
 /** The most changes in one push. */
 export const PUSH_SIZE = 500;
 
-/** How long a tombstone is kept for phones that have yet to hear of it. */
-export const TOMBSTONE_DAYS = 180;
+/** All that a tombstone keeps of its record for good. */
+export const TOMBSTONE_FIELDS = ['id', 'mergedInto'];
+
+export const isErased = ({deleted, record}) =>
+  deleted && Object.keys(record).every(it => TOMBSTONE_FIELDS.includes(it));
 
 /** Names a record among all types. */
 export const toRecordKey = (type, id) => `${type}/${id}`;
@@ -22,9 +25,18 @@ export const toRecordKey = (type, id) => `${type}/${id}`;
 export const nextUpdatedAt = (previous, now) =>
   Math.max(now, (previous?.updatedAt ?? 0) + 1);
 
-/** The id under which a version is kept beside another, the same wherever it is made. */
-export const makeCopyId = ({record, changeId}) =>
-  v5(`${record.id}/${changeId}`, v5.URL);
+/**
+ * A report's version as a record of its own, beside another with the same id. The
+ * copy is the same wherever it is made, and its id still starts as its number ends.
+ */
+export function copyVersion(version) {
+  const {id, draftId = id} = version.record;
+  const ending = v5(`${id}/${version.changeId}`, v5.URL).slice(8);
+  return {
+    ...version,
+    record: {...version.record, id: id.slice(0, 8) + ending, draftId},
+  };
+}
 
 /** A row of either database as a version's JSON. Its record need not be parsed. */
 export const versionJson = ({

@@ -28,24 +28,26 @@ function limitNesting(app) {
 export async function syncRoutes(app, {db}) {
   limitNesting(app);
 
+  // An older app would misread today's records.
+  app.addHook('onRequest', async ({headers}) => {
+    if (headers['x-record-format'] < RECORD_FORMAT) {
+      throw new Refusal(426, refusals.olderApp);
+    }
+  });
+
   /** Whether the caller has seen a history that the server no longer has. */
   const isRestored = async ({account, query: {epoch, checkpoint}}) =>
     (Boolean(epoch) && epoch !== (await readEpoch(db))) ||
     !(await knowsCheckpoint(db, account.id, checkpoint));
 
   /** Read after the records, so that the checkpoint covers them. */
-  async function readState(request) {
-    const {account, headers: sent} = request;
-    const always = {epoch: await readEpoch(db), now: Date.now()};
-    return sent['x-record-format'] === 1
-      ? always
-      : {
-          ...always,
-          format: RECORD_FORMAT,
-          checkpoint: await readCheckpoint(db, account.id),
-          restored: await isRestored(request),
-        };
-  }
+  const readState = async request => ({
+    epoch: await readEpoch(db),
+    now: Date.now(),
+    format: RECORD_FORMAT,
+    checkpoint: await readCheckpoint(db, request.account.id),
+    restored: await isRestored(request),
+  });
 
   const sendPage = readPage => async (request, reply) => {
     const {account, query, headers: sent} = request;
@@ -53,7 +55,7 @@ export async function syncRoutes(app, {db}) {
     const page = await readPage(new RecordStore(db, account.id), query);
     return reply
       .type('application/json; charset=utf-8')
-      .send(pageJson(page, sent['x-record-format'], await readState(request)));
+      .send(pageJson(page, await readState(request)));
   };
 
   app.get('/sync', {schema: pullSchema}, sendPage(pull));
@@ -76,7 +78,6 @@ export async function syncRoutes(app, {db}) {
       const answer = await withAccountLock(db, account.id, store =>
         push(store, {
           checked,
-          format,
           since: query.since,
           installationId: sent['x-device-id'],
         }),

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {PUSH_SIZE} from '../../domain/index.js';
+import {PUSH_SIZE, TYPE_NAMES} from '../../domain/index.js';
 import {changeSchema} from '../sync/check.js';
 import {placeSchema} from '../sync/snapshot.js';
 import {BEARER} from './bearer.js';
@@ -18,8 +18,8 @@ const headers = z.looseObject({
     .number()
     .int()
     .min(1)
-    .default(1)
-    .describe('The newest record format that the caller knows'),
+    .optional()
+    .describe('The caller’s record format. With none, its clocks are ignored.'),
 });
 
 const stamp = z.coerce.number().int().nonnegative().default(0);
@@ -37,20 +37,17 @@ const querystring = z.object({
 const types = z
   .string()
   .regex(/^[\w,]{1,2000}$/)
-  .default(
-    'tester,passRule,authority,gauge,customer,site,device,report,emailSend',
-  )
+  .default(TYPE_NAMES.join())
   .transform(names => names.split(','))
   .describe('The record types that the caller wants, with commas between');
 
 const state = {
   epoch: z.string().describe('Changes when the server is restored'),
   now: z.int().describe('The server’s clock, in milliseconds'),
-  format: z.int().optional().describe('The server’s record format'),
-  checkpoint: z.int().optional(),
+  format: z.int().describe('The server’s record format'),
+  checkpoint: z.int(),
   restored: z
     .boolean()
-    .optional()
     .describe('The server has lost writes that the phone’s checkpoint covers'),
 };
 
@@ -61,6 +58,12 @@ const pushAnswer = z.object({
     z.object({
       status: z.literal([200, 409, 422]),
       message: z.string().optional(),
+      parentErased: z
+        .boolean()
+        .optional()
+        .describe(
+          'A parent was deleted long ago. Write it again to bring it back.',
+        ),
       version: changeSchema
         .optional()
         .describe('What the server holds, where that is not what was sent'),
@@ -79,7 +82,6 @@ const snapshotAnswer = z.object({
   ...state,
   cursor: z.int().describe('Pull from here once the snapshot has ended'),
   next: z.string().nullable().describe('The place of the next page'),
-  ready: z.boolean().describe('Only earlier reports are still to come'),
   total: z
     .int()
     .optional()
@@ -96,7 +98,7 @@ export const pullSchema = {
 };
 
 export const snapshotSchema = {
-  summary: 'Get a page of all records, those that a new phone needs first',
+  summary: 'Get a page of all records, for a new phone',
   security: BEARER,
   headers,
   querystring: querystring.extend({types, place: placeSchema.optional()}),

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import {
   explainIssue,
   hasNewerRules,
+  isErased,
   isLocked,
   keepUnknownFields,
   MAX_WRITERS,
@@ -19,11 +20,11 @@ const MAX_FIELDS = 200;
 
 const time = z.int().nonnegative();
 const name = z.string().max(64);
-const write = z.tuple([time, name]);
+const write = z.tuple([time, name, time.optional()]);
 const byName = (value, max) =>
   z.record(name, value).refine(map => Object.keys(map).length <= max);
 
-const wholeChangeSchema = z.object({
+const plainChangeSchema = z.object({
   type: z.enum(TYPE_NAMES),
   updatedAt: time,
   changeId: z.uuid(),
@@ -31,7 +32,7 @@ const wholeChangeSchema = z.object({
   record: z.unknown(),
 });
 
-export const changeSchema = wholeChangeSchema.extend({
+export const changeSchema = plainChangeSchema.extend({
   clock: z
     .object({
       base: write,
@@ -39,7 +40,12 @@ export const changeSchema = wholeChangeSchema.extend({
       seen: byName(time, MAX_WRITERS),
     })
     .optional()
-    .describe('Which write each field comes from. From record format 2.'),
+    .describe('Which write each field comes from.'),
+});
+
+const erasedSchema = z.strictObject({
+  id: z.string().regex(/^[\w.-]{1,200}$/),
+  mergedInto: z.uuid().nullish(),
 });
 
 // A compiled schema gives the same answers in half the time.
@@ -72,11 +78,14 @@ function findObjection({type, record, deleted}, {accountId, today}) {
 }
 
 function parseChange(sent, format) {
-  // A caller of format 1 that hands a clock back has not kept it up.
-  const schema = format > 1 ? changeSchema : wholeChangeSchema;
+  // A caller that names no format goes by `updatedAt`, and has not kept a clock up.
+  const schema = format ? changeSchema : plainChangeSchema;
   const {data, error} = compile(schema).safeParse(sent);
   if (error) {
     return {problem: explainIssue(error)};
+  }
+  if (data.deleted && erasedSchema.safeParse(data.record).success) {
+    return {change: data};
   }
   const {record, problem} = parseRecord(data.type, data.record);
   return {change: {...data, record}, problem};
@@ -92,7 +101,7 @@ export function checkChange(sent, context) {
     const newer = context.format > RECORD_FORMAT || hasNewerRules(sent?.record);
     return {problem: newer ? refusals.newerApp(problem) : problem};
   }
-  const objection = findObjection(change, context);
+  const objection = !isErased(change) && findObjection(change, context);
   return objection
     ? {problem: objection}
     : {change, given: Object.keys(sent.record)};

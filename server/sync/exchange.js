@@ -6,9 +6,8 @@ import {mergeChanges} from './merge.js';
 
 const PULL_SIZE = 1000;
 
-/** A version or a row as a caller of that record format gets it. */
-export const presentVersion = (version, format) =>
-  omit(version, ['source', 'stamp', ...(format > 1 ? [] : ['clock'])]);
+/** A version without what only the server needs of it. */
+export const presentVersion = version => omit(version, ['source', 'stamp']);
 
 /** Checks pushed changes. It reads nothing, so it runs before the account is locked. */
 export async function checkChanges(changes, {accountId, format}) {
@@ -24,7 +23,7 @@ export async function checkChanges(changes, {accountId, format}) {
  * Applies checked changes to a locked store. A phone that was up to date at
  * `since` gets a `cursor` past its own changes, and so need not pull them back.
  */
-export async function push(store, {checked, since, installationId, format}) {
+export async function push(store, {checked, since, installationId}) {
   const wasCurrent = store.lastStamp === since;
   const {results, sideEffects} = await mergeChanges(
     new Ledger(store),
@@ -34,7 +33,7 @@ export async function push(store, {checked, since, installationId, format}) {
   return {
     results: results.map(result =>
       result.version
-        ? {...result, version: presentVersion(result.version, format)}
+        ? {...result, version: presentVersion(result.version)}
         : result,
     ),
     cursor: wasCurrent && !sideEffects ? store.lastStamp : null,
@@ -49,9 +48,7 @@ export async function pull(store, {since, types}) {
 }
 
 /** A page as JSON, with the fields of `state`. Its rows become `changes` without being parsed. */
-export function pageJson({rows, ...page}, format, state) {
-  const changes = rows.map(row =>
-    versionJson(format > 1 ? row : {...row, clock: null}),
-  );
+export function pageJson({rows, ...page}, state) {
+  const changes = rows.map(versionJson);
   return `${JSON.stringify({...state, ...page}).slice(0, -1)},"changes":[${changes.join(',')}]}`;
 }

@@ -13,8 +13,8 @@ export class Ledger {
   #versions = new Map();
   #states = new Map();
   #written = new Map();
-  #setAside = new Set();
-  #newlySetAside = [];
+  #lost = new Set();
+  #newlyLost = [];
 
   constructor(store) {
     this.store = store;
@@ -25,10 +25,8 @@ export class Ledger {
     const stored = await this.load(selves);
     await this.#loadStates(parents);
     const replaced = changes.filter((change, place) => stored[place]);
-    for (const {type, id, changeId} of await this.store.readSetAside(
-      replaced,
-    )) {
-      this.#setAside.add(keyOfChange(type, id, changeId));
+    for (const {type, id, changeId} of await this.store.readLost(replaced)) {
+      this.#lost.add(keyOfChange(type, id, changeId));
     }
   }
 
@@ -76,17 +74,17 @@ export class Ledger {
   }
 
   /** Keeps a version that lost. It also marks its change as dealt with. */
-  setAside(version) {
-    if (!this.wasSetAside(version)) {
-      this.#setAside.add(
+  keepLost(version) {
+    if (!this.hasLost(version)) {
+      this.#lost.add(
         keyOfChange(version.type, version.record.id, version.changeId),
       );
-      this.#newlySetAside.push(version);
+      this.#newlyLost.push(version);
     }
   }
 
-  wasSetAside({type, record, changeId}) {
-    return this.#setAside.has(keyOfChange(type, record.id, changeId));
+  hasLost({type, record, changeId}) {
+    return this.#lost.has(keyOfChange(type, record.id, changeId));
   }
 
   async hasChildren(ref) {
@@ -94,9 +92,15 @@ export class Ledger {
     return this.store.hasChildren(ref);
   }
 
+  /** The versions of a type that have this first parent, tombstones too. */
+  async loadChildren(type, parentId) {
+    await this.save();
+    return this.store.readVersions([{type, id: parentId}], 'parentId');
+  }
+
   async save() {
-    await this.store.write([...this.#written.values()], this.#newlySetAside);
+    await this.store.write([...this.#written.values()], this.#newlyLost);
     this.#written.clear();
-    this.#newlySetAside = [];
+    this.#newlyLost = [];
   }
 }

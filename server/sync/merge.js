@@ -1,8 +1,20 @@
-import {isLocked, listParents, nextUpdatedAt} from '../../domain/index.js';
+import {
+  isErased,
+  isLocked,
+  listChildLinks,
+  listNamedReports,
+  listParents,
+  nextUpdatedAt,
+  RECORD_TYPES,
+} from '../../domain/index.js';
 import {resolve, revive} from './resolve.js';
 import {refusals} from './wording.js';
 
 const getRef = ({type, record}) => ({type, id: record.id});
+
+const toReportRef = id => ({type: 'report', id});
+
+const lacksParent = type => ({status: 422, message: refusals.noParent(type)});
 
 /** A change from a clock that runs ahead counts as made at `latest`. */
 function capTime(change, latest) {
@@ -26,6 +38,9 @@ class Merge {
   /** Whether records changed that no answer tells the phone of. */
   sideEffects = false;
 
+  /** The ids under which the sender has another report than the server. */
+  #conflicting = new Set();
+
   constructor(ledger, {installationId, since}) {
     this.ledger = ledger;
     this.source = installationId;
@@ -38,26 +53,61 @@ class Merge {
     this.sideEffects = true;
   }
 
-  /** Brings back deleted ancestors. Returns the type of one that is not here at all. */
+  /** Brings back what was deleted with a record that is back. */
+  async #restoreChildren({type, id}) {
+    for (const link of listChildLinks(type)) {
+      if (RECORD_TYPES[link.type].goesWithParent) {
+        for (const child of await this.ledger.loadChildren(link.type, id)) {
+          if (child.deleted && child.record.deletedWithParent) {
+            await this.#restore(child);
+          }
+        }
+      }
+    }
+  }
+
+  async #restore(tombstone) {
+    this.#putAlongside(revive(tombstone, nextUpdatedAt(tombstone, this.now)));
+    await this.#restoreChildren(getRef(tombstone));
+  }
+
+  /** Brings back deleted ancestors. Returns a refusal if the server lacks one. */
   async #restoreParents(version) {
+    for (const id of listNamedReports(version)) {
+      const [report] = await this.ledger.load([toReportRef(id)]);
+      if (
+        !isLocked(report?.type, report?.record) ||
+        this.#conflicting.has(id)
+      ) {
+        return lacksParent('report');
+      }
+    }
     for (const parent of listParents(version)) {
       const state =
         this.ledger.getState(parent) ?? (await this.ledger.loadState(parent));
       if (state === 'missing') {
-        return parent.type;
+        return lacksParent(parent.type);
       }
       if (state === 'deleted') {
         const [tombstone] = await this.ledger.load([parent]);
-        const missing = await this.#restoreParents(tombstone);
-        if (missing) {
-          return missing;
+        const refusal = isErased(tombstone)
+          ? {...lacksParent(parent.type), parentErased: true}
+          : await this.#restoreParents(tombstone);
+        if (refusal) {
+          return refusal;
         }
-        this.#putAlongside(
-          revive(tombstone, nextUpdatedAt(tombstone, this.now)),
-        );
+        await this.#restore(tombstone);
       }
     }
     return null;
+  }
+
+  /** With no clock to go by, a phone knew what it wrote itself or had pulled. */
+  #knew(stored, change) {
+    return (
+      !change.clock &&
+      (stored.source === this.source || stored.stamp <= this.since)
+    );
   }
 
   /** An outcome, as in resolve.js. */
@@ -65,33 +115,30 @@ class Merge {
     if (!stored) {
       return {version: change};
     }
-    if (
-      this.ledger.wasSetAside(change) &&
-      !isLocked(change.type, change.record)
-    ) {
+    if (this.ledger.hasLost(change) && !isLocked(change.type, change.record)) {
       return {};
     }
-    const outcome = resolve(stored, change, given);
+    const knewStored = this.#knew(stored, change);
+    const outcome = resolve(stored, change, {given, knewStored});
     const {version, losers = []} = outcome;
     // Where another phone has put work under a record, it stays.
     return version?.deleted &&
       !stored.deleted &&
       (await this.ledger.hasChildren(getRef(change)))
       ? {
-          version: revive(version, version.updatedAt),
+          version: revive(
+            {...version, record: {...stored.record, ...version.record}},
+            version.updatedAt,
+          ),
           losers: [...losers, change],
         }
       : outcome;
   }
 
   #keepLosers(losers, stored, change) {
-    // With no clock to go by, a phone knew what it wrote itself or had pulled.
-    const wasKnown =
-      !change.clock &&
-      (stored?.source === this.source || stored?.stamp <= this.since);
     losers
-      .filter(loser => !(loser === stored && wasKnown))
-      .forEach(loser => this.ledger.setAside({source: this.source, ...loser}));
+      .filter(loser => !(loser === stored && this.#knew(stored, change)))
+      .forEach(loser => this.ledger.keepLost({source: this.source, ...loser}));
   }
 
   async answer({change: sent, given}) {
@@ -100,12 +147,15 @@ class Merge {
     const outcome = await this.#decide(stored, change, given);
     const {version, conflict, copy, losers = []} = outcome;
     if (conflict) {
+      if (isLocked(change.type, change.record)) {
+        this.#conflicting.add(change.record.id);
+      }
       return {status: 409, message: conflict, version: stored};
     }
     for (const written of [version, copy].filter(it => it && !it.deleted)) {
-      const missing = await this.#restoreParents(written);
-      if (missing) {
-        return {status: 422, message: refusals.noParent(missing)};
+      const refusal = await this.#restoreParents(written);
+      if (refusal) {
+        return refusal;
       }
     }
     // After a restore the copy may be here already, and have been worked on since.
@@ -119,10 +169,34 @@ class Merge {
     const remembered = change !== sent && !change.clock ? [change] : [];
     this.#keepLosers([...losers, ...remembered], stored, change);
     const held = version ?? stored;
+    if (!held.deleted && (change.deleted || stored?.deleted)) {
+      await this.#restoreChildren(getRef(held));
+    }
     return held.changeId === sent.changeId && held.updatedAt === sent.updatedAt
       ? {status: 200}
       : {status: 200, version: held};
   }
+}
+
+/** A phone sends its reports in any order, so a correction may come before its original. */
+function putNamedReportsFirst(checked) {
+  const reports = new Map(
+    checked
+      .filter(({change}) => change.type === 'report')
+      .map(each => [each.change.record.id, each]),
+  );
+  const ordered = new Set();
+  function add(each) {
+    for (const id of listNamedReports(each.change)) {
+      const named = reports.get(id);
+      if (reports.delete(id)) {
+        add(named);
+      }
+    }
+    ordered.add(each);
+  }
+  checked.forEach(add);
+  return ordered;
 }
 
 /** One answer for each of `checked` (see check.js), in order. */
@@ -133,15 +207,17 @@ export async function mergeChanges(ledger, checked, sender) {
     changes.map(getRef),
     changes.flatMap(listParents),
   );
+  await ledger.load(changes.flatMap(listNamedReports).map(toReportRef));
   const merge = new Merge(ledger, sender);
-  const results = [];
-  for (const each of checked) {
-    results.push(
-      each.change
-        ? await merge.answer(each)
-        : {status: 422, message: each.problem},
-    );
+  const answers = new Map();
+  for (const each of putNamedReportsFirst(checked.filter(it => it.change))) {
+    answers.set(each, await merge.answer(each));
   }
   await ledger.save();
-  return {results, sideEffects: merge.sideEffects};
+  return {
+    results: checked.map(
+      each => answers.get(each) ?? {status: 422, message: each.problem},
+    ),
+    sideEffects: merge.sideEffects,
+  };
 }

@@ -6,7 +6,7 @@ import {getDefaults, RECORD_TYPES, SUMMARY_FIELDS} from '../../domain/index.js';
 // The rows of the `records` table. Besides a version's own columns, each has the
 // ids of its first two parents and, for a report, a `summary`.
 
-/** A further parent must never be deleted. */
+/** A record is found by these when its parent is deleted. A third parent, such as a signature, has to be of a type that never is. */
 export const PARENT_COLUMNS = ['parentId', 'otherParentId'];
 
 const KEY_COLUMNS = ['accountId', 'type', 'id'];

@@ -1,20 +1,18 @@
 import {randomUUID} from 'node:crypto';
 import {isDeepStrictEqual} from 'node:util';
 import omit from 'lodash/omit.js';
-import uniq from 'lodash/uniq.js';
 import {
+  copyVersion,
   covers,
-  findWrite,
   getClock,
-  hasSeen,
+  hasUnseenEdits,
+  isErased,
   isLocked,
   isSameContent,
   keepOmitted,
-  makeCopyId,
   mergeVersions,
   pickLater,
   RECORD_TYPES,
-  withId,
 } from '../../domain/index.js';
 import {parseRecord} from './check.js';
 import {refusals} from './wording.js';
@@ -22,21 +20,8 @@ import {refusals} from './wording.js';
 // What becomes of a change to a stored record. Each function gives an outcome:
 //   version   what to store; with none, the stored version stays
 //   conflict  why the phone has to keep its own version as another record
-//   copy      the stored version as another record, for it is about to be replaced
+//   copy      a draft's version as another record, for it would otherwise be lost
 //   losers    the versions in which an edit is undone by one that did not know of it
-
-/** Whether `version` holds typed readings that `other` was written without knowing of. */
-function hasUnseenWork(version, other) {
-  const field = RECORD_TYPES[version.type].neverOverwritten;
-  if (!field || version.deleted || !version.clock || !other.clock) {
-    return false;
-  }
-  const write = findWrite(version.clock, field);
-  return (
-    !hasSeen(other.clock, write, version.clock) &&
-    !isDeepStrictEqual(version.record[field], other.record[field])
-  );
-}
 
 function resolveAgainstLocked(stored, change) {
   const addsNothing = isLocked(change.type, change.record)
@@ -44,14 +29,6 @@ function resolveAgainstLocked(stored, change) {
     : covers(stored, change);
   return addsNothing ? {} : {conflict: refusals.completedElsewhere};
 }
-
-const resolveCompletion = (stored, change) => ({
-  version: change,
-  copy: hasUnseenWork(stored, change) && {
-    ...stored,
-    record: withId(stored.record, makeCopyId(stored)),
-  },
-});
 
 /** The version that holds a merge's result: one of the two where that will do. */
 function makeMergedVersion(stored, change, merged) {
@@ -63,10 +40,10 @@ function makeMergedVersion(stored, change, merged) {
     return undefined;
   }
   if (standsFor(change, stored) && isSameContent(change, merged)) {
-    return change;
+    return change.clock ? {...change, clock: merged.clock} : change;
   }
   return {
-    ...omit(change, 'clock'),
+    ...change,
     ...merged,
     updatedAt: Math.max(stored.updatedAt, change.updatedAt),
     changeId: randomUUID(),
@@ -74,64 +51,79 @@ function makeMergedVersion(stored, change, merged) {
 }
 
 function resolveEdit(stored, change, given) {
-  if (change.deleted && hasUnseenWork(stored, change)) {
-    return {losers: [change]};
-  }
-  const edit = {
-    ...change,
-    record: keepOmitted(change, new Set(given), stored.record),
-  };
-  const {record, clock, lost} = mergeVersions(stored, edit);
-  const {neverOverwritten} = RECORD_TYPES[change.type];
-  if (
-    change.clock &&
-    !change.deleted &&
-    lost.some(({fields}) => fields.includes(neverOverwritten))
-  ) {
-    return {conflict: refusals.typedElsewhere};
-  }
   const later = pickLater(stored, change);
   const earlier = later === stored ? change : stored;
-  const parsed = parseRecord(change.type, record);
-  if (parsed.problem) {
-    // Each edit is sound alone, but not with the other.
+  const edit = {...change, record: keepOmitted(change, given, stored.record)};
+  const merged = mergeVersions(stored, edit);
+  const {record, problem} = parseRecord(change.type, merged.record);
+  // Two edits may each be sound alone, but not together.
+  if (problem || isErased(later)) {
     return {version: later === change ? change : undefined, losers: [earlier]};
   }
-  const deleted = later.deleted && !hasUnseenWork(change, stored);
-  const losers = lost.map(({version}) => (version === edit ? change : stored));
-  if (deleted !== earlier.deleted && !covers(later, earlier)) {
+  const losers = merged.losers.map(it => (it === edit ? change : stored));
+  if (later.deleted !== earlier.deleted && !covers(later, earlier)) {
     losers.push(earlier);
   }
-  return {
-    version: makeMergedVersion(stored, change, {
-      record: parsed.record,
-      deleted,
-      clock,
-    }),
-    losers: uniq(losers),
-  };
+  const content = {record, deleted: later.deleted, clock: merged.clock};
+  return {version: makeMergedVersion(stored, change, content), losers};
 }
 
-/** `given` names the fields that the change's sender wrote out. */
-export function resolve(stored, change, given) {
-  const {outranks} = RECORD_TYPES[change.type];
+/** Nothing that is typed in a draft gives way to a write that did not know of it. */
+function resolveDraft(stored, change, given) {
+  if (stored.deleted !== change.deleted) {
+    const [draft, tombstone] = stored.deleted
+      ? [change, stored]
+      : [stored, change];
+    const winner =
+      hasUnseenEdits(draft, tombstone) || covers(draft, tombstone)
+        ? draft
+        : tombstone;
+    return winner === change ? {version: change} : {};
+  }
+  const outcome = resolveEdit(stored, change, given);
+  const [loser] = outcome.losers;
+  if (!loser || loser.deleted) {
+    return outcome;
+  }
+  // A caller with no clocks expects the last write to win, so the copy is made for it.
+  return change.clock
+    ? {conflict: refusals.typedElsewhere}
+    : {...outcome, copy: copyVersion(loser)};
+}
+
+/**
+ * `given` names the fields that the change's sender wrote out. `knewStored` says
+ * that a sender with no clock had the stored version.
+ */
+export function resolve(stored, change, {given, knewStored}) {
+  const {type} = change;
   if (
     stored.changeId === change.changeId ||
-    outranks?.(stored.record, change.record)
+    RECORD_TYPES[type].outranks?.(stored.record, change.record)
   ) {
     return {};
   }
-  if (isLocked(stored.type, stored.record)) {
+  if (isLocked(type, stored.record)) {
     return resolveAgainstLocked(stored, change);
   }
-  return isLocked(change.type, change.record)
-    ? resolveCompletion(stored, change)
+  // The API lets a report be completed under its draft's id, as earlier releases did.
+  if (isLocked(type, change.record)) {
+    const unseen =
+      !knewStored && !stored.deleted && hasUnseenEdits(stored, change);
+    return {version: change, copy: unseen && copyVersion(stored)};
+  }
+  if (covers(stored, change)) {
+    return {};
+  }
+  return type === 'report' && !knewStored
+    ? resolveDraft(stored, change, given)
     : resolveEdit(stored, change, given);
 }
 
 /** A deleted record brought back. Its fields keep their writes. */
 export const revive = (tombstone, updatedAt) => ({
   ...tombstone,
+  record: omit(tombstone.record, 'deletedWithParent'),
   deleted: false,
   clock: getClock(tombstone),
   changeId: randomUUID(),

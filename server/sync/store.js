@@ -61,17 +61,8 @@ export class RecordStore {
     return rows.flat();
   }
 
-  async readVersions(refs) {
-    const rows = await this.#read(refs, [
-      'type',
-      'updatedAt',
-      'changeId',
-      'deleted',
-      'source',
-      'stamp',
-      'clock',
-      'body',
-    ]);
+  async readVersions(refs, column = 'id') {
+    const rows = await this.#read(refs, [...PULLED_COLUMNS, 'source'], column);
     return rows.map(row => ({
       ...parseVersion(row),
       source: row.source,
@@ -99,11 +90,7 @@ export class RecordStore {
     return toSummaries(await this.#read(refs, SUMMARY_COLUMNS, 'parentId'));
   }
 
-  readRows(refs) {
-    return this.#read(refs, PULLED_COLUMNS);
-  }
-
-  async readSetAside(changes) {
+  async readLost(changes) {
     const changeIds = uniq(changes.map(change => change.changeId));
     return changeIds.length === 0
       ? []
@@ -157,8 +144,8 @@ export class RecordStore {
       .orderBy(column);
   }
 
-  readRange(type, column, range, columns = PULLED_COLUMNS) {
-    return this.#inRange(type, column, range).select(columns).execute();
+  readRange(type, column, range) {
+    return this.#inRange(type, column, range).select(PULLED_COLUMNS).execute();
   }
 
   /** The range, cut short at its row number `count` if it has as many. */

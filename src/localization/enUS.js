@@ -18,11 +18,6 @@ export default {
     unusedHint:
       'Check one to keep it in each device’s notes, or match it under Columns.',
   },
-  sync: {
-    confirmReopen: {
-      body: 'It keeps all that you entered, and its waiting emails are canceled. A new test date gives it a new number.',
-    },
-  },
   test: {
     licence: number => `License ${number}`,
     addTester: 'Add your name and license',

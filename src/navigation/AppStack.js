@@ -2,15 +2,17 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {guardLastTouch} from 'common/DoubleTapGuard/doubleTap';
 import ErrorBoundary from 'common/ErrorBoundary/ErrorBoundary';
+import Screen from 'common/Screen/Screen';
 import * as screens from 'components/index';
 import SignIn from 'components/SignIn/SignIn';
 import Starting from 'components/Starting/Starting';
+import AfterFirstSync from 'containers/FirstSync/AfterFirstSync';
 import strings from 'localization/strings';
 import {Platform} from 'react-native';
 import {useSelector} from 'react-redux';
 import {selectSession} from 'store/session/slice';
 import {colors} from 'theme/index';
-import {PATHS, ROUTES} from './routes';
+import {OPEN_DURING_FIRST_SYNC, PATHS, ROUTES} from './routes';
 
 const Stack = createNativeStackNavigator();
 
@@ -26,11 +28,17 @@ const makeLinking = first => ({
   config: {initialRouteName: first, screens: PATHS},
 });
 
+const WaitingScreen = props => <Screen title={strings.product} {...props} />;
+
 // Each screen has its own boundary, so those under it keep what was typed in them.
-const screenLayout = ({navigation, children}) => (
+const screenLayout = ({navigation, route, children}) => (
   <ErrorBoundary
     onGoHome={() => navigation.canGoBack() && navigation.popToTop()}>
-    {children}
+    {OPEN_DURING_FIRST_SYNC.includes(route.name) ? (
+      children
+    ) : (
+      <AfterFirstSync Frame={WaitingScreen}>{children}</AfterFirstSync>
+    )}
   </ErrorBoundary>
 );
 

@@ -35,3 +35,15 @@ export const PATHS = {
 export const ROUTES = Object.fromEntries(
   Object.keys(PATHS).map(name => [name, name]),
 );
+
+/** A device arrives with all of its reports, so a test can be recorded at once. */
+export const OPEN_DURING_FIRST_SYNC = [
+  ROUTES.signIn,
+  ROUTES.home,
+  ROUTES.pickDevice,
+  ROUTES.quickEntry,
+  ROUTES.testForm,
+  ROUTES.report,
+  ROUTES.sync,
+  ROUTES.settings,
+];

@@ -5,11 +5,12 @@ import {
   screen,
   within,
 } from '@testing-library/react-native';
-import {toLocalDay, plusMonths} from 'domain/index';
+import {toLocalDay, plusMonths, TYPE_NAMES} from 'domain/index';
 import {openDatabase} from 'services/storage/database';
 import {openDriver} from 'services/database/driver';
 import {writeSecret} from 'services/keychain';
 import {edit, saveRecord} from 'services/storage/edits';
+import {syncStateStatements} from 'services/storage/syncState';
 import App from '../../src/app';
 import {aWorld, toEdits} from '../support/samples';
 
@@ -36,6 +37,7 @@ export async function signedInPhone(fields = {}) {
     tester: {id: ACCOUNT.id, ...fields.tester},
   });
   await edit(db, () => toEdits(world));
+  await db.batch(syncStateStatements({types: TYPE_NAMES}));
   return {db, world};
 }
 

@@ -6,7 +6,6 @@ import {
   toLocalDay,
   describeReport,
   reportHtml,
-  withId,
 } from '../../domain/index.js';
 import {deliverNext} from '../../server/mail/delivery.js';
 import {queueEmail} from '../../server/mail/sends.js';
@@ -140,7 +139,7 @@ test('a send fails with its cause when the address is unconfirmed, or there is n
 test('a send’s id cannot be turned to another report', async t => {
   const {tester, report, request, send} = await withReport(await serve(t));
   await send();
-  const other = withId(report, randomUUID());
+  const other = {...report, id: randomUUID()};
   await tester.push([aChange('report', other)]);
   assert.equal(
     (await tester.post(`/reports/${other.id}/email`, {...request, attempt: 2}))

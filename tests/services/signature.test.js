@@ -18,8 +18,8 @@ import {serve} from '../support/server.js';
 const [FIRST, SECOND] = [3, 5].map(loops => aSignature(loops).path);
 
 async function complete(db, draft) {
-  await completeDraft(db, draft, await readCurrent(db, draft.deviceId));
-  return draft.id;
+  return (await completeDraft(db, draft, await readCurrent(db, draft.deviceId)))
+    .id;
 }
 
 const readInk = async (db, reportId) =>

@@ -1,6 +1,7 @@
 import {
   toRecordKey,
   listParents,
+  RECORD_FORMAT,
   serializeVersion,
   TYPE_NAMES,
 } from '../../domain/index.js';
@@ -26,8 +27,16 @@ class MemoryStore {
       ({type, id}) => this.#versions.get(toRecordKey(type, id)) ?? [],
     );
 
-  readVersions = async refs =>
-    this.#find(refs).map(({version, stamp}) => ({...version, stamp}));
+  #findChildren = ([{type, id}]) =>
+    [...this.#versions.values()].filter(
+      ({version}) =>
+        version.type === type && listParents(version)[0]?.id === id,
+    );
+
+  readVersions = async (refs, column) =>
+    (column ? this.#findChildren(refs) : this.#find(refs)).map(
+      ({version, stamp}) => ({...version, stamp}),
+    );
 
   readStates = async refs =>
     this.#find(refs).map(({version: {type, record, deleted}}) => ({
@@ -36,7 +45,7 @@ class MemoryStore {
       deleted,
     }));
 
-  readSetAside = async () =>
+  readLost = async () =>
     this.#lost.map(({type, record, changeId}) => ({
       type,
       id: record.id,
@@ -77,12 +86,14 @@ export function memoryAccount(id) {
     account: {id},
     push: async (changes, {since = 0, from = 'phone'} = {}) =>
       push(store, {
-        checked: await checkChanges(changes, {accountId: id, format: 1}),
+        checked: await checkChanges(changes, {
+          accountId: id,
+          format: RECORD_FORMAT,
+        }),
         since,
         installationId: from,
-        format: 1,
       }),
     pull: async (since = 0) =>
-      JSON.parse(pageJson(await pull(store, {since, types: TYPE_NAMES}), 1)),
+      JSON.parse(pageJson(await pull(store, {since, types: TYPE_NAMES}))),
   };
 }

@@ -2,7 +2,6 @@ import {randomUUID} from 'node:crypto';
 import {mock} from 'node:test';
 import {reportText} from 'domain/index';
 import pick from 'lodash/pick.js';
-import {readRecord} from 'services/storage/reads';
 import {
   newWithdrawal,
   readReportView,
@@ -34,8 +33,7 @@ export function reportingOn(db, world) {
 
   async function complete(draft) {
     mock.timers.tick(1000);
-    await completeDraft(db, draft, await readCurrent(db, deviceId));
-    return readRecord(db, 'report', draft.id);
+    return completeDraft(db, draft, await readCurrent(db, deviceId));
   }
 
   const view = ({id}, today = '2027-01-06') => readReportView(db, id, today);

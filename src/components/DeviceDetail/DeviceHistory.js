@@ -38,7 +38,6 @@ export default function DeviceHistory({device, header}) {
 
   return (
     <List
-      ofReports
       pages={{data: entries, error, refetch}}
       header={header}
       renderRow={renderRow}

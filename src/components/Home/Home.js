@@ -8,6 +8,7 @@ import Scroller from 'common/Screen/Scroller';
 import LoadingOrError, {isReady} from 'common/Screen/LoadingOrError';
 import SearchEntry from 'common/SearchBox/SearchEntry';
 import {Body} from 'common/Text/Text';
+import AfterFirstSync from 'containers/FirstSync/AfterFirstSync';
 import VerifyBanner from 'containers/VerifyBanner/VerifyBanner';
 import {formatDay} from 'domain/index';
 import {useRead} from 'hooks/useRead';
@@ -18,7 +19,6 @@ import {readHome} from 'services/records/due/home';
 import LicenceBanner from './components/LicenceBanner';
 import ReminderBanner from './components/ReminderBanner';
 import styles from './styles';
-import StoppedSyncBanner from './components/StoppedSyncBanner';
 import SyncBadge from './components/SyncBadge';
 import Tiles from './components/Tiles';
 import TodaysVisits from './components/TodaysVisits';
@@ -60,37 +60,41 @@ export default function Home({navigation}) {
           </Wrap>
           <TwoCorrectionsBanner />
           <ReminderBanner />
-          {counts.empty ? <Welcome /> : <StoppedSyncBanner />}
-          <Columns>
-            <Column flex={2}>
-              <TodaysVisits visits={visits} />
-              <Tiles counts={counts} />
-            </Column>
-            <Column>
-              {licenceExpiry ? <LicenceBanner expiry={licenceExpiry} /> : null}
-              {hasReports ? <VerifyBanner /> : null}
-              <ListRow
-                icon="account-group-outline"
-                title={strings.customer.list}
-                onPress={go(ROUTES.customers)}
-              />
-              <ListRow
-                icon="file-document-outline"
-                title={strings.filing.reports}
-                onPress={go(ROUTES.reports)}
-              />
-              <ListRow
-                icon="calendar-month-outline"
-                title={strings.due.yearAhead}
-                onPress={go(ROUTES.yearAhead)}
-              />
-              <ListRow
-                icon="gauge"
-                title={strings.gauge.list}
-                onPress={go(ROUTES.gauges)}
-              />
-            </Column>
-          </Columns>
+          <AfterFirstSync>
+            {counts.empty ? <Welcome /> : null}
+            <Columns>
+              <Column flex={2}>
+                <TodaysVisits visits={visits} />
+                <Tiles counts={counts} />
+              </Column>
+              <Column>
+                {licenceExpiry ? (
+                  <LicenceBanner expiry={licenceExpiry} />
+                ) : null}
+                {hasReports ? <VerifyBanner /> : null}
+                <ListRow
+                  icon="account-group-outline"
+                  title={strings.customer.list}
+                  onPress={go(ROUTES.customers)}
+                />
+                <ListRow
+                  icon="file-document-outline"
+                  title={strings.filing.reports}
+                  onPress={go(ROUTES.reports)}
+                />
+                <ListRow
+                  icon="calendar-month-outline"
+                  title={strings.due.yearAhead}
+                  onPress={go(ROUTES.yearAhead)}
+                />
+                <ListRow
+                  icon="gauge"
+                  title={strings.gauge.list}
+                  onPress={go(ROUTES.gauges)}
+                />
+              </Column>
+            </Columns>
+          </AfterFirstSync>
         </Scroller>
       ) : (
         <LoadingOrError query={home} />

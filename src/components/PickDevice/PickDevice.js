@@ -5,7 +5,6 @@ import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
 import NoMatches from 'containers/NoMatches/NoMatches';
 import SearchBox from 'common/SearchBox/SearchBox';
-import {useMissingRecords} from 'hooks/useMissingRecords';
 import {useSearch} from 'hooks/useSearch';
 import {useStartTest} from 'hooks/useStartTest';
 import strings from 'localization/strings';
@@ -16,7 +15,6 @@ import {listDevices} from 'services/records/entry/devices';
 export default function PickDevice({navigation}) {
   const [search, setSearch] = useState('');
   const devices = useSearch(listDevices, {search});
-  const missing = useMissingRecords();
   const startTest = useStartTest();
   const addCustomer = {
     label: strings.customer.add,
@@ -46,7 +44,7 @@ export default function PickDevice({navigation}) {
       title={strings.newTest}
       subtitle={strings.test.pickHint}
       actions={
-        (devices.data?.length > 0 || missing) && (
+        devices.data?.length > 0 && (
           <IconButton icon="account-plus-outline" {...addCustomer} />
         )
       }

@@ -14,7 +14,6 @@ import strings from 'localization/strings';
 import {readReportView} from 'services/records/reports/reports';
 import HistoryBanners from './components/HistoryBanners';
 import LockedCard from './components/LockedCard';
-import MovedBanner from './components/MovedBanner';
 import NextSteps from './components/NextSteps';
 import ReadingsCard from './components/ReadingsCard';
 import {DraftActions, LockedActions} from './components/ReportActions';
@@ -55,7 +54,6 @@ export default function ReportView({navigation, route}) {
       <Scroller>
         <Columns>
           <Column>
-            <MovedBanner reportId={route.params.reportId} />
             <ResultBanner {...view.data} />
             <HistoryBanners {...view.data} />
             {description.warnings.map(text => (

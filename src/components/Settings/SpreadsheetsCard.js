@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
 import ExportButtons from 'containers/ExportButtons/ExportButtons';
+import AfterFirstSync from 'containers/FirstSync/AfterFirstSync';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 
@@ -10,13 +11,15 @@ const words = strings.spreadsheets;
 export default function SpreadsheetsCard() {
   const navigation = useNavigation();
   return (
-    <Card title={words.title}>
-      <Button
-        icon="tray-arrow-down"
-        label={words.importTitle}
-        onPress={() => navigation.navigate(ROUTES.importing)}
-      />
-      <ExportButtons />
-    </Card>
+    <AfterFirstSync>
+      <Card title={words.title}>
+        <Button
+          icon="tray-arrow-down"
+          label={words.importTitle}
+          onPress={() => navigation.navigate(ROUTES.importing)}
+        />
+        <ExportButtons />
+      </Card>
+    </AfterFirstSync>
   );
 }

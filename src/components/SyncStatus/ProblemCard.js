@@ -56,8 +56,7 @@ const nameField = problem =>
 export default function ProblemCard({type, record, device, problem, kind}) {
   const navigation = useNavigation();
   const write = useWrite();
-  const locked = isLocked(type, record);
-  const refusedReport = kind === 'refused' && locked;
+  const refusedReport = kind === 'refused' && isLocked(type, record);
   const title = joinParts(
     [
       words.types[type] ?? startCase(type),
@@ -80,7 +79,9 @@ export default function ProblemCard({type, record, device, problem, kind}) {
     <Card title={title}>
       {device ? <Body>{formatDevice(device)}</Body> : null}
       <Banner tone="caution" text={nameField(problem)} />
-      <Small>{(locked ? words.helpLocked : words.help)[kind]}</Small>
+      <Small>
+        {refusedReport ? words.help.refusedReport : words.help[kind]}
+      </Small>
       <ButtonRow>
         <Button
           label={words.open}

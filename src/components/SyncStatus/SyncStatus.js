@@ -12,6 +12,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {listSyncProblems} from 'services/sync/problems';
 import {selectSync, syncRequested} from 'store/sync/slice';
 import ProblemCard from './ProblemCard';
+import TwinsCard from './TwinsCard';
 
 const words = strings.sync;
 
@@ -65,7 +66,13 @@ export default function SyncStatus() {
       <List
         pages={problems}
         header={header}
-        renderRow={problem => <ProblemCard {...problem} />}
+        renderRow={problem =>
+          problem.kind === 'conflict' ? (
+            <TwinsCard {...problem} />
+          ) : (
+            <ProblemCard {...problem} />
+          )
+        }
       />
     </Screen>
   );

@@ -19,34 +19,23 @@ export default {
     first: {
       waiting: 'Getting your records',
       failed: 'Your records have not arrived yet',
-      meanwhile: 'Whatever you enter in the meantime is kept.',
-      missing: {
-        records: {
-          title: 'Some records are still to come',
-          text: 'Lists and counts may be short until this phone has synced.',
-        },
-        earlierReports: {
-          title: 'Earlier tests are still to come',
-          text: 'Each device’s latest test is here, so its due date is right.',
-        },
-      },
-      unfinished:
-        'Some of your records have not reached this phone yet. Try again when Home says “Synced”.',
+      meanwhile:
+        'Your lists open once all are here. You can record a test in the meantime.',
     },
     draftNews: {
       updated: 'Another phone has changed this draft. Its changes are shown.',
       split:
-        'Another phone has other readings for this test. Yours are kept here, as a draft of their own.',
+        'Another phone has typed something else in this test. What you typed is kept here, as a separate draft.',
+      discarded:
+        'Another phone has discarded this draft. It is kept only if you go on with it.',
       completed:
         'Another phone has completed this test. Anything that you enter here is kept as a separate draft.',
     },
-    moved: cause => `${cause} The one shown here is yours, and both are kept.`,
     last: 'Last contact',
     never: 'Not yet',
     pending: count => `${grouped(count)} pending`,
     receiving: count => `Receiving: ${counted(count, 'record')}`,
     receivingShare: percent => `Receiving: ${percent}%`,
-    receivingEarlier: percent => `Earlier tests: ${percent}%`,
     attention: count =>
       `${grouped(count)} ${count === 1 ? 'needs' : 'need'} attention`,
     waiting: 'Changes waiting',
@@ -58,16 +47,20 @@ export default {
     help: {
       refused:
         'The server refused it. It is safe on this phone, and is sent again with every sync. Open it to fix it.',
-      conflict:
-        'Both drafts are kept, and this one is yours. Complete the right one, and discard the other.',
       failedSend:
         'It has not reached everyone. Open the report to retry, or to send it to another address.',
-    },
-    helpLocked: {
-      refused:
+      refusedReport:
         'The server refused it, so it has gone to no one. Reopen it, fix it, and complete it again.',
-      conflict:
-        'Both are kept, and this one is yours, under a new number. Compare them, and withdraw one if needed.',
+    },
+    twins: {
+      title: device => `${device} was recorded on two phones`,
+      help: completed =>
+        [
+          'Both drafts are kept. Complete the right one, and discard the other.',
+          'The draft holds something that is not in the report. Correct the report if that matters, then discard the draft.',
+          'Both reports count for now. Compare them, and withdraw the wrong one.',
+        ][Math.min(completed, 2)],
+      keep: 'Keep both',
     },
     newerRecord:
       'This record was saved by a newer version. Update the app to change it.',
@@ -75,7 +68,7 @@ export default {
     reopen: 'Reopen as a draft',
     confirmReopen: {
       title: 'Reopen this report?',
-      body: 'It keeps all that you entered, and its waiting emails are cancelled. A new test date gives it a new number.',
+      body: 'It keeps all that you entered, and gets a new number when you complete it. Its waiting emails are not sent, and any correction or retest of it becomes a draft too.',
       action: 'Reopen',
     },
     dismiss: 'Dismiss',

@@ -101,6 +101,10 @@ const MIGRATIONS = [
     ...addReminderKind('noticeTargets', 'day', 'day, kind, targetId'),
     ...addReminderKind('reminded', 'remindedOn', 'targetId, kind, dueOn'),
   ],
+  [
+    // The server does not know the place of a snapshot that 0.2.0 left unfinished.
+    `UPDATE meta SET value = replace(value, '"place":', '"oldPlace":') WHERE name = 'syncState'`,
+  ],
 ];
 
 /** Brings the schema up to date, all at once or not at all. */

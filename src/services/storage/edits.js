@@ -75,7 +75,9 @@ function makeVersions(change, stored, {now, changeId, writer}) {
     (previous.deleted && !change.base) || reopened ? {} : previous.record,
     version.record,
   );
-  return changed.length === 0 && deleted === previous.deleted
+  return changed.length === 0 &&
+    deleted === previous.deleted &&
+    !change.evenUnchanged
     ? []
     : [{...version, clock: advanceClock(previous, version, changed, writer)}];
 }
@@ -108,8 +110,8 @@ async function stampEdits(db, edits) {
  * the edits; no other write comes between. All are stored and queued for sync,
  * or none. It resolves with the new versions.
  *
- * An edit is `{type, record, base, deleted, reopened}`. `base` is the record as
- * the tester first saw it, if that was before `plan` ran: only what differs from
+ * An edit is `{type, record, base, deleted, reopened, evenUnchanged}`. `base` is the
+ * record as the tester first saw it, if that was before `plan` ran: only what differs from
  * it is written. `reopened` replaces a locked record, which the server has refused.
  * `alongside` gives further statements for the same batch, once `plan` has run.
  */

@@ -26,22 +26,8 @@ export const readSyncState = async db => ({
   ...(await readMeta(db, 'syncState')),
 });
 
-/** Whether the account's records have arrived, but perhaps for earlier reports. */
-export const haveRecordsArrived = async db =>
-  (await readSyncState(db)).types.length > 0;
-
-/** What a snapshot has still to bring: 'records' of any kind, only 'earlierReports', or null. */
-export async function readMissing(db) {
-  const {snapshot} = await readSyncState(db);
-  return snapshot && (snapshot.ready ? 'earlierReports' : 'records');
-}
-
-/** For work that would come out wrong with only a part of the records. */
-export async function requireAllRecords(db) {
-  if (await readMissing(db)) {
-    throw new Error(strings.sync.first.unfinished);
-  }
-}
+/** Whether the first sync has brought all of the account's records. */
+export const haveRecordsArrived = ({types}) => types.length > 0;
 
 /** The statements that store the state, to go in one batch with what it covers. */
 export const syncStateStatements = state => metaStatements('syncState', state);

@@ -1,6 +1,7 @@
 import {TYPE_NAMES} from 'domain/index';
 import {forAll, replaceRows} from 'services/database/sql';
 import {TABLES} from './tables/index';
+import {FROM_CONFLICTS} from './twins';
 
 // The `unsent` table has a row for each record that the server has yet to take.
 // A row leaves only when the server answers for that very change.
@@ -63,8 +64,7 @@ export const reorderStatements = () =>
 /** All that waits for the tester, each with its `kind` and its cause. */
 export const PROBLEMS = `
   SELECT 'refused' AS kind, type, id, problem, position FROM unsent WHERE problem IS NOT NULL
-  UNION ALL SELECT 'conflict', 'report', reportId, message, -2 FROM conflicts
-    WHERE EXISTS (SELECT 1 FROM reports WHERE id = reportId AND deleted = 0)
+  UNION ALL SELECT 'conflict', 'report', min(reportId), message, -2 ${FROM_CONFLICTS}
   UNION ALL SELECT 'failedSend', 'emailSend', min(id), NULL, -1 FROM emailSends
     WHERE status = 'failed' AND (failureKind IS NULL OR failureKind = 'mayHaveArrived')
     AND changeId NOT IN (SELECT changeId FROM dismissedSends) GROUP BY emailId`;

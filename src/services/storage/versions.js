@@ -1,10 +1,12 @@
 import {
   fillDefaults,
+  isErased,
   toRecordKey,
   parseVersion,
   serializeVersion,
 } from 'domain/index';
 import groupBy from 'lodash/groupBy';
+import reject from 'lodash/reject';
 import {replaceRows, selectForAll} from 'services/database/sql';
 import {forEachPage, PAGE_LIMIT} from './bulkReads';
 import {readHistoriesAfter, reportStateStatements} from './history';
@@ -59,9 +61,9 @@ function makeRow(version, dueStatus) {
 export async function versionStatements(
   db,
   given,
-  unstored = indexUnstored(given),
+  unstored = indexUnstored(reject(given, isErased)),
 ) {
-  const versions = given.map(fillDefaults);
+  const versions = reject(given, isErased).map(fillDefaults);
   const histories = await readHistoriesAfter(db, versions, unstored);
   const dueStatuses = await computeDueStatuses(
     db,
@@ -89,6 +91,9 @@ export async function versionStatements(
   ]);
   return [
     ...inserts,
+    ...byType(given.filter(isErased)).flatMap(([type, ofType]) =>
+      replaceRows(TABLES[type].name, ofType.map(serializeVersion)),
+    ),
     ...updates,
     ...reportStateStatements(histories),
     ...unfiledStatements(versions),

@@ -1,74 +1,77 @@
-import {toRecordKey, makeCopyId, parseVersion} from 'domain/index';
+import {parseVersion, toRecordKey} from 'domain/index';
 import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
 import {selectForAll} from 'services/database/sql';
-import {versionStatements} from 'services/storage/versions';
-import {moveReport} from './reportLinks';
+import {twinStatements} from 'services/storage/twins';
 import {queueStatements, settleStatements} from 'services/storage/unsent';
+import {versionStatements} from 'services/storage/versions';
+import {keepOwnVersion} from './conflicts';
+import {keepDetailsInUse, resendParents} from './erased';
 
 /** Each row that was `sent`, with its result, unless its record was edited in the meantime. */
 async function matchAnswers(db, sent, results) {
   const waiting = await selectForAll(
     db,
-    'SELECT type, id, changeId FROM unsent WHERE id IN (?)',
+    'SELECT type, id, changeId, problem FROM unsent WHERE id IN (?)',
     sent.map(row => row.id),
   );
-  const changeIds = new Map(
-    waiting.map(row => [toRecordKey(row.type, row.id), row.changeId]),
+  const byKey = new Map(waiting.map(it => [toRecordKey(it.type, it.id), it]));
+  return sent.flatMap((row, place) => {
+    const {changeId, problem} = byKey.get(toRecordKey(row.type, row.id)) ?? {};
+    return changeId === row.changeId
+      ? {row, wasRefused: Boolean(problem), ...results[place]}
+      : [];
+  });
+}
+
+async function storeMatched(db, answers, alongside) {
+  const [refused, settled] = partition(answers, {status: 422});
+  const adopted = await keepDetailsInUse(
+    db,
+    settled.flatMap(({version}) => version ?? []),
   );
-  return sent
-    .map((row, place) => ({row, ...results[place]}))
-    .filter(
-      ({row}) => changeIds.get(toRecordKey(row.type, row.id)) === row.changeId,
-    );
+  const conflicts = await Promise.all(
+    settled
+      .filter(({status, row}) => status === 409 && !row.deleted)
+      .map(({row}) => keepOwnVersion(db, row)),
+  );
+  const kept = conflicts.flatMap(it => it.versions);
+  const versions = [...adopted, ...kept];
+  await db.batch(
+    [
+      ...refused.map(({row, message}) => [
+        'UPDATE unsent SET problem = ? WHERE type = ? AND id = ?',
+        [message, row.type, row.id],
+      ]),
+      ...conflicts.flatMap(it => it.statements),
+      ...Object.entries(groupBy(settled, 'row.type')).flatMap(
+        ([type, ofType]) =>
+          settleStatements(
+            type,
+            ofType.map(({row}) => row.id),
+          ),
+      ),
+      ...(await versionStatements(db, versions)),
+      ...twinStatements(versions),
+      ...queueStatements(kept),
+      ...alongside,
+    ],
+    {
+      unseen: versions.length + refused.length === 0,
+      // What a new refusal lacks may have gone in a later request, so sync runs once more.
+      edited: kept.length > 0 || refused.some(it => !it.wasRefused),
+      moved: conflicts.map(it => it.move),
+    },
+  );
 }
 
 /** Stores the server's `results` for the rows that were `sent`, in one batch with `alongside`. */
-export const storeAnswers = (db, sent, results, alongside = []) =>
-  db.exclusively(async () => {
-    const answers = await matchAnswers(db, sent, results);
-    const settled = answers.filter(({status}) => status !== 422);
-    const adopted = settled.flatMap(({version}) => version ?? []);
-    const kept = [];
-    const moved = [];
-    const flags = [];
-    for (const {row, status, message} of answers) {
-      if (status === 422) {
-        flags.push([
-          'UPDATE unsent SET problem = ? WHERE type = ? AND id = ?',
-          [message, row.type, row.id],
-        ]);
-      } else if (status === 409 && !row.deleted) {
-        // Another phone has completed this report, or typed other readings in it.
-        const own = parseVersion(row);
-        const id = makeCopyId(own);
-        const {versions, statements} = await moveReport(db, own, id);
-        kept.push(...versions);
-        flags.push(...statements);
-        moved.push({from: row.id, to: id, cause: message});
-        flags.push([
-          'INSERT OR REPLACE INTO conflicts VALUES (?, ?)',
-          [id, message],
-        ]);
-      }
-    }
-    await db.batch(
-      [
-        ...flags,
-        ...Object.entries(groupBy(settled, 'row.type')).flatMap(
-          ([type, ofType]) =>
-            settleStatements(
-              type,
-              ofType.map(({row}) => row.id),
-            ),
-        ),
-        ...(await versionStatements(db, [...adopted, ...kept])),
-        ...queueStatements(kept),
-        ...alongside,
-      ],
-      {
-        unseen: adopted.length + flags.length === 0,
-        edited: kept.length > 0,
-        ...(moved.length > 0 && {moved}),
-      },
-    );
-  });
+export async function storeAnswers(db, sent, results, alongside = []) {
+  await db.exclusively(async () =>
+    storeMatched(db, await matchAnswers(db, sent, results), alongside),
+  );
+  const orphans = sent.filter((row, place) => results[place]?.parentErased);
+  if (orphans.length > 0) {
+    await resendParents(db, orphans.map(parseVersion));
+  }
+}

@@ -1,8 +1,16 @@
-import {toRecordKey, listChildLinks, reopenReport} from 'domain/index';
+import {
+  toRecordKey,
+  isLocked,
+  listChildLinks,
+  listNamedReports,
+  reopenReport,
+  unlinkDraft,
+} from 'domain/index';
 import {pageClause, selectValue} from 'services/database/sql';
 import {edit} from 'services/storage/edits';
 import {readRecord, readRecords} from 'services/storage/reads';
 import {CANCELLED} from 'services/records/sending/sending';
+import {TWINS} from 'services/storage/twins';
 import {readVersions} from 'services/storage/versions';
 import {PROBLEMS} from 'services/storage/unsent';
 
@@ -12,6 +20,14 @@ async function findDevice(db, record) {
   const about = reportId ? await readRecord(db, 'report', reportId) : record;
   return about?.deviceId ? readRecord(db, 'device', about.deviceId) : null;
 }
+
+const readTwins = (db, id) =>
+  readRecords(
+    db,
+    'report',
+    `AND id IN (SELECT t.id FROM reports r CROSS JOIN ${TWINS} AND r.id = ?)`,
+    [id],
+  );
 
 export async function listSyncProblems(db, {page}) {
   const rows = await db.select(`${PROBLEMS} ORDER BY 5, 3 ${pageClause(page)}`);
@@ -24,6 +40,7 @@ export async function listSyncProblems(db, {page}) {
       type,
       record,
       problem: problem ?? record.error,
+      twins: kind === 'conflict' ? await readTwins(db, id) : [],
       device: await findDevice(db, record),
     };
   });
@@ -56,7 +73,27 @@ async function planUndoing(db, reportId) {
   return edits.flat();
 }
 
-/** Makes a draft of a completed report that the server has refused, and so has never held. */
+/** A report, and the corrections and retests that rest on it, drafts too. */
+async function readWithFollowers(db, id) {
+  const report = await readRecord(db, 'report', id);
+  const all = await readRecords(
+    db,
+    'report',
+    'AND deviceId = (SELECT deviceId FROM reports WHERE id = ?)',
+    [id],
+  );
+  const found = new Set([report]);
+  for (const each of found) {
+    all
+      .filter(record =>
+        listNamedReports({type: 'report', record}).includes(each.id),
+      )
+      .forEach(record => found.add(record));
+  }
+  return [...found];
+}
+
+/** Makes drafts of a report that the server has refused, and so has never held, and of those that rest on it. */
 export const reopenRefusedReport = (db, id) =>
   edit(db, async () => {
     const problem = await selectValue(
@@ -67,9 +104,18 @@ export const reopenRefusedReport = (db, id) =>
     if (!problem) {
       return [];
     }
-    const record = reopenReport(await readRecord(db, 'report', id));
+    const reports = await readWithFollowers(db, id);
+    const ids = reports.map(it => it.id);
+    const undoing = await Promise.all(ids.map(it => planUndoing(db, it)));
     return [
-      {type: 'report', record, reopened: true},
-      ...(await planUndoing(db, id)),
+      ...reports.map(report => ({
+        type: 'report',
+        record: unlinkDraft(
+          isLocked('report', report) ? reopenReport(report) : report,
+          ids,
+        ),
+        reopened: true,
+      })),
+      ...undoing.flat(),
     ];
   });

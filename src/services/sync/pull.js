@@ -3,23 +3,32 @@ import difference from 'lodash/difference';
 import union from 'lodash/union';
 import {selectForAll} from 'services/database/sql';
 import {versionStatements} from 'services/storage/versions';
+import {twinStatements} from 'services/storage/twins';
+import {keepDetailsInUse} from './erased';
 import {overlap} from './overlap';
 import {checkAnswer, syncStateStatements} from 'services/storage/syncState';
 
 /** A record with an unsent edit is left alone: its push will bring the merged version. */
-async function storePage(db, state, {changes, ready}) {
+async function storePage(db, state, {changes}) {
   const unsent = await selectForAll(
     db,
     'SELECT type, id FROM unsent WHERE id IN (?)',
     changes.map(change => change.record.id),
   );
   const edited = new Set(unsent.map(({type, id}) => toRecordKey(type, id)));
-  const versions = changes.filter(
-    ({type, record}) => !edited.has(toRecordKey(type, record.id)),
+  const versions = await keepDetailsInUse(
+    db,
+    changes.filter(
+      ({type, record}) => !edited.has(toRecordKey(type, record.id)),
+    ),
   );
   await db.batch(
-    [...(await versionStatements(db, versions)), ...syncStateStatements(state)],
-    {unseen: versions.length === 0 && !ready},
+    [
+      ...(await versionStatements(db, versions)),
+      ...(state.snapshot ? [] : twinStatements(versions)),
+      ...syncStateStatements(state),
+    ],
+    {unseen: versions.length === 0},
   );
 }
 
@@ -55,12 +64,12 @@ function pullChanges(context) {
 
 function pullSnapshot(context) {
   const {api, state} = context;
-  function advance({changes, cursor, next, ready, total}) {
+  function advance({changes, cursor, next, total}) {
     const {snapshot} = state;
     if (!snapshot.place && state.types.length === 0) {
       state.cursor = cursor;
     }
-    if (ready) {
+    if (!next) {
       state.types = union(state.types, snapshot.types);
     }
     state.snapshot = next && {
@@ -68,7 +77,6 @@ function pullSnapshot(context) {
       place: next,
       total: total ?? snapshot.total,
       received: (snapshot.received ?? 0) + changes.length,
-      ready,
     };
     return state.snapshot;
   }

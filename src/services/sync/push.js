@@ -3,15 +3,11 @@ import {jsonBody} from 'http/endpoints';
 import {TABLES} from 'services/storage/tables/index';
 import {storeAnswers} from './answers';
 import {overlap} from './overlap';
-import {isAnyWaiting, waitsForReport} from './reportLinks';
 import {checkAnswer, syncStateStatements} from 'services/storage/syncState';
 import {OUTBOX} from 'services/storage/unsent';
 
 // Well under the server's limit in bytes, whatever the alphabet.
 const MAX_CHARACTERS = 2e6;
-
-// More than any chain of corrections and retests. What is left goes with the next sync.
-const MAX_ROUNDS = 10;
 
 /** The first `{position, type}` in the queue from `position` on, if any. */
 async function findGroup(db, position) {
@@ -31,7 +27,7 @@ async function readBatch(db, last) {
     const rows = await db.select(
       `SELECT position, type, u.id, r.updatedAt, r.changeId, r.deleted, r.clock, r.body
       FROM unsent u CROSS JOIN ${TABLES[type].name} r ON r.id = u.id
-      WHERE position = ${position} AND u.id > ? AND NOT ${waitsForReport(type)}
+      WHERE position = ${position} AND u.id > ?
       ORDER BY u.id LIMIT ${PUSH_SIZE - batch.length}`,
       [position === last.position ? last.id : ''],
     );
@@ -50,9 +46,8 @@ async function prepareAfter(db, last) {
   };
 }
 
-/** Pushes every unsent record once, those that were refused before too. Says whether one conflicted. */
-async function pushOnce({db, api, state}) {
-  let conflicted = false;
+/** Pushes every unsent record once, those that were refused before too. */
+export async function pushAll({db, api, state}) {
   let batch = await prepareAfter(db, {position: 0, id: ''});
   let storePrevious = async () => {};
   while (batch.rows.length > 0) {
@@ -62,21 +57,10 @@ async function pushOnce({db, api, state}) {
       return prepareAfter(db, rows[rows.length - 1]);
     });
     await checkAnswer(db, state, answer);
-    conflicted ||= answer.results.some(({status}) => status === 409);
     state.cursor = answer.cursor ?? state.cursor;
     storePrevious = () =>
       storeAnswers(db, rows, answer.results, syncStateStatements(state));
     batch = next;
   }
   await storePrevious();
-  return conflicted;
-}
-
-/** Pushes again for what had to wait, and for the new record that a conflict leaves. */
-export async function pushAll(context) {
-  let more = true;
-  for (let round = 0; more && round < MAX_ROUNDS; round++) {
-    const waiting = await isAnyWaiting(context.db);
-    more = (await pushOnce(context)) || waiting;
-  }
 }

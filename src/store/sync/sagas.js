@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import omitBy from 'lodash/omitBy';
 import pick from 'lodash/pick';
 import {buffers} from 'redux-saga';
 import {
@@ -13,16 +14,15 @@ import {
   take,
 } from 'redux-saga/effects';
 import {syncOnce} from 'services/sync/syncOnce';
-import {readSyncState} from 'services/storage/syncState';
+import {haveRecordsArrived, readSyncState} from 'services/storage/syncState';
 import {readSyncCounts} from 'services/storage/unsent';
 import {relay} from 'store/channels';
 import {foregrounded, networkChanged} from 'store/conditions/slice';
 import {
-  countsRead,
   pullProgressed,
   recordsChanged,
   selectSync,
-  serverClockRead,
+  statusRead,
   syncEnded,
   syncRequested,
   syncStarted,
@@ -51,19 +51,16 @@ const isUrgent = action =>
   (isEdit(action) && !isTyping(action));
 
 function* updateStatus(db) {
-  const counts = yield call(readSyncCounts, db);
-  const clock = pick(
-    yield call(readSyncState, db),
-    'serverTime',
-    'clockOffset',
-  );
+  const state = yield call(readSyncState, db);
+  const status = {
+    arrived: haveRecordsArrived(state),
+    serverClock: pick(state, 'serverTime', 'clockOffset'),
+    counts: yield call(readSyncCounts, db),
+  };
   const shown = yield select(selectSync);
-  if (!isEqual(counts, shown.counts)) {
-    yield put(countsRead(counts));
-  }
-  if (!isEqual(clock, shown.serverClock)) {
-    yield put(serverClockRead(clock));
-  }
+  yield put(
+    statusRead(omitBy(status, (value, name) => isEqual(value, shown[name]))),
+  );
 }
 
 function* followStatus(db) {

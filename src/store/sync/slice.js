@@ -13,10 +13,12 @@ const initialState = {
   },
   /** As in `readSyncState`. */
   serverClock: {serverTime: null, clockOffset: 0},
+  /** Whether all of the account's records are on this phone; null until that is read. */
+  arrived: null,
   running: false,
   /** Whether an exchange has ever finished in this session. */
   synced: false,
-  /** How many records a long pull has `received`; for a snapshot also its `total`, and whether it is `ready`. */
+  /** How many records a long pull has `received`; for a snapshot also its `total`. */
   progress: null,
   /** The `message` and `code` of the error that ended the last exchange. */
   failure: null,
@@ -39,11 +41,8 @@ export const syncSlice = createSlice({
     syncStarted(state) {
       state.running = true;
     },
-    countsRead(state, {payload}) {
-      state.counts = payload;
-    },
-    serverClockRead(state, {payload}) {
-      state.serverClock = payload;
+    statusRead(state, {payload}) {
+      Object.assign(state, payload);
     },
     pullProgressed(state, {payload}) {
       state.progress = payload;
@@ -60,6 +59,7 @@ export const syncSlice = createSlice({
   extraReducers: builder => builder.addCase(signedOut, () => initialState),
   selectors: {
     selectSync: state => state,
+    selectArrived: state => state.arrived,
     selectServerClock: state => state.serverClock,
   },
 });
@@ -68,9 +68,9 @@ export const {
   recordsChanged,
   syncRequested,
   syncStarted,
-  countsRead,
-  serverClockRead,
+  statusRead,
   pullProgressed,
   syncEnded,
 } = syncSlice.actions;
-export const {selectSync, selectServerClock} = syncSlice.selectors;
+export const {selectSync, selectArrived, selectServerClock} =
+  syncSlice.selectors;

@@ -108,7 +108,7 @@ export const CHECKS = {
         aChange('customer', {...world.customer, phone: '555 0100'}),
         aChange('customer', {...world.customer, notes: 'Dog'}),
       ],
-      ['makeCopyId', aChange('customer', world.customer)],
+      ['copyVersion', aChange('customer', world.customer)],
       ['makeChallenge', 'a secret'],
     ],
   },

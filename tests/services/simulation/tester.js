@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {saveRecord, updateRecord} from 'services/storage/edits';
-import {readRecord, readRecords} from 'services/storage/reads';
+import {readRecords} from 'services/storage/reads';
 import {removalObstacle, removeRecord} from 'services/records/entry/removal';
 import {completeDraft, readCurrent} from 'services/records/reports/testing';
 import {aCustomer, aDevice, aDraft, aSite} from '../../support/samples.js';
@@ -79,11 +79,11 @@ const ACTIONS = {
       repairs: unique(),
       typed: {cv1: random.pick(['4', '6']), relief: log.nextReading()},
     });
-    await (random.chance(0.55)
-      ? save('report', draft)
+    const report = await (random.chance(0.55)
+      ? save('report', draft).then(() => draft)
       : completeDraft(db, draft, current));
     log.replaced(stored);
-    log.tested(await readRecord(db, 'report', draft.id));
+    log.tested(report);
   },
 };
 

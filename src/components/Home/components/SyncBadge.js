@@ -12,13 +12,13 @@ const words = strings.sync;
 /** Failures that waiting will not cure. */
 const BLOCKING = ['storageFull', 'olderServer'];
 
-function formatProgress({received, total, ready}) {
+function formatProgress({received, total}) {
   if (!total) {
     return words.receiving(received);
   }
   // A record that changes meanwhile can come twice.
   const percent = Math.min(99, Math.floor((100 * received) / total));
-  return (ready ? words.receivingEarlier : words.receivingShare)(percent);
+  return words.receivingShare(percent);
 }
 
 function chooseLook({counts, synced, progress, failure}) {

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
 import EmptyState from 'common/EmptyState/EmptyState';
-import FirstSync from 'common/FirstSync/FirstSync';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 
@@ -11,22 +10,20 @@ export default function Welcome() {
   const navigation = useNavigation();
   return (
     <Card>
-      <FirstSync>
-        <EmptyState
-          icon="account-plus-outline"
-          title={strings.home.empty}
-          text={strings.home.emptyText}>
-          <Button
-            kind="filled"
-            label={strings.customer.add}
-            onPress={() => navigation.navigate(ROUTES.customerForm)}
-          />
-          <Button
-            label={strings.spreadsheets.fromHome}
-            onPress={() => navigation.navigate(ROUTES.importing)}
-          />
-        </EmptyState>
-      </FirstSync>
+      <EmptyState
+        icon="account-plus-outline"
+        title={strings.home.empty}
+        text={strings.home.emptyText}>
+        <Button
+          kind="filled"
+          label={strings.customer.add}
+          onPress={() => navigation.navigate(ROUTES.customerForm)}
+        />
+        <Button
+          label={strings.spreadsheets.fromHome}
+          onPress={() => navigation.navigate(ROUTES.importing)}
+        />
+      </EmptyState>
     </Card>
   );
 }

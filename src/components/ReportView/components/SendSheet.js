@@ -14,7 +14,6 @@ import {
   ROLES,
 } from 'domain/index';
 import {useRead} from 'hooks/useRead';
-import {useReportMoves} from 'hooks/useReportMoves';
 import strings from 'localization/strings';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
@@ -72,14 +71,8 @@ function Recipients({choices, value, onChange, ...field}) {
 function SendForm({stands, notices, onClose, ...props}) {
   // It is for the report that it opened on, whatever sync brings meanwhile.
   const [item] = useState(props.item);
-  const [news, setNews] = useState(null);
-  useReportMoves(
-    ({from, cause}) =>
-      from === item.report.id && setNews(strings.sync.moved(cause)),
-  );
   const choices = listChoices(item);
   const cautions = [
-    news,
     ...notices,
     !isForCurrentCustomer(item) &&
       words.otherCustomer(

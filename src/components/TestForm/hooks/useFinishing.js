@@ -18,6 +18,7 @@ import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {Keyboard} from 'react-native';
 import {useDispatch} from 'react-redux';
+import {newId} from 'services/ids';
 import {ask, confirm} from 'services/prompts';
 import {removeRecord} from 'services/records/entry/removal';
 import {readReportView} from 'services/records/reports/reports';
@@ -85,8 +86,7 @@ export function useFinishing(
   const write = useWrite();
   const leave = useLeaveGuard(Boolean(failure));
 
-  async function showReport() {
-    const reportId = form.getState().draft.id;
+  async function showReport(reportId) {
     Keyboard.dismiss();
     await readAhead(db, readReportView, reportId, today);
     leave(() => navigation.replace(ROUTES.report, {reportId}));
@@ -94,6 +94,7 @@ export function useFinishing(
 
   async function lock(state) {
     const {draft, current} = state;
+    const reportId = newId();
     const points = listPoints(state, today, clockWarning);
     if (
       points.length > 0 &&
@@ -103,9 +104,9 @@ export function useFinishing(
         flow.show('repairs');
       }
     } else if (
-      await finish(() => write(completeDraft, draft, current), draft)
+      await finish(() => write(completeDraft, draft, current, reportId), draft)
     ) {
-      await showReport();
+      await showReport(reportId);
     }
   }
 
@@ -131,7 +132,7 @@ export function useFinishing(
   async function saveDraft() {
     if (await save()) {
       dispatch(syncRequested());
-      await showReport();
+      await showReport(form.getState().draft.id);
     }
   }
 

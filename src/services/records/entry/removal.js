@@ -1,12 +1,8 @@
 import {listChildLinks, RECORD_TYPES} from 'domain/index';
 import strings from 'localization/strings';
-import {requireAllRecords} from 'services/storage/syncState';
 import {hasCompletedReport} from './devices';
 import {edit} from 'services/storage/edits';
 import {readFirst, readRecord, readRecords} from 'services/storage/reads';
-
-/** These reach a new phone before what is kept under them, and may only look unused. */
-const SENT_BEFORE_CHILDREN = ['authority', 'customer', 'site', 'gauge'];
 
 const goesWithParent = ({type}) => RECORD_TYPES[type].goesWithParent;
 
@@ -56,7 +52,10 @@ export async function planRemoval(db, type, record) {
       .map(async link =>
         (
           await readRecords(db, link.type, `AND ${link.field} = ?`, [record.id])
-        ).map(child => ({type: link.type, record: child})),
+        ).map(child => ({
+          type: link.type,
+          record: {...child, deletedWithParent: true},
+        })),
       ),
   );
   return [{type, record}, ...attached.flat()].map(each => ({
@@ -71,9 +70,6 @@ export const removeRecord = (db, type, id) =>
     const obstacle = await removalObstacle(db, type, id);
     if (obstacle) {
       throw new Error(obstacle);
-    }
-    if (SENT_BEFORE_CHILDREN.includes(type)) {
-      await requireAllRecords(db);
     }
     const record = await readRecord(db, type, id);
     if (!record) {

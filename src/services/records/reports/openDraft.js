@@ -1,23 +1,27 @@
-import {
-  applyChanges,
-  isLocked,
-  listChangedFields,
-  RECORD_TYPES,
-  withId,
-} from 'domain/index';
+import {applyChanges, isLocked, listChangedFields} from 'domain/index';
+import intersection from 'lodash/intersection';
 import {newId} from 'services/ids';
 import {edit} from 'services/storage/edits';
-import {readRecord} from 'services/storage/reads';
+import {readFirst, readRecord} from 'services/storage/reads';
 
-const {neverOverwritten} = RECORD_TYPES.report;
+const listChanged = (before, after) =>
+  listChangedFields('report', before, after);
 
-const changesWork = (before, after) =>
-  listChangedFields('report', before, after).includes(neverOverwritten);
+const withId = (draft, id) => ({draftId: draft.id, ...draft, id});
+
+const readCompletion = (db, {id, deviceId, draftId = id}) =>
+  readFirst(
+    db,
+    'report',
+    "AND deviceId = ? AND draftId = ? AND +state = 'standing'",
+    [deviceId, draftId],
+  );
 
 /**
  * Keeps the draft in an open form and its stored record in step, whatever sync
  * brings. `form` has `getDraft()` and `replaceDraft(draft, news)`, where `news` is
- * 'updated', or says why the draft is now a record of its own: 'completed' or 'split'.
+ * 'updated', or says why the draft is now a record of its own: 'split',
+ * 'completed' or 'discarded'.
  */
 export function openDraft(db, form, isStored) {
   /** The record as it was last read or written, and the form's draft at that time. */
@@ -29,28 +33,36 @@ export function openDraft(db, form, isStored) {
     form.replaceDraft(draft, news);
   }
 
+  function split(news) {
+    replace(withId(form.getDraft(), newId()), news);
+    base = null;
+  }
+
   function takeIn(stored) {
     const draft = form.getDraft();
-    const completed = isLocked('report', stored);
-    if (
-      completed ||
-      (changesWork(base, stored) &&
-        changesWork(base, draft) &&
-        changesWork(stored, draft))
-    ) {
-      replace(withId(draft, newId()), completed ? 'completed' : 'split');
-      base = null;
-    } else if (listChangedFields('report', base, stored).length > 0) {
-      const versions = {base, edited: draft, latest: stored};
-      replace(applyChanges('report', versions), 'updated');
+    const theirs = listChanged(base, stored);
+    const clashing = intersection(
+      theirs,
+      listChanged(base, draft),
+      listChanged(stored, draft),
+    );
+    if (clashing.length > 0) {
+      split('split');
+    } else if (theirs.length > 0) {
+      replace(
+        applyChanges('report', {base, edited: draft, latest: stored}),
+        'updated',
+      );
       base = stored;
     }
   }
 
   async function catchUp() {
     const stored = base && (await readRecord(db, 'report', base.id));
-    if (stored) {
+    if (stored && !isLocked('report', stored)) {
       takeIn(stored);
+    } else if (base) {
+      split((await readCompletion(db, base)) ? 'completed' : 'discarded');
     }
   }
 

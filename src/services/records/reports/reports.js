@@ -2,13 +2,11 @@ import {
   toLocalDay,
   describeReport,
   getReportState,
-  listReportsBefore,
   previewReport,
 } from 'domain/index';
 import last from 'lodash/last';
 import {pageClause} from 'services/database/sql';
 import {newId} from 'services/ids';
-import {requireAllRecords} from 'services/storage/syncState';
 import {readListedDevice} from 'services/records/entry/devices';
 import {edit} from 'services/storage/edits';
 import {readHistory} from 'services/storage/history';
@@ -133,14 +131,8 @@ export const newWithdrawal = ({id: reportId, deviceId}) => ({
 
 export const saveWithdrawal = (db, withdrawal) =>
   edit(db, async () => {
-    const {deviceId, reportId} = withdrawal;
-    const history = await readHistory(db, deviceId);
-    // The device goes back to its test before, which a new phone may not have yet.
-    if (listReportsBefore(history, reportId).length === 0) {
-      await requireAllRecords(db);
-    }
     return [
       {type: 'withdrawal', record: withdrawal},
-      ...(await planCancelling(db, reportId)),
+      ...(await planCancelling(db, withdrawal.reportId)),
     ];
   });

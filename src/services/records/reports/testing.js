@@ -9,7 +9,7 @@ import {
 } from 'domain/index';
 import last from 'lodash/last';
 import {selectValue} from 'services/database/sql';
-import {requireAllRecords} from 'services/storage/syncState';
+import {newId} from 'services/ids';
 import {edit} from 'services/storage/edits';
 import {readHistory} from 'services/storage/history';
 import {readRecord, readRecords} from 'services/storage/reads';
@@ -78,7 +78,7 @@ async function readTemplate(db, {reportId: id, deviceId, corrects}, history) {
     selectValue(
       db,
       `SELECT gaugeId FROM reports WHERE status = 'complete' AND deleted = 0
-      ORDER BY completedAt DESC LIMIT 1`,
+      AND +gaugeId IS NOT NULL ORDER BY completedAt DESC LIMIT 1`,
     ),
   ]);
   const lastReport = history.latest;
@@ -102,30 +102,27 @@ export async function readTestStart(db, start) {
   return {report, stored: Boolean(stored), lastReport: lastReport ?? null};
 }
 
-/** Whether a report's date puts it, or moves it, where the test before it may be missing from a new phone. */
-function needsEarlierTests({testDate, replacesId}, {standing: [oldest]}) {
-  return (
-    oldest &&
-    (replacesId === oldest.id
-      ? testDate !== oldest.testDate
-      : testDate < oldest.testDate)
-  );
+/**
+ * Adds the report under a new `id`, against the history as it then is, and removes
+ * its draft in the same write. Resolves with the report.
+ */
+export async function completeDraft(db, draft, current, id = newId()) {
+  async function plan() {
+    const [history, stored] = await Promise.all([
+      readHistory(db, draft.deviceId),
+      readRecord(db, 'report', draft.id),
+    ]);
+    const record = completeReport(
+      {draftId: draft.id, ...draft, id},
+      {...current, history},
+      new Date(),
+    );
+    return [
+      {type: 'report', record},
+      ...(stored ? [{type: 'report', record: draft, deleted: true}] : []),
+      ...(await planCancelling(db, record.replacesId)),
+    ];
+  }
+  const [{record}] = await edit(db, plan, {ofDraft: true});
+  return record;
 }
-
-/** Locks the report and moves the due date in one write, against the history as it then is. */
-export const completeDraft = (db, draft, current) =>
-  edit(
-    db,
-    async () => {
-      const history = await readHistory(db, draft.deviceId);
-      const record = completeReport(draft, {...current, history}, new Date());
-      if (needsEarlierTests(record, history)) {
-        await requireAllRecords(db);
-      }
-      return [
-        {type: 'report', record},
-        ...(await planCancelling(db, record.replacesId)),
-      ];
-    },
-    {ofDraft: true},
-  );

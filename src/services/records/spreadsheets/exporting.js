@@ -1,7 +1,6 @@
 import {deviceExport, reportExport} from 'domain/spreadsheets/index';
 import keyBy from 'lodash/keyBy';
 import map from 'lodash/map';
-import {requireAllRecords} from 'services/storage/syncState';
 import {addDeliveries} from 'services/records/sending/deliveries';
 import {readListed} from 'services/records/entry/devices';
 import {readHistories} from 'services/storage/history';
@@ -13,7 +12,6 @@ import {
 import {parseBody, readRecords} from 'services/storage/reads';
 
 export async function exportDevices(db) {
-  await requireAllRecords(db);
   const authorities = keyBy(await readRecords(db, 'authority'), 'id');
   const chosen = `SELECT id FROM devices WHERE +deleted = 0 AND id > ? ORDER BY id ${PAGE_LIMIT}`;
   const lines = await readAllPages(
@@ -34,7 +32,6 @@ export async function exportDevices(db) {
 }
 
 export async function exportReports(db) {
-  await requireAllRecords(db);
   const lines = await readAllPages(
     id =>
       db.select(

@@ -1,13 +1,11 @@
 import {previewImport} from 'domain/spreadsheets/index';
 import {newId} from 'services/ids';
-import {requireAllRecords} from 'services/storage/syncState';
 import {PAGE_LIMIT, readAllPages} from 'services/storage/bulkReads';
 import {edit} from 'services/storage/edits';
 import {listEntries, logStatements, readImports} from './importLog';
 import {readRecords} from 'services/storage/reads';
 
 async function readStored(db) {
-  await requireAllRecords(db);
   const stored = {};
   for (const type of ['authority', 'customer', 'site', 'device']) {
     stored[type] = await readAllPages(id =>

@@ -5,7 +5,13 @@ export const REPORT_SUMMARY = ['deviceId', 'state', ...SUMMARY_FIELDS];
 
 export const reports = {
   // `state` is what `getReportState` says; history.js keeps it up to date.
-  columns: [...SUMMARY_FIELDS, 'state', 'numberKey', 'unfiled INTEGER'],
+  columns: [
+    ...SUMMARY_FIELDS,
+    'state',
+    'draftId',
+    'numberKey',
+    'unfiled INTEGER',
+  ],
   copy: report => ({
     status: report.status,
     testDate: report.testDate,
@@ -14,6 +20,7 @@ export const reports = {
     replacesId: report.replacesId,
     retestOfId: report.retestOfId,
     knownTestIds: report.knownTestIds?.join() || null,
+    draftId: report.draftId ?? report.id,
     state: report.status === 'draft' ? 'draft' : 'standing',
     unfiled: tracksFiling(report) ? 1 : null,
     numberKey: report.frozen.number ? toSearchKey(report.frozen.number) : null,

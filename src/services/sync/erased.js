@@ -1,0 +1,43 @@
+import {isErased, isLocked, listParents, toRecordKey} from 'domain/index';
+import {edit} from 'services/storage/edits';
+import {readVersions} from 'services/storage/versions';
+
+// In time the server erases a deleted record's details. A phone that was away
+// meanwhile may have work under that record, and then has the only copy of it.
+
+/**
+ * Versions from the server, as the phone stores them. A record that was in use here
+ * until now keeps its details as a tombstone: work under it may yet bring it back.
+ */
+export async function keepDetailsInUse(db, versions) {
+  const held = await readVersions(
+    db,
+    versions.filter(isErased).map(({type, record}) => ({type, id: record.id})),
+  );
+  return versions.map(version => {
+    const own = held.get(toRecordKey(version.type, version.record.id));
+    return own && !own.deleted
+      ? {...version, record: {...own.record, ...version.record}}
+      : version;
+  });
+}
+
+/** Writes every ancestor of some versions again, which brings back those that were deleted. */
+export const resendParents = (db, orphans) =>
+  edit(db, async () => {
+    const ancestors = new Map();
+    let children = orphans;
+    while (children.length > 0) {
+      const parents = await readVersions(db, children.flatMap(listParents));
+      parents.forEach((version, key) => ancestors.set(key, version));
+      children = [...parents.values()];
+    }
+    return [...ancestors.values()]
+      .filter(it => !isErased(it) && !isLocked(it.type, it.record))
+      .map(({type, record}) => ({
+        type,
+        record,
+        base: record,
+        evenUnchanged: true,
+      }));
+  });
