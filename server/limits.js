@@ -7,6 +7,7 @@ export const LIFETIMES = {
   token: 7 * DAY,
   idleSession: 400 * DAY,
   signIn: 5 * MINUTE,
+  secondTap: MINUTE,
   reset: HOUR,
   verify: 7 * DAY,
   // Longer than any exchange with a mail server.

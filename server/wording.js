@@ -26,6 +26,7 @@ export const errors = {
   tooLarge: bytes =>
     `The request is too large. The limit is ${formatBytes(bytes)}.`,
   codeExpired: 'The sign-in has expired. Sign in again.',
+  notSetAside: 'No account is set aside from that address.',
   noSession: 'Sign in again.',
   noMail: 'This server has no mail set up (SMTP_URL is not set).',
   noResetMail:
@@ -47,7 +48,11 @@ export const errors = {
 export const mails = {
   verify: link => ({
     subject: `Confirm your address for ${PRODUCT}`,
-    text: `Open this link to confirm your address, so that you can email reports. It asks for your password:\n\n${link}\n\nIf you did not create an account, ignore this message.\n`,
+    text: `Open this link to confirm your address, so that you can email reports. It asks for your password:\n\n${link}\n\nIf you have no account, ignore this message.\n`,
+  }),
+  addressChange: (address, url) => ({
+    subject: `Your address for ${PRODUCT} is being changed`,
+    text: `Someone who knows your password asked to change your account’s address to ${address}. You sign in with your present address until the new one is confirmed.\n\nIf that was not you, set a new password now:\n\n${url}/forgot\n`,
   }),
   reset: link => ({
     subject: `Set a new password for ${PRODUCT}`,

@@ -4,7 +4,7 @@ import {errors, mails} from '../wording.js';
 import {issueLink, withdrawLink} from './codes.js';
 import {sendLinkMail} from './mailAllowances.js';
 
-/** Mails an account its 'reset' or 'verify' link. */
+/** Mails a 'reset' or 'verify' link to `account.email`. */
 export async function mailLink(context, purpose, account) {
   const {db, log, publicUrl} = context;
   const link = publicUrl() + (await issueLink(db, purpose, account));
@@ -23,9 +23,17 @@ export async function mailLink(context, purpose, account) {
   }
 }
 
+export const mailConfirmation = (context, {id, email, pendingEmail}) =>
+  mailLink(context, 'verify', {id, email: pendingEmail ?? email});
+
 /** Recording never waits for mail, so this does not. The app can ask for the link again. */
-export function mailConfirmation(context, account) {
-  if (context.mailer.configured && !account.verifiedAt) {
-    context.inBackground(mailLink(context, 'verify', account));
+export function announceAddress(context, account) {
+  const {email, pendingEmail, verifiedAt} = account;
+  if (context.mailer.configured && (pendingEmail || !verifiedAt)) {
+    context.inBackground(mailConfirmation(context, account));
+  }
+  if (pendingEmail) {
+    const notice = mails.addressChange(pendingEmail, context.publicUrl());
+    context.inBackground(sendLinkMail(context, email, notice));
   }
 }

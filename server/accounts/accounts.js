@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {v5} from 'uuid';
 import {isDuplicate} from '../database/failures.js';
 import {lockAccount} from '../database/lockAccount.js';
 import {Refusal} from '../refusal.js';
@@ -23,7 +22,7 @@ export const updateAccount = (db, id, columns) =>
     .returningAll()
     .executeTakeFirstOrThrow();
 
-/** Gives undefined if the id or the address is taken. */
+/** Gives undefined if the address is taken. */
 export const insertAccount = (db, columns) =>
   db
     .insertInto('accounts')
@@ -32,19 +31,8 @@ export const insertAccount = (db, columns) =>
     .returningAll()
     .executeTakeFirst();
 
-/**
- * Gives undefined if the address is taken. A phone keeps its records under the
- * account's id, so the id comes from the address: if a restore loses the account,
- * signing up again leads back to them. An account that has left the address may
- * hold that id, since an id never changes.
- */
-export async function createAccount(db, {email, password}) {
-  const columns = {email, passwordHash: await hashPassword(password)};
-  const id = v5(`mailto:${email}`, v5.URL);
-  return (
-    (await insertAccount(db, {...columns, id})) ?? insertAccount(db, columns)
-  );
-}
+export const createAccount = async (db, {email, password}) =>
+  insertAccount(db, {email, passwordHash: await hashPassword(password)});
 
 /** Refuses an address that SIGN_UP does not list. */
 export function checkAddressAllowed({allowedAddresses}, email) {
@@ -54,22 +42,26 @@ export function checkAddressAllowed({allowedAddresses}, email) {
   }
 }
 
-/** The new address is not confirmed, and gives no claim to what the old one had. */
-export async function changeEmail(db, accountId, email) {
-  try {
-    return await lockAccount(db, accountId, (trx, account) =>
-      account.email === email
-        ? account
-        : updateAccount(trx, accountId, {
-            email,
-            verifiedAt: null,
-            formerId: null,
-          }),
-    );
-  } catch (error) {
-    throw isDuplicate(error) ? new Refusal(409, errors.emailInUse) : error;
-  }
-}
+export const setAddress = (trx, id, email, verifiedAt) =>
+  updateAccount(trx, id, {email, verifiedAt, pendingEmail: null}).catch(
+    error => {
+      throw isDuplicate(error) ? new Refusal(409, errors.emailInUse) : error;
+    },
+  );
+
+/** A confirmed address holds until the new one is confirmed, if there is mail to do that by. */
+export const changeEmail = ({db, mailer}, id, email) =>
+  lockAccount(db, id, async (trx, account) => {
+    if (email === account.email) {
+      return setAddress(trx, id, email, account.verifiedAt);
+    }
+    if (await findAccount(trx, email)) {
+      throw new Refusal(409, errors.emailInUse);
+    }
+    return account.verifiedAt && mailer.configured
+      ? updateAccount(trx, id, {pendingEmail: email})
+      : setAddress(trx, id, email, null);
+  });
 
 /** Ends every session and code that the old password gave, except `keptToken`. */
 export async function setPassword(trx, account, passwordHash, keptToken) {

@@ -12,16 +12,19 @@ export class OverLimit extends Refusal {
   }
 }
 
+/** Gives undefined if it has not been used in its window. */
+export const readAllowance = (db, {id}) =>
+  db
+    .selectFrom('allowances')
+    .selectAll()
+    .where('id', '=', id)
+    .where('expiresAt', '>', Date.now())
+    .executeTakeFirst();
+
 /** Refuses as `spendAllowance` would, but counts nothing. */
 export async function checkAllowance(db, allowance, amount) {
-  const now = Date.now();
-  const {used = 0, expiresAt = now + allowance.window} =
-    (await db
-      .selectFrom('allowances')
-      .selectAll()
-      .where('id', '=', allowance.id)
-      .where('expiresAt', '>', now)
-      .executeTakeFirst()) ?? {};
+  const {used = 0, expiresAt = Date.now() + allowance.window} =
+    (await readAllowance(db, allowance)) ?? {};
   if (used + amount > allowance.max) {
     throw new OverLimit(allowance, expiresAt);
   }

@@ -57,7 +57,7 @@ export const findLink = (db, page, code) =>
     .selectFrom('codes')
     .innerJoin('accounts', 'accounts.id', 'codes.accountId')
     .selectAll('codes')
-    .select(['verifiedAt', 'lastStamp'])
+    .select(['verifiedAt', 'lastStamp', 'accounts.email as accountEmail'])
     .where('codeHash', '=', hashSecret(code))
     .where(
       'purpose',
@@ -66,11 +66,11 @@ export const findLink = (db, page, code) =>
     )
     .where('expiresAt', '>', Date.now())
     .where(eb =>
-      eb('usedAt', 'is not', null).or(
-        'codes.email',
-        '=',
-        eb.ref('accounts.email'),
-      ),
+      eb.or([
+        eb('usedAt', 'is not', null),
+        eb('codes.email', '=', eb.ref('accounts.email')),
+        eb.and({purpose: 'verify', pendingEmail: eb.ref('codes.email')}),
+      ]),
     )
     .executeTakeFirst();
 

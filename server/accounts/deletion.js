@@ -1,14 +1,18 @@
+import {sql} from 'kysely';
 import {lockAccount} from '../database/lockAccount.js';
 import {flushLog} from '../database/sqlite.js';
+import {LIFETIMES} from '../limits.js';
 import {yieldToRequests} from '../yieldToRequests.js';
-import {updateAccount} from './accounts.js';
+import {findAccount, updateAccount} from './accounts.js';
+import {readAllowance, spendAllowance} from './allowances.js';
+import {hashSecret} from './secrets.js';
 import {endSessions} from './sessions.js';
 
 // An account is closed at once, and then erased in steps that hold up no other.
 
 const RECORDS_PER_STEP = 500;
 
-async function closeAccount(trx, id) {
+async function closeAccount(trx, {id, email}) {
   await updateAccount(trx, id, {
     deletedAt: Date.now(),
     email: `deleted ${id}`,
@@ -16,7 +20,10 @@ async function closeAccount(trx, id) {
     setAsideFrom: null,
   });
   await endSessions(trx, id);
-  await trx.deleteFrom('codes').where('accountId', '=', id).execute();
+  await trx
+    .deleteFrom('codes')
+    .where(eb => eb.or({accountId: id, email}))
+    .execute();
 }
 
 /** Resolves with whether there were any. */
@@ -35,8 +42,8 @@ async function eraseSomeRecords(db, accountId) {
   return numDeletedRows > 0;
 }
 
-/** Removes the account's row, and its rows in every table that has an `accountId`. */
-export async function eraseAccount(db, id) {
+/** Removes its rows from every table. A hash of its id stays, for a phone that asks years later. */
+async function eraseAccount(db, id) {
   while (await eraseSomeRecords(db, id)) {
     await yieldToRequests();
   }
@@ -47,6 +54,11 @@ export async function eraseAccount(db, id) {
       }
     }
     await trx.deleteFrom('accounts').where('id', '=', id).execute();
+    await trx
+      .insertInto('deletedAccounts')
+      .values({idHash: hashSecret(id)})
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
   });
   await flushLog(db);
 }
@@ -69,30 +81,41 @@ const selectCustomerIds = (db, accountId) =>
     .where('type', '=', 'customer')
     .where('accountId', '=', accountId);
 
-/**
- * The set-aside accounts that go with this one: those whose records a phone brought
- * here, since a customer's id cannot be guessed, and its own former one if it has none.
- */
-const listEarlierAccounts = (db, {id, formerId}) =>
-  db
-    .selectFrom('accounts')
-    .select('id')
-    .where('setAsideFrom', 'is not', null)
-    .where(({or, and, not, exists, ref, eb}) => {
-      const theirs = selectCustomerIds(db, ref('accounts.id'));
-      return or([
-        exists(theirs.where('records.id', 'in', selectCustomerIds(db, id))),
-        and([eb('accounts.id', '=', formerId), not(exists(theirs))]),
-      ]);
-    })
+/** Gives those whose records a phone brought here: a customer's id cannot be guessed. */
+async function settleSetAside(trx, {id, email}) {
+  const theirs = selectCustomerIds(trx, sql.ref('accounts.id'));
+  const shared = theirs.where('records.id', 'in', selectCustomerIds(trx, id));
+  // One with no customers only forgets the address, since its phone may hold unsent work.
+  await trx
+    .updateTable('accounts')
+    .set({setAsideFrom: ''})
+    .where('setAsideFrom', '=', email)
+    .where(eb => eb.not(eb.exists(theirs)))
     .execute();
+  return trx
+    .selectFrom('accounts')
+    .select(['id', 'email'])
+    .where('setAsideFrom', 'is not', null)
+    .where(eb => eb.exists(shared))
+    .execute();
+}
+
+const getDeletionCount = email => ({
+  id: `deleted:${hashSecret(email)}`,
+  max: Infinity,
+  window: LIFETIMES.secondTap,
+});
+
+export const wasJustDeleted = async (db, email) =>
+  !(await findAccount(db, email)) && readAllowance(db, getDeletionCount(email));
 
 export async function deleteAccount(db, accountId) {
   const closed = await lockAccount(db, accountId, async (trx, account) => {
-    const accounts = [account, ...(await listEarlierAccounts(trx, account))];
-    for (const {id} of accounts) {
-      await closeAccount(trx, id);
+    const accounts = [account, ...(await settleSetAside(trx, account))];
+    for (const each of accounts) {
+      await closeAccount(trx, each);
     }
+    await spendAllowance(trx, getDeletionCount(account.email));
     return accounts;
   });
   for (const {id} of closed) {

@@ -1,17 +1,17 @@
 import {lockAccount} from '../database/lockAccount.js';
-import {setPassword, updateAccount} from './accounts.js';
+import {setAddress, setPassword} from './accounts.js';
 import {findLink, markLinkUsed} from './codes.js';
 import {hashPassword} from './passwords.js';
-import {recoverRecords, setAside} from './setAside.js';
+import {claimAddress, reopenAccount} from './setAside.js';
 
 // What the reset and confirmation links do. Each looks at its link again under
 // the account's lock, and resolves with whether it still held.
 
 export const confirmAddress = (db, {accountId}, code) =>
-  lockAccount(db, accountId, async (trx, {verifiedAt}) => {
+  lockAccount(db, accountId, async trx => {
     const link = await findLink(trx, 'verify', code);
-    if (link && !verifiedAt) {
-      await updateAccount(trx, accountId, {verifiedAt: Date.now()});
+    if (link) {
+      await setAddress(trx, accountId, link.email, Date.now());
     }
     return Boolean(link);
   });
@@ -22,20 +22,19 @@ export const claimsAddress = link =>
 
 export async function resetPassword(db, {accountId}, {code, password}) {
   const passwordHash = await hashPassword(password);
-  const used = await lockAccount(db, accountId, async (trx, account) => {
+  return lockAccount(db, accountId, async (trx, account) => {
     const link = await findLink(trx, 'reset', code);
     if (!link || link.usedAt) {
-      return null;
+      return false;
     }
     await markLinkUsed(trx, link);
-    await setPassword(trx, account, passwordHash);
+    let opened = account;
     if (claimsAddress(link)) {
-      await setAside(trx, account, passwordHash);
+      opened = await claimAddress(trx, account);
+    } else if (link.recoverFrom) {
+      opened = await reopenAccount(trx, link.recoverFrom, account);
     }
-    return link;
+    await setPassword(trx, opened, passwordHash);
+    return true;
   });
-  if (used?.recoverFrom) {
-    await recoverRecords(db, used.recoverFrom, accountId);
-  }
-  return Boolean(used);
 }

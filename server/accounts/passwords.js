@@ -17,18 +17,22 @@ const getSignInAllowance = email => ({
 export const forgetWrongPasswords = (db, email) =>
   clearAllowance(db, getSignInAllowance(email));
 
-/** The account with that address and password, or null. Every form shares one count of wrong tries. */
-export async function matchPassword(db, {email, password}) {
+/**
+ * The account with that address and password, or null. Every form shares one count
+ * of wrong tries. `newPassword` matches too, so that a change can be repeated.
+ */
+export async function matchPassword(db, {email, password, newPassword}) {
   await spendAllowance(db, getSignInAllowance(email));
   const account = await db
     .selectFrom('accounts')
     .selectAll()
     .where('email', '=', email)
     .executeTakeFirst();
-  if (
-    !account ||
-    !(await argon2.verify(account.passwordHash, normalizePassword(password)))
-  ) {
+  const matches = text =>
+    account &&
+    text &&
+    argon2.verify(account.passwordHash, normalizePassword(text));
+  if (!(await matches(password)) && !(await matches(newPassword))) {
     return null;
   }
   await forgetWrongPasswords(db, email);

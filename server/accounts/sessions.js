@@ -1,3 +1,4 @@
+import pick from 'lodash/pick.js';
 import {LIFETIMES} from '../limits.js';
 import {hashSecret, newSecret} from './secrets.js';
 
@@ -7,32 +8,18 @@ import {hashSecret, newSecret} from './secrets.js';
 const matchesEitherToken = token => eb =>
   eb.or({tokenHash: hashSecret(token), previousHash: hashSecret(token)});
 
-export const describeAccount = ({
-  id,
-  email,
-  verifiedAt,
-  timeZone,
-  formerId,
-}) => ({
-  timeZone,
-  id,
-  email,
-  verified: verifiedAt !== null,
-  formerId: formerId ?? undefined,
+const SHOWN = ['id', 'email', 'pendingEmail', 'createdAt', 'timeZone'];
+
+export const describeAccount = row => ({
+  ...pick(row, SHOWN),
+  verified: row.verifiedAt !== null,
 });
 
 const findSession = (db, token) =>
   db
     .selectFrom('sessions')
     .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
-    .select([
-      'id',
-      'email',
-      'verifiedAt',
-      'timeZone',
-      'formerId',
-      'previousHash',
-    ])
+    .select([...SHOWN, 'verifiedAt', 'previousHash'])
     .where('tokenHash', '=', hashSecret(token))
     .where('issuedAt', '>', Date.now() - LIFETIMES.token)
     .executeTakeFirst();
@@ -85,4 +72,19 @@ export const endSessions = (db, accountId, keptToken = '') =>
     .deleteFrom('sessions')
     .where('accountId', '=', accountId)
     .where('tokenHash', '!=', hashSecret(keptToken))
+    .returning(['tokenHash', 'previousHash'])
     .execute();
+
+/** 'deleted', 'setAside', 'unknown' if this database never had the account, or else 'ended'. */
+export async function explainEnding(db, accountId, token) {
+  const find = (table, key, value) =>
+    db.selectFrom(table).selectAll().where(key, '=', value).executeTakeFirst();
+  const account = await find('accounts', 'id', accountId);
+  if (!account || account.deletedAt) {
+    const mark = await find('deletedAccounts', 'idHash', hashSecret(accountId));
+    return account || mark ? 'deleted' : 'unknown';
+  }
+  // 0.2.0 set accounts aside without noting their sessions.
+  const wasRunning = account.lastSessions?.includes(hashSecret(token)) ?? true;
+  return account.setAsideFrom !== null && wasRunning ? 'setAside' : 'ended';
+}

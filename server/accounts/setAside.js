@@ -1,29 +1,28 @@
-import {toRecordKey, parseVersion, RECORD_TYPES} from '../../domain/index.js';
-import {withAccountLock} from '../sync/accountLock.js';
-import {RecordStore} from '../sync/store.js';
-import {yieldToRequests} from '../yieldToRequests.js';
+import {Refusal} from '../refusal.js';
+import {errors} from '../wording.js';
 import {insertAccount, updateAccount} from './accounts.js';
-import {eraseAccount} from './deletion.js';
+import {revokeCodes} from './codes.js';
+import {endSessions} from './sessions.js';
 
-// An account whose address was never confirmed may have been made by someone who
-// mistyped it. When the address's owner claims it, they get a new account. The
-// old one is set aside with its records: nobody can sign in to it.
+// An account that is set aside keeps its id and records, but has no address, so
+// nobody can sign in to it.
 
-const PAGE = 500;
-
-/** By `formerId`, a phone that holds the old account's records finds them again. */
-export async function setAside(trx, {id, email}, passwordHash) {
+async function setAside(trx, {id, email}) {
+  await revokeCodes(trx, id);
   await updateAccount(trx, id, {
     email: `set aside ${id}`,
     setAsideFrom: email,
+    pendingEmail: null,
+    verifiedAt: null,
     passwordHash: '',
+    lastSessions: JSON.stringify(await endSessions(trx, id)),
   });
-  await insertAccount(trx, {
-    email,
-    passwordHash,
-    verifiedAt: Date.now(),
-    formerId: id,
-  });
+}
+
+/** Whoever made an unconfirmed account may have mistyped, so the address's owner gets a new one. */
+export async function claimAddress(trx, {id, email}) {
+  await setAside(trx, {id, email});
+  return insertAccount(trx, {email, passwordHash: '', verifiedAt: Date.now()});
 }
 
 /** The latest set-aside account with that `id`, or `setAsideFrom` that address. */
@@ -34,36 +33,12 @@ export const findSetAside = (db, columns) =>
     .where('setAsideFrom', 'is not', null)
     .where(eb => eb.and(columns))
     .orderBy('createdAt', 'desc')
-    .executeTakeFirst();
+    .executeTakeFirstOrThrow(() => new Refusal(410, errors.notSetAside));
 
-async function addMissing(store, rows) {
-  const versions = rows.map(parseVersion).map(({record, ...version}) => {
-    const id = RECORD_TYPES[version.type].fixedId?.(record, store.accountId);
-    return {
-      ...version,
-      record: {...record, id: id ?? record.id},
-      source: 'server',
-    };
-  });
-  const held = await store.readStates(
-    versions.map(({type, record}) => ({type, id: record.id})),
-  );
-  const keys = new Set(held.map(({type, id}) => toRecordKey(type, id)));
-  await store.write(
-    versions.filter(
-      ({type, record}) => !keys.has(toRecordKey(type, record.id)),
-    ),
-  );
-}
-
-/** Moves a set-aside account's records to another, whose own stay as they are. Safe to repeat. */
-export async function recoverRecords(db, fromId, toId) {
-  const from = new RecordStore(db, fromId);
-  let rows = await from.readAfter(0, PAGE);
-  while (rows.length > 0) {
-    await withAccountLock(db, toId, store => addMissing(store, rows));
-    await yieldToRequests();
-    rows = await from.readAfter(rows.at(-1).stamp, PAGE);
-  }
-  await eraseAccount(db, fromId);
+/** Gives a set-aside account the address of another, which is set aside in its place. */
+export async function reopenAccount(trx, id, replaced) {
+  const {email, verifiedAt} = replaced;
+  await findSetAside(trx, {id});
+  await setAside(trx, replaced);
+  return updateAccount(trx, id, {email, verifiedAt, setAsideFrom: null});
 }

@@ -7,8 +7,8 @@ import {getPublicUrl, readSettings} from '../settings.js';
 
 const normalize = address => address.trim().toLowerCase();
 
-const describeRecovery = (address, {createdAt}) =>
-  `It also brings back the records of the account made as ${address} on ${toLocalDay(new Date(createdAt))}, which was set aside unconfirmed. Give it only to the tester who recorded them; anyone else can use Forgot password.`;
+const describeReopening = (from, {createdAt}, email) =>
+  `It reopens the account made as ${from} on ${toLocalDay(new Date(createdAt))}, with its records, as ${email}. The account that has that address now is set aside. Give the link only to the tester who made both.`;
 
 export function run(email, {from}) {
   const settings = readSettings();
@@ -17,18 +17,15 @@ export function run(email, {from}) {
     if (!account) {
       throw new Error(`No account has the address ${email}.`);
     }
-    const earlierAddress = normalize(from ?? email);
-    const earlier = await findSetAside(db, {setAsideFrom: earlierAddress});
-    if (from && !earlier) {
-      throw new Error(`No records were set aside from the address ${from}.`);
-    }
+    const earlier =
+      from && (await findSetAside(db, {setAsideFrom: normalize(from)}));
     const link = await issueLink(db, 'operatorReset', account, {
       recoverFrom: earlier?.id,
     });
     return [
       `Give this link to ${account.email}. It works once, for an hour:`,
       getPublicUrl(settings) + link,
-      ...(earlier ? [describeRecovery(earlierAddress, earlier)] : []),
+      ...(earlier ? [describeReopening(from, earlier, account.email)] : []),
     ].join('\n');
   });
 }

@@ -12,7 +12,19 @@ export async function createPostgresDialect({databaseUrl}, {timeouts}) {
   const {default: pg} = await import('pg');
   // Our bigints are times and counts, well inside a JavaScript number.
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+  // pg keeps a connection whose query timed out, and the pool would lend it again.
+  class Client extends pg.Client {
+    query(...args) {
+      return super.query(...args).catch(error => {
+        if (error.message === 'Query read timeout') {
+          this.end();
+        }
+        throw error;
+      });
+    }
+  }
   const pool = new pg.Pool({
+    Client,
     connectionString: databaseUrl,
     connectionTimeoutMillis: DATABASE_WAITS.connection,
     // For a server that has gone silent, and so cannot time the statement out.

@@ -1,13 +1,14 @@
 import * as z from 'zod';
-import {RETURN_ADDRESSES} from '../../domain/index.js';
-import {mailConfirmation, mailLink} from '../accounts/accountMail.js';
+import {LOCALES, RETURN_ADDRESSES} from '../../domain/index.js';
+import {announceAddress, mailLink} from '../accounts/accountMail.js';
 import {
   checkAddressAllowed,
   createAccount,
   findAccount,
 } from '../accounts/accounts.js';
 import {issueSignInCode} from '../accounts/codes.js';
-import {deleteAccount} from '../accounts/deletion.js';
+import {deleteAccount, wasJustDeleted} from '../accounts/deletion.js';
+import {storeFirstLocale} from '../accounts/firstLocale.js';
 import {matchPassword} from '../accounts/passwords.js';
 import {Refusal} from '../refusal.js';
 import {errors} from '../wording.js';
@@ -19,6 +20,7 @@ const FROM_APP = {
   query: z.object({
     client: z.enum(Object.keys(RETURN_ADDRESSES)),
     challenge: z.hash('sha256'),
+    locale: z.enum(LOCALES).optional(),
   }),
   badQuery: pages.startFromApp,
 };
@@ -65,7 +67,8 @@ export const signUpForm = {
     checkAddressAllowed(settings, input.email);
     const created = await createAccount(db, input);
     if (created) {
-      mailConfirmation(context, created);
+      await storeFirstLocale(db, created.id, input.locale);
+      announceAddress(context, created);
     }
     // A second tap finds the account that the first one made.
     const account = created ?? (await matchPassword(db, input));
@@ -83,13 +86,15 @@ export const forgotForm = {
   inputs: [EMAIL],
   links: ['/sign-in'],
   done: pages.linkSent,
+  doneLinks: ['/sign-in'],
   async submit(context, input) {
     if (!context.mailer.configured) {
       throw new Refusal(503, errors.noResetMail);
     }
     const account = await findAccount(context.db, input.email);
     if (account) {
-      await mailLink(context, 'reset', account);
+      // A wait or a failure would show that the address has an account.
+      context.inBackground(mailLink(context, 'reset', account));
     }
   },
 };
@@ -102,6 +107,14 @@ export const deleteForm = {
   inputs: [EMAIL, PASSWORD],
   links: ['/forgot'],
   done: pages.deleted,
-  submit: async ({db}, input) =>
-    deleteAccount(db, (await requireAccount(db, input)).id),
+  async submit({db}, input) {
+    try {
+      await deleteAccount(db, (await requireAccount(db, input)).id);
+    } catch (error) {
+      // A second tap finds that the first one has deleted it.
+      if (!(await wasJustDeleted(db, input.email))) {
+        throw error;
+      }
+    }
+  },
 };

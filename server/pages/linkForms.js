@@ -50,7 +50,7 @@ export const resetForm = {
 
 async function requireUnconfirmed(db, code) {
   const link = await requireLink(db, 'verify', code);
-  if (link.verifiedAt) {
+  if (link.verifiedAt && link.email === link.accountEmail) {
     throw new FormClosed(200, pages.verifyDone);
   }
   return link;
@@ -69,7 +69,7 @@ export const verifyForm = {
     pages.verifyText((await requireUnconfirmed(db, code)).email),
   async submit({db}, {code, password}) {
     const link = await requireUnconfirmed(db, code);
-    if (!(await matchPassword(db, {email: link.email, password}))) {
+    if (!(await matchPassword(db, {email: link.accountEmail, password}))) {
       throw new Refusal(401, errors.wrongPassword, {field: 'password'});
     }
     if (!(await confirmAddress(db, link, code))) {

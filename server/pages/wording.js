@@ -21,14 +21,14 @@ export const pages = {
   sendLink: 'Send reset link',
   linkSent: {
     title: 'Check your email',
-    text: 'If that address has an account, a link to set a new password is on its way. It works for an hour.',
+    text: 'If that address has an account, a link to set a new password is on its way. It works for an hour. If none comes, try again later or ask the person who runs this server.',
   },
   reset: 'Set a new password',
   resetSetsAside:
-    'This address was never confirmed, so the records stored under it may be someone else’s, and will not open. If they are yours, they come back when you sign in on the phone that has them. The person who runs this server can bring them back too.',
+    'This address was never confirmed, so the records stored under it may be someone else’s, and will not open. If they are yours, a phone that is still signed in will offer to bring them over. Otherwise ask the person who runs this server to reopen them.',
   resetDone: {
     title: 'Password changed',
-    text: 'Open the app and sign in with it. The records on your phone are still there.',
+    text: 'Open the app and sign in with it.',
   },
   resetUsed: {
     title: 'This link was used already',
@@ -37,11 +37,11 @@ export const pages = {
   },
   verify: 'Confirm your email address',
   verifyText: address =>
-    `Type the password that you chose for ${address}. If you made no account, close this page.`,
+    `Type the password of your account to confirm ${address}. If you have no account, close this page.`,
   verifyAction: 'Confirm',
   verifyDone: {
     title: 'Address confirmed',
-    text: 'You can now email reports from the app.',
+    text: 'You sign in with this address, and can email reports from the app.',
   },
   expired: {
     reset: {
@@ -56,10 +56,10 @@ export const pages = {
   },
   deleteAccount: 'Delete account',
   deleteText:
-    'This deletes the account and all its records from the server, for good. You may have to keep your reports by law, so first export them from Settings in the app.',
+    'This deletes the account and all its records from the server, for good. Each phone and browser erases its copy when it next connects, along with work that it has not synced. You may have to keep your reports by law, so first export them from Settings in the app.',
   deleted: {
     title: 'Account deleted',
-    text: 'Its records are gone from the server. To remove a phone’s copy, uninstall the app.',
+    text: 'Its records are gone from the server. Each phone and browser erases its copy when it next connects.',
   },
   problem: 'That did not work',
   openApp: 'Open the browser app',
@@ -74,8 +74,10 @@ export const privacySections = contact => ({
   'Who gets it':
     'The person or firm that runs this server, and their hosting and mail providers. A report goes to the people that you choose, with your address to reply to.',
   'How long it is kept':
-    'Until you delete your account. A record that you delete is gone after 180 days. Backups last for as long as the person who runs this server keeps them.',
+    'Until you delete your account. A record that you delete loses its details on the server after 90 days. Its id and the fact that it was deleted stay, so that no phone brings it back. Backups last for as long as the person who runs this server keeps them.',
+  'If you never confirm your address':
+    'Its owner can claim it with Forgot password, and your account is then set aside. Nobody can sign in to it, and the owner does not see its records. The server keeps them with that address until you delete them: bring them to a new account from a phone that was still signed in, or ask the person who runs this server to reopen yours, and then delete that account.',
   'Export and deletion':
-    'Settings in the app exports your records, and deletes your account with all that is stored for it. A count of emails sent is kept for up to a day more, under a hash of your address.',
+    'Settings in the app exports your records, and deletes your account with all that is stored for it. Each phone and browser erases its copy when it next connects. To tell them, the server keeps a hash of the account’s id for good. Counts of emails and tries are kept for up to a day more, under a hash of your address.',
   Contact: `Ask the person who runs this server${contact ? `: ${contact}` : '.'}`,
 });

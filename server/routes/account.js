@@ -4,7 +4,7 @@ import {
   emailChangeSchema,
   passwordChangeSchema,
 } from '../../domain/account.js';
-import {mailConfirmation, mailLink} from '../accounts/accountMail.js';
+import {announceAddress, mailConfirmation} from '../accounts/accountMail.js';
 import {
   changeEmail,
   changePassword,
@@ -23,8 +23,8 @@ export async function accountRoutes(app, context) {
   const {db, settings} = context;
 
   // Not a 401, which would tell the app that its session is over.
-  async function requirePassword({account: {email}, body: {password}}) {
-    if (!(await matchPassword(db, {email, password}))) {
+  async function requirePassword({account, body}) {
+    if (!(await matchPassword(db, {...body, email: account.email}))) {
       throw new Refusal(403, errors.wrongPassword);
     }
   }
@@ -35,14 +35,14 @@ export async function accountRoutes(app, context) {
       security: BEARER,
     },
     async handler({account}, reply) {
-      await mailLink(context, 'verify', account);
+      await mailConfirmation(context, account);
       return reply.code(204).send();
     },
   });
 
   app.post('/account/email', {
     schema: {
-      summary: 'Change the address, which then has to be confirmed',
+      summary: 'Change the address, or ask to if it is confirmed',
       security: BEARER,
       body: emailChangeSchema,
       response: {200: z.object({account: accountSchema})},
@@ -50,8 +50,8 @@ export async function accountRoutes(app, context) {
     preHandler: requirePassword,
     async handler({account, body}) {
       checkAddressAllowed(settings, body.email);
-      const changed = await changeEmail(db, account.id, body.email);
-      mailConfirmation(context, changed);
+      const changed = await changeEmail(context, account.id, body.email);
+      announceAddress(context, changed);
       return {account: describeAccount(changed)};
     },
   });

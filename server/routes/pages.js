@@ -14,8 +14,8 @@ const show = (reply, status, page) =>
   reply.code(status).type('text/html; charset=utf-8').send(page);
 
 /** Links to the other forms that this query can open, each with the part that it takes. */
-const listLinks = (form, query) =>
-  form.links.flatMap(path => {
+const listLinks = (paths, query) =>
+  paths.flatMap(path => {
     const {data} = FORMS[path].query.safeParse(query);
     return data
       ? [[FORMS[path].title, `${path}?${new URLSearchParams(data)}`]]
@@ -41,7 +41,7 @@ function addForm(app, context, path, form) {
       text: (await form.check?.(context, query)) ?? form.text,
       values: request.body ?? {},
       problems,
-      links: listLinks(form, query),
+      links: listLinks(form.links, query),
     });
   }
 
@@ -63,8 +63,9 @@ function addForm(app, context, path, form) {
     }
     try {
       const next = await form.submit(context, {...data, ...query});
+      const links = listLinks(form.doneLinks ?? [], query);
       return form.done
-        ? show(reply, 200, messagePage(form.done))
+        ? show(reply, 200, messagePage({...form.done, links}))
         : reply.redirect(next, 303);
     } catch (failure) {
       if (failure instanceof FormClosed) {

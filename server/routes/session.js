@@ -3,22 +3,23 @@ import {makeChallenge} from '../../domain/index.js';
 import {redeemSignInCode} from '../accounts/codes.js';
 import {
   endSession,
+  explainEnding,
   refreshSession,
   startSession,
 } from '../accounts/sessions.js';
-import {findSetAside} from '../accounts/setAside.js';
+import {RATE_LIMITS} from '../limits.js';
 import {Refusal} from '../refusal.js';
+import {readEpoch} from '../sync/epoch.js';
 import {errors} from '../wording.js';
 import {BEARER, requireSession, requireAccount, readToken} from './bearer.js';
+import {toRateLimit} from './rateLimit.js';
 
 export const accountSchema = z.object({
   id: z.uuid(),
   email: z.string(),
   verified: z.boolean(),
-  formerId: z
-    .uuid()
-    .optional()
-    .describe('The unconfirmed account that had this address before'),
+  pendingEmail: z.string().nullable(),
+  createdAt: z.int(),
 });
 const session = z.object({token: z.string(), account: accountSchema});
 
@@ -29,14 +30,8 @@ export async function sessionRoutes(app, {db, mailer}) {
       body: z.object({
         code: z.string().max(100),
         verifier: z.string().regex(/^[\w.~-]{43,128}$/),
-        earlierId: z
-          .uuid()
-          .optional()
-          .describe('The account whose session was last refused on this phone'),
       }),
-      response: {
-        200: session.extend({earlierSetAside: z.boolean().optional()}),
-      },
+      response: {200: session},
     },
     async handler({body}) {
       const challenge = makeChallenge(body.verifier);
@@ -44,13 +39,21 @@ export async function sessionRoutes(app, {db, mailer}) {
       if (!accountId) {
         throw new Refusal(401, errors.codeExpired);
       }
-      return {
-        ...(await startSession(db, accountId)),
-        earlierSetAside:
-          body.earlierId &&
-          Boolean(await findSetAside(db, {id: body.earlierId})),
-      };
+      return startSession(db, accountId);
     },
+  });
+
+  // The token is optional, because a phone that signed out has forgotten its own.
+  app.get('/session/ending', {
+    schema: {
+      summary: 'Why a session is over: ended, deleted, setAside or unknown',
+      querystring: z.object({accountId: z.uuid()}),
+    },
+    config: {rateLimit: toRateLimit(RATE_LIMITS.forms)},
+    handler: async ({query, headers}) => ({
+      reason: await explainEnding(db, query.accountId, readToken({headers})),
+      epoch: await readEpoch(db),
+    }),
   });
 
   app.get('/session', {

@@ -22,7 +22,7 @@ export function useRecordForm({schema, values, save}) {
         setFailure(null);
         then(checked);
       })()
-      .catch(error => setFailure(error.message)),
+      .catch(setFailure),
   );
 
   const [errorsShown, setErrorsShown] = useState(0);

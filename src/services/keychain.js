@@ -11,8 +11,13 @@ const optionsFor = name => ({
   accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
 });
 
+// Android's words for a secret whose key is gone. Its code is that of any other fault.
+const UNDECRYPTABLE = /Decryption failed|Could not decrypt/;
+
 export async function readSecret(name) {
-  const entry = await getGenericPassword(optionsFor(name));
+  const entry = await getGenericPassword(optionsFor(name)).catch(error =>
+    UNDECRYPTABLE.test(error.message) ? null : Promise.reject(error),
+  );
   return entry ? JSON.parse(entry.password) : null;
 }
 

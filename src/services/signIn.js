@@ -5,6 +5,7 @@ import {Linking} from 'react-native';
 import {newId} from './ids';
 import {serverAddress} from './installation';
 import {readSecret, removeSecret, writeSecret} from './keychain';
+import {readPhoneLocale} from './phoneLocale';
 import {CLIENT, openSignInWindow} from './signInWindow';
 
 const connect = session =>
@@ -17,9 +18,11 @@ export async function openHostedPage(page) {
   const verifier = (await readSecret('verifier')) ?? newId() + newId();
   await writeSecret('verifier', verifier);
   return openSignInWindow(
-    `${serverAddress()}/${page}?client=${CLIENT}&challenge=${makeChallenge(verifier)}`,
+    `${serverAddress()}/${page}?client=${CLIENT}&challenge=${makeChallenge(verifier)}&locale=${readPhoneLocale()}`,
   );
 }
+
+export const readEnding = ({id, token}) => connect({token}).readEnding(id);
 
 export const openPrivacyPage = async () =>
   Linking.openURL(`${serverAddress()}/privacy`);
@@ -31,15 +34,7 @@ export async function finishSignIn(url) {
   if (!verifier) {
     return null;
   }
-  const earlier = await readSecret('earlierAccount');
-  const {earlierSetAside, ...session} = await connect().startSession({
-    code,
-    verifier,
-    earlierId: earlier?.id,
-  });
-  if (earlierSetAside) {
-    await writeSecret('earlierAccount', {...earlier, setAside: true});
-  }
+  const session = await connect().startSession({code, verifier});
   await writeSecret('session', session);
   // In a browser, Back leads to the hosted page again, with the same challenge.
   if (CLIENT === 'phone') {

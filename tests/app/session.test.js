@@ -3,6 +3,7 @@ import {Linking, Platform} from 'react-native';
 import {openDatabase} from 'services/storage/database';
 import {openDriver} from 'services/database/driver';
 import {serverAddress} from 'services/installation';
+import {readSecret} from 'services/keychain';
 import {saveRecord} from 'services/storage/edits';
 import {aGauge} from '../support/samples';
 import {notifications} from './phone/notifications';
@@ -30,6 +31,17 @@ test('sign-up keeps the token in the keychain, and offline the app goes straight
   expect(onServer('SELECT source, body FROM records')).toEqual([
     {source: 'jest-phone', body: expect.stringContaining('Café 株式会社')},
   ]);
+});
+
+test('secrets that came to a new phone without their keys count as absent, and other faults do not', async () => {
+  const spoil = (name, fault) =>
+    system.secrets.set(`com.backflowrecorder.${name}`, {fault});
+  for (const name of ['session', 'verifier', 'earlierAccount', 'lapsed']) {
+    spoil(name, 'Decryption failed: Authentication tag verification failed.');
+  }
+  await signUp();
+  spoil('session', 'Could not access Keystore');
+  await expect(readSecret('session')).rejects.toThrow('Keystore');
 });
 
 test('with no signal, Sign-in says so', async () => {

@@ -73,6 +73,15 @@ test('a release is not signed with the debug key, backed up, or allowed plain HT
   assert.match(plist, /NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
 });
 
+test('Android copies nothing to a new phone, where the secrets would have no keys', () => {
+  const [, name] = /dataExtractionRules="@(xml\/\w+)"/.exec(manifest);
+  const rules = read(`android/app/src/main/res/${name}.xml`);
+  const [transfer] = /<device-transfer>.*<\/device-transfer>/s.exec(rules);
+  for (const domain of ['root', 'file', 'database', 'sharedpref']) {
+    assert.ok(transfer.includes(`<exclude domain="${domain}" path="."`));
+  }
+});
+
 test('Android keeps a link that arrives before JavaScript has started', () => {
   assert.match(
     read('android/app/src/main/java/com/backflowrecorder/MainActivity.kt'),

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
+import {pruneExpired} from '../../server/accounts/pruning.js';
 import {aChange, aCustomer} from '../support/samples.js';
 import {
   onBothDatabases,
@@ -16,6 +18,7 @@ import {
   FROM_PHONE,
   PASSWORD,
   postForm,
+  readEnding,
   submitPage,
   VERIFIER,
 } from '../support/signUp.js';
@@ -34,7 +37,9 @@ onBothDatabases('accounts', fresh => {
     const second = await enter(url, 'sign-in', ' Tester@Example.COM ');
     assert.deepEqual(second.account, {
       id: first.account.id,
+      createdAt: first.account.createdAt,
       email: EMAIL,
+      pendingEmail: null,
       verified: false,
     });
     assert.equal(
@@ -101,6 +106,12 @@ onBothDatabases('accounts', fresh => {
     assert.equal((await refresh(url, token)).code, 401);
     await age(401);
     assert.equal((await refresh(url, renewed.token)).code, 401);
+    await pruneExpired(db);
+    assert.equal(await readEnding(url, renewed), 'ended');
+    assert.equal(
+      await readEnding(url, {token, account: {id: randomUUID()}}),
+      'unknown',
+    );
   });
 
   test('a bad entry is explained, and what was typed stays text', async t => {
@@ -170,12 +181,12 @@ onBothDatabases('accounts', fresh => {
     assert.deepEqual(await readCodes(), [{purpose: 'verify'}]);
   });
 
-  test('a changed address keeps the id and the records, and has to be confirmed', async t => {
+  test('an unconfirmed address changes at once, and the id and the records stay', async t => {
     const {url, signUp, readLink, requestReset} = await serveWithMail(
       t,
       await fresh(),
     );
-    const {account, post, push, pull} = await signUp(EMAIL, {verified: true});
+    const {account, post, push, pull} = await signUp(EMAIL);
     await signUp('taken@example.com');
     await push([aChange('customer', aCustomer())]);
     const oldLinks = [
@@ -186,9 +197,8 @@ onBothDatabases('accounts', fresh => {
       post('/account/email', {email, password});
     assert.equal((await change('new@example.com', 'wrong')).code, 403);
     assert.equal((await change('taken@example.com')).code, 409);
-    assert.equal((await change(EMAIL)).account.verified, true);
 
-    const changed = {id: account.id, email: 'new@example.com', verified: false};
+    const changed = {...account, email: 'new@example.com'};
     assert.deepEqual((await change(' New@Example.com')).account, changed);
     assert.deepEqual(
       (await enter(url, 'sign-in', changed.email)).account,
@@ -207,6 +217,52 @@ onBothDatabases('accounts', fresh => {
     const newcomer = await signUp(EMAIL);
     assert.notEqual(newcomer.account.id, account.id);
     assert.deepEqual((await newcomer.pull()).changes, []);
+  });
+
+  test('a confirmed address is told of a change, and holds through resets until the new one is confirmed', async t => {
+    const {url, smtp, signUp, readLink, requestReset} = await serveWithMail(
+      t,
+      await fresh(),
+    );
+    const {account, post} = await signUp(EMAIL, {verified: true});
+    const [email, password] = ['new@example.com', 'the new password'];
+    const waiting = {...account, verified: true, pendingEmail: email};
+    const asked = await post('/account/email', {email, password: PASSWORD});
+    assert.deepEqual(asked.account, waiting);
+    const link = await readLink('verify', email);
+    const mailsTo = to => smtp.received.filter(it => it.recipients[0] === to);
+    await until(() => mailsTo(EMAIL).some(it => it.text.includes(email)));
+
+    await submitPage(url, 'forgot', {email});
+    await postForm(await requestReset(EMAIL), {password});
+    const signIn = async as =>
+      (await enter(url, 'sign-in', as, password)).account;
+    assert.deepEqual(await signIn(EMAIL), waiting);
+    assert.equal(mailsTo(email).length, 1);
+
+    await assertPage(confirmAddress(link), 401, /password is wrong/);
+    const oldReset = await requestReset(EMAIL);
+    for (const tap of [1, 2].map(() => confirmAddress(link, password))) {
+      await assertPage(tap, 200, /Address confirmed/);
+    }
+    assert.deepEqual(await signIn(email), {...account, email, verified: true});
+    await assertPage(fetch(oldReset), 410, /expired/);
+  });
+
+  test('a change of address can be cancelled, and does not keep the address from its owner', async t => {
+    const {url, signUp, readLink} = await serveWithMail(t, await fresh());
+    const {token, account, post} = await signUp(EMAIL, {verified: true});
+    const change = email => post('/account/email', {email, password: PASSWORD});
+    await change('new@example.com');
+    const link = await readLink('verify', 'new@example.com');
+    await signUp('new@example.com');
+    await assertPage(confirmAddress(link), 409, /Another account has/);
+    await change(EMAIL);
+    await assertPage(confirmAddress(link), 410, /expired/);
+    assert.deepEqual((await whoIs(url, token)).account, {
+      ...account,
+      verified: true,
+    });
   });
 
   test('a changed password ends the other sessions and the reset links', async t => {

@@ -15,6 +15,7 @@ import {
   enter,
   PASSWORD,
   postForm,
+  readEnding,
 } from '../support/signUp.js';
 
 const EMAIL = 'leaving@example.com';
@@ -75,7 +76,7 @@ onBothDatabases('deleting an account', fresh => {
   });
 
   test('a deletion that is cut short has closed the account, and is finished by a job', async t => {
-    const {db, signUp} = await serve(t, await fresh());
+    const {url, db, signUp} = await serve(t, await fresh());
     const {account, push, pull} = await signUp(EMAIL);
     await push(everyType(account.id).changes);
     const failing = db.withPlugin({
@@ -90,8 +91,24 @@ onBothDatabases('deleting an account', fresh => {
     await assert.rejects(deleteAccount(failing, account.id), /records/);
     assert.equal((await pull()).code, 401);
     assert.notDeepEqual(await listMentions(db, account.id), []);
+    assert.equal(await readEnding(url, {account}), 'deleted');
     await finishDeletions(db);
+    assert.equal(await readEnding(url, {account}), 'deleted');
     assert.deepEqual(await listMentions(db, account.id, EMAIL), []);
+  });
+
+  test('a double tap on the page is a success, and a wrong password never is', async t => {
+    const {url, signUp} = await serve(t, await fresh());
+    const submit = (email, password = PASSWORD) =>
+      postForm(`${url}/delete-account`, {email, password});
+    await signUp(EMAIL);
+    for (const tap of [submit(EMAIL), submit(EMAIL)]) {
+      await assertPage(tap, 200, /Account deleted/);
+    }
+    await assertPage(submit(EMAIL), 200, /Account deleted/);
+    await assertPage(submit('mistyped@example.com'), 401, /is wrong/);
+    await signUp(EMAIL);
+    await assertPage(submit(EMAIL, 'wrong'), 401, /is wrong/);
   });
 
   test('a set-aside account goes with the one that got its records, and not with a stranger’s', async t => {
@@ -111,12 +128,12 @@ onBothDatabases('deleting an account', fresh => {
     assert.deepEqual(await listMentions(db, SECRET, EMAIL), []);
   });
 
-  test('a set-aside account with no customers goes with its address’s new one', async t => {
+  test('an empty set-aside account forgets the address with its new owner’s account, and its phone keeps its work', async t => {
     const {url, db, signUp, requestReset} = await serveWithMail(
       t,
       await fresh(),
     );
-    await signUp(EMAIL);
+    const first = await signUp(EMAIL);
     await postForm(await requestReset(EMAIL), {password: PASSWORD});
     const {token} = await enter(url, 'sign-in', EMAIL);
     await call(`${url}/account/deletion`, {
@@ -125,6 +142,7 @@ onBothDatabases('deleting an account', fresh => {
       body: {password: PASSWORD},
     });
     assert.deepEqual(await listMentions(db, EMAIL), []);
+    assert.equal(await readEnding(url, first), 'setAside');
   });
 });
 

@@ -15,6 +15,7 @@ import {
   enter,
   PASSWORD,
   postForm,
+  readEnding,
   submitPage,
 } from '../support/signUp.js';
 import {linkIn} from '../support/smtp.js';
@@ -41,12 +42,6 @@ async function loseAddress(server) {
   await assertPage(postForm(link, NEW), 200, /Password changed/);
   return {tester, before};
 }
-
-/** The records, with the account's own id left out. */
-const listRecords = changes =>
-  changes.map(({type, record}) =>
-    type === 'tester' ? {...record, id: null} : record,
-  );
 
 onBothDatabases('mailed links', fresh => {
   test('confirming needs the account’s password, and a double tap is a success', async t => {
@@ -75,7 +70,7 @@ onBothDatabases('mailed links', fresh => {
     await assertPage(
       submitPage(url, 'forgot', {email: 'nobody@example.com'}),
       200,
-      /Check your email/,
+      /Check your email.*href="\/sign-in\?client=phone[^"]+">Sign in/s,
     );
     const link = await server.requestReset(EMAIL);
     for (const tap of [postForm(link, NEW), postForm(link, NEW)]) {
@@ -116,7 +111,7 @@ onBothDatabases('mailed links', fresh => {
     const {tester} = await loseAddress(server);
     const owner = await signInAnew(server);
     assert.equal(owner.account.verified, true);
-    assert.equal(owner.account.formerId, tester.account.id);
+    assert.equal(await readEnding(server.url, tester), 'setAside');
     assert.deepEqual(await pull(server, owner), []);
     assert.equal((await tester.pull()).code, 401);
     await assertPage(
@@ -128,27 +123,22 @@ onBothDatabases('mailed links', fresh => {
     assert.deepEqual(await pull(server, await signInAnew(server)), []);
   });
 
-  test('reset-password brings the real owner’s records back, beside newer ones', async t => {
+  test('reset-password reopens a set-aside account only when told to, and can change back', async t => {
     const server = await serveWithMail(t, await fresh());
-    const {before} = await loseAddress(server);
-    const owner = await signInAnew(server);
-    const edited = before.find(it => it.type === 'customer');
-    await call(`${server.url}/sync`, {
-      method: 'POST',
-      token: owner.token,
-      body: {changes: [aChange('customer', {...edited.record, name: 'Newer'})]},
-    });
-    edited.record.name = 'Newer';
-    const {stdout} = await runResetPassword(server, EMAIL);
-    assert.match(stdout, /also brings back the records/);
-    await postForm(linkIn({text: stdout}), NEW);
-    const after = await pull(server, await signInAnew(server));
-    assert.deepEqual(new Set(listRecords(after)), new Set(listRecords(before)));
-    assert.equal(
-      after.find(it => it.type === 'tester').record.id,
-      owner.account.id,
-    );
-    assert.doesNotMatch((await runResetPassword(server, EMAIL)).stdout, /also/);
+    const {tester, before} = await loseAddress(server);
+    async function reset(...options) {
+      const {stdout} = await runResetPassword(server, EMAIL, ...options);
+      await postForm(linkIn({text: stdout}), NEW);
+      return signInAnew(server);
+    }
+    const owner = await reset();
+    assert.deepEqual(await pull(server, owner), []);
+    const reopened = await reset('--from', EMAIL);
+    assert.equal(reopened.account.id, tester.account.id);
+    assert.deepEqual(await pull(server, reopened), before);
+    assert.equal((await tester.pull()).code, 401);
+    assert.equal(await readEnding(server.url, owner), 'setAside');
+    assert.deepEqual((await reset('--from', EMAIL)).account, owner.account);
   });
 
   test('reset-password --from brings a mistyped address’s records to the right one', async t => {
@@ -158,13 +148,13 @@ onBothDatabases('mailed links', fresh => {
     await server.signUp(right);
     assert.match(
       (await runResetPassword(server, right, '--from', right)).stderr,
-      /No records were set aside/,
+      /No account is set aside/,
     );
     const {stdout} = await runResetPassword(server, right, '--from', EMAIL);
     await postForm(linkIn({text: stdout}), NEW);
     assert.deepEqual(
-      listRecords(await pull(server, await signInAnew(server, right))),
-      listRecords(before),
+      await pull(server, await signInAnew(server, right)),
+      before,
     );
     assert.deepEqual(await pull(server, await signInAnew(server)), []);
   });

@@ -9,7 +9,7 @@ import {
 import {randomFrom} from '../support/random.js';
 import {aChange, aReport, aWorld, toChanges} from '../support/samples.js';
 import {onBothDatabases, serveWithMail, until} from '../support/server.js';
-import {assertPage, submitPage} from '../support/signUp.js';
+import {submitPage} from '../support/signUp.js';
 
 const EMAIL = 'tester@example.com';
 
@@ -89,18 +89,20 @@ onBothDatabases('mail allowances', fresh => {
     });
   });
 
-  test('with the mail server down, a reset costs nothing and the relay’s reply goes to the log alone', async t => {
+  test('with the mail server down, a reset costs nothing, and its page is the same as for an address with no account', async t => {
     const server = await serveWithMail(t, await fresh());
     const logged = t.mock.method(server.context.log, 'error', () => {}).mock;
     await server.signUp();
     await server.readLink('verify', EMAIL);
     server.smtp.fault = 'down';
-    for (let tries = 0; tries < 6; tries++) {
-      await assertPage(
-        submitPage(server.url, 'forgot', {email: EMAIL}),
-        502,
-        /^(?!.*relay).*could not be sent/s,
-      );
+    const ask = async email => {
+      const response = await submitPage(server.url, 'forgot', {email});
+      return [response.status, await response.text()];
+    };
+    const forNobody = await ask('nobody@example.com');
+    for (let tries = 1; tries <= 6; tries++) {
+      assert.deepEqual(await ask(EMAIL), forNobody);
+      await until(() => logged.callCount() === 2 * tries);
     }
     assert.match(
       logged.calls[0].arguments[0].message,

@@ -3,11 +3,14 @@ import {execFile} from 'node:child_process';
 import {once} from 'node:events';
 import {existsSync, readdirSync, statSync} from 'node:fs';
 import fs from 'node:fs/promises';
+import net from 'node:net';
 import {test} from 'node:test';
 import Database from 'better-sqlite3';
 import {sql} from 'kysely';
 import pg from 'pg';
+import {openDatabase} from '../../server/database/open.js';
 import {getSqliteFile} from '../../server/database/sqlite.js';
+import {DATABASE_WAITS} from '../../server/limits.js';
 import {getCluster, newPostgresUrl} from '../support/postgres.js';
 import {aChange, aCustomer} from '../support/samples.js';
 import {serve, until} from '../support/server.js';
@@ -67,6 +70,33 @@ test('a restart of PostgreSQL during pushes gives 503s, then recovery, and loses
   );
   await client.end();
   assert.equal(rowCount, acknowledged.length);
+});
+
+test('a PostgreSQL connection that has gone silent fails one query, and is not used again', async t => {
+  const url = new URL(await newPostgresUrl());
+  const {port} = url;
+  const sockets = [];
+  const relay = net.createServer(near => {
+    const far = net.connect(port, '127.0.0.1');
+    near.pipe(far).pipe(near);
+    sockets.push(...[near, far].map(it => it.on('error', () => {})));
+  });
+  await once(relay.listen(0, '127.0.0.1'), 'listening');
+  url.port = relay.address().port;
+  const {statement} = DATABASE_WAITS;
+  DATABASE_WAITS.statement = 500;
+  const db = await openDatabase({databaseUrl: url.href});
+  DATABASE_WAITS.statement = statement;
+  t.after(async () => {
+    sockets.forEach(socket => socket.destroy());
+    relay.close();
+    await db.destroy();
+  });
+  const query = async () => (await sql`SELECT 1 AS one`.execute(db)).rows;
+  await query();
+  sockets.forEach(socket => socket.unpipe());
+  await assert.rejects(query(), /Query read timeout/);
+  assert.deepEqual(await query(), [{one: 1}]);
 });
 
 test('while one account’s row is held in PostgreSQL, it gets a 503 and others carry on', async t => {

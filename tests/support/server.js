@@ -57,18 +57,22 @@ export async function serveWithMail(t, variables) {
   t.after(smtp.stop);
 
   /** The link to a page that an address has been mailed last, once there is one. */
-  async function readLink(page, email) {
+  async function readLink(page, email, since = 0) {
     const find = () =>
-      smtp.received.findLast(
-        mail => mail.recipients[0] === email && mail.text.includes(`/${page}?`),
-      );
+      smtp.received
+        .slice(since)
+        .findLast(
+          mail =>
+            mail.recipients[0] === email && mail.text.includes(`/${page}?`),
+        );
     await until(find);
     return linkIn(find()).replace('localhost', '127.0.0.1');
   }
 
   async function requestReset(email) {
+    const since = smtp.received.length;
     await submitPage(server.url, 'forgot', {email});
-    return readLink('reset', email);
+    return readLink('reset', email, since);
   }
 
   return {...server, smtp, readLink, requestReset};

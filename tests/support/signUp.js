@@ -65,3 +65,7 @@ export async function enter(
 /** Submits the page of a mailed confirmation link. */
 export const confirmAddress = (link, password = PASSWORD) =>
   postForm(link, {password});
+
+/** The server's reason for the end of a session. */
+export const readEnding = async (url, {token, account}) =>
+  (await call(`${url}/session/ending?accountId=${account.id}`, {token})).reason;

@@ -14,6 +14,8 @@ const listRefusals = errors =>
 export default function SaveFailure({form, title = strings.notSaved}) {
   const {errors} = useFormState({control: form.control});
   const unseen = form.errorsShown > 0 ? [] : listRefusals(errors);
-  const text = unseen.join('\n') || form.failure;
-  return text ? <Banner tone="fail" title={title} text={text} /> : null;
+  const text = unseen.join('\n') || form.failure?.message;
+  return text ? (
+    <Banner tone="fail" title={form.failure?.title ?? title} text={text} />
+  ) : null;
 }

@@ -9,7 +9,7 @@ import {deletionSchema} from 'domain/account';
 import strings from 'localization/strings';
 import {useDispatch, useSelector} from 'react-redux';
 import {getAccountApi} from 'services/account';
-import {accountDeleted, selectSession} from 'store/session/slice';
+import {selectSession, sessionEnded} from 'store/session/slice';
 
 const words = strings.account;
 
@@ -25,7 +25,7 @@ export default function DeleteAccount() {
       schema={deletionSchema}
       values={{password: ''}}
       save={(db, values) => getAccountApi().deleteAccount(values)}
-      onSaved={() => dispatch(accountDeleted())}>
+      onSaved={() => dispatch(sessionEnded('deleted'))}>
       <Banner tone="caution" title={words.forGood} text={words.deleteText} />
       <Card title={words.exportFirst}>
         <Body tone="muted">{words.exportText}</Body>

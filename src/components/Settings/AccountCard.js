@@ -12,7 +12,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {confirm, tell} from 'services/prompts';
 import {openPrivacyPage} from 'services/signIn';
 import {readSyncCounts} from 'services/storage/unsent';
-import {selectSession, signOutRequested} from 'store/session/slice';
+import {selectSession, sessionEnded} from 'store/session/slice';
 import {EmailSheet, PasswordSheet} from './AccountSheets';
 
 const words = strings.account;
@@ -32,7 +32,7 @@ export default function AccountCard() {
       .filter(([name]) => counts[name] > 0)
       .map(([name, say]) => ({tone: 'caution', text: say(counts[name])}));
     if (await confirm({...words.confirmSignOut, points})) {
-      dispatch(signOutRequested());
+      dispatch(sessionEnded('signedOut'));
     }
   }
 
@@ -42,7 +42,7 @@ export default function AccountCard() {
   return (
     <Card title={words.title}>
       <Fact label={labels.email} value={account?.email} />
-      <VerifyBanner />
+      <VerifyBanner withPending />
       <Button
         icon="email-edit-outline"
         label={words.changeEmail}

@@ -20,6 +20,7 @@ export function EmailSheet({onClose}) {
   async function save(db, values) {
     const {account} = await getAccountApi().changeEmail(values);
     dispatch(accountChanged(account));
+    toast(account.pendingEmail ? words.linkSent : words.emailChanged);
   }
   return (
     <FormSheet
@@ -27,7 +28,6 @@ export function EmailSheet({onClose}) {
       schema={emailChangeSchema}
       values={{email: '', password: ''}}
       save={save}
-      onSaved={() => toast(words.emailChanged)}
       onClose={onClose}>
       <Small>{words.changeEmailText}</Small>
       <FormField name="email" label={words.newEmail} kind="email" />

@@ -37,7 +37,7 @@ export default function SignIn() {
           ))}
         </Stack>
         <Stack>
-          {problem ? <Banner tone="fail" text={problem} /> : null}
+          {problem ? <Banner tone="caution" text={problem} /> : null}
           {connecting ? <Connecting /> : null}
           <Button kind="filled" label={words.signIn} {...opens('sign-in')} />
           <Button label={words.signUp} {...opens('sign-up')} />

@@ -1,25 +1,36 @@
 import Button from 'common/Button/Button';
 import Banner from 'common/Banner/Banner';
 import strings from 'localization/strings';
-import {useDispatch, useSelector} from 'react-redux';
-import {selectSession, verificationRequested} from 'store/session/slice';
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import {getAccountApi} from 'services/account';
+import {selectSession} from 'store/session/slice';
 
 const words = strings.account;
 
-/** Shown for as long as the tester's own address is not confirmed, and can be. */
-export default function VerifyBanner() {
-  const dispatch = useDispatch();
-  const {account, verification} = useSelector(selectSession);
-  return account?.verified === false && account.canMail !== false ? (
+/** Shown while the tester's own address can be confirmed, and `withPending` a new one too. */
+export default function VerifyBanner({withPending}) {
+  const {account} = useSelector(selectSession);
+  const [answer, setAnswer] = useState(null);
+  const isPending = withPending && account?.pendingEmail;
+  const isUnconfirmed =
+    account?.verified === false && account.canMail !== false;
+
+  function mailLink() {
+    setAnswer(null);
+    return getAccountApi()
+      .mailVerification()
+      .then(() => setAnswer({tone: 'pass', text: words.linkSent}))
+      .catch(error => setAnswer({tone: 'fail', text: error.message}));
+  }
+
+  return isPending || isUnconfirmed ? (
     <Banner
       tone="caution"
       title={words.unverified}
-      text={words.unverifiedText(account.email)}>
-      {verification ? <Banner {...verification} /> : null}
-      <Button
-        label={words.sendLink}
-        onPress={() => dispatch(verificationRequested())}
-      />
+      text={(isPending ? words.pendingText : words.unverifiedText)(account)}>
+      {answer ? <Banner {...answer} /> : null}
+      <Button label={words.sendLink} onPress={mailLink} />
     </Banner>
   ) : null;
 }

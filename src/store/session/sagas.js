@@ -1,6 +1,5 @@
 import {createClient} from 'http/client';
 import {endpoints} from 'http/endpoints';
-import strings from 'localization/strings';
 import {
   all,
   call,
@@ -16,27 +15,20 @@ import {openDatabase} from 'services/storage/database';
 import {openDriver} from 'services/database/driver';
 import {installationId, serverAddress} from 'services/installation';
 import {removeSecret, writeSecret} from 'services/keychain';
-import {toast} from 'services/prompts';
-import {eraseDatabase} from 'services/storage/transfer';
 import {endSession} from 'services/signIn';
+import {applyLocale, followLocale} from 'store/locale/sagas';
 import {
   cancelReminders,
   keepRemindersScheduled,
   leaveRemindersRunning,
 } from 'store/reminders/sagas';
 import {keepInSync} from 'store/sync/sagas';
-import {
-  bringEarlierRecords,
-  explainRefusal,
-  rememberAccount,
-} from './earlierRecords';
+import {explainEnding, ownership} from './ownership';
 import {awaitSignIn, findSessionAtLaunch} from './signingIn';
 import {
   accountChanged,
-  accountDeleted,
-  sessionRefused,
+  sessionEnded,
   signedIn,
-  signOutRequested,
   startBlocked,
   startRetried,
 } from './slice';
@@ -61,28 +53,15 @@ const saveSession = (session, changes) =>
 /** The API for one session. Once it is closed, no request or answer gets through. */
 async function connect(session, dispatch) {
   const ending = new AbortController();
-  let isDeleted = Promise.resolve(false);
   const client = createClient({
     baseURL: serverAddress(),
     signal: ending.signal,
     session,
     onRenewed: ({token}) => saveSession(session, {token}),
-    // A deletion ends the session before its answer is here, and only that answer erases the records.
-    onRefused: async () => (await isDeleted) || dispatch(sessionRefused()),
+    onRefused: () => dispatch(sessionEnded('refused')),
   });
   const api = endpoints(client, await installationId());
-  function deleteAccount(values) {
-    const request = api.deleteAccount(values);
-    isDeleted = request.then(
-      () => true,
-      () => false,
-    );
-    return request;
-  }
-  return {
-    api: {...api, deleteAccount},
-    close: () => ending.abort(),
-  };
+  return {api, close: () => ending.abort()};
 }
 
 function* accountWork(session, context) {
@@ -93,49 +72,43 @@ function* accountWork(session, context) {
     ),
   );
   yield all(
-    [keepInSync, keepRemindersScheduled, followAccount].map(saga =>
-      call(saga, context),
+    [keepInSync, keepRemindersScheduled, followAccount, followLocale].map(
+      saga => call(saga, context),
     ),
   );
 }
 
-function* finishSession(session, db, ending) {
+function* finishSession(session, db, reason) {
+  yield* retryUntilOk(ownership.leave, session, reason);
   yield* retryUntilOk(removeSecret, 'session');
-  if (sessionRefused.match(ending)) {
-    yield* retryUntilOk(rememberAccount, session.account);
-    yield* retryUntilOk(leaveRemindersRunning, db);
-    return;
-  }
-  yield* retryUntilOk(cancelReminders, db);
-  if (accountDeleted.match(ending)) {
-    yield* retryUntilOk(eraseDatabase, db);
-    toast(strings.account.deleted);
-  } else {
+  if (reason === 'signedOut') {
+    yield* retryUntilOk(cancelReminders, db);
     yield spawn(endSession, session);
+  } else {
+    yield* retryUntilOk(leaveRemindersRunning, db);
+    yield call(ownership.checkAccounts);
   }
 }
 
 function* runSession(session, {dispatch, onDatabase}) {
   const db = yield* retryUntilOk(openDatabase, session.account.id, openDriver);
-  yield* retryUntilOk(bringEarlierRecords, db, session.account);
+  yield* retryUntilOk(ownership.enter, db, session.account);
   const {api, close} = yield* retryUntilOk(connect, session, dispatch);
+  yield call(applyLocale, db);
   onDatabase(db);
   setAccountApi(api);
   yield put(signedIn(session.account));
   const work = yield fork(accountWork, session, {db, api, dispatch});
-  const ending = yield take([signOutRequested, sessionRefused, accountDeleted]);
+  const {payload: reason} = yield take(sessionEnded);
   close();
   yield cancel(work);
-  yield* finishSession(session, db, ending);
+  yield* finishSession(session, db, reason);
 }
 
 export function* runSessions(context) {
   let {session, problem} = yield call(findSessionAtLaunch);
   while (true) {
-    session ??= yield call(
-      awaitSignIn,
-      problem ?? (yield call(explainRefusal)),
-    );
+    session ??= yield call(awaitSignIn, problem ?? (yield call(explainEnding)));
     yield call(runSession, session, context);
     session = problem = null;
   }

@@ -4,6 +4,7 @@ import {readSecret} from 'services/keychain';
 import {toast} from 'services/prompts';
 import {endSession, finishSignIn, openHostedPage} from 'services/signIn';
 import {relay} from 'store/channels';
+import {ownership} from './ownership';
 import {
   hostedPageClosed,
   hostedPageRequested,
@@ -18,16 +19,23 @@ const settle = promise =>
     error => ({problem: error.message}),
   );
 
+/** A new session waits to hear what it may be offered. A launch may have no signal. */
+async function signInAndCheck(url) {
+  const session = await finishSignIn(url);
+  const checked = ownership.checkAccounts();
+  return session && checked.then(() => session);
+}
+
 /**
  * The hosted page may have returned to an app that was not running, and that sign-in
  * comes first. Otherwise a cached session goes to Home without waiting for the server.
  */
 export async function findSessionAtLaunch() {
-  // A keychain entry can become unreadable for good. Signing in writes a new one.
   const cached = await settle(readSecret('session'));
-  const arrived = await settle(Linking.getInitialURL().then(finishSignIn));
+  const arrived = await settle(Linking.getInitialURL().then(signInAndCheck));
   if (cached.session && arrived.session) {
     endSession(cached.session);
+    await settle(ownership.leave(cached.session, 'signedOut'));
   }
   if (cached.session && arrived.problem) {
     toast(arrived.problem);
@@ -64,7 +72,7 @@ export function* awaitSignIn(reason) {
   while (!outcome.session) {
     yield put(signedOut(outcome.problem));
     const {payload: url} = yield take(linkArrived);
-    outcome = yield settle(finishSignIn(url));
+    outcome = yield settle(signInAndCheck(url));
   }
   yield cancel(watchers);
   return outcome.session;

@@ -32,17 +32,11 @@ export const sessionSlice = createSlice({
     },
     accountChanged(state, {payload}) {
       state.account = {...state.account, ...payload};
-      state.verification = null;
     },
-    verificationRequested(state) {
-      state.verification = null;
+    /** The payload is 'signedOut', 'refused' or 'deleted'. */
+    sessionEnded(state) {
+      state.status = 'starting';
     },
-    verificationAnswered(state, {payload}) {
-      state.verification = payload;
-    },
-    signOutRequested() {},
-    sessionRefused() {},
-    accountDeleted() {},
   },
   selectors: {selectSession: state => state},
 });
@@ -55,11 +49,7 @@ export const {
   hostedPageRequested,
   hostedPageClosed,
   accountChanged,
-  verificationRequested,
-  verificationAnswered,
   linkArrived,
-  signOutRequested,
-  sessionRefused,
-  accountDeleted,
+  sessionEnded,
 } = sessionSlice.actions;
 export const {selectSession} = sessionSlice.selectors;

@@ -1,24 +1,7 @@
-import strings from 'localization/strings';
 import isMatch from 'lodash/isMatch';
-import {call, put, select, take, takeLeading} from 'redux-saga/effects';
+import {call, put, select, take} from 'redux-saga/effects';
 import {syncEnded, syncRequested} from 'store/sync/slice';
-import {
-  accountChanged,
-  selectSession,
-  verificationAnswered,
-  verificationRequested,
-} from './slice';
-
-function* mailLinkAgain(api) {
-  try {
-    yield call(api.mailVerification);
-    yield put(
-      verificationAnswered({text: strings.account.linkSent, tone: 'pass'}),
-    );
-  } catch (error) {
-    yield put(verificationAnswered({text: error.message, tone: 'fail'}));
-  }
-}
+import {accountChanged, selectSession} from './slice';
 
 function* refreshAccount(api) {
   // Sync reports a server that cannot be reached, and will bring us here again.
@@ -36,7 +19,6 @@ function* refreshAccount(api) {
 
 /** Asks after the account at each sync: its address can be changed or confirmed elsewhere. */
 export function* followAccount({api}) {
-  yield takeLeading(verificationRequested, mailLinkAgain, api);
   while (true) {
     const {payload: failure} = yield take(syncEnded);
     if (failure?.code !== 'offline') {

@@ -40,8 +40,14 @@ export const system = {
   },
 
   keychain: {
-    getGenericPasswordForOptions: async ({service}) =>
-      secrets.get(service) ?? false,
+    // KeychainModule.kt has one code for a secret without its key and for other faults.
+    async getGenericPasswordForOptions({service}) {
+      const {fault} = secrets.get(service) ?? {};
+      if (fault) {
+        throw Object.assign(new Error(fault), {code: 'E_INTERNAL_ERROR'});
+      }
+      return secrets.get(service) ?? false;
+    },
     async setGenericPasswordForOptions(options, username, password) {
       if (!username || !password) {
         throw new Error('you passed empty or null username/password');
