@@ -37,6 +37,13 @@ body {
 [data-row] [role='button'] {
   scroll-margin: 56px;
 }
-[data-row] [role='row']:is(:hover, :has(:focus-visible)) {
+[data-row] [role='row']:hover {
   filter: brightness(0.97);
+}
+[role='row']:has([role='cell'] > [role='button']:focus-visible) {
+  outline: 2px solid;
+  outline-offset: -2px;
+}
+[role='cell'] > [role='button'] {
+  outline: none;
 }

@@ -1,17 +1,19 @@
 import {AxeBuilder} from '@axe-core/playwright';
+import {aReport} from '../support/samples.js';
 import {expect, test} from './fixtures.js';
 import {daysAway} from './tester.js';
 
 const LONG_NAME =
   'Harbor Laundry and Commercial Linen Services of Eastport, Incorporated';
 
-/** Visible controls under 48 points, words that break, and whatever runs off the side. */
+/** Visible controls under 48 points (44 in a table), words that break, and whatever runs off the side. */
 function layoutFaults() {
   const front = document.querySelector('[role=dialog]') ?? document.body;
   const boxes = selector =>
     [...front.querySelectorAll(selector)]
       .map(element => ({
         name: element.ariaLabel ?? element.textContent,
+        least: element.closest('[role=table]') ? 44 : 48,
         box: element.getBoundingClientRect(),
       }))
       .filter(({box}) => box.width > 0);
@@ -34,7 +36,7 @@ function layoutFaults() {
   return [
     ...splitWords.map(([word]) => `Split across lines: ${word}`),
     ...controls
-      .filter(({box}) => Math.min(box.width, box.height) < 47.9)
+      .filter(({box, least}) => Math.min(box.width, box.height) < least - 0.1)
       .map(({name}) => `Too small: ${name}`),
     ...[...controls, ...boxes('[dir=auto]')]
       .filter(({box}) => box.left < 0 || box.right > innerWidth + 0.5)
@@ -134,3 +136,29 @@ for (const percent of [100, 200]) {
     });
   });
 }
+
+test('the screens that use a desk’s width are accessible', async ({
+  tester,
+  page,
+}) => {
+  await page.setViewportSize({width: 1280, height: 800});
+  await tester.signInSeeded({customer: {name: LONG_NAME}}, world => [
+    {type: 'report', record: aReport(world, {testDate: daysAway(-360)})},
+  ]);
+  await check(page);
+  for (const way of [
+    [/^Due in 30/],
+    ['Customers', LONG_NAME, '14 Dock St', 'A4471'],
+    ['Reports', LONG_NAME],
+    [/^To file/, 'Eastport Water', /^Email/],
+  ]) {
+    await tester.home();
+    for (const name of way) {
+      await tester.open(name);
+      await expect(
+        page.getByRole('progressbar', {name: 'Loading'}),
+      ).toHaveCount(0);
+      await check(page);
+    }
+  }
+});

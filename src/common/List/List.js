@@ -13,6 +13,7 @@ import TableHead from './TableHead';
 import TableRow from './TableRow';
 
 const NO_ITEMS = [];
+const BESIDE_HEADER = [styles.list, styles.besideHeader];
 const UNDER_FLOATING = [styles.list, styles.underFloating];
 
 const AS_TABLE = {
@@ -59,8 +60,10 @@ function Table({rows, head, header, footer, empty}) {
   );
 }
 
-function Cards({rows, header, footer, empty, floating}) {
+function Cards({rows, header, heading, footer, empty, floating}) {
   const isSplit = useWideScreen() && Boolean(header);
+  const alone = floating ? UNDER_FLOATING : styles.list;
+  const above = isSplit ? null : header;
   return (
     <View style={isSplit ? styles.split : styles.fill}>
       {isSplit ? (
@@ -73,11 +76,16 @@ function Cards({rows, header, footer, empty, floating}) {
         initialNumToRender={8}
         maxToRenderPerBatch={5}
         ListHeaderComponent={
-          header && !isSplit ? <Stack>{header}</Stack> : null
+          above || heading ? (
+            <Stack>
+              {above}
+              {heading}
+            </Stack>
+          ) : null
         }
         ListFooterComponent={footer || null}
         ListEmptyComponent={empty}
-        contentContainerStyle={floating ? UNDER_FLOATING : styles.list}
+        contentContainerStyle={isSplit ? BESIDE_HEADER : alone}
       />
     </View>
   );
@@ -89,7 +97,8 @@ function Cards({rows, header, footer, empty, floating}) {
  *
  * On a wide `Screen`, a list with `columns` is a table whose rows call `onOpen`. A column
  * is `{title, cell(item), flex, sortBy}`; `onSort` gets the next `sort`, for the query
- * to follow. A list without columns has its `header` beside it there.
+ * to follow. A list without columns has its `header` beside it there,
+ * while its `heading` stays over the rows.
  *
  * While a `choice` from `useChoice` is on, each row has a box labelled `nameRow(item)`,
  * and `actions` are in a bar below.
@@ -98,6 +107,7 @@ export default function List({
   pages,
   renderRow,
   header,
+  heading,
   footer,
   empty,
   floating,
@@ -164,7 +174,7 @@ export default function List({
           }
         />
       ) : (
-        <Cards {...parts} floating={floating} />
+        <Cards {...parts} heading={heading} floating={floating} />
       )}
       {choice?.isOn && items.length > 0 ? (
         <ChoiceBar choice={choice}>{actions}</ChoiceBar>
