@@ -1,5 +1,6 @@
 import Card from 'common/Card/Card';
 import {ConnectingWhileSaving} from 'common/Connecting/Connecting';
+import Menu from 'common/Menu/Menu';
 import ExportButtons from 'containers/ExportButtons/ExportButtons';
 import FormField from 'common/Form/FormField';
 import FormScreen from 'containers/FormScreen/FormScreen';
@@ -29,7 +30,9 @@ export default function DeleteAccount() {
       <Banner tone="caution" title={words.forGood} text={words.deleteText} />
       <Card title={words.exportFirst}>
         <Body tone="muted">{words.exportText}</Body>
-        <ExportButtons />
+        <Menu inCard>
+          <ExportButtons />
+        </Menu>
       </Card>
       <Card>
         <FormField name="password" label={words.password} kind="password" />

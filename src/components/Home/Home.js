@@ -1,7 +1,7 @@
 import Button, {IconButton} from 'common/Button/Button';
 import {Column, Columns} from 'common/Layout/Columns';
 import {Wrap} from 'common/Layout/Layout';
-import ListRow from 'common/List/ListRow';
+import Menu, {MenuRow} from 'common/Menu/Menu';
 import TwoCorrectionsBanner from './components/TwoCorrectionsBanner';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
@@ -72,26 +72,28 @@ export default function Home({navigation}) {
                   <LicenceBanner expiry={licenceExpiry} />
                 ) : null}
                 {hasReports ? <VerifyBanner /> : null}
-                <ListRow
-                  icon="account-group-outline"
-                  title={strings.customer.list}
-                  onPress={go(ROUTES.customers)}
-                />
-                <ListRow
-                  icon="file-document-outline"
-                  title={strings.filing.reports}
-                  onPress={go(ROUTES.reports)}
-                />
-                <ListRow
-                  icon="calendar-month-outline"
-                  title={strings.due.yearAhead}
-                  onPress={go(ROUTES.yearAhead)}
-                />
-                <ListRow
-                  icon="gauge"
-                  title={strings.gauge.list}
-                  onPress={go(ROUTES.gauges)}
-                />
+                <Menu>
+                  <MenuRow
+                    icon="account-group-outline"
+                    label={strings.customer.list}
+                    onPress={go(ROUTES.customers)}
+                  />
+                  <MenuRow
+                    icon="file-document-outline"
+                    label={strings.filing.reports}
+                    onPress={go(ROUTES.reports)}
+                  />
+                  <MenuRow
+                    icon="calendar-month-outline"
+                    label={strings.due.yearAhead}
+                    onPress={go(ROUTES.yearAhead)}
+                  />
+                  <MenuRow
+                    icon="gauge"
+                    label={strings.gauge.list}
+                    onPress={go(ROUTES.gauges)}
+                  />
+                </Menu>
               </Column>
             </Columns>
           </AfterFirstSync>

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import Button from 'common/Button/Button';
 import Card, {Fact} from 'common/Card/Card';
-import {ButtonRow} from 'common/Layout/Layout';
+import Menu, {MenuRow} from 'common/Menu/Menu';
 import VerifyBanner from 'containers/VerifyBanner/VerifyBanner';
 import {labels} from 'domain/index';
 import {useDatabase} from 'hooks/useDatabase';
@@ -43,25 +42,30 @@ export default function AccountCard() {
     <Card title={words.title}>
       <Fact label={labels.email} value={account?.email} />
       <VerifyBanner withPending />
-      <Button
-        icon="email-edit-outline"
-        label={words.changeEmail}
-        onPress={() => setSheet('email')}
-      />
-      <Button
-        icon="lock-outline"
-        label={words.changePassword}
-        onPress={() => setSheet('password')}
-      />
-      <Button icon="logout" label={words.signOut} onPress={signOut} />
-      <ButtonRow>
-        <Button kind="small" label={words.privacy} onPress={showPrivacy} />
-        <Button
-          kind="small"
+      <Menu inCard>
+        <MenuRow
+          icon="email-edit-outline"
+          label={words.changeEmail}
+          onPress={() => setSheet('email')}
+        />
+        <MenuRow
+          icon="lock-outline"
+          label={words.changePassword}
+          onPress={() => setSheet('password')}
+        />
+        <MenuRow icon="logout" label={words.signOut} onPress={signOut} />
+
+        <MenuRow
+          icon="shield-outline"
+          label={words.privacy}
+          onPress={showPrivacy}
+        />
+        <MenuRow
+          icon="trash-can-outline"
           label={words.delete}
           onPress={() => navigation.navigate(ROUTES.deleteAccount)}
         />
-      </ButtonRow>
+      </Menu>
       {sheet === 'email' ? <EmailSheet onClose={closeSheet} /> : null}
       {sheet === 'password' ? <PasswordSheet onClose={closeSheet} /> : null}
     </Card>

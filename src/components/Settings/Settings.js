@@ -1,7 +1,7 @@
 import AppVersion from 'common/AppVersion/AppVersion';
 import Button from 'common/Button/Button';
 import Card, {Fact} from 'common/Card/Card';
-import ListRow from 'common/List/ListRow';
+import Menu, {MenuRow} from 'common/Menu/Menu';
 import TesterSheet from 'containers/RecordFields/TesterSheet';
 import UnitCard from 'containers/RecordFields/UnitCard';
 import Screen from 'common/Screen/Screen';
@@ -67,16 +67,18 @@ export default function Settings({navigation}) {
         <UnitCard unit={tester.data.unit} />
         <LocaleCard locale={tester.data.locale} />
         <RemindersCard tester={tester.data} />
-        <ListRow
-          icon="tune-variant"
-          title={strings.limits.title}
-          onPress={go(ROUTES.passLimits)}
-        />
-        <ListRow
-          icon="bank-outline"
-          title={strings.authority.list}
-          onPress={go(ROUTES.authorities)}
-        />
+        <Menu>
+          <MenuRow
+            icon="tune-variant"
+            label={strings.limits.title}
+            onPress={go(ROUTES.passLimits)}
+          />
+          <MenuRow
+            icon="bank-outline"
+            label={strings.authority.list}
+            onPress={go(ROUTES.authorities)}
+          />
+        </Menu>
         <SpreadsheetsCard />
         <AccountCard />
         <AppVersion />

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import Button from 'common/Button/Button';
+import Menu, {MenuRow} from 'common/Menu/Menu';
 import Card from 'common/Card/Card';
 import ExportButtons from 'containers/ExportButtons/ExportButtons';
 import AfterFirstSync from 'containers/FirstSync/AfterFirstSync';
@@ -13,12 +13,14 @@ export default function SpreadsheetsCard() {
   return (
     <AfterFirstSync>
       <Card title={words.title}>
-        <Button
-          icon="tray-arrow-down"
-          label={words.importTitle}
-          onPress={() => navigation.navigate(ROUTES.importing)}
-        />
-        <ExportButtons />
+        <Menu inCard>
+          <MenuRow
+            icon="tray-arrow-down"
+            label={words.importTitle}
+            onPress={() => navigation.navigate(ROUTES.importing)}
+          />
+          <ExportButtons />
+        </Menu>
       </Card>
     </AfterFirstSync>
   );

@@ -1,4 +1,4 @@
-import Button from 'common/Button/Button';
+import {MenuRow} from 'common/Menu/Menu';
 import {useSaveFile} from 'hooks/useSaveFile';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
@@ -13,7 +13,7 @@ function ExportButton({kind, readCsv}) {
   const today = useToday();
   const [save, busy] = useSaveFile();
   return (
-    <Button
+    <MenuRow
       icon="tray-arrow-up"
       label={busy ? words.exporting : words.exports[kind]}
       disabled={busy}
