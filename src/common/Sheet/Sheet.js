@@ -5,9 +5,10 @@ import {useLayoutEffect} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useWide} from 'theme/useWide';
 import styles from './styles';
 
-/** A panel that rises from the bottom, within a thumb's reach. */
+/** A panel that rises from the bottom, within a thumb's reach. At a desk it stops in the middle. */
 export default function Sheet({
   title,
   footer,
@@ -16,6 +17,7 @@ export default function Sheet({
   children,
 }) {
   const {top, bottom} = useSafeAreaInsets();
+  const isWide = useWide();
   useLayoutEffect(() => {
     guardLastTouch();
     return guardLastTouch;
@@ -35,8 +37,8 @@ export default function Sheet({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={top - bottom}
-        style={styles.room}>
-        <View style={[styles.sheet, {paddingBottom: bottom}]}>
+        style={[styles.room, isWide && styles.wideRoom]}>
+        <View style={[styles.sheet, isWide && styles.dialog, {paddingBottom: bottom}]}>
           <Scroller>
             <Title>{title}</Title>
             {children}

@@ -18,5 +18,7 @@ export default StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
+  wideRoom: {justifyContent: 'center', paddingBottom: space.xl},
+  dialog: {borderRadius: radius.sheet},
   footer: {gap: space.s, padding: space.m},
 });

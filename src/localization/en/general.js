@@ -43,7 +43,7 @@ export default {
     blocked: 'The app cannot start',
     otherTab: {
       title: 'The app is open in another tab',
-      text: 'It works in one tab at a time. If it stays there, save what you typed in that tab and close it.',
+      text: 'It works in one tab at a time. If it does not move here, close the other tab.',
       action: 'Use it here',
     },
     insecure:
