@@ -20,7 +20,7 @@ export default StyleSheet.create({
     paddingHorizontal: 3,
     justifyContent: 'center',
     borderRadius: radius.card,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.quiet,
   },
   label: {textAlign: 'center'},
 });

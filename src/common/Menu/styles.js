@@ -3,7 +3,7 @@ import {colors, shapes, space} from 'theme/index';
 
 export default StyleSheet.create({
   card: {...shapes.card, padding: 0, overflow: 'hidden'},
-  inCard: {margin: -space.l, marginTop: -space.m, overflow: 'hidden'},
+  inCard: {margin: -space.l, marginTop: -space.xs, overflow: 'hidden'},
   // Tucks the first row's hairline out of sight.
   rows: {marginTop: -1},
   row: {
