@@ -12,8 +12,8 @@ export const RECORD_FORMAT = 3;
 /** The most changes in one push. */
 export const PUSH_SIZE = 500;
 
-/** All that a tombstone keeps of its record for good. */
-export const TOMBSTONE_FIELDS = ['id', 'mergedInto'];
+/** All that a tombstone keeps of its record for good. A snapshot finds a draft's by its device. */
+export const TOMBSTONE_FIELDS = ['id', 'deviceId', 'mergedInto'];
 
 export const isErased = ({deleted, record}) =>
   deleted && Object.keys(record).every(it => TOMBSTONE_FIELDS.includes(it));

@@ -45,6 +45,7 @@ export const changeSchema = plainChangeSchema.extend({
 
 const erasedSchema = z.strictObject({
   id: z.string().regex(/^[\w.-]{1,200}$/),
+  deviceId: z.uuid().optional(),
   mergedInto: z.uuid().nullish(),
 });
 

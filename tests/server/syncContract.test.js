@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {describe, test} from 'node:test';
+import {advanceClock, RECORD_FORMAT} from '../../domain/index.js';
 import {memoryAccount} from '../support/memoryServer.js';
 import {
   aChange,
@@ -86,6 +87,20 @@ function contract(open) {
       {status: 200, version: newer},
     ]);
     assert.deepEqual(await stored(world.customer.id), newer);
+  });
+
+  test('edits with clocks merge field by field', async t => {
+    const {push, world, stored} = await withWorld(t);
+    const before = await stored(world.customer.id);
+    for (const field of ['phone', 'notes']) {
+      const change = aChange('customer', {...world.customer, [field]: 'New'});
+      await push([
+        {...change, clock: advanceClock(before, change, [field], field)},
+      ]);
+    }
+    const {record, clock} = await stored(world.customer.id);
+    assert.deepEqual(record, {...world.customer, phone: 'New', notes: 'New'});
+    assert.deepEqual(Object.keys(clock.fields).sort(), ['notes', 'phone']);
   });
 
   test('a repeated push changes nothing, even one stamped in the future', async t => {
@@ -187,7 +202,17 @@ describe('the sync contract, on the in-memory stand-in', () =>
   contract(async () => memoryAccount(randomUUID())));
 
 onBothDatabases('the sync contract', fresh =>
-  contract(async t => (await serve(t, await fresh())).signUp()),
+  contract(async t => {
+    const {account, push, pull} = await (
+      await serve(t, await fresh())
+    ).signUp();
+    const headers = {'x-record-format': RECORD_FORMAT};
+    return {
+      account,
+      push: (changes, options) => push(changes, {...options, headers}),
+      pull: since => pull(since, headers),
+    };
+  }),
 );
 
 test('no value of any kind in any field fails a whole push', async t => {

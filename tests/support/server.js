@@ -38,8 +38,12 @@ export async function serve(t, variables = {}) {
       ...session,
       session,
       post,
-      push: (changes, {since = 0, from = 'phone'} = {}) =>
-        post(`/sync?since=${since}`, {changes}, {'x-device-id': from}),
+      push: (changes, {since = 0, from = 'phone', headers} = {}) =>
+        post(
+          `/sync?since=${since}`,
+          {changes},
+          {'x-device-id': from, ...headers},
+        ),
       pull: (since = 0, headers) =>
         call(`${url}/sync?since=${since}&types=${TYPE_NAMES}`, {
           token,

@@ -1,12 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {saveRecord, updateRecord} from 'services/storage/edits';
-import {readRecords} from 'services/storage/reads';
+import {newCorrection, withReading} from 'domain/index';
 import {removalObstacle, removeRecord} from 'services/records/entry/removal';
 import {completeDraft, readCurrent} from 'services/records/reports/testing';
+import {saveRecord} from 'services/storage/edits';
+import {readRecords} from 'services/storage/reads';
 import {aCustomer, aDevice, aDraft, aSite} from '../../support/samples.js';
-
-let counter = 0;
-const unique = () => `text ${++counter}`;
 
 // Ids come from the seed and lists are sorted, so that a seed always plays alike.
 const makeId = random =>
@@ -19,109 +17,123 @@ const FIELDS = {
   device: {own: ['model', 'meterNo', 'locationDesc'], shared: 'make'},
 };
 
+const DRAFTS = "AND status = 'draft'";
+
+/** A new test or correction, or nothing if the phone has no device yet. */
+async function beginDraft({any, random, id}) {
+  const [device, gauge] = [await any('device'), await any('gauge')];
+  const report =
+    random.chance(0.25) && (await any('report', "AND state = 'standing'"));
+  if (report) {
+    return newCorrection({id, report});
+  }
+  return (
+    device &&
+    gauge &&
+    aDraft(
+      {device, gauge, tester: {unit: 'psi'}},
+      {
+        id,
+        testDate: `2026-0${1 + random.below(9)}-15`,
+        typed: {cv1: random.pick(['4.0', '6.0'])},
+      },
+    )
+  );
+}
+
 const ACTIONS = {
-  addCustomer: ({save, id}) =>
-    save('customer', aCustomer({id, name: unique()})),
+  addCustomer: ({save, id, model}) =>
+    save('customer', null, aCustomer({id, name: model.newText()})),
 
-  async addSite({any, save, id}) {
+  async addSite({any, save, id, model}) {
     const customer = await any('customer');
-    return customer && save('site', aSite({id, customerId: customer.id}));
-  },
-
-  async addDevice({any, save, id}) {
-    const site = await any('site');
     return (
-      site && save('device', aDevice({id, siteId: site.id, serial: unique()}))
+      customer &&
+      save(
+        'site',
+        null,
+        aSite({id, customerId: customer.id, label: model.newText()}),
+      )
     );
   },
 
-  async change({db, any, random, place, log}) {
+  async addDevice({any, save, id, model}) {
+    const site = await any('site');
+    return (
+      site &&
+      save(
+        'device',
+        null,
+        aDevice({id, siteId: site.id, serial: model.newText()}),
+      )
+    );
+  },
+
+  async change({any, save, random, place, model}) {
     const type = random.pick(Object.keys(FIELDS));
     const [record, customer] = [await any(type), await any('customer')];
     if (record && customer) {
       const {own, shared} = FIELDS[type];
-      const value = unique();
-      await updateRecord(db, type, record.id, {
-        [own[place]]: value,
-        ...(random.chance(0.5) && {[shared]: value, customerId: customer.id}),
-      });
-      log.ownEdit({id: record.id, field: own[place], value});
+      const text = model.newText();
+      const edited = {
+        ...record,
+        [own[place]]: text,
+        ...(random.chance(0.5) && {[shared]: model.newText()}),
+        ...(type === 'site' && random.chance(0.5) && {customerId: customer.id}),
+      };
+      await save(type, record, edited, text);
     }
   },
 
-  async remove({db, any, random, log}) {
+  async remove({db, any, random, place, model}) {
     const type = random.pick(['customer', 'site', 'device', 'report']);
-    const record = await any(
-      type,
-      type === 'report' ? "AND status = 'draft'" : '',
-    );
+    const record = await any(type, type === 'report' ? DRAFTS : '');
     if (record && !(await removalObstacle(db, type, record.id))) {
       await removeRecord(db, type, record.id);
-      log.replaced(record);
+      model.noteDeletion(place, record);
     }
   },
 
   /** Starts or goes on with a draft, which other phones may hold too, and may complete it. */
-  async test({db, any, save, random, id, log}) {
-    const stored =
-      random.chance(0.7) && (await any('report', "AND status = 'draft'"));
-    const current = await readCurrent(
-      db,
-      stored?.deviceId ?? (await any('device'))?.id,
-    );
+  async test(context) {
+    const {db, any, save, random, place, model} = context;
+    const stored = random.chance(0.7) && (await any('report', DRAFTS));
+    const start = stored || (await beginDraft(context));
+    const current = start && (await readCurrent(db, start.deviceId));
     if (!current?.gauges[0]) {
       return;
     }
-    const world = {...current, gauge: current.gauges[0], tester: {unit: 'psi'}};
-    const draft = aDraft(world, {
-      id: stored?.id ?? id,
-      testDate: `2026-0${1 + random.below(9)}-15`,
-      repairs: unique(),
-      typed: {cv1: random.pick(['4', '6']), relief: log.nextReading()},
-    });
-    const report = await (random.chance(0.55)
-      ? save('report', draft).then(() => draft)
-      : completeDraft(db, draft, current));
-    log.replaced(stored);
-    log.tested(report);
+    const field = random.pick(['readings', 'repairs', 'comments']);
+    const draft =
+      field === 'readings'
+        ? withReading(start, 'relief', model.newReading())
+        : {...start, [field]: model.newText()};
+    if (random.chance(0.6)) {
+      await save('report', stored, draft, draft);
+    } else {
+      const report = await completeDraft(db, draft, current, makeId(random));
+      model.noteEdit(place, stored, report, report);
+    }
   },
 };
 
 const CHOICES = [
   ...Object.keys(ACTIONS),
-  ...['test', 'test', 'test', 'change', 'change', 'remove'],
+  ...['test', 'test', 'test', 'change', 'change', 'remove', 'remove'],
 ];
 
-/** What the testers have done that no sync may undo. */
-export function createLog() {
-  let readings = 200;
-  const getReading = report => report?.readings?.relief.text;
-  const log = {
-    /** The last value of each field that one phone alone edits. */
-    ownEdits: new Map(),
-    completed: [],
-    /** The readings that no tester has typed over or discarded. Each is typed once. */
-    readings: new Set(),
-    nextReading: () => (++readings / 100).toFixed(2),
-    ownEdit: edit => log.ownEdits.set(`${edit.id} ${edit.field}`, edit),
-    replaced: report => log.readings.delete(getReading(report)),
-    tested(report) {
-      log.readings.add(getReading(report));
-      log.completed.push(...(report.status === 'complete' ? [report] : []));
-    },
-  };
-  return log;
-}
-
 /** Does one thing that a tester might, on the phone at `place`. */
-export const doSomething = ({db, random, place, log}) =>
+export const doSomething = ({db, random, place, model}) =>
   ACTIONS[random.pick(CHOICES)]({
     db,
     random,
     place,
-    log,
+    model,
     id: makeId(random),
-    save: (type, record) => saveRecord(db, type, record),
+    async save(type, before, after, kept) {
+      await saveRecord(db, type, after);
+      model.noteEdit(place, before, after, kept);
+    },
     any: async (type, rest = '') =>
       random.pick(await readRecords(db, type, `${rest} ORDER BY id`)),
   });

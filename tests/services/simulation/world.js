@@ -7,11 +7,15 @@ import {openDatabase} from '../../../server/database/open.js';
 import {getSqliteFile} from '../../../server/database/sqlite.js';
 import {readSettings} from '../../../server/settings.js';
 import {startNewEpoch} from '../../../server/sync/epoch.js';
+import {pruneSyncData} from '../../../server/sync/pruning.js';
 import {newFolder, removeFolder} from '../../support/serverProcess.js';
+
+const YEAR = 365 * 24 * 3600_000;
 
 const clockError = new AsyncLocalStorage();
 const realNow = Date.now;
-Date.now = () => realNow() + (clockError.getStore() ?? 0);
+let skipped = 0;
+Date.now = () => realNow() + skipped + (clockError.getStore() ?? 0);
 
 /** Runs work, and all that it awaits, on a clock that is off by `ms`. */
 export const onClock = (ms, work) => clockError.run(ms, work);
@@ -35,6 +39,9 @@ export async function startRestorableServer(t) {
     copyFileSync(from, to);
     await start();
   }
+  const renewSession = () =>
+    db.updateTable('sessions').set({issuedAt: Date.now()}).execute();
+  skipped = 0;
   await start();
   t.after(() => stop().then(() => removeFolder(settings.dataDir)));
   const account = await createAccount(db, {
@@ -47,8 +54,16 @@ export async function startRestorableServer(t) {
     inject: request =>
       onClock(0, () => app.inject(request).then(response => response)),
     backUp: () => copyWhileStopped(file, `${file}.backup`),
-    restore: () =>
-      copyWhileStopped(`${file}.backup`, file).then(() => startNewEpoch(db)),
+    async restore() {
+      await copyWhileStopped(`${file}.backup`, file);
+      await startNewEpoch(db);
+      await renewSession();
+    },
+    async passYears(years) {
+      skipped += years * YEAR;
+      await pruneSyncData(db);
+      await renewSession();
+    },
   };
 }
 
@@ -96,9 +111,11 @@ export function faultyWire(server, random) {
       };
     },
 
+    deliverLate: () => Promise.all(late.splice(0).map(deliver)),
+
     async mend() {
       odds = 0;
-      await Promise.all(late.splice(0).map(deliver));
+      await wire.deliverLate();
     },
   };
   return wire;
