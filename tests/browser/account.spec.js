@@ -23,9 +23,16 @@ test('after Back, signing in as another account opens that one', async ({
   await tester.sees(emails[1]);
 });
 
-test('a tester changes the password, and deletes the account with it', async ({
+test('a tester changes the password and deletes the account, though answers are lost', async ({
   tester,
+  page,
 }) => {
+  const loseAnswers = times =>
+    page.route(
+      '**/account/*',
+      route => route.fetch().then(() => route.abort()),
+      {times},
+    );
   await tester.signUp();
   await tester.tap('Settings');
   await tester.tap('Change password');
@@ -33,12 +40,17 @@ test('a tester changes the password, and deletes the account with it', async ({
     'Current password': PASSWORD,
     'New password': 'the new password',
   });
+  await loseAnswers(2);
+  await tester.tap('Save', tester.sheet);
+  await tester.sees('Not known if it worked');
+  await expect(tester.text('Not saved')).toHaveCount(0);
   await tester.tap('Save', tester.sheet);
   await tester.sees('Password changed');
   await tester.tap('Delete account');
   await tester.fill({Password: 'the new password'});
+  await loseAnswers(1);
   await tester.tap('Delete account and records');
-  await expect(tester.button('Sign in with email')).toBeVisible();
+  await tester.sees('The account was deleted');
   await tester.signUp();
   await tester.sees('Add your first customer to begin');
 });
