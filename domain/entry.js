@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {splitAddress} from './naming.js';
+import {line, requiredLine} from './schemas/fields.js';
 import {
   customerFormSchema,
   makeDeviceFormSchema,
@@ -11,9 +12,22 @@ import {fold, isPhoneNumber} from './search.js';
 export const makeQuickEntrySchema = today =>
   z.object({
     customer: customerFormSchema,
-    site: siteSchema,
+    site: z.object({...siteSchema.shape, address: requiredLine}),
     device: makeDeviceFormSchema(today),
   });
+
+export {formerSchema} from './schemas/fields.js';
+
+/** What a move asks. `customer` is a new owner who is added with it. */
+export const moveSchema = z.object({
+  customer: customerFormSchema.optional(),
+  keepContact: z.boolean().default(false),
+  keepAccountNo: z.boolean().default(false),
+  accountNo: line,
+});
+
+// "123 main", "14 dock" and "1200 north lamar", but not "24 hour fitness" or "7 eleven".
+const HOUSE_NUMBER = /^(\d{2,}[a-z]? \D\S*$|\d{3,} \D)/;
 
 const STREET =
   /^\d\S* .*\b(st|street|rd|road|ave?|avenue|dr|drive|ln|lane|way|blvd|boulevard|hwy|highway|ct|court|pl|place|pde|parade|cres|crescent|tce|terrace|cir|circle|pkwy|parkway)\b/;
@@ -36,10 +50,10 @@ export function guessFromSearch(search) {
   if (/^\S+@\S+\.\S+$/.test(text)) {
     return {customer: {email: text}};
   }
-  if (/^\S+$/.test(text) && text.replace(/\D/g, '').length >= 3) {
+  if (/^\S+$/.test(text) && /\d{3}|(\d\D*){4}/.test(text)) {
     return {device: {serial: text.toUpperCase()}};
   }
-  if (STREET.test(fold(text))) {
+  if (STREET.test(fold(text)) || HOUSE_NUMBER.test(fold(text))) {
     return {site: splitAddress(capitalize(text))};
   }
   return {customer: {name: capitalize(text)}};
@@ -52,3 +66,12 @@ export function getArchiveWarning({lastResult, nextDue}, today) {
   }
   return nextDue && nextDue < today ? 'overdue' : null;
 }
+
+/** Whether the devices at a site are off the lists and reminders: "No longer a customer". */
+export const isFormerPlace = ({site, customer}) =>
+  Boolean(site?.former || customer?.former);
+
+export const USUAL_MAKES =
+  'Ames, Apollo, ARI, Backflow Direct, Cash Acme, Cla-Val, Conbraco, Febco, Flomatic, Hersey, Neptune, Watts, Wilkins'.split(
+    ', ',
+  );

@@ -26,7 +26,7 @@ export function areInConflict(one, other) {
   if (isPlainObject(one)) {
     return Object.keys(one).some(key => areInConflict(one[key], other[key]));
   }
-  return [toKey, toAddressKey].every(key => key(`${one}`) !== key(`${other}`));
+  return toAddressKey(`${one}`) !== toAddressKey(`${other}`);
 }
 
 const fillBlanks = (first, second) =>
@@ -101,7 +101,7 @@ function combineWhole(type, kept, other, taken = []) {
   );
   const lines = first[NOTES[type]].split('\n');
   const added = [...second[NOTES[type]].split('\n'), ...leftOver].filter(
-    line => !lines.includes(line),
+    line => line && !lines.includes(line),
   );
   return {
     ...record,
@@ -125,6 +125,8 @@ export function combineRecords(type, kept, other, taken) {
 
 /** A tester who archives or moves a twin means to be rid of the twin alone. */
 const NOT_CARRIED = [
+  'id',
+  'mergeId',
   'archived',
   'former',
   'customerId',
@@ -134,15 +136,16 @@ const NOT_CARRIED = [
 
 /**
  * `kept` with an edit, from `before` to `after`, that another phone made to a record
- * that is merged into it. The edit replaces a value that both records had.
+ * that is merged into it. With `replacing`, it replaces a value that both records had.
  */
-export function carryEdit(type, kept, before, after) {
+export function carryEdit(type, kept, before, after, {replacing}) {
   const edit = pickBy(
     omit(after, NOT_CARRIED),
     (value, field) => !isEqual(value, before[field]),
   );
-  const shared = pickBy(edit, (_, field) =>
-    isEqual(kept[field], before[field]),
+  const shared = pickBy(
+    edit,
+    (_, field) => replacing && isEqual(kept[field], before[field]),
   );
   return combineRecords(type, {...kept, ...shared}, {...kept, ...edit});
 }

@@ -8,7 +8,16 @@ import {
   SIZES_MM,
 } from '../devices.js';
 import {refusals} from '../wording/index.js';
-import {choice, day, id, line, note, optional, wholeNumber} from './fields.js';
+import {
+  choice,
+  day,
+  id,
+  line,
+  mergeFields,
+  note,
+  optional,
+  wholeNumber,
+} from './fields.js';
 import {knownTestIds} from './knownTests.js';
 
 const deviceFields = z.object({
@@ -34,6 +43,8 @@ const deviceFields = z.object({
   ),
   protects: line,
   authorityRef: line,
+  /** If blank, its reports print the site's. */
+  accountNo: line,
   notes: note,
   intervalMonths: wholeNumber(1, 120).default(12),
   /** How the spreadsheet that it came from named it, whatever is edited later. */
@@ -59,6 +70,7 @@ const deviceFields = z.object({
   ),
   replacesId: optional(id),
   archived: z.boolean().default(false),
+  ...mergeFields,
 });
 
 /** Asks for `field` where the type needs it, also while other fields are refused. */
@@ -95,6 +107,7 @@ const NO_BYPASS = {make: '', model: '', serial: '', sizeMm: null};
 export const deviceType = {
   schema: deviceSchema,
   parents: {siteId: 'site'},
+  references: {replacesId: 'device'},
   parts: {
     fields: ['bypass'],
     split: ({bypass}) => bypass ?? NO_BYPASS,

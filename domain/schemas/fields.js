@@ -46,6 +46,8 @@ export const MAX_ALIASES = 50;
 /** Of a record that can be merged; see merging/links.js. */
 export const mergeFields = {
   mergedInto: optional(id),
+  /** New with each merge into this record. It shows up an edit that did not know of that merge. */
+  mergeId: optional(id),
   /** Other names, street addresses or serials by which a search or an import finds it. */
   aliases: z.array(text()).max(MAX_ALIASES).default([]),
 };

@@ -21,6 +21,7 @@ import {withdrawalType} from './withdrawal.js';
 /**
  * Every type of record, parents before children. Each has a `schema`, and may have:
  * - `parents`: by field, the type of the record that it names and that has to exist.
+ * - `references`: the same for other fields whose id, or list of ids, follows a merge.
  * - `goesWithParent`: it is deleted with its parent, where others prevent that, and
  *   comes back with it.
  * - `fixedId(record, accountId)`: the id that it has on every phone.

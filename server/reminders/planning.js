@@ -43,16 +43,23 @@ async function* readChanges(db, {id, lastStamp}, since) {
   }
 }
 
-const readDevicesAt = (db, accountId, sites) =>
-  selectRecords(db, accountId)
-    .select(['type', 'id'])
-    .where('type', '=', 'device')
-    .where(
-      'parentId',
-      'in',
-      sites.map(site => site.id),
-    )
-    .execute();
+/** The rows of a `type` that lie under those of `rows` that are of `parentType`. */
+function readChildren(db, accountId, rows, [parentType, type]) {
+  const ids = rows.filter(row => row.type === parentType).map(row => row.id);
+  return ids.length === 0
+    ? []
+    : selectRecords(db, accountId)
+        .select(['type', 'id'])
+        .where('type', '=', type)
+        .where('parentId', 'in', ids)
+        .execute();
+}
+
+/** A site may have gone to another authority, and a site or a customer off the lists. */
+async function readDevicesUnder(db, accountId, rows) {
+  const sites = await readChildren(db, accountId, rows, ['customer', 'site']);
+  return readChildren(db, accountId, [...rows, ...sites], ['site', 'device']);
+}
 
 /** The ids of the targets whose reminders the changes after a stamp may have moved. */
 async function listChangedTargets(db, account, since) {
@@ -61,10 +68,8 @@ async function listChangedTargets(db, account, since) {
     if (since > 0 && rows.some(affectsAllReminders)) {
       return listChangedTargets(db, account, 0);
     }
-    // A site may have gone to another authority.
-    const sites = since > 0 ? rows.filter(row => row.type === 'site') : [];
     const devices =
-      sites.length > 0 ? await readDevicesAt(db, account.id, sites) : [];
+      since > 0 ? await readDevicesUnder(db, account.id, rows) : [];
     [...rows, ...devices]
       .filter(row => TARGET_COLUMNS[row.type])
       .forEach(row => ids.add(row[TARGET_COLUMNS[row.type]]));

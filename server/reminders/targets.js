@@ -1,11 +1,29 @@
 import groupBy from 'lodash/groupBy.js';
-import {getCalibrationDue, standingOf} from '../../domain/index.js';
-import {readAuthorityFinder, readWithdrawals} from '../sync/reads.js';
+import {
+  getCalibrationDue,
+  isFormerPlace,
+  standingOf,
+} from '../../domain/index.js';
+import {
+  readAuthorityFinder,
+  readParents,
+  readWithdrawals,
+} from '../sync/reads.js';
+
+async function readListedDevices(store, ids) {
+  const devices = await store.readRecords('device', ids);
+  const sites = await readParents(store, 'site', devices, 'siteId');
+  const customers = await readParents(store, 'customer', sites, 'customerId');
+  return devices.filter(({archived, siteId}) => {
+    const site = sites[siteId];
+    return (
+      !archived && !isFormerPlace({site, customer: customers[site?.customerId]})
+    );
+  });
+}
 
 async function readDeviceDates(store, ids) {
-  const devices = (await store.readRecords('device', ids)).filter(
-    device => !device.archived,
-  );
+  const devices = await readListedDevices(store, ids);
   const reports = groupBy(await store.readSummaries(ids), 'deviceId');
   const withdrawals = await readWithdrawals(store, ids);
   const findAuthority = await readAuthorityFinder(store, devices);

@@ -1,12 +1,14 @@
 import {
   isErased,
   isLocked,
+  isMerged,
   listChildLinks,
   listNamedReports,
   listParents,
   nextUpdatedAt,
   RECORD_TYPES,
 } from '../../domain/index.js';
+import {concernsMerge, MergedRecords} from './mergedRecords.js';
 import {resolve, revive} from './resolve.js';
 import {refusals} from './wording.js';
 
@@ -46,6 +48,12 @@ class Merge {
     this.source = installationId;
     this.since = since;
     this.now = Date.now();
+    this.merged = new MergedRecords(ledger, async version => {
+      if (!version.deleted) {
+        await this.#restoreParents(version);
+      }
+      this.#putAlongside(version);
+    });
   }
 
   #putAlongside(version) {
@@ -82,7 +90,10 @@ class Merge {
         return lacksParent('report');
       }
     }
-    for (const parent of listParents(version)) {
+    for (const parent of listParents({
+      ...version,
+      record: version.placed ?? version.record,
+    })) {
       const state =
         this.ledger.getState(parent) ?? (await this.ledger.loadState(parent));
       if (state === 'missing') {
@@ -124,6 +135,7 @@ class Merge {
     // Where another phone has put work under a record, it stays.
     return version?.deleted &&
       !stored.deleted &&
+      !isMerged(change) &&
       (await this.ledger.hasChildren(getRef(change)))
       ? {
           version: revive(
@@ -144,8 +156,17 @@ class Merge {
   async answer({change: sent, given}) {
     const stored = this.ledger.get(getRef(sent));
     const change = capTime(sent, nextUpdatedAt(stored, this.now));
-    const outcome = await this.#decide(stored, change, given);
-    const {version, conflict, copy, losers = []} = outcome;
+    const decided = await this.#decide(stored, change, given);
+    const outcome = concernsMerge(stored, change)
+      ? await this.merged.settle(stored, change, decided)
+      : decided;
+    if (!outcome) {
+      return lacksParent(change.type);
+    }
+    const {conflict, losers = []} = outcome;
+    const version =
+      outcome.version && (await this.merged.follow(outcome.version));
+    const copy = outcome.copy && (await this.merged.follow(outcome.copy));
     if (conflict) {
       if (isLocked(change.type, change.record)) {
         this.#conflicting.add(change.record.id);
@@ -165,10 +186,11 @@ class Merge {
     if (version) {
       this.ledger.put({...version, source: this.source});
     }
+    await outcome.finish?.();
     // Sent again, a whole write from the future would win again, so it is remembered.
     const remembered = change !== sent && !change.clock ? [change] : [];
     this.#keepLosers([...losers, ...remembered], stored, change);
-    const held = version ?? stored;
+    const held = this.ledger.get(getRef(sent));
     if (!held.deleted && (change.deleted || stored?.deleted)) {
       await this.#restoreChildren(getRef(held));
     }

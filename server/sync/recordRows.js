@@ -13,11 +13,11 @@ const KEY_COLUMNS = ['accountId', 'type', 'id'];
 
 const ROWS_A_STATEMENT = 100;
 
-/** The columns that are copied from a version's record. */
-export function copyColumns({type, record}) {
+/** The columns that are copied from a version's record, as it is `placed` after any merge. */
+export function copyColumns({type, record, placed = record}) {
   const [parentId = null, otherParentId = null] = Object.keys(
     RECORD_TYPES[type].parents,
-  ).map(field => record[field]);
+  ).map(field => placed[field]);
   const summary =
     type === 'report' ? JSON.stringify(record, SUMMARY_FIELDS) : null;
   return {parentId, otherParentId, summary};

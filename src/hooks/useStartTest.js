@@ -9,6 +9,7 @@ import {
   readCurrent,
   readTestStart,
 } from 'services/records/reports/testing';
+import {readKeptId} from 'services/storage/merges';
 import {useOneAtATime} from './useOneAtATime';
 import {readAhead} from './useRead';
 import {useWrite} from './useWrite';
@@ -36,8 +37,9 @@ export function useStartTest({replace = false} = {}) {
   const open = params =>
     navigation[replace ? 'replace' : 'navigate'](ROUTES.testForm, params);
 
-  return useOneAtATime(start =>
+  return useOneAtATime(({deviceId, ...work}) =>
     write(async db => {
+      const start = {...work, deviceId: await readKeptId(db, deviceId)};
       const fresh = {...start, reportId: newId()};
       const [draft] = await Promise.all([
         findDraft(db, start),

@@ -139,10 +139,8 @@ test('a move says what becomes of the site’s contact', async () => {
   await type('Search', 'quay holdings');
   await tap('Add the new owner');
   await sees('The site’s contact will be removed: Dana.');
-  await tap('Cancel');
   await tap('Keep the site’s contact', {role: 'checkbox'});
-  await tap('Add the new owner');
-  await sees('The site’s contact stays: Dana.');
+  expect(screen.queryByText(/will be removed/)).toBeNull();
   await tap('Add and move');
   await sees('Quay Holdings');
   const {site} = await readPlace(db, world.site.id);

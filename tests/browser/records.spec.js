@@ -55,7 +55,7 @@ test('a customer, a site and two devices are added with little typing', async ({
   await expect(tester.button('Size: 25 mm (1")')).toBeVisible();
   await tester.fill({Make: 'Wat', 'Serial number': '00123'});
   await tester.sees('Another device has this serial number');
-  await tester.choose('Earlier makes', 'Febco');
+  await tester.choose('Makes', 'Febco');
   await expect(tester.field('Make')).toHaveValue('Febco');
   await tester.tap('Save');
   await tester.sees('No due date');
@@ -71,7 +71,7 @@ test('a like name is pointed out, a site moves, and only then can its customer g
   await tester.tap('Customers');
   await tester.tap('Add customer');
   await tester.fill({'Customer name': 'HARBOR LAUNDRY Ltd'});
-  await tester.sees('a customer with a similar name');
+  await tester.sees('You may have this customer already');
   await tester.tap('Save');
   await tester.sees('No sites yet');
   await tester.tap('Back');
@@ -124,5 +124,9 @@ test('a tested device keeps its type, is replaced and not deleted, and can be re
   await tester.pick('Archived');
   await tester.open('A1');
   await tester.tap('Restore');
+  await tester.sees('RPZ · B2 took its place');
+  await tester.tap('No, archive it');
   await expect(tester.button('New test')).toBeVisible();
+  await tester.tap('Back');
+  await tester.sees('RPZ · B2');
 });

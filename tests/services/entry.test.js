@@ -16,7 +16,8 @@ import {
   removalObstacle,
   removeRecord,
 } from 'services/records/entry/removal';
-import {moveSite, moveSiteToNew, readPlace} from 'services/records/entry/sites';
+import {moveSite, moveSiteToNew} from 'services/records/entry/moves';
+import {readPlace} from 'services/records/entry/sites';
 import {openPhoneDatabase, storeWorld, versionsOn} from '../support/phone.js';
 import {
   aCustomer,

@@ -3,10 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {describeReport} from 'domain/index';
 import fc from 'fast-check';
-import {
-  findSimilarCustomers,
-  listCustomers,
-} from 'services/records/entry/customers';
+import {listCustomers} from 'services/records/entry/customers';
 import {
   findSameSerial,
   listDevices,
@@ -23,7 +20,8 @@ import {
   saveCriteria,
 } from 'services/records/settings/passLimits';
 import {updateTester} from 'services/records/settings/tester';
-import {moveSite} from 'services/records/entry/sites';
+import {moveSite} from 'services/records/entry/moves';
+import {findSimilarCustomers} from 'services/records/merging/duplicates';
 import {
   completeDraft,
   readCurrent,
@@ -235,7 +233,10 @@ test('likely duplicates are found, and makes narrow the models', async () => {
     ['A4471'],
   );
   assert.deepEqual(await readMakesAndModels(db, 'watts'), {
-    makes: ['Febco', 'Watts'],
+    makes:
+      'Febco, Watts, Ames, Apollo, ARI, Backflow Direct, Cash Acme, Cla-Val, Conbraco, Flomatic, Hersey, Neptune, Wilkins'.split(
+        ', ',
+      ),
     models: ['009M2'],
   });
 });

@@ -8,19 +8,30 @@ import {tones} from 'theme/index';
 import {useTextScale} from 'theme/textScale';
 import styles, {fills} from './styles';
 
-const getTickBox = checked =>
-  checked ? 'checkbox-marked' : 'checkbox-blank-outline';
+const TOGGLE_ICONS = {
+  checkbox: ['checkbox-blank-outline', 'checkbox-marked'],
+  radio: ['radiobox-blank', 'radiobox-marked'],
+};
 
-/** A tick box and its words. The whole line is the target. */
-export function Toggle({label, checked, tone = 'chosen', onPress}) {
+const getTickBox = (checked, role = 'checkbox') =>
+  TOGGLE_ICONS[role][checked ? 1 : 0];
+
+/** A tick box, or with the `role` 'radio' one of several long answers, and its words. The whole line is the target. */
+export function Toggle({
+  label,
+  checked,
+  tone = 'chosen',
+  role = 'checkbox',
+  onPress,
+}) {
   return (
     <Tap
-      role="checkbox"
+      role={role}
       aria-checked={checked}
       onPress={onPress}
       style={styles.toggle}>
       <Icon
-        name={getTickBox(checked)}
+        name={getTickBox(checked, role)}
         size={28}
         tone={checked ? tone : 'placeholder'}
       />

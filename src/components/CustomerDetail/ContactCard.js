@@ -1,6 +1,10 @@
 import Button from 'common/Button/Button';
 import Card, {Fact} from 'common/Card/Card';
 import ContactFact from 'common/ContactFact/ContactFact';
+import {Wrap} from 'common/Layout/Layout';
+import FormerBanner from 'containers/Former/FormerBanner';
+import FormerButton from 'containers/Former/FormerButton';
+import MergeButton from 'containers/MergeButton/MergeButton';
 import {formatAddress, labels, listEmails, toSearchKey} from 'domain/index';
 import strings from 'localization/strings';
 import {useTextScale} from 'theme/textScale';
@@ -25,12 +29,18 @@ export default function ContactCard({customer, sites = [], onEdit}) {
     <Card
       title={words.details}
       aside={<Button kind="small" label={strings.edit} onPress={onEdit} />}>
+      <FormerBanner customer={customer} />
       <Fact label={words.name} value={isLong && customer.name} />
       <Fact
         label={labels.contact}
         value={customer.contactName || strings.notSet}
       />
       <ContactFact label={labels.phone} way="phone" value={customer.phone} />
+      <ContactFact
+        label={labels.otherPhone}
+        way="phone"
+        value={customer.otherPhone}
+      />
       {listEmails(customer).map((address, place) => (
         <ContactFact
           key={address}
@@ -44,6 +54,10 @@ export default function ContactCard({customer, sites = [], onEdit}) {
         value={describeBilling(customer, sites)}
       />
       <Fact label={words.notes} value={customer.notes} />
+      <Wrap>
+        <MergeButton type="customer" id={customer.id} />
+        <FormerButton type="customer" record={customer} />
+      </Wrap>
     </Card>
   );
 }

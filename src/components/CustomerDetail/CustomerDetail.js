@@ -6,7 +6,12 @@ import {DuePill} from 'common/Pill/Pill';
 import Screen from 'common/Screen/Screen';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import {Heading} from 'common/Text/Text';
-import {formatSite, formatSiteDetail, labels} from 'domain/index';
+import {
+  formatSite,
+  formatSiteDetail,
+  isFormerPlace,
+  labels,
+} from 'domain/index';
 import {usePages, useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
@@ -25,7 +30,12 @@ export default function CustomerDetail({navigation, route}) {
   const row = site => (
     <ListRow
       title={formatSite(site)}
-      lines={[formatSiteDetail(site), strings.deviceCount(site.deviceCount)]}
+      lines={[
+        formatSiteDetail(site),
+        isFormerPlace({site, customer: customer.data})
+          ? strings.former.action
+          : strings.deviceCount(site.deviceCount),
+      ]}
       onPress={() => navigation.push(ROUTES.site, {siteId: site.id})}>
       {site.nextDue && <DuePill dueOn={site.nextDue} />}
     </ListRow>

@@ -11,7 +11,7 @@ import {customerFormSchema, guessFromSearch, labels} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-import {saveRecord} from 'services/storage/edits';
+import {saveCustomer} from 'services/records/entry/customers';
 import {readRecord} from 'services/storage/reads';
 
 const words = strings.customer;
@@ -24,6 +24,7 @@ export default function CustomerForm({navigation, route}) {
   if (customerId && !isReady(stored)) {
     return <LoadingOrErrorScreen title={title} query={stored} />;
   }
+  const open = ({id}) => navigation.push(ROUTES.customer, {customerId: id});
   const showSaved = ({id}) =>
     customerId
       ? navigation.goBack()
@@ -33,11 +34,11 @@ export default function CustomerForm({navigation, route}) {
       title={title}
       schema={customerFormSchema}
       values={stored.data ?? newCustomer(guessFromSearch(search).customer)}
-      save={(db, record, base) => saveRecord(db, 'customer', record, base)}
+      save={saveCustomer}
       onSaved={showSaved}
       removable={customerId && {type: 'customer', label: words.remove}}>
       <Card>
-        <CustomerNameField />
+        <CustomerNameField onPickSimilar={customerId && open} />
         <ContactFields />
         <FormField name="address" label={labels.billingAddress} kind="note" />
         <FormField name="notes" label={words.notes} kind="note" />

@@ -8,11 +8,16 @@ import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
 import NoMatches from 'containers/NoMatches/NoMatches';
 import SearchBox from 'common/SearchBox/SearchBox';
+import {useRead} from 'hooks/useRead';
 import {useSearch} from 'hooks/useSearch';
 import strings from 'localization/strings';
+import omit from 'lodash/omit';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
-import {listCustomers} from 'services/records/entry/customers';
+import {
+  hasFormerCustomers,
+  listCustomers,
+} from 'services/records/entry/customers';
 import {listDevices} from 'services/records/entry/devices';
 import {useWide} from 'theme/useWide';
 import {CUSTOMER_COLUMNS, DEVICE_COLUMNS} from './columns';
@@ -20,16 +25,18 @@ import {CUSTOMER_COLUMNS, DEVICE_COLUMNS} from './columns';
 const EMPTY = {
   customers: strings.customer.empty,
   devices: strings.device.empty,
+  former: strings.former.empty,
   archived: strings.device.noneArchived,
 };
 
 function Results({view, search, navigation}) {
-  const ofCustomers = view === 'customers';
+  const ofCustomers = view === 'customers' || view === 'former';
   const [sort, setSort] = useState({by: ofCustomers ? 'name' : 'due'});
   const pages = useSearch(ofCustomers ? listCustomers : listDevices, {
     search,
     sort,
     archived: view === 'archived',
+    former: view === 'former',
   });
   const open = ({id}) =>
     ofCustomers
@@ -42,7 +49,7 @@ function Results({view, search, navigation}) {
       <DeviceRow device={item} onPress={() => open(item)} />
     );
   const empty =
-    search && view !== 'archived' ? (
+    search && (view === 'customers' || view === 'devices') ? (
       <NoMatches search={search} />
     ) : (
       <EmptyState
@@ -68,6 +75,7 @@ export default function Customers({navigation, route: {params}}) {
   const [search, setSearch] = useState(params?.search ?? '');
   const [view, setView] = useState(params?.view ?? 'customers');
   const {list, show, views, add} = strings.customer;
+  const {data: hasFormer} = useRead(hasFormerCustomers);
   const isWide = useWide();
   const adding = {
     label: add,
@@ -78,7 +86,7 @@ export default function Customers({navigation, route: {params}}) {
       <SearchBox value={search} onChange={setSearch} />
       <ChipChoices
         label={show}
-        options={views}
+        options={hasFormer || view === 'former' ? views : omit(views, 'former')}
         value={view}
         onChange={setView}
       />
@@ -89,7 +97,16 @@ export default function Customers({navigation, route: {params}}) {
       wide
       title={list}
       tools={tools}
-      actions={isWide && <Button kind="filled" icon="plus" {...adding} />}>
+      actions={
+        <>
+          <Button
+            kind="small"
+            label={strings.duplicates.open}
+            onPress={() => navigation.navigate(ROUTES.duplicates)}
+          />
+          {isWide && <Button kind="filled" icon="plus" {...adding} />}
+        </>
+      }>
       <Results key={view} view={view} search={search} navigation={navigation} />
       {isWide ? null : <FloatingButton {...adding} />}
     </Screen>

@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import {Fact, FactCard, LinkFact} from 'common/Card/Card';
-import {ButtonRow} from 'common/Layout/Layout';
+import {Wrap} from 'common/Layout/Layout';
+import MergeButton from 'containers/MergeButton/MergeButton';
 import {
   describeDevice,
   formatDevice,
@@ -64,23 +65,33 @@ export default function DeviceCard({device}) {
       aside={
         <Button kind="small" label={strings.edit} onPress={openForm('edit')} />
       }>
+      <Fact label={labels.accountNo} value={device.accountNo} />
       {isYearly ? null : (
         <Fact label={words.interval} value={words.months(intervalMonths)} />
       )}
       <Fact label={labels.deviceNotes} value={device.notes} />
       <DeviceLink label={words.replaces} device={device.replaces} />
       <DeviceLink label={words.replacedBy} device={device.replacedBy} />
-      {device.archived ? null : (
-        <ButtonRow>
-          <Button
-            kind="small"
-            icon="swap-horizontal"
-            label={words.replace}
-            onPress={openForm('replace')}
-          />
-          <ArchiveButton device={device} />
-        </ButtonRow>
-      )}
+      <Wrap>
+        {device.archived ? null : (
+          <>
+            <Button
+              kind="small"
+              icon="swap-horizontal"
+              label={words.replace}
+              onPress={openForm('replace')}
+            />
+            <ArchiveButton device={device} />
+          </>
+        )}
+        <Button
+          kind="small"
+          icon="map-marker-right-outline"
+          label={strings.move.device}
+          onPress={() => navigation.push(ROUTES.moveDevice, {deviceId})}
+        />
+        <MergeButton type="device" id={deviceId} />
+      </Wrap>
     </FactCard>
   );
 }

@@ -6,11 +6,14 @@ import ListRow from 'common/List/ListRow';
 import Banner from 'common/Banner/Banner';
 import DevicePills from 'containers/Pills/DevicePills';
 import {Heading} from 'common/Text/Text';
-import {formatSite, formatSiteDetail} from 'domain/index';
+import FormerBanner from 'containers/Former/FormerBanner';
+import {useOneAtATime} from 'hooks/useOneAtATime';
+import {formatDevice, formatSite, formatSiteDetail} from 'domain/index';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-import {setArchived} from 'services/records/entry/devices';
+import {ask} from 'services/prompts';
+import {readSuccessor, restoreDevice} from 'services/records/entry/restoring';
 import DeviceCard from './DeviceCard';
 import styles from './styles';
 
@@ -18,15 +21,27 @@ const words = strings.device;
 
 function ArchivedBanner({deviceId}) {
   const write = useWrite();
+  const restore = useOneAtATime(() =>
+    write(async db => {
+      const successor = await readSuccessor(db, deviceId);
+      const choice = successor
+        ? await ask(words.askRestore(formatDevice(successor)))
+        : 'both';
+      if (choice) {
+        await restoreDevice(
+          db,
+          deviceId,
+          choice === 'swap' ? successor.id : null,
+        );
+      }
+    }),
+  );
   return (
     <Banner
       icon="archive-outline"
       title={words.archived}
       text={words.archivedText}>
-      <Button
-        label={words.restore}
-        onPress={() => write(setArchived, deviceId, false)}
-      />
+      <Button label={words.restore} onPress={restore} />
     </Banner>
   );
 }
@@ -44,6 +59,7 @@ export default function DeviceSummary({device}) {
           <DevicePills device={device} />
         </Wrap>
       )}
+      <FormerBanner customer={device.customer} site={site} />
       <ListRow
         icon="map-marker-outline"
         title={formatSite(site)}

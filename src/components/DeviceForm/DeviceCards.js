@@ -1,14 +1,12 @@
 import Card from 'common/Card/Card';
-import {Chip} from 'common/Choices/Choices';
 import BypassCard from 'containers/DeviceFields/BypassCard';
 import {NameplateFields} from 'containers/DeviceFields/DeviceFields';
 import TypeFields from 'containers/DeviceFields/TypeFields';
 import DateField from 'common/Field/DateField';
 import SelectField from 'common/Field/SelectField';
-import TextField from 'common/Field/TextField';
+import QuickPickField from 'common/Field/QuickPickField';
 import FormField from 'common/Form/FormField';
 import FoldedFields from 'common/Form/FoldedFields';
-import {Wrap} from 'common/Layout/Layout';
 import {HAZARDS, labels, terms} from 'domain/index';
 import strings from 'localization/strings';
 import DueField from './DueField';
@@ -19,20 +17,6 @@ const HAZARD_OPTIONS = HAZARDS.map(value => ({
   value,
   label: terms.hazards[value],
 }));
-
-/** Free text, with the usual answers a tap away. */
-function ProtectsField(props) {
-  const picks = words.services.map(service => (
-    <Chip
-      key={service}
-      role="radio"
-      label={service}
-      checked={props.value === service}
-      onPress={() => props.onChange(service)}
-    />
-  ));
-  return <TextField {...props} kind="sentence" below={<Wrap>{picks}</Wrap>} />;
-}
 
 /** `nextDue` is the date that the device has if the form leaves it alone. */
 export default function DeviceCards({tested, failed, nextDue}) {
@@ -66,9 +50,20 @@ export default function DeviceCards({tested, failed, nextDue}) {
         <DueField nextDue={nextDue} failed={failed} />
       </Card>
       <FoldedFields
-        names={['protects', 'intervalMonths', 'authorityRef', 'notes']}
+        names={[
+          'protects',
+          'intervalMonths',
+          'authorityRef',
+          'accountNo',
+          'notes',
+        ]}
         summary={words.more}>
-        <FormField name="protects" label={labels.protects} as={ProtectsField} />
+        <FormField
+          name="protects"
+          label={labels.protects}
+          as={QuickPickField}
+          picks={words.services}
+        />
         <FormField
           name="intervalMonths"
           label={labels.intervalMonths}
@@ -78,6 +73,12 @@ export default function DeviceCards({tested, failed, nextDue}) {
         <FormField
           name="authorityRef"
           label={labels.authorityRef}
+          kind="code"
+        />
+        <FormField
+          name="accountNo"
+          label={labels.accountNo}
+          hint={words.accountHint}
           kind="code"
         />
         <FormField name="notes" label={labels.deviceNotes} kind="note" />

@@ -3,11 +3,13 @@ import Button from 'common/Button/Button';
 import Card, {Fact, LinkFact} from 'common/Card/Card';
 import ContactFact from 'common/ContactFact/ContactFact';
 import {Body} from 'common/Text/Text';
+import {Wrap} from 'common/Layout/Layout';
+import FormerBanner from 'containers/Former/FormerBanner';
+import FormerButton from 'containers/Former/FormerButton';
+import MergeButton from 'containers/MergeButton/MergeButton';
 import {formatSite, formatSiteDetail, labels} from 'domain/index';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-
-const words = strings.site;
 
 /** All that is known of a site, with the ways to change it. */
 export default function SiteCard({site, customer, authority}) {
@@ -25,6 +27,7 @@ export default function SiteCard({site, customer, authority}) {
           onPress={open(ROUTES.siteForm, ids)}
         />
       }>
+      <FormerBanner customer={customer} site={site} />
       {address ? <Body selectable>{address}</Body> : null}
       <LinkFact
         label={labels.customer}
@@ -48,12 +51,16 @@ export default function SiteCard({site, customer, authority}) {
         value={site.contactEmail}
       />
       <Fact label={labels.accessNotes} value={site.accessNotes} />
-      <Button
-        kind="small"
-        icon="swap-horizontal"
-        label={words.move}
-        onPress={open(ROUTES.moveSite, {siteId: site.id})}
-      />
+      <Wrap>
+        <Button
+          kind="small"
+          icon="swap-horizontal"
+          label={strings.move.site}
+          onPress={open(ROUTES.moveSite, {siteId: site.id})}
+        />
+        <MergeButton type="site" id={site.id} />
+        {customer.former ? null : <FormerButton type="site" record={site} />}
+      </Wrap>
     </Card>
   );
 }

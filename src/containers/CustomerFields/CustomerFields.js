@@ -1,6 +1,9 @@
+import Button from 'common/Button/Button';
+import {useFieldValues} from 'common/Form/FieldScope';
 import FormField from 'common/Form/FormField';
 import {getDefaults, labels} from 'domain/index';
 import strings from 'localization/strings';
+import {useState} from 'react';
 import {newId} from 'services/ids';
 import EmailFields from './EmailFields';
 import SimilarCustomers from './SimilarCustomers';
@@ -28,13 +31,49 @@ export function CustomerNameField({autoFocus, onPickSimilar}) {
   );
 }
 
-export const CONTACT_FIELDS = ['contactName', 'phone', 'email', 'otherEmails'];
+/** The second number is offered once the first is filled in. */
+function PhoneFields() {
+  const [phone, otherPhone] = useFieldValues('phone', 'otherPhone');
+  const [isShown, setShown] = useState(false);
+  if (otherPhone && !isShown) {
+    setShown(true);
+  }
+  return (
+    <>
+      <FormField name="phone" label={labels.phone} kind="phone" />
+      {isShown ? (
+        <FormField
+          name="otherPhone"
+          label={labels.otherPhone}
+          kind="phone"
+          autoFocus={!otherPhone}
+        />
+      ) : null}
+      {phone && !isShown ? (
+        <Button
+          kind="small"
+          icon="plus"
+          label={words.addPhone}
+          onPress={() => setShown(true)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+export const CONTACT_FIELDS = [
+  'contactName',
+  'phone',
+  'otherPhone',
+  'email',
+  'otherEmails',
+];
 
 export function ContactFields() {
   return (
     <>
       <FormField name="contactName" label={labels.contactName} />
-      <FormField name="phone" label={labels.phone} kind="phone" />
+      <PhoneFields />
       <EmailFields />
     </>
   );

@@ -3,8 +3,8 @@ import {DuePill} from 'common/Pill/Pill';
 import {formatAddress, joinParts} from 'domain/index';
 import strings from 'localization/strings';
 
-/** A listed customer, at one of its sites or else at its billing address. */
-export default function CustomerRow({customer, onPress}) {
+/** A listed customer, at one of its sites or else at its billing address. `children` replace its pill. */
+export default function CustomerRow({customer, onPress, children}) {
   const {name, contactName, address, site, siteCount, deviceCount, nextDue} =
     customer;
   const place = site
@@ -13,14 +13,14 @@ export default function CustomerRow({customer, onPress}) {
   const holdings = [
     contactName,
     siteCount > 1 && strings.customer.siteCount(siteCount),
-    strings.deviceCount(deviceCount),
+    customer.former ? strings.former.action : strings.deviceCount(deviceCount),
   ];
   return (
     <ListRow
       title={name}
       lines={[place, joinParts(holdings, ' · ')]}
       onPress={onPress}>
-      {nextDue && <DuePill dueOn={nextDue} />}
+      {children ?? (nextDue && <DuePill dueOn={nextDue} />)}
     </ListRow>
   );
 }

@@ -56,15 +56,15 @@ function MakeAndModel() {
         name="make"
         label={labels.make}
         as={SuggestingTextField}
-        earlier={data?.makes}
-        listLabel={words.earlierMakes}
+        suggestions={data?.makes}
+        listLabel={words.makes}
       />
       <FormField
         name="model"
         label={labels.model}
         kind="code"
         as={SuggestingTextField}
-        earlier={data?.models}
+        suggestions={data?.models}
         listLabel={words.earlierModels}
       />
     </>

@@ -1,13 +1,13 @@
 import DropDown from 'common/Field/DropDown';
 import TextField from 'common/Field/TextField';
 
-/** Free text, with a drop-down of what was entered before. */
+/** Free text, with a drop-down of `suggestions`. */
 export default function SuggestingTextField({
-  earlier = [],
+  suggestions = [],
   listLabel,
   ...props
 }) {
-  const options = earlier.map(name => ({value: name, label: name}));
+  const options = suggestions.map(name => ({value: name, label: name}));
   return (
     <TextField
       {...props}

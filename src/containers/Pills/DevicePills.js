@@ -1,4 +1,4 @@
-import {formatDay, formatShortDay, terms} from 'domain/index';
+import {formatDay, formatShortDay, isFormerPlace, terms} from 'domain/index';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import Pill, {DraftPill, DuePill} from 'common/Pill/Pill';
@@ -37,14 +37,17 @@ function LastTestPill({device: {lastResult, lastTestedOn}, ...props}) {
 }
 
 function DueStatusPills({device, ...props}) {
-  if (device.retestBy && !device.archived) {
+  const isOffLists = device.archived || isFormerPlace(device);
+  if (device.retestBy && !isOffLists) {
     return <RetestPill device={device} {...props} />;
   }
   return (
     <>
-      {device.archived ? (
+      {isOffLists ? (
         <Pill
-          label={strings.device.archived}
+          label={
+            device.archived ? strings.device.archived : strings.former.action
+          }
           icon="archive-outline"
           {...props}
         />

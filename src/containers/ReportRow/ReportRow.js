@@ -8,18 +8,22 @@ import ReportPills from './ReportPills';
  * where the screen gives them. `children` are further pills.
  */
 export default function ReportRow({report, atDevice, children, ...props}) {
-  const {device} = report;
   // During a first sync, a report can arrive before its device does.
-  if (!device) {
+  if (!report.device) {
     return null;
   }
+  // A row says what its report says. Only a draft follows later changes.
+  const {customer, site, device} = report.frozen.header ?? {
+    ...report.device,
+    device: report.device,
+  };
   const title = formatReportTitle(report);
   const text = atDevice
     ? {title, lines: [report.frozen.number]}
     : {
-        title: device.customer.name,
+        title: customer.name,
         lines: [
-          formatAddress(device.site) || device.site.label,
+          formatAddress(site) || site.label,
           joinParts([formatDevice(device), device.locationDesc], ' · '),
           title,
         ],

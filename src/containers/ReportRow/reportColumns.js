@@ -4,25 +4,25 @@ import ReportPills from './ReportPills';
 
 const words = strings.columns;
 
-/** The columns that every table of reports starts with. A report can arrive before its device. */
+/** The columns that every table of completed reports starts with. Each says what the report prints. */
 export const REPORT_COLUMNS = [
   {
     title: words.customer,
     sortBy: 'customer',
     flex: 2.2,
-    cell: ({device, frozen}) => device?.customer.name ?? frozen.number,
+    cell: ({frozen}) => frozen.header.customer.name,
   },
   {
     title: words.site,
     sortBy: 'site',
     flex: 2,
-    cell: ({device}) => device && formatSite(device.site),
+    cell: ({frozen}) => formatSite(frozen.header.site),
   },
   {
     title: words.device,
     sortBy: 'serial',
     flex: 2.4,
-    cell: ({device}) => device && formatDevice(device),
+    cell: ({frozen}) => formatDevice(frozen.header.device),
   },
   {
     title: words.tested,

@@ -4,6 +4,7 @@ import email from './email';
 import general from './general';
 import lists from './lists';
 import locale from './locale';
+import mending from './mending';
 import phone from './phone';
 import printing from './printing';
 import records from './records';
@@ -20,6 +21,7 @@ export default {
   ...general,
   ...lists,
   ...locale,
+  ...mending,
   ...phone,
   ...printing,
   ...records,

@@ -1,3 +1,4 @@
+import {parseVersion} from 'domain/index';
 import keyBy from 'lodash/keyBy';
 import {selectForAll} from 'services/database/sql';
 import {parseBody} from './reads';
@@ -34,4 +35,16 @@ export async function readRecordsById(db, type, ids) {
     ids,
   );
   return keyBy(rows.map(parseBody), 'id');
+}
+
+export const VERSION_COLUMNS = 'updatedAt, changeId, deleted, clock, body';
+
+/** The stored versions, tombstones too, that have one of `values` in a column. */
+export async function readVersionsBy(db, type, column, values) {
+  const rows = await selectForAll(
+    db,
+    `SELECT ${VERSION_COLUMNS} FROM ${TABLES[type].name} WHERE ${column} IN (?)`,
+    values,
+  );
+  return rows.map(row => parseVersion({...row, type}));
 }

@@ -17,7 +17,8 @@ import {readSyncState} from './syncState';
 import {queueStatements} from './unsent';
 import {readRecord} from './reads';
 import {indexUnstored} from './unstored';
-import {readVersions, versionStatements} from './versions';
+import {followMerges} from './followMerges';
+import {partStatements, readVersions} from './versions';
 
 function check(type, record) {
   const {data, error} = RECORD_TYPES[type].schema.safeParse(record);
@@ -124,15 +125,13 @@ export const edit = (db, plan, {onProgress, alongside, ...news} = {}) =>
       async edits => written.push(...(await stampEdits(db, edits))),
       inHalf(0),
     );
-    const unstored = indexUnstored(written);
-    const statements = [];
+    const followed = await followMerges(db, written);
+    const unstored = indexUnstored(followed);
+    const statements = queueStatements(written);
     await inSlices(
-      written,
+      followed,
       async versions =>
-        statements.push(
-          ...(await versionStatements(db, versions, unstored)),
-          ...queueStatements(versions),
-        ),
+        statements.push(...(await partStatements(db, versions, unstored))),
       inHalf(0.5),
     );
     if (written.length > 0) {

@@ -1,12 +1,14 @@
 import {buildHistory, EMPTY_HISTORY, getReportState} from 'domain/index';
 import uniq from 'lodash/uniq';
 import {forAll, selectForAll} from 'services/database/sql';
+import {readKeptId} from './merges';
 import {parseBody, readRecords} from './reads';
 import {REPORT_SUMMARY} from './tables/reports';
 import {changesHistory} from './unstored';
 
 /** One device's history (see `buildHistory`), with its reports whole. */
-export async function readHistory(db, deviceId) {
+export async function readHistory(db, id) {
+  const deviceId = await readKeptId(db, id);
   const [reports, withdrawals] = await Promise.all([
     readRecords(db, 'report', "AND deviceId = ? AND +status = 'complete'", [
       deviceId,

@@ -1,4 +1,4 @@
-import {TYPE_NAMES} from 'domain/index';
+import {MERGEABLE_TYPES, TYPE_NAMES} from 'domain/index';
 import {forAll, replaceRows} from 'services/database/sql';
 import {TABLES} from './tables/index';
 import {FROM_CONFLICTS} from './twins';
@@ -6,18 +6,24 @@ import {FROM_CONFLICTS} from './twins';
 // The `unsent` table has a row for each record that the server has yet to take.
 // A row leaves only when the server answers for that very change.
 
-const LAST_LIVE = TYPE_NAMES.length;
+const LAST = 3 * TYPE_NAMES.length;
 
 /** An email goes to an endpoint of its own, after everything else. */
 export const OUTBOX = 100;
 
-/** Parents go before children, and then deleted children before deleted parents. */
+/**
+ * Parents go before children, and then deleted children before deleted parents.
+ * A merged record goes after the kept one, and before the reports that still name it.
+ */
 function getPosition({type, record, deleted}) {
   if (type === 'emailSend' && record.status === 'queued') {
     return OUTBOX;
   }
   const rank = TYPE_NAMES.indexOf(type);
-  return deleted ? 2 * LAST_LIVE - rank : rank;
+  if (record.mergedInto) {
+    return 2 * rank + 1;
+  }
+  return deleted ? LAST - rank : 2 * rank;
 }
 
 export const queueStatements = versions =>
@@ -36,13 +42,15 @@ export const settleStatements = (type, ids) =>
 
 /** The SQL for `getPosition` a row of a type's table. */
 function positionSql(type) {
-  const at = (deleted, status) =>
-    getPosition({type, deleted, record: {status}});
+  const at = (deleted, record = {}) => getPosition({type, deleted, record});
   const live =
     type === 'emailSend'
       ? `CASE status WHEN 'queued' THEN ${OUTBOX} ELSE ${at(false)} END`
       : at(false);
-  return `CASE deleted WHEN 1 THEN ${at(true)} ELSE ${live} END`;
+  const merged = MERGEABLE_TYPES.includes(type)
+    ? `WHEN mergedInto > '' THEN ${at(true, {mergedInto: true})}`
+    : '';
+  return `CASE ${merged} WHEN deleted THEN ${at(true)} ELSE ${live} END`;
 }
 
 /** The statements that queue every record again, for a server that was restored. */

@@ -1,21 +1,27 @@
 import {
   fillDefaults,
   isErased,
+  MERGEABLE_TYPES,
   toRecordKey,
   parseVersion,
   serializeVersion,
 } from 'domain/index';
 import groupBy from 'lodash/groupBy';
 import reject from 'lodash/reject';
-import {replaceRows, selectForAll} from 'services/database/sql';
-import {forEachPage, PAGE_LIMIT} from './bulkReads';
+import {replaceRows} from 'services/database/sql';
+import {
+  forEachPage,
+  PAGE_LIMIT,
+  readVersionsBy,
+  VERSION_COLUMNS,
+} from './bulkReads';
+import {followMerges} from './followMerges';
+import {listedStatements} from './listed';
 import {readHistoriesAfter, reportStateStatements} from './history';
 import {computeDueStatuses} from './dueStatuses';
 import {TABLES} from './tables/index';
 import {unfiledStatements} from './unfiled';
 import {indexUnstored} from './unstored';
-
-const VERSION_COLUMNS = 'updatedAt, changeId, deleted, clock, body';
 
 const byType = items => Object.entries(groupBy(items, 'type'));
 
@@ -23,14 +29,10 @@ const byType = items => Object.entries(groupBy(items, 'type'));
 export async function readVersions(db, wanted) {
   const versions = new Map();
   for (const [type, items] of byType(wanted)) {
-    const rows = await selectForAll(
-      db,
-      `SELECT id, ${VERSION_COLUMNS} FROM ${TABLES[type].name} WHERE id IN (?)`,
-      items.map(item => item.id),
-    );
-    rows.forEach(row =>
-      versions.set(toRecordKey(type, row.id), parseVersion({...row, type})),
-    );
+    const ids = items.map(item => item.id);
+    for (const version of await readVersionsBy(db, type, 'id', ids)) {
+      versions.set(toRecordKey(type, version.record.id), version);
+    }
   }
   return versions;
 }
@@ -46,23 +48,26 @@ export const forEachVersionPage = (db, type, work) =>
     rows => work(rows.map(row => parseVersion({...row, type}))),
   );
 
+const makeErasedRow = version => ({
+  ...serializeVersion(version),
+  ...(MERGEABLE_TYPES.includes(version.type) && {
+    mergedInto: version.record.mergedInto ?? null,
+  }),
+});
+
 function makeRow(version, dueStatus) {
   const {type, record, deleted} = version;
   const {parentColumns, copy} = TABLES[type];
-  const row = serializeVersion(version);
+  const row = serializeVersion(version.original ?? version);
   parentColumns.forEach(column => (row[column] = record[column] ?? null));
   return Object.assign(row, copy?.(record, deleted), dueStatus);
 }
 
 /**
  * The statements that store versions, and the columns that follow from them.
- * If they are only a part of their batch, `unstored` is the index of all of it.
+ * They are a part of what `followMerges` gave for a batch, and `unstored` is the index of all of it.
  */
-export async function versionStatements(
-  db,
-  given,
-  unstored = indexUnstored(reject(given, isErased)),
-) {
+export async function partStatements(db, given, unstored) {
   const versions = reject(given, isErased).map(fillDefaults);
   const histories = await readHistoriesAfter(db, versions, unstored);
   const dueStatuses = await computeDueStatuses(
@@ -92,10 +97,21 @@ export async function versionStatements(
   return [
     ...inserts,
     ...byType(given.filter(isErased)).flatMap(([type, ofType]) =>
-      replaceRows(TABLES[type].name, ofType.map(serializeVersion)),
+      replaceRows(TABLES[type].name, ofType.map(makeErasedRow)),
     ),
     ...updates,
     ...reportStateStatements(histories),
+    ...listedStatements(versions),
     ...unfiledStatements(versions),
   ];
+}
+
+/** The same for all the versions of a batch. */
+export async function versionStatements(db, given) {
+  const versions = await followMerges(db, given);
+  return partStatements(
+    db,
+    versions,
+    indexUnstored(reject(versions, isErased)),
+  );
 }

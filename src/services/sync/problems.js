@@ -6,6 +6,7 @@ import {
   reopenReport,
   unlinkDraft,
 } from 'domain/index';
+import {readKeptRecord} from 'services/storage/merges';
 import {pageClause, selectValue} from 'services/database/sql';
 import {edit} from 'services/storage/edits';
 import {readRecord, readRecords} from 'services/storage/reads';
@@ -18,7 +19,7 @@ import {PROBLEMS} from 'services/storage/unsent';
 async function findDevice(db, record) {
   const {reportId} = record;
   const about = reportId ? await readRecord(db, 'report', reportId) : record;
-  return about?.deviceId ? readRecord(db, 'device', about.deviceId) : null;
+  return about?.deviceId ? readKeptRecord(db, 'device', about.deviceId) : null;
 }
 
 const readTwins = (db, id) =>

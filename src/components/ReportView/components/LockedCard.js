@@ -14,7 +14,8 @@ const words = strings.report;
 
 /** What can still be done about a completed report. */
 export default function LockedCard({report, current, state, round}) {
-  const {id, deviceId} = report;
+  const {id} = report;
+  const deviceId = current.device.id;
   const navigation = useNavigation();
   const startTest = useStartTest({replace: true});
   const [withdrawing, setWithdrawing] = useState(false);

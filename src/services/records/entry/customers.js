@@ -1,8 +1,8 @@
-import {formatAddress, toNameKey} from 'domain/index';
+import {combineRecords, formatAddress, pairTwins} from 'domain/index';
 import {orderTerms} from 'services/database/sorting';
-import {pageClause} from 'services/database/sql';
+import {pageClause, selectValue} from 'services/database/sql';
 import {edit} from 'services/storage/edits';
-import {parseBody} from 'services/storage/reads';
+import {parseBody, readRecord, readRecords} from 'services/storage/reads';
 import {customerSearch, siteRanking} from 'services/records/search/search';
 import {NO_DUE_DATE} from 'services/storage/tables/dueStatus';
 
@@ -44,39 +44,60 @@ export async function readListedCustomers(
   }));
 }
 
-/** A page of the customers that `search` finds, without the one whose id is `except`. */
+/** A page of the customers that `search` finds, without the one whose id is `except`. `former` keeps only, or no, former ones. */
 export async function listCustomers(
   db,
-  {search = '', except = '', sort, page},
+  {search = '', except = '', former, sort, page},
 ) {
   const {sql, params} = await customerSearch(db, search);
   return readListedCustomers(db, {
     search,
-    match: {sql: `AND id != ? ${sql}`, params: [except, ...params]},
+    match: {
+      sql: `${former === undefined ? '' : `AND former = ${Number(former)}`} AND id != ? ${sql}`,
+      params: [except, ...params],
+    },
     sort,
     limit: pageClause(page),
   });
 }
 
-/** Other customers whose name differs only in case, punctuation or "Inc". */
-export async function findSimilarCustomers(db, {id, name}) {
-  const key = toNameKey(name);
-  return key
-    ? readListedCustomers(db, {
-        search: '',
-        match: {
-          sql: 'AND id IN (SELECT id FROM customers WHERE nameKey = ?) AND id != ?',
-          params: [key, id],
-        },
-        limit: 'LIMIT 3',
-      })
-    : [];
-}
+export const hasFormerCustomers = async db =>
+  Boolean(
+    await selectValue(
+      db,
+      'SELECT 1 FROM customers WHERE deleted = 0 AND former LIMIT 1',
+    ),
+  );
 
-/** Stores a new customer with a site and a device, all or none. They are billed at the site. */
+/** A customer who is renamed is still found by the old name. */
+export const saveCustomer = (db, customer, base) =>
+  edit(db, async () => {
+    const {name} = (await readRecord(db, 'customer', customer.id)) ?? customer;
+    const isRenamed = ![name, base?.name].includes(customer.name);
+    const {aliases} = isRenamed
+      ? combineRecords('customer', customer, {...customer, name})
+      : customer;
+    return [{type: 'customer', record: {...customer, aliases}, base}];
+  });
+
+/**
+ * Stores a customer with a site and a device, all or none. A new one is billed at the
+ * site. For one who has a site at that address already, the device goes there.
+ */
 export const addCustomerWithDevice = (db, {customer, site, device}) =>
-  edit(db, () => [
-    {type: 'customer', record: {...customer, address: formatAddress(site)}},
-    {type: 'site', record: site},
-    {type: 'device', record: device},
-  ]);
+  edit(db, async () => {
+    const sites = await readRecords(db, 'site', 'AND customerId = ?', [
+      customer.id,
+    ]);
+    const [twins] = pairTwins('site', sites, [site]);
+    const place = twins
+      ? combineRecords('site', twins.kept, site)
+      : {...site, customerId: customer.id};
+    const address =
+      customer.address || (sites.length > 0 ? '' : formatAddress(site));
+    return [
+      {type: 'customer', record: {...customer, address}},
+      {type: 'site', record: place},
+      {type: 'device', record: {...device, siteId: place.id}},
+    ];
+  });

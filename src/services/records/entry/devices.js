@@ -1,4 +1,4 @@
-import {fold, toSearchKey} from 'domain/index';
+import {fold, toSearchKey, USUAL_MAKES} from 'domain/index';
 import uniqBy from 'lodash/uniqBy';
 import {orderTerms} from 'services/database/sorting';
 import {pageClause} from 'services/database/sql';
@@ -50,18 +50,18 @@ export const DEVICE_ORDERS = {
   due: [],
 };
 
-/** A page of the devices in service, or of the archived ones. */
+/** A page of the devices in service, or of the archived ones, without the one whose id is `except`. */
 export async function listDevices(
   db,
-  {search = '', archived = false, sort = {by: 'due'}, page},
+  {search = '', archived = false, except = '', sort = {by: 'due'}, page},
 ) {
   const order = orderTerms(DEVICE_ORDERS, sort, DUE_ORDER.split(', '));
   const match = await deviceSearch(db, search);
   return readListed(
     db,
     `SELECT id FROM devices d ${match.index} WHERE ${archived ? 'listed = 0 AND +deleted = 0' : 'listed = 1'}
-    ${match.sql} ORDER BY ${order} ${pageClause(page)}`,
-    match.params,
+    AND id != ? ${match.sql} ORDER BY ${order} ${pageClause(page)}`,
+    [except, ...match.params],
     order,
   );
 }
@@ -102,7 +102,7 @@ export async function readDevice(db, id) {
   return device && {...device, tested, replaces, replacedBy};
 }
 
-/** Earlier makes, and the models of `make` (of any make when it is blank). */
+/** The tester's makes and then the usual ones, and the earlier models of `make` (of any make when it is blank). */
 export async function readMakesAndModels(db, make) {
   const rows = await db.select(
     'SELECT DISTINCT make, model FROM devices WHERE deleted = 0 ORDER BY make, model',
@@ -110,7 +110,7 @@ export async function readMakesAndModels(db, make) {
   const distinct = names => uniqBy(names.filter(Boolean), fold);
   const ofMake = rows.filter(row => !make || fold(row.make) === fold(make));
   return {
-    makes: distinct(rows.map(row => row.make)),
+    makes: distinct([...rows.map(row => row.make), ...USUAL_MAKES]),
     models: distinct(ofMake.map(row => row.model)),
   };
 }

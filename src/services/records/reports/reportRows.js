@@ -10,6 +10,7 @@ import uniq from 'lodash/uniq';
 import {addDeliveries} from 'services/records/sending/deliveries';
 import {readListed} from 'services/records/entry/devices';
 import {readHistories} from 'services/storage/history';
+import {readKeptIds} from 'services/storage/merges';
 import {readTestSettings} from './testing';
 
 /** What a draft would come to as it stands. Its header and history have no say in that. */
@@ -26,7 +27,8 @@ const getDraftResult = (draft, device, settings) =>
  * its `result` so far. One whose device has not synced yet has no `device`.
  */
 export async function toReportRows(db, reports) {
-  const deviceIds = uniq(map(reports, 'deviceId'));
+  const getKeptId = await readKeptIds(db);
+  const deviceIds = uniq(map(reports, 'deviceId').map(getKeptId));
   const [delivered, listed, histories, settings] = await Promise.all([
     addDeliveries(db, reports),
     readListed(
@@ -39,8 +41,8 @@ export async function toReportRows(db, reports) {
   ]);
   const devices = keyBy(listed, 'id');
   return delivered.map(report => {
-    const device = devices[report.deviceId];
-    const history = histories.get(report.deviceId);
+    const device = devices[getKeptId(report.deviceId)];
+    const history = histories.get(getKeptId(report.deviceId));
     const state = getReportState(history, report.id);
     return {
       ...report,

@@ -12,6 +12,7 @@ import {selectValue} from 'services/database/sql';
 import {newId} from 'services/ids';
 import {edit} from 'services/storage/edits';
 import {readHistory} from 'services/storage/history';
+import {readKeptRecord} from 'services/storage/merges';
 import {readRecord, readRecords} from 'services/storage/reads';
 import {planCancelling} from 'services/records/sending/sending';
 import {readTester} from 'services/records/settings/tester';
@@ -34,7 +35,7 @@ export async function readTestSettings(db) {
  * the `tester`, `gauges`, `passRules` and `passOptions`.
  */
 export async function readCurrent(db, deviceId) {
-  const device = await readRecord(db, 'device', deviceId);
+  const device = await readKeptRecord(db, 'device', deviceId);
   const [place, settings, history] = await Promise.all([
     readPlace(db, device?.siteId),
     readTestSettings(db),
@@ -72,7 +73,7 @@ async function readTemplate(db, {reportId: id, deviceId, corrects}, history) {
     return newCorrection({id, report: corrected.report});
   }
   const [device, {unit}, activeGauges, lastUsedGaugeId] = await Promise.all([
-    readRecord(db, 'device', deviceId),
+    readKeptRecord(db, 'device', deviceId),
     readTester(db),
     readRecords(db, 'gauge', 'AND active = 1'),
     selectValue(

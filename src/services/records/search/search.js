@@ -28,20 +28,24 @@ function makeScope(owners) {
  * In `table`, every word has to match `byText` or, if it may be a report's number,
  * `byNumber`. `describe(scope)` gives those two.
  */
-const makeSearch = (table, describe) => async (db, search) => {
-  const words = listWords(search);
-  const owners = await findOwners(db, words);
-  const scope = makeScope(owners);
-  const {byText, byNumber} = describe(scope);
-  const conditions = words.map(word =>
-    byNumber && mayBeReportNumber(word) ? `${byNumber} OR ${byText}` : byText,
-  );
-  return {
-    index: (owners && SCOPE_INDEXES[table]) ?? '',
-    sql: [scope[table], ...conditions].map(it => `AND (${it})`).join(' '),
-    params: words.flatMap((word, place) => repeatFor(conditions[place], word)),
+const makeSearch =
+  (table, describe, findScope = findOwners) =>
+  async (db, search) => {
+    const words = listWords(search);
+    const owners = await findScope(db, words);
+    const scope = makeScope(owners);
+    const {byText, byNumber} = describe(scope);
+    const conditions = words.map(word =>
+      byNumber && mayBeReportNumber(word) ? `${byNumber} OR ${byText}` : byText,
+    );
+    return {
+      index: (owners && SCOPE_INDEXES[table]) ?? '',
+      sql: [scope[table], ...conditions].map(it => `AND (${it})`).join(' '),
+      params: words.flatMap((word, place) =>
+        repeatFor(conditions[place], word),
+      ),
+    };
   };
-};
 
 // The customers' set is built only once a device is missing from the sites'.
 const deviceMatches = scope => `instr(searchText, ?) OR +siteId IN (
@@ -55,20 +59,33 @@ export const deviceSearch = makeSearch('devices', scope => ({
   byNumber: `+id IN (${selectByNumber('deviceId')})`,
 }));
 
-/** Narrows `reports` by their number, or by the text of their device, site or customer. */
-export const reportSearch = makeSearch('reports', scope => ({
+const reportMatches = scope => ({
   byText: `+deviceId IN (SELECT id FROM devices WHERE ${scope.devices} AND (${deviceMatches(scope)}))`,
   byNumber: `+id IN (${selectByNumber('id')})`,
-}));
+});
 
-/** The same, but one word has to be a report's number. Null if none can be. */
+/**
+ * Narrows `reports` by their number, the names that they print, or the text of their device, site
+ * or customer. A printed name may be no present customer's, so all customers are searched.
+ */
+export const reportSearch = makeSearch(
+  'reports',
+  scope => ({
+    ...reportMatches(scope),
+    byText: `${reportMatches(scope).byText} OR +rowid IN (
+      SELECT rowid FROM reports INDEXED BY reports_printed WHERE printedText > '' AND instr(printedText, ?))`,
+  }),
+  () => null,
+);
+
+/** Narrows `reports` where one word has to be a report's number. Null if none can be. */
 export async function reportNumberSearch(db, search) {
   const number = listWords(search).find(mayBeReportNumber);
   if (!number) {
     return null;
   }
   const byNumber = `AND id IN (${selectByNumber('id')})`;
-  const {sql, params} = await reportSearch(db, search);
+  const {sql, params} = await makeSearch('reports', reportMatches)(db, search);
   return {
     sql: `${byNumber} ${sql}`,
     params: [...repeatFor(byNumber, number), ...params],

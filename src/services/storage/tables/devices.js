@@ -9,6 +9,7 @@ import {dueStatus} from './dueStatus';
 export const devices = {
   revision: 2,
   columns: [
+    'inService INTEGER',
     'listed INTEGER',
     'serialKey',
     'make',
@@ -19,6 +20,8 @@ export const devices = {
     ...dueStatus.columns,
   ],
   copy: (device, deleted) => ({
+    inService: Number(!deleted && !device.archived),
+    // listed.js then takes out those of a former customer.
     listed: Number(!deleted && !device.archived),
     serialKey: toSearchKey(device.serial),
     make: device.make,
@@ -28,6 +31,8 @@ export const devices = {
     searchText: toSearchText([
       formatType(device),
       device.serial,
+      ...device.aliases,
+      device.accountNo,
       device.meterNo,
       device.authorityRef,
       device.make,

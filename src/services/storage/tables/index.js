@@ -1,4 +1,4 @@
-import {RECORD_TYPES} from 'domain/index';
+import {MERGEABLE_TYPES, RECORD_TYPES} from 'domain/index';
 import mapValues from 'lodash/mapValues';
 import {authorities} from './authorities';
 import {bookings} from './bookings';
@@ -35,11 +35,18 @@ const DECLARED = {
  */
 export const TABLES = mapValues(RECORD_TYPES, ({parents}, type) => {
   const parentColumns = Object.keys(parents);
-  return {
+  const table = {
     name: `${type}s`,
     parentColumns,
     columns: [],
     indexes: parentColumns.length > 0 ? {parent: parentColumns[0]} : {},
     ...DECLARED[type],
   };
+  return MERGEABLE_TYPES.includes(type)
+    ? {
+        ...table,
+        parentColumns: [...parentColumns, 'mergedInto'],
+        indexes: {...table.indexes, merged: 'mergedInto'},
+      }
+    : table;
 });

@@ -1,7 +1,23 @@
-import {SUMMARY_FIELDS, toSearchKey, tracksFiling} from 'domain/index';
+import {
+  formatDevice,
+  SUMMARY_FIELDS,
+  toSearchKey,
+  toSearchText,
+  tracksFiling,
+} from 'domain/index';
 
 /** What a history and a due date need of a report. */
 export const REPORT_SUMMARY = ['deviceId', 'state', ...SUMMARY_FIELDS];
+
+/** The names in a report's row, which its device may no longer go by. */
+const toPrintedText = ({customer, site, device}) =>
+  toSearchText([
+    customer.name,
+    site.label,
+    site.address,
+    site.city,
+    formatDevice(device),
+  ]);
 
 export const reports = {
   // `state` is what `getReportState` says; history.js keeps it up to date.
@@ -10,6 +26,7 @@ export const reports = {
     'state',
     'draftId',
     'numberKey',
+    'printedText',
     'unfiled INTEGER',
   ],
   copy: report => ({
@@ -23,6 +40,9 @@ export const reports = {
     draftId: report.draftId ?? report.id,
     state: report.status === 'draft' ? 'draft' : 'standing',
     unfiled: tracksFiling(report) ? 1 : null,
+    printedText: report.frozen.header
+      ? toPrintedText(report.frozen.header)
+      : '',
     numberKey: report.frozen.number ? toSearchKey(report.frozen.number) : null,
   }),
   indexes: {
@@ -30,5 +50,6 @@ export const reports = {
     status: 'status, deleted, completedAt',
     state: 'state, unfiled',
     number: 'numberKey',
+    printed: 'printedText',
   },
 };

@@ -1,0 +1,42 @@
+import EmptyState from 'common/EmptyState/EmptyState';
+import List from 'common/List/List';
+import ListRow from 'common/List/ListRow';
+import Pill from 'common/Pill/Pill';
+import Screen from 'common/Screen/Screen';
+import {formatSiteInFull} from 'domain/index';
+import {usePages} from 'hooks/useRead';
+import strings from 'localization/strings';
+import uniq from 'lodash/uniq';
+import {ROUTES} from 'navigation/routes';
+import {listDuplicates} from 'services/records/merging/duplicates';
+
+const words = strings.duplicates;
+
+export default function Duplicates({navigation}) {
+  const pages = usePages(listDuplicates);
+  const row = ({kept, other, reasons}) => (
+    <ListRow
+      title={words.pair(kept.name, other.name)}
+      lines={uniq(
+        [kept, other].map(({site}) => site && formatSiteInFull(site)),
+      )}
+      onPress={() =>
+        navigation.push(ROUTES.merge, {
+          type: 'customer',
+          keptId: kept.id,
+          otherId: other.id,
+        })
+      }>
+      <Pill icon="content-duplicate" label={words.reasons(reasons)} />
+    </ListRow>
+  );
+  return (
+    <Screen title={words.title}>
+      <List
+        pages={pages}
+        renderRow={row}
+        empty={<EmptyState icon="account-check-outline" {...words.empty} />}
+      />
+    </Screen>
+  );
+}

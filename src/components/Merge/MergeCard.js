@@ -1,0 +1,65 @@
+import Card, {Fact} from 'common/Card/Card';
+import {Toggle} from 'common/Choices/Choices';
+import {Strong} from 'common/Text/Text';
+import strings from 'localization/strings';
+import {View} from 'react-native';
+import {formatRecord, formatValue, getFieldLabels} from './mergeText';
+
+const words = strings.merge;
+
+function Question({label, question, names, onChoose}) {
+  const {field, answer} = question;
+  return (
+    <View role="radiogroup" aria-label={words.question(label)}>
+      <Strong tone="caution">{words.question(label)}</Strong>
+      {['kept', 'other'].map(side => (
+        <Toggle
+          key={side}
+          role="radio"
+          label={formatValue(field, question[side], names)}
+          checked={answer === side}
+          onPress={() => onChoose({[field]: side})}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** One pair: its questions, then all else that the one record will hold. An `optional` pair can stay two. */
+export default function MergeCard({step, optional, onChoose}) {
+  const {type, record, questions, names, apart, nextDue, childCount} = step;
+  const labels = getFieldLabels(type);
+  const values = {...record, nextDue, childCount};
+  const settled = Object.keys(labels).filter(
+    field => !questions.some(question => question.field === field),
+  );
+  return (
+    <Card title={formatRecord(type, record)}>
+      {optional ? (
+        <Toggle
+          label={words.twins[type]}
+          checked={!apart}
+          onPress={() => onChoose({apart: !apart})}
+        />
+      ) : null}
+      {apart ? null : (
+        <>
+          {questions.map(question => (
+            <Question
+              key={question.field}
+              label={labels[question.field]}
+              {...{question, names, onChoose}}
+            />
+          ))}
+          {settled.map(field => (
+            <Fact
+              key={field}
+              label={labels[field]}
+              value={formatValue(field, values[field], names)}
+            />
+          ))}
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,214 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {readDevice} from 'services/records/entry/devices';
+import {moveSite} from 'services/records/entry/moves';
+import {removeRecord} from 'services/records/entry/removal';
+import {listHistory} from 'services/records/reports/reports';
+import {saveRecord, updateRecord} from 'services/storage/edits';
+import {readRecord} from 'services/storage/reads';
+import {readSyncCounts} from 'services/storage/unsent';
+import {pruneSyncData} from '../../server/sync/pruning.js';
+import {storeWorld, versionsOn} from '../support/phone.js';
+import {aDevice, aDraft, aReport} from '../support/samples.js';
+import {mergeWorlds, storeTwin} from '../support/twins.js';
+import {
+  NOTHING_WAITS,
+  openWatchedPhone,
+  twoPhones,
+} from '../support/twoPhones.js';
+
+const YEAR_MS = 365 * 24 * 3600 * 1000;
+
+async function addReport({db}, world, fields) {
+  const report = aReport(world, fields);
+  await saveRecord(db, 'report', report);
+  return report;
+}
+
+const listReportIds = async ({db}, {device}) =>
+  (await listHistory(db, {deviceId: device.id})).map(it => it.id).sort();
+
+test('merges between two phones', async t => {
+  const {server, tester, a, b, settle} = await twoPhones(t);
+
+  /** A case with a customer and two twins of its own, which both phones hold. */
+  const check = (name, run) =>
+    t.test(name, async () => {
+      const world = await storeWorld(a.db);
+      const twins = [
+        await storeTwin(a.db, world, {customer: {phone: '555 0101'}}),
+        await storeTwin(a.db, world, {customer: {phone: '555 0102'}}),
+      ];
+      await settle();
+      await run(world, ...twins);
+      for (const {db} of [a, b]) {
+        assert.deepEqual(await readSyncCounts(db), NOTHING_WAITS);
+      }
+    });
+
+  const ORDERS = {
+    'the merge arrives first': () => a.sync(),
+    'the work arrives first': () => b.sync(),
+    'the work arrives a year later': async () => {
+      await a.sync();
+      await pruneSyncData(server.db, Date.now() + YEAR_MS);
+    },
+  };
+  for (const [order, arrive] of Object.entries(ORDERS)) {
+    await check(
+      `offline work ends up under the kept records when ${order}`,
+      async (world, twin) => {
+        await mergeWorlds(a.db, 'customer', world, twin);
+        const report = await addReport(b, twin);
+        const draft = aDraft(twin);
+        const added = aDevice({siteId: twin.site.id, serial: 'B2'});
+        await saveRecord(b.db, 'report', draft);
+        await saveRecord(b.db, 'device', added);
+        await updateRecord(b.db, 'customer', twin.customer.id, {
+          otherPhone: '555 0177',
+        });
+        await updateRecord(b.db, 'device', twin.device.id, {
+          notes: 'Flooded',
+          archived: true,
+        });
+        await arrive();
+        await settle();
+        for (const phone of [a, b]) {
+          const {nextDue, notes, archived, customer} = await readDevice(
+            phone.db,
+            world.device.id,
+          );
+          assert.deepEqual(
+            [nextDue, notes, archived, customer.otherPhone],
+            ['2027-11-02', 'Flooded', false, '555 0177'],
+          );
+          assert.deepEqual(
+            await listReportIds(phone, world),
+            [report.id, draft.id].sort(),
+          );
+          assert.deepEqual(
+            await readRecord(phone.db, 'report', report.id),
+            report,
+          );
+          assert.equal(
+            (await readDevice(phone.db, added.id)).siteId,
+            world.site.id,
+          );
+          assert.equal(await readDevice(phone.db, twin.device.id), null);
+        }
+      },
+    );
+  }
+
+  await check(
+    'opposite merges agree on the one that arrived first',
+    async (world, twin) => {
+      const reports = [await addReport(a, twin), await addReport(b, world)];
+      await mergeWorlds(a.db, 'customer', world, twin);
+      await mergeWorlds(b.db, 'customer', twin, world);
+      await settle();
+      const {customer} = await readDevice(b.db, world.device.id);
+      assert.deepEqual(
+        [customer.id, customer.phone, customer.email],
+        [world.customer.id, '555 0101', world.customer.email],
+      );
+      assert.deepEqual(
+        [customer.name, ...customer.aliases],
+        ['Harbor Laundry', 'Laundry, Harbor'],
+      );
+      assert.deepEqual(
+        await listReportIds(b, world),
+        reports.map(it => it.id).sort(),
+      );
+    },
+  );
+
+  await check(
+    'one record merged into two makes the three one',
+    async (world, twin, third) => {
+      const reports = [await addReport(a, twin), await addReport(b, third)];
+      await mergeWorlds(a.db, 'customer', world, twin);
+      await mergeWorlds(b.db, 'customer', third, twin);
+      await settle();
+      const {customer} = await readDevice(b.db, world.device.id);
+      assert.deepEqual(
+        [customer.phone, customer.otherPhone],
+        ['555 0101', '555 0102'],
+      );
+      assert.deepEqual(
+        await listReportIds(b, world),
+        reports.map(it => it.id).sort(),
+      );
+    },
+  );
+
+  await check(
+    'a chain through records that the server never had reaches a new phone whole',
+    async (world, twin) => {
+      const unsent = await storeTwin(a.db, world);
+      const reports = [await addReport(b, twin), await addReport(a, unsent)];
+      await mergeWorlds(a.db, 'customer', unsent, twin);
+      await mergeWorlds(a.db, 'customer', world, unsent);
+      await settle();
+      const fresh = await openWatchedPhone(server, tester.session, 'c');
+      await fresh.sync();
+      assert.deepEqual(versionsOn(fresh.db), versionsOn(a.db));
+      assert.deepEqual(
+        await listReportIds(fresh, world),
+        reports.map(it => it.id).sort(),
+      );
+    },
+  );
+
+  await check(
+    'two merges into one record, and an edit of it, keep all that each added',
+    async (world, twin, third) => {
+      await mergeWorlds(a.db, 'customer', world, twin);
+      await mergeWorlds(b.db, 'customer', world, third);
+      await updateRecord(b.db, 'customer', world.customer.id, {notes: 'Dog'});
+      await settle();
+      const {phone, otherPhone, notes} = await readRecord(
+        a.db,
+        'customer',
+        world.customer.id,
+      );
+      assert.deepEqual([phone, otherPhone, notes].sort(), [
+        '555 0101',
+        '555 0102',
+        'Dog',
+      ]);
+    },
+  );
+
+  await check(
+    'a later merge does not undo another phone’s sale',
+    async (world, twin, third) => {
+      await moveSite(b.db, twin.site.id, third.customer.id);
+      await mergeWorlds(a.db, 'customer', world, twin, {
+        [twin.site.id]: {apart: true},
+      });
+      await settle();
+      assert.equal(
+        (await readDevice(a.db, twin.device.id)).customer.id,
+        third.customer.id,
+      );
+    },
+  );
+
+  await check(
+    'a twin that another phone deleted comes back if the real one is merged into it',
+    async (world, twin) => {
+      const report = await addReport(a, world);
+      await settle();
+      await mergeWorlds(a.db, 'device', twin, world);
+      await removeRecord(b.db, 'device', twin.device.id);
+      await b.sync();
+      await settle();
+      assert.equal(
+        (await readDevice(b.db, twin.device.id)).nextDue,
+        '2027-11-02',
+      );
+      assert.deepEqual(await listReportIds(b, twin), [report.id]);
+    },
+  );
+});
