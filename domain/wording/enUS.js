@@ -8,7 +8,7 @@ export const enUS = {
     licenceExpiry: 'License expiration',
   },
   refusals: {
-    time: 'Enter a time such as 2:30, and choose AM or PM',
+    time: 'Enter a time such as 2:30 or 230',
     certAfterTest: 'After the test date: is it the expiration date?',
   },
   terms: {

@@ -66,6 +66,24 @@ test('permission is asked for once there is a due date, with the reason', async 
   ]);
 });
 
+test('choosing the US in Settings rewords the waiting notifications, and Home', async () => {
+  await phoneWith('2027-03-01', {
+    customer: {contactName: 'Dana', phone: '555-0100'},
+  });
+  launch();
+  await tap('Turn on reminders');
+  await waitFor(() => expect(pending()).toHaveLength(3));
+  await tap('Settings');
+  await tap('US', {role: 'radio'});
+  await waitFor(() =>
+    expect(pending()[0].notification.body).toContain(
+      'due Mar 1, 2027. Call Dana at 555-0100.',
+    ),
+  );
+  await tap('Back');
+  await sees('Jan 6, 2027');
+});
+
 test('when it is denied, Home says so and the tiles still work', async () => {
   notifications.willAllow = false;
   await phoneWith('2027-01-20');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import Database from 'better-sqlite3';
-import {describeReport, reportText} from 'domain/index';
+import {describeReport, reportText, setAppLocale} from 'domain/index';
 import difference from 'lodash/difference.js';
 import isMatch from 'lodash/isMatch.js';
 import pick from 'lodash/pick.js';
@@ -23,6 +23,9 @@ import {
 import {serveWithMail} from '../support/server.js';
 import {newFolder} from '../support/serverProcess.js';
 import {enter} from '../support/signUp.js';
+
+// Old reports print as they did, even once their tester has chosen another region.
+setAppLocale('en-US');
 
 /** The lines that a release printed and that today's text lacks. 0.1.0 had other words for some. */
 const compareText = (fixture, released, text) =>
