@@ -1,0 +1,196 @@
+import {aDevice, aReport} from '../support/samples.js';
+import {PASSWORD} from '../support/signUp.js';
+import {expect, test} from './fixtures.js';
+import {daysAway, monthsAway} from './tester.js';
+
+async function sign({page}) {
+  const pad = page.getByRole('img', {name: 'Signature pad'});
+  await pad.hover({position: {x: 40, y: 80}});
+  await page.mouse.down();
+  await pad.hover({position: {x: 120, y: 30}});
+  await pad.hover({position: {x: 240, y: 90}});
+  await page.mouse.up();
+}
+
+const authority = name => ({fill: {'Authority name': name}, sees: name});
+const licence = number => ({
+  fill: {'Tester name': 'Sample Tester', 'Licence number': number},
+  sees: number,
+});
+
+/**
+ * Every sheet, from every place that offers it. A group's rows run in order, on one account.
+ * A row goes to the path `at`, if it has one, taps its `way` to the sheet, types `fill` or
+ * does `act`, taps `save`, and then `sees` what was saved. `:site` is the id of the site, and so on.
+ */
+const SHEETS = {
+  'entry and the test form': {
+    'authority, from a new customer': {
+      at: 'new-test/customer',
+      way: ['Add new'],
+      ...authority('North Water'),
+    },
+    'authority, from a site': {
+      at: 'site-form?customerId=:customer',
+      way: ['Add new'],
+      ...authority('South Water'),
+    },
+    'tester, from a test': {
+      at: 'devices/:device',
+      way: ['New test', 'Add your name and licence'],
+      ...licence('BF-1'),
+    },
+    'gauge, from a test': {
+      way: [/^Gauge: /, 'Add new'],
+      fill: {
+        'Serial number': 'G-2002',
+        'Last calibration date': monthsAway(-1),
+      },
+      sees: 'G-2002',
+    },
+    'signature, from a test': {
+      way: ['Add signature'],
+      act: sign,
+      sees: 'Completing signs this report',
+    },
+    'tester, from a correction': {
+      at: 'reports/:report',
+      way: ['Correct this report', 'Correct other details', 'Tester'],
+      ...licence('BF-2'),
+      sees: 'Use today’s details',
+    },
+    'new owner': {
+      at: 'sites/:site',
+      way: ['Move to another customer', 'Add the new owner'],
+      fill: {'Customer name': 'Quay Bakery'},
+      save: 'Add and move',
+      sees: 'Quay Bakery',
+    },
+  },
+  'visits and reports': {
+    'couldn’t test, from a device': {
+      at: 'devices/:device',
+      way: ['Couldn’t test'],
+      fill: {Reason: 'Dog in the yard'},
+      sees: 'Dog in the yard',
+    },
+    'mark filed, from a report': {
+      at: 'reports/:report',
+      way: ['Mark filed'],
+      fill: {'Confirmation number': 'EW-8841'},
+      save: 'Mark filed',
+      sees: 'EW-8841',
+    },
+    'email, from a site': {
+      at: 'sites/:site',
+      way: [/^Email \d/],
+      save: 'Send',
+      sees: 'Emails queued',
+    },
+    'email, from a report': {
+      at: 'reports/:report',
+      way: ['Email'],
+      fill: {'Other addresses': 'owner@quay.example'},
+      save: 'Send',
+      sees: 'owner@quay.example',
+    },
+    withdraw: {
+      way: ['Withdraw this report'],
+      fill: {Reason: 'Wrong device'},
+      save: 'Withdraw',
+      sees: 'Wrong device',
+    },
+  },
+  settings: {
+    tester: {at: 'settings', way: ['Edit your details'], ...licence('BF-3')},
+    signature: {way: ['Add signature'], act: sign, sees: 'Draw again'},
+    reminders: {
+      way: ['Edit reminders'],
+      fill: {'Reminder lead days': '45'},
+      sees: '45 days before',
+    },
+    'email address': {
+      way: ['Change email address'],
+      fill: {'New email address': 'new@example.com', Password: PASSWORD},
+      sees: 'new@example.com',
+    },
+    password: {
+      way: ['Change password'],
+      fill: {'Current password': PASSWORD, 'New password': `new ${PASSWORD}`},
+      sees: 'Password changed',
+    },
+    'pass limits': {
+      way: ['Pass limits', 'Edit RPZ limits'],
+      fill: {'Check valve 1 (psi)': '5.5'},
+      sees: '5.5 psi',
+    },
+    'new authority': {
+      way: ['Back', 'Water authorities', 'Add authority'],
+      ...authority('West Water'),
+    },
+    'edited authority': {way: [/^West Water/], ...authority('Western Water')},
+  },
+};
+
+/** A site with one untested device and two tested today. Resolves with the ids that paths use. */
+async function seed(tester) {
+  let reports;
+  const world = await tester.signInSeeded({tester: {licenceNo: ''}}, seeded => {
+    const devices = ['B1', 'B2'].map(serial =>
+      aDevice({siteId: seeded.site.id, serial}),
+    );
+    reports = devices.map(device =>
+      aReport({...seeded, device}, {testDate: daysAway(0)}),
+    );
+    return [
+      ...devices.map(record => ({type: 'device', record})),
+      ...reports.map(record => ({type: 'report', record})),
+    ];
+  });
+  return {...world, report: reports[0]};
+}
+
+for (const [group, rows] of Object.entries(SHEETS)) {
+  test(`every sheet opens and saves: ${group}`, async ({tester, page}) => {
+    const records = await seed(tester);
+    for (const [name, row] of Object.entries(rows)) {
+      const {at, way, fill = {}, act, save = 'Save', sees} = row;
+      await test.step(name, async () => {
+        if (at) {
+          const path = at.replace(/:(\w+)/g, (_, type) => records[type].id);
+          await page.goto(`${tester.url}/${path}`);
+        }
+        for (const button of way) {
+          await (button instanceof RegExp
+            ? tester.open(button)
+            : tester.tap(button));
+        }
+        await expect(tester.button(save, tester.sheet)).toBeVisible();
+        await tester.fill(fill);
+        await act?.(tester);
+        await tester.tap(save, tester.sheet);
+        await expect(tester.sheet).toHaveCount(0);
+        await tester.sees(sees);
+      });
+    }
+  });
+}
+
+test('a signature outlasts a touch outside its sheet, and is discarded only after a question', async ({
+  tester,
+  page,
+}) => {
+  await tester.signInSeeded();
+  await tester.tap('Settings');
+  await tester.tap('Add signature');
+  await sign(tester);
+  await page.touchscreen.tap(180, 40);
+  await expect(tester.button('Save', tester.sheet)).toBeEnabled();
+  await page.keyboard.press('Escape');
+  await tester.tap('Keep editing');
+  await expect(tester.button('Save', tester.sheet)).toBeEnabled();
+  await page.keyboard.press('Escape');
+  await tester.tap('Discard');
+  await expect(tester.sheet).toHaveCount(0);
+  await expect(tester.button('Add signature')).toBeVisible();
+});
