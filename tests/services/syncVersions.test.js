@@ -7,6 +7,7 @@ import {readSyncState, syncStateStatements} from 'services/storage/syncState';
 import {saveRecord, updateRecord} from 'services/storage/edits';
 import {readRecord, readRecords} from 'services/storage/reads';
 import {readSyncCounts} from 'services/storage/unsent';
+import {openPhoneDatabase, storeWorld} from '../support/phone.js';
 import {aChange, aCustomer, aReport} from '../support/samples.js';
 import {call} from '../support/signUp.js';
 import {openWatchedPhone, twoPhones} from '../support/twoPhones.js';
@@ -168,4 +169,13 @@ test('nothing is pushed to an older server, and the work waits', async t => {
   phone.afterAnswer = null;
   await phone.sync();
   assert.equal((await readSyncCounts(phone.db)).pending, 0);
+});
+
+test('a field that is added with a default has it on stored records', async () => {
+  const before = await openPhoneDatabase();
+  const {device} = await storeWorld(before);
+  before.sqlite.exec(`UPDATE devices SET body = json_remove(body, '$.protects');
+    UPDATE meta SET value = replace(value, '"protects",', '')`);
+  const db = await openPhoneDatabase(before.accountId, before.sqlite);
+  assert.deepEqual(await readRecord(db, 'device', device.id), device);
 });
