@@ -1,3 +1,4 @@
+import isObject from 'lodash/isObject.js';
 import * as z from 'zod';
 import {
   DEVICE_TYPES,
@@ -78,7 +79,7 @@ const requiredFor = (needsIt, field) =>
   z.refine(device => !needsIt(device.type) || device[field], {
     path: [field],
     error: refusals.required,
-    when: ({value}) => Boolean(value),
+    when: ({value}) => Boolean(value) && !isObject(value.type),
   });
 
 /** What is only inspected, such as an air gap, may have no nameplate. */

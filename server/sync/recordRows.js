@@ -1,6 +1,6 @@
-import {CompiledQuery} from 'kysely';
 import chunk from 'lodash/chunk.js';
-import memoize from 'lodash/memoize.js';
+import mapValues from 'lodash/mapValues.js';
+import omit from 'lodash/omit.js';
 import {getDefaults, RECORD_TYPES, SUMMARY_FIELDS} from '../../domain/index.js';
 
 // The rows of the `records` table. Besides a version's own columns, each has the
@@ -41,30 +41,19 @@ export const toSummaries = rows =>
       Object.assign(JSON.parse(summary), {id, deviceId: parentId}),
     );
 
-// Building the query takes as long as running it, so that is done once for each size.
-const compileUpsert = memoize(
-  (db, rows) =>
-    db
-      .insertInto('records')
-      .values(rows)
-      .onConflict(conflict =>
-        conflict.columns(KEY_COLUMNS).doUpdateSet(eb =>
-          Object.fromEntries(
-            Object.keys(rows[0])
-              .filter(name => !KEY_COLUMNS.includes(name))
-              .map(name => [name, eb.ref(`excluded.${name}`)]),
-          ),
-        ),
-      )
-      .compile().sql,
-  (db, rows) => `${db.getExecutor().adapter.constructor.name} ${rows.length}`,
-);
-
-/** Inserts or replaces rows, which all have the same keys in the same order. */
+/** Inserts or replaces rows, which all have the same keys. */
 export async function upsertRows(db, rows) {
+  const fromNewRow = eb =>
+    mapValues(omit(rows[0], KEY_COLUMNS), (value, name) =>
+      eb.ref(`excluded.${name}`),
+    );
   for (const part of chunk(rows, ROWS_A_STATEMENT)) {
-    const values = [];
-    part.forEach(row => values.push(...Object.values(row)));
-    await db.executeQuery(CompiledQuery.raw(compileUpsert(db, part), values));
+    await db
+      .insertInto('records')
+      .values(part)
+      .onConflict(conflict =>
+        conflict.columns(KEY_COLUMNS).doUpdateSet(fromNewRow),
+      )
+      .execute();
   }
 }
