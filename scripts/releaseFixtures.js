@@ -13,7 +13,7 @@ import {removeRecord} from 'services/records/entry/removal';
 import {queueEmail} from 'services/records/sending/sending';
 import {saveSignature} from 'services/records/settings/tester';
 import {completeDraft, readCurrent} from 'services/records/reports/testing';
-import {saveCouldNotTest} from 'services/records/due/visits';
+import {saveSkips} from 'services/records/due/skips';
 import {readSyncCounts} from 'services/storage/unsent';
 import {getSqliteFile} from '../server/database/sqlite.js';
 import {blockApi, readStorage} from '../tests/browser/storage.js';
@@ -65,7 +65,7 @@ async function storeHistory(db) {
     deviceType: 'RPDA',
     cv2MarkOnly: true,
   });
-  await saveCouldNotTest(db, {
+  await saveSkips(db, {
     siteId,
     deviceIds: [untested.id],
     visitedOn: DATES.testDate,

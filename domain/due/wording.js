@@ -7,6 +7,8 @@ import {getUrgency, URGENCIES} from './reminders.js';
 
 export const dueRefusals = {
   pastDay: 'Choose today or a later day',
+  noDevice: 'Choose at least one device',
+  tooManyDevices: most => `A visit can have at most ${most} devices`,
   noReason: 'Choose or type a reason',
 };
 

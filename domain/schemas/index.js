@@ -1,6 +1,7 @@
 export {LINE_LENGTH, NOTE_LENGTH} from './fields.js';
 export * from './authority.js';
 export * from './booking.js';
+export * from './contact.js';
 export * from './customer.js';
 export * from './device.js';
 export * from './email.js';
@@ -12,6 +13,6 @@ export * from './recordTypes.js';
 export * from './report.js';
 export * from './signature.js';
 export * from './site.js';
+export * from './skip.js';
 export * from './tester.js';
-export * from './visit.js';
 export * from './withdrawal.js';

@@ -2,6 +2,7 @@ import mapValues from 'lodash/mapValues.js';
 import * as z from 'zod';
 import {authorityType} from './authority.js';
 import {bookingType} from './booking.js';
+import {contactType} from './contact.js';
 import {customerType} from './customer.js';
 import {deviceType} from './device.js';
 import {emailSendType} from './email.js';
@@ -12,8 +13,8 @@ import {passRuleType} from './passRule.js';
 import {reportType} from './report.js';
 import {signatureType} from './signature.js';
 import {siteType} from './site.js';
+import {skipType} from './skip.js';
 import {testerType} from './tester.js';
-import {visitType} from './visit.js';
 import {withdrawalType} from './withdrawal.js';
 
 // No record names its owner: that is the account whose database holds it.
@@ -40,11 +41,12 @@ export const RECORD_TYPES = mapValues(
     gauge: gaugeType,
     customer: customerType,
     site: siteType,
-    booking: bookingType,
     device: deviceType,
-    visit: visitType,
+    visit: skipType,
     report: reportType,
     withdrawal: withdrawalType,
+    booking: bookingType,
+    contact: contactType,
     filing: filingType,
     emailSend: emailSendType,
   },

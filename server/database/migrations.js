@@ -4,6 +4,7 @@ import * as migration005 from './migrations/005-accounts.js';
 import * as migration006 from './migrations/006-reminders.js';
 import * as migration007 from './migrations/007-mail.js';
 import * as migration008 from './migrations/008-ownership.js';
+import * as migration009 from './migrations/009-dueRounds.js';
 
 // A released migration never changes: add the next number instead.
 // Times are milliseconds since 1970. Secrets are stored only as hashes.
@@ -141,4 +142,5 @@ export const migrations = {
   '006-reminders': migration006,
   '007-mail': migration007,
   '008-ownership': migration008,
+  '009-dueRounds': migration009,
 };

@@ -8,7 +8,6 @@ export {default as device} from './DeviceDetail/DeviceDetail';
 export {default as deviceForm} from './DeviceForm/DeviceForm';
 export {default as drafts} from './Drafts/Drafts';
 export {default as due} from './DueList/DueList';
-export {default as dueSite} from './DueSite/DueSite';
 export {default as duplicates} from './Duplicates/Duplicates';
 export {default as gaugeForm} from './GaugeForm/GaugeForm';
 export {default as gauges} from './Gauges/Gauges';

@@ -24,7 +24,6 @@ export const PATHS = {
   toFileWith: 'to-file/:authorityId',
   drafts: 'drafts',
   due: 'due/:list',
-  dueSite: 'due/:list/:siteId',
   yearAhead: 'year-ahead',
   gauges: 'gauges',
   gaugeForm: 'gauge-form',

@@ -8,7 +8,7 @@ const dueIn = days => ({
 });
 const short = days => formatShortDay(daysAway(days), today());
 
-test('from Home, texting a due customer and booking the visit takes four taps', async ({
+test('from Home, texting a due customer and booking the visit takes six taps', async ({
   page,
   tester,
 }) => {
@@ -24,8 +24,10 @@ test('from Home, texting a due customer and booking the visit takes four taps', 
   await tester.open(/^Harbor Laundry/);
   await tester.tap('Text');
   await tester.sees(`Texted ${short(0)}`);
-  await tester.pick('Today');
-  expect(tester.taps).toBe(4);
+  await tester.tap('Book visit');
+  await tester.pick('Today', tester.sheet);
+  await tester.saveSheet({});
+  expect(tester.taps).toBe(6);
   expect(decodeURIComponent(await page.evaluate(() => window.opened))).toMatch(
     /^sms:5550102200\?&body=Hello, the backflow prevention device at 14 Dock St is due for testing on .* Sample Tester$/,
   );
@@ -35,11 +37,94 @@ test('from Home, texting a due customer and booking the visit takes four taps', 
   await page.getByRole('checkbox', {name: 'Not booked'}).click();
   await tester.sees('No devices match');
   await tester.tap('Back');
-  await tester.open(/0 of 1 tested/);
+  await tester.open(/^Harbor Laundry/);
   await tester.tap('Test RPZ · A4471');
   await tester.recordPass();
   await tester.home();
   await tester.sees('1 of 1 done');
+});
+
+const addHouses = () =>
+  Array.from({length: 16}, (_, n) => {
+    const customer = aCustomer({name: `Owner ${n}`});
+    const site = aSite({customerId: customer.id, address: `${n + 1} Ash St`});
+    const device = aDevice({siteId: site.id, ...dueIn(5)});
+    return Object.entries({customer, site, device}).map(([type, record]) => ({
+      type,
+      record,
+    }));
+  }).flat();
+
+test('booking 15 houses takes at most 20 taps from Home, and each report leads to the next', async ({
+  page,
+  tester,
+}) => {
+  await tester.signInSeeded({device: dueIn(5)}, addHouses);
+  tester.taps = 0;
+  await tester.tap('Due in 30 days: 17');
+  await tester.tap('Choose several');
+  for (let n = 0; n < 15; n++) {
+    await tester.touch(page.getByRole('checkbox', {name: `Owner ${n},`}));
+  }
+  await tester.tap('Book 15 visits');
+  await tester.pick('Today', tester.sheet);
+  await tester.sees('That day is free');
+  await tester.saveSheet({});
+  expect(tester.taps).toBe(20);
+
+  await tester.home();
+  await tester.sees('0 of 15 done');
+  await tester.open(/^Owner 0/);
+  await tester.tap('Test RPZ · A4471');
+  await tester.recordPass();
+  await tester.sees('2 Ash St · Owner 1');
+  await tester.tap('Next site');
+  await tester.open(/^Booked/);
+  await tester.sees('That day has 14 visits for 14 devices');
+  await tester.saveSheet({'Time (optional)': '930', 'Note (optional)': 'Dog'});
+  await tester.sees(`Booked ${short(0)}, 09:30`);
+});
+
+test('a site shows six devices with their notes, and whom an email goes to', async ({
+  page,
+  tester,
+}) => {
+  await page.setViewportSize({width: 390, height: 844});
+  await tester.signInSeeded(
+    {
+      customer: {contactName: 'Dana', phone: '555-010-2200'},
+      site: {
+        contactName: 'Lee',
+        contactEmail: 'lee@harbor.example',
+        accessNotes: 'Gate 4411',
+      },
+      device: {locationDesc: 'Boiler', notes: 'Shut the pump off first'},
+    },
+    ({site}) =>
+      [1, 2, 3, 4, 5].map(n => ({
+        type: 'device',
+        record: aDevice({
+          siteId: site.id,
+          locationDesc: `Room ${n}`,
+          ...dueIn(5),
+        }),
+      })),
+  );
+  await tester.tap('Customers');
+  await tester.open(/^Harbor Laundry/);
+  await tester.open(/^14 Dock St/);
+  await tester.sees('Lee · lee@harbor.example');
+  await tester.sees('Shut the pump off first');
+  await expect(page.getByRole('button', {name: /^Room 5/})).toBeInViewport({
+    ratio: 1,
+  });
+  await tester.tap('Book visit');
+  await tester.pick('Tomorrow', tester.sheet);
+  await page.getByRole('checkbox', {name: /^Room 5/}).click();
+  await tester.saveSheet({});
+  await expect(page.getByRole('button', {name: /^Booked/})).toContainText(
+    '5 devices',
+  );
 });
 
 test('a due list shows five sites a screen, keeps a tested site in place, and starts a new order at the top', async ({
@@ -96,6 +181,9 @@ test('a failed device shows its retest deadline, and “Couldn’t test” goes 
   const deadline = `Failed ${short(-1)} · retest by ${short(13)}`;
   await tester.tap('Failed, needs retest: 1');
   await tester.open(deadline);
+  await tester.tap('Book visit');
+  await tester.pick('Today', tester.sheet);
+  await tester.saveSheet({});
   await tester.tap('Couldn’t test');
   await tester.pick('No access', tester.sheet);
   await tester.pick('In a week', tester.sheet);

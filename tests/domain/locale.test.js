@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {afterEach, test} from 'node:test';
-import {writeDueNotice} from 'components/DueSite/dueNotice';
+import {writeDueNotice} from 'components/SiteDetail/dueNotice';
 import {readPhoneLocale} from 'services/phoneLocale';
 import * as domain from '../../domain/index.js';
 import {reportPdf} from '../../domain/print/pdf/index.js';
@@ -55,7 +55,7 @@ test('a text to a US customer has a US date', () => {
   const {site, tester, device} = aFullWorld('DC');
   const named = [{...device, nextDue: '2027-02-03'}];
   const {text} = writeDueNotice(
-    {site, tester, named, wanted: named},
+    {site, tester, named, wanted: named, visits: []},
     '2027-01-06',
   );
   assert.match(text.body, /on Feb 3, 2027\. What day works for you\?/);

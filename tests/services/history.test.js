@@ -19,7 +19,7 @@ import {
 import {
   listDrafts,
   listHistory,
-  listHistoryWithVisits,
+  listHistoryWithSkips,
 } from 'services/records/reports/reports';
 import {findDraft, readTestStart} from 'services/records/reports/testing';
 import {openPhoneDatabase, storeWorld} from '../support/phone.js';
@@ -352,17 +352,17 @@ test('each draft of a device has its own result, and only that of the same work 
   );
 });
 
-test('visits stand among a device’s tests by their date', async () => {
+test('skips stand among a device’s tests by their date', async () => {
   const {db, deviceId, record} = await setUp();
   await record({testDate: '2026-07-01'});
   await record({corrects: await record(), testDate: '2026-10-01'});
   for (const visitedOn of ['2026-06-30', '2026-10-15', '2026-09-30']) {
-    const visit = {id: randomUUID(), deviceId, visitedOn, reason: 'No access'};
-    await saveRecord(db, 'visit', visit);
+    const skip = {id: randomUUID(), deviceId, visitedOn, reason: 'No access'};
+    await saveRecord(db, 'visit', skip);
   }
-  const entries = await listHistoryWithVisits(db, deviceId);
+  const entries = await listHistoryWithSkips(db, deviceId);
   assert.deepEqual(
-    entries.map(({report, visit}) => report?.state ?? visit.visitedOn),
+    entries.map(({report, skip}) => report?.state ?? skip.visitedOn),
     [
       '2026-10-15',
       'standing',

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {bookVisit, countBookings} from 'services/records/due/bookings';
+import {bookVisits} from 'services/records/due/bookingEdits';
+import {countBookings} from 'services/records/due/bookings';
 import {saveRecord, updateRecord} from 'services/storage/edits';
 import {
   readImports,
@@ -91,10 +92,9 @@ test('undo keeps the devices that a visit was booked for since', async () => {
   const db = await openPhoneDatabase();
   const {devices} = await importInto(db, LIST);
   const today = '2027-04-20';
-  await bookVisit(db, {
-    siteId: devices[1].site.id,
+  await bookVisits(db, {
+    devices: [devices[1].device],
     bookedFor: today,
-    dueKeys: [],
     today,
   });
   assert.deepEqual(await undoLast(db), {removed: 5, kept: 1});

@@ -1,28 +1,10 @@
 import {randomUUID} from 'node:crypto';
+import {applyEntry, applyTest, DAY_MS, RULES, toText} from './dueModel.js';
 import {aDevice, aReport, aSite} from './samples.js';
 
-// A tester's working years, and the reminders that they are owed. Dates are
-// worked out here as day numbers, with none of the app's code.
+// A tester's working years, and the reminders that they are owed.
 
 export const DEVICES = 1500;
-export const DAYS = 3 * 365;
-
-const DAY_MS = 864e5;
-
-export const toText = day => new Date(day * DAY_MS).toISOString().slice(0, 10);
-
-function addMonths(day, months) {
-  const date = new Date(day * DAY_MS);
-  const [year, month] = [date.getUTCFullYear(), date.getUTCMonth() + months];
-  const sameDay = Date.UTC(year, month, date.getUTCDate());
-  return Math.min(sameDay, Date.UTC(year, month + 1, 0)) / DAY_MS;
-}
-
-const RULES = [
-  {fixedDueDates: false, repairDays: 14},
-  {fixedDueDates: true, repairDays: 7},
-  {fixedDueDates: false, repairDays: 21},
-];
 
 export class DueSimulation {
   leadDays = 30;
@@ -68,13 +50,14 @@ export class DueSimulation {
     return new Date(this.#clock).toISOString();
   }
 
-  #enterDue(device, due, today) {
-    Object.assign(device, {due, firstDue: due, report: null});
+  #enterDue(device, due, today, old) {
+    applyEntry(device, due, old?.owed).report = null;
     this.#change(device, {
       enteredDue: {
         dueOn: toText(due),
         enteredOn: toText(today),
-        enteredAt: this.#now(today),
+        knownTestIds: device.testIds.slice(-20),
+        inheritedDueOn: old ? toText(old.owed) : null,
       },
     });
   }
@@ -84,33 +67,42 @@ export class DueSimulation {
     this.#store('device', device.record);
   }
 
-  #add({place, months}, due, today, replacesId) {
+  #add({place, months}, due, today, old) {
     const record = aDevice({
       siteId: place.site.id,
       intervalMonths: months,
-      replacesId,
+      replacesId: old?.record.id,
     });
-    const device = {place, months, record, testedOn: 0, given: new Set()};
+    const device = {
+      place,
+      months,
+      record,
+      testedOn: 0,
+      testIds: [],
+      given: new Set(),
+    };
     this.devices.push(device);
-    this.#enterDue(device, due, today);
+    this.#enterDue(device, due, today, old);
   }
 
   #test(device, {testedOn, today, fails, replacesId = null}) {
-    const {place, months, due} = device;
-    if (!place.fixedDueDates) {
-      device.due = addMonths(testedOn, months);
-    } else if (testedOn >= addMonths(due, -months / 2)) {
-      for (let n = 1; device.due <= Math.max(due, testedOn); n++) {
-        device.due = addMonths(device.firstDue, n * months);
-      }
-    }
+    const retestOfId = device.retestBy
+      ? device.testIds[device.testIds.length - 1]
+      : null;
+    applyTest(device, testedOn, fails);
     const report = aReport(
       {...this.world, device: device.record},
       {testDate: toText(testedOn), typed: fails ? {cv1: '4'} : {}},
     );
-    device.report = {...report, replacesId, completedAt: this.#now(today)};
-    device.testedOn = testedOn;
-    device.retestBy = fails ? testedOn + place.repairDays : null;
+    device.report = {
+      ...report,
+      replacesId,
+      retestOfId,
+      completedAt: this.#now(today),
+    };
+    if (!replacesId) {
+      device.testIds.push(report.id);
+    }
     this.#store('report', device.report);
   }
 
@@ -142,7 +134,7 @@ export class DueSimulation {
     for (const device of waiting.filter(() => chance(0.15))) {
       if (chance(device.retestBy ? 0.3 : 0.01)) {
         this.#change(device, {archived: true});
-        this.#add(device, today, today, device.record.id);
+        this.#add(device, today, today, device);
         this.counts.replaced += 1;
       } else {
         device.isFirstTry = device.testedOn < today - 60;

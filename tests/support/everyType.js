@@ -36,6 +36,12 @@ export function everyType(accountId) {
       visitedOn: report.testDate,
       reason: 'Locked gate',
     }),
+    aChange('contact', {
+      id: randomUUID(),
+      deviceId: report.deviceId,
+      way: 'text',
+      contactedOn: report.testDate,
+    }),
     aChange('report', report),
     aChange('withdrawal', {
       id: randomUUID(),

@@ -1,31 +1,27 @@
 import {useNavigation} from '@react-navigation/native';
-import VisitRow from 'containers/CouldNotTest/VisitRow';
+import SkipRow from 'containers/CouldNotTest/SkipRow';
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
 import ReportRow from 'containers/ReportRow/ReportRow';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-import {listHistoryWithVisits} from 'services/records/reports/reports';
+import {listHistoryWithSkips} from 'services/records/reports/reports';
 import ImportedTestRow from './ImportedTestRow';
 
 const {noTests} = strings.device;
 
-/** Under `header`: a device's drafts, tests and visits, newest first, and its imported test. */
+/** Under `header`: a device's drafts, tests and skips, newest first, and its imported test. */
 export default function DeviceHistory({device, header}) {
   const navigation = useNavigation();
-  const {data, error, refetch} = useRead(listHistoryWithVisits, device.id);
+  const {data, error, refetch} = useRead(listHistoryWithSkips, device.id);
   const {importedTest} = device;
   const entries =
     data && importedTest ? [...data, {id: 'imported', importedTest}] : data;
 
-  function renderRow({report, visit, importedTest: imported}) {
+  function renderRow({report, skip, importedTest: imported}) {
     if (!report) {
-      return visit ? (
-        <VisitRow visit={visit} />
-      ) : (
-        <ImportedTestRow {...imported} />
-      );
+      return skip ? <SkipRow skip={skip} /> : <ImportedTestRow {...imported} />;
     }
     return (
       <ReportRow

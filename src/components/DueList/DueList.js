@@ -1,17 +1,34 @@
+import Button from 'common/Button/Button';
 import {Chip, ChipChoices} from 'common/Choices/Choices';
 import EmptyState from 'common/EmptyState/EmptyState';
 import {Wrap} from 'common/Layout/Layout';
+import ChooseButton from 'common/List/ChooseButton';
 import List from 'common/List/List';
+import {useChoice} from 'common/List/useChoice';
 import Screen from 'common/Screen/Screen';
 import SearchBox from 'common/SearchBox/SearchBox';
 import {Heading} from 'common/Text/Text';
-import {fold, formatDay, formatMonth, isDay} from 'domain/index';
+import BookingSheet from 'containers/Booking/BookingSheet';
+import {
+  fold,
+  formatDay,
+  formatMonth,
+  formatSite,
+  isDay,
+  joinParts,
+} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
-import {countDue, getDateSort, isBookingList} from 'services/records/due/lists';
+import {toast} from 'services/prompts';
+import {
+  countDue,
+  getDateSort,
+  isBookingList,
+  listDueSiteIds,
+} from 'services/records/due/lists';
 import {useWide} from 'theme/useWide';
 import {makeColumns} from './columns';
 import SiteRow from './SiteRow';
@@ -48,10 +65,17 @@ export default function DueList({navigation, route}) {
   const [hideBooked, setHideBooked] = useState(false);
   const filter = {list, search, hideBooked, today: useToday()};
   const {pages, keepPlace} = useDueSites({...filter, sort});
+  const choice = useChoice(listDueSiteIds, filter);
+  const [bookingIds, setBookingIds] = useState(null);
+
+  function finishBooking({bookedFor}) {
+    toast(strings.booking.booked(formatDay(bookedFor)));
+    choice.stop();
+  }
 
   function open(row) {
     keepPlace(row);
-    navigation.navigate(ROUTES.dueSite, {list, siteId: row.id});
+    navigation.navigate(ROUTES.site, {list, siteId: row.id});
   }
 
   const renderRow = (row, previous) => (
@@ -90,6 +114,7 @@ export default function DueList({navigation, route}) {
       wide
       title={getTitle(list)}
       subtitle={<Count filter={filter} />}
+      actions={<ChooseButton choice={choice} />}
       tools={tools}>
       <List
         // A new filter starts at the top.
@@ -100,6 +125,17 @@ export default function DueList({navigation, route}) {
         sort={sort}
         onSort={setSort}
         onOpen={open}
+        choice={choice}
+        nameRow={row => joinParts([row.customer.name, formatSite(row.site)])}
+        actions={
+          <Button
+            kind="filled"
+            icon="calendar-check"
+            label={strings.booking.book(choice.ids.length)}
+            disabled={choice.ids.length === 0}
+            onPress={() => setBookingIds(choice.ids)}
+          />
+        }
         empty={
           <EmptyState
             icon="calendar-check-outline"
@@ -107,6 +143,14 @@ export default function DueList({navigation, route}) {
           />
         }
       />
+      {bookingIds ? (
+        <BookingSheet
+          siteIds={bookingIds}
+          list={list}
+          onSaved={finishBooking}
+          onClose={() => setBookingIds(null)}
+        />
+      ) : null}
     </Screen>
   );
 }

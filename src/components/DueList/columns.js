@@ -39,7 +39,7 @@ export const makeColumns = () => [
   {
     title: strings.columns.visit,
     sortBy: 'visit',
-    flex: 1.9,
-    cell: row => <BookingPill bare booking={row.booking} />,
+    flex: 2.6,
+    cell: row => <BookingPill visit={row.visit} contact={row.contact} />,
   },
 ];

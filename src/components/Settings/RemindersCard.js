@@ -1,3 +1,4 @@
+import Banner from 'common/Banner/Banner';
 import Button from 'common/Button/Button';
 import Card, {Fact} from 'common/Card/Card';
 import {Toggle} from 'common/Choices/Choices';
@@ -6,6 +7,7 @@ import FormSheet from 'common/Form/FormSheet';
 import PermissionButton from 'containers/PermissionButton/PermissionButton';
 import {Small} from 'common/Text/Text';
 import {testerSchema} from 'domain/index';
+import {useDigestObstacle} from 'hooks/useDigestObstacle';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {useState} from 'react';
@@ -20,6 +22,7 @@ const schema = testerSchema.pick({leadDays: true});
 export default function RemindersCard({tester}) {
   const [editing, setEditing] = useState(false);
   const {permission} = useSelector(selectReminders);
+  const obstacle = useDigestObstacle();
   const write = useWrite();
   return (
     <Card
@@ -39,12 +42,20 @@ export default function RemindersCard({tester}) {
       ) : (
         <PermissionButton permission={permission} />
       )}
-      <Toggle
-        label={words.digest}
-        checked={tester.emailDigest}
-        onPress={() => write(updateTester, {emailDigest: !tester.emailDigest})}
-      />
-      <Small>{words.digestHint}</Small>
+      {obstacle === 'noMail' ? null : (
+        <Toggle
+          label={words.digest}
+          checked={tester.emailDigest}
+          onPress={() =>
+            write(updateTester, {emailDigest: !tester.emailDigest})
+          }
+        />
+      )}
+      {obstacle ? (
+        <Banner tone="caution" text={words.obstacles[obstacle]} />
+      ) : (
+        <Small>{words.digestHint}</Small>
+      )}
       {editing ? (
         <FormSheet
           title={words.title}

@@ -50,7 +50,6 @@ export default function SiteCard({site, customer, authority}) {
         way="email"
         value={site.contactEmail}
       />
-      <Fact label={labels.accessNotes} value={site.accessNotes} />
       <Wrap>
         <Button
           kind="small"

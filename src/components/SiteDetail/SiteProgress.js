@@ -1,4 +1,4 @@
-import Card from 'common/Card/Card';
+import {Grow, Row} from 'common/Layout/Layout';
 import ProgressBar from 'common/ProgressBar/ProgressBar';
 import {Strong} from 'common/Text/Text';
 import {isRoundUnderWay} from 'domain/index';
@@ -11,9 +11,11 @@ import {readSiteProgress} from 'services/records/due/siteRound';
 export default function SiteProgress({siteId}) {
   const {data} = useRead(readSiteProgress, siteId, useToday());
   return data && isRoundUnderWay(data) ? (
-    <Card>
+    <Row>
       <Strong>{strings.report.progress(data.done, data.total)}</Strong>
-      <ProgressBar share={data.done / data.total} aria-hidden />
-    </Card>
+      <Grow>
+        <ProgressBar share={data.done / data.total} aria-hidden />
+      </Grow>
+    </Row>
   ) : null;
 }

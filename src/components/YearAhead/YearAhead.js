@@ -38,7 +38,7 @@ export default function YearAhead({navigation}) {
   if (!isReady(year)) {
     return <LoadingOrErrorScreen title={strings.due.yearAhead} query={year} />;
   }
-  const {months, overdue, undated} = year.data;
+  const {months, overdue, later, undated} = year.data;
   const most = Math.max(1, ...months.map(({count}) => count));
   const open = list => () => navigation.navigate(ROUTES.due, {list});
   return (
@@ -68,6 +68,14 @@ export default function YearAhead({navigation}) {
             />
           ))}
         </Card>
+        {later > 0 ? (
+          <ListRow
+            icon="calendar-outline"
+            title={strings.home.tiles.later}
+            lines={[strings.deviceCount(later)]}
+            onPress={open('later')}
+          />
+        ) : null}
       </Scroller>
     </Screen>
   );

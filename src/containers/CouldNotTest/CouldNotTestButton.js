@@ -3,7 +3,7 @@ import strings from 'localization/strings';
 import {useState} from 'react';
 import CouldNotTestSheet from './CouldNotTestSheet';
 
-/** Notes a visit on which a site's `deviceIds` could not be tested. */
+/** Notes that a site's `deviceIds` could not be tested. */
 export default function CouldNotTestButton({siteId, deviceIds, ...props}) {
   const [open, setOpen] = useState(false);
   return (

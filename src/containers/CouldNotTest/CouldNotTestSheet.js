@@ -5,11 +5,11 @@ import FormSheet from 'common/Form/FormSheet';
 import {Wrap} from 'common/Layout/Layout';
 import {Small} from 'common/Text/Text';
 import VisitDayField from 'containers/VisitDayField/VisitDayField';
-import {couldNotTestSchemaOn} from 'domain/index';
+import {skipFormSchemaOn} from 'domain/index';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {toast} from 'services/prompts';
-import {saveCouldNotTest} from 'services/records/due/visits';
+import {saveSkips} from 'services/records/due/skips';
 
 const words = strings.couldNotTest;
 
@@ -35,11 +35,11 @@ function ReasonField(field) {
 export default function CouldNotTestSheet({siteId, deviceIds, onClose}) {
   const today = useToday();
   const save = (db, values) =>
-    saveCouldNotTest(db, {...values, siteId, deviceIds, visitedOn: today});
+    saveSkips(db, {...values, siteId, deviceIds, visitedOn: today});
   return (
     <FormSheet
       title={words.title}
-      schema={couldNotTestSchemaOn(today)}
+      schema={skipFormSchemaOn(today)}
       values={{reason: '', returnOn: null}}
       save={save}
       onSaved={() => toast(words.saved)}

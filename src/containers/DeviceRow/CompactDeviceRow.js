@@ -26,6 +26,11 @@ export default function CompactDeviceRow({device, action, onPress, children}) {
             <DevicePills bare device={device} />
             {children}
           </Wrap>
+          {device.notes ? (
+            <Small tone="ink" numberOfLines={large ? 4 : 2}>
+              {device.notes}
+            </Small>
+          ) : null}
         </Grow>
         {action ? null : <Icon name="chevron-right" tone="placeholder" />}
       </Tap>

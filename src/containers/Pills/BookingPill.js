@@ -1,8 +1,8 @@
 import {CONTACT_ICONS} from 'common/ContactFact/ContactFact';
-import {formatShortDay} from 'domain/index';
+import Pill from 'common/Pill/Pill';
+import {formatShortDay, formatTime, joinParts} from 'domain/index';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
-import Pill from 'common/Pill/Pill';
 
 const words = strings.booking;
 
@@ -11,30 +11,32 @@ const STATES = {
   missed: {tone: 'caution', icon: 'calendar-remove'},
 };
 
-/** When the customer was last contacted, if they were. */
-export function ContactedPill({booking, ...props}) {
+/** When the customer was last told about this round, if they were. */
+export function ContactedPill({contact}) {
   const today = useToday();
-  const {contactedBy, contactedOn} = booking ?? {};
-  return contactedOn ? (
+  return contact ? (
     <Pill
-      icon={CONTACT_ICONS[contactedBy ?? 'call']}
-      label={words.contacted(contactedBy, formatShortDay(contactedOn, today))}
-      {...props}
+      icon={CONTACT_ICONS[contact.way] ?? CONTACT_ICONS.email}
+      label={words.contacted(
+        contact.way,
+        formatShortDay(contact.contactedOn, today),
+      )}
     />
   ) : null;
 }
 
 /** A visit that is booked or was missed, and otherwise the last contact. */
-export default function BookingPill({booking, ...props}) {
+export default function BookingPill({visit, contact}) {
   const today = useToday();
-  const {state, bookedFor} = booking ?? {};
-  return state ? (
-    <Pill
-      {...STATES[state]}
-      label={words[state](formatShortDay(bookedFor, today))}
-      {...props}
-    />
-  ) : (
-    <ContactedPill booking={booking} {...props} />
+  if (!visit) {
+    return <ContactedPill contact={contact} />;
+  }
+  const {bookedFor, time} = visit.booking;
+  const when = joinParts([
+    formatShortDay(bookedFor, today),
+    time && formatTime(time),
+  ]);
+  return (
+    <Pill bare {...STATES[visit.state]} label={words[visit.state](when)} />
   );
 }

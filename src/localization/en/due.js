@@ -1,6 +1,11 @@
 import {counted, grouped} from './numbers';
 
-const CONTACTED = {call: 'Called', text: 'Texted', email: 'Emailed'};
+const CONTACTED = {
+  call: 'Called',
+  text: 'Texted',
+  email: 'Emailed',
+  letter: 'Letter',
+};
 
 /** What a due notice says is needed, of one device or of several. */
 const NEEDS = {
@@ -35,6 +40,7 @@ export default {
       missed: 'Missed visits',
       booked: 'Booked visits',
       undated: 'No due date',
+      later: 'Due later',
       drafts: 'Draft tests',
       gauges: 'Gauges due',
     },
@@ -84,24 +90,32 @@ export default {
     ways: {call: 'Call', text: 'Text', email: 'Email'},
     noContact: 'No phone number or email yet.',
     addContact: 'Add contact details',
-    contacted: (way, date) => `${CONTACTED[way] ?? 'Contacted'} ${date}`,
+    contacted: (way, date) => `${CONTACTED[way]} ${date}`,
+    book: count => (count > 1 ? `Book ${grouped(count)} visits` : 'Book visit'),
+    change: 'Change visit',
+    remove: 'Remove this visit',
+    removed: 'Visit removed',
     bookedFor: 'Booked for',
+    time: 'Time (optional)',
+    note: 'Note (optional)',
+    load: ({devices, sites}) =>
+      sites > 0
+        ? `That day has ${counted(sites, 'visit')} for ${counted(devices, 'device')}`
+        : 'That day is free',
+    nextSite: 'Next site',
     booked: date => `Booked ${date}`,
     missed: date => `Missed ${date}`,
     quickDays: {0: 'Today', 1: 'Tomorrow', 7: 'In a week'},
     devices: 'To test',
-    nothingDue: {
-      title: 'Nothing is due here',
-      text: 'The site’s devices are up to date.',
-    },
-    openSite: 'Site details',
+    siteDetails: 'Site details',
   },
   dueNotice: {
     subject: place => `Backflow test due at ${place}`,
     due: ({count, place, need, date}) =>
       `Hello, the ${counted(count, 'backflow prevention device').replace(/^1 /, '')} at ${place} ${NEEDS[need](count === 1, date)}.`,
     question: 'Which day would suit you?',
-    booked: date => `The visit is booked for ${date}.`,
+    booked: (date, time) =>
+      `The visit is booked for ${date}${time ? ` at ${time}` : ''}.`,
     more: count => `and ${grouped(count)} more`,
   },
   couldNotTest: {
@@ -119,9 +133,9 @@ export default {
     returnHint: 'Books a return visit. The due date does not change.',
     planned: date => `Return on ${date}`,
     saved: 'Noted in the test history',
-    remove: date => `Delete the visit of ${date}`,
+    remove: date => `Delete the note of ${date}`,
     removeQuestion: {
-      title: 'Delete this visit?',
+      title: 'Delete this note?',
       body: 'If you booked a return visit, it stays booked.',
       action: 'Delete',
     },

@@ -23,7 +23,7 @@ export default {
       unsupported: 'Not in a browser',
     },
     inBrowser:
-      'A browser cannot notify you. Home shows what is due, and the daily email and the phone app can remind you.',
+      'A browser cannot notify you. Home shows what is due, and the phone app can remind you.',
     allow: 'Turn on reminders',
     openSettings: 'Open system settings',
     notScheduled: 'Reminders could not be scheduled',
@@ -38,7 +38,16 @@ export default {
       },
     },
     digest: 'Email me what is due',
-    digestHint: 'At most one email a day, once your address is confirmed.',
+    digestHint: 'At most one email a day.',
+    unreachable: 'No reminder can reach you here',
+    noNotifications: {
+      denied: 'Notifications are off.',
+      unsupported: 'A browser cannot notify you.',
+    },
+    obstacles: {
+      noMail: 'This server sends no email, so there is no daily email.',
+      unconfirmed: 'The daily email starts once you confirm your address.',
+    },
   },
   notifications: {
     subjects: {

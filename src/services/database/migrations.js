@@ -104,6 +104,9 @@ const MIGRATIONS = [
   [
     // The server does not know the place of a snapshot that 0.2.0 left unfinished.
     `UPDATE meta SET value = replace(value, '"place":', '"oldPlace":') WHERE name = 'syncState'`,
+    `CREATE TABLE bookedDevices (
+      bookingId TEXT NOT NULL, deviceId TEXT NOT NULL, PRIMARY KEY (bookingId, deviceId)) WITHOUT ROWID`,
+    'CREATE INDEX bookedDevices_device ON bookedDevices (deviceId)',
   ],
 ];
 

@@ -18,6 +18,7 @@ import {
 import {followMerges} from './followMerges';
 import {listedStatements} from './listed';
 import {readHistoriesAfter, reportStateStatements} from './history';
+import {bookedDeviceStatements} from './bookedDevices';
 import {computeDueStatuses} from './dueStatuses';
 import {TABLES} from './tables/index';
 import {unfiledStatements} from './unfiled';
@@ -101,6 +102,7 @@ export async function partStatements(db, given, unstored) {
     ),
     ...updates,
     ...reportStateStatements(histories),
+    ...bookedDeviceStatements(given),
     ...listedStatements(versions),
     ...unfiledStatements(versions),
   ];

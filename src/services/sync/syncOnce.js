@@ -1,4 +1,5 @@
 import {RECORD_FORMAT} from 'domain/index';
+import {upgradeDueRecords} from 'services/records/due/upgrade';
 import {sendOutbox} from './outbox';
 import {pullAll} from './pull';
 import {pushAll} from './push';
@@ -26,6 +27,9 @@ export async function syncOnce({db, api, onProgress}) {
     }
     await pushAll(context);
     await pullAll(context);
+    if (await upgradeDueRecords(db)) {
+      await pushAll(context);
+    }
     if (await sendOutbox(context)) {
       // An email that went may have cleared an earlier failure.
       await pullAll(context);

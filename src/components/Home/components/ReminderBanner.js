@@ -1,5 +1,6 @@
 import Banner from 'common/Banner/Banner';
 import PermissionButton from 'containers/PermissionButton/PermissionButton';
+import {useDigestObstacle} from 'hooks/useDigestObstacle';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {useSelector} from 'react-redux';
@@ -8,17 +9,28 @@ import {selectReminders} from 'store/reminders/slice';
 
 const words = strings.reminders;
 
-/** Asks, with the reason, once there is a due date to be reminded of. */
+/** Once there is a due date, asks for notifications, or says why no reminder can come. */
 export default function ReminderBanner() {
   const {permission, failure} = useSelector(selectReminders);
   const {data: needed} = useRead(hasDueDates);
+  const obstacle = useDigestObstacle();
   if (failure) {
     return <Banner tone="fail" title={words.notScheduled} text={failure} />;
   }
-  const banner = words.banners[permission];
+  const isUnreachable =
+    obstacle && ['denied', 'unsupported'].includes(permission);
+  const banner =
+    isUnreachable && needed
+      ? {
+          title: words.unreachable,
+          text: `${words.noNotifications[permission]} ${words.obstacles[obstacle]}`,
+        }
+      : words.banners[permission];
   return banner && (needed || permission === 'denied') ? (
     <Banner tone="caution" icon="bell-outline" {...banner}>
-      <PermissionButton permission={permission} />
+      {permission === 'unsupported' ? null : (
+        <PermissionButton permission={permission} />
+      )}
     </Banner>
   ) : null;
 }

@@ -4,7 +4,7 @@ import Card from 'common/Card/Card';
 import Icon from 'common/Icon/Icon';
 import {Grow} from 'common/Layout/Layout';
 import {Small, Strong} from 'common/Text/Text';
-import {formatSite, joinParts} from 'domain/index';
+import {formatSite, formatTime, joinParts} from 'domain/index';
 import strings from 'localization/strings';
 import partition from 'lodash/partition';
 import {ROUTES} from 'navigation/routes';
@@ -29,26 +29,40 @@ function getLook({tested, skipped, remaining}) {
     : {name: 'check-circle', tone: 'pass'};
 }
 
-function Visit({site, customer, ...progress}) {
+function describeProgress({tested, skipped, remaining}) {
+  const all = tested + skipped + remaining;
+  const count =
+    tested > 0 ? words.tested(tested, all) : strings.deviceCount(all);
+  return joinParts([
+    (all > 1 || tested > 0) && count,
+    skipped > 0 && words.skipped(skipped),
+  ]);
+}
+
+function Visit({site, customer, booking, ...progress}) {
   const navigation = useNavigation();
-  const {tested, skipped, remaining} = progress;
+  const details = joinParts([describeProgress(progress), booking.note], ' · ');
   const lines = useLargeText() ? 3 : 1;
   const open = () =>
-    navigation.navigate(ROUTES.dueSite, {list: 'booked', siteId: site.id});
+    navigation.navigate(ROUTES.site, {list: 'booked', siteId: site.id});
   return (
     <Tap style={styles.visit} onPress={open}>
       <Icon {...getLook(progress)} />
       <Grow>
-        <Strong numberOfLines={lines}>{customer.name}</Strong>
+        <Strong numberOfLines={lines}>
+          {joinParts(
+            [booking.time && formatTime(booking.time), customer.name],
+            ' · ',
+          )}
+        </Strong>
         <Small numberOfLines={lines}>
           {joinParts([formatSite(site), site.city])}
         </Small>
-        <Small tone="ink">
-          {joinParts([
-            words.tested(tested, tested + skipped + remaining),
-            skipped > 0 && words.skipped(skipped),
-          ])}
-        </Small>
+        {details ? (
+          <Small tone="ink" numberOfLines={2 * lines}>
+            {details}
+          </Small>
+        ) : null}
       </Grow>
       <Icon name="chevron-right" tone="placeholder" />
     </Tap>

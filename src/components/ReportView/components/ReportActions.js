@@ -2,12 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import {ButtonRow} from 'common/Layout/Layout';
 import {Small} from 'common/Text/Text';
-import {formatDevice, joinParts} from 'domain/index';
 import {useRemoval} from 'hooks/useRemoval';
 import {useStartTest} from 'hooks/useStartTest';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
+import NextButton, {describeNext} from './NextButton';
 import SendSheet from './SendSheet';
 
 const words = strings.report;
@@ -45,37 +45,13 @@ export function NewTestButton({device}) {
   );
 }
 
-/** Starts the test of the site's next device or, when there is none, opens the picker. */
-function NextDeviceButton({device}) {
-  const navigation = useNavigation();
-  const startTest = useStartTest({replace: true});
-  function pickDevice() {
-    navigation.popToTop();
-    navigation.navigate(ROUTES.pickDevice);
-  }
-  return (
-    <Button
-      kind="filled"
-      icon="arrow-right"
-      label={words.nextDevice}
-      onPress={device ? () => startTest({deviceId: device.id}) : pickDevice}
-    />
-  );
-}
-
 /** A completed report has no Edit. On the day of the test, its main action leads on. */
 export function LockedActions({report, description, state, current, round}) {
   const [sending, setSending] = useState(false);
-  const next = round?.nextDevice;
+  const next = round && describeNext(round);
   return (
     <>
-      {next ? (
-        <Small numberOfLines={2}>
-          {words.next(
-            joinParts([next.locationDesc, formatDevice(next)], ' · '),
-          )}
-        </Small>
-      ) : null}
+      {next ? <Small numberOfLines={2}>{words.next(next)}</Small> : null}
       <ButtonRow>
         {!round && !current.device.archived && (
           <NewTestButton device={current.device} />
@@ -86,7 +62,7 @@ export function LockedActions({report, description, state, current, round}) {
           label={strings.email.action}
           onPress={() => setSending(true)}
         />
-        {round ? <NextDeviceButton device={next} /> : null}
+        {round ? <NextButton round={round} /> : null}
       </ButtonRow>
       {sending ? (
         <SendSheet

@@ -1,19 +1,27 @@
-import {DUE_SOON_DAYS, getDefaults, plusDays} from 'domain/index';
-import max from 'lodash/max';
-import {AWAITED_DEVICES, getBookingRanges} from './conditions';
-import {edit} from 'services/storage/edits';
-import {readRecord} from 'services/storage/reads';
-import {NO_DUE_DATE} from 'services/storage/tables/dueStatus';
+import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
+import map from 'lodash/map';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
+import {selectForAll} from 'services/database/sql';
+import {readRecordsById} from 'services/storage/bulkReads';
+import {parseBody} from 'services/storage/reads';
+import {
+  BOOKED_DEVICES,
+  DEVICE_BOOKINGS,
+  getBookingRanges,
+  IS_AWAITED,
+  IS_SKIPPED,
+  IS_TESTED,
+} from './conditions';
 
-// A site has one booking, under the site's own id. Whether it was kept is not
-// stored: that follows from the tests of the devices that it is for.
+// Whether a visit was kept is not stored: that follows from its devices' tests and skips.
 
-const IS_OPEN = `EXISTS (SELECT 1 FROM ${AWAITED_DEVICES})`;
-
-/** How many visits are `booked` from today on, and how many were `missed`. */
+/** How many sites have a visit that is `booked` from today on, and how many one that was `missed`. */
 export async function countBookings(db, today) {
   const {booked, missed} = getBookingRanges(today);
-  const count = `(SELECT count(*) FROM bookings b WHERE bookedFor BETWEEN ? AND ? AND ${IS_OPEN})`;
+  const count = `(SELECT count(DISTINCT d.siteId) FROM ${BOOKED_DEVICES}
+    WHERE b.bookedFor BETWEEN ? AND ? AND ${IS_AWAITED})`;
   const [counts] = await db.select(
     `SELECT ${count} AS booked, ${count} AS missed`,
     [...booked, ...missed],
@@ -21,84 +29,92 @@ export async function countBookings(db, today) {
   return counts;
 }
 
-const findState = (day, today) =>
-  Object.entries(getBookingRanges(today)).find(
-    ([, [from, to]]) => from <= day && day <= to,
-  )?.[0] ?? null;
-
-/** A booking from its row, or null. If it still `waits` for a device, its `state` is 'booked' or 'missed'. */
-export function parseBooking({body, waits}, today) {
-  const booking = body ? JSON.parse(body) : null;
-  return (
-    booking && {
-      ...booking,
-      state: waits ? findState(booking.bookedFor, today) : null,
-    }
+/** How many `devices` and `sites` are still to be visited on a day. */
+export async function countBookedOn(db, day) {
+  const [counts] = await db.select(
+    `SELECT count(DISTINCT d.id) AS devices, count(DISTINCT d.siteId) AS sites
+    FROM ${BOOKED_DEVICES} WHERE b.bookedFor = ? AND ${IS_AWAITED}`,
+    [day],
   );
+  return counts;
 }
 
-export async function readBooking(db, siteId, today) {
-  const [row = {}] = await db.select(
-    `SELECT body, ${IS_OPEN} AS waits FROM bookings b WHERE id = ? AND deleted = 0`,
-    [siteId],
+/** The bookings whose `column` has one of the `values`. One that 0.2.0 stored has its `deviceIds` only in `bookedDevices`. */
+export async function readBookings(db, column, values) {
+  const rows = await selectForAll(
+    db,
+    `SELECT body, (SELECT group_concat(deviceId) FROM bookedDevices WHERE bookingId = b.id) AS ids
+    FROM bookings b WHERE ${column} IN (?)`,
+    values,
   );
-  return parseBooking(row, today);
+  return rows.map(row => ({
+    deviceIds: row.ids?.split(',') ?? [],
+    ...parseBody(row),
+  }));
 }
 
 /**
- * Today's visits, each with how many devices are `tested`, `skipped` (they could
- * not be tested) and `remaining`. One that got a day to return today is still today's.
+ * The visits that wait for the devices whose `column` has one of the `values`, as
+ * `{booking, siteId, awaitedIds, state}`: the 'booked' ones by time, and then the 'missed'.
+ */
+export async function listOpenVisits(db, column, values, today) {
+  const rows = await selectForAll(
+    db,
+    `SELECT b.id, b.timeKey, d.id AS deviceId, d.siteId FROM ${DEVICE_BOOKINGS}
+    WHERE d.${column} IN (?) AND ${IS_AWAITED}`,
+    values,
+  );
+  const [since] = getBookingRanges(today).missed;
+  const open = sortBy(
+    rows.filter(row => row.timeKey >= since),
+    [row => row.timeKey < today, 'timeKey', 'id'],
+  );
+  const bookings = keyBy(await readBookings(db, 'id', map(open, 'id')), 'id');
+  return Object.values(groupBy(open, row => row.id + row.siteId)).map(group => {
+    const [{id, siteId, timeKey}] = group;
+    return {
+      booking: bookings[id],
+      siteId,
+      awaitedIds: map(group, 'deviceId'),
+      state: timeKey < today ? 'missed' : 'booked',
+    };
+  });
+}
+
+/**
+ * Today's visits in the order of the round, one for a site, each with its `booking`
+ * and how many devices are `tested`, `skipped` and `remaining`.
  */
 export async function listTodaysVisits(db, today) {
-  // A device that the tester comes back to on the same day is still to do.
-  const visited = `SELECT deviceId FROM visits
-    WHERE visitedOn = ? AND deleted = 0 AND returnOn IS NOT visitedOn`;
-  const atSite =
-    'devices d INDEXED BY devices_site WHERE siteId = b.siteId AND listed = 1';
-  const untested = 'd.lastTestedOn IS NOT ?';
-  const sql = `SELECT s.body AS site, c.body AS customer,
-      (SELECT count(*) FROM ${atSite} AND d.lastTestedOn = ?) AS tested,
-      (SELECT count(*) FROM ${atSite} AND ${untested} AND d.id IN (${visited})) AS skipped,
-      (SELECT count(*) FROM ${AWAITED_DEVICES} AND ${untested} AND d.id NOT IN (${visited})) AS remaining
-    FROM (SELECT siteId FROM bookings WHERE bookedFor = ?
-      UNION SELECT siteId FROM devices WHERE id IN (${visited})) p
-    CROSS JOIN bookings b ON b.id = p.siteId AND b.bookedFor >= ?
-    CROSS JOIN sites s ON s.id = b.siteId CROSS JOIN customers c ON c.id = s.customerId
-    ORDER BY s.cityKey, s.id`;
-  const rows = await db.select(sql, sql.match(/\?/g).fill(today));
-  return rows
-    .filter(({tested, skipped, remaining}) => tested + skipped + remaining > 0)
-    .map(({site, customer, ...counts}) => ({
-      ...counts,
-      site: JSON.parse(site),
-      customer: JSON.parse(customer),
-    }));
-}
-
-/** The edit that sets some fields of a site's booking, which may not be stored yet. */
-async function planChange(db, siteId, fields) {
-  const stored = await readRecord(db, 'booking', siteId);
-  const before = stored ?? {...getDefaults('booking'), id: siteId, siteId};
-  return {type: 'booking', record: {...before, ...fields}};
-}
-
-/** The edit that books a day for devices with these `dueKeys`, and for all that are due soon. */
-export const planBooking = (db, {siteId, bookedFor, dueKeys, today}) =>
-  planChange(db, siteId, {
-    bookedFor,
-    dueBy: max([
-      plusDays(today, DUE_SOON_DAYS),
-      ...dueKeys.filter(key => key !== NO_DUE_DATE),
-    ]),
-    includesUndated: dueKeys.includes(NO_DUE_DATE),
+  const rows = await db.select(
+    `SELECT b.id AS bookingId, d.id, d.siteId, s.customerId,
+      CASE WHEN ${IS_TESTED} THEN 'tested' WHEN ${IS_SKIPPED} THEN 'skipped'
+        WHEN d.listed THEN 'remaining' END AS progress
+    FROM ${BOOKED_DEVICES} CROSS JOIN sites s ON s.id = d.siteId
+    WHERE b.bookedFor = ? AND progress IS NOT NULL ORDER BY b.timeKey, s.cityKey, s.id`,
+    [today],
+  );
+  const [bookings, sites, customers] = await Promise.all(
+    ['booking', 'site', 'customer'].map(type =>
+      readRecordsById(db, type, map(rows, `${type}Id`)),
+    ),
+  );
+  return Object.values(groupBy(rows, 'siteId')).map(atSite => {
+    const [{bookingId, siteId, customerId}] = atSite;
+    // Two phones may each have booked a device. It remains if either booking waits for it.
+    const devices = uniqBy(
+      sortBy(atSite, row => row.progress !== 'remaining'),
+      'id',
+    );
+    const count = progress =>
+      devices.filter(row => row.progress === progress).length;
+    return {
+      booking: bookings[bookingId],
+      site: sites[siteId],
+      customer: customers[customerId],
+      tested: count('tested'),
+      skipped: count('skipped'),
+      remaining: count('remaining'),
+    };
   });
-
-/** Books a site's visit. A `bookedFor` of null cancels it. */
-export const bookVisit = (db, booking) =>
-  edit(db, async () => [await planBooking(db, booking)]);
-
-/** `way` is 'call', 'text' or 'email'. */
-export const noteContact = (db, {siteId, way, today}) =>
-  edit(db, async () => [
-    await planChange(db, siteId, {contactedOn: today, contactedBy: way}),
-  ]);
+}

@@ -1,59 +1,91 @@
-import {DUE_SOON_DAYS, plusDays} from 'domain/index';
-import {pageClause} from 'services/database/sql';
-import {readBooking} from './bookings';
+import {DUE_SOON_DAYS, isDay, plusDays} from 'domain/index';
+import {forAll, selectValue} from 'services/database/sql';
 import {DUE_ORDER, readListed} from 'services/records/entry/devices';
-import {AWAITED_IDS, getBookingRanges, getListCondition} from './conditions';
 import {readPlace} from 'services/records/entry/sites';
 import {readTester} from 'services/records/settings/tester';
+import {NO_DUE_DATE} from 'services/storage/tables/dueStatus';
+import {listOpenVisits} from './bookings';
+import {getListCondition} from './conditions';
+import {selectLastContact} from './contacts';
 
 /** A message to a customer names this many devices at most. */
 const MAX_NAMED = 10;
 
-/** A visit is for the site's devices that are on the list, due soon, or booked already. */
-function getWanted({siteId, list, today}) {
-  const onList = getListCondition(list, today);
-  const {missed, booked} = getBookingRanges(today);
-  return {
-    sql: `((${onList.sql}) OR dueKey <= ? OR id IN (${AWAITED_IDS} AND b.id = ?))`,
-    params: [
-      ...onList.params,
-      plusDays(today, DUE_SOON_DAYS),
-      missed[0],
-      booked[1],
-      siteId,
-    ],
-  };
+/** What stands in for the list when a site was not opened from one. */
+const DUE_FIRST = {
+  sql: `dueKey IN ('${NO_DUE_DATE}', (SELECT min(dueKey) FROM devices INDEXED BY devices_site
+    WHERE siteId = d.siteId AND listed = 1))`,
+  params: [],
+};
+
+/**
+ * The devices to suggest for visits to some sites on a `day`, soonest due first: those on the
+ * `list`, and those due within 30 days of the visit. A month's list adds none from before that month.
+ */
+export async function listSuggested(db, {siteIds, list, today, day = today}) {
+  const onList = list ? getListCondition(list, today) : DUE_FIRST;
+  const range = [
+    isDay(`${list}-01`) ? list : '0',
+    plusDays(day, DUE_SOON_DAYS),
+  ];
+  const found = forAll(
+    `SELECT id, siteId, dueKey, lastTestedOn FROM devices d INDEXED BY devices_site
+    WHERE siteId IN (?) AND listed = 1 AND ((${onList.sql}) OR dueKey BETWEEN ? AND ?)
+    ORDER BY ${DUE_ORDER}`,
+    siteIds,
+  ).map(([sql, ids]) => db.select(sql, [...ids, ...onList.params, ...range]));
+  return (await Promise.all(found)).flat();
 }
 
-const AT_SITE =
-  'FROM devices d INDEXED BY devices_site WHERE siteId = ? AND listed = 1';
-
-/** A page of the devices that a visit is for, and then those tested today. */
-export function listVisitDevices(db, {page, ...filter}) {
-  const wanted = getWanted(filter);
-  return readListed(
+/** All of a site's devices in service, by location. */
+export const listBookable = (db, siteId) =>
+  readListed(
     db,
-    `SELECT id, lastTestedOn IS ? AS done ${AT_SITE} AND (done OR ${wanted.sql})
-    ORDER BY done, ${DUE_ORDER} ${pageClause(page)}`,
-    [filter.today, filter.siteId, ...wanted.params],
-    `p.done, ${DUE_ORDER}`,
+    'SELECT id FROM devices INDEXED BY devices_site WHERE siteId = ? AND listed = 1',
+    [siteId],
+    'd.locationKey, d.id',
+  );
+
+/**
+ * A site as its screen shows it, or null: its place and open `visits`, the devices that are
+ * `wanted` now in brief, the first of them, which a message has `named`, and the last `contact` about those.
+ */
+export async function readDueSite(db, {siteId, list, today}) {
+  const [place, visits, tester, wanted] = await Promise.all([
+    readPlace(db, siteId),
+    listOpenVisits(db, 'siteId', [siteId], today),
+    readTester(db),
+    listSuggested(db, {siteIds: [siteId], list, today}),
+  ]);
+  const ids = wanted.slice(0, MAX_NAMED).map(device => device.id);
+  const [named, contact] = await Promise.all([
+    readListed(
+      db,
+      `SELECT id FROM devices WHERE id IN (${ids.map(() => '?')})`,
+      ids,
+    ),
+    selectValue(
+      db,
+      `SELECT (${selectLastContact('d')}) FROM devices d WHERE id = ?`,
+      [ids[0] ?? ''],
+    ),
+  ]);
+  return (
+    place && {
+      ...place,
+      tester,
+      visits,
+      wanted,
+      named,
+      contact: JSON.parse(contact),
+    }
   );
 }
 
-/**
- * A site as a due list opens it, or null: its place, its `booking`, the `wanted`
- * devices in brief, and the first of them, which a message has `named`, in full.
- */
-export async function readDueSite(db, filter) {
-  const {siteId} = filter;
-  const {sql, params} = getWanted(filter);
-  const from = `${AT_SITE} AND ${sql} ORDER BY ${DUE_ORDER}`;
-  const [place, booking, tester, wanted, named] = await Promise.all([
-    readPlace(db, siteId),
-    readBooking(db, siteId, filter.today),
-    readTester(db),
-    db.select(`SELECT id, dueKey, lastTestedOn ${from}`, [siteId, ...params]),
-    readListed(db, `SELECT id ${from} LIMIT ${MAX_NAMED}`, [siteId, ...params]),
-  ]);
-  return place && {...place, tester, booking, wanted, named};
+/** Of such a site, the devices that the tester is there for today and has not tested. */
+export function listUntestedIds({visits, wanted}, today) {
+  const todays = visits.filter(({booking}) => booking.bookedFor === today);
+  return todays.length > 0
+    ? [...new Set(todays.flatMap(visit => visit.awaitedIds))]
+    : wanted.filter(it => it.lastTestedOn !== today).map(it => it.id);
 }

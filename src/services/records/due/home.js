@@ -2,7 +2,7 @@ import {plusMonths} from 'domain/index';
 import zipObject from 'lodash/zipObject';
 import {selectValue} from 'services/database/sql';
 import {countBookings, listTodaysVisits} from './bookings';
-import {getListCondition} from './conditions';
+import {getListCondition, MONTHS_AHEAD} from './conditions';
 import {countToFile} from 'services/records/sending/filing';
 import {getRenewalHorizon} from 'services/records/settings/gauges';
 import {readTester} from 'services/records/settings/tester';
@@ -54,18 +54,19 @@ export async function readHome(db, today) {
   };
 }
 
-/** How many devices are overdue, fall due in this month and each of the next 12, or never. */
+/** How many devices are overdue, fall due in this month and each of the next 12, later, or never. */
 export async function readYearAhead(db, today) {
-  const months = Array.from({length: 13}, (_, ahead) =>
+  const months = Array.from({length: MONTHS_AHEAD}, (_, ahead) =>
     plusMonths(today, ahead).slice(0, 7),
   );
-  const {overdue, undated, ...byMonth} = await countDevices(
+  const {overdue, later, undated, ...byMonth} = await countDevices(
     db,
-    ['overdue', 'undated', ...months],
+    ['overdue', 'later', 'undated', ...months],
     today,
   );
   return {
     overdue,
+    later,
     undated,
     months: months.map(month => ({month, count: byMonth[month]})),
   };

@@ -1,12 +1,14 @@
 import {pageClause} from 'services/database/sql';
 import {getDirection} from 'services/database/sorting';
-import {parseBooking} from './bookings';
+import {listOpenVisits} from './bookings';
 import {
-  AWAITED_DEVICES,
   AWAITED_IDS,
+  DEVICE_BOOKINGS,
   getBookingRanges,
   getListCondition,
+  IS_AWAITED,
 } from './conditions';
+import {selectLastContact} from './contacts';
 import {deviceSearch} from 'services/records/search/search';
 
 /** Whether a list holds bookings, and so goes by their days. */
@@ -56,13 +58,30 @@ const SORT_KEYS = {
   site: '(SELECT sortKey FROM sites WHERE id = siteId)',
   suburb: '(SELECT cityKey FROM sites WHERE id = siteId)',
   devices: 'count(*)',
-  // Any letter sorts after every day.
-  visit:
-    "coalesce((SELECT bookedFor FROM bookings WHERE id = devices.siteId), 'none')",
 };
 
+/** The time of the visit that a row shows; see `findVisit`. Any letter sorts after every day. */
+function getVisitKey({list, today}) {
+  const {missed, booked, [list]: range} = getBookingRanges(today);
+  return {
+    sql: `coalesce((SELECT min(b.timeKey) FROM ${DEVICE_BOOKINGS}
+      WHERE ${range ? 'd.siteId = devices.siteId' : 'd.id = devices.id'}
+      AND b.bookedFor BETWEEN ? AND ? AND ${IS_AWAITED}), 'none')`,
+    params: range ?? [missed[0], booked[1]],
+  };
+}
+
+/** A list of visits shows the site's first one, and any other list that of the device due first. */
+const findVisit = (visits, list, deviceId) =>
+  visits.find(({state, awaitedIds}) =>
+    isBookingList(list) ? state === list : awaitedIds.includes(deviceId),
+  ) ?? null;
+
 /** What sites are sorted by. By due date, one in `keptDates` keeps that place, whatever its date is now. */
-function getSortKey(sort, keptDates = {}) {
+function getSortKey(sort, {keptDates = {}, ...filter}) {
+  if (sort.by === 'visit') {
+    return getVisitKey(filter);
+  }
   if (sort.by !== 'due') {
     return {sql: SORT_KEYS[sort.by], params: []};
   }
@@ -76,37 +95,43 @@ function getSortKey(sort, keptDates = {}) {
   };
 }
 
-function toRow({site, customer, booking, waits, ...row}, sort, today) {
-  const place = JSON.parse(site);
-  return {
-    ...row,
-    site: place,
-    customer: JSON.parse(customer),
-    booking: parseBooking({body: booking, waits}, today),
-    suburb: sort.by === 'suburb' ? place.city : null,
-  };
-}
-
 /**
- * A page of a due list, a row for each site: its `count` of devices on the list,
- * the dates of the one due first, and its `booking`. In suburb order it has a `suburb`.
+ * A page of a due list, a row for each site: its `count` of devices on the list, its open `visit`,
+ * and the dates and last `contact` of the device due first. In suburb order it has a `suburb`.
  */
 export async function listDueSites(db, {page, ...filter}) {
   const from = await fromDevices(db, filter);
-  const {sort = getDateSort(filter.list), keptDates, today} = filter;
-  const sortKey = getSortKey(sort, keptDates);
+  const {list, sort = getDateSort(list), today} = filter;
+  const sortKey = getSortKey(sort, filter);
   const direction = getDirection(sort);
   // Beside min(), SQLite takes `id` from the row that has the least.
   const rows = await db.select(
-    `SELECT s.id, s.body AS site, c.body AS customer, b.body AS booking, p.count, p.firstDue,
-      f.nextDue, f.lastTestedOn, f.retestBy,
-      EXISTS (SELECT 1 FROM ${AWAITED_DEVICES} AND d.id = f.id) AS waits
+    `SELECT s.id, s.body AS site, c.body AS customer, p.count, p.firstDue, f.id AS deviceId,
+      f.nextDue, f.lastTestedOn, f.retestBy, (${selectLastContact('f')}) AS contact
     FROM (SELECT siteId, id, min(dueKey) AS firstDue, count(*) AS count, ${sortKey.sql} AS sortKey
-      ${from.sql} GROUP BY +siteId ORDER BY sortKey ${direction}, siteId ${pageClause(page)}) p
+      ${from.sql} GROUP BY +siteId
+      ORDER BY sortKey ${direction}, ${SORT_KEYS.suburb}, siteId ${pageClause(page)}) p
     CROSS JOIN devices f ON f.id = p.id CROSS JOIN sites s ON s.id = p.siteId
     CROSS JOIN customers c ON c.id = s.customerId
-    LEFT JOIN bookings b ON b.id = s.id AND b.deleted = 0 ORDER BY p.sortKey ${direction}, p.siteId`,
+    ORDER BY p.sortKey ${direction}, s.cityKey, s.id`,
     [...sortKey.params, ...from.params],
   );
-  return rows.map(row => toRow(row, sort, today));
+  const visits = await listOpenVisits(
+    db,
+    'siteId',
+    rows.map(row => row.id),
+    today,
+  );
+  return rows.map(({deviceId, ...row}) => {
+    const site = JSON.parse(row.site);
+    const atSite = visits.filter(visit => visit.siteId === site.id);
+    return {
+      ...row,
+      site,
+      customer: JSON.parse(row.customer),
+      contact: JSON.parse(row.contact),
+      visit: findVisit(atSite, list, deviceId),
+      suburb: sort.by === 'suburb' ? site.city : null,
+    };
+  });
 }

@@ -8,6 +8,7 @@ import {
   readReplacementDue,
   withKnownTests,
 } from 'services/records/due/enteredDue';
+import {planHandOver} from 'services/records/due/bookingEdits';
 import {deviceSearch} from 'services/records/search/search';
 import {DUE_STATUS_FIELDS} from 'services/storage/tables/dueStatus';
 
@@ -115,7 +116,7 @@ export async function readMakesAndModels(db, make) {
   };
 }
 
-/** A replacement is due at once, unless it was given a date. The old device is archived. */
+/** A replacement is due at once, unless it was given a date. The old device is archived, and hands over its visits. */
 const planReplacement = async (db, old, record) => [
   {
     type: 'device',
@@ -125,6 +126,7 @@ const planReplacement = async (db, old, record) => [
     },
   },
   {type: 'device', record: {...old, archived: true}},
+  ...(await planHandOver(db, old.id, record)),
 ];
 
 export const saveDevice = (db, record, base) =>

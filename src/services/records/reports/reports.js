@@ -13,7 +13,7 @@ import {readHistory} from 'services/storage/history';
 import {readRecord, readRecords} from 'services/storage/reads';
 import {toReportRows} from './reportRows';
 import {planCancelling} from 'services/records/sending/sending';
-import {readNextDevice, readSiteProgress} from 'services/records/due/siteRound';
+import {readRound} from 'services/records/due/siteRound';
 import {readCurrent} from './testing';
 
 /** A device's reports as rows: drafts, then the newest test first, each above what it replaced. */
@@ -31,28 +31,28 @@ export async function listHistory(db, {deviceId}) {
   return toReportRows(db, [...drafts, ...completed]);
 }
 
-/** The same with the visits on which it could not be tested, each `{id, report}` or `{id, visit}`. */
-export async function listHistoryWithVisits(db, deviceId) {
-  const [reports, visits] = await Promise.all([
+/** The same with its skips, each `{id, report}` or `{id, skip}`. */
+export async function listHistoryWithSkips(db, deviceId) {
+  const [reports, skips] = await Promise.all([
     listHistory(db, {deviceId}),
     readRecords(db, 'visit', 'AND deviceId = ? ORDER BY visitedOn, id', [
       deviceId,
     ]),
   ]);
   const entries = [];
-  const addVisitsAfter = day => {
-    while (last(visits)?.visitedOn > day) {
-      const visit = visits.pop();
-      entries.push({id: visit.id, visit});
+  const addSkipsAfter = day => {
+    while (last(skips)?.visitedOn > day) {
+      const skip = skips.pop();
+      entries.push({id: skip.id, skip});
     }
   };
   for (const report of reports) {
     if (['standing', 'withdrawn'].includes(report.state)) {
-      addVisitsAfter(report.testDate);
+      addSkipsAfter(report.testDate);
     }
     entries.push({id: report.id, report});
   }
-  addVisitsAfter('');
+  addSkipsAfter('');
   return entries;
 }
 
@@ -66,15 +66,6 @@ export const listDrafts = async (db, {page}) =>
       `AND status = 'draft' ORDER BY updatedAt DESC, id ${pageClause(page)}`,
     ),
   );
-
-/** Where the tester goes from a test that was completed today: on round its site. */
-async function readRound(db, {testDate}, device, today) {
-  const [progress, nextDevice] = await Promise.all([
-    readSiteProgress(db, device.siteId, today),
-    readNextDevice(db, device, testDate),
-  ]);
-  return {...progress, nextDevice};
-}
 
 /** Where a completed report stands among its device's others, and what comes next. */
 async function readFollowUp(db, report, {device, history}, today) {

@@ -27,14 +27,14 @@ async function findInUse(db, type, ids, undone) {
   return inUse;
 }
 
-/** The ids of the sites that a log's entries added, and that were contacted or booked since. */
-async function findBookedSites(db, siteEntries = []) {
+/** The ids of the devices that a log's entries added, and that were booked since. */
+async function findBookedDevices(db, deviceEntries = []) {
   const rows = await selectForAll(
     db,
-    'SELECT siteId FROM bookings WHERE id IN (?) AND +deleted = 0',
-    siteEntries.filter(it => !it.blanks).map(it => it.record.id),
+    'SELECT deviceId FROM bookedDevices WHERE deviceId IN (?)',
+    deviceEntries.filter(it => !it.blanks).map(it => it.record.id),
   );
-  return new Set(rows.map(row => row.siteId));
+  return new Set(rows.map(row => row.deviceId));
 }
 
 /**
@@ -43,7 +43,7 @@ async function findBookedSites(db, siteEntries = []) {
  */
 async function planUndo(db, entries) {
   const byType = groupBy(entries, 'type');
-  const bookedSites = await findBookedSites(db, byType.site);
+  const booked = await findBookedDevices(db, byType.device);
   const undone = new Map();
   let kept = 0;
 
@@ -54,9 +54,9 @@ async function planUndo(db, entries) {
     for (const {record, blanks} of slice) {
       const now = stored[record.id];
       const isEdited = !isEqual(now, RECORD_TYPES[type].schema.parse(record));
-      // A report or a visit relies on all of its device; a site needs only that its customer exists.
+      // A report or a skip relies on all of its device; a site needs only that its customer exists.
       const isNeeded = inUse.has(record.id) && (!blanks || type === 'device');
-      const isBooked = bookedSites.has(record.siteId);
+      const isBooked = booked.has(record.id);
       if (!isEdited && !isNeeded && !isBooked) {
         undone.set(`${type} ${record.id}`, {
           type,

@@ -1,9 +1,11 @@
 export const bookings = {
-  columns: ['bookedFor', 'dueBy', 'includesUndated INTEGER'],
-  copy: ({bookedFor, dueBy, includesUndated}, deleted) => ({
+  columns: ['bookedFor', 'timeKey', 'bookedOn', 'knownIds'],
+  copy: ({bookedFor, time, bookedOn, knownIds = []}, deleted) => ({
     bookedFor: deleted ? null : bookedFor,
-    dueBy,
-    includesUndated: Number(includesUndated),
+    // A visit with no time comes last on its day.
+    timeKey: `${bookedFor} ${time ?? '~'}`,
+    bookedOn: bookedOn ?? null,
+    knownIds: knownIds.join(),
   }),
-  indexes: {day: 'bookedFor, siteId, dueBy, includesUndated'},
+  indexes: {day: 'bookedFor', site: 'siteId, bookedFor'},
 };

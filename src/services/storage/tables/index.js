@@ -2,18 +2,20 @@ import {MERGEABLE_TYPES, RECORD_TYPES} from 'domain/index';
 import mapValues from 'lodash/mapValues';
 import {authorities} from './authorities';
 import {bookings} from './bookings';
+import {contacts} from './contacts';
 import {customers} from './customers';
 import {devices} from './devices';
 import {emailSends} from './emailSends';
 import {gauges} from './gauges';
 import {reports} from './reports';
 import {sites} from './sites';
+import {skips} from './skips';
 import {testers} from './testers';
-import {visits} from './visits';
 
 const DECLARED = {
   authority: authorities,
   booking: bookings,
+  contact: contacts,
   customer: customers,
   device: devices,
   emailSend: emailSends,
@@ -21,7 +23,7 @@ const DECLARED = {
   report: reports,
   site: sites,
   tester: testers,
-  visit: visits,
+  visit: skips,
 };
 
 /**

@@ -2,6 +2,7 @@ import {
   fold,
   formatSite,
   toAddressKey,
+  toRouteKey,
   toSearchKey,
   toSearchText,
 } from 'domain/index';
@@ -19,7 +20,7 @@ const SEARCHED = [
 ];
 
 export const sites = {
-  revision: 2,
+  revision: 3,
   columns: [
     'sortKey',
     'cityKey',
@@ -31,7 +32,7 @@ export const sites = {
   ],
   copy: site => ({
     sortKey: fold(formatSite(site)),
-    cityKey: `${fold(site.city) || '~'}\t${fold(site.address)}`,
+    cityKey: toRouteKey(site),
     townKey: toSearchKey(site.city),
     regionKey: toSearchKey(site.region),
     addressKey: toAddressKey(site.address),

@@ -9,8 +9,8 @@ import {removeRecord} from 'services/records/entry/removal';
 
 const words = strings.couldNotTest;
 
-/** A visit on which a device could not be tested, in its history. */
-export default function VisitRow({visit: {id, visitedOn, reason, returnOn}}) {
+/** A note that a device could not be tested, in its history. */
+export default function SkipRow({skip: {id, visitedOn, reason, returnOn}}) {
   const write = useWrite();
   const date = formatDay(visitedOn);
   const remove = async () =>

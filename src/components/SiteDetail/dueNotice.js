@@ -2,6 +2,7 @@ import {
   formatDay,
   formatDevice,
   formatSite,
+  formatTime,
   getUrgency,
   joinParts,
 } from 'domain/index';
@@ -22,7 +23,7 @@ function getNeed({nextDue, retestBy}, today) {
 }
 
 /** The `text` and the `email` that tell a customer what is due; see `readDueSite`. */
-export function writeDueNotice({site, tester, booking, wanted, named}, today) {
+export function writeDueNotice({site, tester, visits, wanted, named}, today) {
   if (named.length === 0) {
     return {text: {body: ''}, email: {}};
   }
@@ -32,10 +33,17 @@ export function writeDueNotice({site, tester, booking, wanted, named}, today) {
     place,
     ...getNeed(named[0], today),
   });
-  const next =
-    booking?.state === 'booked'
-      ? words.booked(formatDay(booking.bookedFor))
-      : words.question;
+  const {booking} =
+    visits.find(
+      ({state, awaitedIds}) =>
+        state === 'booked' && awaitedIds.includes(named[0].id),
+    ) ?? {};
+  const next = booking
+    ? words.booked(
+        formatDay(booking.bookedFor),
+        booking.time && formatTime(booking.time),
+      )
+    : words.question;
   const sender = [tester.name, tester.company, tester.companyPhone];
   const devices = [
     ...named.map(it => joinParts([formatDevice(it), it.locationDesc])),

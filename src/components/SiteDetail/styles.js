@@ -1,0 +1,9 @@
+import {StyleSheet} from 'react-native';
+import {shapes, space} from 'theme/index';
+
+export default StyleSheet.create({
+  card: {gap: 0, paddingVertical: space.s, paddingHorizontal: space.m},
+  spread: {justifyContent: 'space-between', rowGap: 0},
+  way: {flexGrow: 1},
+  visit: shapes.row,
+});

@@ -1,0 +1,5 @@
+export const skips = {
+  columns: ['visitedOn'],
+  copy: ({visitedOn}) => ({visitedOn}),
+  indexes: {device: 'deviceId, visitedOn'},
+};
