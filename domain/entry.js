@@ -16,8 +16,6 @@ export const makeQuickEntrySchema = today =>
     device: makeDeviceFormSchema(today),
   });
 
-export {formerSchema} from './schemas/fields.js';
-
 /** What a move asks. `customer` is a new owner who is added with it. */
 export const moveSchema = z.object({
   customer: customerFormSchema.optional(),

@@ -1,4 +1,4 @@
-export {LINE_LENGTH, NOTE_LENGTH} from './fields.js';
+export {formerSchema, LINE_LENGTH, NOTE_LENGTH} from './fields.js';
 export * from './authority.js';
 export * from './booking.js';
 export * from './contact.js';

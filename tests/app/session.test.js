@@ -146,6 +146,7 @@ test('signing out says what is unsynced and keeps it, and another account neithe
 
 test('a failed write is shown on the form, which keeps what was typed', async () => {
   await signUp();
+  await tap('Customers');
   await tap('Add customer');
   await type('Customer name', 'Harbor Laundry');
   storage.full = true;

@@ -39,12 +39,14 @@ export async function signUp() {
 
 /** From Home, and back there. */
 export async function addCustomer(name, notes = '') {
+  await tap('Customers');
   await tap('Add customer');
   await type('Customer name', name);
   await type('Notes', notes);
   await type('Billing address', notes);
   await tap('Save');
   await sees('No sites yet');
+  await tap('Back');
   await tap('Back');
 }
 

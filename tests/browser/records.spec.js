@@ -8,7 +8,8 @@ test('a bad entry is explained beside its field, and leaving asks first', async 
   page,
 }) => {
   await tester.tap('Add customer');
-  await tester.fill({Email: 'office@', Notes: 'Ring first'});
+  await tester.open(/^Contact details/);
+  await tester.fill({Email: 'office@', 'Serial number': 'A4471'});
   await tester.tap('Save');
   await tester.sees('Fill this in');
   await tester.sees('Enter an address such as');
@@ -17,7 +18,7 @@ test('a bad entry is explained beside its field, and leaving asks first', async 
   await tester.tap('Keep editing');
   await page.goBack();
   await tester.tap('Keep editing');
-  await expect(tester.field('Notes')).toHaveValue('Ring first');
+  await expect(tester.field('Serial number')).toHaveValue('A4471');
   await tester.tap('Back');
   await tester.tap('Discard');
   await tester.sees('Add your first customer to begin');
@@ -26,6 +27,7 @@ test('a bad entry is explained beside its field, and leaving asks first', async 
 test('a customer, a site and two devices are added with little typing', async ({
   tester,
 }) => {
+  await tester.tap('Customers');
   await tester.tap('Add customer');
   await tester.fill({
     'Customer name': 'Harbor Laundry',

@@ -149,6 +149,7 @@ test('a start that finds storage full says so, and deletes no unsent record', as
   await page.evaluate(() => navigator.serviceWorker.ready);
   await tester.sees('Synced');
   await server.stop();
+  await tester.tap('Customers');
   await tester.tap('Add customer');
   await tester.fill({'Customer name': 'Harbor Laundry'});
   await tester.tap('Save');

@@ -66,6 +66,17 @@ const SHEETS = {
       save: 'Add and move',
       sees: 'Quay Bakery',
     },
+    'move a site': {
+      way: ['Move to another customer', /^Harbor Laundry/],
+      save: 'Move',
+      sees: 'Harbor Laundry',
+    },
+    'former site': {
+      way: ['No longer a customer'],
+      fill: {Reason: 'Pulled down'},
+      save: 'Take off lists',
+      sees: 'Pulled down',
+    },
   },
   'visits and reports': {
     'couldn’t test, from a device': {

@@ -6,12 +6,7 @@ import {DuePill} from 'common/Pill/Pill';
 import Screen from 'common/Screen/Screen';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import {Heading} from 'common/Text/Text';
-import {
-  formatSite,
-  formatSiteDetail,
-  isFormerPlace,
-  labels,
-} from 'domain/index';
+import {formatSite, formatSiteDetail, labels} from 'domain/index';
 import {usePages, useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
@@ -32,7 +27,7 @@ export default function CustomerDetail({navigation, route}) {
       title={formatSite(site)}
       lines={[
         formatSiteDetail(site),
-        isFormerPlace({site, customer: customer.data})
+        site.isFormer
           ? strings.former.action
           : strings.deviceCount(site.deviceCount),
       ]}

@@ -4,6 +4,7 @@ import {
   CustomerNameField,
   newCustomer,
 } from 'containers/CustomerFields/CustomerFields';
+import SimilarCustomers from 'containers/CustomerFields/SimilarCustomers';
 import FormField from 'common/Form/FormField';
 import FormScreen from 'containers/FormScreen/FormScreen';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
@@ -24,7 +25,6 @@ export default function CustomerForm({navigation, route}) {
   if (customerId && !isReady(stored)) {
     return <LoadingOrErrorScreen title={title} query={stored} />;
   }
-  const open = ({id}) => navigation.push(ROUTES.customer, {customerId: id});
   const showSaved = ({id}) =>
     customerId
       ? navigation.goBack()
@@ -38,9 +38,10 @@ export default function CustomerForm({navigation, route}) {
       onSaved={showSaved}
       removable={customerId && {type: 'customer', label: words.remove}}>
       <Card>
-        <CustomerNameField onPickSimilar={customerId && open} />
+        <CustomerNameField />
         <ContactFields />
         <FormField name="address" label={labels.billingAddress} kind="note" />
+        <SimilarCustomers reasons={['address']} />
         <FormField name="notes" label={words.notes} kind="note" />
       </Card>
     </FormScreen>

@@ -6,20 +6,23 @@ import Screen from 'common/Screen/Screen';
 import {formatSiteInFull} from 'domain/index';
 import {usePages} from 'hooks/useRead';
 import strings from 'localization/strings';
-import uniq from 'lodash/uniq';
 import {ROUTES} from 'navigation/routes';
 import {listDuplicates} from 'services/records/merging/duplicates';
 
 const words = strings.duplicates;
 
+const formatPlace = ({site}) => site && formatSiteInFull(site);
+
 export default function Duplicates({navigation}) {
   const pages = usePages(listDuplicates);
   const row = ({kept, other, reasons}) => (
     <ListRow
-      title={words.pair(kept.name, other.name)}
-      lines={uniq(
-        [kept, other].map(({site}) => site && formatSiteInFull(site)),
-      )}
+      title={kept.name}
+      lines={[
+        formatPlace(kept),
+        words.maybe(other.name),
+        !reasons.includes('address') && formatPlace(other),
+      ]}
       onPress={() =>
         navigation.push(ROUTES.merge, {
           type: 'customer',

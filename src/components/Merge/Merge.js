@@ -32,12 +32,22 @@ export default function Merge({navigation, route}) {
   if (!isReady(preview)) {
     return <LoadingOrErrorScreen title={words.title[type]} query={preview} />;
   }
+  const differences = preview.data.flatMap(it =>
+    it.apart ? [] : it.questions,
+  ).length;
   const choose = id => choice =>
     setChoices({...choices, [id]: {...choices[id], ...choice}});
   return (
     <Screen
       title={words.title[type]}
-      footer={<Button kind="filled" label={words.action} onPress={merge} />}>
+      footer={
+        <>
+          {differences > 0 ? (
+            <Small>{words.differences(differences)}</Small>
+          ) : null}
+          <Button kind="filled" label={words.action} onPress={merge} />
+        </>
+      }>
       <Scroller>
         <Small>{words.note}</Small>
         {preview.data.map((step, place) => (

@@ -5,6 +5,7 @@ import {
   CustomerNameField,
   newCustomer,
 } from 'containers/CustomerFields/CustomerFields';
+import SimilarCustomers from 'containers/CustomerFields/SimilarCustomers';
 import BypassCard from 'containers/DeviceFields/BypassCard';
 import {NameplateFields, newDevice} from 'containers/DeviceFields/DeviceFields';
 import TypeFields from 'containers/DeviceFields/TypeFields';
@@ -53,7 +54,11 @@ export default function QuickEntry({navigation, route}) {
           <CustomerNameField autoFocus={!name} />
         </FieldScope>
         <FieldScope name="site">
-          <AddressFields isNew autoFocus={Boolean(name)} />
+          <AddressFields isNew autoFocus={Boolean(name)}>
+            <FieldScope name="customer">
+              <SimilarCustomers reasons={['address']} />
+            </FieldScope>
+          </AddressFields>
         </FieldScope>
       </Card>
       <FieldScope name="device">

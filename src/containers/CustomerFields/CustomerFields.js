@@ -17,7 +17,7 @@ export const newCustomer = fields => ({
   ...fields,
 });
 
-export function CustomerNameField({autoFocus, onPickSimilar}) {
+export function CustomerNameField({autoFocus}) {
   return (
     <>
       <FormField
@@ -26,7 +26,7 @@ export function CustomerNameField({autoFocus, onPickSimilar}) {
         required
         autoFocus={autoFocus}
       />
-      <SimilarCustomers onPick={onPickSimilar} />
+      <SimilarCustomers reasons={['name']} />
     </>
   );
 }
@@ -75,6 +75,7 @@ export function ContactFields() {
       <FormField name="contactName" label={labels.contactName} />
       <PhoneFields />
       <EmailFields />
+      <SimilarCustomers reasons={['phone', 'email']} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import Banner from 'common/Banner/Banner';
 import Button from 'common/Button/Button';
 import {useFieldPath, useFieldValues} from 'common/Form/FieldScope';
@@ -6,30 +7,36 @@ import CustomerRow from 'containers/CustomerRow/CustomerRow';
 import {combineRecords, customerSchema} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
+import get from 'lodash/get';
 import pick from 'lodash/pick';
 import zipObject from 'lodash/zipObject';
+import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
 import {findSimilarCustomers} from 'services/records/merging/duplicates';
+import {readRecord} from 'services/storage/reads';
 
 const words = strings.duplicates;
 
 const FIELDS = Object.keys(customerSchema.shape);
 
 /**
- * Points out likely duplicates, and does not block the save. A tap gives one to `onPick`.
- * Without that, the form goes on as that customer, with what was typed added to them.
+ * Points out likely duplicates, each under the first field in which it is alike: those here are
+ * alike in `reasons`. It does not block the save. In a new customer's form, a tap on one goes on
+ * as that customer, with what was typed added to them.
  */
-export default function SimilarCustomers({onPick}) {
-  const {setValue} = useFormContext();
+export default function SimilarCustomers({reasons}) {
+  const navigation = useNavigation();
+  const {setValue, formState} = useFormContext();
   const toPath = useFieldPath();
   const customer = zipObject(FIELDS, useFieldValues(...FIELDS));
   const [address, city] = useWatch({name: ['site.address', 'site.city']});
-  const {data: alike = []} = useRead(
+  const {data: found = []} = useRead(
     findSimilarCustomers,
     pick(customer, 'id', 'name', 'phone', 'otherPhone', 'email', 'address'),
     address ? {address, city} : null,
   );
+  const {data: stored} = useRead(readRecord, 'customer', customer.id);
   const [typed, setTyped] = useState(null);
 
   function fill(values) {
@@ -46,10 +53,14 @@ export default function SimilarCustomers({onPick}) {
       </Banner>
     );
   }
-  const choose =
-    onPick ?? (other => fill(combineRecords('customer', other, customer)));
-  return alike.length > 0 ? (
-    <Banner tone="caution" title={words.alike} text={!onPick && words.pickHint}>
+  const choose = other =>
+    stored
+      ? navigation.push(ROUTES.customer, {customerId: other.id})
+      : fill(combineRecords('customer', other, customer));
+  const isChosen = customer.id !== get(formState.defaultValues, toPath('id'));
+  const alike = found.filter(other => reasons.includes(other.reasons[0]));
+  return alike.length > 0 && !isChosen ? (
+    <Banner tone="caution" title={words.alike} text={!stored && words.pickHint}>
       {alike.map(other => (
         <CustomerRow
           key={other.id}

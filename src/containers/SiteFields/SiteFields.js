@@ -11,8 +11,8 @@ export const newSite = fields => ({
   ...fields,
 });
 
-/** A site's address and the authority that serves it, which is suggested if the site `isNew`. */
-export function AddressFields({isNew, autoFocus}) {
+/** A site's address and the authority that serves it, which is suggested if the site `isNew`. `children` go under the street. */
+export function AddressFields({isNew, autoFocus, children}) {
   const [label] = useFieldValues('label');
   return (
     <>
@@ -22,6 +22,7 @@ export function AddressFields({isNew, autoFocus}) {
         required={!label.trim()}
         autoFocus={autoFocus}
       />
+      {children}
       <FormField name="city" label={labels.city} />
       <FieldPair>
         <FormField name="region" label={labels.region} />

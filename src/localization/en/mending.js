@@ -1,4 +1,4 @@
-const REASONS = ['name', 'address', 'phone', 'email'];
+import {counted} from './numbers';
 
 export default {
   move: {
@@ -47,6 +47,7 @@ export default {
       site: 'Make these two sites one',
       device: 'Make these two devices one',
     },
+    differences: count => `${counted(count, 'difference')} to check above`,
     question: label => `${label}: which is right?`,
     aliases: 'Also found as',
     nextDue: 'Next test due',
@@ -59,10 +60,8 @@ export default {
     open: 'Duplicates',
     title: 'Likely duplicates',
     reasons: reasons =>
-      `Same ${REASONS.filter(it => reasons.includes(it))
-        .join(', ')
-        .replace(/, (\w+)$/, ' and $1')}`,
-    pair: (one, other) => `${one}\n${other}`,
+      `Same ${reasons.join(', ').replace(/, (\w+)$/, ' and $1')}`,
+    maybe: name => `May be ${name}`,
     empty: {
       title: 'No likely duplicates',
       text: 'To merge any two customers, open one and tap Merge.',

@@ -17,7 +17,7 @@ export default function Welcome() {
         <Button
           kind="filled"
           label={strings.customer.add}
-          onPress={() => navigation.navigate(ROUTES.customerForm)}
+          onPress={() => navigation.navigate(ROUTES.quickEntry)}
         />
         <Button
           label={strings.spreadsheets.fromHome}

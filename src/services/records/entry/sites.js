@@ -6,6 +6,7 @@ export async function listSites(db, {customerId, page}) {
   const devices = 'FROM devices WHERE siteId = s.id AND listed = 1';
   const rows = await db.select(
     `SELECT body, (SELECT count(*) ${devices}) AS deviceCount,
+      former OR (SELECT former FROM customers WHERE id = s.customerId) AS isFormer,
       (SELECT nullif(min(dueKey), '${NO_DUE_DATE}') ${devices}) AS nextDue
     FROM sites s WHERE customerId = ? AND deleted = 0
     ORDER BY former, sortKey, id ${pageClause(page)}`,

@@ -23,6 +23,9 @@ const REASONS = {
   emailKey: 'email',
 };
 
+const parseReasons = text =>
+  ['name', 'address', 'phone', 'email'].filter(it => text.includes(it));
+
 const forEachColumn = select =>
   Object.entries(REASONS).map(select).join(' UNION ALL ');
 
@@ -66,7 +69,10 @@ export async function findSimilarCustomers(db, customer, site) {
     db,
     rows.map(row => row.id),
   );
-  return rows.map(row => ({...found[row.id], reasons: row.reasons.split(',')}));
+  return rows.map(row => ({
+    ...found[row.id],
+    reasons: parseReasons(row.reasons),
+  }));
 }
 
 const CLUES = `${forEachColumn(
@@ -96,6 +102,6 @@ export async function listDuplicates(db, {page}) {
     id: `${keptId} ${otherId}`,
     kept: found[keptId],
     other: found[otherId],
-    reasons: reasons.split(','),
+    reasons: parseReasons(reasons),
   }));
 }
