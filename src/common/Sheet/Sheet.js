@@ -38,7 +38,12 @@ export default function Sheet({
         behavior="padding"
         keyboardVerticalOffset={top - bottom}
         style={[styles.room, isWide && styles.wideRoom]}>
-        <View style={[styles.sheet, isWide && styles.dialog, {paddingBottom: bottom}]}>
+        <View
+          style={[
+            styles.sheet,
+            isWide && styles.dialog,
+            {paddingBottom: bottom},
+          ]}>
           <Scroller>
             <Title>{title}</Title>
             {children}
