@@ -2,7 +2,7 @@ import {MailError} from '../mail/mailer.js';
 import {Refusal} from '../refusal.js';
 import {errors, mails} from '../wording.js';
 import {issueLink, withdrawLink} from './codes.js';
-import {sendLinkMail} from './mailAllowances.js';
+import {sendForAccount, sendLinkMail} from './mailAllowances.js';
 
 /** Mails a 'reset' or 'verify' link to `account.email`. */
 export async function mailLink(context, purpose, account) {
@@ -33,7 +33,10 @@ export function announceAddress(context, account) {
     context.inBackground(mailConfirmation(context, account));
   }
   if (pendingEmail) {
+    // Not counted as a link, since anyone can use those up with Forgot password.
     const notice = mails.addressChange(pendingEmail, context.publicUrl());
-    context.inBackground(sendLinkMail(context, email, notice));
+    context.inBackground(
+      sendForAccount(context, account, {...notice, to: [email]}),
+    );
   }
 }

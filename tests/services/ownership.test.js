@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import {after, beforeEach, describe, test} from 'node:test';
+import {readTester} from 'services/records/settings/tester';
+import {saveRecord} from 'services/storage/edits';
 import {insertAccount} from '../../server/accounts/accounts.js';
+import {storeFirstLocale} from '../../server/accounts/firstLocale.js';
+import {aWorld} from '../support/samples.js';
 import {SharedPhone, startOfficeServer} from './accounts/office.js';
 
 const EMAIL = 'office@firm.example';
@@ -100,6 +104,17 @@ test('an account that declines is not asked again, and the records wait for thei
   await assertGetsNothing(stranger);
   await phone.leave();
   await assertIsOffered(await server.createAccount('right@firm.example'));
+});
+
+test('a dismissed offer comes again, and the tester’s details then replace the new account’s blank ones', async () => {
+  const {tester} = aWorld({tester: {id: owner.id, name: 'Pat Lee'}});
+  await saveRecord(phone.db, 'tester', tester);
+  const next = await server.claimAddress(EMAIL);
+  await storeFirstLocale(server.db, next.id, 'en-US');
+  assert.deepEqual(await namesAfterSignIn(next, null), []);
+  await phone.leave();
+  await assertIsOffered(next);
+  assert.equal((await readTester(phone.db)).name, 'Pat Lee');
 });
 
 test('nothing is offered or erased while the server has not said why', async t => {

@@ -1,29 +1,30 @@
-import {toRecordKey, RECORD_TYPES, TYPE_NAMES} from 'domain/index';
+import {toRecordKey, TYPE_NAMES} from 'domain/index';
 import {queueStatements} from './unsent';
 import {forEachVersionPage, readVersions, versionStatements} from './versions';
 
-async function addMissing(db, type, page) {
-  const versions = page.map(({record, ...version}) => {
-    const id = RECORD_TYPES[type].fixedId?.(record, db.accountId) ?? record.id;
-    return {...version, record: {...record, id}};
-  });
+async function addNewer(db, type, page) {
+  const versions = page.map(it =>
+    type === 'tester' ? {...it, record: {...it.record, id: db.accountId}} : it,
+  );
   const held = await readVersions(
     db,
     versions.map(({record}) => ({type, id: record.id})),
   );
-  const missing = versions.filter(
-    it => !held.has(toRecordKey(type, it.record.id)),
-  );
+  // A report that is held may be complete, and then never changes.
+  const newer = versions.filter(({record, updatedAt}) => {
+    const own = held.get(toRecordKey(type, record.id));
+    return !own || (type !== 'report' && own.updatedAt < updatedAt);
+  });
   await db.batch([
-    ...(await versionStatements(db, missing)),
-    ...queueStatements(missing),
+    ...(await versionStatements(db, newer)),
+    ...queueStatements(newer),
   ]);
 }
 
-/** Gives another account's database the records that it lacks, as unsent. Safe to repeat. */
+/** Gives another account's database what it lacks or has older, as unsent. Safe to repeat. */
 export async function copyRecords(from, to) {
   for (const type of TYPE_NAMES) {
-    await forEachVersionPage(from, type, page => addMissing(to, type, page));
+    await forEachVersionPage(from, type, page => addNewer(to, type, page));
   }
 }
 

@@ -86,7 +86,8 @@ function* finishSession(session, db, reason) {
     yield spawn(endSession, session);
   } else {
     yield* retryUntilOk(leaveRemindersRunning, db);
-    yield call(ownership.checkAccounts);
+    // A page that sync is still storing must not land after the erasure.
+    yield call(db.exclusively, ownership.checkAccounts);
   }
 }
 

@@ -98,6 +98,7 @@ export async function startOfficeServer() {
         await db
           .selectFrom('records')
           .select('body')
+          .where('type', '=', 'customer')
           .where('accountId', '=', id)
           .execute(),
       ),
