@@ -1,13 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
+import CouldNotTestButton from 'containers/CouldNotTest/CouldNotTestButton';
 import SkipRow from 'containers/CouldNotTest/SkipRow';
 import EmptyState from 'common/EmptyState/EmptyState';
+import {Wrap} from 'common/Layout/Layout';
 import List from 'common/List/List';
 import ReportRow from 'containers/ReportRow/ReportRow';
+import {Heading} from 'common/Text/Text';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {listHistoryWithSkips} from 'services/records/reports/reports';
 import ImportedTestRow from './ImportedTestRow';
+import styles from './styles';
 
 const {noTests} = strings.device;
 
@@ -36,6 +40,18 @@ export default function DeviceHistory({device, header}) {
     <List
       pages={{data: entries, error, refetch}}
       header={header}
+      heading={
+        <Wrap style={styles.spread}>
+          <Heading>{strings.device.history}</Heading>
+          {device.archived ? null : (
+            <CouldNotTestButton
+              kind="small"
+              siteId={device.siteId}
+              deviceIds={[device.id]}
+            />
+          )}
+        </Wrap>
+      }
       renderRow={renderRow}
       empty={
         <EmptyState

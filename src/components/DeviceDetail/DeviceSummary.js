@@ -1,11 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
-import CouldNotTestButton from 'containers/CouldNotTest/CouldNotTestButton';
 import {Wrap} from 'common/Layout/Layout';
 import ListRow from 'common/List/ListRow';
 import Banner from 'common/Banner/Banner';
 import DevicePills from 'containers/Pills/DevicePills';
-import {Heading} from 'common/Text/Text';
 import FormerBanner from 'containers/Former/FormerBanner';
 import {useOneAtATime} from 'hooks/useOneAtATime';
 import {formatDevice, formatSite, formatSiteDetail} from 'domain/index';
@@ -15,7 +13,6 @@ import {ROUTES} from 'navigation/routes';
 import {ask} from 'services/prompts';
 import {readSuccessor, restoreDevice} from 'services/records/entry/restoring';
 import DeviceCard from './DeviceCard';
-import styles from './styles';
 
 const words = strings.device;
 
@@ -67,12 +64,6 @@ export default function DeviceSummary({device}) {
         onPress={() => navigation.push(ROUTES.site, {siteId})}
       />
       <DeviceCard device={device} />
-      <Wrap style={styles.spread}>
-        <Heading>{words.history}</Heading>
-        {archived ? null : (
-          <CouldNotTestButton kind="small" siteId={siteId} deviceIds={[id]} />
-        )}
-      </Wrap>
     </>
   );
 }

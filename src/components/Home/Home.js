@@ -63,7 +63,7 @@ export default function Home({navigation}) {
           <AfterFirstSync>
             {counts.empty ? <Welcome /> : null}
             <Columns>
-              <Column flex={2}>
+              <Column>
                 <TodaysVisits visits={visits} />
                 <Tiles counts={counts} />
               </Column>
