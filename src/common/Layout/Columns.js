@@ -11,9 +11,10 @@ export function Columns({children}) {
   );
 }
 
-/** `flex` is its share of the width. */
-export function Column({flex = 1, children}) {
+export function Column({children}) {
   return (
-    <View style={[styles.stack, useWideScreen() && {flex}]}>{children}</View>
+    <View style={[styles.stack, useWideScreen() && styles.grow]}>
+      {children}
+    </View>
   );
 }

@@ -37,6 +37,7 @@ export default function CustomerDetail({navigation, route}) {
   );
   return (
     <Screen
+      wide
       title={customer.data.name}
       footer={
         <Button
@@ -50,15 +51,13 @@ export default function CustomerDetail({navigation, route}) {
         pages={sites}
         renderRow={row}
         header={
-          <>
-            <ContactCard
-              customer={customer.data}
-              sites={sites.data}
-              onEdit={open(ROUTES.customerForm)}
-            />
-            <Heading>{strings.site.list}</Heading>
-          </>
+          <ContactCard
+            customer={customer.data}
+            sites={sites.data}
+            onEdit={open(ROUTES.customerForm)}
+          />
         }
+        heading={<Heading>{strings.site.list}</Heading>}
         empty={<EmptyState icon="map-marker-outline" {...strings.site.empty} />}
       />
     </Screen>
