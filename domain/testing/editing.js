@@ -68,6 +68,14 @@ export const withLinePressure = (draft, text) => ({
   linePressure: readEntry(text, draft.unit),
 });
 
+const GAP_UNIT_BY_UNIT = {psi: 'in', kPa: 'mm'};
+
+export const withGap = (draft, gap) => ({
+  ...draft,
+  gap,
+  gapUnit: draft.gapUnit ?? GAP_UNIT_BY_UNIT[draft.unit],
+});
+
 /** Settles the doubt about a reading or 'linePressure': it is `text`, whether typed or suggested. */
 export function withDoubtAnswered(draft, field, text) {
   const answer = entry => ({

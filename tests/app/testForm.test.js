@@ -1,5 +1,4 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {formatDay} from 'domain/index';
 import {AccessibilityInfo, Platform} from 'react-native';
 import {readDevice, saveDevice} from 'services/records/entry/devices';
 import {saveRecord} from 'services/storage/edits';
@@ -30,9 +29,7 @@ async function complete() {
 async function expectBlankForm() {
   await screen.findByLabelText('Test date: Choose a date');
   await sees('Computed result');
-  expect(
-    screen.getByText('Gauge certification not confirmed'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('Date not confirmed')).toBeOnTheScreen();
   expect(Object.keys(PASSING).map(valve => reading(valve).props.value)).toEqual(
     ['', '', ''],
   );
@@ -70,7 +67,7 @@ test('checks 3, 11 and 4: a pass moves the due date, is locked, and starts the n
   await tap('New test');
   await expectBlankForm();
   expect(
-    screen.getByLabelText('Gauge: Mid-West 845 · G-1001'),
+    screen.getByLabelText('Gauge G-1001: Date not confirmed'),
   ).toBeOnTheScreen();
   expect(screen.getByText('Harbor Laundry')).toBeOnTheScreen();
   expect(screen.getByText(/Licence BF-20417/)).toBeOnTheScreen();
@@ -204,7 +201,7 @@ test('the unit is asked for before the first test', async () => {
 
 test('the system’s calendar sets a date, and a newer certification can update the gauge', async () => {
   const {db} = await openForm();
-  await tap(/^Gauge: /);
+  await tap(/^Gauge G-1001/);
   await tap(/^Gauge certification date/);
   if (Platform.OS === 'ios') {
     const calendar = screen.UNSAFE_getByProps({display: 'inline'});
@@ -213,7 +210,7 @@ test('the system’s calendar sets a date, and a newer certification can update 
     });
   }
   await tap('Update the gauge to this date');
-  await sees(`Confirmed ${formatDay(today())}`);
+  await sees('Gauge updated');
   expect(await readRecords(db, 'gauge')).toMatchObject([
     {lastCalibrated: today()},
   ]);

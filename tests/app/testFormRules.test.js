@@ -15,6 +15,7 @@ import {
   reading,
   sees,
   signedInPhone,
+  startTest,
   tap,
   today,
   type,
@@ -111,17 +112,17 @@ describe('a mistake', () => {
   });
 });
 
-test('a second tap on a mark, and "Did not open" ticked and unticked, erase nothing', async () => {
+test('a second tap on a mark, and "Did not open" taken back, erase nothing', async () => {
   const {db} = await openForm();
   await fillIn({...PASSING, 'Check valve 1': '4.8'});
   await tick('Override to pass');
   await type('Reason for override', 'Allowed by the authority');
   await mark('Check valve 1');
   await mark('Relief valve');
-  await tick('Did not open');
+  await mark('Relief valve', 'Did not open');
   expect(reading('Relief valve').props.value).toBe('');
   await sees('Result: Fail');
-  await tick('Did not open');
+  await mark('Relief valve');
   await tap('Complete');
   expect(await readLatest(db)).toMatchObject({
     result: 'pass',
@@ -152,7 +153,7 @@ test('a recalibrated gauge offers an older draft the date that held on its day',
     ...recordCalibration(world.gauge, today()),
   });
   await continueDraft();
-  await tap(`Confirm ${formatDay(world.gauge.lastCalibrated)}`);
+  await tap(/^Confirm the gauge/);
   await tap('Complete');
   expect((await readLatest(db)).gaugeCertDate).toBe(world.gauge.lastCalibrated);
 });
@@ -172,7 +173,7 @@ test.each([
   ],
 ])('a %s has its own readings', async (deviceType, readings) => {
   const {db} = await openForm({device: {type: deviceType}});
-  expect(screen.getAllByText(/^(Held|Opened) at$/)).toHaveLength(
+  expect(screen.getAllByLabelText(/(held|opened) at/)).toHaveLength(
     Object.keys(readings).length,
   );
   expect(Boolean(screen.queryByText('Bypass meter reading'))).toBe(
@@ -287,4 +288,26 @@ test('a correction changes the unit, the gauge’s serial, the limits and the he
       },
     }),
   );
+});
+
+test('an air gap is inspected with no unit or gauge', async () => {
+  const {db} = await signedInPhone({
+    tester: {unit: null},
+    device: {type: 'AG', serial: ''},
+  });
+  await startTest(/Air gap/);
+  await tap('Today');
+  await type('Measured gap', '50');
+  await tap('Complete');
+  await sees('Choose Pass or Fail');
+  expect(screen.queryByText(/^Gauge G-1001/)).not.toBeOnTheScreen();
+  await tap('Pass', {role: 'radio'});
+  await tap('mm', {role: 'radio'});
+  await tap('Complete');
+  expect(await readLatest(db)).toMatchObject({
+    result: 'pass',
+    gap: '50',
+    gapUnit: 'mm',
+    gaugeId: null,
+  });
 });

@@ -86,8 +86,13 @@ export const reading = valve => card(valve).getByLabelText(/\((psi|kPa)\)$/);
 export const typeReading = (valve, text) =>
   fireEvent.changeText(reading(valve), text);
 
-export const mark = (valve, name = 'Closed tight') =>
-  tap(name, {role: 'radio', within: card(valve)});
+/** A relief valve's or air inlet's marks are in a sheet. */
+export async function mark(valve, name = 'Closed tight') {
+  if (/relief|inlet/i.test(valve)) {
+    await tap(/ mark/, {within: card(valve)});
+  }
+  await tap(name, {role: 'radio', within: card(valve)});
+}
 
 /** Types readings by valve, and marks each closed tight. */
 export async function enterReadings(readings = PASSING) {

@@ -47,6 +47,8 @@ test('3. good readings pass, and the next test is due in 12 months', async ({
   tester,
 }) => {
   await tester.reachTestForm();
+  await tester.tap('Relief valve mark');
+  await tester.pick('Closed tight', tester.sheet);
   await tester.recordPass();
   await tester.sees('Result: Pass');
   await tester.tap('Back');
@@ -60,7 +62,7 @@ test('4. a new test has the header and gauge, and no dates or readings', async (
   await tester.reachTestForm();
   await tester.recordPass();
   await tester.tap('New test');
-  await expect(tester.button('Gauge: Mid-West 845 · G-1001')).toBeVisible();
+  await expect(tester.button('Gauge G-1001: Date not confirmed')).toBeVisible();
   for (const text of [
     'Harbor Laundry',
     '14 Dock St, Eastport',
@@ -70,7 +72,7 @@ test('4. a new test has the header and gauge, and no dates or readings', async (
     await tester.sees(text);
   }
   await expect(tester.field('Test date')).toHaveValue('');
-  await tester.tap('Gauge: Mid-West 845 · G-1001');
+  await tester.tap('Gauge G-1001: Date not confirmed');
   await expect(tester.field('Gauge certification date')).toHaveValue('');
   for (const valve of ['Check valve 1', 'Relief valve', 'Check valve 2']) {
     await expect(tester.reading(valve)).toHaveValue('');

@@ -18,6 +18,15 @@ async function passInFlow(tester, [cv1, relief, cv2]) {
   await keyboard.type(cv2);
   await tester.pick('Closed tight', tester.card('Check valve 2'));
   await expect(tester.reading('Line pressure')).toBeFocused();
+  for (const valve of ['Check valve 1', 'Relief valve', 'Check valve 2']) {
+    await expect(tester.card(valve).getByRole('heading')).toBeInViewport({
+      ratio: 1,
+    });
+    await expect(tester.card(valve).getByText(/^Min/)).toBeInViewport({
+      ratio: 1,
+    });
+  }
+  await expect(tester.text('Result: Pass')).toBeInViewport();
   await tester.complete();
   for (const text of [
     'Result: Pass',
@@ -40,6 +49,7 @@ test('a passing repeat RPZ takes 7 taps from Home, and the next one at the site 
       lastYearsTest({...world, device}),
     ];
   });
+  await tester.page.setViewportSize({width: 390, height: 844});
   tester.taps = 0;
   await tester.startTest();
   await passInFlow(tester, ['6.4', '2.6', '1.5']);
@@ -66,24 +76,31 @@ test('a reading tapped at the foot of the screen has its warning in view', async
   await expect(tester.text('Would fail')).toBeInViewport({ratio: 1});
 });
 
-test('a double tap on a mark does not mark the next valve, but a mark just after Next counts', async ({
+test('in the room above a keypad, a double tap on a mark or on Next does not mark the next valve', async ({
   tester,
   page,
 }) => {
-  await tester.signInSeeded({device: {type: 'DCDA'}});
+  await tester.signInSeeded({device: {type: 'RPDA'}});
   await tester.startTest();
+  await page.setViewportSize({width: 390, height: 360});
   // So that on a slow machine too, no time passes between the taps.
-  await page.clock.setFixedTime(Date.now());
-  const closedTight = valve =>
-    tester.card(valve).getByRole('radio', {name: 'Closed tight'});
-  await tester.reading('Check valve 1').fill('2.2');
-  await closedTight('Check valve 1').dblclick({delay: 80});
-  await expect(tester.card('Check valve 1')).not.toBeInViewport({ratio: 0.5});
-  await expect(page.getByRole('radio', {checked: true})).toHaveCount(1);
+  const now = Date.now();
+  await page.clock.setFixedTime(now);
+  await tester.reading('Relief valve').fill('2.5');
+  await tester
+    .button('Next', tester.card('Relief valve'))
+    .dblclick({delay: 80});
+  await expect(tester.card('Relief valve')).not.toBeInViewport({ratio: 0.5});
+  await expect(page.getByRole('radio', {checked: true})).toHaveCount(0);
 
-  await tester.button('Next', tester.card('Check valve 2')).tap();
-  await closedTight('Bypass check valve 1').tap();
-  await expect(closedTight('Bypass check valve 1')).toBeChecked();
+  await page.clock.setFixedTime(now + 1000);
+  await page.keyboard.type('2.2');
+  await tester
+    .card('Check valve 2')
+    .getByRole('radio', {name: 'Closed tight'})
+    .dblclick({delay: 80});
+  await expect(tester.card('Check valve 2')).not.toBeInViewport({ratio: 0.5});
+  await expect(page.getByRole('radio', {checked: true})).toHaveCount(1);
 });
 
 for (const [unit, steps] of Object.entries({
@@ -109,7 +126,6 @@ for (const [unit, steps] of Object.entries({
 })) {
   test(`each warning in ${unit} shows as it is typed, and moves no control`, async ({
     tester,
-    page,
   }) => {
     await tester.signInSeeded(
       {tester: {unit}, gauge: {lastCalibrated: daysAway(-400)}},
@@ -126,16 +142,16 @@ for (const [unit, steps] of Object.entries({
     );
     await tester.startTest();
     const measureForm = () =>
-      tester.text('Computed result').evaluate(async label => {
+      tester.text('Result', {exact: true}).evaluate(async label => {
         await document.fonts.ready;
         const {top} = document
           .querySelector('[role=main]:has([role=group]) > div > div')
           .getBoundingClientRect();
         return label.getBoundingClientRect().top - top;
       });
-    const resting = await measureForm();
     await tester.confirmDates();
     await expect(tester.text('Gauge out of calibration')).toBeInViewport();
+    const resting = await measureForm();
     await tester.tap('Complete');
     await tester.sees('5 to fix');
     for (const [valve, text, warning] of steps) {
@@ -145,7 +161,8 @@ for (const [unit, steps] of Object.entries({
       );
       expect(await measureForm(), warning).toBe(resting);
     }
-    await page.getByRole('checkbox', {name: 'Did not open'}).click();
+    await tester.tap('Relief valve mark');
+    await tester.pick('Did not open');
     await tester.sees('Would fail: did not open');
     expect(await measureForm()).toBe(resting);
   });
@@ -172,6 +189,37 @@ test('a first test needs no visit to Settings', async ({tester}) => {
   await tester.complete();
   await tester.sees('Sample Tester certifies');
   await tester.sees('G-7');
+});
+
+test('the header corrects the device in place, and the form says whose limits it uses', async ({
+  tester,
+}) => {
+  await tester.signInSeeded({
+    authority: {licenceNo: 'EW-88'},
+    device: {meterNo: 'M-7', notes: 'Key at the desk'},
+  });
+  await tester.tap('Settings');
+  await tester.tap('Water authorities');
+  await tester.tap('Limits for Eastport Water');
+  await tester.tap('More types');
+  await tester.tap('Edit DCDA-II limits');
+  await tester.saveSheet({'Bypass check valve (psi)': '1.5'});
+  await tester.home();
+  await tester.startTest();
+  for (const text of ['Meter M-7', 'Key at the desk', 'Licence EW-88']) {
+    await tester.sees(text);
+  }
+  await expect(tester.text('Using the limits')).toHaveCount(0);
+  await tester.reading('Check valve 1').fill('2.2');
+  await tester.open(/Serial A4471/);
+  await tester.open(/^Device type/);
+  await tester.pick('More types');
+  await tester.pick('DCDA-II (Type II double check detector)');
+  await tester.saveSheet({'Serial number': 'A4417'});
+  await tester.sees('DCDA-II · A4417');
+  await tester.sees('Using the limits of Eastport Water');
+  await expect(tester.card('Bypass check valve')).toContainText('Min 1.5 psi');
+  await expect(tester.reading('Check valve 1')).toHaveValue('2.2');
 });
 
 test.describe('in Auckland', () => {

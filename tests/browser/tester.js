@@ -251,7 +251,7 @@ export class Tester {
     await this.open(/^Set today and confirm/);
   }
 
-  /** Types readings by valve, and marks each closed tight. */
+  /** Types readings by valve, and marks each check valve closed tight. */
   async enterReadings(
     readings = {
       'Check valve 1': '6.0',
@@ -261,7 +261,9 @@ export class Tester {
   ) {
     for (const [valve, text] of Object.entries(readings)) {
       await this.reading(valve).fill(text);
-      await this.pick('Closed tight', this.card(valve));
+      if (/check/i.test(valve)) {
+        await this.pick('Closed tight', this.card(valve));
+      }
     }
   }
 

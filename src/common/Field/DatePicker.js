@@ -11,7 +11,14 @@ import InputWithButton from './InputWithButton';
 import DateDisplay, {formatDateValue} from './DateDisplay';
 
 /** The system's calendar: a dialog on Android, and under the field on iOS. */
-export default function DatePicker({label, value, invalid, beside, onChange}) {
+export default function DatePicker({
+  label,
+  captioned,
+  value,
+  invalid,
+  beside,
+  onChange,
+}) {
   const [unfolded, setUnfolded] = useState(false);
   const calendar = {
     mode: 'date',
@@ -38,7 +45,11 @@ export default function DatePicker({label, value, invalid, beside, onChange}) {
     <>
       <InputWithButton button={beside}>
         <Tap aria-label={`${label}: ${formatDateValue(value)}`} onPress={open}>
-          <DateDisplay value={value} invalid={invalid} />
+          <DateDisplay
+            caption={captioned && label}
+            value={value}
+            invalid={invalid}
+          />
         </Tap>
       </InputWithButton>
       {unfolded ? (

@@ -22,7 +22,14 @@ const overlay = visible => ({
  * The browser's date input, laid over the field. It shows only while it is
  * being typed in, because it writes the month as a number.
  */
-export default function DatePicker({label, value, invalid, beside, onChange}) {
+export default function DatePicker({
+  label,
+  captioned,
+  value,
+  invalid,
+  beside,
+  onChange,
+}) {
   const [typed, setTyped] = useState(null);
 
   function change({target}) {
@@ -32,7 +39,11 @@ export default function DatePicker({label, value, invalid, beside, onChange}) {
 
   return (
     <InputWithButton button={beside}>
-      <DateDisplay value={value} invalid={invalid} />
+      <DateDisplay
+        caption={captioned && label}
+        value={value}
+        invalid={invalid}
+      />
       <input
         type="date"
         min="1900-01-01"

@@ -24,12 +24,13 @@ export function useAnchor(ref, input) {
   }, [scrollTo, input]);
   useImperativeHandle(ref, () => {
     // A form keeps this handle after the field has been folded away.
-    const reveal = () => anchor.current && scrollTo(anchor.current);
+    const reveal = options =>
+      anchor.current && scrollTo(anchor.current, options);
     return {
       reveal,
-      focus() {
+      focus(options) {
         input?.current?.focus();
-        reveal();
+        reveal(options);
       },
     };
   }, [scrollTo, input]);

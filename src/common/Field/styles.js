@@ -20,6 +20,7 @@ export default StyleSheet.create({
     textAlignVertical: 'top',
   },
   date: {...shapes.input, ...shapes.row},
+  captioned: {...shapes.input, paddingVertical: 6},
   dropDown: {...shapes.input, paddingVertical: space.xs},
   compactDropDown: {width: 52},
   loneArrow: {marginLeft: 0},

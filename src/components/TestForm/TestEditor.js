@@ -3,13 +3,14 @@ import BelowTheFold from 'common/Screen/BelowTheFold';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
 import SignatureCard from 'containers/Signature/SignatureCard';
-import {formatDevice, getReportKind} from 'domain/index';
+import {formatDevice, isInspected} from 'domain/index';
 import strings from 'localization/strings';
 import {memo, useLayoutEffect, useState} from 'react';
 import {Provider} from 'react-redux';
 import CorrectionCard from './components/CorrectionCard';
 import DateAndGauge from './components/DateAndGauge';
 import Extras from './components/Extras';
+import Inspection from './components/Inspection';
 import MoreDetails from './components/MoreDetails';
 import Readings from './components/Readings';
 import ResultCard from './components/ResultCard';
@@ -34,18 +35,21 @@ function Discard({start, onPress}) {
 }
 
 function Editor({form, start}) {
-  const {device, kind} = useFormPart(({basis}) => ({
+  const {device, customer, correcting} = useFormPart(({basis}) => ({
     device: basis.header.device,
-    kind: getReportKind(basis),
+    customer: basis.header.customer.name,
+    correcting: Boolean(basis.replacesId),
   }));
   const flow = useFlow(form);
   const drafting = useDraft(form, start);
   const finish = useFinishing(form, flow, drafting);
   const controls = {edit: drafting.edit, flow};
+  const inspected = isInspected(device.type);
+  const Findings = inspected ? Inspection : Readings;
   return (
     <Screen
-      title={strings.report.kinds[kind]}
-      subtitle={formatDevice(device)}
+      title={formatDevice(device)}
+      subtitle={customer}
       footer={
         <TestFooter
           news={drafting.news}
@@ -57,13 +61,13 @@ function Editor({form, start}) {
       }>
       <Scroller>
         <TestHeader {...controls} />
-        {kind === 'correction' ? <CorrectionCard {...controls} /> : null}
-        <DateAndGauge {...controls} />
-        <Readings device={device} {...controls} />
+        {correcting ? <CorrectionCard {...controls} /> : null}
+        <DateAndGauge inspected={inspected} {...controls} />
+        <Findings device={device} {...controls} />
         <BelowTheFold>
-          <Extras device={device} {...controls} />
-          <MoreDetails {...controls} />
-          <ResultCard {...controls} />
+          <Extras inspected={inspected} {...controls} />
+          <MoreDetails inspected={inspected} {...controls} />
+          {inspected ? null : <ResultCard {...controls} />}
           <SignatureCard inTest />
           <Discard start={start} onPress={() => finish('discard')} />
         </BelowTheFold>

@@ -2,12 +2,17 @@ import UnitCard from 'containers/RecordFields/UnitCard';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
+import {isInspected} from 'domain/index';
 import {useReadBesideDraft} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useEffect, useState} from 'react';
 import {readCurrent, readTestStart} from 'services/records/reports/testing';
 import TestEditor from './TestEditor';
+
+/** A draft that is already begun keeps its own unit, so the form asks for that itself. */
+const needsUnit = ({report, stored}, {device}) =>
+  !(report.unit || stored || report.replacesId || isInspected(device.type));
 
 /** Finds the draft or its template, and asks for the unit before the first test. */
 export default function TestForm({navigation, route}) {
@@ -17,7 +22,12 @@ export default function TestForm({navigation, route}) {
   // Once open, the editor holds the draft, and later reads do not disturb it.
   const [opened, setOpened] = useState(null);
   const report = start.data?.report;
-  if (!opened && current.data && report?.status === 'draft' && report.unit) {
+  if (
+    !opened &&
+    current.data &&
+    report?.status === 'draft' &&
+    !needsUnit(start.data, current.data)
+  ) {
     setOpened({start: start.data, current: current.data});
   }
 

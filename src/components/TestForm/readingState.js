@@ -63,7 +63,7 @@ export function getStatus(state, {field, role, assembly}) {
   const {fields, doubts} = state.review;
   const {failure, unusuallyHigh} = fields[field] ?? {};
   // How check valve 1 compares with the relief valve comes out when the relief valve is read.
-  const cv1 = role === 'relief' ? fields[getField(assembly, 'cv1')] : {};
+  const cv1 = (role === 'relief' && fields[getField(assembly, 'cv1')]) || {};
   const warnings = {
     high: unusuallyHigh && terms.warnings.unusuallyHigh,
     notAbove: cv1.notAboveRelief && words.notAboveRelief,

@@ -3,13 +3,18 @@ import {colors, radius, shapes, space, tones, type} from 'theme/index';
 
 /** The least size of a pressure's input. */
 export const getInputRoom = scale => ({
-  flexBasis: 76 * scale,
+  flexBasis: 116 * scale,
   height: 22 + 38 * scale,
 });
 
+export const getUnitRoom = scale => ({paddingRight: 8 + 28 * scale});
+
+/** Beside a pressure, or with large text under it. */
+export const getControlsRoom = scale => ({flexBasis: 184 * scale});
+
 /** The room under a pressure. Larger text needs taller lines, more of them, and a row for a doubt's answers. */
 export const getStatusRoom = scale => ({
-  minHeight: 56 * scale ** 2 + (scale > 1 ? space.l : 0),
+  minHeight: scale > 1 ? 56 * scale ** 2 + space.l : 52,
 });
 
 const snug = {paddingHorizontal: space.m, paddingVertical: space.m};
@@ -24,17 +29,55 @@ const status = {
 
 export default StyleSheet.create({
   snug,
-  // This card's fields keep room for a message, which is space enough.
-  dates: {...snug, gap: 0, paddingBottom: space.xs},
-  gauge: {gap: space.xs},
-  gaugeName: {columnGap: 0, rowGap: 0},
-  start: {alignSelf: 'flex-start'},
-  summary: shapes.row,
-  certButton: {minHeight: 60},
-  reading: {...shapes.card, ...snug, gap: 6},
+  block: {gap: space.s},
   spread: {justifyContent: 'space-between', rowGap: 0},
-  withUnit: {flexGrow: 1, flexShrink: 1},
-  pressureRoom: {flexGrow: 1, minWidth: 0},
+  header: {...shapes.card, ...snug, paddingVertical: space.s},
+  editCue: {
+    gap: space.xs,
+    alignSelf: 'flex-start',
+    paddingHorizontal: space.s,
+    paddingVertical: 2,
+    borderRadius: radius.card,
+    backgroundColor: colors.quiet,
+  },
+  facts: {columnGap: space.m, rowGap: 0},
+  notes: {
+    alignItems: 'flex-start',
+    marginTop: 6,
+    paddingTop: 6,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  // The room for a message is space enough under the dates.
+  dates: {gap: 2, marginBottom: -space.s},
+  gauge: {
+    ...shapes.input,
+    flexGrow: 1,
+    flexShrink: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: space.s,
+  },
+  lapsed: {
+    backgroundColor: tones.caution.ground,
+    borderColor: tones.caution.color,
+  },
+  gaugeCard: {...snug, gap: space.xs, paddingBottom: space.xs},
+  today: {flexGrow: 1, alignSelf: 'stretch'},
+  certButton: {flexGrow: 99, minHeight: 56, paddingHorizontal: space.xs},
+  assembly: {padding: 0, gap: 0, overflow: 'hidden'},
+  // Each has a line above it, and the card clips the first.
+  reading: {
+    gap: space.xs,
+    marginTop: -1,
+    paddingHorizontal: space.m,
+    paddingTop: space.s,
+    paddingBottom: space.xs,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  pressureRoom: {flexGrow: 1, flexShrink: 1, justifyContent: 'center'},
   pressure: {
     ...shapes.input,
     ...shapes.contained,
@@ -44,10 +87,19 @@ export default StyleSheet.create({
     height: '100%',
     paddingHorizontal: space.s,
   },
+  unit: {alignSelf: 'flex-end', marginRight: space.s, pointerEvents: 'none'},
   invalid: shapes.invalid,
-  next: {minHeight: 60, minWidth: 68},
+  controls: {...shapes.row, flexGrow: 1, flexShrink: 1, alignItems: 'stretch'},
+  mark: {flexDirection: 'column', gap: 2, minHeight: 58, paddingHorizontal: 6},
+  loneMark: {
+    flexGrow: 0,
+    minWidth: 98,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.quiet,
+  },
+  next: {flexGrow: 1, minHeight: 60},
   status,
-  hint: {...status, backgroundColor: colors.ground},
   failure: {
     ...status,
     ...shapes.contained,

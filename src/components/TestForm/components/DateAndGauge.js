@@ -1,69 +1,71 @@
-import Button from 'common/Button/Button';
-import Card from 'common/Card/Card';
-import DateField from 'common/Field/DateField';
+import DatePicker from 'common/Field/DatePicker';
 import {useAnchor} from 'common/Field/Field';
 import FieldMessages from 'common/FieldMessages/FieldMessages';
-import {
-  doubtTestDate,
-  labels,
-  terms,
-  withTestDate,
-  withToday,
-} from 'domain/index';
+import {doubtTestDate, labels, terms, withTestDate} from 'domain/index';
 import {useClockWarning} from 'hooks/useClockWarning';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
+import {useState} from 'react';
 import {View} from 'react-native';
 import {useField, useFormPart} from '../formState';
+import {isGaugeLapsed, needsGaugeFields} from '../gaugeState';
 import styles from '../styles';
-import CertButton from './CertButton';
-import Gauge from './Gauge';
+import DateButtons, {TodayButton} from './DateButtons';
+import {GaugeCard, GaugeSummary} from './Gauge';
 
 const words = strings.test;
 
-function TestDate({ref, edit}) {
-  const field = useField('testDate');
+/** The test date beside the gauge and its date. An `inspected` device has no gauge. */
+export default function DateAndGauge({inspected, edit, flow}) {
   const today = useToday();
-  const daysAgo = useFormPart(({draft}) => doubtTestDate(draft, today));
+  const {value, error} = useField('testDate');
+  const {daysAgo, lapsed, needed} = useFormPart(state => ({
+    daysAgo: doubtTestDate(state.draft, today),
+    lapsed: isGaugeLapsed(state),
+    needed: !inspected && needsGaugeFields(state, today),
+  }));
+  const [open, setOpen] = useState(false);
+  if (needed && !open) {
+    setOpen(true);
+  }
   return (
-    <DateField
-      ref={ref}
-      {...field}
-      label={labels.testDate}
-      reserve={1}
-      warnings={[
-        useClockWarning(),
-        !field.error && daysAgo && words.oldDate(daysAgo),
-      ]}
-      onChange={day => edit(draft => withTestDate(draft, day))}
-      beside={
-        <Button
-          label={words.today}
-          onPress={() => edit(draft => withToday(draft, new Date()))}
+    <View
+      ref={useAnchor(flow.getAnchor('dates'))}
+      collapsable={false}
+      style={styles.dates}>
+      <View style={styles.block}>
+        <DatePicker
+          captioned
+          label={labels.testDate}
+          value={value}
+          invalid={Boolean(error)}
+          onChange={day => edit(draft => withTestDate(draft, day))}
+          beside={
+            inspected ? (
+              <TodayButton edit={edit} />
+            ) : (
+              <GaugeSummary open={open} onPress={() => setOpen(!open)} />
+            )
+          }
         />
-      }
-    />
-  );
-}
-
-export default function DateAndGauge({edit, flow}) {
-  const lapsed = useFormPart(({review}) =>
-    review.warnings.includes('gaugeOutOfCalibration'),
-  );
-  return (
-    <Card style={styles.dates}>
-      <TestDate ref={flow.getAnchor('testDate')} edit={edit} />
-      <View
-        ref={useAnchor(flow.getAnchor('gaugeId'))}
-        collapsable={false}
-        style={styles.gauge}>
-        <Gauge edit={edit} />
-        <CertButton edit={edit} flow={flow} />
-        <FieldMessages
-          reserve={1}
-          warnings={[lapsed && terms.warnings.gaugeOutOfCalibration]}
-        />
+        {open && !inspected ? <GaugeCard edit={edit} /> : null}
+        {inspected ? null : (
+          <DateButtons
+            edit={edit}
+            flow={flow}
+            onConfirmed={() => setOpen(false)}
+          />
+        )}
       </View>
-    </Card>
+      <FieldMessages
+        reserve={1}
+        error={error}
+        warnings={[
+          useClockWarning(),
+          !error && daysAgo && words.oldDate(daysAgo),
+          lapsed && terms.warnings.gaugeOutOfCalibration,
+        ]}
+      />
+    </View>
   );
 }

@@ -1,16 +1,11 @@
-import Card from 'common/Card/Card';
 import {Chip} from 'common/Choices/Choices';
+import Collapsible from 'common/Collapsible/Collapsible';
+import {useAnchor} from 'common/Field/Field';
 import {Wrap} from 'common/Layout/Layout';
-import {
-  hasBypass,
-  labels,
-  printed,
-  SHUT_OFFS,
-  terms,
-  withRepair,
-} from 'domain/index';
+import {labels, SHUT_OFFS, terms, withRepair} from 'domain/index';
 import strings from 'localization/strings';
-import styles from '../styles';
+import {View} from 'react-native';
+import {useFormStore} from '../formState';
 import ChoiceField from './ChoiceField';
 import DraftText from './DraftText';
 
@@ -21,44 +16,52 @@ const SHUT_OFF_MARKS = [
   {value: 'leaked', label: terms.marks.leaked, tone: 'caution'},
 ];
 
-/** The findings that Complete does not need. */
-export default function Extras({device, edit, flow}) {
+function RepairPicks({edit}) {
   return (
-    <Card title={words.optional} style={styles.snug}>
-      {hasBypass(device.type) ? (
-        <DraftText
-          name="bypassMeterReading"
-          kind="decimal"
-          label={printed.bypassMeterReading}
-          edit={edit}
-        />
-      ) : null}
-      <DraftText
-        ref={flow.getAnchor('repairs')}
-        name="repairs"
-        kind="note"
-        label={labels.repairs}
-        edit={edit}
-      />
-      <Wrap>
-        {words.repairPicks.map(repair => (
-          <Chip
-            key={repair}
-            icon="plus"
-            label={repair}
-            onPress={() => edit(draft => withRepair(draft, repair))}
-          />
-        ))}
-      </Wrap>
-      {SHUT_OFFS.map(name => (
-        <ChoiceField
-          key={name}
-          name={name}
-          label={terms.shutOffs[name]}
-          options={SHUT_OFF_MARKS}
-          edit={edit}
+    <Wrap>
+      {words.repairPicks.map(repair => (
+        <Chip
+          key={repair}
+          icon="plus"
+          label={repair}
+          onPress={() => edit(draft => withRepair(draft, repair))}
         />
       ))}
-    </Card>
+    </Wrap>
+  );
+}
+
+const hasFindings = ({draft, basis}) =>
+  Boolean(basis.before || draft.repairs || SHUT_OFFS.some(name => draft[name]));
+
+/** Repairs and shut-off valves. Most tests have nothing to say of them, so they start folded. */
+export default function Extras({inspected, edit, flow}) {
+  return (
+    <View ref={useAnchor(flow.getAnchor('repairs'))} collapsable={false}>
+      <Collapsible
+        title={inspected ? words.repairs : words.repairsAndShutOffs}
+        startOpen={hasFindings(useFormStore().getState())}>
+        <DraftText
+          name="repairs"
+          kind="note"
+          label={labels.repairs}
+          edit={edit}
+        />
+        {inspected ? null : (
+          <>
+            <RepairPicks edit={edit} />
+            {SHUT_OFFS.map(name => (
+              <ChoiceField
+                key={name}
+                name={name}
+                label={terms.shutOffs[name]}
+                options={SHUT_OFF_MARKS}
+                edit={edit}
+              />
+            ))}
+          </>
+        )}
+      </Collapsible>
+    </View>
   );
 }

@@ -1,40 +1,61 @@
 import Button, {Tap} from 'common/Button/Button';
+import Card from 'common/Card/Card';
 import DateField from 'common/Field/DateField';
 import SelectField from 'common/Field/SelectField';
 import FormSheet from 'common/Form/FormSheet';
 import Icon from 'common/Icon/Icon';
-import {Grow, Wrap} from 'common/Layout/Layout';
+import {Row} from 'common/Layout/Layout';
 import GaugeFields, {gaugeForm} from 'containers/RecordFields/GaugeFields';
-import {Small, Strong} from 'common/Text/Text';
-import {formatDay, formatGauge, labels, withGauge} from 'domain/index';
+import {Small} from 'common/Text/Text';
+import {
+  formatDay,
+  formatGauge,
+  joinParts,
+  labels,
+  withGauge,
+} from 'domain/index';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {useState} from 'react';
+import {useTextScale} from 'theme/textScale';
 import {useField, useFormPart} from '../formState';
-import {getOfferedCertDate} from '../gaugeState';
+import {isCertDateUnknown, isGaugeLapsed} from '../gaugeState';
 import styles from '../styles';
 
 const words = strings.test;
 
-function Summary({gauge, certDate, onPress}) {
+/** The gauge and its certification date, as a field that unfolds the `GaugeCard`. */
+export function GaugeSummary({open, onPress}) {
+  const {value: certDate, error} = useField('gaugeCertDate');
+  const [gauge, lapsed] = useFormPart(state => [
+    state.basis.gauge,
+    isGaugeLapsed(state),
+  ]);
+  const name = joinParts([labels.gauge, gauge?.serial], ' ');
+  const cert = certDate
+    ? words.certified(formatDay(certDate))
+    : words.notCertified;
+  const tone = lapsed ? 'caution' : 'ink';
   return (
     <Tap
-      aria-label={`${labels.gauge}: ${formatGauge(gauge)}`}
-      aria-expanded={false}
-      style={styles.summary}
+      aria-label={`${name}: ${cert}`}
+      aria-expanded={open}
+      style={[
+        styles.gauge,
+        {flexBasis: 178 * useTextScale()},
+        lapsed && styles.lapsed,
+        error && styles.invalid,
+      ]}
       onPress={onPress}>
-      <Icon name="gauge" tone="muted" />
-      <Grow>
-        {/* Two texts, so that a long name wraps before its serial and not within it. */}
-        <Wrap style={styles.gaugeName}>
-          {gauge.make ? <Strong>{`${gauge.make} · `}</Strong> : null}
-          <Strong>{gauge.serial}</Strong>
-        </Wrap>
-        <Small>
-          {certDate ? words.certified(formatDay(certDate)) : words.notCertified}
-        </Small>
-      </Grow>
-      <Icon name="chevron-down" tone="muted" />
+      <Row style={styles.spread}>
+        <Small numberOfLines={1}>{name}</Small>
+        <Icon
+          name={open ? 'chevron-up' : 'chevron-down'}
+          size={20}
+          tone="muted"
+        />
+      </Row>
+      <Small tone={certDate ? tone : 'placeholder'}>{cert}</Small>
     </Tap>
   );
 }
@@ -58,13 +79,9 @@ function GaugeChoice({chosen, edit}) {
         label={labels.gauge}
         options={offered}
         onChange={choose}
-      />
-      <Button
-        kind="small"
-        icon="plus"
-        label={strings.addNew}
-        style={styles.start}
-        onPress={() => setAdding(true)}
+        beside={
+          <Button label={strings.addNew} onPress={() => setAdding(true)} />
+        }
       />
       {adding ? (
         <FormSheet
@@ -78,39 +95,22 @@ function GaugeChoice({chosen, edit}) {
   );
 }
 
-/** The gauge and its certification date: two lines, until they are tapped or need attention. */
-export default function Gauge({edit}) {
+export function GaugeCard({edit}) {
   const today = useToday();
-  const cert = useField('gaugeCertDate');
   const {gauge, unknown} = useFormPart(state => ({
     gauge: state.basis.gauge,
-    unknown: !state.draft.gaugeCertDate && !getOfferedCertDate(state, today),
+    unknown: isCertDateUnknown(state, today),
   }));
-  const [open, setOpen] = useState(false);
-  if (!open && (!gauge || unknown || cert.error)) {
-    setOpen(true);
-  }
-  if (!open) {
-    return (
-      gauge && (
-        <Summary
-          gauge={gauge}
-          certDate={cert.value}
-          onPress={() => setOpen(true)}
-        />
-      )
-    );
-  }
   return (
-    <>
+    <Card style={styles.gaugeCard}>
       <GaugeChoice chosen={gauge} edit={edit} />
       <DateField
-        {...cert}
+        {...useField('gaugeCertDate')}
         label={labels.certDate}
         hint={gauge && unknown ? words.certUnknown : undefined}
         reserve={1}
         onChange={gaugeCertDate => edit({gaugeCertDate})}
       />
-    </>
+    </Card>
   );
 }

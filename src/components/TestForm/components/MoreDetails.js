@@ -37,10 +37,10 @@ const summarize = ({testTime, installation, properlyInstalled, comments}) =>
       comments?.trim() && printed.comments,
     ],
     ' · ',
-  ) || words.moreSummary;
+  );
 
 /** What some authorities ask for, folded away. */
-export default function MoreDetails({edit, flow}) {
+export default function MoreDetails({inspected, edit, flow}) {
   const {summary, error, correcting} = useFormPart(state => ({
     summary: summarize(state.draft),
     // A time is not wrong for being half typed, so this waits for Complete.
@@ -50,7 +50,11 @@ export default function MoreDetails({edit, flow}) {
   const time = useField('testTime');
   return (
     <View ref={useAnchor(flow.getAnchor('testTime'))} collapsable={false}>
-      <Collapsible summary={summary} keepOpen={Boolean(error)}>
+      <Collapsible
+        summary={
+          summary || (inspected ? words.moreOfInspection : words.moreSummary)
+        }
+        keepOpen={Boolean(error)}>
         <TimeField
           {...time}
           label={printed.testTime}
@@ -69,13 +73,15 @@ export default function MoreDetails({edit, flow}) {
           options={ANSWERS}
           edit={edit}
         />
-        <DraftText
-          name="comments"
-          kind="note"
-          label={printed.comments}
-          edit={edit}
-        />
-        {correcting ? null : <UnitChoice edit={edit} />}
+        {inspected ? null : (
+          <DraftText
+            name="comments"
+            kind="note"
+            label={printed.comments}
+            edit={edit}
+          />
+        )}
+        {correcting || inspected ? null : <UnitChoice edit={edit} />}
       </Collapsible>
     </View>
   );

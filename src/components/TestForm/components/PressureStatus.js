@@ -38,11 +38,7 @@ const Failure = memo(function Failure({cause, warning}) {
 });
 
 const Hint = memo(function Hint({text}) {
-  return (
-    <View style={styles.hint}>
-      <Small>{text}</Small>
-    </View>
-  );
+  return <Small>{text}</Small>;
 });
 
 function Messages({error, warnings}) {

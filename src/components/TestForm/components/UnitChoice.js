@@ -3,7 +3,7 @@ import Field from 'common/Field/Field';
 import {UNIT_OPTIONS} from 'containers/RecordFields/UnitCard';
 import {withUnit} from 'domain/index';
 import strings from 'localization/strings';
-import {useFormPart} from '../formState';
+import {useField, useFormPart} from '../formState';
 
 const words = strings.test;
 
@@ -14,7 +14,10 @@ export default function UnitChoice({edit}) {
     state.current,
   ]);
   return (
-    <Field label={words.unit} hint={words.unitHint}>
+    <Field
+      label={words.unit}
+      hint={words.unitHint}
+      error={useField('unit').error}>
       <Choices
         label={words.unit}
         options={UNIT_OPTIONS}

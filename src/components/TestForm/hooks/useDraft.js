@@ -21,6 +21,10 @@ export function useDraft(form, start) {
   const [record] = useState(() => {
     const getDraft = () => form.getState().draft;
     function replaceDraft(draft, kind) {
+      // The form's own Discard is no news.
+      if (closed.current) {
+        return;
+      }
       form.set({draft});
       setNews(strings.sync.draftNews[kind]);
       navigation.setParams({reportId: draft.id});

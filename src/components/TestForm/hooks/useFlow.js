@@ -4,9 +4,15 @@ import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import {LINE_PRESSURE} from '../readingState';
 
-/** These problems are shown in another field's part of the form. */
-const getPlace = problem =>
-  problem === 'gaugeCertDate' ? 'gaugeId' : problem.replace(/Mark$/, '');
+/** Where a problem is shown, unless that is at its own field. */
+const PLACES = {
+  testDate: 'dates',
+  gaugeId: 'dates',
+  gaugeCertDate: 'dates',
+  unit: 'readings',
+};
+
+const getPlace = problem => PLACES[problem] ?? problem.replace(/Mark$/, '');
 
 function createFlow(form) {
   const getAnchor = memoize(() => ({current: null}));
@@ -19,12 +25,17 @@ function createFlow(form) {
     if (!following || isMarkOnly(following, options)) {
       Keyboard.dismiss();
     }
-    getAnchor(following?.field).current?.focus();
+    getAnchor(following?.field).current?.focus({nearest: true});
   }
 
   return {
     getAnchor,
     next,
+    /** Goes to the first pressure, and brings as many as fit into view once the dates have folded. */
+    begin() {
+      next();
+      requestAnimationFrame(() => getAnchor('readings').current?.reveal());
+    },
     /** Scrolls to a field, or to the problem of this name. */
     show(name) {
       Keyboard.dismiss();

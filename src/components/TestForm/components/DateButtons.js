@@ -1,21 +1,33 @@
 import Button from 'common/Button/Button';
+import {Wrap} from 'common/Layout/Layout';
 import {formatDay, recordCalibration, withToday} from 'domain/index';
 import {useToday} from 'hooks/useToday';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
-import noop from 'lodash/noop';
 import {toast} from 'services/prompts';
 import {updateRecord} from 'services/storage/edits';
+import {useTextScale} from 'theme/textScale';
 import {useField, useFormPart, useFormStore} from '../formState';
 import {getGauge, getOfferedCertDate} from '../gaugeState';
 import styles from '../styles';
 
 const words = strings.test;
 
-/** The next step for the certification date. It is one button in one place, so that a tap moves nothing. */
-export default function CertButton({edit, flow}) {
+export function TodayButton({edit}) {
+  return (
+    <Button
+      label={words.today}
+      style={styles.today}
+      onPress={() => edit(draft => withToday(draft, new Date()))}
+    />
+  );
+}
+
+/** Today, and the next step for the certification date. They go once both dates are set. */
+export default function DateButtons({edit, flow, onConfirmed}) {
   const form = useFormStore();
   const today = useToday();
+  const scale = useTextScale();
   const write = useWrite();
   const {value: certDate, error} = useField('gaugeCertDate');
   const {gauge, offered, undated} = useFormPart(state => ({
@@ -26,6 +38,7 @@ export default function CertButton({edit, flow}) {
 
   function confirm(withDate = draft => draft) {
     edit(draft => ({...withDate(draft), gaugeCertDate: offered}));
+    onConfirmed();
     const {draft, review} = form.getState();
     // A warning has to stay in sight, and readings that are begun are left alone.
     if (
@@ -33,7 +46,7 @@ export default function CertButton({edit, flow}) {
       review.warnings.length === 0 &&
       Object.keys(draft.readings).length === 0
     ) {
-      flow.next();
+      flow.begin();
     }
   }
 
@@ -52,23 +65,14 @@ export default function CertButton({edit, flow}) {
 
   function chooseStep() {
     if (!error && certDate > gauge?.lastCalibrated) {
-      return {icon: 'update', label: words.updateGauge, onPress: updateGauge};
+      return {label: words.updateGauge, onPress: updateGauge};
     }
-    if (!offered) {
+    if (!offered || certDate === offered) {
       return null;
     }
     const date = formatDay(offered);
-    if (certDate === offered) {
-      return {
-        tone: 'pass',
-        icon: 'check-circle',
-        label: words.certConfirmed(date),
-        onPress: noop,
-      };
-    }
     return undated && !certDate
       ? {
-          icon: 'calendar-check',
           label: words.setTodayAndConfirm(date),
           onPress: () => confirm(draft => withToday(draft, new Date())),
         }
@@ -76,5 +80,15 @@ export default function CertButton({edit, flow}) {
   }
 
   const step = chooseStep();
-  return step && <Button {...step} style={styles.certButton} />;
+  return step || undated ? (
+    <Wrap>
+      <TodayButton edit={edit} />
+      {step ? (
+        <Button
+          {...step}
+          style={[styles.certButton, {flexBasis: 200 * scale}]}
+        />
+      ) : null}
+    </Wrap>
+  ) : null;
 }

@@ -1,7 +1,6 @@
-import Button from 'common/Button/Button';
 import {useAnchor} from 'common/Field/Field';
-import {Row, Wrap} from 'common/Layout/Layout';
-import {Heading, Small, Strong} from 'common/Text/Text';
+import {Wrap} from 'common/Layout/Layout';
+import {Heading, Small} from 'common/Text/Text';
 import {joinParts, READING_LENGTH} from 'domain/index';
 import strings from 'localization/strings';
 import {useDeferredValue, useRef} from 'react';
@@ -13,59 +12,55 @@ import {
   getEntry,
   getPressureName,
   isInvalid,
+  LINE_PRESSURE,
 } from '../readingState';
-import styles, {getInputRoom} from '../styles';
+import styles, {getControlsRoom, getInputRoom, getUnitRoom} from '../styles';
 import PressureStatus from './PressureStatus';
 
 const words = strings.test;
 
-function PressureInput({field, ...props}) {
+function PressureInput({field, style, ...props}) {
   const text = useFormPart(state => getEntry(state, field).text);
   // The warning under it is drawn first, and the red border just after.
   const invalid = useDeferredValue(
     useFormPart(state => isInvalid(state, field)),
   );
   return (
-    <View style={[styles.pressureRoom, getInputRoom(useTextScale())]}>
-      <TextInput
-        {...props}
-        aria-invalid={invalid}
-        inputMode="decimal"
-        submitBehavior="submit"
-        autoComplete="off"
-        maxLength={READING_LENGTH}
-        value={text}
-        style={[styles.pressure, invalid && styles.invalid]}
-      />
-    </View>
+    <TextInput
+      {...props}
+      aria-invalid={invalid}
+      inputMode="decimal"
+      submitBehavior="submit"
+      autoComplete="off"
+      maxLength={READING_LENGTH}
+      value={text}
+      style={[styles.pressure, style, invalid && styles.invalid]}
+    />
   );
 }
 
 /**
- * A pressure to type, after its `prompt`, with its `hint` or warning under it.
- * Without `onType` there is nothing to type. `children` are its marks.
+ * A pressure to type, with its controls (`children`) beside it and its `hint` or
+ * warning under it. Without `onType` there is nothing to type.
  */
-export default function PressureCard({
+export default function PressureRow({
   valve,
-  prompt,
   hint,
-  isLast,
   onType,
   edit,
   flow,
   children,
 }) {
-  const {field} = valve;
+  const {field, kind} = valve;
   const {unit, earlier} = useFormPart(state => ({
     unit: state.draft.unit,
     earlier: getEarlierReading(state, field),
   }));
+  const scale = useTextScale();
   const input = useRef(null);
   const ref = flow.getAnchor(field);
   const anchor = useAnchor(ref, onType ? input : undefined);
   const name = getPressureName(field);
-  // The iOS decimal pad has no return key, so there is a button for it.
-  const next = () => flow.next(field);
   return (
     <View
       ref={anchor}
@@ -77,34 +72,32 @@ export default function PressureCard({
         <Heading>{name}</Heading>
         {earlier ? <Small>{earlier}</Small> : null}
       </Wrap>
-      {onType ? (
-        <Wrap>
-          {prompt ? <Small>{prompt}</Small> : null}
-          <Row style={styles.withUnit}>
+      <Wrap>
+        {onType ? (
+          <View style={[styles.pressureRoom, getInputRoom(scale)]}>
             <PressureInput
               ref={input}
               field={field}
               aria-label={strings.withUnit(
-                joinParts([name, prompt?.toLowerCase()], ' '),
+                joinParts([name, words.readingAt[kind]], ' '),
                 unit,
               )}
-              enterKeyHint={isLast ? 'done' : 'next'}
+              enterKeyHint={valve === LINE_PRESSURE ? 'done' : 'next'}
+              style={getUnitRoom(scale)}
               onChangeText={onType}
-              onFocus={() => ref.current.reveal()}
-              onSubmitEditing={next}
+              onFocus={() => ref.current.reveal({nearest: true})}
+              onSubmitEditing={() => flow.next(field)}
             />
-            <Strong tone="muted">{unit}</Strong>
-          </Row>
-          <Button
-            label={isLast ? strings.done : words.next}
-            style={styles.next}
-            tabIndex={-1}
-            onPress={next}
-          />
-        </Wrap>
-      ) : null}
+            <View style={styles.unit}>
+              <Small>{unit}</Small>
+            </View>
+          </View>
+        ) : null}
+        <View style={[styles.controls, getControlsRoom(scale)]}>
+          {children}
+        </View>
+      </Wrap>
       <PressureStatus valve={valve} hint={hint} edit={edit} />
-      {children}
     </View>
   );
 }
