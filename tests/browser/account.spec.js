@@ -1,7 +1,7 @@
-import {enter, PASSWORD} from '../support/signUp.js';
+import {enter, PASSWORD, postForm} from '../support/signUp.js';
 import {expect, test} from './fixtures.js';
 
-test('after Back, signing in as another account opens that one', async ({
+test('after Back, signing in as another account opens that one, and a launch erases the first once it is deleted', async ({
   tester,
   server,
   page,
@@ -18,7 +18,14 @@ test('after Back, signing in as another account opens that one', async ({
   await signIn(emails[0]);
   await page.goBack();
   await signIn(emails[1]);
+  await postForm(`${server.url}/delete-account`, {
+    email: emails[0],
+    password: PASSWORD,
+  });
   await page.reload();
+  await expect
+    .poll(() => page.evaluate('localStorage.earlierAccount'))
+    .toContain('erased');
   await tester.tap('Settings');
   await tester.sees(emails[1]);
 });

@@ -48,11 +48,19 @@ async function sendBatch(sqlite, name, statements) {
 }
 
 let started;
+let lastOpening = Promise.resolve();
 
-export async function openDriver(name) {
+async function openFile(name) {
   started ??= await startSqlite();
   const {sqlite, loadFailure} = started;
   await Promise.race([sqlite.open(name), loadFailure]).catch(explain);
+  return sqlite;
+}
+
+export async function openDriver(name) {
+  // In turn, or two files that open at launch would each start SQLite.
+  const open = () => openFile(name);
+  const sqlite = await (lastOpening = lastOpening.then(open, open));
   return {
     select: (sql, params = []) =>
       sqlite.select(name, sql, params).catch(explain),
