@@ -1,6 +1,8 @@
 // What react-native-web leaves out for a desk's keyboard. Widgets mark themselves
 // with `dataSet`. Screens behind the front one stay in the page, hidden.
 
+const BOX = '[role=checkbox]';
+
 const isShown = element => element.offsetParent !== null;
 
 const findShown = selector =>
@@ -39,7 +41,10 @@ function moveInRows(target, step) {
   const row = target.closest('[data-row]');
   if (row) {
     const place = buttons.indexOf(getRowButton(row)) + step;
-    return focus(place < 0 ? findSearch() : buttons[place]);
+    const box =
+      target.matches(BOX) &&
+      buttons[place]?.closest('[data-row]').querySelector(BOX);
+    return focus(place < 0 ? findSearch() : box || buttons[place]);
   }
   if (target === document.body) {
     return focus(lastRows.find(isShown) ?? (findSearch() && buttons[0]));

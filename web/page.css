@@ -34,7 +34,7 @@ body {
 }
 
 /* A table's head stays in view, and would hide the row that the arrows go up to. */
-[data-row] [role='button'] {
+[data-row] [tabindex] {
   scroll-margin: 56px;
 }
 [data-row] [role='row']:hover {

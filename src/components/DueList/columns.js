@@ -28,12 +28,13 @@ export const makeColumns = () => [
   {
     title: strings.columns.devices,
     sortBy: 'devices',
+    flex: 1.3,
     cell: row => strings.count(row.count),
   },
   {
     title: strings.columns.due,
     sortBy: 'due',
-    flex: 3,
+    flex: 3.6,
     cell: row => <SiteDue row={row} />,
   },
   {
