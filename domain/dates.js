@@ -57,18 +57,31 @@ export const daysUntil = (day, today) =>
 
 const defineFormats = patterns => ({
   formatDay: day => format(toLocalNoon(day), patterns.day),
+  formatNumericDay: day => format(toLocalNoon(day), patterns.numeric),
   formatTime: time =>
     format(new Date(2000, 0, 1, ...time.split(':')), patterns.time),
 });
 
-const FORMATS = defineFormats({day: 'd MMM yyyy', time: 'HH:mm'});
-const US_FORMATS = defineFormats({day: 'MMM d, yyyy', time: 'h:mm a'});
+const FORMATS = defineFormats({
+  day: 'd MMM yyyy',
+  numeric: 'dd/MM/yyyy',
+  time: 'HH:mm',
+});
+const US_FORMATS = defineFormats({
+  day: 'MMM d, yyyy',
+  numeric: 'MM/dd/yyyy',
+  time: 'h:mm a',
+});
 
 export const getDateFormats = locale =>
   locale === US_LOCALE ? US_FORMATS : FORMATS;
 
 /** "6 Jan 2027" or "Jan 6, 2027", by the app's locale. */
 export const formatDay = day => getDateFormats(getAppLocale()).formatDay(day);
+
+/** "06/01/2027" or "01/06/2027", by the app's locale. */
+export const formatNumericDay = day =>
+  getDateFormats(getAppLocale()).formatNumericDay(day);
 
 /** A time such as '14:01' as "14:01" or "2:01 PM", by the app's locale. */
 export const formatTime = time =>

@@ -38,6 +38,10 @@ export const errors = {
   unverified:
     'Confirm your own address first, with the link that was mailed to you. Then retry.',
   noReport: 'The server has no such completed report.',
+  outdatedSend: 'The report has since been corrected or withdrawn.',
+  repeatedSend: 'Another email has already brought it to these addresses.',
+  noAddress:
+    'The recipient no longer has an email address. Add one, then retry.',
   sendOfAnother: 'That id belongs to an email of another report.',
   notFound: 'There is nothing at this address.',
   diskFull: 'The server’s disk is full. Tell the person who runs it.',
@@ -46,6 +50,7 @@ export const errors = {
 };
 
 export const mails = {
+  part: ({number, count}) => `(${number} of ${count})`,
   verify: link => ({
     subject: `Confirm your address for ${PRODUCT}`,
     text: `Open this link to confirm your address, so that you can email reports. It asks for your password:\n\n${link}\n\nIf you have no account, ignore this message.\n`,

@@ -26,12 +26,14 @@ export const getCurrentHeader = (header, current) =>
     predecessor: {serial: header.device.replacedSerial},
   });
 
-const omitBlanks = value =>
-  isPlainObject(value) ? mapValues(pickBy(value), omitBlanks) : value;
+const keepPrinted = value =>
+  isPlainObject(value)
+    ? mapValues(pickBy(omit(value, 'id')), keepPrinted)
+    : value;
 
 /** Whether a header prints what today's would. One of 0.1.0 lacks the later fields. */
 export const isCurrentHeader = (header, current) =>
-  isEqual(omitBlanks(header), omitBlanks(getCurrentHeader(header, current)));
+  isEqual(keepPrinted(header), keepPrinted(getCurrentHeader(header, current)));
 
 /**
  * Makes a `basis`, which a draft is judged by: `{header, gauge, limits, options}`.

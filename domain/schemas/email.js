@@ -1,3 +1,4 @@
+import difference from 'lodash/difference.js';
 import * as z from 'zod';
 import {refusals} from '../wording/index.js';
 import {choice, email, id, note, optional} from './fields.js';
@@ -12,6 +13,17 @@ export const MAX_REQUEST_IDS = 20;
 
 const addresses = z.array(email).max(MAX_RECIPIENTS);
 
+const addresseeSchema = z.object({
+  address: email,
+  role: optional(choice(['customer', 'authority'])),
+  partyId: optional(id),
+  slot: optional(z.int()),
+  again: z
+    .boolean()
+    .default(false)
+    .describe('Send it even if another email has brought it to this address'),
+});
+
 const messageSchema = z.object({
   id,
   recipients: z
@@ -19,30 +31,50 @@ const messageSchema = z.object({
     .min(1, refusals.noRecipient)
     .max(MAX_RECIPIENTS, refusals.manyRecipients(MAX_RECIPIENTS)),
   message: note,
-  attempt: z.int().min(1).max(1000).default(1),
 });
 
-/** What the tester asks for. The id makes a repeated request harmless. */
-export const emailRequestSchema = messageSchema.extend({
-  requestId: id
-    .optional()
-    .describe('A new one retries a failed send, whatever its attempt'),
-  batchId: id.nullish().describe('The same for all the sends of one email'),
+/** What the tester asks of one report. Sends from before 0.3.0 have no addressees or state. */
+export const askedSchema = messageSchema.omit({message: true}).extend({
+  reportId: id,
+  addressees: optional(z.array(addresseeSchema).max(MAX_RECIPIENTS)).describe(
+    'The party that each recipient stands for. The email follows its address.',
+  ),
+  reportState: optional(choice(['standing', 'replaced', 'withdrawn'])).describe(
+    'The report is not sent if it is no longer in this state',
+  ),
+});
+
+/** What all the sends of one email share. */
+export const envelopeSchema = z.object({
+  message: note,
+  batchId: optional(id).describe('The same for all the sends of one email'),
+  part: optional(
+    z.object({number: z.int().positive(), count: z.int().positive()}),
+  ).describe('Its place among the emails that one was split into'),
+});
+
+/** The id makes a repeated request harmless. */
+export const emailRequestSchema = askedSchema.omit({reportId: true}).extend({
+  ...envelopeSchema.shape,
+  id: id.optional(),
+  requestId: id.optional().describe('A new one retries a failed send'),
   alongside: z
-    .array(z.object({id, reportId: id}))
+    .array(askedSchema.partial({recipients: true}))
     .max(MAX_REPORTS_AN_EMAIL - 1)
     .default([])
     .describe('Further reports for the same email, each with a send’s id'),
 });
 
 /** One report in one email. Those that share a `batchId` go together. */
-export const emailSendSchema = messageSchema.extend({
-  reportId: id,
-  batchId: optional(id),
+export const emailSendSchema = askedSchema.extend({
+  ...envelopeSchema.shape,
   requestIds: z.array(id).max(MAX_REQUEST_IDS).default([]),
   status: choice(['queued', 'sent', 'failed']),
-  failureKind: optional(choice(['mayHaveArrived', 'cancelled', 'superseded'])),
-  /** Which recipients stood for whom when the server took it. */
+  failureKind: optional(
+    choice(['mayHaveArrived', 'cancelled', 'superseded', 'outdated']),
+  ),
+  dismissed: z.boolean().default(false),
+  /** What 0.2.0 kept in place of addressees. */
   roles: optional(z.object({customer: addresses, authority: addresses})),
   delivered: addresses,
   error: z.string().max(10_000).nullable(),
@@ -71,7 +103,7 @@ export const emailFormSchema = z
 
 /** The sheet that sends many reports: to whom, and with what message. */
 export const bulkEmailFormSchema = z.object({
-  roles: z.array(z.string()).min(1, refusals.choose),
+  groups: z.array(z.string()).min(1, refusals.choose),
   message: note,
 });
 
@@ -79,10 +111,11 @@ export const emailSendType = {
   schema: emailSendSchema,
   parents: {reportId: 'report'},
   writtenWhole: true,
-  // A phone that gives a send up may not have heard that it went.
+  // A phone that gives a send up may not have heard of its latest try.
   outranks: (stored, sent) =>
     stored.status === 'sent' ||
-    (stored.status === 'failed' &&
-      sent.status === 'failed' &&
-      stored.attempt >= sent.attempt),
+    (sent.status === 'failed' &&
+      (stored.status === 'queued' ||
+        difference(stored.requestIds, sent.requestIds).length > 0 ||
+        difference(stored.delivered, sent.delivered).length > 0)),
 };

@@ -1,7 +1,7 @@
 import pick from 'lodash/pick.js';
 import * as z from 'zod';
 import {DEVICE_TYPES, HAZARDS, SIZES_MM} from '../devices.js';
-import {choice, day, line, NOTE_LENGTH, optional, text} from './fields.js';
+import {choice, day, id, line, NOTE_LENGTH, optional, text} from './fields.js';
 
 // A stored report never changes, so a field that some reports lack has no default.
 const laterLine = text().optional();
@@ -16,6 +16,7 @@ const assembly = z.object({
 
 const PARTS = {
   customer: z.object({
+    id: id.optional(),
     name: line,
     contactName: line,
     phone: line,
@@ -29,7 +30,7 @@ const PARTS = {
     postcode: line,
     accountNo: laterLine,
   }),
-  authority: z.object({name: line}),
+  authority: z.object({id: id.optional(), name: line}),
   device: assembly.extend({
     type: choice(DEVICE_TYPES),
     typeName: laterLine,

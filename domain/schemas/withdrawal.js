@@ -9,6 +9,8 @@ export const withdrawalSchema = z.object({
   reportId: id,
   reason: text(NOTE_LENGTH).min(1, refusals.required),
   withdrawnOn: day,
+  /** False before 0.3.0, which did not record who had been told. */
+  owedToHolders: z.boolean().default(false),
 });
 
 export const withdrawalType = {

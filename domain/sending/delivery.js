@@ -1,108 +1,131 @@
-import chunk from 'lodash/chunk.js';
-import groupBy from 'lodash/groupBy.js';
 import uniq from 'lodash/uniq.js';
-import {plusDays} from '../dates.js';
-import {MAX_REPORTS_AN_EMAIL} from '../schemas/index.js';
-import {toNameKey} from '../search.js';
 import {
-  findRoles,
-  hasReached,
-  includesAddress,
-  listFormerRoles,
-  listUndelivered,
-  listUsualAddresses,
-  resolvesFailure,
-} from './recipients.js';
+  findByAddress,
+  followParty,
+  listKnownAddressees,
+  listUsualAddressees,
+  ROLES,
+  uniqByAddress,
+} from './addressees.js';
+import {hasArrived, isUnderWay} from './copies.js';
 
-/** A send with its roles: those that the server gave it or, until then, today's. */
-export const withRoles = (send, parties) => ({
-  ...send,
-  roles: send.roles ?? findRoles(send.recipients, parties),
-});
+const BEST_FIRST = ['filed', 'sent', 'waiting', 'oldAddress'];
 
-/**
- * Whether a report's `customer` and `authority` have it: each 'sent', 'filed',
- * 'waiting' or 'none'. `sends` have their roles.
- */
-export function summarizeDelivery(sends, filing) {
-  function byEmail(role) {
-    if (sends.some(send => hasReached(send, role))) {
-      return 'sent';
-    }
-    return sends.some(it => it.status === 'queued' && it.roles[role].length > 0)
-      ? 'waiting'
-      : 'none';
+const byRole = make =>
+  Object.fromEntries(ROLES.map(role => [role, make(role)]));
+
+const isAtKnownAddress = ({address}, role, {parties}) =>
+  address &&
+  findByAddress(
+    listKnownAddressees(role, parties[role], parties.site),
+    address,
+  );
+
+/** Whether a copy is for the site's party of that role. A filing that names no authority counts for any. */
+function isFor(role, copy, item) {
+  const party = item.parties[role];
+  const isMeant = copy.partyId
+    ? party && item.findParty(copy.partyId)?.id === party.id
+    : role === 'authority' && copy.role === role;
+  return isMeant || isAtKnownAddress(copy, role, item);
+}
+
+/** To file a retest is to file the failure that it prints. */
+const listCounted = (role, {copies, retestCopies}) =>
+  role === 'authority' ? [...copies, ...retestCopies] : copies;
+
+const listHeldByOthers = (role, item) =>
+  listCounted(role, item).filter(
+    it => it.role === role && hasArrived(it) && !isFor(role, it, item),
+  );
+
+/** Whether the site has had another customer or authority since the report was made. */
+const namesAnother = (role, {parties, named}) =>
+  Boolean(parties[role]) && named[role]?.id !== parties[role].id;
+
+/** A new owner is owed none of the seller's reports, and a new authority only a device's latest. */
+function isSettledElsewhere(role, item) {
+  const held = listHeldByOthers(role, item);
+  if (role === 'customer') {
+    return held.length > 0 && namesAnother(role, item);
   }
+  const isWanted = item.isLatest && item.parties.authority;
+  // A send of 0.2.0 does not say for certain which authority it was for.
+  return held.some(({send}) => !isWanted || (send && !send.addressees));
+}
+
+function getStatus(role, item) {
+  const statuses = listCounted(role, item)
+    .filter(it => isFor(role, it, item))
+    .map(it =>
+      it.status === 'sent' &&
+      it.send.addressees &&
+      !isAtKnownAddress(it, role, item)
+        ? 'oldAddress'
+        : it.status,
+    );
+  return (
+    BEST_FIRST.find(it => statuses.includes(it)) ??
+    (isSettledElsewhere(role, item) ? 'elsewhere' : 'none')
+  );
+}
+
+/** Where the holders of some copies are reached today, but for those who have the report as it reads now. */
+function listNotReached(held, item) {
+  const follow = copies => copies.flatMap(it => followParty(it, item) ?? []);
+  const settled = item.copies.filter(
+    it => !held.includes(it) && (isUnderWay(it) || it.send.dismissed),
+  );
+  const reached = [...settled, ...follow(settled)];
+  return uniqByAddress(follow(held)).filter(
+    it => !findByAddress(reached, it.address),
+  );
+}
+
+const isLastWord = ({report, test}) =>
+  test?.report.id === report.id && (test.withdrawal?.owedToHolders ?? true);
+
+function listOwed(item, delivery) {
+  const {state, parties, copies, oldCopies} = item;
+  const stands = state === 'standing';
+  const holders = oldCopies.filter(
+    it => hasArrived(it) || it.status === 'mayHaveArrived',
+  );
+  const moved = copies.filter(
+    it =>
+      it.status === 'sent' &&
+      !findByAddress([followParty(it, item) ?? it], it.address),
+  );
   return {
-    customer: byEmail('customer'),
-    authority: filing ? 'filed' : byEmail('authority'),
+    ...byRole(role =>
+      stands && delivery[role] === 'none' && !namesAnother(role, item)
+        ? listUsualAddressees(role, parties[role], parties.site)
+        : [],
+    ),
+    holders: isLastWord(item) ? listNotReached(holders, item) : [],
+    newAddresses: stands ? listNotReached(moved, item) : [],
   };
 }
 
-/** A site can change hands, and a report is for the customer that it names. */
-export const isForCurrentCustomer = ({report, parties}) =>
-  toNameKey(report.frozen.header.customer.name) ===
-  toNameKey(parties.customer.name);
-
-const listAddresses = (item, role) =>
-  role === 'authority' || isForCurrentCustomer(item)
-    ? listUsualAddresses(item.parties)[role]
-    : [];
-
-/** The addresses of one role that have yet to get a report. */
-export const listOwedAddresses = (item, role) =>
-  item.delivery[role] === 'none' ? listAddresses(item, role) : [];
-
 /**
- * The emails, as `{address, reportIds}`, that bring many reports to one role.
- * Each holds the reports of one customer or authority alone.
+ * The one rule for who has a report, and who is owed it.
+ * - `delivery`: for the site's `customer` and `authority`, one of 'filed', 'sent',
+ *   'waiting', 'oldAddress', 'elsewhere' (an earlier one has it) and 'none'.
+ * - `otherHolders`: the names of the other parties that have it.
+ * - `namesAnother`: by role, whether it was made for another party than the site's.
+ * - `owed`: addressees by group. They are the `customer`, the `authority`, the `holders`
+ *   of an old copy, and the `newAddresses` of those who got it at an old one.
  */
-export function planEmails(items, role) {
-  const owed = items.flatMap(item =>
-    listOwedAddresses(item, role).map(address => ({
-      address,
-      reportId: item.report.id,
-      key: `${item.parties[role].id} ${address}`,
-    })),
-  );
-  return Object.values(groupBy(owed, 'key'))
-    .flatMap(group => chunk(group, MAX_REPORTS_AN_EMAIL))
-    .map(part => ({
-      address: part[0].address,
-      reportIds: part.map(({reportId}) => reportId),
-    }));
+export function judgeDelivery(item) {
+  const delivery = byRole(role => getStatus(role, item));
+  const getName = ({role, partyId}) =>
+    (item.findParty(partyId) ?? item.report.frozen.header[role])?.name ?? [];
+  return {
+    delivery,
+    otherHolders: uniq(
+      ROLES.flatMap(role => listHeldByOthers(role, item)).flatMap(getName),
+    ),
+    namesAnother: byRole(role => namesAnother(role, item)),
+    owed: listOwed(item, delivery),
+  };
 }
-
-/** The last day for filing a report, if its authority sets one. The days start again for the correction of a filed report. */
-export const getFilingDeadline = ({testDate, isRefiling, frozen}, authority) =>
-  authority?.filingDays
-    ? plusDays(isRefiling ? frozen.completedOn : testDate, authority.filingDays)
-    : null;
-
-/** Where a failed send went to an address that has since been put right: the new ones. */
-export function listCorrectedAddresses(failed, item) {
-  const tried = item.sends
-    .filter(send => send.failureKind !== 'cancelled')
-    .flatMap(send => send.recipients);
-  const addresses = listUndelivered(failed)
-    .flatMap(address => listFormerRoles(address, failed, item.parties))
-    .flatMap(role => listAddresses(item, role));
-  return uniq(addresses).filter(address => !includesAddress(tried, address));
-}
-
-/** Whether an email that is still waiting will make up for a failed one, once it has gone. */
-export const isBeingResent = (failed, {sends, parties}) =>
-  sends.some(
-    send =>
-      send.status === 'queued' &&
-      send.requestedAt >= failed.requestedAt &&
-      resolvesFailure(
-        {...send, status: 'sent', delivered: send.recipients},
-        failed,
-        parties,
-      ),
-  );
-
-/** The reports of 0.1.0, which have no rules version, were filed without the app knowing. */
-export const tracksFiling = ({status, frozen}) =>
-  status === 'complete' && Boolean(frozen.rulesVersion);

@@ -90,6 +90,8 @@ export const words = {
       sent: 'Emailed',
       filed: 'Filed',
       waiting: 'Queued',
+      oldAddress: 'Emailed to an old address',
+      elsewhere: 'An earlier one has it',
       none: 'No',
     },
     filedOn: labels.filedOn,

@@ -1,15 +1,12 @@
-import {
-  includesAddress,
-  isOpenFailure,
-  resolvesFailure,
-} from '../../domain/index.js';
+import {includesAddress} from '../../domain/index.js';
 import {sendForAccount} from '../accounts/mailAllowances.js';
 import {LIFETIMES} from '../limits.js';
 import {Refusal} from '../refusal.js';
 import {withAccountLock} from '../sync/accountLock.js';
 import {RecordStore} from '../sync/store.js';
 import {reportMail} from './reportMail.js';
-import {listWaiting, readParties, readSends, writeSends} from './sends.js';
+import {findSuperseded} from './reportSends.js';
+import {listWaiting, readSends, writeSends} from './sends.js';
 
 /** Takes a queued email for this process alone. A dead process's lease runs out. */
 async function leaseNextEmail(db, only = {}) {
@@ -50,6 +47,7 @@ async function trySending(context, accountId, sends) {
   const mail = await reportMail(new RecordStore(db, accountId), {
     reportIds: sends.map(send => send.reportId),
     message: sends[0].message,
+    part: sends[0].part,
   });
   try {
     const refused = await sendForAccount(context, account, {
@@ -81,26 +79,6 @@ function applyOutcome(send, {got, error, failureKind = null}) {
   return delivered.length === send.recipients.length
     ? {...send, delivered, status: 'sent', sentAt: new Date().toISOString()}
     : {...send, delivered, status: 'failed', error, failureKind};
-}
-
-/** The failed sends of the same reports that these have made up for, marked so. */
-async function findSuperseded(store, sends) {
-  const others = await store.readRecords(
-    'emailSend',
-    sends.map(send => send.reportId),
-    'parentId',
-  );
-  const superseded = [];
-  for (const other of others.filter(isOpenFailure)) {
-    const later = sends.find(send => send.reportId === other.reportId);
-    if (
-      later.id !== other.id &&
-      resolvesFailure(later, other, await readParties(store, other.reportId))
-    ) {
-      superseded.push({...other, failureKind: 'superseded'});
-    }
-  }
-  return superseded;
 }
 
 /** Delivers one queued email, or the one that `only` names. False if there was none. */

@@ -13,18 +13,19 @@ import {
   summaryHtml,
   summaryText,
 } from '../../domain/index.js';
+import {readKeptIds} from '../sync/keptIds.js';
+import {mails} from '../wording.js';
 
 async function readDescriptions(store, reportIds) {
   const byId = keyBy(await store.readRecords('report', reportIds), 'id');
   const reports = reportIds.map(id => byId[id]);
+  const deviceIds = reports.map(it => it.deviceId);
+  const getKeptId = await readKeptIds(store, 'device', deviceIds);
+  const getDeviceId = record => getKeptId(record.deviceId);
   const readByDevice = async type =>
     groupBy(
-      await store.readRecords(
-        type,
-        reports.map(it => it.deviceId),
-        'parentId',
-      ),
-      'deviceId',
+      await store.readRecords(type, reports.map(getDeviceId), 'parentId'),
+      getDeviceId,
     );
   const withdrawals = await readByDevice('withdrawal');
   const histories = mapValues(await readByDevice('report'), (all, deviceId) =>
@@ -37,7 +38,7 @@ async function readDescriptions(store, reportIds) {
   );
   return reports.map(report =>
     describeReport(report, {
-      history: histories[report.deviceId],
+      history: histories[getDeviceId(report)],
       signature: signatures[report.signatureId],
     }),
   );
@@ -58,7 +59,7 @@ async function makeAttachments(descriptions) {
  * One mail with each completed report attached as a PDF, in the order given.
  * Under the tester's message, its body is the report itself, or a summary of several.
  */
-export async function reportMail(store, {reportIds, message}) {
+export async function reportMail(store, {reportIds, message, part}) {
   const descriptions = await readDescriptions(store, reportIds);
   const [first] = descriptions;
   const [html, text] =
@@ -66,7 +67,10 @@ export async function reportMail(store, {reportIds, message}) {
       ? [reportHtml(first, message), reportText(first)]
       : [summaryHtml(descriptions, message), summaryText(descriptions)];
   return {
-    subject: formatMailSubject(descriptions),
+    subject: joinParts(
+      [formatMailSubject(descriptions), part && mails.part(part)],
+      ' ',
+    ),
     html,
     text: joinParts([message, text], '\n\n'),
     attachments: await makeAttachments(descriptions),

@@ -1,11 +1,11 @@
 import {randomUUID} from 'node:crypto';
+import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
+import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 import {
-  findRoles,
   getDefaults,
-  isLocked,
   listUndelivered,
   MAX_REQUEST_IDS,
   nextUpdatedAt,
@@ -51,107 +51,98 @@ export async function writeSends(store, records) {
 /** Everyone who is still waiting for one of an email's sends. */
 export const listWaiting = sends => uniq(sends.flatMap(listUndelivered));
 
-export async function readParties(store, reportId) {
-  const read = async (type, id) =>
-    id ? (await store.readRecords(type, [id]))[0] : null;
-  const report = await read('report', reportId);
-  if (!report || !isLocked('report', report)) {
-    throw new Refusal(404, errors.noReport);
-  }
-  const device = await read('device', report.deviceId);
-  const site = await read('site', device.siteId);
-  return {
-    site,
-    customer: await read('customer', site.customerId),
-    authority: await read('authority', site.authorityId),
-  };
-}
+export const failSend = (send, error, failureKind = null) => ({
+  ...send,
+  status: 'failed',
+  error,
+  failureKind,
+});
 
-function makeSend({id, reportId}, {recipients, message, batchId}, parties) {
-  const distinct = uniqBy(recipients, address => address.toLowerCase());
-  return {
-    id,
-    reportId,
-    batchId: batchId ?? null,
-    recipients: distinct,
-    roles: findRoles(distinct, parties),
-    message,
-    attempt: 0,
-    requestIds: [],
+const isRetry = (previous, requestId) =>
+  previous.status === 'failed' &&
+  previous.failureKind !== 'superseded' &&
+  Boolean(requestId) &&
+  !previous.requestIds.includes(requestId);
+
+/** The send's next try, or nothing if the request has been dealt with. */
+function makeTry(asked, requestId, previous) {
+  if (previous && previous.reportId !== asked.reportId) {
+    throw new Refusal(400, errors.sendOfAnother);
+  }
+  if (previous && !isRetry(previous, requestId)) {
+    return [];
+  }
+  const send = previous ?? {
+    ...getDefaults('emailSend'),
+    ...asked,
     delivered: [],
     requestedAt: new Date().toISOString(),
     sentAt: null,
   };
-}
-
-/** A phone that missed another's retry has the same attempt, but a request of its own. */
-const isRetry = (previous, {requestId, attempt}) =>
-  previous.status === 'failed' &&
-  previous.failureKind !== 'superseded' &&
-  (requestId
-    ? !previous.requestIds.includes(requestId)
-    : attempt > previous.attempt);
-
-/** The send's next attempt, or nothing if the request has been dealt with. */
-async function makeAttempt(store, item, request, previous) {
-  const parties = await readParties(store, item.reportId);
-  if (previous && previous.reportId !== item.reportId) {
-    throw new Refusal(400, errors.sendOfAnother);
-  }
-  if (previous && !isRetry(previous, request)) {
-    return [];
-  }
-  const send = previous ?? makeSend(item, request, parties);
   return {
     ...send,
-    roles: send.roles ?? findRoles(send.recipients, parties),
-    attempt: Math.max(request.attempt, send.attempt + 1),
-    requestIds: [...send.requestIds, request.requestId]
+    requestIds: [...send.requestIds, requestId]
       .filter(Boolean)
       .slice(-MAX_REQUEST_IDS),
     status: 'queued',
     failureKind: null,
+    dismissed: false,
     error: null,
   };
 }
 
-/** Queues an email, or a failed one's next attempt. Any other request changes nothing. */
-export const queueEmail = (context, account, {items, ...request}) =>
+/** Sends that no longer go to the same addresses part into emails of their own. */
+async function addToQueue(context, account, sends) {
+  const emails = Object.values(groupBy(sends, listUndelivered));
+  const count = sumBy(emails, email => listWaiting(email).length);
+  await checkRecipients(context, account, count);
+  const rows = emails.map(([first, ...others]) => ({
+    accountId: account.id,
+    sendId: first.id,
+    otherSendIds: JSON.stringify(others.map(({id}) => id)),
+    leasedUntil: 0,
+  }));
+  await context.db
+    .insertInto('mailQueue')
+    .values(rows)
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  return rows.map(({accountId, sendId}) => ({accountId, sendId}));
+}
+
+function findObstacle({mailer}, account) {
+  if (!mailer.configured) {
+    return errors.noMail;
+  }
+  return account.verified ? null : errors.unverified;
+}
+
+/**
+ * Queues the sends that are `asked` for, or the next try of those that failed. Any
+ * other request changes nothing. Gives what `deliverNext` knows each email by.
+ *
+ * What an email is about is left to `address(store, sends)`, which gives each send
+ * the recipients that it has by now, or fails it.
+ */
+export const queueEmail = (context, account, {asked, requestId, address}) =>
   withAccountLock(context.db, account.id, async store => {
     const stored = await readSends(
       store,
-      items.map(({id}) => id),
+      asked.map(({id}) => id),
     );
-    let sends = [];
-    for (const item of uniqBy(items, 'id')) {
-      sends = sends.concat(
-        await makeAttempt(store, item, request, stored[item.id]?.record),
-      );
+    const tries = uniqBy(asked, 'id').flatMap(it =>
+      makeTry(it, requestId, stored[it.id]?.record),
+    );
+    if (tries.length === 0) {
+      return [];
     }
-    if (sends.length === 0) {
-      return;
-    }
-    const {configured} = context.mailer;
-    if (!configured || !account.verified) {
-      const error = configured ? errors.unverified : errors.noMail;
-      await writeSends(
-        store,
-        sends.map(send => ({...send, status: 'failed', error})),
-      );
-      return;
-    }
-    const {db} = store;
-    await checkRecipients({...context, db}, account, listWaiting(sends).length);
+    const isQueued = send => send.status === 'queued';
+    const obstacle = findObstacle(context, account);
+    const sends = (await address(store, tries)).map(send =>
+      obstacle && isQueued(send) ? failSend(send, obstacle) : send,
+    );
     await writeSends(store, sends);
-    const [sendId, ...others] = sends.map(({id}) => id);
-    await db
-      .insertInto('mailQueue')
-      .values({
-        accountId: account.id,
-        sendId,
-        otherSendIds: JSON.stringify(others),
-        leasedUntil: 0,
-      })
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
+    return sends.some(isQueued)
+      ? addToQueue({...context, db: store.db}, account, sends.filter(isQueued))
+      : [];
   });

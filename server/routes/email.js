@@ -1,6 +1,8 @@
+import {randomUUID} from 'node:crypto';
 import * as z from 'zod';
 import {emailRequestSchema, emailSendSchema} from '../../domain/index.js';
 import {deliverNext} from '../mail/delivery.js';
+import {addressReportSends} from '../mail/reportSends.js';
 import {queueEmail, readSends} from '../mail/sends.js';
 import {changeSchema} from '../sync/check.js';
 import {presentVersion} from '../sync/exchange.js';
@@ -12,7 +14,7 @@ export async function emailRoutes(app, context) {
   app.post('/reports/:id/email', {
     schema: {
       summary:
-        'Email a completed report. Repeating a request sends nothing more; a higher attempt retries a failed one.',
+        'Email a completed report. Repeating a request sends nothing more; a new requestId retries a failed one.',
       security: BEARER,
       params: z.object({id: z.uuid()}),
       body: emailRequestSchema,
@@ -26,10 +28,20 @@ export async function emailRoutes(app, context) {
       },
     },
     async handler({account, params, body}) {
-      const items = [{id: body.id, reportId: params.id}, ...body.alongside];
-      const ids = items.map(({id}) => id);
-      await queueEmail(context, account, {...body, items});
-      await deliverNext(context, {accountId: account.id, sendId: body.id});
+      const {alongside: others, requestId, ...send} = body;
+      const asked = [
+        {id: send.id ?? randomUUID(), reportId: params.id},
+        ...others,
+      ].map(each => ({...send, ...each}));
+      const emails = await queueEmail(context, account, {
+        asked,
+        requestId,
+        address: addressReportSends,
+      });
+      for (const email of emails) {
+        await deliverNext(context, email);
+      }
+      const ids = asked.map(({id}) => id);
       const sends = await readSends(new RecordStore(db, account.id), ids);
       const [version, ...alongside] = ids.map(id =>
         presentVersion(sends[id], 1),

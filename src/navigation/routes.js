@@ -22,6 +22,7 @@ export const PATHS = {
   report: 'reports/:reportId',
   toFile: 'to-file',
   toFileWith: 'to-file/:authorityId',
+  portal: 'to-file/:authorityId/portal',
   drafts: 'drafts',
   due: 'due/:list',
   yearAhead: 'year-ahead',

@@ -1,5 +1,5 @@
 import {confirmSignUp} from '../support/mailedLinks.js';
-import {aDevice, aReport} from '../support/samples.js';
+import {aCustomer, aDevice, aReport, aSite} from '../support/samples.js';
 import {expect, test} from './fixtures.js';
 import {daysAway} from './tester.js';
 
@@ -62,6 +62,8 @@ test('reports for an authority with only a portal are marked filed together', as
   await tester.tap('To file: 3');
   await tester.sees('2 days late');
   await tester.open('Eastport Water');
+  await expect(tester.text('Not filed')).toHaveCount(0);
+  await tester.tap('Choose all');
   await tester.touch(tester.page.getByRole('checkbox', {name: 'RPZ · B10'}));
   await tester.tap('Mark filed');
   await tester.fill({'Confirmation number': 'EW-8841'});
@@ -88,13 +90,14 @@ test('a first email waits for the address to be confirmed, and whoever has it is
   const chip = name => tester.page.getByRole('checkbox', {name});
   await tester.touch(chip(/^Customer/));
   await tester.tap('Send');
-  await tester.sees('once you have confirmed your own address');
+  await tester.sees('Waiting for you to confirm your own address');
   await confirmSignUp(smtp);
   await tester.page.reload();
   await tester.sees('Authority has it');
   await tester.tap('Email');
   await expect(chip(/^Authority.*has it/)).not.toBeChecked();
   await expect(chip(/^Customer/)).toBeChecked();
+  await tester.sees('This report is not signed');
 });
 
 test('withdrawing cancels a waiting email, and nobody is then ticked for the report', async ({
@@ -115,4 +118,88 @@ test('withdrawing cancels a waiting email, and nobody is then ticked for the rep
   await tester.tap('Email');
   await expect(tester.sheet.getByText(/^Withdrawn on/)).toBeVisible();
   await expect(page.getByRole('checkbox', {checked: true})).toHaveCount(0);
+});
+
+test('a day of 15 houses goes out in at most 4 taps, and a fixed address is offered its report again', async ({
+  tester,
+  smtp,
+}) => {
+  const addresses = Array.from(
+    {length: 14},
+    (_, place) => `owner${place}@home.example`,
+  );
+  await tester.signInSeeded({}, world =>
+    [...addresses, null].flatMap((email, place) => {
+      const customer = aCustomer({name: `Owner ${place + 10}`, email});
+      const site = aSite({customerId: customer.id});
+      const device = aDevice({siteId: site.id});
+      const report = aReport(
+        {...world, customer, site, device, authority: null},
+        {testDate: daysAway(0)},
+      );
+      return Object.entries({customer, site, device, report}).map(
+        ([type, record]) => ({type, record}),
+      );
+    }),
+  );
+  await confirmSignUp(smtp);
+  const listMailed = () => smtp.received.slice(1).flatMap(it => it.recipients);
+  tester.taps = 0;
+  await tester.tap('Reports');
+  await tester.tap('Email unsent reports');
+  await tester.sees('No email address for Owner 24.');
+  await tester.tap('Send');
+  expect(tester.taps).toBeLessThanOrEqual(4);
+  await expect.poll(() => listMailed().sort()).toEqual(addresses.sort());
+
+  await tester.home();
+  await tester.tap('Customers');
+  await tester.open('Owner 10');
+  await tester.tap('Edit');
+  await tester.fill({Email: 'fixed@home.example'});
+  await tester.tap('Save');
+  await tester.tap('Send again');
+  await expect
+    .poll(() => listMailed().slice(14))
+    .toEqual(['fixed@home.example']);
+});
+
+test('after a restart, Mark filed takes only the report that was shared', async ({
+  tester,
+  page,
+}) => {
+  await tester.signInSeeded({}, withReports(3));
+  await tester.tap('To file: 3');
+  await tester.open('Eastport Water');
+  await tester.touch(page.getByRole('checkbox', {name: 'RPZ · B11'}));
+  await Promise.all([page.waitForEvent('download'), tester.tap(/^Share/)]);
+  await page.reload();
+  await tester.tap('Mark filed');
+  await tester.tap('Mark filed', tester.sheet);
+  await expect(tester.text('RPZ · B11')).toHaveCount(0);
+  await expect(
+    page.getByRole('checkbox', {name: /^RPZ/, checked: false}),
+  ).toHaveCount(2);
+});
+
+test('a portal’s values are on one desk screen, a tap copies one, and the next report follows', async ({
+  tester,
+  page,
+}) => {
+  await tester.signInSeeded({authority: {reportEmail: null}}, withReports(2));
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.setViewportSize({width: 1280, height: 720});
+  await tester.tap('To file: 2');
+  await tester.open('Eastport Water');
+  await tester.tap('Copy to portal');
+  await expect(tester.button(/^Gauge certification date/)).toBeInViewport({
+    ratio: 1,
+  });
+  await tester.tap(/^Serial number/);
+  expect(await page.evaluate('navigator.clipboard.readText()')).toBe('B11');
+  await tester.fill({'Confirmation number': 'EW-1'});
+  await tester.tap('Mark filed and next');
+  await tester.sees('Report 2 of 2');
+  await tester.tap('Mark filed and next');
+  await tester.sees('Nothing to file');
 });

@@ -27,7 +27,7 @@ onBothDatabases('the API', fresh => {
       const mailed = await other.post(`/reports/${report.id}/email`, {
         id,
         recipients: ['a@b.example'],
-        attempt: 2,
+        requestId: randomUUID(),
       });
       assert.equal(mailed.code, 404);
     }

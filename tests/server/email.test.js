@@ -8,6 +8,7 @@ import {
   reportHtml,
 } from '../../domain/index.js';
 import {deliverNext} from '../../server/mail/delivery.js';
+import {addressReportSends} from '../../server/mail/reportSends.js';
 import {queueEmail} from '../../server/mail/sends.js';
 import {
   aChange,
@@ -32,7 +33,7 @@ async function withReport(
     id: randomUUID(),
     recipients: RECIPIENTS,
     message: 'As agreed.',
-    attempt: 1,
+    requestId: randomUUID(),
   };
   return {
     tester,
@@ -53,7 +54,7 @@ onBothDatabases('email', fresh => {
       await serveWithMail(t, await fresh()),
     );
     await Promise.all([send(), send(), send()]);
-    assert.equal((await send({attempt: 2})).status, 'sent');
+    assert.equal((await send({requestId: randomUUID()})).status, 'sent');
     const [mail, ...more] = mails();
     assert.deepEqual([mail.recipients, more], [RECIPIENTS, []]);
     assert.deepEqual(
@@ -70,7 +71,7 @@ onBothDatabases('email', fresh => {
     );
   });
 
-  test('a failed send is tried again only as a new attempt', async t => {
+  test('a failed send is tried again only by a new request', async t => {
     const server = await serveWithMail(t, await fresh());
     const {send, mails} = await withReport(server);
     RECIPIENTS.forEach(address => server.smtp.refusing.add(address));
@@ -81,7 +82,7 @@ onBothDatabases('email', fresh => {
     server.smtp.refusing.clear();
     assert.deepEqual([(await send()).status, mails().length], ['failed', 0]);
     assert.deepEqual(
-      [(await send({attempt: 2})).status, mails().length],
+      [(await send({requestId: randomUUID()})).status, mails().length],
       ['sent', 1],
     );
   });
@@ -94,7 +95,7 @@ onBothDatabases('email', fresh => {
     await queueEmail(
       server.context,
       {...tester.account, verified: true},
-      {...request, items: [{id: request.id, reportId: report.id}]},
+      {asked: [{...request, reportId: report.id}], address: addressReportSends},
     );
     const delivered = await Promise.all(
       [server, second].map(({context}) => deliverNext(context)),
@@ -142,10 +143,22 @@ test('a send’s id cannot be turned to another report', async t => {
   const other = {...report, id: randomUUID()};
   await tester.push([aChange('report', other)]);
   assert.equal(
-    (await tester.post(`/reports/${other.id}/email`, {...request, attempt: 2}))
-      .code,
+    (
+      await tester.post(`/reports/${other.id}/email`, {
+        ...request,
+        requestId: randomUUID(),
+      })
+    ).code,
     400,
   );
+});
+
+test('recipients and a message are enough, and each such request is an email', async t => {
+  const {send, mails} = await withReport(await serveWithMail(t));
+  for (const count of [1, 2]) {
+    const {status} = await send({id: undefined, requestId: undefined});
+    assert.deepEqual([status, mails().length], ['sent', count]);
+  }
 });
 
 test('a draft cannot be mailed', async t => {

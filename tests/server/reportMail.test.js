@@ -47,10 +47,8 @@ test('a mailed report is the body, and is attached as a signed PDF', async t => 
   const server = await serveWithMail(t);
   const {tester, signature, reports} = await withSignedReports(server);
   await tester.post(`/reports/${reports[0].id}/email`, {
-    id: randomUUID(),
     recipients: ['backflow@water.example'],
     message: 'As agreed.',
-    attempt: 1,
   });
   const {subject, html, attachments} = server.smtp.received.find(mail =>
     mail.recipients.includes('backflow@water.example'),

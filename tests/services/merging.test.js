@@ -30,7 +30,7 @@ import {
   saveWithdrawal,
 } from 'services/records/reports/reports';
 import {readCurrent} from 'services/records/reports/testing';
-import {listReports} from 'services/records/sending/filing';
+import {listReports} from 'services/records/sending/reportLists';
 import {saveRecord, updateRecord} from 'services/storage/edits';
 import {readRecord, readRecords} from 'services/storage/reads';
 import {combineRecords, makeEnteredDue} from '../../domain/index.js';

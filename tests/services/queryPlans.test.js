@@ -2,12 +2,11 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {readHome} from 'services/records/due/home';
 import {saveRecord} from 'services/storage/edits';
+import {listAuthoritiesOwed, listToFile} from 'services/records/sending/filing';
 import {
-  listAuthoritiesOwed,
   listReports,
   listUnsentAtSite,
-  readToFile,
-} from 'services/records/sending/filing';
+} from 'services/records/sending/reportLists';
 import {readReportView} from 'services/records/reports/reports';
 import {readCurrent, readTestStart} from 'services/records/reports/testing';
 import {openPhoneDatabase, storeWorld} from '../support/phone.js';
@@ -27,8 +26,16 @@ const WORK = {
   'completing a test': (db, world) => saveRecord(db, 'report', aReport(world)),
   'opening a report': (db, {report}) => readReportView(db, report.id, TODAY),
   'the Reports list': db => listReports(db, {page: 0}),
+  'the unsent reports': db => listReports(db, {unsent: true, page: 0}),
   'To file': (db, {authority}) =>
-    Promise.all([listAuthoritiesOwed(db), readToFile(db, authority.id)]),
+    Promise.all([
+      listAuthoritiesOwed(db),
+      listToFile(db, {
+        authorityId: authority.id,
+        sort: {by: 'tested'},
+        page: 0,
+      }),
+    ]),
   'a site’s unsent reports': (db, {site}) =>
     listUnsentAtSite(db, site.id, TODAY),
 };

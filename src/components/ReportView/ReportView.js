@@ -60,10 +60,7 @@ export default function ReportView({navigation, route}) {
               <Banner key={text} tone="caution" text={text} />
             ))}
             <NextSteps {...view.data} />
-            <SendsCard
-              reportId={report.id}
-              stands={view.data.state === 'standing'}
-            />
+            <SendsCard reportId={report.id} />
             {description.tables.map(table => (
               <ReadingsCard key={table.title} {...table} />
             ))}

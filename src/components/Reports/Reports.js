@@ -10,7 +10,9 @@ import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
 import {NEWEST_FIRST} from 'services/records/reports/reportOrder';
-import {listReports} from 'services/records/sending/filing';
+import {listReports} from 'services/records/sending/reportLists';
+import EmailUnsentButton from './EmailUnsentButton';
+import ReportFilters from './ReportFilters';
 
 const words = strings.filing;
 
@@ -19,27 +21,34 @@ const COLUMNS = [
   {
     title: words.title,
     flex: 3.6,
-    cell: it =>
-      it.state === 'standing' && (
-        <DeliveryPills report={it} delivery={it.delivery} />
-      ),
+    cell: report => <DeliveryPills report={report} />,
   },
 ];
 
 export default function Reports({navigation}) {
   const [search, setSearch] = useState('');
   const [sort, setSort] = useState(NEWEST_FIRST);
-  const pages = usePages(listReports, {search, sort});
+  const [chosen, setChosen] = useState({});
+  const filter = {...chosen, search};
+  const pages = usePages(listReports, {...filter, sort});
   const open = ({id}) => navigation.navigate(ROUTES.report, {reportId: id});
   const renderRow = report => (
     <ReportRow report={report} onPress={() => open(report)} />
   );
-  const empty = search ? strings.search.nothing : words.noReports;
+  const empty = Object.values(filter).some(Boolean)
+    ? words.noMatches
+    : words.noReports;
   return (
     <Screen
       wide
       title={words.reports}
-      tools={<SearchBox value={search} onChange={setSearch} />}>
+      tools={
+        <>
+          <SearchBox value={search} onChange={setSearch} />
+          <ReportFilters value={chosen} onChange={setChosen} />
+        </>
+      }
+      footer={pages.data?.length > 0 && <EmailUnsentButton filter={filter} />}>
       <List
         pages={pages}
         renderRow={renderRow}

@@ -12,6 +12,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {listSyncProblems} from 'services/sync/problems';
 import {selectSync, syncRequested} from 'store/sync/slice';
 import ProblemCard from './ProblemCard';
+import WaitingEmails from './WaitingEmails';
 import TwinsCard from './TwinsCard';
 
 const words = strings.sync;
@@ -44,6 +45,7 @@ export default function SyncStatus() {
         />
         <Fact label={words.waiting} value={strings.count(counts.changes)} />
         <Fact label={words.sending} value={strings.count(counts.sending)} />
+        <WaitingEmails />
         <Small>{words.about}</Small>
       </Card>
       {problems.data?.length > 0 ? (

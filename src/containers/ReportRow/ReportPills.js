@@ -20,7 +20,7 @@ export function StatePill({state}) {
 
 /** Only a result that counts has its colour; a draft that would fail is red too. */
 export default function ReportPills({report, resultOnly}) {
-  const {state, result, outdated, delivery} = report;
+  const {state, result, outdated, owed} = report;
   const {icon} = resultLook(result);
   if (state === 'draft') {
     return (
@@ -38,14 +38,15 @@ export default function ReportPills({report, resultOnly}) {
     <>
       <ResultPill result={result} />
       {outdated ? <Pill tone="caution" label={words.outdated} /> : null}
-      {resultOnly ? null : (
-        <DeliveryPills report={report} delivery={delivery} />
-      )}
+      {resultOnly ? null : <DeliveryPills report={report} />}
     </>
   ) : (
     <>
       <StatePill state={state} />
       <Pill icon={icon} label={terms.results[result]} />
+      {!resultOnly && owed.holders.length > 0 ? (
+        <DeliveryPills report={report} />
+      ) : null}
     </>
   );
 }

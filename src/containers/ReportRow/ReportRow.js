@@ -7,7 +7,13 @@ import ReportPills from './ReportPills';
  * A report from `toReportRows`. `atDevice` leaves out the device and its place,
  * where the screen gives them. `children` are further pills.
  */
-export default function ReportRow({report, atDevice, children, ...props}) {
+export default function ReportRow({
+  report,
+  atDevice,
+  resultOnly,
+  children,
+  ...props
+}) {
   // During a first sync, a report can arrive before its device does.
   if (!report.device) {
     return null;
@@ -30,7 +36,7 @@ export default function ReportRow({report, atDevice, children, ...props}) {
       };
   return (
     <ListRow {...text} {...props}>
-      <ReportPills report={report} />
+      <ReportPills report={report} resultOnly={resultOnly} />
       {children}
     </ListRow>
   );

@@ -8,13 +8,16 @@ import {Small} from 'common/Text/Text';
 import VerifyBanner from 'containers/VerifyBanner/VerifyBanner';
 import {
   bulkEmailFormSchema,
+  formatDay,
   joinParts,
-  isForCurrentCustomer,
+  OWED_GROUPS,
   planEmails,
   ROLES,
 } from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
+import intersection from 'lodash/intersection';
+import last from 'lodash/last';
 import uniq from 'lodash/uniq';
 import xor from 'lodash/xor';
 import {useState} from 'react';
@@ -22,6 +25,7 @@ import {View} from 'react-native';
 import {toast} from 'services/prompts';
 import {readDeliveries} from 'services/records/sending/deliveries';
 import {queueEmails} from 'services/records/sending/sending';
+import {listBulkCautions} from './cautions';
 import styles from './styles';
 
 const words = strings.email.many;
@@ -29,8 +33,8 @@ const words = strings.email.many;
 const ADDRESSES_SHOWN = 3;
 
 function describePlan(emails) {
-  const reportIds = uniq(emails.flatMap(email => email.reportIds));
-  const addresses = uniq(emails.map(email => email.address));
+  const reportIds = uniq(emails.flat().map(it => it.item.report.id));
+  const addresses = uniq(emails.flat().map(it => it.addressee.address));
   const hidden = addresses.length - ADDRESSES_SHOWN;
   return joinParts(
     [
@@ -42,16 +46,21 @@ function describePlan(emails) {
   );
 }
 
-function RoleChoices({plans, value, onChange, error}) {
+function describeDays(reports) {
+  const days = reports.map(it => it.testDate).sort();
+  return words.tested(...uniq([days[0], last(days)]).map(it => formatDay(it)));
+}
+
+function GroupChoices({plans, value, onChange, error}) {
   return (
     <Field label={strings.email.to} error={error}>
       <Stack>
-        {plans.map(({role, emails}) => (
-          <View key={role} style={styles.role}>
+        {plans.map(({group, emails}) => (
+          <View key={group} style={styles.group}>
             <Toggle
-              label={words.roles[role]}
-              checked={value.includes(role)}
-              onPress={() => onChange(xor(value, [role]))}
+              label={words.groups[group]}
+              checked={value.includes(group)}
+              onPress={() => onChange(xor(value, [group]))}
             />
             <Small>{describePlan(emails)}</Small>
           </View>
@@ -61,42 +70,47 @@ function RoleChoices({plans, value, onChange, error}) {
   );
 }
 
-/** Emails many reports to those who do not have them. `roles` start ticked. */
-export default function BulkSendSheet({roles = ROLES, onClose, ...props}) {
+/** Emails many reports to those who are owed them. `groups` start ticked. */
+export default function BulkSendSheet({
+  groups = OWED_GROUPS,
+  onClose,
+  ...props
+}) {
   // Queuing them takes the reports off the list behind the sheet.
   const [reports] = useState(props.reports);
   const {data: items} = useRead(readDeliveries, reports);
   if (!items) {
     return null;
   }
-  const plans = ROLES.map(role => ({
-    role,
-    emails: planEmails(items, role),
+  const plans = OWED_GROUPS.map(group => ({
+    group,
+    emails: planEmails(items, [group]),
   })).filter(({emails}) => emails.length > 0);
-  const leftOut = items.filter(
-    item => item.delivery.customer === 'none' && !isForCurrentCustomer(item),
-  );
+  const cautions = listBulkCautions(items, intersection(ROLES, groups));
   return (
     <FormSheet
       title={words.title(reports.length)}
       action={strings.email.send}
       schema={bulkEmailFormSchema}
       values={{
-        roles: roles.filter(role => plans.some(plan => plan.role === role)),
+        groups: groups.filter(group => plans.some(it => it.group === group)),
         message: '',
       }}
       save={(db, values) => queueEmails(db, reports, values)}
       onSaved={() => toast(words.queued)}
       onClose={onClose}>
       <VerifyBanner />
+      {cautions.map(text => (
+        <Banner key={text} tone="caution" text={text} />
+      ))}
       {plans.length > 0 ? (
-        <FormField name="roles" as={RoleChoices} plans={plans} />
+        <>
+          <Small>{describeDays(reports)}</Small>
+          <FormField name="groups" as={GroupChoices} plans={plans} />
+        </>
       ) : (
         <Banner text={words.nobody} />
       )}
-      {leftOut.length > 0 ? (
-        <Banner tone="caution" text={words.otherCustomer(leftOut.length)} />
-      ) : null}
       <FormField name="message" kind="note" label={strings.email.message} />
     </FormSheet>
   );

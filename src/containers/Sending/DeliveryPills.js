@@ -2,22 +2,34 @@ import Pill from 'common/Pill/Pill';
 import {ROLES, tracksFiling} from 'domain/index';
 import strings from 'localization/strings';
 
+const words = strings.filing;
+
 const LOOKS = {
   sent: {tone: 'pass', icon: 'email-check-outline'},
   filed: {tone: 'pass', icon: 'bank-check'},
   waiting: {tone: 'caution', icon: 'clock-outline'},
+  oldAddress: {icon: 'email-alert-outline'},
   none: {icon: 'email-off-outline'},
 };
 
-/** Whether the customer and the authority have a report. One of 0.1.0 is never called "Not filed". */
-export default function DeliveryPills({report, delivery}) {
-  const isKnown = role =>
-    role === 'customer' || delivery[role] !== 'none' || tracksFiling(report);
-  return ROLES.filter(isKnown).map(role => (
-    <Pill
-      key={role}
-      label={strings.filing.states[role][delivery[role]]}
-      {...LOOKS[delivery[role]]}
-    />
-  ));
+/** Who has a report (see `withDelivery`). It is never "Not filed" if it is of 0.1.0, or if the tester has no authority. */
+export default function DeliveryPills({report}) {
+  const {delivery, otherHolders, owed, state, authorities} = report;
+  const needsFiling = tracksFiling(report) && authorities.length > 0;
+  const isShown = role =>
+    delivery[role] === 'none'
+      ? state === 'standing' && (role === 'customer' || needsFiling)
+      : delivery[role] !== 'elsewhere';
+  const pills = [
+    ...ROLES.filter(isShown).map(role => ({
+      label: words.states[role][delivery[role]],
+      ...LOOKS[delivery[role]],
+    })),
+    ...otherHolders.map(name => ({label: words.hasIt(name), icon: 'history'})),
+    owed.holders.length > 0 && {
+      label: words.oldCopies(owed.holders.length),
+      tone: 'caution',
+    },
+  ];
+  return pills.filter(Boolean).map(pill => <Pill key={pill.label} {...pill} />);
 }

@@ -3,7 +3,7 @@ import {useRead} from 'hooks/useRead';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {useState} from 'react';
-import {listUnsentAtSite} from 'services/records/sending/filing';
+import {listUnsentAtSite} from 'services/records/sending/reportLists';
 import BulkSendSheet from './BulkSendSheet';
 
 const words = strings.email.many;

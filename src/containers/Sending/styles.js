@@ -2,5 +2,5 @@ import {StyleSheet} from 'react-native';
 import {space} from 'theme/index';
 
 export default StyleSheet.create({
-  role: {gap: space.xs},
+  group: {gap: space.xs},
 });

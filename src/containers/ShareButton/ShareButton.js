@@ -24,7 +24,7 @@ export default function ShareButton({reportId}) {
 }
 
 /** Shares several completed reports, and shows how far it has got. */
-export function ShareManyButton({reportIds}) {
+export function ShareManyButton({reportIds, onShare}) {
   const {share, progress} = useShareReports();
   return (
     <Stack>
@@ -34,7 +34,10 @@ export function ShareManyButton({reportIds}) {
           progress ? words.making(progress) : words.shareMany(reportIds.length)
         }
         disabled={Boolean(progress) || reportIds.length === 0}
-        onPress={() => share(reportIds)}
+        onPress={() => {
+          onShare();
+          share(reportIds);
+        }}
       />
       {progress ? <ProgressBar share={progress.done / progress.total} /> : null}
     </Stack>

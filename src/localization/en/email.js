@@ -7,6 +7,7 @@ export default {
     to: 'To',
     roles: {customer: 'Customer', authority: 'Authority'},
     hasIt: label => `${label} (has it)`,
+    hasOldCopy: label => `${label} (has the old copy)`,
     others: 'Other addresses',
     othersHint: 'Separate addresses with commas.',
     message: 'Message',
@@ -18,37 +19,68 @@ export default {
       failed: 'Failed',
       mayHaveArrived: 'May have arrived',
       cancelled: 'Cancelled',
-      superseded: 'Replaced by a later email',
+      superseded: 'Replaced by another email',
+      outdated: 'Closed: the report has changed',
     },
     waitsFor: {
-      confirmation: 'It goes out once you have confirmed your own address.',
-      report: 'The server has refused this report. Open Sync to fix it.',
-      connection: 'It goes out as soon as there is a connection.',
+      confirmation: 'Waiting for you to confirm your own address.',
+      report: 'The server has refused the report. Sync says how to fix it.',
+      connection: 'Waiting for a connection.',
+      answer: 'Waiting for the server’s answer. It is too late to cancel.',
       mailServer: 'The server is sending it.',
+    },
+    waiting: (count, reason) => `${counted(count, 'email')}: ${reason}`,
+    tooLate: {
+      title: 'Too late to cancel',
+      body: 'The email has already been passed to the server.',
     },
     withOthers: 'In one email with other reports.',
     cancel: 'Cancel email',
     willCancel: number =>
       `Report ${number} is waiting to be emailed. That will be cancelled.`,
-    otherCustomer: (named, present) =>
-      `This report names ${named}, but the site’s customer is now ${present}.`,
+    namesAnother: {
+      customer: (named, present) =>
+        `This report names ${named}, but the site’s customer is now ${present}.`,
+      authority: (named, present) =>
+        `This report names ${named}, but the site’s water authority is now ${present}.`,
+    },
+    unsigned:
+      'This report is not signed. To sign it, add your signature in Settings and correct the report.',
+    offerResend: (count, old, present) => ({
+      title: `Send ${counted(count, 'report')} again?`,
+      body: `${count === 1 ? 'It' : 'They'} went to ${old.join(', ')}, not to ${present.join(', ')}.`,
+      action: 'Send again',
+      cancel: 'Don’t send',
+    }),
     beingResent: 'A later email is waiting to go in its place.',
     sendAgain: 'Send again',
     sendTo: address => `Send to ${address}`,
     many: {
       title: count => `Email ${counted(count, 'report')}`,
       atSite: 'Reports for this site that are not sent yet',
-      roles: {customer: 'Customer', authority: 'Water authority'},
+      unsent: 'Email unsent reports',
+      noneUnsent: 'None of these is unsent',
+      tested: (first, last) =>
+        last ? `Tested from ${first} to ${last}.` : `Tested on ${first}.`,
+      groups: {
+        customer: 'Customer',
+        authority: 'Water authority',
+        holders: 'Everyone who has an old copy',
+      },
       plan: (reports, emails) =>
         `${counted(reports, 'report')} in ${counted(emails, 'email')}, to:`,
       others: count => `and ${grouped(count)} more`,
       nobody: 'Everyone with an email address already has these reports.',
-      otherCustomer: count =>
-        `Left out for the customer: ${counted(count, 'report')} made under another name. If only the name has changed, email each from its own screen.`,
+      noAddress: names => `No email address for ${names.join('; ')}.`,
+      namesAnother: {
+        customer: count =>
+          `Left out for the customer: ${counted(count, 'report')} made for another customer. Email each from its own screen.`,
+        authority: count =>
+          `Left out for the authority: ${counted(count, 'report')} made for another authority. Correct each one first.`,
+      },
+      unsigned: count => `${counted(count, 'report')} will go unsigned.`,
       queued: 'Emails queued',
     },
-    partly: addresses =>
-      `${addresses} got it already. Retry goes to the others.`,
   },
   filing: {
     title: 'Who has it',
@@ -56,14 +88,47 @@ export default {
       customer: {
         sent: 'Customer has it',
         waiting: 'Customer: queued',
+        oldAddress: 'Customer: sent to old address',
         none: 'Not sent to customer',
       },
       authority: {
         sent: 'Authority has it',
         filed: 'Filed',
         waiting: 'Authority: queued',
+        oldAddress: 'Authority: sent to old address',
         none: 'Not filed',
       },
+    },
+    hasIt: name => `${name} has it`,
+    names: name => `Made for ${name}`,
+    oldCopies: count => `${counted(count, 'recipient')} not told`,
+    withRetest: 'It was filed with its retest, which prints it.',
+    correctFor: name => `Correct it for ${name}`,
+    filedBefore: 'Filed before',
+    emailAll: 'Email all',
+    portal: {
+      open: 'Copy to portal',
+      place: (number, count) =>
+        `Report ${grouped(number)} of ${grouped(count)}`,
+      hint: 'Tap a value to copy it.',
+      notCopied: 'Not copied',
+      next: 'Mark filed and next',
+      skip: 'Skip',
+    },
+    filters: {
+      unsent: 'Unsent',
+      today: 'Today',
+      dates: 'Dates',
+      datesTitle: 'Test dates',
+      from: 'From',
+      to: 'To',
+      show: 'Show reports',
+      range: (from, to) =>
+        from ? `${from} to ${to ?? 'today'}` : `Up to ${to}`,
+    },
+    noMatches: {
+      title: 'Nothing matches',
+      text: 'Try fewer words, or switch a filter off.',
     },
     toFile: 'To file',
     noAuthority: 'No water authority set',

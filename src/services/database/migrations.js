@@ -107,6 +107,8 @@ const MIGRATIONS = [
     `CREATE TABLE bookedDevices (
       bookingId TEXT NOT NULL, deviceId TEXT NOT NULL, PRIMARY KEY (bookingId, deviceId)) WITHOUT ROWID`,
     'CREATE INDEX bookedDevices_device ON bookedDevices (deviceId)',
+    // Set once the server has been asked for an email, which can then not be cancelled.
+    'ALTER TABLE unsent ADD COLUMN requested INTEGER',
   ],
 ];
 

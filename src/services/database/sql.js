@@ -4,7 +4,7 @@ import chunk from 'lodash/chunk';
 const MAX_PARAMS = 999;
 const MAX_ROWS = 500;
 
-const PAGE_SIZE = 30;
+export const PAGE_SIZE = 30;
 
 const marks = count => Array(count).fill('?').join(',');
 

@@ -2,21 +2,59 @@ import {tracksFiling} from 'domain/index';
 import uniq from 'lodash/uniq';
 import {forAll} from 'services/database/sql';
 
-// `reports.unfiled` is 1 until the authority has a report, and then 0. It is NULL
-// for a draft, and for a report from before the app kept track of filing.
+// `reports.unfiled` indexes what `judgeDelivery` says of the site's authority:
+//   0     it is filed
+//   1     no authority has the report
+//   2     only an authority that the site has since left has it
+//   NULL  it is a draft, or from before the app kept track of filing
 
-function listReportIds({type, record}) {
-  if (type === 'report') {
-    return tracksFiling(record) ? [record.id] : [];
-  }
-  return type === 'filing' || type === 'emailSend' ? [record.reportId] : [];
-}
+/** Whether the report, or a retest that prints it, has a send or filing whose `reached` fits. */
+const hasReached = condition => `EXISTS (SELECT 1 FROM reports p
+  WHERE p.deviceId = reports.deviceId AND reports.id IN (p.id, p.retestOfId) AND (
+    EXISTS (SELECT 1 FROM filings WHERE id = p.id AND deleted = 0 AND (${condition})) OR
+    EXISTS (SELECT 1 FROM emailSends WHERE reportId = p.id AND (${condition}))))`;
+
+const UNFILED = `(SELECT CASE
+    WHEN ${hasReached(
+      `instr(reached, ' authority:' || coalesce(a.id, '')) OR instr(reached, ' authority: ')
+      OR instr(reached, ' ' || a.emailKey || ' ')`,
+    )} THEN 0
+    WHEN ${hasReached("instr(reached, ' authority:')")} THEN 2 ELSE 1 END
+  FROM (SELECT 1) LEFT JOIN devices d ON d.id = reports.deviceId
+  LEFT JOIN sites s ON s.id = d.siteId LEFT JOIN authorities a ON a.id = s.authorityId)`;
+
+const OF_SAME_DEVICE =
+  'deviceId IN (SELECT deviceId FROM reports WHERE id IN (?))';
+
+/** By type, the reports that storing a record bears on, and the ids that find them. */
+const SCOPES = {
+  report: {
+    where: 'id IN (?)',
+    listIds: report =>
+      tracksFiling(report) ? [report.id, report.retestOfId ?? report.id] : [],
+  },
+  filing: {where: OF_SAME_DEVICE},
+  emailSend: {where: OF_SAME_DEVICE, listIds: it => it.reportId ?? []},
+  device: {where: 'deviceId IN (?)', listIds: it => it.mergedInto ?? it.id},
+  site: {
+    where: 'deviceId IN (SELECT id FROM devices WHERE siteId IN (?))',
+    listIds: it => it.mergedInto ?? it.id,
+  },
+  authority: {
+    where: `deviceId IN (SELECT d.id FROM sites s CROSS JOIN devices d ON d.siteId = s.id
+      WHERE s.authorityId IN (?))`,
+  },
+};
 
 /** The statements that bring the column in line, once the versions are stored. A row that is right is not written. */
 export const unfiledStatements = versions =>
-  forAll(
-    `UPDATE reports SET unfiled = NOT unfiled WHERE id IN (?) AND +unfiled = (
-      EXISTS (SELECT 1 FROM filings WHERE id = reports.id AND deleted = 0) OR
-      EXISTS (SELECT 1 FROM emailSends WHERE reportId = reports.id AND reachedAuthority = 1))`,
-    uniq(versions.flatMap(listReportIds)),
+  Object.entries(SCOPES).flatMap(([type, {where, listIds = it => it.id}]) =>
+    forAll(
+      `UPDATE reports SET unfiled = ${UNFILED} WHERE ${where} AND +unfiled != ${UNFILED}`,
+      uniq(
+        versions
+          .filter(it => it.type === type)
+          .flatMap(it => listIds(it.record)),
+      ),
+    ),
   );

@@ -69,13 +69,15 @@ export const reorderStatements = () =>
     [],
   ]);
 
-/** All that waits for the tester, each with its `kind` and its cause. */
+/** All that waits for the tester, each with its `kind` and its cause. `dismissedSends` holds only what was dismissed before 0.3.0. */
 export const PROBLEMS = `
   SELECT 'refused' AS kind, type, id, problem, position FROM unsent WHERE problem IS NOT NULL
   UNION ALL SELECT 'conflict', 'report', min(reportId), message, -2 ${FROM_CONFLICTS}
   UNION ALL SELECT 'failedSend', 'emailSend', min(id), NULL, -1 FROM emailSends
     WHERE status = 'failed' AND (failureKind IS NULL OR failureKind = 'mayHaveArrived')
-    AND changeId NOT IN (SELECT changeId FROM dismissedSends) GROUP BY emailId`;
+    AND NOT EXISTS (SELECT 1 FROM reports WHERE id = reportId
+      AND coalesce(state != reportState, state = 'replaced'))
+    AND dismissed = 0 AND changeId NOT IN (SELECT changeId FROM dismissedSends) GROUP BY emailId`;
 
 /**
  * `pending` waits its turn, `attention` waits for the tester, `sending` for a

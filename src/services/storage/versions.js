@@ -104,7 +104,7 @@ export async function partStatements(db, given, unstored) {
     ...reportStateStatements(histories),
     ...bookedDeviceStatements(given),
     ...listedStatements(versions),
-    ...unfiledStatements(versions),
+    ...unfiledStatements(given),
   ];
 }
 

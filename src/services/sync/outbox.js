@@ -1,23 +1,32 @@
+import {askedSchema, envelopeSchema} from 'domain/index';
 import groupBy from 'lodash/groupBy';
 import last from 'lodash/last';
 import pick from 'lodash/pick';
-import {selectForAll} from 'services/database/sql';
-import {changeSends} from 'services/records/sending/sending';
+import {forAll, selectForAll, selectValue} from 'services/database/sql';
+import {edit} from 'services/storage/edits';
+import {parseBody} from 'services/storage/reads';
 import {storeAnswers} from './answers';
 import {OUTBOX} from 'services/storage/unsent';
 
 /** Refusals that waiting will not cure. The tester sees them, with Retry. */
 const FINAL = [400, 404, 429];
 
+const pickFields = (send, schema) => pick(send, Object.keys(schema.shape));
+
+function askServer(api, rows) {
+  const [first, ...others] = rows.map(parseBody);
+  return api.emailReport(first.reportId, {
+    ...pickFields(first, askedSchema),
+    ...pickFields(first, envelopeSchema),
+    // What 0.1.0 left waiting has no request of its own.
+    requestId: last(first.requestIds) ?? rows[0].changeId,
+    alongside: others.map(send => pickFields(send, askedSchema)),
+  });
+}
+
 async function requestEmail({db, api}, rows) {
-  const sends = rows.map(row => JSON.parse(row.body));
-  const [first, ...others] = sends;
   try {
-    const {version, alongside = []} = await api.emailReport(first.reportId, {
-      ...pick(first, ['id', 'recipients', 'message', 'attempt', 'batchId']),
-      requestId: last(first.requestIds),
-      alongside: others.map(send => pick(send, ['id', 'reportId'])),
-    });
+    const {version, alongside = []} = await askServer(api, rows);
     const results = [version, ...alongside].map(each => ({
       status: 200,
       version: each,
@@ -27,10 +36,12 @@ async function requestEmail({db, api}, rows) {
     if (!FINAL.includes(error.status)) {
       throw error;
     }
-    await changeSends(db, first, 'queued', () => ({
-      status: 'failed',
-      error: error.message,
-    }));
+    await edit(db, () =>
+      rows.map(row => ({
+        type: row.type,
+        record: {...parseBody(row), status: 'failed', error: error.message},
+      })),
+    );
   }
 }
 
@@ -38,6 +49,22 @@ const WAITING = `FROM unsent u CROSS JOIN emailSends s ON s.id = u.id
   WHERE position = ${OUTBOX} AND s.reportId NOT IN (SELECT id FROM unsent WHERE type = 'report')`;
 
 const OLDEST_FIRST = 'ORDER BY s.updatedAt, s.rowid';
+
+/** The rows of those sends that have not been cancelled. From here on it is too late to. */
+const handOver = (db, ids) =>
+  db.exclusively(async () => {
+    await db.batch(
+      forAll(
+        `UPDATE unsent SET requested = 1 WHERE +position = ${OUTBOX} AND id IN (?)`,
+        ids,
+      ),
+    );
+    return selectForAll(
+      db,
+      `SELECT type, u.id, u.changeId, s.body ${WAITING} AND u.id IN (?) ${OLDEST_FIRST}`,
+      ids,
+    );
+  });
 
 /**
  * Asks the server for each waiting email, with those of its reports that the
@@ -57,10 +84,8 @@ export async function sendOutbox(context) {
     return false;
   }
   for (const ofEmail of Object.values(groupBy(sends, 'emailId'))) {
-    // Read only now: it may have been cancelled while those before it went.
-    const rows = await selectForAll(
+    const rows = await handOver(
       db,
-      `SELECT type, u.id, u.changeId, s.body ${WAITING} AND u.id IN (?) ${OLDEST_FIRST}`,
       ofEmail.map(send => send.id),
     );
     if (rows.length > 0) {
@@ -70,14 +95,22 @@ export async function sendOutbox(context) {
   return true;
 }
 
-/** What a queued send is waiting for: a refused 'report', a 'connection' or the 'mailServer'. */
-export async function readHoldUp(db, {id, reportId}) {
-  const rows = await db.select(
-    'SELECT id, problem FROM unsent WHERE id IN (?, ?)',
-    [id, reportId],
+const HOLD_UP = `CASE WHEN u.id IS NULL THEN 'mailServer' WHEN u.requested THEN 'answer'
+  WHEN EXISTS (SELECT 1 FROM unsent WHERE id = s.reportId AND type = 'report' AND problem IS NOT NULL)
+  THEN 'report' ELSE 'connection' END`;
+
+const QUEUED =
+  "FROM emailSends s LEFT JOIN unsent u ON u.id = s.id WHERE s.status = 'queued'";
+
+/**
+ * What a queued send is waiting for: a refused 'report', a 'connection', the
+ * server's 'answer' or the 'mailServer'. Null if it no longer waits.
+ */
+export const readHoldUp = (db, {id}) =>
+  selectValue(db, `SELECT ${HOLD_UP} ${QUEUED} AND s.id = ?`, [id]);
+
+/** Each `holdUp` with the `count` of emails that wait for it. */
+export const countHoldUps = db =>
+  db.select(
+    `SELECT ${HOLD_UP} AS holdUp, count(DISTINCT emailId) AS count ${QUEUED} GROUP BY 1`,
   );
-  if (!rows.some(row => row.id === id)) {
-    return 'mailServer';
-  }
-  return rows.some(row => row.problem) ? 'report' : 'connection';
-}

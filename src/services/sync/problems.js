@@ -10,7 +10,7 @@ import {readKeptRecord} from 'services/storage/merges';
 import {pageClause, selectValue} from 'services/database/sql';
 import {edit} from 'services/storage/edits';
 import {readRecord, readRecords} from 'services/storage/reads';
-import {CANCELLED} from 'services/records/sending/sending';
+import {CANCELLED, dismissEmail} from 'services/records/sending/sending';
 import {TWINS} from 'services/storage/twins';
 import {readVersions} from 'services/storage/versions';
 import {PROBLEMS} from 'services/storage/unsent';
@@ -48,15 +48,11 @@ export async function listSyncProblems(db, {page}) {
   return Promise.all(problems);
 }
 
-const DISMISSALS = {
-  conflict: 'DELETE FROM conflicts WHERE reportId = ?',
-  failedSend: `INSERT OR IGNORE INTO dismissedSends SELECT changeId FROM emailSends
-    WHERE status = 'failed' AND emailId = (SELECT emailId FROM emailSends WHERE id = ?)`,
-};
-
-/** Takes a problem off the list, on this phone. A refused record cannot be dismissed. */
+/** Takes a problem off the list. A refused record cannot be dismissed. */
 export const dismissProblem = (db, {kind, record}) =>
-  db.batch([[DISMISSALS[kind], [record.id]]]);
+  kind === 'failedSend'
+    ? dismissEmail(db, record)
+    : db.batch([['DELETE FROM conflicts WHERE reportId = ?', [record.id]]]);
 
 /** The edits that end what was done with a report: its emails, its filing, its withdrawal. */
 async function planUndoing(db, reportId) {

@@ -11,6 +11,7 @@ Object.assign(NativeModules.Networking, network.native);
 Object.assign(NativeModules, {
   NotifeeApiModule: notifications.native,
   ReactNativeFs: files.fileSystem,
+  RNCClipboard: {addListener() {}, removeListeners() {}, setString: jest.fn()},
   RNCConfigModule: {getConfig: () => ({config: system.config})},
   RNCDatePicker: system.calendar,
   RNCMaterialDatePicker: {},

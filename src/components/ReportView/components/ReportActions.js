@@ -46,7 +46,7 @@ export function NewTestButton({device}) {
 }
 
 /** A completed report has no Edit. On the day of the test, its main action leads on. */
-export function LockedActions({report, description, state, current, round}) {
+export function LockedActions({report, description, current, round}) {
   const [sending, setSending] = useState(false);
   const next = round && describeNext(round);
   return (
@@ -67,7 +67,7 @@ export function LockedActions({report, description, state, current, round}) {
       {sending ? (
         <SendSheet
           reportId={report.id}
-          stands={state === 'standing'}
+
           notices={description.notices}
           onClose={() => setSending(false)}
         />

@@ -1,25 +1,28 @@
 import Button from 'common/Button/Button';
-import {Stack, Wrap} from 'common/Layout/Layout';
+import {ButtonRow, Stack, Wrap} from 'common/Layout/Layout';
 import Banner from 'common/Banner/Banner';
 import Pill from 'common/Pill/Pill';
 import {Body, Small} from 'common/Text/Text';
+import {useHoldUpText} from 'containers/Sending/useHoldUpText';
 import {
-  toLocalDay,
   formatDay,
+  getSendState,
   isBeingResent,
-  listCorrectedAddresses,
+  isOpenFailure,
+  listNextAddressees,
+  toLocalDay,
 } from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
-import {useSelector} from 'react-redux';
+import difference from 'lodash/difference';
+import {tell} from 'services/prompts';
 import {
   cancelEmail,
-  redirectEmail,
+  dismissEmail,
   retryEmail,
 } from 'services/records/sending/sending';
 import {readHoldUp} from 'services/sync/outbox';
-import {selectSession} from 'store/session/slice';
 import styles from '../styles';
 
 const words = strings.email;
@@ -31,19 +34,31 @@ const LOOKS = {
   mayHaveArrived: {tone: 'caution', icon: 'help-circle-outline'},
   cancelled: {icon: 'cancel'},
   superseded: {icon: 'email-sync-outline'},
+  outdated: {icon: 'file-replace-outline'},
 };
+
+const listNextAddresses = (send, item) =>
+  listNextAddressees(send, item).map(it => it.address);
+
+async function cancelOrExplain(db, send) {
+  if (!(await cancelEmail(db, send))) {
+    tell(words.tooLate.title, words.tooLate.body);
+  }
+}
 
 function Waiting({send}) {
   const write = useWrite();
-  const {account} = useSelector(selectSession);
+  const explain = useHoldUpText();
   const {data: holdUp} = useRead(readHoldUp, send);
-  const unconfirmed = holdUp === 'connection' && account?.verified === false;
   return holdUp ? (
     <>
-      <Small>{words.waitsFor[unconfirmed ? 'confirmation' : holdUp]}</Small>
-      {holdUp === 'mailServer' ? null : (
-        <Button label={words.cancel} onPress={() => write(cancelEmail, send)} />
-      )}
+      <Small>{explain(holdUp)}</Small>
+      {['connection', 'report'].includes(holdUp) ? (
+        <Button
+          label={words.cancel}
+          onPress={() => write(cancelOrExplain, send)}
+        />
+      ) : null}
     </>
   ) : null;
 }
@@ -53,35 +68,40 @@ function NextTry({send, item}) {
   if (isBeingResent(send, item)) {
     return <Small tone="ink">{words.beingResent}</Small>;
   }
-  const recipients = listCorrectedAddresses(send, item);
-  return recipients.length > 0 ? (
-    <Button
-      label={words.sendTo(recipients.join(', '))}
-      onPress={() => write(redirectEmail, send, recipients)}
-    />
-  ) : (
-    <Button
-      label={send.failureKind ? words.sendAgain : strings.retry}
-      onPress={() => write(retryEmail, send)}
-    />
+  const next = listNextAddresses(send, item);
+  const sameAgain = send.failureKind ? words.sendAgain : strings.retry;
+  const hasMoved = difference(next, send.recipients).length > 0;
+  return (
+    <ButtonRow>
+      {!send.dismissed && (
+        <Button
+          label={strings.sync.dismiss}
+          onPress={() => write(dismissEmail, send)}
+        />
+      )}
+      <Button
+        label={hasMoved ? words.sendTo(next.join(', ')) : sameAgain}
+        onPress={() => write(retryEmail, send)}
+      />
+    </ButtonRow>
   );
 }
 
-function Failure({send, item}) {
-  const {error, delivered, failureKind} = send;
-  return (
-    <Banner tone={LOOKS[failureKind ?? 'failed'].tone} text={error}>
-      {delivered.length > 0 ? (
-        <Small tone="ink">{words.partly(delivered.join(', '))}</Small>
-      ) : null}
-      <NextTry send={send} item={item} />
-    </Banner>
+/** A waiting email follows its parties, and one that went only in part says who got it. */
+function listShownAddresses(send, item) {
+  const {status, recipients, delivered} = send;
+  const next = status === 'queued' ? listNextAddresses(send, item) : [];
+  return (next.length > 0 ? [...delivered, ...next] : recipients).map(
+    address =>
+      status !== 'sent' && delivered.includes(address)
+        ? words.hasIt(address)
+        : address,
   );
 }
 
 /** One email of a report. `item` is as `readDelivery` gives it. */
 export default function SendRow({send, item}) {
-  const state = send.failureKind ?? send.status;
+  const state = getSendState(send, item.state);
   const day = toLocalDay(new Date(send.sentAt ?? send.requestedAt));
   return (
     <Stack style={styles.send}>
@@ -89,13 +109,17 @@ export default function SendRow({send, item}) {
         <Pill label={words.statuses[state]} {...LOOKS[state]} />
         <Small>{formatDay(day)}</Small>
       </Wrap>
-      <Body>{send.recipients.join('\n')}</Body>
+      <Body>{listShownAddresses(send, item).join('\n')}</Body>
       {send.batchId && state !== 'sent' ? (
         <Small>{words.withOthers}</Small>
       ) : null}
       {state === 'queued' ? <Waiting send={send} /> : null}
-      {state === 'failed' || state === 'mayHaveArrived' ? (
-        <Failure send={send} item={item} />
+      {isOpenFailure(send, item.state) ? (
+        <Banner
+          tone={send.dismissed ? 'neutral' : LOOKS[state].tone}
+          text={send.error}>
+          <NextTry send={send} item={item} />
+        </Banner>
       ) : null}
     </Stack>
   );

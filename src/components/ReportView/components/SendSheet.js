@@ -5,18 +5,19 @@ import FormSheet from 'common/Form/FormSheet';
 import {Wrap} from 'common/Layout/Layout';
 import Banner from 'common/Banner/Banner';
 import VerifyBanner from 'containers/VerifyBanner/VerifyBanner';
+import {listCautions} from 'containers/Sending/cautions';
 import {
   emailFormSchema,
+  findByAddress,
+  hasArrived,
+  joinParts,
   labels,
-  listOwedAddresses,
-  listUsualAddresses,
-  isForCurrentCustomer,
-  ROLES,
+  listChoices,
+  listOwedAddressees,
+  SITE_CONTACT_SLOT,
 } from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
-import uniq from 'lodash/uniq';
-import uniqBy from 'lodash/uniqBy';
 import xor from 'lodash/xor';
 import {useState} from 'react';
 import {newId} from 'services/ids';
@@ -26,23 +27,23 @@ import {queueEmail} from 'services/records/sending/sending';
 
 const words = strings.email;
 
-/** Each address that can be ticked, with its label. */
-function listChoices({parties, sends}) {
-  const usual = listUsualAddresses(parties);
-  const delivered = sends.flatMap(send => send.delivered);
-  const named = [
-    ...ROLES.flatMap(role =>
-      usual[role].map(address => [words.roles[role], address]),
-    ),
-    [labels.siteContact, parties.site.contactEmail],
-  ].filter(([, address]) => address);
-  return uniqBy(named, 1).map(([name, address]) => {
-    const label = `${name}: ${address}`;
-    return {
-      address,
-      label: delivered.includes(address) ? words.hasIt(label) : label,
-    };
-  });
+function nameAddressee({role, partyId, slot}, {parties, findParty}) {
+  if (slot === SITE_CONTACT_SLOT) {
+    return labels.siteContact;
+  }
+  return partyId === parties[role]?.id
+    ? words.roles[role]
+    : findParty(partyId)?.name;
+}
+
+function labelChoice({address, ...party}, item) {
+  const label = joinParts([nameAddressee(party, item), address], ': ');
+  if (findByAddress(item.copies.filter(hasArrived), address)) {
+    return words.hasIt(label);
+  }
+  return findByAddress(item.owed.holders, address)
+    ? words.hasOldCopy(label)
+    : label;
 }
 
 function Recipients({choices, value, onChange, ...field}) {
@@ -68,18 +69,14 @@ function Recipients({choices, value, onChange, ...field}) {
   );
 }
 
-function SendForm({stands, notices, onClose, ...props}) {
-  // It is for the report that it opened on, whatever sync brings meanwhile.
+function SendForm({notices, onClose, ...props}) {
+  // The choices stay as they opened, whatever sync brings meanwhile.
   const [item] = useState(props.item);
-  const choices = listChoices(item);
-  const cautions = [
-    ...notices,
-    !isForCurrentCustomer(item) &&
-      words.otherCustomer(
-        item.report.frozen.header.customer.name,
-        item.parties.customer.name,
-      ),
-  ].filter(Boolean);
+  const choices = listChoices(item).map(choice => ({
+    address: choice.address,
+    label: labelChoice(choice, item),
+  }));
+  const cautions = [...notices, ...listCautions(item)];
   return (
     <FormSheet
       title={words.title}
@@ -87,13 +84,13 @@ function SendForm({stands, notices, onClose, ...props}) {
       schema={emailFormSchema}
       values={{
         id: newId(),
-        chosen: stands
-          ? uniq(ROLES.flatMap(role => listOwedAddresses(item, role)))
-          : [],
+        chosen: choices
+          .map(it => it.address)
+          .filter(it => findByAddress(listOwedAddressees(item), it)),
         others: '',
         message: '',
       }}
-      save={(db, request) => queueEmail(db, item.report, request)}
+      save={(db, request) => queueEmail(db, item.report, request, item)}
       onSaved={() => toast(words.queued)}
       onClose={onClose}>
       {cautions.map(text => (
@@ -114,7 +111,7 @@ function SendForm({stands, notices, onClose, ...props}) {
   );
 }
 
-/** Nobody is owed a report that no longer `stands`. `notices` are those that it prints. */
+/** Those who are owed the report start ticked. `notices` are those that it prints. */
 export default function SendSheet({reportId, ...props}) {
   const {data: item} = useRead(readDelivery, reportId);
   return item ? <SendForm item={item} {...props} /> : null;

@@ -1,44 +1,75 @@
+import Banner from 'common/Banner/Banner';
 import Button from 'common/Button/Button';
 import Card, {Fact} from 'common/Card/Card';
 import {Wrap} from 'common/Layout/Layout';
+import {Small} from 'common/Text/Text';
+import {describeOtherParty} from 'containers/Sending/cautions';
 import DeliveryPills from 'containers/Sending/DeliveryPills';
 import MarkFiledSheet from 'containers/Sending/MarkFiledSheet';
-import {formatDay, isLocked, labels} from 'domain/index';
+import {formatDay, hasArrived, isLocked, joinParts, labels} from 'domain/index';
 import {useRead} from 'hooks/useRead';
+import {useStartTest} from 'hooks/useStartTest';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {useState} from 'react';
 import {confirm} from 'services/prompts';
-import {readDelivery} from 'services/records/sending/deliveries';
-import {removeRecord} from 'services/records/entry/removal';
+import {readDelivery, withDelivery} from 'services/records/sending/deliveries';
+import {unmarkFiled} from 'services/records/sending/filing';
 import SendRow from './SendRow';
 
 const words = strings.filing;
 
-function Filing({filing}) {
+function Filing({filing, findParty}) {
   const write = useWrite();
   const unmark = async () =>
-    (await confirm(words.confirmUnmark)) &&
-    write(removeRecord, 'filing', filing.id);
+    (await confirm(words.confirmUnmark)) && write(unmarkFiled, filing);
   return (
     <>
       <Fact label={labels.filedOn} value={formatDay(filing.filedOn)} />
       <Fact label={labels.confirmation} value={filing.confirmation} />
+      {filing.earlier.map(({authorityId, filedOn, confirmation}) => (
+        <Fact
+          key={authorityId}
+          label={findParty(authorityId)?.name ?? words.filedBefore}
+          value={joinParts([formatDay(filedOn), confirmation])}
+        />
+      ))}
       <Button kind="small" label={words.unmark} onPress={unmark} />
     </>
   );
 }
 
+/** A report that prints another authority has to be corrected before the site's can be sent it. */
+function CorrectionOffer({item}) {
+  const startTest = useStartTest({replace: true});
+  const {report, namesAnother, isLatest, delivery, parties} = item;
+  return namesAnother.authority &&
+    (isLatest || delivery.authority === 'none') ? (
+    <Banner tone="caution" text={describeOtherParty(item, 'authority')}>
+      <Button
+        label={words.correctFor(parties.authority.name)}
+        onPress={() =>
+          startTest({
+            deviceId: report.deviceId,
+            corrects: report.id,
+            forAuthority: true,
+          })
+        }
+      />
+    </Banner>
+  ) : null;
+}
+
 /** Who has a completed report, and each of its emails. */
-export default function SendsCard({reportId, stands}) {
+export default function SendsCard({reportId}) {
   const {data: item} = useRead(readDelivery, reportId);
   const [marking, setMarking] = useState(false);
   if (!item || !isLocked('report', item.report)) {
     return null;
   }
   const {report, delivery, sends, filing} = item;
-  // Nobody is owed a replaced or withdrawn report.
-  if (!stands && !filing && sends.length === 0) {
+  const stands = item.state === 'standing';
+  if (!stands && !filing && sends.length + item.owed.holders.length === 0) {
     return null;
   }
   return (
@@ -55,9 +86,15 @@ export default function SendsCard({reportId, stands}) {
         )
       }>
       <Wrap>
-        <DeliveryPills report={report} delivery={delivery} />
+        <DeliveryPills report={withDelivery(item)} />
       </Wrap>
-      {filing ? <Filing filing={filing} /> : null}
+      {stands ? <CorrectionOffer item={item} /> : null}
+      {item.retestCopies.some(
+        it => it.role === 'authority' && hasArrived(it),
+      ) ? (
+        <Small>{words.withRetest}</Small>
+      ) : null}
+      {filing ? <Filing {...item} /> : null}
       {sends.map(send => (
         <SendRow key={send.id} send={send} item={item} />
       ))}

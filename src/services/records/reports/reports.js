@@ -118,6 +118,7 @@ export const newWithdrawal = ({id: reportId, deviceId}) => ({
   reportId,
   reason: '',
   withdrawnOn: toLocalDay(new Date()),
+  owedToHolders: true,
 });
 
 export const saveWithdrawal = (db, withdrawal) =>

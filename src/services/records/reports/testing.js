@@ -6,6 +6,7 @@ import {
   newCorrection,
   newTest,
   suggestGauge,
+  withCurrentAuthority,
 } from 'domain/index';
 import last from 'lodash/last';
 import {selectValue} from 'services/database/sql';
@@ -67,10 +68,14 @@ export async function findDraft(db, {deviceId, corrects}) {
 }
 
 /** A correction if one is asked for, the retest of a failed device, or else a plain test. */
-async function readTemplate(db, {reportId: id, deviceId, corrects}, history) {
+async function readTemplate(db, start, history) {
+  const {reportId: id, deviceId, corrects, forAuthority} = start;
   const corrected = history.findTest(corrects);
   if (corrected) {
-    return newCorrection({id, report: corrected.report});
+    const draft = newCorrection({id, report: corrected.report});
+    return forAuthority
+      ? withCurrentAuthority(draft, await readCurrent(db, deviceId))
+      : draft;
   }
   const [device, {unit}, activeGauges, lastUsedGaugeId] = await Promise.all([
     readKeptRecord(db, 'device', deviceId),

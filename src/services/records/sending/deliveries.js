@@ -1,85 +1,44 @@
-import {summarizeDelivery, withRoles} from 'domain/index';
-import groupBy from 'lodash/groupBy';
-import keyBy from 'lodash/keyBy';
-import orderBy from 'lodash/orderBy';
-import uniq from 'lodash/uniq';
+import {loadItems} from 'domain/index';
+import pick from 'lodash/pick';
 import {selectForAll} from 'services/database/sql';
-import {parseBody, readRecord} from 'services/storage/reads';
+import {readRecordsById} from 'services/storage/bulkReads';
+import {readHistories} from 'services/storage/history';
+import {readKeptIds} from 'services/storage/merges';
+import {parseBody, readRecord, readRecords} from 'services/storage/reads';
+import {TABLES} from 'services/storage/tables/index';
 
-async function readPartiesByDevice(db, deviceIds) {
-  const rows = await selectForAll(
-    db,
-    `SELECT d.id, s.body AS site, c.body AS customer, a.body AS authority
-    FROM devices d CROSS JOIN sites s ON s.id = d.siteId
-    CROSS JOIN customers c ON c.id = s.customerId
-    LEFT JOIN authorities a ON a.id = s.authorityId WHERE d.id IN (?)`,
-    uniq(deviceIds),
-  );
-  return new Map(
-    rows.map(({id, site, customer, authority}) => [
-      id,
-      {
-        site: JSON.parse(site),
-        customer: JSON.parse(customer),
-        authority: JSON.parse(authority),
-      },
-    ]),
-  );
-}
+const makeSource = db => ({
+  readById: (type, ids) => readRecordsById(db, type, ids),
+  readKeptIds: () => readKeptIds(db),
+  async readByReport(type, ids) {
+    const sql = `SELECT body FROM ${TABLES[type].name} WHERE reportId IN (?) AND +deleted = 0`;
+    return (await selectForAll(db, sql, ids)).map(parseBody);
+  },
+  readAuthorities: () => readRecords(db, 'authority'),
+  readHistories: ids => readHistories(db, ids),
+});
 
-/** During a first sync, a report can arrive before its device, site or customer. */
-const NO_PARTIES = {
-  site: {},
-  customer: {name: '', otherEmails: []},
-  authority: null,
-};
-
-/**
- * For each report: the `report`, its `parties`, its `sends` (newest first), its
- * `filing`, and the `delivery` that follows from them (see `summarizeDelivery`).
- */
-export async function readDeliveries(db, reports) {
-  const readChildren = async table =>
-    (
-      await selectForAll(
-        db,
-        `SELECT body FROM ${table} WHERE reportId IN (?) AND +deleted = 0`,
-        reports.map(({id}) => id),
-      )
-    ).map(parseBody);
-  const [partiesByDevice, allSends, allFilings] = await Promise.all([
-    readPartiesByDevice(
-      db,
-      reports.map(({deviceId}) => deviceId),
-    ),
-    readChildren('emailSends'),
-    readChildren('filings'),
-  ]);
-  const sendsByReport = groupBy(
-    orderBy(allSends, 'requestedAt', 'desc'),
-    'reportId',
-  );
-  const filings = keyBy(allFilings, 'reportId');
-  return reports.map(report => {
-    const parties = partiesByDevice.get(report.deviceId) ?? NO_PARTIES;
-    const sends = (sendsByReport[report.id] ?? []).map(send =>
-      withRoles(send, parties),
-    );
-    const filing = filings[report.id] ?? null;
-    const delivery = summarizeDelivery(sends, filing);
-    return {report, parties, sends, filing, delivery};
-  });
-}
+/** For each report, who has it and who is owed it (see `loadItems`). */
+export const readDeliveries = (db, reports) =>
+  loadItems(makeSource(db), reports);
 
 export async function readDelivery(db, reportId) {
   const report = await readRecord(db, 'report', reportId);
   return report && (await readDeliveries(db, [report]))[0];
 }
 
-/** The reports, each with its `delivery`, as their rows and the export show it. */
+const SHOWN = [
+  'state',
+  'delivery',
+  'otherHolders',
+  'namesAnother',
+  'owed',
+  'filing',
+  'authorities',
+];
+
+/** A report with what its item says of who has it, as its pills and the export show that. */
+export const withDelivery = item => ({...item.report, ...pick(item, SHOWN)});
+
 export const addDeliveries = async (db, reports) =>
-  (await readDeliveries(db, reports)).map(({report, delivery, filing}) => ({
-    ...report,
-    delivery,
-    filing,
-  }));
+  (await readDeliveries(db, reports)).map(withDelivery);

@@ -1,23 +1,19 @@
-import {listOwedAddresses, plusDays, ROLES} from 'domain/index';
+import {listFilings, MAX_EARLIER_FILINGS} from 'domain/index';
+import {metaStatements, readMeta} from 'services/database/meta';
 import {pageClause, selectValue} from 'services/database/sql';
 import {readDeliveries} from './deliveries';
 import {edit} from 'services/storage/edits';
 import {readRecordsById} from 'services/storage/bulkReads';
 import {parseBody, readRecord} from 'services/storage/reads';
-import {NEWEST_FIRST, orderReports} from 'services/records/reports/reportOrder';
+import {orderReports} from 'services/records/reports/reportOrder';
 import {toReportRows} from 'services/records/reports/reportRows';
-import {reportSearch} from 'services/records/search/search';
 
 /** Stands for the authority of a site that has none. */
 export const NO_AUTHORITY = 'none';
 
-/** The most reports that start chosen. */
-const MAX_AT_ONCE = 200;
-
-/** A site offers to send the reports of this many days back. */
-const RECENT_DAYS = 180;
-
-const TO_FILE = "unfiled = 1 AND state = 'standing'";
+/** A site's new authority is owed only each device's latest report, of those that the old one has. */
+const TO_FILE = `r.state = 'standing' AND r.unfiled > 0 AND (+r.unfiled = 1 OR NOT EXISTS (
+  SELECT 1 FROM reports p WHERE p.deviceId = r.deviceId AND +p.state = 'standing' AND p.testDate > r.testDate))`;
 
 const TO_FILE_BY_SITE = `FROM reports r CROSS JOIN devices d ON d.id = r.deviceId
   CROSS JOIN sites s ON s.id = d.siteId WHERE ${TO_FILE}`;
@@ -37,8 +33,13 @@ const parseOwed = row => ({
   isRefiling: Boolean(row.isRefiling),
 });
 
+/** None for a tester who has entered no authority. */
 export const countToFile = db =>
-  selectValue(db, `SELECT count(*) FROM reports WHERE ${TO_FILE}`);
+  selectValue(
+    db,
+    `SELECT count(*) FROM reports r
+    WHERE EXISTS (SELECT 1 FROM authorities WHERE deleted = 0) AND ${TO_FILE}`,
+  );
 
 /** Each authority that is owed reports, with their `count` and the `oldest`, which comes first. */
 export async function listAuthoritiesOwed(db) {
@@ -59,36 +60,47 @@ export async function listAuthoritiesOwed(db) {
   }));
 }
 
-async function readOwedRows(db, authorityId, sort, limit) {
+/** A page of the reports that an authority is owed. */
+export async function listToFile(db, {authorityId, sort, page}) {
   const order = orderReports(sort);
   const rows = await db.select(
     `SELECT body, ${IS_REFILING} AS isRefiling
-    FROM (SELECT r.id AS reportId ${OWED} ORDER BY ${order} ${limit})
+    FROM (SELECT r.id AS reportId ${OWED} ORDER BY ${order} ${pageClause(page)})
     CROSS JOIN reports r ON id = reportId ORDER BY ${order}`,
     [authorityId],
   );
   return toReportRows(db, rows.map(parseOwed));
 }
 
-/** One `authority`, and the oldest `reports` that it is owed. */
+const getSharedName = authorityId => `shared/${authorityId}`;
+
+/** One `authority`, and the ids of the reports that were last `shared` for it on this phone. */
 export async function readToFile(db, authorityId) {
-  const [authority, reports] = await Promise.all([
+  const [authority, shared] = await Promise.all([
     readRecord(db, 'authority', authorityId),
-    readOwedRows(db, authorityId, {by: 'tested'}, `LIMIT ${MAX_AT_ONCE}`),
+    readMeta(db, getSharedName(authorityId)),
   ]);
-  return {authority, reports};
+  return {authority, shared: shared ?? []};
 }
 
-/** A page of the reports that an authority is owed. */
-export const listToFile = (db, {authorityId, sort, page}) =>
-  readOwedRows(db, authorityId, sort, pageClause(page));
+/** A phone may close the app while the tester is at the portal. */
+export const rememberShared = (db, authorityId, reportIds) =>
+  db.batch(metaStatements(getSharedName(authorityId), reportIds));
 
-export async function listToFileIds(db, {authorityId}) {
-  const rows = await db.select(
-    `SELECT r.id ${OWED} ORDER BY r.testDate, r.completedAt`,
+const selectOwed = (db, authorityId) =>
+  db.select(
+    `SELECT r.id, r.retestOfId ${OWED} ORDER BY r.testDate, r.completedAt`,
     [authorityId],
   );
-  return rows.map(row => row.id);
+
+export const listToFileIds = async (db, {authorityId}) =>
+  (await selectOwed(db, authorityId)).map(row => row.id);
+
+/** The same for a portal, where a failure goes in with its retest. */
+export async function listToEnter(db, authorityId) {
+  const rows = await selectOwed(db, authorityId);
+  const retested = new Set(rows.map(row => row.retestOfId));
+  return rows.map(row => row.id).filter(id => !retested.has(id));
 }
 
 export async function readReports(db, ids) {
@@ -96,45 +108,25 @@ export async function readReports(db, ids) {
   return ids.map(id => byId[id]);
 }
 
-/** A site's recent, standing reports that could still be emailed to their customer or authority. */
-export async function listUnsentAtSite(db, siteId, today) {
-  const rows = await db.select(
-    `SELECT r.body FROM devices d CROSS JOIN reports r ON r.deviceId = d.id
-    WHERE d.siteId = ? AND +r.state = 'standing' AND +r.unfiled IS NOT NULL AND +r.completedAt >= ?
-    ORDER BY r.completedAt`,
-    [siteId, plusDays(today, -RECENT_DAYS)],
-  );
-  return (await readDeliveries(db, rows.map(parseBody)))
-    .filter(item =>
-      ROLES.some(role => listOwedAddresses(item, role).length > 0),
-    )
-    .map(({report}) => report);
-}
-
-/** A page of completed reports. */
-export async function listReports(
-  db,
-  {search = '', sort = NEWEST_FIRST, page},
-) {
-  const match = await reportSearch(db, search);
-  const rows = await db.select(
-    `SELECT id FROM reports r ${match.index} WHERE status = 'complete' AND deleted = 0 ${match.sql}
-    ORDER BY ${orderReports(sort)} ${pageClause(page)}`,
-    match.params,
-  );
-  return toReportRows(
-    db,
-    await readReports(
-      db,
-      rows.map(row => row.id),
-    ),
-  );
-}
-
+/** Marks each report filed with the authority that its site has. */
 export const markFiled = (db, reports, {filedOn, confirmation}) =>
-  edit(db, () =>
-    reports.map(({id}) => ({
-      type: 'filing',
-      record: {id, reportId: id, filedOn, confirmation},
-    })),
-  );
+  edit(db, async () => {
+    const items = await readDeliveries(db, reports);
+    return items.map(({report: {id}, parties, filing}) => {
+      const authorityId = parties.authority?.id ?? null;
+      const earlier = (filing ? listFilings(filing) : [])
+        .filter(it => it.authorityId !== authorityId)
+        .slice(0, MAX_EARLIER_FILINGS);
+      return {
+        type: 'filing',
+        record: {id, reportId: id, authorityId, filedOn, confirmation, earlier},
+      };
+    });
+  });
+
+/** Takes back a report's latest filing. */
+export function unmarkFiled(db, filing) {
+  const [before, ...earlier] = filing.earlier;
+  const record = {...filing, ...before, earlier};
+  return edit(db, () => [{type: 'filing', record, deleted: !before}]);
+}

@@ -1,138 +1,129 @@
 import {
   isOpenFailure,
-  listCorrectedAddresses,
+  isRepeat,
+  listChoices,
   MAX_REQUEST_IDS,
   planEmails,
+  toAddressees,
 } from 'domain/index';
 import strings from 'localization/strings';
-import isEqual from 'lodash/isEqual';
 import {newId} from 'services/ids';
-import {readDeliveries, readDelivery} from './deliveries';
 import {edit} from 'services/storage/edits';
-import {readFirst, readRecords} from 'services/storage/reads';
+import {parseBody, readRecords} from 'services/storage/reads';
+import {readDeliveries, readDelivery} from './deliveries';
 
 // A send waits in `unsent` as a queued record, so it survives a restart. Its id
 // and its request's make a repeated request harmless.
 
-const makeSend = (reportId, fields) => ({
-  type: 'emailSend',
-  record: {
-    id: newId(),
+const toEdit = record => ({type: 'emailSend', record});
+
+/** The edits that put one email in the outbox, given the fields of each of its sends. */
+function planQueuing(sends) {
+  const shared = {
+    batchId: sends.length > 1 ? newId() : null,
     requestIds: [newId()],
-    ...fields,
-    reportId,
     status: 'queued',
     delivered: [],
     error: null,
     requestedAt: new Date().toISOString(),
     sentAt: null,
-  },
-});
-
-const makeBatch = (reportIds, {recipients, message}) => {
-  const email = {
-    batchId: reportIds.length > 1 ? newId() : null,
-    requestIds: [newId()],
-    recipients,
-    message,
   };
-  return reportIds.map(reportId => makeSend(reportId, email));
-};
-
-/** Queues one report. It is found by its completion, for sync may just have given it a new id. */
-export const queueEmail = (db, {id, deviceId, completedAt}, request) =>
-  edit(db, async () => {
-    const report = await readFirst(
-      db,
-      'report',
-      'AND deviceId = ? AND completedAt = ? ORDER BY id != ?',
-      [deviceId, completedAt, id],
-    );
-    if (!report) {
-      throw new Error(strings.gone.text);
-    }
-    return [makeSend(report.id, request)];
-  });
-
-/** Queues many reports for those of `roles` who do not have them. */
-export const queueEmails = (db, reports, {roles, message}) =>
-  edit(db, async () => {
-    const items = await readDeliveries(db, reports);
-    return roles
-      .flatMap(role => planEmails(items, role))
-      .flatMap(({address, reportIds}) =>
-        makeBatch(reportIds, {recipients: [address], message}),
-      );
-  });
-
-/** The sends of the email that `send` is in, where they are still 'queued' or 'failed'. */
-async function readEmailSends(db, {id, batchId}, status) {
-  const sends = await readRecords(
-    db,
-    'emailSend',
-    'AND status = ? AND emailId = ?',
-    [status, batchId ?? id],
+  return sends.map(({id = newId(), ...send}) =>
+    toEdit({id, ...send, ...shared}),
   );
-  return status === 'failed' ? sends.filter(isOpenFailure) : sends;
 }
 
-/** Queues all of a failed email again, for the `recipients` that have taken its address's place. */
-export const redirectEmail = (db, send, recipients) =>
-  edit(db, async () => {
-    const reportIds = [];
-    for (const {id, reportId} of await readEmailSends(db, send, 'failed')) {
-      const item = await readDelivery(db, reportId);
-      const failed = item.sends.find(each => each.id === id);
-      if (isEqual(listCorrectedAddresses(failed, item), recipients)) {
-        reportIds.push(reportId);
-      }
-    }
-    return makeBatch(reportIds, {recipients, message: send.message});
-  });
-
-const toEdit = (send, fields) => ({
-  type: 'emailSend',
-  record: {...send, ...fields},
+/** Only what this phone knows to be a repeat is sent `again`. */
+const describeSend = (item, addressees) => ({
+  reportId: item.report.id,
+  reportState: item.state,
+  recipients: addressees.map(it => it.address),
+  addressees: addressees.map(it => ({
+    ...it,
+    again: isRepeat(it.address, item),
+  })),
 });
 
-/** Changes all the sends of the email that `send` is in, where they have this `status`. */
-export const changeSends = (db, send, status, change) =>
+/** Queues one report. `seen` is its item as the tester saw it, where sync may have changed it since. */
+export const queueEmail = (db, report, {id, recipients, message}, seen) =>
+  edit(db, async () => {
+    const item = await readDelivery(db, report.id);
+    if (!item) {
+      throw new Error(strings.gone.text);
+    }
+    const known = {...(seen ?? item), state: item.state};
+    const addressees = toAddressees(recipients, listChoices(known));
+    return planQueuing([{id, message, ...describeSend(known, addressees)}]);
+  });
+
+/** Queues many reports for those of some `groups` who are owed them. */
+export const queueEmails = (db, reports, {groups, message}) =>
   edit(db, async () =>
-    (await readEmailSends(db, send, status)).map(each =>
-      toEdit(each, change(each)),
+    planEmails(await readDeliveries(db, reports), groups).flatMap(email =>
+      planQueuing(
+        email.map(({item, addressee, part}) => ({
+          ...describeSend(item, [addressee]),
+          message,
+          part,
+        })),
+      ),
     ),
   );
 
+/** Changes the sends of the email that `send` is in, where they failed and may be tried again. */
+const changeFailures = (db, {id, batchId}, change) =>
+  edit(db, async () => {
+    const rows = await db.select(
+      `SELECT s.body, r.state FROM emailSends s LEFT JOIN reports r ON r.id = s.reportId
+      WHERE s.status = 'failed' AND emailId = ?`,
+      [batchId ?? id],
+    );
+    return rows
+      .filter(row => isOpenFailure(parseBody(row), row.state))
+      .map(parseBody)
+      .map(send => toEdit({...send, ...change(send)}));
+  });
+
 export function retryEmail(db, send) {
   const requestId = newId();
-  return changeSends(db, send, 'failed', ({attempt, requestIds}) => ({
+  return changeFailures(db, send, ({requestIds}) => ({
     status: 'queued',
     failureKind: null,
+    dismissed: false,
     error: null,
-    attempt: attempt + 1,
     requestIds: [...requestIds, requestId].slice(-MAX_REQUEST_IDS),
   }));
 }
 
-export const CANCELLED = {
-  status: 'failed',
-  failureKind: 'cancelled',
-  error: strings.email.statuses.cancelled,
-};
+export const dismissEmail = (db, send) =>
+  changeFailures(db, send, () => ({dismissed: true}));
 
-export const cancelEmail = (db, send) =>
-  changeSends(db, send, 'queued', () => CANCELLED);
+export const CANCELLED = {status: 'failed', failureKind: 'cancelled'};
 
-/** A report's sends that have not left this phone. */
-export const listWaitingSends = (db, reportId) =>
+/** The sends that can still be stopped: the server has not been asked for them. */
+const readStoppable = (db, condition, params) =>
   readRecords(
     db,
     'emailSend',
-    `AND reportId = ? AND +status = 'queued'
-    AND EXISTS (SELECT 1 FROM unsent u WHERE u.type = 'emailSend' AND u.id = emailSends.id)`,
-    [reportId],
+    `AND status = 'queued' AND ${condition} AND EXISTS (SELECT 1 FROM unsent u
+      WHERE u.type = 'emailSend' AND u.id = emailSends.id AND u.requested IS NULL)`,
+    params,
   );
+
+const toCancelled = send => toEdit({...send, ...CANCELLED});
+
+/** Stops a waiting email. False if it is too late. */
+export async function cancelEmail(db, {id, batchId}) {
+  const written = await edit(db, async () =>
+    (await readStoppable(db, 'emailId = ?', [batchId ?? id])).map(toCancelled),
+  );
+  return written.length > 0;
+}
+
+/** A report's sends that have not left this phone. */
+export const listWaitingSends = (db, reportId) =>
+  readStoppable(db, 'reportId = ?', [reportId]);
 
 /** The edits that take a report out of the emails that wait, once it no longer counts. */
 export const planCancelling = async (db, reportId) =>
-  (await listWaitingSends(db, reportId)).map(send => toEdit(send, CANCELLED));
+  (await listWaitingSends(db, reportId)).map(toCancelled);

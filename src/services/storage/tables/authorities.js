@@ -1,7 +1,10 @@
-import {fold} from 'domain/index';
+import {fold, toEmailKey} from 'domain/index';
 
 export const authorities = {
   name: 'authorities',
-  columns: ['sortKey'],
-  copy: ({name}) => ({sortKey: fold(name)}),
+  columns: ['sortKey', 'emailKey'],
+  copy: ({name, reportEmail}) => ({
+    sortKey: fold(name),
+    emailKey: reportEmail ? toEmailKey(reportEmail) : null,
+  }),
 };

@@ -6,6 +6,7 @@ import {contacts} from './contacts';
 import {customers} from './customers';
 import {devices} from './devices';
 import {emailSends} from './emailSends';
+import {filings} from './filings';
 import {gauges} from './gauges';
 import {reports} from './reports';
 import {sites} from './sites';
@@ -19,6 +20,7 @@ const DECLARED = {
   customer: customers,
   device: devices,
   emailSend: emailSends,
+  filing: filings,
   gauge: gauges,
   report: reports,
   site: sites,
