@@ -10,6 +10,7 @@ import FormScreen from 'containers/FormScreen/FormScreen';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import {customerFormSchema, guessFromSearch, labels} from 'domain/index';
 import {useRead} from 'hooks/useRead';
+import {useResendOffer} from 'hooks/useResendOffer';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {saveCustomer} from 'services/records/entry/customers';
@@ -21,14 +22,17 @@ const words = strings.customer;
 export default function CustomerForm({navigation, route}) {
   const {customerId, search = ''} = route.params ?? {};
   const stored = useRead(readRecord, 'customer', customerId);
+  const offerResend = useResendOffer();
   const title = customerId ? words.edit : words.add;
   if (customerId && !isReady(stored)) {
     return <LoadingOrErrorScreen title={title} query={stored} />;
   }
-  const showSaved = ({id}) =>
-    customerId
+  function showSaved(saved) {
+    offerResend(stored.data, saved);
+    return customerId
       ? navigation.goBack()
-      : navigation.replace(ROUTES.customer, {customerId: id});
+      : navigation.replace(ROUTES.customer, {customerId: saved.id});
+  }
   return (
     <FormScreen
       title={title}

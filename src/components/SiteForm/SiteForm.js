@@ -7,6 +7,7 @@ import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import {AddressFields, newSite} from 'containers/SiteFields/SiteFields';
 import {labels, siteSchema, splitAddress} from 'domain/index';
 import {useRead} from 'hooks/useRead';
+import {useResendOffer} from 'hooks/useResendOffer';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useFormContext} from 'react-hook-form';
@@ -37,10 +38,17 @@ export default function SiteForm({navigation, route}) {
   const {customerId, siteId} = route.params ?? {};
   const customer = useRead(readRecord, 'customer', customerId);
   const stored = useRead(readRecord, 'site', siteId);
+  const offerResend = useResendOffer();
   const title = siteId ? words.edit : words.add;
   const waiting = [customer, siteId && stored].find(it => it && !isReady(it));
   if (waiting) {
     return <LoadingOrErrorScreen title={title} query={waiting} />;
+  }
+  function showSaved(saved) {
+    offerResend(stored.data, saved);
+    return siteId
+      ? navigation.goBack()
+      : navigation.replace(ROUTES.site, {siteId: saved.id});
   }
   return (
     <FormScreen
@@ -49,11 +57,7 @@ export default function SiteForm({navigation, route}) {
       schema={siteSchema}
       values={stored.data ?? newSite({customerId})}
       save={(db, record, base) => saveRecord(db, 'site', record, base)}
-      onSaved={({id}) =>
-        siteId
-          ? navigation.goBack()
-          : navigation.replace(ROUTES.site, {siteId: id})
-      }
+      onSaved={showSaved}
       removable={siteId && {type: 'site', label: words.remove}}>
       <Card>
         <FormField

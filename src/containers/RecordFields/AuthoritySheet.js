@@ -8,6 +8,7 @@ import Banner from 'common/Banner/Banner';
 import {Small} from 'common/Text/Text';
 import {authoritySchema, getDefaults, labels} from 'domain/index';
 import {useRead} from 'hooks/useRead';
+import {useResendOffer} from 'hooks/useResendOffer';
 import strings from 'localization/strings';
 import {newId} from 'services/ids';
 import {findLikeAuthorities} from 'services/records/entry/authorities';
@@ -49,6 +50,7 @@ function FixedDatesField({value, onChange}) {
 
 /** Edits `authority`, or adds one. `onSaved` may get a stored namesake instead. */
 export default function AuthoritySheet({authority, onSaved, onClose}) {
+  const offerResend = useResendOffer();
   function pickInstead(other) {
     onSaved(other);
     onClose();
@@ -59,7 +61,10 @@ export default function AuthoritySheet({authority, onSaved, onClose}) {
       schema={authoritySchema}
       values={authority ?? {...getDefaults('authority'), id: newId(), name: ''}}
       save={(db, record, base) => saveRecord(db, 'authority', record, base)}
-      onSaved={onSaved}
+      onSaved={saved => {
+        onSaved?.(saved);
+        offerResend(authority, saved);
+      }}
       onClose={onClose}>
       <FormField name="name" label={words.name} required />
       <SimilarAuthorities onPick={onSaved && pickInstead} />
