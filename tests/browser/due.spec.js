@@ -212,3 +212,23 @@ test('with large text, a due row shows its customer’s whole name', async ({
     .evaluate(name => name.scrollWidth - name.clientWidth);
   expect(hidden).toBe(0);
 });
+
+test('Home and Settings say when no reminder can come', async ({
+  page,
+  tester,
+}) => {
+  await tester.signInSeeded({device: dueIn(5)});
+  await tester.sees('No reminder can reach you here');
+  await tester.tap('Settings');
+  await tester.sees('The daily email starts once you confirm your address');
+
+  await page.route('**/session', async route => {
+    const json = await (await route.fetch()).json();
+    await route.fulfill({json: {...json, canMail: false}});
+  });
+  await page.reload();
+  await tester.sees('so there is no daily email');
+  await expect(
+    page.getByRole('checkbox', {name: 'Email me what is due'}),
+  ).toHaveCount(0);
+});

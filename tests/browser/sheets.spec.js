@@ -85,6 +85,22 @@ const SHEETS = {
       fill: {Reason: 'Dog in the yard'},
       sees: 'Dog in the yard',
     },
+    'booking, from a site': {
+      at: 'sites/:site',
+      way: ['Book visit'],
+      fill: {'Booked for': daysAway(2), 'Note (optional)': 'Side gate'},
+      sees: 'Side gate',
+    },
+    'changed booking': {
+      way: [/^Booked/],
+      fill: {'Note (optional)': 'Back gate'},
+      sees: 'Back gate',
+    },
+    'couldn’t test, from a site': {
+      way: ['Couldn’t test'],
+      fill: {Reason: 'Flooded'},
+      sees: 'Noted in the test history',
+    },
     'mark filed, from a report': {
       at: 'reports/:report',
       way: ['Mark filed'],

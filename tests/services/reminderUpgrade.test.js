@@ -14,8 +14,11 @@ import {newFolder} from '../support/serverProcess.js';
 const DEVICE = 'b30de0b2-735e-4d5a-9607-d54d9e6c14ff';
 const GAUGE = 'a2d24621-22ca-409e-8c8e-1090e5a5e18a';
 
-const readDump = name =>
-  readFileSync(new URL(`releases/0.1.0/${name}.sql`, import.meta.url), 'utf8');
+const readDump = (name, release = '0.1.0') =>
+  readFileSync(
+    new URL(`releases/${release}/${name}.sql`, import.meta.url),
+    'utf8',
+  );
 
 /** What the upgraded server still gives about the two, after 0.1.0 had sent all up to a day. */
 async function listOwedAfter(t, lastSentOn) {
@@ -75,4 +78,37 @@ test('a phone’s upgrade repeats no reminder, whatever the lead days become', a
     planned.map(({day}) => day),
     ['2027-03-14'],
   );
+});
+
+test('the dates that 0.2.0 worked out are worked out again, on the phone and the server', async t => {
+  const WRONG = '2040-06-01';
+  const sqlite = new Database(':memory:')
+    .exec(readDump('phone', '0.2.0'))
+    .exec(`UPDATE devices SET nextDue = '${WRONG}', dueKey = '${WRONG}'`);
+  await openPhoneDatabase(undefined, sqlite);
+  const onPhone = sqlite
+    .prepare('SELECT nextDue FROM devices WHERE id = ?')
+    .pluck();
+
+  const DATA_DIR = newFolder();
+  new Database(getSqliteFile({dataDir: DATA_DIR}))
+    .exec(readDump('server', '0.2.0'))
+    .exec(
+      `DELETE FROM reminders; UPDATE accounts SET plannedStamp = lastStamp;
+      INSERT INTO reminders SELECT accountId, id, 'test', id, '${WRONG}', '${WRONG}', 0
+        FROM records WHERE type = 'device'`,
+    )
+    .close();
+  const {db} = await serve(t, {DATA_DIR});
+  await runReminderJob({db, notifier: {getStatus: async () => 'denied'}});
+  const planned = await db
+    .selectFrom('reminders')
+    .selectAll()
+    .where('kind', '=', 'test')
+    .execute();
+  assert.notEqual(planned.length, 0);
+  for (const {targetId, dueOn} of planned) {
+    assert.notEqual(dueOn, WRONG);
+    assert.equal(onPhone.get(targetId), dueOn);
+  }
 });

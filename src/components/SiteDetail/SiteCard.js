@@ -7,19 +7,18 @@ import {Wrap} from 'common/Layout/Layout';
 import FormerBanner from 'containers/Former/FormerBanner';
 import FormerButton from 'containers/Former/FormerButton';
 import MergeButton from 'containers/MergeButton/MergeButton';
-import {formatSite, formatSiteDetail, labels} from 'domain/index';
+import {formatSiteInFull, labels} from 'domain/index';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 
 /** All that is known of a site, with the ways to change it. */
 export default function SiteCard({site, customer, authority}) {
   const navigation = useNavigation();
-  const address = formatSiteDetail(site);
   const ids = {siteId: site.id, customerId: customer.id};
   const open = (route, params) => () => navigation.push(route, params);
   return (
     <Card
-      title={formatSite(site)}
+      title={strings.booking.siteDetails}
       aside={
         <Button
           kind="small"
@@ -28,7 +27,7 @@ export default function SiteCard({site, customer, authority}) {
         />
       }>
       <FormerBanner customer={customer} site={site} />
-      {address ? <Body selectable>{address}</Body> : null}
+      <Body selectable>{formatSiteInFull(site)}</Body>
       <LinkFact
         label={labels.customer}
         value={customer.name}

@@ -7,7 +7,13 @@ import Screen from 'common/Screen/Screen';
 import BookingSheet from 'containers/Booking/BookingSheet';
 import CouldNotTestButton from 'containers/CouldNotTest/CouldNotTestButton';
 import SiteSendRow from 'containers/Sending/SiteSendRow';
-import {formatSite, formatSiteDetail, joinParts, labels} from 'domain/index';
+import {
+  formatSite,
+  formatSiteDetail,
+  isFormerPlace,
+  joinParts,
+  labels,
+} from 'domain/index';
 import {usePages, useRead} from 'hooks/useRead';
 import {useStartTest} from 'hooks/useStartTest';
 import {useToday} from 'hooks/useToday';
@@ -41,8 +47,15 @@ export default function SiteDetail({navigation, route}) {
   }
   const {site, customer, authority, visits} = query.data;
   const untestedIds = listUntestedIds(query.data, today);
-  const canBook = devices.data?.some(device => !device.archived);
-  const details = <SiteCard {...{site, customer, authority}} />;
+  const canBook =
+    !isFormerPlace({site, customer}) &&
+    devices.data?.some(device => !device.archived);
+  const details = (
+    <>
+      <SiteSendRow siteId={siteId} />
+      <SiteCard {...{site, customer, authority}} />
+    </>
+  );
   const detailsFirst = isWide || wantsDetails;
   const header = (
     <>
@@ -54,9 +67,8 @@ export default function SiteDetail({navigation, route}) {
             onPress={() => setSheet({visit})}
           />
         ))}
+        <SiteProgress siteId={siteId} />
       </ContactCard>
-      <SiteProgress siteId={siteId} />
-      <SiteSendRow siteId={siteId} />
       {detailsFirst ? details : null}
     </>
   );
@@ -93,7 +105,7 @@ export default function SiteDetail({navigation, route}) {
           />
           {canBook ? (
             <Button
-              kind="filled"
+              kind={visits[0]?.state === 'booked' ? 'quiet' : 'filled'}
               icon="calendar-check"
               label={strings.booking.book(1)}
               onPress={() => setSheet({})}

@@ -57,14 +57,14 @@ export default function BookingSheet({siteIds, list, visit, onSaved, onClose}) {
       onSaved={onSaved}
       onClose={onClose}>
       <FormField name="bookedFor" as={VisitDayField} label={words.bookedFor} />
+      <FormField name="time" as={TimeField} label={words.time} />
+      <FormField name="note" kind="sentence" label={words.note} />
       <FormField
         name="deviceIds"
         as={BookedDevicesField}
         label={words.devices}
         filter={filter}
       />
-      <FormField name="time" as={TimeField} label={words.time} />
-      <FormField name="note" kind="sentence" label={words.note} />
       {visit ? (
         <Row>
           <Button

@@ -1,7 +1,6 @@
 import {Chip} from 'common/Choices/Choices';
 import DateField from 'common/Field/DateField';
 import {Wrap} from 'common/Layout/Layout';
-import {Small} from 'common/Text/Text';
 import {plusDays} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import {useToday} from 'hooks/useToday';
@@ -9,7 +8,12 @@ import strings from 'localization/strings';
 import {countBookedOn} from 'services/records/due/bookings';
 
 /** The day of a visit to come, with the usual ones a tap away, and how full the chosen one is. */
-export default function VisitDayField({value, onChange, ...props}) {
+export default function VisitDayField({
+  value,
+  hint = strings.booking.loadHint,
+  onChange,
+  ...props
+}) {
   const today = useToday();
   const {data: booked} = useRead(countBookedOn, value ?? '');
   const chips = Object.entries(strings.booking.quickDays).map(
@@ -31,14 +35,8 @@ export default function VisitDayField({value, onChange, ...props}) {
       optional
       value={value}
       onChange={onChange}
-      below={
-        <>
-          <Wrap>{chips}</Wrap>
-          <Small aria-live="polite">
-            {value && booked ? strings.booking.load(booked) : ' '}
-          </Small>
-        </>
-      }
+      below={<Wrap>{chips}</Wrap>}
+      hint={value && booked ? strings.booking.load(booked) : hint}
       {...props}
     />
   );

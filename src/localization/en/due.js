@@ -102,6 +102,7 @@ export default {
       sites > 0
         ? `That day has ${counted(sites, 'visit')} for ${counted(devices, 'device')}`
         : 'That day is free',
+    loadHint: 'Choose a day to see how full it is',
     nextSite: 'Next site',
     booked: date => `Booked ${date}`,
     missed: date => `Missed ${date}`,

@@ -97,11 +97,12 @@ export const bookVisits = (db, wanted) =>
 /** Changes an open visit. While its day stays, so do the devices that are done. */
 export const changeVisit = (
   db,
-  {booking, awaitedIds},
+  {booking: {id}, awaitedIds},
   {deviceIds, today, ...fields},
 ) =>
   edit(db, async () => {
-    const [events, visits] = await Promise.all([
+    const [[booking], events, visits] = await Promise.all([
+      readBookings(db, 'id', [id]),
       readEvents(db, deviceIds),
       listOpenVisits(db, 'id', difference(deviceIds, awaitedIds), today),
     ]);
@@ -115,14 +116,18 @@ export const changeVisit = (
     };
     return [
       ...visits
-        .filter(other => other.booking.id !== booking.id)
+        .filter(other => other.booking.id !== id)
         .map(other => planRelease(other.booking, other.awaitedIds)),
       toEdit(addDevices(changed, deviceIds, events)),
     ];
   });
 
 export const cancelVisit = (db, {booking, awaitedIds}) =>
-  edit(db, () => [planRelease(booking, awaitedIds)]);
+  edit(db, async () =>
+    (await readBookings(db, 'id', [booking.id])).map(stored =>
+      planRelease(stored, awaitedIds),
+    ),
+  );
 
 /** The edits by which a device's open visits go to `device`: its replacement, or itself at another site. */
 export async function planHandOver(db, fromId, {id, siteId}) {
