@@ -29,7 +29,7 @@ export default StyleSheet.create({
     gap: 6,
     maxWidth: '100%',
     justifyContent: 'center',
-    paddingHorizontal: space.m,
+    paddingHorizontal: 10,
     backgroundColor: colors.ground,
     // The group would clip a keyboard's focus ring.
     outlineOffset: -4,

@@ -9,6 +9,7 @@ import {
 } from 'domain/index';
 import differenceBy from 'lodash/differenceBy';
 import uniqBy from 'lodash/uniqBy';
+import {selectForAll} from 'services/database/sql';
 import {readMerges} from './merges';
 import {readVersionsBy} from './bulkReads';
 
@@ -34,12 +35,30 @@ async function readMergesAfter(db, versions) {
   return merges;
 }
 
+/** A booking's list of devices has a table in place of a column. */
+async function readNaming(db, type, field, ids) {
+  if (field !== 'deviceIds') {
+    return readVersionsBy(db, type, field, ids);
+  }
+  const rows = await selectForAll(
+    db,
+    'SELECT bookingId FROM bookedDevices WHERE deviceId IN (?)',
+    ids,
+  );
+  return readVersionsBy(
+    db,
+    type,
+    'id',
+    rows.map(row => row.bookingId),
+  );
+}
+
 /** The stored versions that name a record which `versions` merge. */
 async function readDependants(db, versions) {
   const merged = versions.filter(isMerged);
   const found = await Promise.all(
     MERGEABLE_TYPES.flatMap(listLinksTo).map(({type, field, named}) =>
-      readVersionsBy(
+      readNaming(
         db,
         type,
         field,

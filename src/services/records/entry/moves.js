@@ -1,3 +1,4 @@
+import {planHandOver} from 'services/records/due/bookingEdits';
 import {edit} from 'services/storage/edits';
 import {readRecord, readRecords} from 'services/storage/reads';
 
@@ -45,5 +46,8 @@ export const moveDevice = (db, deviceId, siteId, options = {}) =>
       ...(!keepAccountNo && {accountNo}),
       siteId,
     };
-    return [{type: 'device', record}];
+    return [
+      {type: 'device', record},
+      ...(await planHandOver(db, deviceId, record)),
+    ];
   });

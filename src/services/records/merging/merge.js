@@ -5,9 +5,12 @@ import {
   formatSiteInFull,
   listParents,
   pairTwins,
+  toLocalDay,
 } from 'domain/index';
 import strings from 'localization/strings';
 import {newId} from 'services/ids';
+import {planHandOver} from 'services/records/due/bookingEdits';
+import {listOpenVisits} from 'services/records/due/bookings';
 import {edit} from 'services/storage/edits';
 import {readRecord, readRecords} from 'services/storage/reads';
 import {readDueQuestion, withChosenDue} from './mergedDue';
@@ -106,6 +109,26 @@ export async function previewMerge(db, {type, keptId, otherId, choices = {}}) {
     : null;
 }
 
+/** The edits that keep the booked visits of a merge's records as they are. */
+async function planVisits(db, steps) {
+  const [{type, kept, other, record}] = steps;
+  if (type === 'device') {
+    const moved = [kept, other].find(it => it.siteId !== record.siteId);
+    return moved ? planHandOver(db, moved.id, record) : [];
+  }
+  // A booking of 0.2.0 names no devices until it is saved, and would take in the other site's.
+  const siteIds = steps
+    .filter(step => step.type === 'site')
+    .flatMap(step => [step.kept.id, step.other.id]);
+  const visits = await listOpenVisits(
+    db,
+    'siteId',
+    siteIds,
+    toLocalDay(new Date()),
+  );
+  return visits.map(({booking}) => ({type: 'booking', record: booking}));
+}
+
 /** Makes all of a merge in one write. What lies under the merged records follows by itself. */
 export const saveMerge = (db, request) =>
   edit(db, async () => {
@@ -113,8 +136,9 @@ export const saveMerge = (db, request) =>
     if (!steps || steps.some(step => step.tooLong)) {
       throw new Error(steps ? strings.merge.notesTooLong : strings.merge.gone);
     }
-    return steps.flatMap(({type, record, other}) => [
+    const edits = steps.flatMap(({type, record, other}) => [
       {type, record: {...record, mergeId: newId()}},
       {type, record: {...other, mergedInto: record.id}, deleted: true},
     ]);
+    return [...edits, ...(await planVisits(db, steps))];
   });
