@@ -32,6 +32,8 @@ export default {
     setTodayAndConfirm: date =>
       `Set today and confirm\ngauge certified ${date}`,
     confirmCert: date => `Confirm the gauge was\ncertified ${date}`,
+    gauge: serial => `Gauge ${serial}`,
+    noGauge: 'No gauge yet',
     certified: date => `Certified ${date}`,
     notCertified: 'Date not confirmed',
     certUnknown:

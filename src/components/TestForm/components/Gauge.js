@@ -7,13 +7,7 @@ import Icon from 'common/Icon/Icon';
 import {Row} from 'common/Layout/Layout';
 import GaugeFields, {gaugeForm} from 'containers/RecordFields/GaugeFields';
 import {Small} from 'common/Text/Text';
-import {
-  formatDay,
-  formatGauge,
-  joinParts,
-  labels,
-  withGauge,
-} from 'domain/index';
+import {formatDay, formatGauge, labels, withGauge} from 'domain/index';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {useState} from 'react';
@@ -31,7 +25,7 @@ export function GaugeSummary({open, onPress}) {
     state.basis.gauge,
     isGaugeLapsed(state),
   ]);
-  const name = joinParts([labels.gauge, gauge?.serial], ' ');
+  const name = gauge ? words.gauge(gauge.serial) : words.noGauge;
   const cert = certDate
     ? words.certified(formatDay(certDate))
     : words.notCertified;
