@@ -2,13 +2,14 @@ import {Chip} from 'common/Choices/Choices';
 import DateField from 'common/Field/DateField';
 import FormField from 'common/Form/FormField';
 import FormSheet from 'common/Form/FormSheet';
-import {Wrap} from 'common/Layout/Layout';
+import {Row} from 'common/Layout/Layout';
 import {dayRangeSchema, formatDay, terms} from 'domain/index';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import isMatch from 'lodash/isMatch';
 import omit from 'lodash/omit';
 import {useState} from 'react';
+import {ScrollView, View} from 'react-native';
 
 const words = strings.filing.filters;
 
@@ -32,16 +33,20 @@ export default function ReportFilters({value, onChange}) {
   }
   const range = words.range(from && formatDay(from), to && formatDay(to));
   return (
-    <Wrap>
-      {chip(words.unsent, {unsent: true})}
-      {chip(terms.results.pass, {result: 'pass'})}
-      {chip(terms.results.fail, {result: 'fail'})}
-      {chip(words.today, todayOnly)}
-      {(from || to) && !isMatch(value, todayOnly) ? (
-        chip(range, {from, to})
-      ) : (
-        <Chip label={words.dates} onPress={() => setChoosingDays(true)} />
-      )}
+    <View>
+      <ScrollView horizontal keyboardShouldPersistTaps="handled">
+        <Row>
+          {chip(words.today, todayOnly)}
+          {chip(words.unsent, {unsent: true})}
+          {chip(terms.results.pass, {result: 'pass'})}
+          {chip(terms.results.fail, {result: 'fail'})}
+          {(from || to) && !isMatch(value, todayOnly) ? (
+            chip(range, {from, to})
+          ) : (
+            <Chip label={words.dates} onPress={() => setChoosingDays(true)} />
+          )}
+        </Row>
+      </ScrollView>
       {choosingDays ? (
         <FormSheet
           title={words.datesTitle}
@@ -54,6 +59,6 @@ export default function ReportFilters({value, onChange}) {
           <FormField name="to" as={DateField} label={words.to} optional />
         </FormSheet>
       ) : null}
-    </Wrap>
+    </View>
   );
 }

@@ -13,10 +13,7 @@ export default function OwedPills({report, authority}) {
     <>
       <DeadlinePill report={report} authority={authority} />
       {report.namesAnother.authority ? (
-        <Pill
-          tone="caution"
-          label={words.names(report.frozen.header.authority.name)}
-        />
+        <Pill tone="caution" label={words.forAnother} />
       ) : null}
     </>
   );

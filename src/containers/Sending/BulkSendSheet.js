@@ -100,9 +100,9 @@ export default function BulkSendSheet({
       onSaved={() => toast(words.queued)}
       onClose={onClose}>
       <VerifyBanner />
-      {cautions.map(text => (
-        <Banner key={text} tone="caution" text={text} />
-      ))}
+      {cautions.length > 0 ? (
+        <Banner tone="caution" text={cautions.join('\n')} />
+      ) : null}
       {plans.length > 0 ? (
         <>
           <Small>{describeDays(reports)}</Small>

@@ -100,8 +100,9 @@ export default {
       },
     },
     hasIt: name => `${name} has it`,
-    names: name => `Made for ${name}`,
-    oldCopies: count => `${counted(count, 'recipient')} not told`,
+    forAnother: 'Names another authority',
+    oldCopies: count =>
+      `${grouped(count)} ${count === 1 ? 'has' : 'have'} the old copy`,
     withRetest: 'It was filed with its retest, which prints it.',
     correctFor: name => `Correct it for ${name}`,
     filedBefore: 'Filed before',
