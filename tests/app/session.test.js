@@ -16,9 +16,7 @@ const {getServer, onServer} = withServer();
 
 test('sign-up keeps the token in the keychain, and offline the app goes straight to Home', async () => {
   await signUp();
-  expect(
-    screen.getByText('Add your first customer to begin'),
-  ).toBeOnTheScreen();
+  expect(await sees('Add your first customer to begin')).toBeOnTheScreen();
   expect([...system.secrets.keys()]).toEqual(['com.backflowrecorder.session']);
   expect(stored().accessible).toBe('AccessibleAfterFirstUnlockThisDeviceOnly');
   system.setOnline(false);
