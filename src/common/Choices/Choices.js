@@ -13,9 +13,6 @@ const TOGGLE_ICONS = {
   radio: ['radiobox-blank', 'radiobox-marked'],
 };
 
-const getTickBox = (checked, role = 'checkbox') =>
-  TOGGLE_ICONS[role][checked ? 1 : 0];
-
 /** A tick box, or with the `role` 'radio' one of several long answers, and its words. The whole line is the target. */
 export function Toggle({
   label,
@@ -31,7 +28,7 @@ export function Toggle({
       onPress={onPress}
       style={styles.toggle}>
       <Icon
-        name={getTickBox(checked, role)}
+        name={TOGGLE_ICONS[role][checked ? 1 : 0]}
         size={28}
         tone={checked ? tone : 'placeholder'}
       />
@@ -110,8 +107,7 @@ export default function Choices({
 
 /** A quick pick, a filter or a recipient: a small button that is ink while it is `checked`. */
 export function Chip(props) {
-  const icon = props.role === 'checkbox' && getTickBox(props.checked);
-  return <Button kind="small" icon={icon} {...props} />;
+  return <Button kind="small" {...props} />;
 }
 
 /** Compact `Choices` that sort or narrow a list. `options` maps value to label. */
