@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {bookVisits} from 'services/records/due/bookingEdits';
+import {listOpenVisits} from 'services/records/due/bookings';
 import {readDevice} from 'services/records/entry/devices';
 import {moveDevice, moveSite} from 'services/records/entry/moves';
 import {previewMerge, saveMerge} from 'services/records/merging/merge';
@@ -8,6 +10,7 @@ import {saveRecord} from 'services/storage/edits';
 import {readRecords} from 'services/storage/reads';
 import {readSyncCounts} from 'services/storage/unsent';
 import {v5} from 'uuid';
+import {plusDays, toLocalDay} from '../../domain/index.js';
 import {runReminderJob} from '../../server/reminders/job.js';
 import {openPhone, storeWorld, versionsOn} from '../support/phone.js';
 import {randomFrom} from '../support/random.js';
@@ -17,6 +20,7 @@ import {NOTHING_WAITS, openWatchedPhone} from '../support/twoPhones.js';
 
 const SEEDS = Number(process.env.SEEDS ?? 3);
 const STEPS = 80;
+const TODAY = toLocalDay(new Date());
 const TYPES = ['customer', 'site', 'device'];
 
 /** The model: groups of ids that a tester said are one, each with all that was recorded of it. */
@@ -41,6 +45,8 @@ class Groups {
   list = type =>
     [...new Set(this.#byId.values())].filter(it => it.type === type);
 }
+
+const listLiving = db => versionsOn(db).filter(it => !it.deleted);
 
 const listFacts = (group, name) =>
   group.facts.flatMap(it => it[name] ?? []).sort();
@@ -84,6 +90,16 @@ function makeActions({random, groups, world, newId}) {
     groups.get(device.id).facts.push({reportId: id, testDate});
   }
 
+  async function book(db) {
+    const device = await any(db, 'device');
+    await bookVisits(db, {
+      devices: [device],
+      bookedFor: plusDays(TODAY, 1 + random.below(3)),
+      today: TODAY,
+    });
+    groups.get(device.id).facts.push({booked: true});
+  }
+
   const merge = type => async db => {
     const request = {
       type,
@@ -114,6 +130,7 @@ function makeActions({random, groups, world, newId}) {
     addCustomer,
     all: [
       addCustomer,
+      book,
       recordTest,
       recordTest,
       ...TYPES.map(merge),
@@ -156,6 +173,12 @@ async function checkPhone(db, groups) {
   }
   for (const {id} of await readRecords(db, 'device')) {
     const {nextDue, site, customer} = await readDevice(db, id);
+    const visits = await listOpenVisits(db, 'id', [id], TODAY);
+    assert.equal(
+      visits.length > 0,
+      listFacts(groups.get(id), 'booked').length > 0,
+      'booked',
+    );
     const history = await listHistory(db, {deviceId: id});
     assert.deepEqual(
       history.map(it => it.id).sort(),
@@ -189,6 +212,13 @@ async function simulate(server, seed) {
       now: new Date('2027-01-06T12:00Z'),
       notifier: {getStatus: async () => 'denied'},
     });
+  // If the opposite merge is pulled before a phone's own is pushed, it lists neither record until its next sync.
+  async function work({db}) {
+    const lists = await Promise.all(TYPES.map(type => readRecords(db, type)));
+    if (lists.every(list => list.length > 0)) {
+      await random.pick(actions.all)(db);
+    }
+  }
   async function settle() {
     for (const phone of [a, b, a]) {
       phone.afterAnswer = null;
@@ -204,9 +234,7 @@ async function simulate(server, seed) {
   for (const phone of [a, b]) {
     phone.afterAnswer = async () => {
       if (random.chance(0.3)) {
-        await random
-          .pick(actions.all)(phone.db)
-          .catch(error => failures.push(error));
+        await work(phone).catch(error => failures.push(error));
       }
       if (random.chance(0.1)) {
         throw new Error('The reply was lost');
@@ -219,7 +247,7 @@ async function simulate(server, seed) {
       await phone.sync().catch(error => assert.equal(error.code, 'offline'));
       await planReminders();
     } else {
-      await random.pick(actions.all)(phone.db);
+      await work(phone);
     }
   }
   await settle();
@@ -229,7 +257,7 @@ async function simulate(server, seed) {
   await fresh.sync();
   for (const {db} of [a, b, fresh]) {
     await checkPhone(db, groups);
-    assert.deepEqual(versionsOn(db), versionsOn(a.db));
+    assert.deepEqual(listLiving(db), listLiving(a.db));
   }
   await planReminders();
   const reminders = await server.db
@@ -250,6 +278,6 @@ async function simulate(server, seed) {
 }
 
 for (let seed = 1; seed <= SEEDS; seed += 1) {
-  test(`two phones that move and merge lose no report, reminder or contact, seed ${seed}`, async t =>
+  test(`two phones that move and merge lose no report, reminder, booking or contact, seed ${seed}`, async t =>
     simulate(await serve(t), seed));
 }

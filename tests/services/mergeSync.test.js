@@ -5,8 +5,10 @@ import {moveSite} from 'services/records/entry/moves';
 import {removeRecord} from 'services/records/entry/removal';
 import {listHistory} from 'services/records/reports/reports';
 import {saveRecord, updateRecord} from 'services/storage/edits';
-import {readRecord} from 'services/storage/reads';
+import {readRecord, readRecords} from 'services/storage/reads';
 import {readSyncCounts} from 'services/storage/unsent';
+import {runReminderJob} from '../../server/reminders/job.js';
+import {startNewEpoch} from '../../server/sync/epoch.js';
 import {pruneSyncData} from '../../server/sync/pruning.js';
 import {storeWorld, versionsOn} from '../support/phone.js';
 import {aDevice, aDraft, aReport} from '../support/samples.js';
@@ -209,6 +211,57 @@ test('merges between two phones', async t => {
         '2027-11-02',
       );
       assert.deepEqual(await listReportIds(b, twin), [report.id]);
+    },
+  );
+
+  await check(
+    'the server stops and resumes the reminders of a former customer or site',
+    async world => {
+      await addReport(a, world);
+      async function countReminders(type, former) {
+        await updateRecord(a.db, type, world[type].id, {former});
+        await settle();
+        await runReminderJob({
+          db: server.db,
+          now: new Date(),
+          notifier: {getStatus: async () => 'denied'},
+        });
+        const rows = await server.db
+          .selectFrom('reminders')
+          .select('id')
+          .where('targetId', '=', world.device.id)
+          .execute();
+        return rows.length;
+      }
+      for (const type of ['customer', 'site']) {
+        assert.equal(await countReminders(type, null), 2);
+        assert.equal(
+          await countReminders(type, {since: '2027-01-06', reason: 'Sold'}),
+          0,
+        );
+        assert.equal(await countReminders(type, null), 2);
+      }
+    },
+  );
+
+  await check(
+    'a server that lost everything takes all these merges back',
+    async (world, twin) => {
+      const report = await addReport(a, twin);
+      await mergeWorlds(a.db, 'customer', world, twin);
+      await settle();
+      const devices = await readRecords(a.db, 'device', 'ORDER BY id');
+      await server.db.deleteFrom('records').execute();
+      await server.db.deleteFrom('lostVersions').execute();
+      await startNewEpoch(server.db);
+      await settle();
+      const fresh = await openWatchedPhone(server, tester.session, 'd');
+      await fresh.sync();
+      assert.deepEqual(
+        await readRecords(fresh.db, 'device', 'ORDER BY id'),
+        devices,
+      );
+      assert.deepEqual(await listReportIds(fresh, world), [report.id]);
     },
   );
 });

@@ -11,6 +11,8 @@ import {
   saveDevice,
   setArchived,
 } from 'services/records/entry/devices';
+import {bookVisits} from 'services/records/due/bookingEdits';
+import {listOpenVisits} from 'services/records/due/bookings';
 import {moveDevice, moveSite} from 'services/records/entry/moves';
 import {readSuccessor, restoreDevice} from 'services/records/entry/restoring';
 import {
@@ -33,7 +35,12 @@ import {readCurrent} from 'services/records/reports/testing';
 import {listReports} from 'services/records/sending/reportLists';
 import {saveRecord, updateRecord} from 'services/storage/edits';
 import {readRecord, readRecords} from 'services/storage/reads';
-import {combineRecords, makeEnteredDue} from '../../domain/index.js';
+import {
+  combineRecords,
+  makeEnteredDue,
+  plusDays,
+  toLocalDay,
+} from '../../domain/index.js';
 import {openPhoneDatabase, storeWorld, versionsOn} from '../support/phone.js';
 import {aCustomer, aDevice, aReport, aSite} from '../support/samples.js';
 import {mergeWorlds, storeTwin} from '../support/twins.js';
@@ -341,4 +348,37 @@ test('restoring a device that was replaced twice can archive the one in its plac
     world.site.id,
   ]);
   assert.deepEqual(devices, [world.device]);
+});
+
+test('a booked visit follows its device through each move and merge, and one of 0.2.0 gains no device', async () => {
+  const today = toLocalDay(new Date());
+  const bookedFor = plusDays(today, 3);
+  const device = {enteredDue: makeEnteredDue(bookedFor)};
+  const bookers = [
+    (db, twin) => bookVisits(db, {devices: [twin.device], bookedFor, today}),
+    (db, {site: {id}}) =>
+      saveRecord(db, 'booking', {id, siteId: id, bookedFor, dueBy: bookedFor}),
+  ];
+  for (const book of bookers) {
+    for (const type of ['customer', 'site', 'device', null]) {
+      const {db, world, twin} = await setUp({device}, {device});
+      await saveDevice(
+        db,
+        aDevice({...device, siteId: world.site.id, serial: 'B2'}),
+      );
+      await book(db, twin);
+      await (type
+        ? mergeWorlds(db, type, world, twin)
+        : moveDevice(db, twin.device.id, world.site.id));
+      const visits = await listOpenVisits(db, 'siteId', [world.site.id], today);
+      assert.deepEqual(
+        visits.map(({booking, awaitedIds}) => [
+          booking.bookedFor,
+          booking.siteId,
+          awaitedIds,
+        ]),
+        [[bookedFor, world.site.id, [(type ? world : twin).device.id]]],
+      );
+    }
+  }
 });
