@@ -67,6 +67,7 @@ test('Choose all takes rows that are not loaded, and never one that arrives late
   const world = await tester.signInSeeded({}, withShops(100));
   await tester.open(/^To file/);
   await tester.open('Eastport Water');
+  await tester.tap('Choose all');
   await tester.tap('Choose none');
   await tester.sees('0 chosen', {exact: true});
   await tester.tap('Choose all');
@@ -82,7 +83,8 @@ test('Choose all takes rows that are not loaded, and never one that arrives late
   await context.setOffline(false);
   const box = name => page.getByRole('checkbox', {name});
   await expect(box('B200')).not.toBeChecked();
-  await box('B199').press('Space');
+  await box('B200').press('ArrowDown');
+  await page.keyboard.press('Space');
   await tester.sees('99 chosen');
   await tester.tap('Mark filed');
   await tester.tap('Mark filed', tester.sheet);
@@ -142,10 +144,8 @@ test('the keyboard alone searches, opens a row and types in a paper test', async
   await tabTo(page.getByRole('button', {name: /^Confirm/}));
   await keyboard.press('Enter');
   await tabTo(tester.reading('Check valve 1'));
-  for (const reading of ['6.0', '2.5', '1.4']) {
-    await keyboard.type(reading);
-    await keyboard.press('Tab');
-    await keyboard.press('Space');
+  for (const key of '6 . 0 Tab Space 2 . 5 Enter 1 . 4 Tab Space'.split(' ')) {
+    await keyboard.press(key);
   }
   await tabTo(tester.button('Complete'));
   await keyboard.press('Enter');

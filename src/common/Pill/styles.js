@@ -10,7 +10,8 @@ export default StyleSheet.create({
   label: {...shapes.row, gap: space.xs, maxWidth: '100%', paddingRight: 2},
   pill: {
     paddingVertical: 3,
-    paddingHorizontal: space.s,
+    paddingLeft: space.s,
+    paddingRight: space.s,
     borderRadius: 13,
   },
 });
