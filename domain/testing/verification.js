@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual.js';
 import mapValues from 'lodash/mapValues.js';
 import omit from 'lodash/omit.js';
-import {hasGap, isInspected, VALVES_BY_TYPE} from '../devices.js';
+import {hasBypass, hasGap, isInspected, VALVES_BY_TYPE} from '../devices.js';
 import {refusals} from '../wording/index.js';
 import {isMarkOnly} from './limits.js';
 import {parsePressure} from './pressure.js';
@@ -45,6 +45,7 @@ export function hasNewerRules(report) {
 const keepEntries = (draft, type) =>
   omit(getCountedEntries(draft, type), [
     'overrideFor',
+    ...(hasBypass(type) ? [] : ['bypassMeterReading']),
     ...(isInspected(type) ? [] : ['inspectionResult']),
     ...(hasGap(type) && draft.gap?.trim() ? [] : ['gap', 'gapUnit']),
   ]);

@@ -1,4 +1,4 @@
-import {listChildLinks, RECORD_TYPES} from 'domain/index';
+import {formatType, listChildLinks, RECORD_TYPES} from 'domain/index';
 import strings from 'localization/strings';
 import {hasCompletedReport} from './devices';
 import {edit} from 'services/storage/edits';
@@ -40,7 +40,9 @@ export async function readRemovalQuestion(db, type, id) {
   const record = await readRecord(db, type, id);
   const restored = record && (await findRestored(db, type, record));
   return restored
-    ? strings.removal.confirmReplacement(restored.serial)
+    ? strings.removal.confirmReplacement(
+        restored.serial || formatType(restored),
+      )
     : strings.removal.confirm[type];
 }
 
