@@ -12,6 +12,9 @@ const COMMANDS = {
     options: {
       'date-order': {type: 'string'},
       'size-unit': {type: 'string'},
+      'short-dates': {type: 'string'},
+      'type-word': {type: 'string', multiple: true},
+      'result-word': {type: 'string', multiple: true},
       sheet: {type: 'string'},
       column: {type: 'string', multiple: true},
       'to-notes': {type: 'string', multiple: true},

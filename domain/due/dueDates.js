@@ -130,7 +130,9 @@ export function getDueStatus(device, history, authority) {
     nextDue: findNextDue(device, tests, fixedDate),
     lastResult: result,
     lastTestedOn: testDate,
-    retestBy: failedBy ? plusDays(failedBy, repairDays) : null,
+    retestBy: failedBy
+      ? (failure.retestBy ?? plusDays(failedBy, repairDays))
+      : null,
   };
 }
 

@@ -56,6 +56,8 @@ const deviceFields = z.object({
       result: optional(choice(['pass', 'fail'])),
       /** Of a failure with no date. Its days for a repair count from this one. */
       importedOn: day.optional(),
+      /** Of a failure whose file gave a deadline that does not follow from its date. */
+      retestBy: day.optional(),
     }),
   ),
   enteredDue: optional(
@@ -103,7 +105,7 @@ export const makeDeviceFormSchema = today =>
       return kept ? device : {...device, bypass: null};
     });
 
-const NO_BYPASS = {make: '', model: '', serial: '', sizeMm: null};
+export const NO_BYPASS = {make: '', model: '', serial: '', sizeMm: null};
 
 export const deviceType = {
   schema: deviceSchema,

@@ -1,95 +1,25 @@
-import {hasBypass, isInspected} from '../devices.js';
 import {inSlices} from '../slices.js';
-import {settleDates, settleSizes} from './cells/conventions.js';
+import {
+  settleDates,
+  settleShortDates,
+  settleSizes,
+} from './cells/conventions.js';
 import {createCellReader, tidyCell} from './cells/readers.js';
 import {isNothing, unguardText} from './cells/textGuard.js';
-import {COLUMNS, listMissingColumns, matchTable} from './columns/match.js';
-import {getCustomerName, getResult, toFields} from './fields.js';
+import {listMissingColumns} from './columns/match.js';
+import {COLUMNS, listColumnsOfKind} from './columns/table.js';
+import {matchTable} from './columns/values.js';
 import {remember} from './remember.js';
+import {nameColumn, readRow, shorten} from './row.js';
 import {headings, words} from './wording.js';
 
-const DATE_COLUMNS = ['installDate', 'lastTest', 'nextDue'];
-const SIZE_COLUMNS = ['size', 'bypassSize'];
-
-const shorten = text => text.slice(0, 60);
-
-const nameColumn = (table, place) =>
-  shorten(table.headings[place]) || words.column(place + 1);
-
-/** Such a date is the one that the last test met. After a failure, it is still open. */
-const isDueDateMet = values =>
-  values.nextDue <= values.lastTest && getResult(values) !== 'fail';
-
-/** A row's `values` by column, and its `faults`: the cells that could not be read. */
-function readCells(cells, {matched, columns}) {
-  const values = {};
-  const faults = [];
-  for (const {column, place, read} of matched) {
-    const cell = read(cells[place]);
-    const {text} = cell;
-    const {value, cause} =
-      column.startsWith('bypass') && !hasBypass(values.type) && !isNothing(text)
-        ? {cause: words.causes.noBypass}
-        : cell;
-    values[column] = value;
-    if (cause) {
-      faults.push({column, text, cause});
-    }
-  }
-  if (isDueDateMet(values)) {
-    const text = tidyCell(cells[columns.nextDue]);
-    values.nextDue = undefined;
-    faults.push({column: 'nextDue', text, cause: words.causes.dueDateMet});
-  }
-  return {values, faults};
-}
-
-const explain = ({column, text, cause}) =>
-  words.row.about(headings[column], shorten(text), cause);
-
-/** Why a row cannot be imported, if it cannot. */
-function listProblems(values, faults) {
-  const required = {
-    // A person's name does not stand in for a company's that is damaged.
-    customer:
-      !faults.some(it => it.column === 'customer') && getCustomerName(values),
-    serial: values.serial || isInspected(values.type),
-    type: values.type,
-  };
-  return Object.keys(required)
-    .filter(column => !required[column])
-    .map(column => {
-      const fault = faults.find(it => it.column === column);
-      return fault ? explain(fault) : words.row.missing(headings[column]);
-    });
-}
-
-function readRow({row, cells}, layout) {
-  const {table, columns, toNotes} = layout;
-  if (cells.length > table.headings.length) {
-    return {problem: {row, message: words.row.extraCells}};
-  }
-  const {values, faults} = readCells(cells, layout);
-  const problems = listProblems(values, faults);
-  if (problems.length > 0) {
-    return {problem: {row, message: problems.join('\n')}};
-  }
-  const notes = [
-    ...faults.map(({column, text}) => [headings[column], text]),
-    ...toNotes.map(at => [nameColumn(table, at), tidyCell(cells[at])]),
-  ]
-    .filter(([, text]) => !isNothing(text))
-    .map(([name, text]) => words.note(name, unguardText(text)));
-  const unitHeading = table.headings[columns.address2];
-  return {
-    entry: {
-      row,
-      ...toFields(values, unitHeading),
-      notes: [values.deviceNotes, ...notes].filter(Boolean),
-      warnings: faults.map(explain),
-    },
-  };
-}
+const DATE_COLUMNS = listColumnsOfKind(
+  'pastDate',
+  'testDate',
+  'dueDate',
+  'deadline',
+);
+const SIZE_COLUMNS = listColumnsOfKind('size');
 
 /** The `{place, name, example}` of each of a table's columns that holds something. */
 function listFileColumns(table) {
@@ -122,18 +52,22 @@ function settleConventions(table, columns, choices, today) {
           text: getText(cells[columns[column]]),
         })),
       );
+  const dateCells = listCells(DATE_COLUMNS);
+  const order = settleDates(
+    dateCells,
+    DATE_COLUMNS.map(getHeading),
+    choices.dateOrder,
+    {today, from1904: table.from1904},
+  );
   return {
-    dates: settleDates(
-      listCells(DATE_COLUMNS),
-      DATE_COLUMNS.map(getHeading),
-      choices.dateOrder,
-      today,
-    ),
+    order,
+    dates: settleShortDates(dateCells, choices.shortDates, order),
     sizes: settleSizes(
       listCells(SIZE_COLUMNS),
       getHeading('size'),
       choices.sizeUnit,
     ),
+    meanings: choices.meanings,
     intervalHeading: getHeading('intervalMonths'),
     today,
   };
@@ -153,30 +87,39 @@ const listMatched = (columns, readCell) =>
 /**
  * Reads each of a table's rows as an entry (see fields.js) or a problem. `choices`
  * may hold `columns` (places or nulls that overrule the match), `toNotes` (places
- * of unused columns for the device's notes), `dateOrder` and `sizeUnit`.
+ * of unused columns for the device's notes), `dateOrder`, `shortDates`, `sizeUnit`,
+ * and the `meanings` of `unknownWords`, by their keys.
  * While there are `questions`, nothing is guessed and no entry is given.
  */
 export async function readEntries(table, choices, {today, onProgress}) {
-  const columns = {...matchTable(table), ...choices.columns};
+  const columns = matchTable(table, choices.columns, today);
   const fileColumns = listFileColumns(table);
   const used = Object.values(columns);
   const unused = fileColumns.filter(({place}) => !used.includes(place));
   const conventions = settleConventions(table, columns, choices, today);
-  const {dates, sizes} = conventions;
+  const {order, dates, sizes} = conventions;
   const questions = [
     ...listMissingColumns(columns).map(column => ({
       name: 'columns',
       column,
       message: words.questions.column(headings[column]),
     })),
+    order.question,
     dates.question,
     sizes.question,
   ].filter(Boolean);
 
+  const readCell = createCellReader(conventions);
+  const unknownWords = new Map();
   const layout = {
     table,
     columns,
-    matched: listMatched(columns, createCellReader(conventions)),
+    today,
+    unitHeading: table.headings[columns.address2],
+    readCell,
+    noteWord: word =>
+      unknownWords.set(word.key, unknownWords.get(word.key) ?? word),
+    matched: listMatched(columns, readCell),
     toNotes: unused
       .map(({place}) => place)
       .filter(place => choices.toNotes?.includes(place)),
@@ -194,7 +137,8 @@ export async function readEntries(table, choices, {today, onProgress}) {
     fileColumns,
     unused,
     questions,
-    dateOrder: dates.value ?? null,
+    unknownWords: [...unknownWords.values()],
+    dateOrder: order.value ?? null,
     sizeUnit: sizes.value ?? null,
     entries,
     problems,

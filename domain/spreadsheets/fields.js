@@ -1,5 +1,9 @@
+import set from 'lodash/set.js';
 import {formatAddress, joinParts} from '../naming.js';
+import {NO_BYPASS} from '../schemas/device.js';
 import {LINE_LENGTH, NOTE_LENGTH} from '../schemas/fields.js';
+import {COLUMN_TABLE} from './columns/table.js';
+import {words} from './wording.js';
 
 // From a row's values by column to the fields of its records. A field that the
 // row does not give is undefined or ''.
@@ -37,88 +41,54 @@ function joinStreet(values, unitHeading) {
   ]).slice(0, LINE_LENGTH);
 }
 
-function toCustomer(values) {
+/** Each value in its place in the table of columns. */
+function placeValues(values) {
+  const records = {customer: {}, site: {}, device: {}, dueStatus: {}};
+  for (const column of Object.keys(values)) {
+    const {record, path} = COLUMN_TABLE[column];
+    if (values[column] !== undefined) {
+      set((records[record] ??= {}), path, values[column]);
+    }
+  }
+  return records;
+}
+
+function toCustomer({email = [], otherEmails = [], ...customer}, values) {
   const name = getCustomerName(values);
-  const person = getPersonName(values);
-  const contactName = values.contactName ?? person;
+  const contactName = values.contactName ?? getPersonName(values);
   return {
+    ...customer,
     name,
     contactName: !values.customer && contactName === name ? '' : contactName,
-    emails: [...(values.email ?? []), ...(values.otherEmails ?? [])],
-    phone: values.phone,
+    emails: [...email, ...otherEmails],
     address: formatAddress({
       address: joinParts([values.billingAddress, values.billingAddress2]),
       city: values.billingCity,
       region: values.billingRegion,
       postcode: values.billingPostcode,
     }).slice(0, NOTE_LENGTH),
-    notes: values.notes,
   };
 }
 
-const toSite = (values, unitHeading) => ({
-  label: values.label,
-  address: joinStreet(values, unitHeading),
-  city: values.city,
-  region: values.region,
-  postcode: values.postcode,
-  accountNo: values.accountNo,
-  contactName: values.siteContact,
-  contactPhone: values.sitePhone,
-  contactEmail: values.siteEmail?.[0],
-  accessNotes: values.accessNotes,
-});
-
-const toAuthority = values =>
-  values.authority && {
-    name: values.authority,
-    reportEmail: values.authorityEmail?.[0],
-    fixedDueDates: values.fixedDueDates,
-    repairDays: values.repairDays,
-    filingDays: values.filingDays,
-    licenceNo: values.testerNo,
+export function toFields(values, {unitHeading, today}) {
+  const {customer, site, authority, device, dueStatus} = placeValues(values);
+  const {replacedSerial, bypass, ...deviceFields} = device;
+  for (const record of [customer, site].filter(it => it.former)) {
+    record.former = {since: today, reason: words.noReason, ...record.former};
+  }
+  return {
+    customer: toCustomer(customer, values),
+    site: {...site, address: joinStreet(values, unitHeading)},
+    authority: values.authority && authority,
+    device: {...deviceFields, bypass: bypass && {...NO_BYPASS, ...bypass}},
+    replacedSerial,
+    dueStatus: {
+      ...dueStatus,
+      lastResult: getResult(values),
+      archived:
+        values.archived ??
+        values.status?.archived ??
+        values.lastResult?.archived,
+    },
   };
-
-function toBypass({bypassMake, bypassModel, bypassSerial, bypassSize}) {
-  return (
-    (bypassMake || bypassModel || bypassSerial || bypassSize) && {
-      make: bypassMake ?? '',
-      model: bypassModel ?? '',
-      serial: bypassSerial ?? '',
-      sizeMm: bypassSize ?? null,
-    }
-  );
 }
-
-const toDevice = values => ({
-  type: values.type,
-  typeName: values.typeName,
-  make: values.make,
-  model: values.model,
-  serial: values.serial,
-  sizeMm: values.size,
-  locationDesc: values.locationDesc,
-  hazard: values.hazard,
-  protects: values.protects,
-  installDate: values.installDate,
-  meterNo: values.meterNo,
-  authorityRef: values.authorityRef,
-  bypass: toBypass(values),
-  intervalMonths: values.intervalMonths,
-});
-
-export const toFields = (values, unitHeading) => ({
-  customer: toCustomer(values),
-  site: toSite(values, unitHeading),
-  authority: toAuthority(values),
-  device: toDevice(values),
-  replacedSerial: values.replacedSerial,
-  // Where the device stood as of this row.
-  dueStatus: {
-    testDate: values.lastTest,
-    result: getResult(values),
-    dueOn: values.nextDue,
-    archived:
-      values.archived ?? values.status?.archived ?? values.lastResult?.archived,
-  },
-});

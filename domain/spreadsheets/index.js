@@ -1,6 +1,7 @@
 // Import and export of spreadsheets. Apart from domain/index.js, so that only
 // those who read or write a file load its libraries.
-export {COLUMNS, matchColumns} from './columns/match.js';
+export {matchColumns} from './columns/match.js';
+export {COLUMNS} from './columns/table.js';
 export {deviceExport} from './export/devices.js';
 export {reportExport} from './export/reports.js';
 export {checkFileSize, MAX_ROWS} from './files/limits.js';
@@ -8,3 +9,4 @@ export {readTables} from './files/tables.js';
 export {NOTHING_STORED} from './plan/plan.js';
 export {previewImport} from './preview.js';
 export {headings} from './wording.js';
+export {MEANINGS, toWordKey} from './cells/words.js';

@@ -1,72 +1,40 @@
-import pick from 'lodash/pick.js';
 import {localize} from '../locale.js';
 import {enUS} from '../wording/enUS.js';
 import {labels} from '../wording/labels.js';
+import {printed} from '../wording/printed.js';
 
 const HEADINGS = {
-  customer: labels.customer,
+  ...labels,
   fullName: 'Full name',
   firstName: 'First name',
   lastName: 'Last name',
-  contactName: labels.contactName,
-  email: labels.email,
-  otherEmails: labels.otherEmails,
-  phone: labels.phone,
-  billingAddress: labels.billingAddress,
   billingAddress2: 'Billing address line 2',
   billingCity: 'Billing city',
   billingRegion: 'Billing state',
   billingPostcode: 'Billing postcode',
   notes: 'Customer notes',
+  customerLeftOn: 'Former customer since',
+  customerLeftWhy: 'Former customer: reason',
   label: 'Site label',
   streetNo: 'Street number',
   streetDirection: 'Street direction',
   address: labels.streetAddress,
   streetType: 'Street type',
   address2: 'Suite or unit',
-  city: labels.city,
-  region: labels.region,
-  postcode: labels.postcode,
-  accountNo: labels.accountNo,
-  siteContact: labels.siteContact,
-  sitePhone: labels.sitePhone,
-  siteEmail: labels.siteEmail,
-  accessNotes: labels.accessNotes,
-  authority: labels.authority,
+  siteLeftOn: 'Former site since',
+  siteLeftWhy: 'Former site: reason',
   authorityEmail: 'Authority email',
-  fixedDueDates: labels.fixedDueDates,
-  repairDays: labels.repairDays,
-  filingDays: labels.filingDays,
-  testerNo: labels.testerNo,
-  type: labels.type,
-  typeName: labels.typeName,
-  make: labels.make,
-  model: labels.model,
-  serial: labels.serial,
-  size: labels.size,
   locationDesc: labels.location,
-  hazard: labels.hazard,
-  protects: labels.protects,
-  installDate: labels.installDate,
-  meterNo: labels.meterNo,
-  authorityRef: labels.authorityRef,
-  bypassMake: labels.bypassMake,
-  bypassModel: labels.bypassModel,
-  bypassSerial: labels.bypassSerial,
-  bypassSize: labels.bypassSize,
-  replacedSerial: labels.replacedSerial,
-  deviceNotes: labels.deviceNotes,
-  intervalMonths: labels.intervalMonths,
-  lastTest: labels.lastTest,
-  lastResult: labels.lastResult,
+  deviceAccountNo: 'Device’s own account number',
   nextDue: 'Next due',
+  retestBy: printed.retestBy,
   status: 'Status',
   archived: 'Archived',
 };
 
 /** Each column's heading in an export, and its name in messages. An import knows every locale's. */
 export const headings = localize(HEADINGS, {
-  ...pick(enUS.labels, Object.keys(HEADINGS)),
+  ...enUS.labels,
   billingPostcode: 'Billing ZIP code',
 });
 
@@ -75,6 +43,7 @@ const SPLIT = 'Split it into several.';
 
 export const words = {
   unnamedSite: 'Main site',
+  noReason: 'No reason given',
   column: number => `Column ${number}`,
   note: (name, value) => `${name}: ${value}`,
   exported: {
@@ -108,6 +77,7 @@ export const words = {
     notText: `The file is not UTF-8 text. ${SAVE_AS}`,
     notWorkbook: cause => `The workbook cannot be read (${cause}). ${SAVE_AS}`,
     noSheets: 'it has no Excel sheets',
+    missingSheet: 'one of its sheets is missing',
     tooComplex: 'its markup is too long or too deep',
     badCell: reference => `there is no cell “${reference}”`,
     openQuote: row =>
@@ -121,6 +91,8 @@ export const words = {
     column: name => `Which column holds “${name}”?`,
     dateOrder: (value, row) =>
       `Is the day or the month first in “${value}” (row ${row})?`,
+    shortDates: (value, row) =>
+      `Does “${value}” (row ${row}) end in a year or a day?`,
     sizeUnit: (value, row) =>
       `Is the size “${value}” (row ${row}) in mm or inches?`,
   },
@@ -131,13 +103,17 @@ export const words = {
       'It has more cells than there are headings. A value may hold a separator without quotation marks.',
     otherType: (row, type) =>
       `It is the same device as row ${row}, whose type, ${type}, is used.`,
+    sharedSerial: (serial, row) =>
+      `“${serial}” is also the serial in row ${row}.`,
     longNotes: max => `Only the first ${max} characters of its notes are kept.`,
   },
   causes: {
     damaged:
       'a spreadsheet has turned it into a number or an error. Type it again in a cell formatted as text.',
-    type: 'not supported. The types are RPZ, double check, PVB, SVB, DCDA and RPDA.',
-    noBypass: 'only a DCDA or an RPDA has a bypass',
+    uncalculated:
+      'its formula was never calculated. Open the file in a spreadsheet and save it again.',
+    type: 'not a known type. Say which type it means.',
+    noBypass: 'only a detector assembly has a bypass',
     size: 'not a nominal size from 8 to 300 mm, or ¼ to 12 inches',
     sizeIn: unit => `not a nominal size in ${unit === 'mm' ? 'mm' : 'inches'}`,
     hazard: 'use high, medium or low',
@@ -151,6 +127,7 @@ export const words = {
     date: 'not a date',
     dateOrder: order =>
       `not a date with the ${order === 'dmy' ? 'day' : 'month'} first`,
+    noYear: 'it has no year',
     future: 'it is in the future',
     dueDateMet:
       'it is not after the last test, so the due date follows from that test',

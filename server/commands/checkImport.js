@@ -1,18 +1,22 @@
 import {randomUUID} from 'node:crypto';
 import {readFile, stat} from 'node:fs/promises';
+import keyBy from 'lodash/keyBy.js';
 import pick from 'lodash/pick.js';
 import {fold} from '../../domain/search.js';
 import {
   checkFileSize,
   COLUMNS,
+  MEANINGS,
   NOTHING_STORED,
   previewImport,
   readTables,
+  toWordKey,
 } from '../../domain/spreadsheets/index.js';
 
 const FLAGS = {
   columns: ({column}) => `--column ${column}=HEADING`,
   dateOrder: () => '--date-order dmy or --date-order mdy',
+  shortDates: () => '--short-dates year or --short-dates day',
   sizeUnit: () => '--size-unit mm or --size-unit inch',
 };
 
@@ -28,6 +32,22 @@ function findIndexByName(names, wanted, flag) {
 const findByName = (names, wanted, flag) =>
   wanted && names[findIndexByName(names, wanted, flag)];
 
+const readMeanings = flags =>
+  Object.entries(MEANINGS).flatMap(([topic, meanings]) =>
+    (flags[`${topic}-word`] ?? []).map(pair => {
+      const [word, meaning = ''] = pair.split(/[=](?=[^=]*$)/);
+      const names = Object.keys(meanings);
+      const place = findIndexByName(names, meaning, `--${topic}-word`);
+      return [toWordKey(topic, word), names[place]];
+    }),
+  );
+
+const describeWord = ({topic, text}) => ({
+  word: text,
+  flag: `--${topic}-word`,
+  meanings: Object.keys(MEANINGS[topic]).join(', '),
+});
+
 function readChoices(flags, table) {
   const columns = (flags.column ?? []).map(pair => {
     const [column, heading] = pair.split(/[=](.*)/s);
@@ -42,13 +62,22 @@ function readChoices(flags, table) {
       findIndexByName(table.headings, heading, '--to-notes'),
     ),
     dateOrder: findByName(['dmy', 'mdy'], flags['date-order'], '--date-order'),
+    shortDates: findByName(
+      ['year', 'day'],
+      flags['short-dates'],
+      '--short-dates',
+    ),
+    meanings: Object.fromEntries(readMeanings(flags)),
     sizeUnit: findByName(['mm', 'inch'], flags['size-unit'], '--size-unit'),
   };
 }
 
-const describeDevice = ({device, site, customer, dueStatus}) => ({
+const describeDevice = ({device, site, customer, dueStatus}, authorities) => ({
   customer: customer.name,
-  ...pick(site, ['address', 'city', 'region', 'postcode']),
+  ...pick(site, ['label', 'address', 'city', 'region', 'postcode']),
+  authority: authorities[site.authorityId]?.name ?? null,
+  accountNo: device.accountNo || site.accountNo,
+  ...pick(device, ['typeName', 'locationDesc', 'protects']),
   ...pick(device, ['serial', 'type', 'make', 'model', 'sizeMm']),
   ...pick(device, ['bypass', 'intervalMonths', 'archived', 'notes']),
   lastTest: dueStatus.lastTestedOn,
@@ -75,6 +104,7 @@ export async function run(file, flags) {
         .join('\n'),
     );
   }
+  const authorities = keyBy(preview.records.authority, 'id');
   const otherSheets = names.filter(name => name !== table.name);
   return JSON.stringify(
     {
@@ -82,8 +112,9 @@ export async function run(file, flags) {
       sites: preview.records.site.length,
       ...pick(preview, ['withoutDue', 'dateOrder']),
       unusedColumns: preview.unused.map(({name}) => name),
-      devices: preview.devices.map(describeDevice),
-      ...pick(preview, ['problems', 'warnings']),
+      devices: preview.devices.map(it => describeDevice(it, authorities)),
+      ...pick(preview, ['problems', 'warnings', 'sharedSerials']),
+      unknownWords: preview.unknownWords.map(describeWord),
       ...(otherSheets.length > 0 && {otherSheets}),
     },
     null,

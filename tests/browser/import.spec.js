@@ -1,4 +1,4 @@
-import {readdirSync, readFileSync} from 'node:fs';
+import {readFileSync} from 'node:fs';
 import {fileURLToPath} from 'node:url';
 import {formatDay} from '../../domain/index.js';
 import {makeCsv, deviceRows, makeSerial} from '../support/deviceList.js';
@@ -58,9 +58,17 @@ test('a long list keeps only some rows on the page, and reads more as it scrolls
   await expect(tester.text('Firm 1050')).toHaveCount(0);
 });
 
-test('each known file shows its answer on screen', async ({tester, page}) => {
+test('known files show their answers on screen', async ({tester, page}) => {
   await tester.signUp();
-  for (const name of readdirSync(CASES).filter(it => !it.endsWith('.json'))) {
+  for (const name of [
+    'hidden-sheet.xlsx',
+    'merged-cells.xlsx',
+    'town-form.csv',
+    'two-years.csv',
+    'type-words.csv',
+    'typed-by-hand.csv',
+    'untidy-cells.csv',
+  ]) {
     const {
       devices,
       problemRows,
@@ -71,7 +79,9 @@ test('each known file shows its answer on screen', async ({tester, page}) => {
     await page.goto(`${tester.url}/import`);
     await tester.chooseFile(`${CASES}/${name}`);
     await expect(
-      tester.button(`Import ${devices.length} devices`),
+      tester.button(
+        `Import ${devices.length} device${devices.length > 1 ? 's' : ''}`,
+      ),
     ).toBeVisible();
     if (devices.length > 3) {
       await tester.tap('Show more');
@@ -97,7 +107,7 @@ test('the tester answers what the file leaves open, imports again, and undoes bo
   page,
 }) => {
   const file = Buffer.from(
-    'Who,Serial,Type,Go back,Route\nAcme,1,RP,03/04/2030,West\nAcme,2,AVB,,\n',
+    'Who,Serial,Type,Go back,Route\nAcme,1,RP,03/04/2030,West\nAcme,2,Unit 7X,,\n',
   );
   async function openFile() {
     await page.goto(`${tester.url}/import`);
@@ -109,7 +119,7 @@ test('the tester answers what the file leaves open, imports again, and undoes bo
   }
   await tester.signUp();
   await openFile();
-  await tester.sees('“AVB”: not supported');
+  await tester.sees('“Unit 7X”: not a known type');
   await page.getByRole('checkbox', {name: 'Route'}).click();
   await tester.tap('Import 1 device');
   await tester.sees('1 device imported');
@@ -122,14 +132,17 @@ test('the tester answers what the file leaves open, imports again, and undoes bo
   await openFile();
   await tester.choose('Due dates are in', 'Go back');
   await tester.pick('Month first');
-  await tester.tap('Fill in 1 record');
-  await tester.sees('1 record filled in');
+  await expect(tester.button('Fill in 1 record')).toBeVisible();
+  await tester.choose('The type “Unit 7X”', 'Air gap');
+  await tester.tap('Import 1 device');
+  await tester.sees('1 device imported, 1 record filled in');
 
   await page.goto(`${tester.url}/import`);
-  for (const toast of ['Import undone', 'Import undone, 1 device removed']) {
+  for (const filledRows of [1, 0]) {
+    await expect(tester.text('Records filled in')).toHaveCount(filledRows);
     await tester.tap('Undo this import');
     await tester.tap('Undo import', tester.sheet);
-    await tester.sees(toast, {exact: true});
+    await tester.sees('Import undone, 1 device removed', {exact: true});
   }
   await expect(tester.text('Last import')).toHaveCount(0);
 });

@@ -63,3 +63,26 @@ test('check-import names the flag that answers a question', async t => {
     },
   );
 });
+
+test('check-import takes the meaning of a word or a short date as a flag', async t => {
+  const folder = newFolder();
+  t.after(() => removeFolder(folder));
+  const file = `${folder}/list.csv`;
+  writeFileSync(
+    file,
+    'Customer,Serial,Type,Result,Due\nAcme,1,Unit 7X,Faild,Jun-30',
+  );
+  const {stdout} = await runCommand([
+    ...['check-import', file, '--short-dates', 'year'],
+    ...['--type-word', 'unit 7x=rpz', '--result-word', 'Faild=fail'],
+  ]);
+  const [{type, lastResult, nextDue}] = JSON.parse(stdout).devices;
+  assert.deepEqual([type, lastResult, nextDue], ['RPZ', 'fail', '2030-06-01']);
+  const refused = await runCommand([
+    'check-import',
+    file,
+    '--type-word',
+    'a=b',
+  ]);
+  assert.match(refused.stderr, /--type-word: "b" is not one of: RPZ, DC/);
+});

@@ -17,18 +17,19 @@ function match(row) {
 }
 
 test('every column is known by its own heading', () => {
-  assert.equal(match(Object.values(headings).join()), COLUMNS.join());
+  assert.equal(match(COLUMNS.map(it => headings[it]).join()), COLUMNS.join());
 });
 
 for (const [column, spellings] of Object.entries({
   nextDue:
-    'Test Date (Next),Next Inspection,Test date - next,NEXT_TEST_DATE,Date (due),Due Date [dd/mm/yy],nexttest',
+    'Test Date (Next),Next Inspection,Test date - next,NEXT_TEST_DATE,Date (due),Due Date [dd/mm/yy],nexttest,Retest by',
   lastTest: 'Test Date (Last),Last Tested On,Inspection date,Tested (approx.)',
   serial: 'S/N,Ser. Nr,Assembly Serial #,Serial no (on the plate)',
   type: 'Assy Type,Assy. type',
   intervalMonths: 'Freq,Test Freq.',
-  authority: 'Water Co,Water Co.',
-  '-': 'Serial (gauge),Last test (gauge),Client #,Phone 2,Parent Customer,Date,Tester name',
+  authority: 'Water Co,Water Co.,AHJ',
+  otherPhone: 'Phone 2,Alternate Phone #',
+  '-': 'Serial (gauge),Last test (gauge),Client #,Parent Customer,Date,Tester name',
 })) {
   test(`headings such as “${spellings.split(',')[0]}” give ${column === '-' ? 'no column' : column}`, () => {
     const cells = spellings.split(',');
@@ -44,6 +45,10 @@ test('"number" in a heading tells a phone from a contact', () => {
     match('Contact No.,Contact,Meter,Model no'),
     'phone,contactName,meterNo,model',
   );
+});
+
+test('of two phone columns, the less usual is the second phone', () => {
+  assert.equal(match('Mobile,Phone'), 'otherPhone,phone');
 });
 
 test('the site’s address is told from the billing one, part by part', () => {
@@ -111,5 +116,27 @@ for (const [head, person] of [
         ['Oak Cafe', 'Pat Example'],
       ],
     );
+  });
+}
+
+for (const [column, head, row, place] of [
+  ['type', 'Assembly', 'RP', 2],
+  ['type', 'Type,Kind', 'Domestic,RP', 3],
+  ['type', 'Type,Protection', 'Fire,DCDA', 3],
+  ['type', 'Type,Tech', 'RP,DC', 2],
+  ['type', 'State', 'DC', undefined],
+  ['lastTest', 'Type,Result,Date', 'RP,Pass,2026-06-13', 4],
+  ['lastTest', 'Type,Status,Done,Job', 'RP,Pass,2026-06-13,45001', 4],
+  ['lastTest', 'Type,Date', 'RP,2026-06-13', undefined],
+  ['lastTest', 'Type,Result,Date', 'RP,Pass,2027-06-13', undefined],
+  ['lastTest', 'Type,Result,Gauge date', 'RP,Pass,2026-06-13', undefined],
+  ['lastTest', 'Type,Result,A,B', 'RP,Pass,2026-06-13,2026-06-14', undefined],
+]) {
+  test(`“${row}” under “${head}” gives ${place ? 'a' : 'no'} ${column} column`, async () => {
+    const {columns} = await previewFile([
+      `Customer,Serial,${head}`,
+      `Acme,S1,${row}`,
+    ]);
+    assert.equal(columns[column], place);
   });
 }

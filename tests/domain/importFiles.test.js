@@ -80,6 +80,27 @@ for (const [form, file] of Object.entries({
     / r="\w+"/g,
     '',
   ]),
+  'a workbook’s parts elsewhere, in another case, and named by relative paths':
+    makeWorkbook({Devices: ROWS}, parts => {
+      const rels = 'xl/_rels/workbook.xml.rels';
+      parts['_rels/.rels'] =
+        '<Relationships><Relationship Id="a" Type="x/officeDocument" Target="/xl/book.xml"/></Relationships>';
+      parts[rels] = parts[rels]
+        .replace('"worksheets/', '"./worksheets/')
+        .replace('"styles', '"../XL/styles');
+      for (const [from, to] of [
+        [SHEET, 'xl/Worksheets/Sheet1.XML'],
+        ['xl/workbook.xml', 'xl/Book.xml'],
+        [rels, 'xl/_rels/book.xml.rels'],
+      ]) {
+        parts[to] = parts[from];
+        delete parts[from];
+      }
+    }),
+  'a workbook’s escapes in lower case': rewritten([
+    'Hill Dairy',
+    'Hill_x000d_\nDairy',
+  ]),
   'a workbook’s tags under a prefix': rewritten([/<(\/?)(?=\w)/g, '<$1x:']),
   'a workbook’s dates counted from 1904': makeWorkbook(
     {Devices: ROWS},
@@ -240,7 +261,20 @@ test('a formula that was saved without its result is not taken for a blank', asy
   const {warnings} = await previewFile(
     rewritten([/<v>46076<\/v>/, '<f>EDATE(A1,12)</f><v/>']),
   );
-  assert.match(listMessages(warnings).join(), /^2 Last test “#N\/A”/);
+  assert.match(
+    listMessages(warnings).join(),
+    /^2 Last test .*never calculated/,
+  );
+});
+
+test('a workbook’s boolean may be a digit or a word', async () => {
+  const cells = ['1', 'true', '0', 'false'].map(
+    it => `<c t="b"><v>${it}</v></c>`,
+  );
+  const [{rows}] = await readTables(
+    rewritten(['</sheetData>', `<row>${cells.join('')}</row></sheetData>`]),
+  );
+  assert.deepEqual(rows.at(-1).cells, ['TRUE', 'TRUE', 'FALSE', 'FALSE']);
 });
 
 const farCells = count =>
@@ -267,6 +301,11 @@ for (const [why, makeFile, message] of [
     'a workbook that is cut short',
     () => rewritten([/<\/sheetData>.*/, '']),
     /workbook cannot be read/,
+  ],
+  [
+    'a workbook that lacks a sheet',
+    () => makeWorkbook({Devices: ROWS}, parts => delete parts[SHEET]),
+    /sheets is missing/,
   ],
   [
     'a file of too many rows',

@@ -68,13 +68,7 @@ test('a contact or phone that differs by site belongs to the site', async () => 
     [
       ['', '(617) 555-0100', 'North office', '', ''],
       ['', '(617) 555-0100', 'South office', '', ''],
-      [
-        '',
-        '(617) 555-0100',
-        'North office',
-        '',
-        'Contact name: Night porter\nAccount number: A2',
-      ],
+      ['', '(617) 555-0100', 'North office', '', 'Contact name: Night porter'],
     ],
   );
 });
@@ -221,3 +215,48 @@ test('a due date that the last test has met gives way to the next one, with a wa
     /“2026-06-01”: it is not after the last test/,
   );
 });
+
+const previewLog = (...rows) =>
+  previewFile([
+    'Customer,Email,Serial,Make,Location,Last test,Address,Type',
+    ...rows.map(row => `${row},1 Elm St,RP`),
+  ]);
+
+test('a log’s latest row gives the customer, email and location, and a seller’s email is not the buyer’s', async () => {
+  const {devices, records, sharedSerials} = await previewLog(
+    'Mill,old@x.example,A1,Watts,Boiler rm,2025-03-14',
+    'Mill,new@x.example,A1,,Boiler room,2026-03-14',
+    'Mill,new@x.example,A1,,Boiler room,2026-03-14',
+    'Mill,old@x.example,A2,Watts,Yard,2025-03-14',
+    'Buyer,,B1,Febco,,2026-03-14',
+    'Seller,seller@x.example,B1,Febco,Pit,2025-03-14',
+  );
+  assert.deepEqual(
+    devices.map(({customer, device}) => [
+      customer.name,
+      customer.email,
+      device.locationDesc,
+    ]),
+    [
+      ['Mill', 'new@x.example', 'Boiler room'],
+      ['Mill', 'new@x.example', 'Yard'],
+      ['Buyer', null, 'Pit'],
+    ],
+  );
+  assert.deepEqual([records.customer.length, sharedSerials], [2, []]);
+});
+
+for (const [why, ...rows] of [
+  ['one test date', 'A1,,Pit,2026-03-14', 'A1,,Roof,2026-03-14'],
+  ['no test date', 'A1,,Pit,2026-03-14', 'A1,,Roof,'],
+  ['two makes', 'A1,Watts,,2025-03-14', 'A1,Febco,,2026-03-14'],
+  ['no real serial', 'unknown,,,2025-03-14', 'unknown,,,2026-03-14'],
+]) {
+  test(`a serial that repeats with ${why} is two devices, and the preview says so`, async () => {
+    const {devices, warnings, sharedSerials} = await previewLog(
+      ...rows.map(row => `Mill,,${row}`),
+    );
+    assert.deepEqual([devices.length, warnings], [2, []]);
+    assert.match(listMessages(sharedSerials).join(), /^3 .* in row 2\.$/);
+  });
+}

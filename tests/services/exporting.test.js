@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
-import {setAppLocale} from 'domain/index';
+import {DEVICE_TYPES, isInspected, setAppLocale} from 'domain/index';
 import fc from 'fast-check';
+import sortBy from 'lodash/sortBy.js';
 import Papa from 'papaparse';
 import {saveDevice} from 'services/records/entry/devices';
 import {saveRecord} from 'services/storage/edits';
@@ -54,8 +55,11 @@ const fields = (names, others) =>
 
 const always = fc.constant;
 
+const former = fields('reason', {since: always('2026-08-09')});
+
 const worlds = fc.record({
-  customer: fields('name contactName phone', {
+  customer: fields('name contactName phone otherPhone', {
+    former,
     address: note,
     notes: note,
     otherEmails: always(['b@x.example', 'c@x.example']),
@@ -64,6 +68,7 @@ const worlds = fc.record({
     'label address city region postcode accountNo contactName contactPhone',
     {
       accessNotes: note,
+      former,
       contactEmail: always('site@x.example'),
     },
   ),
@@ -73,7 +78,7 @@ const worlds = fc.record({
     filingDays: always(5),
   }),
   device: fields(
-    'typeName make model serial locationDesc meterNo protects authorityRef',
+    'typeName make model serial locationDesc meterNo protects authorityRef accountNo',
     {
       type: always('DCDA'),
       bypass: fields('make model serial', {sizeMm: size}),
@@ -82,7 +87,10 @@ const worlds = fc.record({
       hazard: always('low'),
       installDate: always('2019-05-06'),
       intervalMonths: fc.constantFrom(1, 2, 24),
-      importedTest: always({testDate: '2026-02-03', result: 'fail'}),
+      importedTest: fc.constantFrom(
+        {testDate: '2026-02-03', result: 'fail'},
+        {testDate: '2026-02-03', result: 'fail', retestBy: '2026-02-05'},
+      ),
       enteredDue: always({
         dueOn: '2027-03-04',
         enteredOn: '2027-01-01',
@@ -99,9 +107,7 @@ const listWithoutIds = db =>
     .map(({record}) =>
       JSON.parse(
         JSON.stringify(record, (key, value) =>
-          /^id$|Id$|^entered(On|At)|importKey|mergedInto|former|otherPhone/.test(
-            key,
-          )
+          /^id$|Id$|^entered(On|At)|importKey|mergedInto/.test(key)
             ? undefined
             : value,
         ),
@@ -130,8 +136,7 @@ test('the device export imports back whole, and no cell of it is a formula', asy
       for (const record of listWithoutIds(source)) {
         assert.deepEqual(
           Object.keys(record).filter(key => [null, ''].includes(record[key])),
-          // The export has no column yet for a device's own account number.
-          record.serial ? ['accountNo'] : [],
+          [],
         );
       }
     }),
@@ -165,6 +170,47 @@ test('the device export has the last test, and a replacement keeps its link', as
     ],
   );
   await importInto(target, csv);
+  assert.equal(await exportDevices(target), csv);
+});
+
+test('a retest deadline is exported, and comes back though it counts from an earlier failure', async () => {
+  const [source, target] = [
+    await openPhoneDatabase(),
+    await openPhoneDatabase(),
+  ];
+  const world = await storeWorld(source);
+  for (const testDate of ['2026-11-02', '2026-11-09']) {
+    await saveRecord(
+      source,
+      'report',
+      aReport(world, {testDate, typed: {cv1: '4'}}),
+    );
+  }
+  await importInto(target, await exportDevices(source));
+  assert.deepEqual(
+    readCells(await exportDevices(target), 'Last test', 'Retest by'),
+    [['2026-11-09', '2026-11-16']],
+  );
+});
+
+test('two devices with one serial at one address come back as two', async () => {
+  const [source, target] = [
+    await openPhoneDatabase(),
+    await openPhoneDatabase(),
+  ];
+  const tested = (locationDesc, testDate) => ({
+    locationDesc,
+    importedTest: {testDate, result: 'pass'},
+  });
+  const {site} = await storeWorld(source, {
+    device: tested('Pit', '2026-02-03'),
+  });
+  await saveDevice(
+    source,
+    aDevice({siteId: site.id, ...tested('Roof', '2026-05-06')}),
+  );
+  const csv = await exportDevices(source);
+  assert.equal((await importInto(target, csv)).devices.length, 2);
   assert.equal(await exportDevices(target), csv);
 });
 
@@ -260,23 +306,35 @@ test('the report export says who has each report', async () => {
   );
 });
 
-test('a US export has US headings, and imports back whole in any locale', async t => {
+test('a US export has US headings, and every type imports back whole in any locale', async t => {
   t.after(() => setAppLocale());
   const source = await openPhoneDatabase();
-  await storeWorld(source, {
+  const {site} = await storeWorld(source, {
     site: {region: 'MA'},
     device: {installDate: '2019-05-06'},
   });
+  for (const type of [...DEVICE_TYPES, 'AG']) {
+    const serial = isInspected(type) ? '' : `${type}-1`;
+    const typeName = type === 'OTHER' ? 'Hose bib breaker' : '';
+    await saveDevice(
+      source,
+      aDevice({siteId: site.id, type, typeName, serial}),
+    );
+  }
   setAppLocale('en-US');
   const csv = await exportDevices(source);
-  assert.deepEqual(readCells(csv, 'City', 'State', 'Install date'), [
-    ['Eastport', 'MA', '2019-05-06'],
-  ]);
+  assert.deepEqual(
+    readCells(csv, 'City', 'State', 'Install date').filter(it => it[2]),
+    [['Eastport', 'MA', '2019-05-06']],
+  );
   assert.doesNotMatch(csv + (await exportReports(source)), NOT_US);
   for (const locale of ['en-US', 'en']) {
     setAppLocale(locale);
     const target = await openPhoneDatabase();
     await importInto(target, csv);
-    assert.deepEqual(listWithoutIds(target), listWithoutIds(source));
+    const [got, wanted] = [target, source].map(db =>
+      sortBy(listWithoutIds(db), 'type', 'serial'),
+    );
+    assert.deepEqual(got, wanted);
   }
 });

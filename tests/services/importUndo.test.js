@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {bookVisits} from 'services/records/due/bookingEdits';
 import {countBookings} from 'services/records/due/bookings';
+import {moveSite} from 'services/records/entry/moves';
 import {saveRecord, updateRecord} from 'services/storage/edits';
 import {
   readImports,
@@ -99,6 +100,15 @@ test('undo keeps the devices that a visit was booked for since', async () => {
   });
   assert.deepEqual(await undoLast(db), {removed: 5, kept: 1});
   assert.deepEqual(await countBookings(db, today), {booked: 1, missed: 0});
+});
+
+test('undo leaves its devices to a site that was moved since', async () => {
+  const db = await openPhoneDatabase();
+  const world = await storeWorld(db);
+  const {devices} = await importInto(db, LIST);
+  await moveSite(db, devices[1].site.id, world.customer.id);
+  assert.deepEqual(await undoLast(db), {removed: 4, kept: 1});
+  assert.deepEqual(countLiving(db, 'customer', 'site', 'device'), [1, 2, 2]);
 });
 
 test('the log holds the last five imports and no more', async () => {

@@ -4,6 +4,7 @@ import {headings} from 'domain/spreadsheets/index';
 import fc from 'fast-check';
 import times from 'lodash/times.js';
 import {readDevice, saveDevice} from 'services/records/entry/devices';
+import {moveSite} from 'services/records/entry/moves';
 import {saveRecord, updateRecord} from 'services/storage/edits';
 import {saveImport} from 'services/records/spreadsheets/importing';
 import {readLastImport} from 'services/records/spreadsheets/importLog';
@@ -253,4 +254,29 @@ test('an authority’s new repair days apply to all of a long list’s new devic
     ),
     [{retestBy: '2026-03-06', count: 600}],
   );
+});
+
+test('each of a site’s 20 devices prints its own account number, but not after a sale', async () => {
+  const db = await openPhoneDatabase();
+  const world = await storeWorld(db);
+  const numbers = times(20, at => (at === 7 ? '' : `W-${at}`));
+  const file = [
+    'Customer,Address,Serial,Type,Account no',
+    ...numbers.map((number, at) => `Mall,1 Elm St,S${at},RP,${number}`),
+  ];
+  async function importAndPrint() {
+    const printed = [];
+    for (const {
+      device: {id},
+    } of (await importInto(db, file)).devices) {
+      const device = await readDevice(db, id);
+      const {frozen} = aReport({...world, device, site: device.site});
+      printed.push(frozen.header.site.accountNo);
+    }
+    return printed;
+  }
+  assert.deepEqual(await importAndPrint(), numbers);
+  const site = await findRecord(db, 'site', 'address', '1 Elm St');
+  await moveSite(db, site.id, world.customer.id, {accountNo: 'NEW'});
+  assert.deepEqual(await importAndPrint(), Array(20).fill('NEW'));
 });

@@ -1,6 +1,6 @@
 import {remember} from '../remember.js';
 import {words} from '../wording.js';
-import {readDateCell, readHeadingOrder} from './dates.js';
+import {isDayOrYear, readDateCell, readHeadingOrder} from './dates.js';
 import {readHeadingUnit, readSizeCell} from './sizes.js';
 
 // Day and month order, and the unit of a bare size, belong to a whole file.
@@ -54,8 +54,8 @@ const ask = (name, {text, row}) => ({
  * The `value` of the order, if any cell depends on it, or else a `question`.
  * `read(text)` gives `{value}` or `{cause}`.
  */
-export function settleDates(cells, headings, answer, today) {
-  const read = remember(text => readDateCell(text, today));
+export function settleDates(cells, headings, answer, calendar) {
+  const read = remember(text => readDateCell(text, calendar));
   const found = survey(cells, read, ['dmy', 'mdy']);
   const [first] = [...found.doubtful, ...found.strays, ...found.agreeing];
   const order =
@@ -72,6 +72,18 @@ export function settleDates(cells, headings, answer, today) {
         dmy || mdy ? words.causes.dateOrder(order) : words.causes.date;
       return value ? {value} : {cause};
     },
+  };
+}
+
+/** The same for whether "Jun-30" ends in a 'year' or a 'day'. With a day it has no year, and is not read. */
+export function settleShortDates(cells, answer, dates) {
+  const first = cells.find(({text}) => isDayOrYear(text));
+  return {
+    question: first && !answer && ask('shortDates', first),
+    read: text =>
+      answer === 'day' && isDayOrYear(text)
+        ? {cause: words.causes.noYear}
+        : dates.read(text),
   };
 }
 

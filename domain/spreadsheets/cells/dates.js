@@ -5,6 +5,8 @@ const MONTHS =
     ' ',
   );
 
+export const DAYS_FROM_1900_TO_1904 = 1462;
+
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/;
 const TIME =
   /(t|,?\s+)\d{1,2}:\d\d(:\d\d(\.\d+)?)?\s*([ap]m|z|utc|[+-]\d\d:?\d\d)?$/;
@@ -41,11 +43,18 @@ const monthNumber = word =>
     ? MONTHS.findIndex(month => month.startsWith(word)) + 1
     : 0;
 
+/** "Jun-30" is how Excel saves June 2030, and how a person may type 30 June. */
+export function isDayOrYear(text) {
+  const [, month] =
+    /^([a-z]{3})-([0-2]\d|3[01])$/.exec(text.toLowerCase()) ?? [];
+  return Boolean(month && monthNumber(month));
+}
+
 /**
  * What a cell means if the day comes first (`dmy`) and if the month does
  * (`mdy`), each a day or null. They are equal when the order does not matter.
  */
-export function readDateCell(text, today) {
+export function readDateCell(text, {today, from1904}) {
   const dayFrom = (year, month, date) => {
     const day = [
       fullYear(year, today),
@@ -60,7 +69,8 @@ export function readDateCell(text, today) {
   }
   // A date that lost its format shows as the days since a spreadsheet's day zero.
   if (/^[2-6]\d{4}(\.\d+)?$/.test(text)) {
-    return either(plusDays('1899-12-30', Math.floor(text)));
+    const days = Math.floor(text) + (from1904 ? DAYS_FROM_1900_TO_1904 : 0);
+    return either(plusDays('1899-12-30', days));
   }
   const parts = splitDate(text);
   const [first, second, third] = parts;

@@ -3,9 +3,11 @@ import {plusMonths} from '../../dates.js';
 import {MAX_OTHER_EMAILS} from '../../schemas/customer.js';
 import {email, LINE_LENGTH, NOTE_LENGTH} from '../../schemas/fields.js';
 import {refusals} from '../../wording/index.js';
+import {COLUMN_TABLE} from '../columns/table.js';
 import {words} from '../wording.js';
-import {isNothing, unguardText} from './textGuard.js';
+import {isNothing, UNCALCULATED, unguardText} from './textGuard.js';
 import {
+  MEANINGS,
   readDaysCell,
   readHazardCell,
   readIntervalCell,
@@ -13,10 +15,12 @@ import {
   readStatusCell,
   readTypeCell,
   readYesNoCell,
+  toWordKey,
 } from './words.js';
 
 // A reader takes a cell's text and gives `{value}`, or the `{cause}` for which
-// it cannot be used, or both if only a part can.
+// it cannot be used, or both if only a part can. It adds the `word` that the
+// tester has to explain, if any.
 
 const {causes} = words;
 
@@ -26,14 +30,9 @@ const ROUNDED_NUMBER = /^\d([.,]\d+)?e\+\d+$/i;
 // Some programs save the postcode 19973 as 19973.0.
 const WHOLE_NUMBER = /^(\d+)\.0$/;
 
-const NOTES = ['billingAddress', 'notes', 'accessNotes', 'deviceNotes'];
-
-// A list has no better way to say that a device's plate cannot be read.
-const UNKNOWN_SERIAL = /^(unknown|none)$/i;
-
 const DUE_WITHIN_YEARS = 10;
 const TESTED_WITHIN_YEARS = 30;
-const INSTALLED_WITHIN_YEARS = 100;
+const PAST_WITHIN_YEARS = 100;
 
 const VARIANT_CHARACTERS =
   /[\u00a0\u202f\uff10-\uff19\uff21-\uff3a\uff41-\uff5a]/g;
@@ -72,7 +71,8 @@ const orElse = (read, cause) => text => {
   return value === undefined ? {cause} : {value};
 };
 
-function listReaders({dates, sizes, today, intervalHeading}) {
+/** The reader of each kind of column. */
+function listReaders({dates, sizes, today, intervalHeading, meanings}) {
   const yearsAway = memoize(years => plusMonths(today, years * 12));
   const readDate = (years, {past}) =>
     function (text) {
@@ -84,29 +84,36 @@ function listReaders({dates, sizes, today, intervalHeading}) {
         ? {cause: causes.yearsAway(years)}
         : read;
     };
-  const yesOrNo = orElse(readYesNoCell, causes.yesOrNo);
+  const orAsk = (topic, read, cause) => text => {
+    const known = read(text);
+    if (known) {
+      return {value: known};
+    }
+    const word = {topic, text, key: toWordKey(topic, text)};
+    const value = MEANINGS[topic][meanings?.[word.key]];
+    return value ? {value, word} : {cause, word};
+  };
   return {
-    email: readEmails(MAX_OTHER_EMAILS + 1),
-    otherEmails: readEmails(MAX_OTHER_EMAILS),
-    siteEmail: readEmails(1),
-    authorityEmail: readEmails(1),
-    fixedDueDates: yesOrNo,
-    repairDays: orElse(readDaysCell, causes.days),
-    filingDays: orElse(readDaysCell, causes.days),
-    type: orElse(readTypeCell, causes.type),
+    emails: readEmails(MAX_OTHER_EMAILS + 1),
+    email(text) {
+      const read = readEmails(1)(text);
+      return {...read, value: read.value[0]};
+    },
+    flag: orElse(readYesNoCell, causes.yesOrNo),
+    days: orElse(readDaysCell, causes.days),
+    type: orAsk('type', readTypeCell, causes.type),
     size: sizes.read,
-    bypassSize: sizes.read,
     hazard: orElse(readHazardCell, causes.hazard),
-    installDate: readDate(INSTALLED_WITHIN_YEARS, {past: true}),
-    lastTest: readDate(TESTED_WITHIN_YEARS, {past: true}),
-    nextDue: readDate(DUE_WITHIN_YEARS, {past: false}),
-    intervalMonths: orElse(
+    pastDate: readDate(PAST_WITHIN_YEARS, {past: true}),
+    testDate: readDate(TESTED_WITHIN_YEARS, {past: true}),
+    dueDate: readDate(DUE_WITHIN_YEARS, {past: false}),
+    deadline: readDate(TESTED_WITHIN_YEARS, {past: false}),
+    interval: orElse(
       text => readIntervalCell(text, intervalHeading),
       causes.interval,
     ),
-    lastResult: orElse(readResultCell, causes.result),
-    status: orElse(readStatusCell, causes.status),
-    archived: yesOrNo,
+    result: orAsk('result', readResultCell, causes.result),
+    status: orAsk('result', readStatusCell, causes.status),
   };
 }
 
@@ -114,11 +121,12 @@ function listReaders({dates, sizes, today, intervalHeading}) {
 export function createCellReader(conventions) {
   const readers = listReaders(conventions);
   return function readCell(column, cell) {
-    if (
-      isNothing(cell) &&
-      !(column === 'serial' && UNKNOWN_SERIAL.test(cell))
-    ) {
+    // A list has no better way than "N/A" to say that a device's plate cannot be read.
+    if (column === 'serial' ? !cell : isNothing(cell)) {
       return {};
+    }
+    if (cell === UNCALCULATED) {
+      return {cause: causes.uncalculated};
     }
     if (SPREADSHEET_ERROR.test(cell) || ROUNDED_NUMBER.test(cell)) {
       return {cause: causes.damaged};
@@ -126,16 +134,16 @@ export function createCellReader(conventions) {
     const text = unguardText(
       column === 'model' ? cell : cell.replace(WHOLE_NUMBER, '$1'),
     ).trim();
-    const isLong = NOTES.includes(column) || readers[column];
-    const max = isLong ? NOTE_LENGTH : LINE_LENGTH;
+    const {kind} = COLUMN_TABLE[column];
+    const max = kind ? NOTE_LENGTH : LINE_LENGTH;
     if (text.length > max) {
       return {cause: refusals.tooLong(max).toLowerCase()};
     }
-    if (readers[column]) {
-      return readers[column](text);
+    if (readers[kind]) {
+      return readers[kind](text);
     }
     const lineBreak = column === 'address' ? ', ' : ' ';
     const line = () => text.replace(/,?\s*\n\s*/g, lineBreak).slice(0, max);
-    return {value: (isLong ? text : line()) || undefined};
+    return {value: (kind === 'note' ? text : line()) || undefined};
   };
 }

@@ -1,6 +1,9 @@
 const NOTHING =
   /^(-+|–|—|\?+|n\/a|n\.a|na|nil|null|none|never|unknown|unk|tb[acd]|not yet|not (yet )?tested|never tested|untested|not (known|set|applicable|available)|no e-?mail|\(blank\))\.?$/i;
 
+/** Stands for a formula that was saved without its result. */
+export const UNCALCULATED = '#FORMULA';
+
 /** Whether a cell is blank, or holds a word for nothing. */
 export const isNothing = text => text === '' || NOTHING.test(text);
 

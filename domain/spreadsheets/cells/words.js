@@ -1,3 +1,5 @@
+import keyBy from 'lodash/keyBy.js';
+import {DEVICE_TYPES} from '../../devices.js';
 import {fold} from '../../search.js';
 
 // Each reader gives undefined for a cell that it does not know.
@@ -7,23 +9,36 @@ const TYPES = {
   RPZ: /^(rp|rpz|rpzd|rpza|rpzv|rpa|rpba|rpbp|rpp|rppa|rpbd|reducedpressure(zone|principle)?)$/,
   DC: /^(dc|dcv|dcva|dca|dblcheck|doublecheck)$/,
   PVB: /^(pvb|pvba|pressurevacuumbreaker)$/,
-  SVB: /^(svb|svba|spvb|srvb|spill(resistant|proof)(pvb|(pressure)?vacuumbreaker)?)$/,
-  DCDA: /^(dcda|dcdc|dcd|ddc|ddcv|ddcva|dcdva|dcdetector|doublecheckdetector(check)?|doubledetectorcheck)(type)?(ii|2)?$/,
-  RPDA: /^(rpda|rpdc|rpzda|rpz?detector|reducedpressure(zone|principle)?detector(check)?)(type)?(ii|2)?$/,
+  SVB: /^(svb|svba|spvb|srvb|srpvb|spill(resistant|proof)(pvb|(pressure)?vacuumbreaker)?)$/,
+  DCDA: /^(dcda|dcdc|dcd|ddc|ddcv|ddcva|dcdva|dcdetector|doublecheckdetector(check)?|doubledetectorcheck)$/,
+  RPDA: /^(rpda|rpdc|rpzda|rpz?detector|reducedpressure(zone|principle)?detector(check)?)$/,
+  SC: /^(sc|scv|scva|scvt|singlecheck)$/,
+  SCDA: /^(scda|scdat|singlecheckdetector)$/,
+  AG: /^(ag|rag|rbt|airgap(orbreaktank)?|breaktank)$/,
+  AVB: /^(avb|atmosphericvacuumbreaker)$/,
+  OTHER:
+    /^(other|duc|dualcheck|hbvb|hcvb|hose(bibb?|connection)vacuumbreaker)$/,
 };
 
-function findType(name) {
-  const key = fold(name)
-    .replace(/\b(assembly|backflow|device|valve|preventer|prevention)\b/g, '')
-    .replace(/[\s._-]/g, '');
-  return Object.keys(TYPES).find(type => TYPES[type].test(key));
+const FILLER =
+  /\b(assembly|backflow|bf|bfp|device|valve|preventer|prevention|registered|testable)\b|[\s._-]/g;
+
+const TYPE_TWO = /^type(ii|2)|(type)?(ii|2)$/;
+
+function findType(key) {
+  const bare = key.replace(TYPE_TWO, '');
+  const type = Object.keys(TYPES).find(it => TYPES[it].test(bare));
+  return bare === key ? type : DEVICE_TYPES.find(it => it === `${type}2`);
 }
 
-/** A code, a name, or both as in "RPZ (reduced pressure zone)". */
+/** A code, a name, or both as in "RPZ (reduced pressure zone)". "D/C" and "DCDA (Type II)" are one name. */
 export function readTypeCell(text) {
-  const [type, ...others] = text
+  const [type, ...others] = fold(text)
+    .replace(/\b(\w)\/(?=\w\b)/g, '$1')
+    .replace(/(\(| - )(type ii|type 2|ii)\)?$/, ' $2')
     .split(/[()/]| - /)
-    .filter(name => name.trim())
+    .map(name => name.replace(FILLER, ''))
+    .filter(Boolean)
     .map(findType);
   return others.every(other => other === type) ? type : undefined;
 }
@@ -37,9 +52,9 @@ const YES = /^(y|yes|true|1)$/;
 const NO = /^(n|no|false|0)$/;
 
 export const readHazardCell = byWord([
-  [/^(h|high|health)( hazard| risk)?$/, 'high'],
+  [/^(h|high|health|severe)( hazard| risk)?$/, 'high'],
   [/^(m|med|medium|moderate)( hazard| risk)?$/, 'medium'],
-  [/^(l|low|non[- ]?health)( hazard| risk)?$/, 'low'],
+  [/^(l|low|minor|non[- ]?health)( hazard| risk)?$/, 'low'],
 ]);
 
 export const readYesNoCell = byWord([
@@ -52,6 +67,14 @@ const PASSED = {result: 'pass'};
 const FAILED = {result: 'fail'};
 const IN_SERVICE = {archived: false};
 const REMOVED = {archived: true};
+
+/** What the tester can say that an unknown word means, by its topic. */
+export const MEANINGS = {
+  type: keyBy(DEVICE_TYPES),
+  result: {pass: PASSED, fail: FAILED, removed: REMOVED, none: {}},
+};
+
+export const toWordKey = (topic, text) => `${topic} ${fold(text)}`;
 
 /** Lists mix these under "Result" and under "Status". */
 const STANDINGS = [

@@ -2,24 +2,22 @@ import once from 'lodash/once.js';
 import sortBy from 'lodash/sortBy.js';
 import {headings} from '../wording.js';
 import {findAddressColumns} from './addressColumns.js';
-import {ALIASES, NUMBERED} from './aliases.js';
 import {indexHeadings, listHeadingKeys} from './headingKeys.js';
+import {COLUMN_TABLE} from './table.js';
 
-export const COLUMNS = Object.keys(headings);
+const COMPANY_HEADINGS =
+  'business name, business, company name, company, organisation, organization';
 
 const getLookup = once(() =>
-  indexHeadings(
-    Object.entries(ALIASES)
-      .concat(COLUMNS.filter(it => !ALIASES[it]).map(it => [it, '']))
-      .map(([column, aliases]) => [
-        [headings[column] ?? '', ...aliases.split(',')]
-          .filter(Boolean)
-          .flatMap(name =>
-            NUMBERED.includes(column) ? [name, `${name} #`] : name,
-          ),
-        {column},
-      ]),
-  ),
+  indexHeadings([
+    [COMPANY_HEADINGS.split(','), {column: 'company'}],
+    ...Object.values(COLUMN_TABLE).map(({name, also = '', numbered}) => [
+      [headings[name], ...also.split(',')]
+        .filter(Boolean)
+        .flatMap(heading => (numbered ? [heading, `${heading} #`] : heading)),
+      {column: name},
+    ]),
+  ]),
 );
 
 /** A list with a company column leaves it blank for a homeowner, whose name is in another. */
@@ -46,18 +44,13 @@ export function matchColumns(cells) {
     .filter(({column, place}) => column && !taken.has(place));
   const matched = {};
   for (const {column, place} of sortBy([...addresses, ...others], 'rank')) {
-    matched[column] ??= place;
+    const isSecondPhone = column === 'phone' && 'phone' in matched;
+    matched[isSecondPhone ? 'otherPhone' : column] ??= place;
   }
-  return settleNames(matched);
-}
-
-/** `matchColumns`, but for a "Unit" that holds a unit of measure, as in our export of reports. */
-export function matchTable({headings: cells, rows}) {
-  const {address2, ...others} = matchColumns(cells);
-  const isMeasure = rows.some(row =>
-    /^(psid?|kpa|mm|inch)$/i.test(row.cells[address2]),
-  );
-  return isMeasure ? others : {...others, address2};
+  const {retestBy, ...rest} = matched;
+  // A list with no other due column means the yearly test by "Retest by".
+  const isYearly = retestBy !== undefined && rest.nextDue === undefined;
+  return settleNames(isYearly ? {...rest, nextDue: retestBy} : matched);
 }
 
 /** The columns without which no row can be imported, as far as they are not matched. */

@@ -1,10 +1,11 @@
 import {FIELDS, SHUT_OFFS} from '../../devices.js';
 import {formatAddress, formatGauge, joinParts} from '../../naming.js';
+import {headerSchema} from '../../schemas/header.js';
 import {historyWords} from '../../wording/history.js';
 import {labels, printed, terms} from '../../wording/index.js';
-import {headings, words} from '../wording.js';
+import {words} from '../wording.js';
 import {defineExport, flag, plain, text} from './csv.js';
-import {listBypassColumns, listTextColumns} from './devices.js';
+import {listColumns} from './devices.js';
 
 const {exported} = words;
 
@@ -27,8 +28,6 @@ const listReadingColumns = field => [
 const header = (heading, getValue) =>
   text(heading, row => getValue(row.frozen.header));
 
-const getDevice = row => row.frozen.header.device;
-
 /** Takes completed reports, each with its `state`, `delivery`, and any `withdrawal` or `filing`. */
 export const reportExport = defineExport(
   () => [
@@ -44,25 +43,11 @@ export const reportExport = defineExport(
     header(labels.address, it => formatAddress(it.site)),
     header(labels.accountNo, it => it.site.accountNo),
     header(labels.authority, it => it.authority?.name),
-    ...listTextColumns(
-      [
-        'type',
-        'typeName',
-        'make',
-        'model',
-        'serial',
-        'locationDesc',
-        'meterNo',
-      ],
-      getDevice,
+    ...listColumns(
+      'device',
+      row => row.frozen.header.device,
+      headerSchema.shape.device.shape,
     ),
-    plain(`${headings.size} (mm)`, row => getDevice(row).sizeMm),
-    ...listBypassColumns(getDevice),
-    ...listTextColumns(
-      ['hazard', 'protects', 'authorityRef', 'replacedSerial'],
-      getDevice,
-    ),
-    plain(headings.installDate, row => getDevice(row).installDate),
     plain(printed.installation, row => printed.installations[row.installation]),
     plain(
       printed.properlyInstalled,

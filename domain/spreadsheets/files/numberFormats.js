@@ -1,7 +1,6 @@
 import memoize from 'lodash/memoize.js';
 import {format, getFormatFromId, getFormatInfo, isValidFormat} from 'numfmt';
-
-const DAYS_FROM_1900_TO_1904 = 1462;
+import {DAYS_FROM_1900_TO_1904} from '../cells/dates.js';
 
 // Past 15 digits a spreadsheet has already lost the rest, so that has to show.
 const showPlainly = number =>

@@ -1,3 +1,4 @@
+import orderBy from 'lodash/orderBy.js';
 import {words} from '../wording.js';
 import {readCsv} from './csv.js';
 import {findHeadings} from './headingRow.js';
@@ -10,7 +11,7 @@ import {
 import {isWorkbook, readWorkbook} from './workbook.js';
 
 /** `width` is a workbook's, in which a column can hold values with no heading. */
-function findTable({name, rows, width}) {
+function findTable({rows, width, ...sheet}) {
   const {index, score} = findHeadings(
     rows.slice(0, ROWS_ABOVE_HEADINGS).map(({cells}) => cells),
   );
@@ -23,7 +24,7 @@ function findTable({name, rows, width}) {
     cells.length === top.cells.length &&
     top.cells.every((cell, place) => cell === cells[place]);
   return {
-    name,
+    ...sheet,
     score,
     headings: Array.from(
       {length: width ?? top.width},
@@ -35,7 +36,8 @@ function findTable({name, rows, width}) {
 
 /**
  * The tables in a CSV or XLSX file, one for each sheet that has one, the
- * likeliest first. Each is `{name, headings, rows}`, and a row is `{row, cells}`,
+ * likeliest first and hidden ones last.
+ * Each is `{name, headings, rows}`, and a row is `{row, cells}`,
  * counted from 1 as in a spreadsheet. Throws a message for the tester if there is none.
  */
 export async function readTables(bytes) {
@@ -49,5 +51,5 @@ export async function readTables(bytes) {
   if (tables.some(table => table.rows.length > MAX_ROWS)) {
     throw new FileError(words.file.tooManyRows(MAX_ROWS));
   }
-  return tables.sort((one, other) => other.score - one.score);
+  return orderBy(tables, ['hidden', 'score'], ['asc', 'desc']);
 }

@@ -1,5 +1,7 @@
 import sortedIndexBy from 'lodash/sortedIndexBy.js';
+import {UNCALCULATED} from '../cells/textGuard.js';
 import {words} from '../wording.js';
+import {isTrue} from './xmlArchive.js';
 
 const MAX_COLUMNS = 2 ** 14;
 
@@ -24,7 +26,7 @@ function parseReference(reference) {
 /** A workbook writes a control character as in _x000D_. */
 const unescapeText = text =>
   text.includes('_x')
-    ? text.replace(/_x([\dA-F]{4})_/g, (_, code) =>
+    ? text.replace(/_x([\dA-Fa-f]{4})_/g, (_, code) =>
         String.fromCharCode(parseInt(code, 16)),
       )
     : text;
@@ -48,16 +50,22 @@ export function createTextCollector() {
   };
 }
 
-function showCell({type, style, hasFormula}, value, {strings, showNumber}) {
+function showCell({type, style, hasFormula}, value, workbook) {
+  const {strings, showNumber, awaitsCalculation} = workbook;
+  // A program that cannot calculate saves a formula with no result, or with 0.
+  const lacksResult =
+    (value === '' && type !== 'str') || (value === '0' && awaitsCalculation);
+  if (hasFormula && lacksResult) {
+    return UNCALCULATED;
+  }
   if (value === '') {
-    // A formula that was saved without its result is not a blank.
-    return hasFormula && type !== 'str' ? '#N/A' : '';
+    return '';
   }
   if (type === 's') {
     return unescapeText(strings[value] ?? '#REF!');
   }
   if (type === 'b') {
-    return value === '1' ? 'TRUE' : 'FALSE';
+    return isTrue(value) ? 'TRUE' : 'FALSE';
   }
   return type === 'n' && Number.isFinite(Number(value))
     ? showNumber(Number(value), style)
@@ -124,7 +132,9 @@ export async function readWorksheet(readPart, path, workbook) {
     }
   }
 
-  await readPart(path, {open, text: collector.add, close});
+  if (!(await readPart(path, {open, text: collector.add, close}))) {
+    throw new Error(words.file.missingSheet);
+  }
   fillMerged(rows, merges, workbook.budget);
   const width = rows.reduce((most, it) => Math.max(most, it.cells.length), 0);
   return {rows, width};

@@ -1,5 +1,6 @@
 import {utf8toString} from '@exodus/bytes/utf8.js';
 import {unzipSync} from 'fflate';
+import mapKeys from 'lodash/mapKeys.js';
 import {Parser} from 'saxen';
 import {yieldToUi} from '../../slices.js';
 import {words} from '../wording.js';
@@ -12,6 +13,8 @@ const MAX_BYTES_BETWEEN_TAGS = 1_000_000;
 
 const PIECE = 200_000;
 const TAG_START = '<'.charCodeAt(0);
+
+export const isTrue = text => text === '1' || text === 'true';
 
 const withoutPrefix = name => name.slice(name.indexOf(':') + 1);
 
@@ -33,7 +36,8 @@ function unpack(bytes) {
     }
     return wanted;
   }
-  return unzipSync(bytes, {filter});
+  // Case does not count in a part's name.
+  return mapKeys(unzipSync(bytes, {filter}), (_, name) => name.toLowerCase());
 }
 
 /**
@@ -77,9 +81,10 @@ export function openXmlArchive(bytes) {
   }
 
   return async function readPart(path, handlers) {
-    const part = parts[path];
+    const name = path?.toLowerCase();
+    const part = parts[name];
     // Each part is read once, however often it is named.
-    delete parts[path];
+    delete parts[name];
     if (!part) {
       return false;
     }

@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
+import omit from 'lodash/omit.js';
 import partition from 'lodash/partition.js';
 import union from 'lodash/union.js';
 import uniqBy from 'lodash/uniqBy.js';
@@ -64,9 +65,12 @@ export async function groupCustomers(entries) {
   return groups;
 }
 
-/** A stored customer goes by its name, and by the one that it was imported under. */
+/** A stored customer goes by its name, its aliases, and the one that it was imported under. */
 const listNames = customer =>
-  [toCustomerKey(customer.name), customer.importKey].filter(Boolean);
+  [
+    ...[customer.name, ...customer.aliases].map(toCustomerKey),
+    customer.importKey,
+  ].filter(Boolean);
 
 /** Finds each group's stored customer. `getOwner(entry)` gives that of its stored device. */
 export async function matchCustomers(groups, stored, getOwner) {
@@ -95,7 +99,12 @@ export async function matchCustomers(groups, stored, getOwner) {
 /** A group's fields, but for the contact and phone, which may belong to its sites. */
 export function mergeCustomer({entries, stored}) {
   const rows = entries.map(entry => entry.customer);
-  const {name, address, notes} = mergeFields(rows, 'notes');
+  const fields = omit(
+    mergeFields(rows, 'notes'),
+    'emails',
+    'contactName',
+    'phone',
+  );
   const emails = uniqBy(
     rows.flatMap(row => row.emails),
     email => email.toLowerCase(),
@@ -104,5 +113,5 @@ export function mergeCustomer({entries, stored}) {
   const others = emails.filter(it => it.toLowerCase() !== email.toLowerCase());
   // If the stored address is none of the file's, it was corrected, and they are out of date.
   const otherEmails = others.length < emails.length ? others : [];
-  return {name, address, notes, email, otherEmails};
+  return {...fields, email, otherEmails};
 }

@@ -3,22 +3,39 @@ import {getDueStatus} from '../../due/dueDates.js';
 import {EMPTY_HISTORY} from '../../report/history.js';
 import {NOTE_LENGTH} from '../../schemas/fields.js';
 import {headings, words} from '../wording.js';
-import {mergeDevice} from './devices.js';
-import {joinKeys, toSerialKey} from '../../keys.js';
+import {findPlacedEntry, mergeDevice} from './devices.js';
+import {joinKeys, toKey, toSerialKey} from '../../keys.js';
 import {listLeftovers} from './leftovers.js';
 import {joinNotes} from './merging.js';
 
-function toImportedTest({testDate = null, result = null}, importedOn) {
-  if (!testDate && result === 'fail') {
-    return {testDate, result, importedOn};
+function toImportedTest(dueStatus, authority, importedOn) {
+  const {lastTestedOn: testDate = null, lastResult: result = null} = dueStatus;
+  if (result !== 'fail') {
+    return testDate || result ? {testDate, result} : null;
   }
-  return testDate || result ? {testDate, result} : null;
+  const importedTest = {testDate, result, ...(!testDate && {importedOn})};
+  const usual = getDueStatus({importedTest}, EMPTY_HISTORY, authority).retestBy;
+  const {retestBy = usual} = dueStatus;
+  return retestBy === usual ? importedTest : {...importedTest, retestBy};
+}
+
+/** A device has an account number of its own where its row's is not its site's. */
+function getOwnAccountNo({stored}, {device, site: {accountNo}}, site) {
+  // After a sale or a move, the file's number is the former owner's.
+  if (site.isSold || (stored && stored.siteId !== site.stored?.id)) {
+    return '';
+  }
+  const shared = (!stored && site.stored?.accountNo) || site.fields.accountNo;
+  return (
+    device.accountNo ?? (toKey(accountNo) === toKey(shared) ? '' : accountNo)
+  );
 }
 
 /** A device's fields from its rows. It adds to their warnings. `entered` is an `enteredDue` of the import's time. */
 export function toDeviceFields(group, getGroup, entered) {
   const {latest, fields, dueStatus} = mergeDevice(group);
-  const {dueOn, archived} = dueStatus;
+  const {nextDue: dueOn, archived} = dueStatus;
+  const site = getGroup.site(findPlacedEntry(group));
   const notes = joinNotes(
     group.entries.flatMap(entry => [
       ...entry.notes,
@@ -36,45 +53,30 @@ export function toDeviceFields(group, getGroup, entered) {
   return {
     ...fields,
     bypass: hasBypass(fields.type) ? fields.bypass : null,
+    accountNo: getOwnAccountNo(group, latest, site),
     notes: notes.slice(0, NOTE_LENGTH),
-    importedTest: toImportedTest(dueStatus, entered.enteredOn),
+    importedTest: toImportedTest(
+      dueStatus,
+      latest.authority,
+      entered.enteredOn,
+    ),
     enteredDue: dueOn && {...entered, dueOn},
     archived,
   };
 }
 
-/** Whether the file's date is the one that the device has, by its own interval and by the file's. */
-const isDueAlready = (stored, {enteredDue, intervalMonths}) =>
-  [stored.intervalMonths, intervalMonths ?? stored.intervalMonths].every(
-    months =>
-      enteredDue?.dueOn ===
-      getDueStatus({...stored, intervalMonths: months}, EMPTY_HISTORY).nextDue,
-  );
-
-/**
- * What a file may fill in on a stored device. It never archives one, and once
- * that has a report, its dates follow from it.
- */
-export const getFillable = (fields, stored, isTested) => ({
-  ...fields,
-  archived: null,
-  ...(isDueAlready(stored, fields) && {enteredDue: null}),
-  ...(isTested && {importedTest: null, enteredDue: null}),
-  ...(!hasBypass(stored.type) && {bypass: null}),
-});
-
 /** Links each new device to the one at its site whose serial it replaces, or else notes that serial. */
 export function linkReplacements(planned) {
-  const toKey = (device, serial) =>
+  const toPlaceKey = (device, serial) =>
     joinKeys(device.siteId, toSerialKey(serial));
   const replacing = planned.filter(it => it.isNew && it.replacedSerial);
   const archived = new Map(
     planned
       .filter(({device}) => replacing.length > 0 && device.archived)
-      .map(({device}) => [toKey(device, device.serial), device]),
+      .map(({device}) => [toPlaceKey(device, device.serial), device]),
   );
   for (const {device, replacedSerial} of replacing) {
-    const old = archived.get(toKey(device, replacedSerial));
+    const old = archived.get(toPlaceKey(device, replacedSerial));
     if (old && old !== device) {
       device.replacesId = old.id;
     } else {

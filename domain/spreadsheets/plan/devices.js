@@ -1,4 +1,5 @@
 import orderBy from 'lodash/orderBy.js';
+import zipObject from 'lodash/zipObject.js';
 import {LINE_LENGTH} from '../../schemas/fields.js';
 import {
   agree,
@@ -11,8 +12,9 @@ import {
 import {groupEntries, mapInSlices, matchStored} from './matching.js';
 import {mergeFields} from './merging.js';
 
-const describe = ({device, site, customer}) => ({
-  serial: toSerialKey(device.serial),
+export const describe = ({device, site, customer}) => ({
+  // An air gap may have no serial, and is then not the vacuum breaker beside it.
+  serial: toSerialKey(device.serial) || device.type,
   make: toKey(device.make),
   model: toKey(device.model),
   location: toKey(device.locationDesc),
@@ -21,24 +23,17 @@ const describe = ({device, site, customer}) => ({
   customer: toCustomerKey(customer.name),
 });
 
+const IMPORT_KEY_PARTS =
+  'serial street customer location make model city'.split(' ');
+
 /** All that a file says of which device it means. A device keeps this as its `importKey`. */
 export const toImportKey = keys =>
-  joinKeys(
-    ...[
-      'serial',
-      'street',
-      'customer',
-      'location',
-      'make',
-      'model',
-      'city',
-    ].map(name => keys[name]),
-  )
+  joinKeys(...IMPORT_KEY_PARTS.map(name => keys[name]))
     .slice(0, LINE_LENGTH)
     .trim();
 
 /** A serial with no digit, such as "unknown", names no device. */
-const hasRealSerial = ({serial}) => /\d/.test(serial);
+export const hasRealSerial = ({serial}) => /\d/.test(serial);
 
 /** A list that numbers its devices 1, 2, 3 may start again at each site. */
 const hasLongSerial = keys => hasRealSerial(keys) && keys.serial.length > 3;
@@ -55,8 +50,6 @@ export const groupDevices = (entries, {getCustomer, getSite}) =>
       ...describe(entry),
       owner: getCustomer(entry).id,
       site: namesSite(entry) ? getSite(entry).id : '',
-      type: entry.device.type,
-      testDate: entry.dueStatus.testDate,
     }),
     listClues: ({owner, site, serial, make, model, location}) => [
       joinKeys(owner, serial, site, make, model, location),
@@ -65,9 +58,7 @@ export const groupDevices = (entries, {getCustomer, getSite}) =>
     isSame: (one, other) =>
       ['site', 'make', 'model', 'location'].every(key =>
         agree(one[key], other[key]),
-      ) &&
-      (hasRealSerial(one) ||
-        (one.type === other.type && !agree(one.testDate, other.testDate))),
+      ) && hasRealSerial(one),
   });
 
 /** The row of a device that says where it is. */
@@ -83,13 +74,32 @@ const isAlike = (one, other) =>
 const bySerialAnd = (name, when) => keys =>
   when(keys) ? [joinKeys(keys.serial, keys[name])] : [];
 
+/** A stored device goes by its own, its site's and its customer's aliases, and by where it was imported. */
+function listStoredKeys({device, site, customer: owner}) {
+  const keys = describe({device, site, customer: owner});
+  const {street, customer, city} = zipObject(
+    IMPORT_KEY_PARTS,
+    device.importKey.split('|'),
+  );
+  const hasMoved =
+    customer && (street !== keys.street || customer !== keys.customer);
+  const places = [
+    {imported: device.importKey},
+    ...site.aliases.map(alias => ({street: toAddressKey(alias)})),
+    ...owner.aliases.map(alias => ({customer: toCustomerKey(alias)})),
+    ...(hasMoved ? [{street, customer, city}] : []),
+  ];
+  return [keys.serial, ...device.aliases.map(toSerialKey)].flatMap(serial =>
+    places.map(place => ({...keys, imported: '', ...place, serial})),
+  );
+}
+
 /** Finds each group's stored device, archived or not. `locate` gives a device's site and customer. */
 export async function matchDevices(groups, stored, locate) {
-  const candidates = await mapInSlices(stored.device, record => ({
-    record,
-    keys: {...describe(locate(record)), imported: record.importKey},
-  }));
-  await matchStored(groups, candidates, [
+  const candidates = await mapInSlices(stored.device, record =>
+    listStoredKeys(locate(record)).map(keys => ({record, keys})),
+  );
+  await matchStored(groups, candidates.flat(), [
     {listClues: keys => [keys.imported ?? toImportKey(keys)].filter(Boolean)},
     {listClues: keys => [toImportKey(keys)]},
     {
@@ -114,13 +124,13 @@ export async function matchDevices(groups, stored, locate) {
 }
 
 /** Of a pass and a fail on one day, the pass is the retest. */
-const sortLatestFirst = entries =>
+export const sortLatestFirst = entries =>
   orderBy(
     entries,
     [
-      ({dueStatus}) => dueStatus.testDate ?? '',
-      ({dueStatus}) => dueStatus.result === 'pass',
-      ({dueStatus}) => dueStatus.dueOn ?? '',
+      ({dueStatus}) => dueStatus.lastTestedOn ?? '',
+      ({dueStatus}) => dueStatus.lastResult === 'pass',
+      ({dueStatus}) => dueStatus.nextDue ?? '',
       ({dueStatus}) => !dueStatus.archived,
     ],
     ['desc', 'desc', 'desc', 'desc'],
@@ -133,7 +143,10 @@ export function mergeDevice({entries}) {
   // An earlier test's due date and status are past. Those of a row with no test are not.
   const current = rows
     .map(row => row.dueStatus)
-    .filter(it => !it.testDate || it.testDate === latest.dueStatus.testDate);
+    .filter(
+      it =>
+        !it.lastTestedOn || it.lastTestedOn === latest.dueStatus.lastTestedOn,
+    );
   return {
     latest,
     fields: mergeFields(rows.map(row => row.device)),

@@ -1,11 +1,14 @@
 import {headings, words} from '../wording.js';
 import {toContactKey} from './contacts.js';
 
-const listKeptContacts = (field, siteField) => (site, customer) => [
-  site.fields[siteField],
-  customer.fields[field],
-  customer.stored?.[field],
-];
+const ofCustomer = (field, siteField) => ({
+  getValue: entry => entry.customer[field],
+  listKept: (site, customer) => [
+    site.fields[siteField],
+    customer.fields[field],
+    customer.stored?.[field],
+  ],
+});
 
 const ofSite = field => ({
   getValue: entry => entry.site[field],
@@ -14,18 +17,12 @@ const ofSite = field => ({
 
 /** The columns in which a site's rows may well differ, and the values that were kept of each. */
 const COLUMNS = Object.entries({
-  contactName: {
-    getValue: entry => entry.customer.contactName,
-    listKept: listKeptContacts('contactName', 'contactName'),
-  },
-  phone: {
-    getValue: entry => entry.customer.phone,
-    listKept: listKeptContacts('phone', 'contactPhone'),
-  },
+  contactName: ofCustomer('contactName', 'contactName'),
+  phone: ofCustomer('phone', 'contactPhone'),
+  otherPhone: ofCustomer('otherPhone', 'contactPhone'),
   siteContact: ofSite('contactName'),
   sitePhone: ofSite('contactPhone'),
   siteEmail: ofSite('contactEmail'),
-  accountNo: ofSite('accountNo'),
   authority: {
     getValue: entry => entry.authority?.name,
     listKept: site => [site.authority.fields.name],
@@ -35,7 +32,7 @@ const COLUMNS = Object.entries({
 const isAmong = (value, kept) =>
   kept.includes(value) || kept.map(toContactKey).includes(toContactKey(value));
 
-/** Notes of what a row says that its site and customer have no room for, such as a second account. */
+/** Notes of what a row says that its site and customer have no room for, such as a second contact. */
 export function listLeftovers(entry, getGroup) {
   const [site, customer] = [getGroup.site(entry), getGroup.customer(entry)];
   return COLUMNS.filter(

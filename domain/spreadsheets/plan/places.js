@@ -9,12 +9,14 @@ import {mergeSite} from './sites.js';
 
 const forEach = (items, work) => inSlices(items, slice => slice.forEach(work));
 
-/** Sets `fields` on every group of an authority, a customer or a site, and a site's `authority`. */
+/** Sets `fields` on every group of an authority, a customer or a site, and a site's `authority` and `isSold`. */
 async function mergePlaces(groups, getGroup) {
   await forEach(groups.authority, group => {
     group.fields = mergeFields(group.entries.map(it => it.authority));
   });
   await forEach(groups.site, group => {
+    const owner = getGroup.customer(group.entries[0]).stored;
+    group.isSold = group.stored && group.stored.customerId !== owner?.id;
     group.fields = mergeSite(group);
     group.authority = getGroup.authority(
       group.entries.find(it => it.authority),
@@ -62,13 +64,11 @@ export async function planPlaces(groups, getGroup, changes) {
       changes.fill(type, group.stored, group.fields),
     );
   }
-  await forEach(groups.site.filter(isSole), group => {
-    const owner = getGroup.customer(group.entries[0]).stored;
-    // The file's contacts and account are the former owner's.
-    if (owner?.id === group.stored.customerId) {
-      changes.fill('site', group.stored, getSiteFields(group));
-    }
-  });
+  // The file's contacts and account for a sold site are the former owner's.
+  await forEach(
+    groups.site.filter(group => isSole(group) && !group.isSold),
+    group => changes.fill('site', group.stored, getSiteFields(group)),
+  );
 
   return memoize(
     group =>

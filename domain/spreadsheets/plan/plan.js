@@ -1,13 +1,15 @@
+import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import {getDueStatus} from '../../due/dueDates.js';
 import {makeEnteredDue} from '../../due/nextDue.js';
 import {EMPTY_HISTORY} from '../../report/history.js';
 import {createChanges} from './changes.js';
-import {getFillable, linkReplacements, toDeviceFields} from './deviceFields.js';
+import {linkReplacements, toDeviceFields} from './deviceFields.js';
 import {findPlacedEntry, toImportKey} from './devices.js';
 import {identify} from './identify.js';
 import {mapInSlices} from './matching.js';
 import {planPlaces} from './places.js';
+import {getFillable, getTestUpdates} from './storedDevice.js';
 
 export const NOTHING_STORED = {
   authority: [],
@@ -15,16 +17,37 @@ export const NOTHING_STORED = {
   site: [],
   device: [],
   testedIds: [],
+  merged: [],
 };
+
+/**
+ * A file may still list both of two merged records, and each has to find a record of its
+ * own. So each that was `merged` has a stand-in: its `keeper`, under its own import key.
+ */
+function withStandIns(stored) {
+  const all = {...stored};
+  for (const [type, merged] of Object.entries(groupBy(stored.merged, 'type'))) {
+    const byId = keyBy(stored[type], 'id');
+    const standIns = merged
+      .map(({keptId, importKey}) => ({
+        ...byId[keptId],
+        importKey,
+        keeper: byId[keptId],
+      }))
+      .filter(it => it.keeper);
+    all[type] = stored[type].concat(standIns);
+  }
+  return all;
+}
 
 /**
  * What importing entries would do, given the `stored` records by type: the new
  * `records` by type, and stored ones with blanks `filled`, as `{type, base, fields}`.
  * `devices` has each of the file's with its site, customer and due status.
- * It overwrites nothing and makes no reports.
+ * It makes no reports.
  */
 export async function planImport(entries, stored, {now, newId, onProgress}) {
-  const {groups, getGroup} = await identify(entries, stored);
+  const {groups, getGroup} = await identify(entries, withStandIns(stored));
   const changes = createChanges(newId);
   const obtainSite = await planPlaces(groups, getGroup, changes);
   const tested = new Set(stored.testedIds);
@@ -41,7 +64,12 @@ export async function planImport(entries, stored, {now, newId, onProgress}) {
     const fields = toDeviceFields(group, getGroup, entered);
     const isTested = tested.has(base?.id);
     const device = base
-      ? changes.fill('device', base, getFillable(fields, base, isTested))
+      ? changes.fill(
+          'device',
+          base,
+          getFillable(fields, base, isTested),
+          isTested ? {} : getTestUpdates(fields, base),
+        )
       : addDevice(group, fields);
     return {
       row: rows[0].row,

@@ -39,23 +39,35 @@ export const groupSites = (entries, getCustomer) =>
     isSame,
   });
 
+/** A stored site goes by its address and its aliases. */
+const listStoredKeys = site =>
+  [site.address, ...site.aliases].map(address =>
+    describe({...site, address}, site.customerId),
+  );
+
 /**
- * Finds each group's stored site: where one of its devices is, though the site
- * has been moved or edited since, or else by its customer and address.
+ * Finds each group's stored site: the one at its address where its devices are, whoever
+ * owns it now, or its customer's there. Failing those, its devices' site has been edited.
  */
 export async function matchSites(groups, stored, {getCustomer, getStoredSite}) {
-  for (const group of groups) {
-    group.stored = group.entries.map(getStoredSite).find(Boolean);
+  const listDeviceSites = group =>
+    group.entries.map(getStoredSite).filter(Boolean);
+  await mapInSlices(groups, group => {
+    group.stored = listDeviceSites(group).find(site =>
+      listStoredKeys(site).some(keys => isSame(keys, group.keys)),
+    );
     group.keys.owner = getCustomer(group.entries[0]).stored?.id;
-  }
-  const candidates = await mapInSlices(stored.site, record => ({
-    record,
-    keys: describe(record, record.customerId),
-  }));
-  await matchStored(groups, candidates, [
+  });
+  const candidates = await mapInSlices(stored.site, record =>
+    listStoredKeys(record).map(keys => ({record, keys})),
+  );
+  await matchStored(groups, candidates.flat(), [
     {listClues: listExactClues, isSame},
     {listClues: listLooseClues, isSame},
   ]);
+  for (const group of groups) {
+    group.stored ??= listDeviceSites(group)[0];
+  }
 }
 
 export function mergeSite({entries}) {
@@ -63,5 +75,9 @@ export function mergeSite({entries}) {
     entries.map(entry => entry.site),
     'accessNotes',
   );
-  return {...site, label: getLabel(site)};
+  // Numbers that differ are the devices' own, and none of them is the site's.
+  const isShared = entries.every(it =>
+    agree(toKey(it.site.accountNo), toKey(site.accountNo)),
+  );
+  return {...site, label: getLabel(site), ...(!isShared && {accountNo: ''})};
 }

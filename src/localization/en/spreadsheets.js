@@ -26,7 +26,20 @@ export default {
         filled && `${records(filled)} filled in`,
       ]),
     sheet: 'Sheet',
-    sheetHint: 'This workbook has several. Import one at a time.',
+    sheetHint: 'Import one sheet at a time.',
+    hiddenSheet: name => `${name} (hidden)`,
+    unknownWords: {
+      title: 'What do these words mean?',
+      hint: 'Each answer holds for every row that has the word.',
+      type: word => `The type “${word}”`,
+      result: word => `The result “${word}”`,
+      results: {
+        pass: 'Pass',
+        fail: 'Fail',
+        removed: 'Device removed',
+        none: 'No result',
+      },
+    },
     answers: {
       dateOrder: {
         title: 'Dates',
@@ -37,6 +50,17 @@ export default {
         examples: {
           dmy: '3/4/2027 is read as 3 April.',
           mdy: '3/4/2027 is read as March 4.',
+        },
+      },
+      shortDates: {
+        title: 'Short dates',
+        options: [
+          {value: 'year', label: 'A year'},
+          {value: 'day', label: 'A day'},
+        ],
+        examples: {
+          year: 'Jun-30 ends in a year, and is read as the start of June 2030.',
+          day: 'Jun-30 ends in a day, and is not used. Add its year in the file.',
         },
       },
       sizeUnit: {
@@ -72,7 +96,7 @@ export default {
     filled: 'Records with blanks to fill in',
     repeatedRows: 'Extra rows for the same devices',
     undoHint:
-      'Nothing that you have is overwritten. You can undo the import from Settings → Import devices.',
+      'Nothing that you have is overwritten, except by a later test. You can undo the import from Settings → Import devices.',
     problems: {
       title: count => `${counted(count, 'row')} left out`,
       hint: 'Correct the file and import it again: nothing is added twice.',
@@ -80,6 +104,10 @@ export default {
     warnings: {
       title: count => `${counted(count, 'row')} to check`,
       hint: 'These are imported. A cell that cannot be read goes into the device’s notes.',
+    },
+    sharedSerials: {
+      title: count => counted(count, 'repeated serial'),
+      hint: 'Each of these is imported as a device of its own. If two are really one, merge them afterward.',
     },
     needsRetest: 'Needs a retest',
     samples: 'The first devices',

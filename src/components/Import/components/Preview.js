@@ -5,6 +5,7 @@ import {Conventions, MissingColumns, SheetCard} from './Questions';
 import RowsCard from './RowsCard';
 import SamplesCard from './SamplesCard';
 import SummaryCard from './SummaryCard';
+import WordsCard from './WordsCard';
 
 // Memoised, because progress redraws the screen many times a second.
 export default memo(function Preview(props) {
@@ -14,12 +15,14 @@ export default memo(function Preview(props) {
     <>
       <SheetCard {...props} />
       <MissingColumns {...props} />
+      <WordsCard {...props} />
       <NoDueDates {...props} />
       {isSettled ? <UnusedColumns {...props} /> : null}
       <RowsCard kind="problems" preview={preview} />
       {isSettled ? <SummaryCard {...preview} /> : null}
       <Conventions {...props} />
       <RowsCard kind="warnings" preview={preview} />
+      <RowsCard kind="sharedSerials" preview={preview} />
       <SamplesCard devices={preview.devices} />
       <ColumnsCard {...props} />
     </>

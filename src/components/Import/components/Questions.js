@@ -10,12 +10,15 @@ import ColumnPicker from './ColumnPicker';
 const words = strings.spreadsheets;
 
 export function SheetCard({file, preview, showTable}) {
-  return file.tables.length > 1 ? (
+  return file.tables.length > 1 || preview.table.hidden ? (
     <Card>
       <SelectField
         label={words.sheet}
         hint={words.sheetHint}
-        options={file.tables.map(({name}) => ({value: name, label: name}))}
+        options={file.tables.map(({name, hidden}) => ({
+          value: name,
+          label: hidden ? words.hiddenSheet(name) : name,
+        }))}
         value={preview.table.name}
         onChange={name => showTable(file.tables.find(it => it.name === name))}
       />

@@ -8,7 +8,7 @@ const words = strings.spreadsheets;
 
 const TONES = {problems: 'fail', warnings: 'caution'};
 
-/** The rows of one `kind`, 'problems' or 'warnings', each with its cause. */
+/** The rows of one `kind`, such as 'problems', each with its cause. */
 export default function RowsCard({kind, preview}) {
   const rows = preview[kind];
   return rows.length > 0 ? (

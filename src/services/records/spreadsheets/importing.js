@@ -1,9 +1,26 @@
+import {makeKeptIdFinder, MERGEABLE_TYPES} from 'domain/index';
 import {previewImport} from 'domain/spreadsheets/index';
 import {newId} from 'services/ids';
 import {PAGE_LIMIT, readAllPages} from 'services/storage/bulkReads';
 import {edit} from 'services/storage/edits';
 import {listEntries, logStatements, readImports} from './importLog';
-import {readRecords} from 'services/storage/reads';
+import {parseBody, readRecords} from 'services/storage/reads';
+import {TABLES} from 'services/storage/tables/index';
+
+async function readMerged(db, type) {
+  const rows = await db.select(
+    `SELECT body FROM ${TABLES[type].name} WHERE mergedInto > ''`,
+  );
+  const merged = rows.map(parseBody);
+  const getKeptId = makeKeptIdFinder(
+    new Map(merged.map(it => [it.id, it.mergedInto])),
+  );
+  return merged.map(({id, importKey = ''}) => ({
+    type,
+    importKey,
+    keptId: getKeptId(id),
+  }));
+}
 
 async function readStored(db) {
   const stored = {};
@@ -15,7 +32,14 @@ async function readStored(db) {
   const tested = await db.select(
     "SELECT DISTINCT deviceId FROM reports WHERE state = 'standing'",
   );
-  return {...stored, testedIds: tested.map(row => row.deviceId)};
+  const merged = await Promise.all(
+    MERGEABLE_TYPES.map(it => readMerged(db, it)),
+  );
+  return {
+    ...stored,
+    merged: merged.flat(),
+    testedIds: tested.map(row => row.deviceId),
+  };
 }
 
 /** What importing a table would do to this account. It changes nothing. */

@@ -1,6 +1,7 @@
 import {inSlices, listChildLinks, RECORD_TYPES, TYPE_NAMES} from 'domain/index';
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
+import map from 'lodash/map';
 import {selectForAll} from 'services/database/sql';
 import {readRecordsById} from 'services/storage/bulkReads';
 import {edit} from 'services/storage/edits';
@@ -37,13 +38,32 @@ async function findBookedDevices(db, deviceEntries = []) {
   return new Set(rows.map(row => row.deviceId));
 }
 
+const isEdited = (now, {type, record}) =>
+  !isEqual(now, RECORD_TYPES[type].schema.parse(record));
+
+/** The ids of the sites that a log's entries added, and that were moved or edited since. */
+async function findEditedSites(db, siteEntries = []) {
+  const edited = new Set();
+  await inSlices(
+    siteEntries.filter(it => !it.blanks),
+    async slice => {
+      const stored = await readRecordsById(db, 'site', map(slice, 'record.id'));
+      slice
+        .filter(it => isEdited(stored[it.record.id], it))
+        .forEach(it => edited.add(it.record.id));
+    },
+  );
+  return edited;
+}
+
 /**
  * The `edits` that take back a log's entries, and the count of devices that are
- * `kept`. A record stays if it was edited since, or if one that stays needs it.
+ * `kept`. A record stays if it or its new site was edited since, or if one that stays needs it.
  */
 async function planUndo(db, entries) {
   const byType = groupBy(entries, 'type');
   const booked = await findBookedDevices(db, byType.device);
+  const editedSites = await findEditedSites(db, byType.site);
   const undone = new Map();
   let kept = 0;
 
@@ -53,11 +73,12 @@ async function planUndo(db, entries) {
     const inUse = await findInUse(db, type, ids, undone);
     for (const {record, blanks} of slice) {
       const now = stored[record.id];
-      const isEdited = !isEqual(now, RECORD_TYPES[type].schema.parse(record));
+      const isChanged =
+        isEdited(now, {type, record}) || editedSites.has(record.siteId);
       // A report or a skip relies on all of its device; a site needs only that its customer exists.
       const isNeeded = inUse.has(record.id) && (!blanks || type === 'device');
       const isBooked = booked.has(record.id);
-      if (!isEdited && !isNeeded && !isBooked) {
+      if (!isChanged && !isNeeded && !isBooked) {
         undone.set(`${type} ${record.id}`, {
           type,
           record: {...now, ...blanks},
