@@ -20,8 +20,7 @@ export function toPhoneKey(text) {
 }
 
 /** Whether two sites in streets of one name and number can be one place. */
-export const isSameTown = (one, other) =>
-  agree(toKey(one.city), toKey(other.city));
+const isSameTown = (one, other) => agree(toKey(one.city), toKey(other.city));
 
 const TWINS = {
   site: {

@@ -17,6 +17,9 @@ async function offerResend(db, before, after) {
   const old = listAddresses(before).filter(
     address => !includesAddress(listAddresses(after), address),
   );
+  if (old.length === 0) {
+    return;
+  }
   const items = await listSentToOldAddresses(db, old, toLocalDay(new Date()));
   const addresses = uniq(
     items.flatMap(item => item.owed.newAddresses.map(it => it.address)),
