@@ -30,7 +30,6 @@ export const terms = {
     AVB: 'AVB',
     OTHER: 'Other',
   },
-  assemblies: {main: 'Main assembly', bypass: 'Bypass'},
   fields: {
     cv1: 'Check valve 1',
     relief: 'Relief valve',

@@ -2,7 +2,6 @@ import {guardLastTouch} from 'common/DoubleTapGuard/doubleTap';
 import Icon from 'common/Icon/Icon';
 import {Small, Strong} from 'common/Text/Text';
 import {Pressable, View} from 'react-native';
-import {tones} from 'theme/index';
 import styles from './styles';
 
 /** Anything that is tapped: large enough for a glove, and dimmed while pressed. */
@@ -37,17 +36,10 @@ function SmallButton({label, icon, checked, style, ...props}) {
   );
 }
 
-function FullButton({label, icon, filled, tone, style, ...props}) {
-  const ink = filled ? 'surface' : tone;
+function FullButton({label, icon, filled, style, ...props}) {
+  const ink = filled ? 'surface' : 'ink';
   return (
-    <Tap
-      style={[
-        styles.button,
-        filled && styles.filled,
-        tone && {backgroundColor: tones[tone].ground},
-        style,
-      ]}
-      {...props}>
+    <Tap style={[styles.button, filled && styles.filled, style]} {...props}>
       {icon ? <Icon name={icon} size={22} tone={ink} /> : null}
       <Strong tone={ink} style={styles.label}>
         {label}
@@ -59,7 +51,6 @@ function FullButton({label, icon, filled, tone, style, ...props}) {
 /**
  * `kind` is 'filled' for the one main action of a screen or sheet, 'quiet' for
  * any other step, and 'small' for what acts on one card, row or field.
- * A quiet one takes a `tone`, such as 'pass' once its step is done.
  */
 export default function Button({kind = 'quiet', ...props}) {
   return kind === 'small' ? (

@@ -56,7 +56,6 @@ export default function DropDown({
   value = null,
   invalid,
   compact,
-  disabled,
   onChange,
 }) {
   const [open, setOpen] = useState(false);
@@ -78,7 +77,6 @@ export default function DropDown({
       items={options}
       value={value}
       onSelectItem={option => onChange(option.value)}
-      disabled={disabled}
       placeholder={placeholder}
       props={{
         // On a phone, its TouchableOpacity drops `role`.
@@ -86,11 +84,7 @@ export default function DropDown({
         'aria-label': chosen ? `${label}: ${chosen.label}` : label,
       }}
       containerStyle={compact && styles.compactDropDown}
-      style={[
-        styles.dropDown,
-        invalid && styles.invalid,
-        disabled && styles.fixed,
-      ]}
+      style={[styles.dropDown, invalid && styles.invalid]}
       arrowIconContainerStyle={compact && styles.loneArrow}
     />
   );

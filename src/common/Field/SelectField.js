@@ -12,7 +12,6 @@ export default function SelectField({
   options,
   value,
   optional,
-  disabled,
   beside,
   onChange,
   ...messages
@@ -25,7 +24,6 @@ export default function SelectField({
           options={optional && value ? [...options, NOT_SET] : options}
           value={value}
           invalid={Boolean(messages.error)}
-          disabled={disabled}
           onChange={chosen =>
             onChange(chosen === NOT_SET.value ? null : chosen)
           }

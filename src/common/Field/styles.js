@@ -11,7 +11,6 @@ export default StyleSheet.create({
   text: type.body,
   placeholder: {color: colors.placeholder},
   invalid: shapes.invalid,
-  fixed: {backgroundColor: colors.ground, borderColor: colors.line},
   input: {...shapes.input, ...type.body},
   note: {
     minHeight: 96,

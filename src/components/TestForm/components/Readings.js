@@ -7,8 +7,8 @@ import {
   hasBypass,
   isMarkOnly,
   joinParts,
+  labels,
   printed,
-  terms,
   VALVES_BY_TYPE,
   withLinePressure,
   withReading,
@@ -89,10 +89,7 @@ function Assemblies({device, ...controls}) {
         {hasBypass(device.type) ? (
           <>
             <Small tone="ink">
-              {joinParts(
-                [terms.assemblies.bypass, device.bypass?.serial],
-                ' · ',
-              )}
+              {joinParts([labels.bypass, device.bypass?.serial], ' · ')}
             </Small>
             <Card style={styles.assembly}>
               {listRows('bypass')}
