@@ -1,4 +1,4 @@
-import {aDevice, aReport} from '../support/samples.js';
+import {aDevice, aReport, aSite} from '../support/samples.js';
 import {PASSWORD} from '../support/signUp.js';
 import {expect, test} from './fixtures.js';
 import {daysAway, monthsAway} from './tester.js';
@@ -21,7 +21,8 @@ const licence = number => ({
 /**
  * Every sheet, from every place that offers it. A group's rows run in order, on one account.
  * A row goes to the path `at`, if it has one, taps its `way` to the sheet, types `fill` or
- * does `act`, taps `save`, and then `sees` what was saved. `:site` is the id of the site, and so on.
+ * does `act`, taps `save` (a button, unless it has another `role`), and then `sees` what
+ * was saved. `:site` is the id of the site, and so on.
  */
 const SHEETS = {
   'entry and the test form': {
@@ -41,17 +42,40 @@ const SHEETS = {
       ...licence('BF-1'),
     },
     'gauge, from a test': {
-      way: [/^Gauge: /, 'Add new'],
+      way: [/^Gauge G-1001/, 'Add new'],
       fill: {
         'Serial number': 'G-2002',
         'Last calibration date': monthsAway(-1),
       },
       sees: 'G-2002',
     },
+    'device, from a test': {
+      way: [/Serial A4471/],
+      fill: {'Location on site': 'Boiler room'},
+      sees: 'Boiler room',
+    },
+    'mark, from a test': {
+      way: ['Relief valve mark'],
+      save: 'Did not open',
+      role: 'radio',
+      sees: 'Would fail',
+    },
     'signature, from a test': {
       way: ['Add signature'],
       act: sign,
       sees: 'Completing signs this report',
+    },
+    'move a device': {
+      at: 'devices/:device',
+      way: ['Move to another site', /9 Quay Rd/],
+      save: 'Move',
+      sees: 'Test history',
+    },
+    'email a site’s reports, after a test': {
+      at: 'reports/:report',
+      way: [/^Email 2/],
+      save: 'Send',
+      sees: 'Emails queued',
     },
     'tester, from a correction': {
       at: 'reports/:report',
@@ -128,6 +152,45 @@ const SHEETS = {
       sees: 'Wrong device',
     },
   },
+  'lists and moves': {
+    'book, from a due list': {
+      at: 'due/undated',
+      way: ['Choose several', 'Choose all', 'Book visit'],
+      fill: {'Booked for': daysAway(0)},
+      sees: /^Booked \d/,
+    },
+    'test dates': {
+      at: 'reports',
+      way: ['Dates'],
+      fill: {From: daysAway(-7)},
+      save: 'Show reports',
+      sees: 'to today',
+    },
+    'email, from To file': {
+      at: 'to-file/:authority',
+      way: ['Email all'],
+      save: 'Send',
+      sees: 'Emails queued',
+    },
+    'mark filed, from To file': {
+      way: ['Choose all', 'Mark filed'],
+      save: 'Mark filed',
+      sees: 'Marked filed',
+    },
+    'email, from Reports': {
+      at: 'reports',
+      way: ['Email unsent reports'],
+      save: 'Send',
+      sees: 'Emails queued',
+    },
+    'former customer': {
+      at: 'customers/:customer',
+      way: ['No longer a customer'],
+      fill: {Reason: 'Retired'},
+      save: 'Take off lists',
+      sees: 'Bring back',
+    },
+  },
   settings: {
     tester: {at: 'settings', way: ['Edit your details'], ...licence('BF-3')},
     signature: {way: ['Add signature'], act: sign, sees: 'Draw again'},
@@ -159,7 +222,7 @@ const SHEETS = {
   },
 };
 
-/** A site with one untested device and two tested today. Resolves with the ids that paths use. */
+/** A site with one untested device and two tested today, and an empty site. Resolves with the ids that paths use. */
 async function seed(tester) {
   let reports;
   const world = await tester.signInSeeded({tester: {licenceNo: ''}}, seeded => {
@@ -170,6 +233,10 @@ async function seed(tester) {
       aReport({...seeded, device}, {testDate: daysAway(0)}),
     );
     return [
+      {
+        type: 'site',
+        record: aSite({customerId: seeded.customer.id, address: '9 Quay Rd'}),
+      },
       ...devices.map(record => ({type: 'device', record})),
       ...reports.map(record => ({type: 'report', record})),
     ];
@@ -181,7 +248,16 @@ for (const [group, rows] of Object.entries(SHEETS)) {
   test(`every sheet opens and saves: ${group}`, async ({tester, page}) => {
     const records = await seed(tester);
     for (const [name, row] of Object.entries(rows)) {
-      const {at, way, fill = {}, act, save = 'Save', sees} = row;
+      const {
+        at,
+        way,
+        fill = {},
+        act,
+        save = 'Save',
+        role = 'button',
+        sees,
+      } = row;
+      const saver = tester.sheet.getByRole(role, {name: save, exact: true});
       await test.step(name, async () => {
         if (at) {
           const path = at.replace(/:(\w+)/g, (_, type) => records[type].id);
@@ -192,10 +268,10 @@ for (const [group, rows] of Object.entries(SHEETS)) {
             ? tester.open(button)
             : tester.tap(button));
         }
-        await expect(tester.button(save, tester.sheet)).toBeVisible();
+        await expect(saver).toBeVisible();
         await tester.fill(fill);
         await act?.(tester);
-        await tester.tap(save, tester.sheet);
+        await tester.touch(saver);
         await expect(tester.sheet).toHaveCount(0);
         await tester.sees(sees);
       });

@@ -7,7 +7,7 @@ export const grounds = StyleSheet.create(
 );
 
 export default StyleSheet.create({
-  label: {...shapes.row, gap: space.xs, maxWidth: '100%', paddingRight: 2},
+  label: {...shapes.row, gap: space.xs, maxWidth: '100%'},
   pill: {
     paddingVertical: 3,
     paddingLeft: space.s,
