@@ -25,6 +25,13 @@ import TodaysVisits from './components/TodaysVisits';
 import {useTappedNotification} from './hooks/useTappedNotification';
 import Welcome from './components/Welcome';
 
+const PLACES = [
+  [ROUTES.customers, 'account-group-outline', strings.customer.list],
+  [ROUTES.reports, 'file-document-outline', strings.filing.reports],
+  [ROUTES.yearAhead, 'calendar-month-outline', strings.due.yearAhead],
+  [ROUTES.gauges, 'gauge', strings.gauge.list],
+];
+
 export default function Home({navigation}) {
   const today = useToday();
   const home = useRead(readHome, today);
@@ -73,26 +80,14 @@ export default function Home({navigation}) {
                 ) : null}
                 {hasReports ? <VerifyBanner /> : null}
                 <Menu>
-                  <MenuRow
-                    icon="account-group-outline"
-                    label={strings.customer.list}
-                    onPress={go(ROUTES.customers)}
-                  />
-                  <MenuRow
-                    icon="file-document-outline"
-                    label={strings.filing.reports}
-                    onPress={go(ROUTES.reports)}
-                  />
-                  <MenuRow
-                    icon="calendar-month-outline"
-                    label={strings.due.yearAhead}
-                    onPress={go(ROUTES.yearAhead)}
-                  />
-                  <MenuRow
-                    icon="gauge"
-                    label={strings.gauge.list}
-                    onPress={go(ROUTES.gauges)}
-                  />
+                  {PLACES.map(([route, icon, label]) => (
+                    <MenuRow
+                      key={route}
+                      icon={icon}
+                      label={label}
+                      onPress={go(route)}
+                    />
+                  ))}
                 </Menu>
               </Column>
             </Columns>
