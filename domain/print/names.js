@@ -22,9 +22,10 @@ const toSubjectPart = text =>
     SUBJECT_PART_LETTERS,
   ).trim();
 
-const getFileStem = ({identity: {kind, address, serial, day}}) =>
+const getFileStem = ({state, identity: {kind, address, serial, day}}) =>
   joinParts(
     [
+      state?.toLowerCase(),
       printed.fileKinds[kind],
       toFilePart(address, ADDRESS_LETTERS),
       toFilePart(serial, SERIAL_LETTERS),

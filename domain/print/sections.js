@@ -58,7 +58,10 @@ export function describeDevice(
     [labels.installDate, device.installDate && formatDay(device.installDate)],
     [labels.bypassMake, bypass.make],
     [labels.bypassModel, bypass.model],
-    [labels.bypassSerial, bypass.serial],
+    [
+      labels.bypassSerial,
+      hasBypass(device.type) && orNotRecorded(bypass.serial),
+    ],
     [labels.bypassSize, size(bypass)],
   ]);
 }
@@ -107,7 +110,7 @@ function describeRemarks(report, {earlierRepairs}, {labels}) {
   ];
   return section(printed.remarks, [
     ...earlierRepairs,
-    [labels.repairs, repairs || printed.none],
+    [labels.repairs, repairs || (earlierRepairs.length === 0 && printed.none)],
     [printed.comments, comments],
     ...(result === frozen.computedResult ? [] : override),
   ]);

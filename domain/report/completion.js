@@ -1,11 +1,7 @@
-import isEqual from 'lodash/isEqual.js';
-import isPlainObject from 'lodash/isPlainObject.js';
 import isUndefined from 'lodash/isUndefined.js';
-import mapValues from 'lodash/mapValues.js';
 import omit from 'lodash/omit.js';
 import omitBy from 'lodash/omitBy.js';
 import pick from 'lodash/pick.js';
-import pickBy from 'lodash/pickBy.js';
 import {toLocalDay} from '../dates.js';
 import {isInspected} from '../devices.js';
 import {getDueSetBy} from '../due/dueDates.js';
@@ -15,25 +11,6 @@ import {reviewReport} from '../testing/review.js';
 import {applyReview} from '../testing/verification.js';
 import {addToHistory, EMPTY_HISTORY, listTestIds} from './history.js';
 import {copyFailures, linkDraft} from './links.js';
-
-/**
- * A correction's header with the customer, site, device and tester as they are
- * now. The serial that the device replaced belongs to the report, and stays.
- */
-export const getCurrentHeader = (header, current) =>
-  buildHeader({
-    ...current,
-    predecessor: {serial: header.device.replacedSerial},
-  });
-
-const keepPrinted = value =>
-  isPlainObject(value)
-    ? mapValues(pickBy(omit(value, 'id')), keepPrinted)
-    : value;
-
-/** Whether a header prints what today's would. One of 0.1.0 lacks the later fields. */
-export const isCurrentHeader = (header, current) =>
-  isEqual(keepPrinted(header), keepPrinted(getCurrentHeader(header, current)));
 
 /**
  * Makes a `basis`, which a draft is judged by: `{header, gauge, limits, options}`.

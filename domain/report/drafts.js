@@ -56,7 +56,7 @@ export const newTest = ({id, deviceId, device, unit, gaugeId, lastReport}) => ({
   shutOff1: null,
   shutOff2: null,
   installation: suggestInstallation(device, lastReport),
-  properlyInstalled: lastReport?.properlyInstalled ?? null,
+  properlyInstalled: null,
   repairs: '',
   comments: '',
   result: null,

@@ -1,9 +1,10 @@
+import difference from 'lodash/difference.js';
 import min from 'lodash/min.js';
 import pick from 'lodash/pick.js';
 import takeRight from 'lodash/takeRight.js';
 import {isInspected} from '../devices.js';
 import {MAX_FAILURES} from '../schemas/reportHistory.js';
-import {listFailuresBefore, listRetests} from './history.js';
+import {listFailuresBefore, listRetests, listTestIds} from './history.js';
 
 /** What a retest keeps of the failed test that it follows. */
 export const copyFailedTest = failed => ({
@@ -29,12 +30,25 @@ export const copyFailures = (history, retestId) =>
     }),
   );
 
+/** Whether a failed test has been withdrawn, or corrected to a pass. */
+export const isFailureUndone = test =>
+  Boolean(test?.withdrawal) || test?.report.result === 'pass';
+
+/** The standing reports of the tests recorded since a draft was begun. An older draft knows only of its failure. */
+export function listReportsSince({knownTestIds, retestOfId}, history) {
+  return knownTestIds
+    ? difference(listTestIds(history), knownTestIds)
+        .map(history.findTest)
+        .flatMap(test => (test.withdrawal ? [] : test.report))
+    : listRetests(history, retestOfId);
+}
+
 function linkFailedTest({retestOfId, frozen}, history) {
   const failed = history.findTest(retestOfId);
   if (!failed) {
     return {retestOfId, before: frozen.before};
   }
-  return failed.withdrawal
+  return isFailureUndone(failed)
     ? {retestOfId: null, before: undefined}
     : {retestOfId: failed.report.id, before: copyFailedTest(failed.report)};
 }

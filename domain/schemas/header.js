@@ -14,7 +14,7 @@ const assembly = z.object({
   sizeMm: choice(SIZES_MM).nullable(),
 });
 
-const PARTS = {
+export const HEADER_PARTS = {
   customer: z.object({
     id: id.optional(),
     name: line,
@@ -23,6 +23,7 @@ const PARTS = {
     address: laterNote,
   }),
   site: z.object({
+    id: id.optional(),
     label: line,
     address: line,
     city: line,
@@ -55,13 +56,21 @@ const PARTS = {
 
 /** What a report keeps of the records that it is about. */
 export const headerSchema = z.object({
-  ...PARTS,
-  authority: PARTS.authority.nullable(),
+  ...HEADER_PARTS,
+  authority: HEADER_PARTS.authority.nullable(),
+});
+
+/** The `current` records with the authority that a header names, which may no longer be its site's. */
+export const underNamedAuthority = ({authority}, current) => ({
+  ...current,
+  authority:
+    authority && (current.pastAuthorities?.[authority.id] ?? current.authority),
 });
 
 /** Copies the header's fields from the current records. */
 export function buildHeader({predecessor, ...records}) {
-  const copy = part => pick(records[part], Object.keys(PARTS[part].shape));
+  const copy = part =>
+    pick(records[part], Object.keys(HEADER_PARTS[part].shape));
   return {
     customer: copy('customer'),
     site: {

@@ -1,6 +1,5 @@
 import pick from 'lodash/pick.js';
 import {plusDays} from '../dates.js';
-import {buildHeader} from '../schemas/header.js';
 
 /** A report's filings, the latest first. It has several if its site changed authority. */
 export const listFilings = filing => [
@@ -17,15 +16,3 @@ export const getFilingDeadline = ({testDate, isRefiling, frozen}, authority) =>
 /** The reports of 0.1.0, which have no rules version, were filed without the app knowing. */
 export const tracksFiling = ({status, frozen}) =>
   status === 'complete' && Boolean(frozen.rulesVersion);
-
-/** A correction that names the site's authority, and the tester's number with it. */
-export function withCurrentAuthority(draft, current) {
-  const {authority, tester} = buildHeader(current);
-  const kept = draft.frozen.header;
-  const header = {
-    ...kept,
-    authority,
-    tester: {...kept.tester, licenceNo: tester.licenceNo},
-  };
-  return {...draft, frozen: {...draft.frozen, header}};
-}

@@ -9,8 +9,10 @@ export const getCalibrationDue = ({lastCalibrated, intervalMonths}) =>
 export const isOutOfCalibration = ({certDate, intervalMonths, testDate}) =>
   testDate > getCalibrationDue({lastCalibrated: certDate, intervalMonths});
 
-const listCalibrations = ({pastCalibrations = [], lastCalibrated}) =>
-  [...pastCalibrations, lastCalibrated].filter(Boolean);
+const listCalibrations = ({pastCalibrations = [], lastCalibrated}) => [
+  ...pastCalibrations.filter(day => day < lastCalibrated),
+  lastCalibrated,
+];
 
 /** The fields to set on a gauge that was last calibrated on `day`. It remembers the earlier days. */
 export const recordCalibration = (gauge, day) => ({

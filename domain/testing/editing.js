@@ -6,6 +6,7 @@ import {toLocalDay} from '../dates.js';
 import {FIELDS} from '../devices.js';
 import {BLANK_READING} from '../report/drafts.js';
 import {NOTE_LENGTH} from '../schemas/fields.js';
+import {underNamedAuthority} from '../schemas/header.js';
 import {convertCriteria, getCurrentCriteria} from './limits.js';
 import {readEntry} from './pressure.js';
 import {formatTimeOfDay} from './time.js';
@@ -102,13 +103,17 @@ export const withRepair = (draft, repair) => ({
     .slice(0, NOTE_LENGTH),
 });
 
-/** A time belongs to its day, so another date clears it. */
+/** A new test's time came with Today, so another date clears it. A correction keeps its report's. */
 export const withTestDate = (draft, testDate) =>
-  testDate === draft.testDate ? draft : {...draft, testDate, testTime: null};
+  testDate === draft.testDate
+    ? draft
+    : {...draft, testDate, ...(!draft.replacesId && {testTime: null})};
 
 export function withToday(draft, now) {
   const dated = withTestDate(draft, toLocalDay(now));
-  return {...dated, testTime: dated.testTime || formatTimeOfDay(now)};
+  return dated.testTime || dated.replacesId
+    ? dated
+    : {...dated, testTime: formatTimeOfDay(now)};
 }
 
 /** A certification date belongs to one gauge, so another has to be confirmed. */
@@ -117,33 +122,15 @@ export const withGauge = (draft, gaugeId) =>
 
 const CRITERIA = ['limits', 'options'];
 
-const unfreeze = (draft, keys) => ({
-  ...draft,
-  frozen: omit(draft.frozen, keys),
-});
-
-/** A correction takes the gauge's details as they are now. */
-export const withCurrentGauge = draft => unfreeze(draft, ['gauge']);
-
-/** A correction takes the limits and options as they are now. */
-export const withCurrentCriteria = draft =>
-  unfreeze(draft, [...CRITERIA, 'limitsOf']);
-
-/** Another type of device has other limits. */
-export function withHeader(draft, header) {
-  const {frozen} =
-    header.device.type === draft.frozen.header?.device.type
-      ? draft
-      : withCurrentCriteria(draft);
-  return {...draft, frozen: {...frozen, header}};
-}
-
 const getCriteriaNow = ({frozen}, unit, current) =>
-  getCurrentCriteria(frozen.header.device.type, unit, current);
+  getCurrentCriteria(
+    frozen.header.device.type,
+    unit,
+    underNamedAuthority(frozen.header, current),
+  );
 
 /** Whether a draft is judged by the limits and options that are set now. */
-export const hasCurrentCriteria = (draft, current) =>
-  !draft.frozen.limits ||
+const hasCurrentCriteria = (draft, current) =>
   isEqual(
     pick(draft.frozen, CRITERIA),
     pick(getCriteriaNow(draft, draft.unit, current), CRITERIA),

@@ -29,7 +29,7 @@ export const readEntry = (text, unit) => ({
   value: parsePressure(text, unit).value ?? null,
 });
 
-/** For limits only: a reading is never converted. It never gives zero, which every reading would pass. */
+/** For limits and charts: a reading is judged as typed. It never gives zero, which every reading would pass. */
 export function convertLimit(value, from, to) {
   if (from === to) {
     return value;

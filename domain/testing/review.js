@@ -105,6 +105,15 @@ function findOverride({override, overrideTo, result}, computedResult) {
   return override && (overrideTo ?? result) === opposite ? opposite : null;
 }
 
+/** A run of spaces counts as one, but not in a report that was locked before version 3 of the rules. */
+function measureReason({overrideReason, status}, {rulesVersion = 1}) {
+  const counted =
+    status === 'complete' && rulesVersion < 3
+      ? overrideReason
+      : overrideReason.replace(/[\s\p{Cf}]+/gu, ' ');
+  return [...counted.trim()].length;
+}
+
 /** Whether a draft misses the result of an override that the tester never switched off. */
 export const hasLostOverride = ({override, overrideFor, overrideTo}, review) =>
   Boolean(override || overrideFor) && overrideTo !== review.result;
@@ -144,8 +153,7 @@ export function reviewReport(entered, basis, today, lastReadings) {
     lastReadings,
   });
   const overrideTo = findOverride(report, result);
-  const reasonGiven =
-    [...report.overrideReason.trim()].length >= OVERRIDE_REASON_LENGTH;
+  const reasonGiven = measureReason(report, basis) >= OVERRIDE_REASON_LENGTH;
   return {
     fields,
     computedResult: result,

@@ -52,6 +52,7 @@ export const labels = {
   inspection: 'Inspection',
   gap: 'Measured gap',
   repairs: 'Repairs made',
+  limits: 'Pass limits',
   gauge: 'Gauge',
   certDate: 'Gauge certification date',
   tester: 'Tester',

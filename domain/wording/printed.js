@@ -40,6 +40,7 @@ export const printed = {
   },
   remarks: 'Remarks',
   comments: 'Comments',
+  gaugeWithInterval: (gauge, months) => `${gauge}, ${months}-month interval`,
   gaugeAndTester: 'Gauge and tester',
   companyAddress: 'Company address',
   companyPhone: 'Company phone',

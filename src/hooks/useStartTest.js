@@ -27,8 +27,8 @@ const readFormAhead = (db, params) =>
 
 /**
  * Gives a function that opens the test form for `{deviceId}`, for a retest if
- * the device has failed, or for a correction of the report that `corrects` names.
- * If that work has a draft already, it offers the draft.
+ * the device failed lately or `retest` is set, or for a correction of the report
+ * that `corrects` names. If that work has a draft already, it offers the draft.
  */
 export function useStartTest({replace = false} = {}) {
   const navigation = useNavigation();

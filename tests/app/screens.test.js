@@ -105,7 +105,7 @@ test('a report opens its email sheet, its retest and its correction', async () =
     ['Correct this report', /^Replaces report/],
   );
   expect(screen.getByText('Would fail: below 5.0 psi')).toBeOnTheScreen();
-  expect(screen.queryByText('Use today’s details')).not.toBeOnTheScreen();
+  expect(screen.queryByText(/^Use today’s/)).not.toBeOnTheScreen();
 });
 
 test('a correction offers today’s details once they differ', async () => {
@@ -120,9 +120,9 @@ test('a correction offers today’s details once they differ', async () => {
     ['Back', 'Year ahead'],
     ...TO_REPORT,
     ['Correct this report', /Licence BF-20417/],
-    ['Use today’s details', /Licence BF-9/],
+    ['Use today’s licence number', /Licence BF-9/],
   );
-  expect(screen.queryByText('Use today’s details')).not.toBeOnTheScreen();
+  expect(screen.queryByText(/^Use today’s/)).not.toBeOnTheScreen();
 });
 
 test('each screen and sheet under Settings opens', async () => {

@@ -209,7 +209,7 @@ test('the system’s calendar sets a date, and a newer certification can update 
       nativeEvent: {timestamp: Date.now()},
     });
   }
-  await tap('Update the gauge to this date');
+  await tap('Save as a new calibration');
   await sees('Gauge updated');
   expect(await readRecords(db, 'gauge')).toMatchObject([
     {lastCalibrated: today()},

@@ -1,9 +1,16 @@
 import {aReport} from '../support/samples.js';
 import {expect, test} from './fixtures.js';
-import {today} from './tester.js';
+import {monthsAway, today} from './tester.js';
 
 const withReport = typed => world => [
-  {type: 'report', record: aReport(world, {testDate: today(), typed})},
+  {
+    type: 'report',
+    record: aReport(world, {
+      testDate: today(),
+      gaugeCertDate: world.gauge.lastCalibrated,
+      typed,
+    }),
+  },
 ];
 
 test('a failed device stays on Home until its retest, which shows both readings', async ({
@@ -41,6 +48,35 @@ test('a correction replaces a locked report, and both stay', async ({
   await tester.sees('Held at 6.0 psid');
   await tester.tap('Open the correction');
   await tester.sees('Held at 6.6 psid');
+});
+
+test('a gauge’s mistyped date is not kept as a calibration, and a past one can be removed', async ({
+  tester,
+}) => {
+  const lastCalibrated = monthsAway(-15);
+  await tester.signInSeeded({
+    gauge: {lastCalibrated, pastCalibrations: ['2020-03-04']},
+  });
+  await tester.tap('Gauges');
+  await tester.open('G-1001');
+  await tester.fill({'Last calibration date': monthsAway(-12)});
+  await tester.touch(tester.page.getByRole('checkbox', {name: 'Recalibrated'}));
+  await tester.tap('Remove 4 Mar 2020');
+  await tester.tap('Save');
+  await tester.open('G-1001');
+  await expect(tester.text(/^Remove /)).toHaveCount(1);
+  await tester.fill({'Last calibration date': today()});
+  await tester.tap('Save');
+  await tester.sees('Mid-West 845 · G-1001');
+  await tester.tap('Back');
+  await tester.startTest();
+  await tester.fill({'Test date': monthsAway(-1)});
+  await tester.open(/^Confirm the gauge/);
+  await tester.sees('Gauge out of calibration');
+  await expect(tester.text(/^Certified /)).toHaveCSS(
+    'color',
+    'rgb(138, 83, 0)',
+  );
 });
 
 test('after a site’s last device, Next device opens the picker, with Home behind it', async ({

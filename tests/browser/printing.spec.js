@@ -14,7 +14,9 @@ async function withReports(tester, count = 1) {
     tester: {id: account.id},
     authority: {reportEmail: null},
   });
-  const reports = Array.from({length: count}, () => aReport(world));
+  const reports = Array.from({length: count}, () =>
+    aReport(world, {gaugeCertDate: world.gauge.lastCalibrated}),
+  );
   const changes = [
     ...toChanges(world),
     ...reports.map(report => aChange('report', report)),

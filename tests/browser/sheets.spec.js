@@ -81,7 +81,7 @@ const SHEETS = {
       at: 'reports/:report',
       way: ['Correct this report', 'Correct other details', 'Tester'],
       ...licence('BF-2'),
-      sees: 'Use today’s details',
+      sees: 'Licence BF-2',
     },
     'new owner': {
       at: 'sites/:site',

@@ -134,10 +134,7 @@ test('a correction keeps the old header and limits, until today’s header is as
   const draft = domain.newCorrection({id: randomUUID(), report});
   const kept = completed(draft, today);
   const refreshed = completed(
-    domain.withHeader(
-      draft,
-      domain.getCurrentHeader(draft.frozen.header, today),
-    ),
+    domain.withTodaysDetails(draft, ['Customer'], today),
     today,
   );
   assert.equal(refreshed.frozen.header.device.replacedSerial, 'OLD-1');

@@ -132,7 +132,11 @@ describe('an override', () => {
   });
 
   test('lapses in a correction that takes today’s limits', () => {
-    const draft = domain.withCurrentCriteria(correct(lock(overridden)));
+    const draft = domain.withTodaysDetails(
+      correct(lock(overridden)),
+      ['Pass limits'],
+      withLimit(4.5),
+    );
     const {result, override} = lock(draft, withLimit(4.5));
     assert.deepEqual([result, override], ['pass', false]);
   });
@@ -258,10 +262,7 @@ describe('a correction', () => {
     const current = {...world, device: {...world.device, type: 'DC'}};
     const draft = correct(aReport(world));
     const fixed = lock(
-      domain.withHeader(
-        draft,
-        domain.getCurrentHeader(draft.frozen.header, current),
-      ),
+      domain.withTodaysDetails(draft, ['Device type'], current),
       current,
     );
     assert.deepEqual(fixed.frozen.limits, {cv1: 1, cv2: 1});

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {withCurrentCriteria} from 'domain/index';
+import {withTodaysDetails} from 'domain/index';
 import {removeRecord} from 'services/records/entry/removal';
+import {readCurrent} from 'services/records/reports/testing';
 import {
   listLimitOwners,
   readLimitTable,
@@ -67,7 +68,11 @@ test('a correction keeps the limits and whose they were, until it takes today’
   await resetCriteria(db, {authorityId: authority.id, deviceType: 'RPZ'});
   const second = await record({corrects: first});
   const third = await complete(
-    withCurrentCriteria(await begin({corrects: second})),
+    withTodaysDetails(
+      await begin({corrects: second}),
+      ['Pass limits'],
+      await readCurrent(db, second.deviceId),
+    ),
   );
   assert.deepEqual(
     [second, third].map(({frozen}) => [frozen.limits.cv1, frozen.limitsOf]),

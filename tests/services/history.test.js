@@ -4,7 +4,7 @@ import {test} from 'node:test';
 import {
   asPlainTest,
   describeReport,
-  isCurrentHeader,
+  listDifferences,
   reportText,
 } from 'domain/index';
 import map from 'lodash/map.js';
@@ -283,15 +283,15 @@ test('a second correction names the first report too, which may be the one that 
 });
 
 test('a header of 0.1.0 has not changed for lacking fields that are still blank', async () => {
-  const {world, record} = await setUp();
-  const header = omit((await record()).frozen.header, [
-    'site.accountNo',
-    'device.bypass',
+  const {world, record, begin} = await setUp();
+  const draft = omit(await begin({corrects: await record()}), [
+    'frozen.header.site.accountNo',
+    'frozen.header.device.bypass',
   ]);
   const site = {...world.site, accountNo: '4410'};
   assert.deepEqual(
-    [world, {...world, site}].map(it => isCurrentHeader(header, it)),
-    [true, false],
+    [world, {...world, site}].map(it => listDifferences(draft, it).length),
+    [0, 1],
   );
 });
 

@@ -3,10 +3,9 @@ import {mock, test} from 'node:test';
 import {
   asPlainTest,
   FIELDS,
-  getCurrentHeader,
   plusMonths,
   reportText,
-  withHeader,
+  withTodaysDetails,
 } from 'domain/index';
 import last from 'lodash/last.js';
 import map from 'lodash/map.js';
@@ -161,7 +160,7 @@ function makeActions(phone, tests, random, seen) {
       frozen.set(draft, {type, limit: limits[DECIDING[type]?.[0]]});
     } else {
       const current = await readCurrent(phone.db, phone.deviceId);
-      draft = withHeader(draft, getCurrentHeader(header, current));
+      draft = withTodaysDetails(draft, ['Device type'], current);
       frozen.set(draft, {type});
       seen.add('corrected type');
     }

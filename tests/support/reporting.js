@@ -12,6 +12,7 @@ import {
   readCurrent,
   readTestStart,
 } from 'services/records/reports/testing';
+import {openPhoneDatabase, storeWorld} from './phone.js';
 import {aDraft} from './samples.js';
 
 export const FAILING = {cv1: '4.2'};
@@ -47,6 +48,13 @@ export function reportingOn(db, world) {
       saveWithdrawal(db, {...newWithdrawal(report), reason}),
     print: async report => reportText((await view(report)).description),
   };
+}
+
+/** The same on a new phone, with its `db` and `world`. */
+export async function openReporting(fields) {
+  const db = await openPhoneDatabase();
+  const world = await storeWorld(db, fields);
+  return {db, world, ...reportingOn(db, world)};
 }
 
 /** Stops the clock at noon on 6 January 2027. Each report is completed a second later. */

@@ -39,7 +39,7 @@ export default function PromptDialog() {
   return (
     <Sheet title={prompt.title} footer={buttons} onDismiss={() => answer()}>
       {prompt.points?.map(point => (
-        <Banner key={point.text} {...point} />
+        <Banner key={point.title ?? point.text} {...point} />
       ))}
       {prompt.body ? <Body>{prompt.body}</Body> : null}
     </Sheet>

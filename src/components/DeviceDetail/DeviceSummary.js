@@ -13,6 +13,7 @@ import {ROUTES} from 'navigation/routes';
 import {ask} from 'services/prompts';
 import {readSuccessor, restoreDevice} from 'services/records/entry/restoring';
 import DeviceCard from './DeviceCard';
+import ReadingsChart from './ReadingsChart';
 
 const words = strings.device;
 
@@ -64,6 +65,7 @@ export default function DeviceSummary({device}) {
         onPress={() => navigation.push(ROUTES.site, {siteId})}
       />
       <DeviceCard device={device} />
+      <ReadingsChart device={device} />
     </>
   );
 }

@@ -8,6 +8,7 @@ import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {readRecord} from 'services/storage/reads';
+import PastCalibrations from './PastCalibrations';
 
 const words = strings.gauge;
 
@@ -41,7 +42,13 @@ export default function GaugeForm({navigation, route}) {
       onSaved={() => navigation.goBack()}
       removable={gaugeId && {type: 'gauge', label: words.remove, screens: 1}}>
       <Card>
-        <GaugeFields />
+        <GaugeFields>
+          <FormField
+            name="pastCalibrations"
+            as={PastCalibrations}
+            stored={stored.data?.lastCalibrated}
+          />
+        </GaugeFields>
         {gaugeId ? <FormField name="active" as={StatusField} /> : null}
       </Card>
     </FormScreen>

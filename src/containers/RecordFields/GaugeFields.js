@@ -1,11 +1,6 @@
 import DateField from 'common/Field/DateField';
 import FormField from 'common/Form/FormField';
-import {
-  toLocalDay,
-  gaugeSchemaOn,
-  labels,
-  recordCalibration,
-} from 'domain/index';
+import {toLocalDay, gaugeSchemaOn, labels} from 'domain/index';
 import strings from 'localization/strings';
 import {newId} from 'services/ids';
 import {saveRecord} from 'services/storage/edits';
@@ -22,16 +17,11 @@ export const gaugeForm = gauge => ({
     intervalMonths: '12',
     active: true,
   },
-  save: (db, record, base) =>
-    saveRecord(
-      db,
-      'gauge',
-      {...record, ...recordCalibration(base, record.lastCalibrated)},
-      base,
-    ),
+  save: (db, record, base) => saveRecord(db, 'gauge', record, base),
 });
 
-export default function GaugeFields() {
+/** `children` go under the date. */
+export default function GaugeFields({children}) {
   return (
     <>
       <FormField name="make" label={labels.make} />
@@ -42,6 +32,7 @@ export default function GaugeFields() {
         as={DateField}
         required
       />
+      {children}
       <FormField
         name="intervalMonths"
         label={strings.gauge.interval}

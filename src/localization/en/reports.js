@@ -28,6 +28,8 @@ export default {
       open: 'Withdraw this report',
       title: 'Withdraw this report?',
       text: 'Use this for a test on the wrong device. The report and its corrections are kept, marked Withdrawn, and no longer set the device’s result or due date. This cannot be undone.',
+      failureStands: date =>
+        `The failed test of ${date} then counts again, and the device needs a retest.`,
       reason: 'Reason',
       action: 'Withdraw',
       done: 'Report withdrawn',
@@ -47,6 +49,12 @@ export default {
       retestOf: number =>
         `Retest of report ${number}. Both sets of readings are printed.`,
       notRetest: 'Record it as a separate test',
+      failedOn: date => `A new test. The last one, on ${date}, failed.`,
+      asRetest: 'Record it as the retest',
+      testedSince: (date, result, overrules) =>
+        `Since you began this draft, a ${result} dated ${date} has been recorded. ${overrules ? 'This report will set the device’s result in its place' : 'This report is older, and will not set the device’s result'}`,
+      failurePassed:
+        'The failed test has been corrected to a Pass, so this is no longer a retest.',
       correctedMeanwhile: number =>
         `Report ${number} has corrected this test since you began. This draft does not have its changes, and will replace it.`,
       withdrawnMeanwhile:
@@ -55,6 +63,12 @@ export default {
         'The failed test has been withdrawn, so this is no longer a retest.',
       failureCorrected: number =>
         `The failed test has been corrected. This takes its readings from report ${number}.`,
+    },
+    chart: {
+      title: 'Readings over the years',
+      value: (value, converted) => (converted ? `≈${value}` : value),
+      point: (date, reading, limit, verdict) =>
+        `${date}: ${reading}, minimum ${limit}, ${verdict}`,
     },
     overtaken: {
       title: device => `${device} was corrected on two phones`,

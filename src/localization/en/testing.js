@@ -16,13 +16,20 @@ export default {
       title: 'Correct other details',
       summary: 'Unit, gauge, limits, names and addresses',
       about:
-        'Edit the gauge, limits, customer, site or device first. Then come back here to use the new details.',
-      header: 'Customer, site, device or tester details have changed since.',
-      takeHeader: 'Use today’s details',
-      gauge: name => `The gauge is now ${name}.`,
-      takeGauge: 'Use today’s gauge details',
-      criteria: 'The pass limits have changed since.',
-      takeCriteria: 'Use today’s limits',
+        'What you change from here goes into your records and this correction.',
+      difference: (reported, today) =>
+        `Report: ${reported || 'blank'}\nToday: ${today || 'blank'}`,
+      take: label =>
+        `Use today’s ${label.replace(/^[A-Z](?=[a-z])/, it => it.toLowerCase())}`,
+      ask: {
+        title: 'Which was true on the day of the test?',
+        choices: [
+          {label: 'Keep the report’s details', value: 'keep'},
+          {label: 'Use today’s details', value: 'take'},
+          {label: 'Choose one by one'},
+        ],
+      },
+      unchanged: 'This correction changes nothing on the report',
     },
     unit: 'Readings are in',
     unitHint: 'The numbers stay as you typed them.',
@@ -38,7 +45,7 @@ export default {
     notCertified: 'Date not confirmed',
     certUnknown:
       'Enter the date of the certificate that was valid on the test day.',
-    updateGauge: 'Update the gauge to this date',
+    updateGauge: 'Save as a new calibration',
     gaugeUpdated: 'Gauge updated',
     minimum: limit => `Min ${limit}`,
     aboveRelief: buffer => `${buffer} above relief`,

@@ -47,7 +47,11 @@ export default function LockedCard({report, current, state, round}) {
         />
       ) : null}
       {withdrawing ? (
-        <WithdrawSheet report={report} onClose={() => setWithdrawing(false)} />
+        <WithdrawSheet
+          report={report}
+          history={current.history}
+          onClose={() => setWithdrawing(false)}
+        />
       ) : null}
     </Card>
   );

@@ -19,7 +19,7 @@ export default function NextSteps({report, current, listedDevice, round}) {
         <ListRow
           icon="wrench-outline"
           title={words.retest}
-          onPress={() => startTest({deviceId: report.deviceId})}
+          onPress={() => startTest({deviceId: report.deviceId, retest: true})}
         />
       ) : null}
       {round && isRoundUnderWay(round) ? (

@@ -1,61 +1,72 @@
 import {useNavigation} from '@react-navigation/native';
-import Button from 'common/Button/Button';
 import {Chip} from 'common/Choices/Choices';
 import Collapsible from 'common/Collapsible/Collapsible';
+import {useAnchor} from 'common/Field/Field';
 import {Wrap} from 'common/Layout/Layout';
 import Banner from 'common/Banner/Banner';
 import TesterSheet from 'containers/RecordFields/TesterSheet';
 import {Small} from 'common/Text/Text';
 import {
-  getCurrentHeader,
-  formatGauge,
-  hasCurrentCriteria,
-  isCurrentHeader,
   labels,
-  withCurrentCriteria,
-  withCurrentGauge,
-  withHeader,
+  listDifferences,
+  withRecordEdit,
+  withTodaysDetails,
 } from 'domain/index';
+import {useDatabase} from 'hooks/useDatabase';
 import strings from 'localization/strings';
-import isMatch from 'lodash/isMatch';
+import pick from 'lodash/pick';
 import {ROUTES} from 'navigation/routes';
-import {useState} from 'react';
-import {useFormPart} from '../formState';
-import {getGauge} from '../gaugeState';
+import {useEffect, useRef, useState} from 'react';
+import {View} from 'react-native';
+import {tell} from 'services/prompts';
+import {followRecordEdits} from 'services/records/reports/recordEdits';
+import {useFormPart, useFormStore} from '../formState';
+import styles from '../styles';
 import UnitChoice from './UnitChoice';
 
 const words = strings.test.correction;
 
-/** Each part that the correction has from its report and that has changed since, with the edit that takes it. */
-function listUpdates({draft, basis, current}) {
-  const header = getCurrentHeader(basis.header, current);
-  const gauge = getGauge({draft, current});
-  return [
-    !isCurrentHeader(basis.header, current) && {
-      text: words.header,
-      label: words.takeHeader,
-      take: each => withHeader(each, header),
-    },
-    gauge &&
-      !isMatch(gauge, basis.gauge) && {
-        text: words.gauge(formatGauge(gauge)),
-        label: words.takeGauge,
-        take: withCurrentGauge,
-      },
-    !hasCurrentCriteria(draft, current) && {
-      text: words.criteria,
-      label: words.takeCriteria,
-      take: withCurrentCriteria,
-    },
-  ].filter(Boolean);
+export const describeDifference = ({label, reported, today}) => ({
+  tone: 'caution',
+  title: label,
+  text: words.difference(reported, today),
+});
+
+/** Puts each edit made from the correction into it: in a sheet over it, or on a screen that the returned function opens. */
+function useRecordEdits(edit) {
+  const db = useDatabase();
+  const form = useFormStore();
+  const navigation = useNavigation();
+  const opened = useRef(false);
+  useEffect(
+    () => navigation.addListener('focus', () => (opened.current = false)),
+    [navigation],
+  );
+  useEffect(
+    () =>
+      followRecordEdits(db, form.getState().current, {
+        isOwn: () => opened.current || navigation.isFocused(),
+        onEdit: (before, after) =>
+          edit(it => withRecordEdit(it, before, after)),
+        onError: error => tell(words.title, error.message),
+      }),
+    [db, form, navigation, edit],
+  );
+  return (...route) => {
+    opened.current = true;
+    navigation.navigate(...route);
+  };
 }
 
-function SourceLinks({current: {customer, site, device, tester}, gaugeId}) {
-  const {navigate} = useNavigation();
+function SourceLinks({current, draft: {gaugeId, frozen}, navigate}) {
+  const {customer, site, device, tester} = current;
   const [editingTester, setEditingTester] = useState(false);
+  const authorityId = frozen.limitsOf && frozen.header.authority?.id;
   const links = {
-    [labels.gauge]: () => navigate(ROUTES.gaugeForm, {gaugeId}),
-    [strings.limits.title]: () => navigate(ROUTES.passLimits),
+    ...(gaugeId && {
+      [labels.gauge]: () => navigate(ROUTES.gaugeForm, {gaugeId}),
+    }),
+    [strings.limits.title]: () => navigate(ROUTES.passLimits, {authorityId}),
     [labels.customer]: () =>
       navigate(ROUTES.customerForm, {customerId: customer.id}),
     [labels.site]: () =>
@@ -81,26 +92,29 @@ function SourceLinks({current: {customer, site, device, tester}, gaugeId}) {
 }
 
 /** The ways to correct what is not typed on the form: the unit, gauge, limits and header. */
-export default function CorrectionCard({edit}) {
-  const {basis, current, ...draft} = useFormPart(state => ({
-    basis: state.basis,
+export default function CorrectionCard({edit, flow}) {
+  const navigate = useRecordEdits(edit);
+  const {current, ...draft} = useFormPart(state => ({
     current: state.current,
-    frozen: state.draft.frozen,
-    unit: state.draft.unit,
-    gaugeId: state.draft.gaugeId,
+    ...pick(state.draft, ['frozen', 'unit', 'testDate']),
+    ...pick(state.draft, ['gaugeId', 'gaugeCertDate']),
   }));
+  const take = ({label}) => edit(it => withTodaysDetails(it, [label], current));
   return (
-    <>
+    <View
+      ref={useAnchor(flow.getAnchor('differences'))}
+      collapsable={false}
+      style={styles.block}>
       <Collapsible title={words.title} summary={words.summary}>
         <UnitChoice edit={edit} />
         <Small>{words.about}</Small>
-        <SourceLinks current={current} gaugeId={draft.gaugeId} />
+        <SourceLinks current={current} draft={draft} navigate={navigate} />
       </Collapsible>
-      {listUpdates({draft, basis, current}).map(({text, label, take}) => (
-        <Banner key={label} tone="caution" icon="refresh" text={text}>
-          <Button label={label} onPress={() => edit(take)} />
+      {listDifferences(draft, current).map(it => (
+        <Banner key={it.label} {...describeDifference(it)}>
+          <Chip label={words.take(it.label)} onPress={() => take(it)} />
         </Banner>
       ))}
-    </>
+    </View>
   );
 }

@@ -88,7 +88,7 @@ export default function TestHeader({edit}) {
         />
       ) : null}
       <HistoryBanner edit={edit} />
-      {sheet === 'device' ? <DeviceSheet edit={edit} onClose={close} /> : null}
+      {sheet === 'device' ? <DeviceSheet onClose={close} /> : null}
       {sheet === 'tester' ? (
         <TesterSheet tester={current.tester} onClose={close} />
       ) : null}

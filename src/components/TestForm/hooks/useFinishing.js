@@ -1,11 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {describeDoubt} from 'common/Doubt/Doubt';
 import {
+  changesNothing,
   doubtTestDate,
   formatDay,
   hasLostOverride,
+  listDifferences,
   terms,
   withDoubtAnswered,
+  withTodaysDetails,
 } from 'domain/index';
 import {useClockWarning} from 'hooks/useClockWarning';
 import {useDatabase} from 'hooks/useDatabase';
@@ -24,7 +27,11 @@ import {removeRecord} from 'services/records/entry/removal';
 import {readReportView} from 'services/records/reports/reports';
 import {completeDraft} from 'services/records/reports/testing';
 import {syncRequested} from 'store/sync/slice';
-import {getCorrectionWarning} from '../components/HistoryBanner';
+import {describeDifference} from '../components/CorrectionCard';
+import {
+  describeTestsSince,
+  getCorrectionWarning,
+} from '../components/HistoryBanner';
 import {getEntry, getPressureName} from '../readingState';
 
 const words = strings.test;
@@ -39,6 +46,8 @@ function listPoints(state, today, clockWarning) {
   const daysAgo = doubtTestDate(draft, today);
   const cautions = [
     getCorrectionWarning(state),
+    changesNothing(draft, state.current, today) && words.correction.unchanged,
+    ...describeTestsSince(state),
     clockWarning,
     daysAgo && words.oldTest(formatDay(draft.testDate), daysAgo),
     ...review.warnings.map(code => terms.warnings[code]),
@@ -110,6 +119,19 @@ export function useFinishing(
     }
   }
 
+  async function settleDifferences(state) {
+    const differences = listDifferences(state.draft, state.current);
+    const points = differences.map(describeDifference);
+    const answer =
+      points.length > 0 ? await ask({...words.correction.ask, points}) : 'keep';
+    if (answer === 'take') {
+      const chosen = differences.map(it => it.label);
+      edit(draft => withTodaysDetails(draft, chosen, state.current));
+      return complete();
+    }
+    return answer ? lock(state) : flow.show('differences');
+  }
+
   async function complete() {
     const state = form.getState();
     const [problem] = Object.keys(state.review.problems);
@@ -119,7 +141,7 @@ export function useFinishing(
       return flow.show(problem);
     }
     if (!doubted) {
-      return lock(state);
+      return state.draft.replacesId ? settleDifferences(state) : lock(state);
     }
     const answer = await askAboutDoubt(state, doubted);
     if (!answer) {

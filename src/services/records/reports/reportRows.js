@@ -1,6 +1,7 @@
 import {
   toLocalDay,
   getReportState,
+  isFailureUndone,
   listOutdatedSources,
   previewReport,
 } from 'domain/index';
@@ -46,6 +47,10 @@ export async function toReportRows(db, reports) {
     const state = getReportState(history, report.id);
     return {
       ...report,
+      ...(state === 'draft' &&
+        isFailureUndone(history.findTest(report.retestOfId)) && {
+          retestOfId: null,
+        }),
       device,
       state,
       result:

@@ -2,11 +2,15 @@ import {
   makeRetest,
   completeReport,
   findOpenFailure,
+  isOldFailure,
+  labels,
   listReportsBefore,
+  listTestIds,
   newCorrection,
   newTest,
   suggestGauge,
-  withCurrentAuthority,
+  toLocalDay,
+  withTodaysDetails,
 } from 'domain/index';
 import last from 'lodash/last';
 import {selectValue} from 'services/database/sql';
@@ -30,10 +34,22 @@ export async function readTestSettings(db) {
   return {tester, gauges, passRules, passOptions};
 }
 
+/** By id, the authorities that a device's reports name and that are no longer its site's. */
+async function readPastAuthorities(db, {standing}, authority) {
+  const past = {};
+  for (const named of standing.map(it => it.frozen.header.authority)) {
+    if (named?.id && named.id !== authority?.id) {
+      past[named.id] ??=
+        (await readKeptRecord(db, 'authority', named.id)) ?? named;
+    }
+  }
+  return past;
+}
+
 /**
  * `current`: the records that a draft of this device reads until it is completed, or null.
- * They are its `customer`, `site`, `authority`, `device`, `predecessor` and `history`, and
- * the `tester`, `gauges`, `passRules` and `passOptions`.
+ * They are its `customer`, `site`, `authority`, `pastAuthorities`, `device`, `predecessor` and
+ * `history`, and the `tester`, `gauges`, `passRules` and `passOptions`.
  */
 export async function readCurrent(db, deviceId) {
   const device = await readKeptRecord(db, 'device', deviceId);
@@ -46,7 +62,13 @@ export async function readCurrent(db, deviceId) {
   const predecessor = history.latest
     ? null
     : await readRecord(db, 'device', device?.replacesId);
-  return place && {...place, ...settings, device, predecessor, history};
+  const pastAuthorities = await readPastAuthorities(
+    db,
+    history,
+    place?.authority,
+  );
+  const own = {device, predecessor, history, pastAuthorities};
+  return place && {...place, ...settings, ...own};
 }
 
 /** The last edited draft of the same work: a test of the device, or a correction of that test. */
@@ -67,14 +89,18 @@ export async function findDraft(db, {deviceId, corrects}) {
   );
 }
 
-/** A correction if one is asked for, the retest of a failed device, or else a plain test. */
+/** A correction if one is asked for, the retest of a recent failure, or else a plain test. */
 async function readTemplate(db, start, history) {
   const {reportId: id, deviceId, corrects, forAuthority} = start;
   const corrected = history.findTest(corrects);
   if (corrected) {
     const draft = newCorrection({id, report: corrected.report});
     return forAuthority
-      ? withCurrentAuthority(draft, await readCurrent(db, deviceId))
+      ? withTodaysDetails(
+          draft,
+          [labels.authority],
+          await readCurrent(db, deviceId),
+        )
       : draft;
   }
   const [device, {unit}, activeGauges, lastUsedGaugeId] = await Promise.all([
@@ -89,9 +115,17 @@ async function readTemplate(db, start, history) {
   ]);
   const lastReport = history.latest;
   const gaugeId = suggestGauge({activeGauges, lastReport, lastUsedGaugeId});
-  const test = newTest({id, deviceId, device, unit, gaugeId, lastReport});
+  const test = {
+    ...newTest({id, deviceId, device, unit, gaugeId, lastReport}),
+    knownTestIds: listTestIds(history),
+  };
   const failed = findOpenFailure(history);
-  return failed ? makeRetest(failed, test) : test;
+  const today = toLocalDay(new Date());
+  return failed &&
+    (start.retest ||
+      !isOldFailure(failed.testDate, today, device?.intervalMonths))
+    ? makeRetest(failed, test)
+    : test;
 }
 
 /**
