@@ -89,7 +89,7 @@ const serialCheck = requiredFor(type => !isInspected(type), 'serial');
 
 export const deviceSchema = deviceFields.check(serialCheck);
 
-/** A form also refuses a future install date, and keeps a bypass only where there is one. */
+/** A form also refuses a future install date, and keeps only what the type has. */
 export const makeDeviceFormSchema = today =>
   deviceFields
     .extend({
@@ -102,7 +102,11 @@ export const makeDeviceFormSchema = today =>
       const kept =
         hasBypass(device.type) &&
         Object.values(device.bypass ?? {}).some(Boolean);
-      return kept ? device : {...device, bypass: null};
+      return {
+        ...device,
+        typeName: isNamedByTester(device.type) ? device.typeName : '',
+        bypass: kept ? device.bypass : null,
+      };
     });
 
 export const NO_BYPASS = {make: '', model: '', serial: '', sizeMm: null};

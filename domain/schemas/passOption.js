@@ -4,18 +4,20 @@ import {passOptionId} from '../testing/limits.js';
 import {MAX_PRESSURE, UNITS} from '../testing/pressure.js';
 import {choice, id, optional, requiredLine} from './fields.js';
 
-/** How one device type is tested, beyond its limits. What an authority's record leaves out is as the tester has it. */
+/** How one device type is tested, beyond its limits. False is off; null is not set, so an authority follows the tester. */
 export const passOptionSchema = z.object({
   id: requiredLine,
   authorityId: optional(id),
   deviceType: choice(DEVICE_TYPES),
-  cv2MarkOnly: z.boolean().optional(),
-  buffer: z
-    .object({
-      value: z.number().positive().max(MAX_PRESSURE.kPa),
-      unit: choice(UNITS),
-    })
-    .nullish(),
+  cv2MarkOnly: optional(z.boolean()),
+  buffer: optional(
+    z
+      .object({
+        value: z.number().positive().max(MAX_PRESSURE.kPa),
+        unit: choice(UNITS),
+      })
+      .or(z.literal(false)),
+  ),
 });
 
 export const passOptionType = {

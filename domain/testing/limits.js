@@ -48,12 +48,11 @@ export function optionsFor(settings) {
   if (!hasReliefCheck(deviceType)) {
     return {};
   }
-  const {cv2MarkOnly, buffer} = Object.assign(
-    {},
-    ...listRulesInForce(passOptions, settings),
-  );
+  const [usual, overruling] = listRulesInForce(passOptions, settings);
+  const getOption = name => overruling?.[name] ?? usual?.[name];
+  const buffer = getOption('buffer');
   return pickBy({
-    cv2MarkOnly,
+    cv2MarkOnly: getOption('cv2MarkOnly'),
     buffer: buffer && convertLimit(buffer.value, buffer.unit, unit),
   });
 }

@@ -13,22 +13,25 @@ import {updateRecord} from 'services/storage/edits';
 import {readRecords} from 'services/storage/reads';
 import {openPhoneDatabase, storeWorld} from '../support/phone.js';
 import {reportingOn, stopClock} from '../support/reporting.js';
+import {twoPhones} from '../support/twoPhones.js';
 
 stopClock();
+
+async function saveRpz(db, authority, {limits, ...options}) {
+  const [shown] = await readLimitTable(db, 'psi', authority?.id);
+  await saveCriteria(db, shown, {
+    cv2MarkOnly: false,
+    buffer: null,
+    ...shown.options,
+    ...options,
+    limits: {...shown.limits, ...limits},
+  });
+}
 
 async function setUp(fields) {
   const db = await openPhoneDatabase();
   const world = await storeWorld(db, fields);
-  async function setRpz(authority, {limits, ...options}) {
-    const [shown] = await readLimitTable(db, 'psi', authority?.id);
-    await saveCriteria(db, shown, {
-      cv2MarkOnly: false,
-      buffer: null,
-      ...shown.options,
-      ...options,
-      limits: {...shown.limits, ...limits},
-    });
-  }
+  const setRpz = (...change) => saveRpz(db, ...change);
   const leaveAuthority = () =>
     updateRecord(db, 'site', world.site.id, {authorityId: null});
   return {db, ...world, ...reportingOn(db, world), setRpz, leaveAuthority};
@@ -102,5 +105,24 @@ test('an authority’s rules are deleted with it', async () => {
   assert.deepEqual(
     [await readRecords(db, 'passRule'), await readRecords(db, 'passOption')],
     [[], []],
+  );
+});
+
+test('an option that was removed does not come back with the next one, on either phone', async t => {
+  const {
+    a,
+    b,
+    world: {authority},
+    settle,
+  } = await twoPhones(t);
+  await saveRpz(a.db, authority, {cv2MarkOnly: true});
+  await settle();
+  await resetCriteria(a.db, {authorityId: authority.id, deviceType: 'RPZ'});
+  await settle();
+  await saveRpz(b.db, authority, {buffer: 3});
+  await settle();
+  assert.deepEqual(
+    (await readLimitTable(a.db, 'psi', authority.id))[0].options,
+    {buffer: 3},
   );
 });

@@ -284,6 +284,22 @@ test('the report export has each completed report as it was frozen, by date', as
   );
 });
 
+test('an inspected device with no serial is exported with its report', async () => {
+  const db = await openPhoneDatabase();
+  const world = await storeWorld(db, {device: {type: 'AG', serial: ''}});
+  await saveRecord(db, 'report', aReport(world, {gap: '50', gapUnit: 'mm'}));
+  assert.deepEqual(
+    readCells(
+      await exportReports(db),
+      'Device type',
+      'Result',
+      'Measured gap',
+      'Gauge',
+    ),
+    [['AG', 'Pass', '50 mm', '']],
+  );
+});
+
 test('the report export says who has each report', async () => {
   const db = await openPhoneDatabase();
   const report = aReport(await storeWorld(db));

@@ -71,7 +71,7 @@ export const saveCriteria = (db, shown, {limits, cv2MarkOnly, buffer}) =>
     const changes = {
       ...(cv2MarkOnly !== Boolean(options.cv2MarkOnly) && {cv2MarkOnly}),
       ...(buffer !== (options.buffer ?? null) && {
-        buffer: buffer && {value: buffer, unit},
+        buffer: buffer ? {value: buffer, unit} : false,
       }),
     };
     return [...rules, ...(await planOptions(db, owner, changes))];
