@@ -85,6 +85,8 @@ export const words = {
     longRow: (row, max) =>
       `Row ${row} has more than ${max} characters, or a quotation mark that is not closed.`,
     noTable: `No table was found. It needs a row of headings, with columns for customer, serial number and device type. ${SAVE_AS}`,
+    onlyHidden: name =>
+      `The only list is on the hidden sheet “${name}”. Unhide it if you want to import it.`,
     noRows: 'There are no rows under the headings.',
   },
   questions: {

@@ -308,6 +308,17 @@ for (const [why, makeFile, message] of [
     /sheets is missing/,
   ],
   [
+    'a workbook whose only list is hidden',
+    () =>
+      makeWorkbook({Old: ROWS, New: [ROWS[0]]}, parts => {
+        parts['xl/workbook.xml'] = parts['xl/workbook.xml'].replace(
+          '"Old"',
+          '"Old" state="hidden"',
+        );
+      }),
+    /hidden sheet “Old”/,
+  ],
+  [
     'a file of too many rows',
     () => `${HEAD}\n${'a,b,c\n'.repeat(MAX_ROWS + 1)}`,
     /more than 60000 rows/,

@@ -20,6 +20,18 @@ const toLog = tests => [
 ];
 
 for (const [what, first, second, expected, choices] of [
+  [
+    'a failure after an undated pass',
+    ',Pass',
+    '3/14/2026,Fail',
+    '2027-03-14 fail 2026-03-28',
+  ],
+  [
+    'a retest on the same day',
+    '3/14/2026,Fail',
+    '3/14/2026,Fail 3/14/2026,Pass',
+    '2027-03-14 pass',
+  ],
   ['a corrected date', '3/14/226,Pass', '3/14/2026,Pass', '2027-03-14 pass'],
   [
     'a failure’s corrected date',

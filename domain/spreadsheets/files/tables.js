@@ -48,6 +48,9 @@ export async function readTables(bytes) {
   if (tables.length === 0) {
     throw new FileError(words.file[found.length > 0 ? 'noRows' : 'noTable']);
   }
+  if (tables.every(table => table.hidden)) {
+    throw new FileError(words.file.onlyHidden(tables[0].name));
+  }
   if (tables.some(table => table.rows.length > MAX_ROWS)) {
     throw new FileError(words.file.tooManyRows(MAX_ROWS));
   }

@@ -1,6 +1,7 @@
 import {hasBypass} from '../../devices.js';
 import {getDueStatus} from '../../due/dueDates.js';
 import {halfIntervalBefore} from '../../due/nextDue.js';
+import {getTestDay} from '../../due/rounds.js';
 import {agree} from '../../keys.js';
 import {EMPTY_HISTORY} from '../../report/history.js';
 
@@ -20,6 +21,11 @@ export const getFillable = (fields, stored, isTested) => ({
   ...(!hasBypass(stored.type) && {bypass: null}),
 });
 
+/** Of a pass and a fail on one day, the pass is the retest. */
+const isLater = ({testDate, result}, old) =>
+  testDate > (getTestDay(old) ?? '') ||
+  (testDate === getTestDay(old) && result === 'pass' && old.result === 'fail');
+
 /**
  * What a file's test changes on a device with an imported test: the same test gains
  * the date or result that it lacked, and a later one replaces it and the due date that it met.
@@ -29,7 +35,7 @@ export function getTestUpdates({importedTest: test, enteredDue}, stored) {
   if (!test || !old) {
     return {};
   }
-  if (test.testDate > (old.testDate ?? old.importedOn)) {
+  if (isLater(test, old)) {
     const dueOn = stored.enteredDue?.dueOn;
     const isMet =
       dueOn && test.testDate >= halfIntervalBefore(dueOn, intervalMonths);

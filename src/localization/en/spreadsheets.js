@@ -26,7 +26,7 @@ export default {
         filled && `${records(filled)} filled in`,
       ]),
     sheet: 'Sheet',
-    sheetHint: 'Import one sheet at a time.',
+    sheetHint: 'This workbook has several. Import one at a time.',
     hiddenSheet: name => `${name} (hidden)`,
     unknownWords: {
       title: 'What do these words mean?',

@@ -10,7 +10,7 @@ import ColumnPicker from './ColumnPicker';
 const words = strings.spreadsheets;
 
 export function SheetCard({file, preview, showTable}) {
-  return file.tables.length > 1 || preview.table.hidden ? (
+  return file.tables.length > 1 ? (
     <Card>
       <SelectField
         label={words.sheet}
