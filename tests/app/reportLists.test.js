@@ -1,6 +1,7 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import omit from 'lodash/omit';
 import {edit, saveRecord} from 'services/storage/edits';
+import {readRecords} from 'services/storage/reads';
 import {aReport, aWorld, toEdits} from '../support/samples';
 import {launch, sees, signedInPhone, tap} from './tester';
 
@@ -43,4 +44,22 @@ test('Reports leaves out a report whose device has not arrived yet', async () =>
   await tap('Reports');
   await sees('RPZ · A4471');
   expect(screen.queryByText('RPZ · B2')).toBeNull();
+});
+
+test('Mark filed leaves out a report that arrives after the choice', async () => {
+  const {db, world} = await signedInPhone();
+  const chosen = aReport(world);
+  await saveRecord(db, 'report', chosen);
+  launch();
+  await tap('To file: 1');
+  await tap(/Eastport Water/);
+  fireEvent.press(await screen.findByRole('checkbox'));
+  await saveRecord(db, 'report', aReport(world));
+  await tap('Mark filed');
+  await sees('Mark 1 report filed');
+  fireEvent.press(screen.getAllByRole('button', {name: 'Mark filed'}).pop());
+  await sees('0 chosen');
+  expect((await readRecords(db, 'filing')).map(it => it.id)).toEqual([
+    chosen.id,
+  ]);
 });

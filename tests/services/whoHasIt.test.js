@@ -4,6 +4,7 @@ import {test} from 'node:test';
 import {getSendState, listOwedAddressees, OWED_GROUPS} from 'domain/index';
 import omit from 'lodash/omit.js';
 import {saveCustomer} from 'services/records/entry/customers';
+import {readTestStart} from 'services/records/reports/testing';
 import {readDelivery} from 'services/records/sending/deliveries';
 import {countToFile, listToFileIds} from 'services/records/sending/filing';
 import {
@@ -25,6 +26,7 @@ import {aCustomer, aReport} from '../support/samples.js';
 import {
   addReports,
   AUTHORITY,
+  complete,
   correct,
   CUSTOMER,
   to,
@@ -118,6 +120,18 @@ test('a site’s new authority does not have the old one’s report, and is not 
     [report.id, unsent.id].sort(),
   );
   assert.deepEqual(listOwed(await readDelivery(a.db, unsent.id)), [CUSTOMER]);
+  const start = await readTestStart(a.db, {
+    reportId: randomUUID(),
+    deviceId: report.deviceId,
+    corrects: report.id,
+    forAuthority: true,
+  });
+  const {id} = await complete(a.db, start.report);
+  assert.deepEqual(listOwed(await readDelivery(a.db, id)), [
+    CUSTOMER,
+    'west@water.example',
+    AUTHORITY,
+  ]);
 });
 
 test('a typed address stays failed until it is dismissed, which every phone hears of', async t => {
