@@ -151,6 +151,9 @@ test('a day of 15 houses goes out in at most 4 taps, and a fixed address is offe
   await tester.tap('Send');
   expect(tester.taps).toBeLessThanOrEqual(4);
   await expect.poll(() => listMailed().sort()).toEqual(addresses.sort());
+  await tester.tap('Email unsent reports');
+  await tester.sees('Nobody to email');
+  await tester.tap('OK');
 
   await tester.home();
   await tester.tap('Customers');
