@@ -6,6 +6,7 @@ import EmptyState from 'common/EmptyState/EmptyState';
 import FloatingButton from 'common/List/FloatingButton';
 import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
+import TitleButton from 'common/Screen/TitleButton';
 import NoMatches from 'containers/NoMatches/NoMatches';
 import SearchBox from 'common/SearchBox/SearchBox';
 import {useRead} from 'hooks/useRead';
@@ -99,8 +100,8 @@ export default function Customers({navigation, route: {params}}) {
       tools={tools}
       actions={
         <>
-          <Button
-            kind="small"
+          <TitleButton
+            icon="content-duplicate"
             label={strings.duplicates.open}
             onPress={() => navigation.navigate(ROUTES.duplicates)}
           />

@@ -1,25 +1,22 @@
-import Button, {IconButton} from 'common/Button/Button';
+import Button from 'common/Button/Button';
 import {Stack} from 'common/Layout/Layout';
 import ProgressBar from 'common/ProgressBar/ProgressBar';
+import TitleButton from 'common/Screen/TitleButton';
 import {useShareReports} from 'hooks/useShareReports';
 import strings from 'localization/strings';
-import {useLargeText} from 'theme/useLargeText';
 
 const words = strings.printing;
 
-/** For a title bar: shares one completed report as a PDF. With large text, the title needs its word's room. */
+/** For a title bar: shares one completed report as a PDF. */
 export default function ShareButton({reportId}) {
   const {share, progress} = useShareReports();
-  const props = {
-    icon: 'share-variant-outline',
-    label: words.share,
-    disabled: Boolean(progress),
-    onPress: () => share([reportId]),
-  };
-  return useLargeText() ? (
-    <IconButton {...props} />
-  ) : (
-    <Button kind="small" {...props} />
+  return (
+    <TitleButton
+      icon="share-variant-outline"
+      label={words.share}
+      disabled={Boolean(progress)}
+      onPress={() => share([reportId])}
+    />
   );
 }
 
