@@ -87,7 +87,7 @@ test('a report is withdrawn only with a reason, and then says so', async () => {
 
 test('a retest whose failed test was corrected is updated from its report', async () => {
   const {db, world} = await signedInPhone();
-  const testDate = monthsAway(-1);
+  const testDate = world.gauge.lastCalibrated;
   const failed = aReport(world, {testDate, typed: FAILING});
   const retest = makeRetest(failed, aDraft(world, {testDate, repairs: 'Disc'}));
   await store(
@@ -132,7 +132,7 @@ test('two drafts of a device are told apart, and New test offers only the test',
 
 test('completing a correction that another has overtaken asks first', async () => {
   const {db, world} = await signedInPhone();
-  const report = aReport(world, {testDate: monthsAway(-1)});
+  const report = aReport(world, {testDate: world.gauge.lastCalibrated});
   const waiting = aCorrection(world, report, {cv1: '6.4'});
   const other = aCompletedCorrection(world, report, FAILING);
   await store(db, 'report', report, waiting, other);

@@ -34,9 +34,7 @@ function Plot({points}) {
   const heights = points.flatMap(it => [it.value ?? it.limit, it.limit]);
   const [bottom, top] = [Math.min(...heights) * 0.75, Math.max(1, ...heights)];
   const x = column => `${(100 * column) / points.length}%`;
-  const y = value =>
-    PLOT.margin +
-    ((PLOT.height - 2 * PLOT.margin) * (top - value)) / (top - bottom);
+  const y = value => PLOT.margin + (PLOT.span * (top - value)) / (top - bottom);
   const read = points
     .map((it, at) => ({...it, cx: x(at + 0.5), cy: y(it.value)}))
     .filter(it => it.value !== null);

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {colors, tones} from 'theme/index';
 
-export const PLOT = {height: 96, margin: 8, column: 48};
+export const PLOT = {height: 96, margin: 8, span: 80, column: 48};
 
 export const marks = {
   below: {fill: tones.fail.ground},

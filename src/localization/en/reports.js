@@ -49,8 +49,6 @@ export default {
       retestOf: number =>
         `Retest of report ${number}. Both sets of readings are printed.`,
       notRetest: 'Record it as a separate test',
-      failedOn: date => `A new test. The last one, on ${date}, failed.`,
-      asRetest: 'Record it as the retest',
       testedSince: (date, result, overrules) =>
         `Since you began this draft, a ${result} dated ${date} has been recorded. ${overrules ? 'This report will set the device’s result in its place' : 'This report is older, and will not set the device’s result'}`,
       failurePassed:

@@ -46,8 +46,10 @@ function useRecordEdits(edit) {
     () =>
       followRecordEdits(db, form.getState().current, {
         isOwn: () => opened.current || navigation.isFocused(),
-        onEdit: (before, after) =>
-          edit(it => withRecordEdit(it, before, after)),
+        onEdit(before, current) {
+          form.set({current});
+          edit(draft => withRecordEdit(draft, before, current));
+        },
         onError: error => tell(words.title, error.message),
       }),
     [db, form, navigation, edit],

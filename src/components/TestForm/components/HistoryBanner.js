@@ -1,16 +1,7 @@
 import Button from 'common/Button/Button';
 import Banner from 'common/Banner/Banner';
 import WaitingEmailBanner from 'containers/Sending/WaitingEmailBanner';
-import {
-  asPlainTest,
-  findOpenFailure,
-  formatDay,
-  isOldFailure,
-  listReportsSince,
-  makeRetest,
-  terms,
-} from 'domain/index';
-import {useToday} from 'hooks/useToday';
+import {asPlainTest, formatDay, listReportsSince, terms} from 'domain/index';
 import strings from 'localization/strings';
 import {useFormPart} from '../formState';
 
@@ -48,24 +39,14 @@ function getRetestWarning({draft, basis, current}) {
     : words.failurePassed;
 }
 
-function mayBePlainTest({draft, basis, current}, today) {
-  const day = draft.testDate ?? today;
-  const failedOn = basis.before.testDate;
-  return (
-    day < failedOn || isOldFailure(failedOn, day, current.device.intervalMonths)
-  );
-}
-
-const selectBanner = (state, today) => {
-  const {draft, basis, current} = state;
-  const failed = findOpenFailure(current.history);
-  const isPlain = !basis.before && !basis.replacesId;
+const selectBanner = state => {
+  const {draft, basis} = state;
   return {
     correctsId: basis.replacesId,
     corrects: basis.replacesNumber,
     retestOf: basis.before?.number,
-    mayBePlain: basis.before && mayBePlainTest(state, today),
-    failed: isPlain && (draft.testDate ?? today) >= failed?.testDate && failed,
+    isBeforeFailure:
+      Boolean(draft.testDate) && draft.testDate < basis.before?.testDate,
     correctionWarning: getCorrectionWarning(state),
     retestWarning: getRetestWarning(state),
   };
@@ -73,31 +54,21 @@ const selectBanner = (state, today) => {
 
 /** Names the report that the draft corrects or follows. */
 export default function HistoryBanner({edit}) {
-  const today = useToday();
   const {
     correctsId,
     corrects,
     retestOf,
-    mayBePlain,
-    failed,
+    isBeforeFailure,
     correctionWarning,
     retestWarning,
-  } = useFormPart(state => selectBanner(state, today));
+  } = useFormPart(selectBanner);
   return (
     <>
       {retestOf ? (
         <Banner icon="wrench-outline" text={words.retestOf(retestOf)}>
-          {mayBePlain ? (
+          {isBeforeFailure ? (
             <Button label={words.notRetest} onPress={() => edit(asPlainTest)} />
           ) : null}
-        </Banner>
-      ) : null}
-      {failed ? (
-        <Banner text={words.failedOn(formatDay(failed.testDate))}>
-          <Button
-            label={words.asRetest}
-            onPress={() => edit(draft => makeRetest(failed, draft))}
-          />
         </Banner>
       ) : null}
       {retestWarning ? <Banner tone="caution" text={retestWarning} /> : null}
