@@ -8,7 +8,8 @@ import {pruneSyncData} from './sync/pruning.js';
 
 const JOBS = [
   {
-    // A request delivers its own send. This takes over those of a process that died.
+    // A request delivers its own send. This takes over those of a process that died,
+    // and the notices that waited for the next day's limit.
     everyMs: 30_000,
     async run(context, signal) {
       let more = true;

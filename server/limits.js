@@ -27,6 +27,7 @@ export const ALLOWANCES = {
   signIn: {max: 10, window: 15 * MINUTE, what: 'wrong passwords'},
   linkMail: {max: 5, window: HOUR, what: 'links mailed to one mailbox'},
   recipients: {max: 500, window: DAY, what: 'recipients for one sender'},
+  notices: {max: 500, window: DAY, what: 'due notices for one sender'},
   // MAIL_PER_DAY sets another `max`.
   serverMail: {max: 1000, window: DAY, what: 'recipients for this server'},
 };

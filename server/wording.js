@@ -42,6 +42,7 @@ export const errors = {
   repeatedSend: 'Another email has already brought it to these addresses.',
   noAddress:
     'The recipient no longer has an email address. Add one, then retry.',
+  droppedNotice: 'None of its devices needs this notice any more.',
   sendOfAnother: 'That id belongs to an email of another report.',
   notFound: 'There is nothing at this address.',
   diskFull: 'The server’s disk is full. Tell the person who runs it.',

@@ -8,7 +8,7 @@ import {describeReadings} from './readings.js';
 import {describeLetterhead, describeSections} from './sections.js';
 
 /** An inspection may have no unit to go by. */
-const choosePaper = (unit, locale) =>
+export const choosePaper = (unit, locale) =>
   (unit ? unit === 'psi' : locale === 'en-US') ? 'Letter' : 'A4';
 
 /** What tells one report from another in a file's name, a subject or a summary. */

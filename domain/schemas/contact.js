@@ -13,6 +13,9 @@ export const contactSchema = z.object({
   dueOn: optional(day),
   way: choice(CONTACT_WAYS),
   contactedOn: day,
+  /** The notice that the server emailed, and how that went. Only one that was 'sent' has told anyone. */
+  sendId: id.optional(),
+  delivery: choice(['unknown', 'sent', 'failed']).optional(),
 });
 
 export const contactType = {

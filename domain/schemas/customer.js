@@ -25,6 +25,7 @@ export const customerSchema = z.object({
   otherPhone: line,
   address: note,
   notes: note,
+  noNotices: z.boolean().default(false),
   /** How the spreadsheet that it came from named it, whatever is edited later. */
   importKey: line,
   former: optional(formerSchema),

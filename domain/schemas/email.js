@@ -2,6 +2,7 @@ import difference from 'lodash/difference.js';
 import * as z from 'zod';
 import {refusals} from '../wording/index.js';
 import {choice, email, id, note, optional} from './fields.js';
+import {MAX_NOTICES_A_REQUEST, noticeSchema} from './notice.js';
 
 export const MAX_RECIPIENTS = 10;
 
@@ -65,13 +66,37 @@ export const emailRequestSchema = askedSchema.omit({reportId: true}).extend({
     .describe('Further reports for the same email, each with a send’s id'),
 });
 
-/** One report in one email. Those that share a `batchId` go together. */
+export const askedNoticeSchema = z.object({
+  id,
+  requestId: id,
+  recipients: z
+    .array(email)
+    .length(1)
+    .describe('It follows the address that its sites have when it is sent'),
+  notice: noticeSchema,
+});
+
+export const noticesRequestSchema = z.object({
+  notices: z.array(askedNoticeSchema).min(1).max(MAX_NOTICES_A_REQUEST),
+});
+
+/** One report in one email, or a due notice. Those that share a `batchId` go together. */
 export const emailSendSchema = askedSchema.extend({
   ...envelopeSchema.shape,
+  reportId: optional(id),
+  notice: noticeSchema.optional(),
+  /** While it is queued: the day's limit was reached. */
+  overLimit: z.boolean().optional(),
   requestIds: z.array(id).max(MAX_REQUEST_IDS).default([]),
   status: choice(['queued', 'sent', 'failed']),
   failureKind: optional(
-    choice(['mayHaveArrived', 'cancelled', 'superseded', 'outdated']),
+    choice([
+      'mayHaveArrived',
+      'cancelled',
+      'superseded',
+      'outdated',
+      'dropped',
+    ]),
   ),
   dismissed: z.boolean().default(false),
   /** What 0.2.0 kept in place of addressees. */
@@ -108,7 +133,10 @@ export const bulkEmailFormSchema = z.object({
 });
 
 export const emailSendType = {
-  schema: emailSendSchema,
+  schema: emailSendSchema.refine(it => !it.reportId !== !it.notice, {
+    path: ['reportId'],
+    error: refusals.required,
+  }),
   parents: {reportId: 'report'},
   writtenWhole: true,
   // A phone that gives a send up may not have heard of its latest try.

@@ -7,6 +7,7 @@ export * from './device.js';
 export * from './email.js';
 export * from './filing.js';
 export * from './gauge.js';
+export * from './notice.js';
 export * from './passOption.js';
 export * from './passRule.js';
 export * from './recordTypes.js';

@@ -17,6 +17,9 @@ export const testerSchema = z.object({
   locale: choice(LOCALES).optional(),
   leadDays: wholeNumber(0, 180).default(30),
   emailDigest: z.boolean().default(true),
+  /** Blank for the usual words. */
+  noticeOpening: note,
+  noticeClosing: note,
 });
 
 export const testerType = {

@@ -3,6 +3,7 @@
 export {matchColumns} from './columns/match.js';
 export {COLUMNS} from './columns/table.js';
 export {deviceExport} from './export/devices.js';
+export {dueListExport} from './export/dueList.js';
 export {reportExport} from './export/reports.js';
 export {checkFileSize, MAX_ROWS} from './files/limits.js';
 export {readTables} from './files/tables.js';

@@ -7,6 +7,7 @@ export const enUS = {
     licenceNo: 'License number',
     licenceExpiry: 'License expiration',
   },
+  noticeWords: {closing: 'What day works for you?'},
   refusals: {
     time: 'Enter a time such as 2:30 or 230',
     certAfterTest: 'After the test date: is it the expiration date?',

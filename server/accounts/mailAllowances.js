@@ -13,7 +13,7 @@ function getMailboxKey(address) {
   );
 }
 
-// Reports and links have a daily cap each, so that neither can use up the other's.
+// Reports, notices and links have a daily cap each, so that none can use up another's.
 const listAllowances = ({mailPerDay}, kind, address) => [
   {...ALLOWANCES[kind], id: `${kind}:${getMailboxKey(address)}`},
   {...ALLOWANCES.serverMail, id: `serverMail:${kind}`, max: mailPerDay},
@@ -40,12 +40,13 @@ async function sendCounted({db, mailer}, allowances, message) {
 }
 
 /** As `mailer.send`, for mail that a tester writes. It rejects with OverLimit too. */
-export const sendForAccount = (context, {email}, message) =>
-  sendCounted(
-    context,
-    listAllowances(context.settings, 'recipients', email),
-    message,
-  );
+export const sendForAccount = (
+  context,
+  {email},
+  message,
+  kind = 'recipients',
+) =>
+  sendCounted(context, listAllowances(context.settings, kind, email), message);
 
 /** Rejects with OverLimit if the account could not mail so many recipients now. */
 export async function checkRecipients({db, settings}, {email}, count) {

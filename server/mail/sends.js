@@ -31,14 +31,14 @@ export async function readSends(store, ids) {
   );
 }
 
-export async function writeSends(store, records) {
-  const previous = await readSends(
-    store,
-    records.map(({id}) => id),
+export async function writeRecords(store, type, records) {
+  const previous = keyBy(
+    await store.readVersions(records.map(({id}) => ({type, id}))),
+    'record.id',
   );
   await store.write(
     records.map(record => ({
-      type: 'emailSend',
+      type,
       record,
       updatedAt: nextUpdatedAt(previous[record.id], Date.now()),
       changeId: randomUUID(),
@@ -47,6 +47,9 @@ export async function writeSends(store, records) {
     })),
   );
 }
+
+export const writeSends = (store, sends) =>
+  writeRecords(store, 'emailSend', sends);
 
 /** Everyone who is still waiting for one of an email's sends. */
 export const listWaiting = sends => uniq(sends.flatMap(listUndelivered));
@@ -65,7 +68,7 @@ const isRetry = (previous, requestId) =>
   !previous.requestIds.includes(requestId);
 
 /** The send's next try, or nothing if the request has been dealt with. */
-function makeTry(asked, requestId, previous) {
+function makeTry({requestId, ...asked}, previous) {
   if (previous && previous.reportId !== asked.reportId) {
     throw new Refusal(400, errors.sendOfAnother);
   }
@@ -93,9 +96,14 @@ function makeTry(asked, requestId, previous) {
 
 /** Sends that no longer go to the same addresses part into emails of their own. */
 async function addToQueue(context, account, sends) {
-  const emails = Object.values(groupBy(sends, listUndelivered));
-  const count = sumBy(emails, email => listWaiting(email).length);
-  await checkRecipients(context, account, count);
+  const emails = Object.values(
+    groupBy(sends, it => (it.notice ? it.id : listUndelivered(it))),
+  );
+  // Notices that are over the limit wait, where reports are refused.
+  if (!sends[0].notice) {
+    const count = sumBy(emails, email => listWaiting(email).length);
+    await checkRecipients(context, account, count);
+  }
   const rows = emails.map(([first, ...others]) => ({
     accountId: account.id,
     sendId: first.id,
@@ -118,20 +126,24 @@ function findObstacle({mailer}, account) {
 }
 
 /**
- * Queues the sends that are `asked` for, or the next try of those that failed. Any
- * other request changes nothing. Gives what `deliverNext` knows each email by.
+ * Queues the sends that are `asked` for, or with a new `requestId` the next try of those
+ * that failed. Any other request changes nothing. Gives what `deliverNext` knows each email by.
  *
  * What an email is about is left to `address(store, sends)`, which gives each send
  * the recipients that it has by now, or fails it.
  */
-export const queueEmail = (context, account, {asked, requestId, address}) =>
+export const queueEmail = (
+  context,
+  account,
+  {asked, address = (store, sends) => sends},
+) =>
   withAccountLock(context.db, account.id, async store => {
     const stored = await readSends(
       store,
       asked.map(({id}) => id),
     );
     const tries = uniqBy(asked, 'id').flatMap(it =>
-      makeTry(it, requestId, stored[it.id]?.record),
+      makeTry(it, stored[it.id]?.record),
     );
     if (tries.length === 0) {
       return [];

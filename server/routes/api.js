@@ -2,6 +2,7 @@ import {RATE_LIMITS} from '../limits.js';
 import {accountRoutes} from './account.js';
 import {requireAccount} from './bearer.js';
 import {emailRoutes} from './email.js';
+import {noticeRoutes} from './notices.js';
 import {toRateLimit} from './rateLimit.js';
 import {syncRoutes} from './sync.js';
 
@@ -18,4 +19,5 @@ export async function apiRoutes(app, context) {
   await app.register(accountRoutes, context);
   await app.register(syncRoutes, context);
   await app.register(emailRoutes, context);
+  await app.register(noticeRoutes, context);
 }

@@ -9,6 +9,13 @@ import {presentVersion} from '../sync/exchange.js';
 import {RecordStore} from '../sync/store.js';
 import {BEARER} from './bearer.js';
 
+/** The stored versions of the sends that were asked for, in that order. */
+export async function presentSends(db, account, asked) {
+  const ids = asked.map(({id}) => id);
+  const sends = await readSends(new RecordStore(db, account.id), ids);
+  return ids.map(id => presentVersion(sends[id], 1));
+}
+
 export async function emailRoutes(app, context) {
   const {db} = context;
   app.post('/reports/:id/email', {
@@ -28,24 +35,19 @@ export async function emailRoutes(app, context) {
       },
     },
     async handler({account, params, body}) {
-      const {alongside: others, requestId, ...send} = body;
+      const {alongside: others, ...send} = body;
       const asked = [
         {id: send.id ?? randomUUID(), reportId: params.id},
         ...others,
       ].map(each => ({...send, ...each}));
       const emails = await queueEmail(context, account, {
         asked,
-        requestId,
         address: addressReportSends,
       });
       for (const email of emails) {
         await deliverNext(context, email);
       }
-      const ids = asked.map(({id}) => id);
-      const sends = await readSends(new RecordStore(db, account.id), ids);
-      const [version, ...alongside] = ids.map(id =>
-        presentVersion(sends[id], 1),
-      );
+      const [version, ...alongside] = await presentSends(db, account, asked);
       const {status, error} = version.record;
       return {status, error, version, ...(alongside.length > 0 && {alongside})};
     },

@@ -16,6 +16,7 @@ export {default as importing} from './Import/Import';
 export {default as merge} from './Merge/Merge';
 export {default as moveDevice} from './Move/MoveDevice';
 export {default as moveSite} from './Move/MoveSite';
+export {default as notices} from './Notices/Notices';
 export {default as passLimits} from './PassLimits/PassLimits';
 export {default as pickDevice} from './PickDevice/PickDevice';
 export {default as pickTwin} from './Merge/PickTwin';

@@ -50,5 +50,6 @@ export function endpoints(client, installationId) {
     push: (state, body) => sync(state, {method: 'POST', ...body}),
     emailReport: (reportId, request) =>
       client.post(`/reports/${reportId}/email`, request),
+    sendNotices: notices => client.post('/notices', {notices}),
   };
 }

@@ -1,7 +1,6 @@
 /** What a US tester reads differently, at the same path as in `en/`. */
 export default {
   due: {orders: {suburb: 'By city'}, noSuburb: 'No city'},
-  dueNotice: {question: 'What day works for you?'},
   email: {
     statuses: {cancelled: 'Canceled'},
     willCancel: number =>

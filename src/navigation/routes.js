@@ -25,6 +25,7 @@ export const PATHS = {
   portal: 'to-file/:authorityId/portal',
   drafts: 'drafts',
   due: 'due/:list',
+  notices: 'due-notices',
   yearAhead: 'year-ahead',
   gauges: 'gauges',
   gaugeForm: 'gauge-form',

@@ -29,12 +29,12 @@ test('from Home, texting a due customer and booking the visit takes six taps', a
   await tester.saveSheet({});
   expect(tester.taps).toBe(6);
   expect(decodeURIComponent(await page.evaluate(() => window.opened))).toMatch(
-    /^sms:5550102200\?&body=Hello, the backflow prevention device at 14 Dock St is due for testing on .* Sample Tester$/,
+    /^sms:5550102200\?&body=Hello, the backflow prevention device at 14 Dock St is due for testing on .* Sample Tester\n\nTo stop these notices, reply “No notices”\.$/,
   );
 
   await tester.tap('Back');
   await tester.sees(`Booked ${short(0)}`);
-  await page.getByRole('checkbox', {name: 'Not booked'}).click();
+  await page.getByRole('checkbox', {name: 'Not booked', exact: true}).click();
   await tester.sees('No devices match');
   await tester.tap('Back');
   await tester.open(/^Harbor Laundry/);

@@ -52,10 +52,11 @@ test('a phone is a US one by its region, whatever its language', t => {
 
 test('a text to a US customer has a US date', () => {
   setAppLocale('en-US');
-  const {site, tester, device} = aFullWorld('DC');
-  const named = [{...device, nextDue: '2027-02-03'}];
-  const {text} = writeDueNotice(
+  const {site, customer, tester, device} = aFullWorld('DC');
+  const named = [{...device, site, customer, nextDue: '2027-02-03'}];
+  const text = writeDueNotice(
     {site, tester, named, wanted: named, visits: []},
+    'text',
     '2027-01-06',
   );
   assert.match(text.body, /on Feb 3, 2027\. What day works for you\?/);

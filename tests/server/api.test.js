@@ -131,6 +131,7 @@ test('every endpoint that the OpenAPI description secures refuses a stranger', a
     'get /sync': 401,
     'get /sync/snapshot': 401,
     'post /sync': 401,
+    'post /notices': 401,
     'post /reports/{id}/email': 401,
   });
 });

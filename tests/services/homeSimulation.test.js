@@ -7,6 +7,7 @@ import {bookVisits} from 'services/records/due/bookingEdits';
 import {noteContact} from 'services/records/due/contacts';
 import {readHome} from 'services/records/due/home';
 import {listDueSites} from 'services/records/due/lists';
+import {planNotices} from 'services/records/due/notices';
 import {saveSkips} from 'services/records/due/skips';
 import {saveDevice} from 'services/records/entry/devices';
 import {saveRecord} from 'services/storage/edits';
@@ -131,6 +132,35 @@ class Tester {
     device.told[dueKey] = way;
   }
 
+  /** Tells the sites on the 30-day list that have a device not told. */
+  async notify() {
+    const today = toText(this.today);
+    const near = this.devices.filter(it => getDeadline(it) <= this.today + 30);
+    const untold = near.filter(
+      it => getDeadline(it) >= this.today && !it.told[getRound(it)],
+    );
+    const expected = near.filter(
+      it =>
+        untold.some(other => other.place === it.place) &&
+        !this.listOpen(it).some(line => line.day >= this.today),
+    );
+    const {email} = await planNotices(this.db, {
+      list: 'soon',
+      told: false,
+      today,
+    });
+    const devices = email
+      .flatMap(it => it.devices)
+      .map(({id, dueOn}) => ({id, dueKey: dueOn}));
+    assert.deepEqual(
+      devices.map(it => it.id).sort(),
+      expected.map(it => it.id).sort(),
+      today,
+    );
+    await noteContact(this.db, {devices, way: 'email', today});
+    expected.forEach(it => (it.told[getRound(it)] = 'email'));
+  }
+
   async test(device) {
     const fails = this.random.chance(0.25);
     await reportingOn(this.db, {...this.world, device}).record({
@@ -195,16 +225,7 @@ class Tester {
       [
         isDue,
         0.08,
-        [
-          'book',
-          'book',
-          'book',
-          'contact',
-          'contact',
-          'skip',
-          'redate',
-          'test',
-        ],
+        ['book', 'book', 'book', 'contact', 'notify', 'skip', 'redate', 'test'],
       ],
       [isBookedToday, 0.4, ['test', 'skip']],
       [it => it.retestBy, 0.1, ['book', 'book', 'replace']],
@@ -314,7 +335,7 @@ for (let seed = 0; seed < SEEDS; seed++) {
     }
     assert.equal(
       [...tester.seen].sort().join(),
-      'book,booked,contact,failed,missed,not told,overdue,redate,replace,skip,soon,test,told',
+      'book,booked,contact,failed,missed,not told,notify,overdue,redate,replace,skip,soon,test,told',
     );
   });
 }

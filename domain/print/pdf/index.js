@@ -1,9 +1,12 @@
 import {PDFDocument} from 'pdfkit';
 import {toBytes} from 'pdfkit/output';
+import {inSlices} from '../../slices.js';
+import {noticeWords} from '../../wording/index.js';
 import {PRINT_COLORS} from '../colors.js';
 import {formatMailSubject} from '../names.js';
 import {getSignatureBounds, SIGNATURE_STROKE} from '../signature.js';
 import {FONTS, toDrawableText} from './font.js';
+import {layOutLetter} from './letter.js';
 import {layOutPages, PRINT_AREA} from './pages.js';
 
 /** Letter's. On the taller A4, the room that is over stays at the bottom. */
@@ -73,20 +76,40 @@ function drawMark(doc, mark) {
   }
 }
 
-/** Resolves with the bytes of a PDF, from `describeReport`'s result for a completed report. */
-export function reportPdf(description) {
+function startPdf(paper, title) {
   const doc = new PDFDocument({
-    size: description.paper,
+    size: paper,
     autoFirstPage: false,
     font: null,
     pdfVersion: '1.5',
     lang: 'en',
-    info: {Title: formatMailSubject([description])},
+    info: {Title: title},
   });
-  const bytes = toBytes(doc);
   for (const [name, font] of Object.entries(FONTS)) {
     doc.registerFont(name, font);
   }
+  return {doc, bytes: toBytes(doc)};
+}
+
+/** Resolves with the bytes of one PDF of many letters; see `layOutLetter`. */
+export async function lettersPdf({letters, paper}, onProgress) {
+  const {doc, bytes} = startPdf(paper, noticeWords.letters);
+  const draw = ([letter]) =>
+    layOutLetter(letter, paper).forEach(marks => {
+      doc.addPage();
+      marks.forEach(mark => drawMark(doc, mark));
+    });
+  await inSlices(letters, draw, onProgress, 1);
+  doc.end();
+  return bytes;
+}
+
+/** Resolves with the bytes of a PDF, from `describeReport`'s result for a completed report. */
+export function reportPdf(description) {
+  const {doc, bytes} = startPdf(
+    description.paper,
+    formatMailSubject([description]),
+  );
   const {scale, pages} = layOutPages(description);
   for (const marks of pages) {
     doc.addPage();

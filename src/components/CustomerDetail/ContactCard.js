@@ -1,12 +1,15 @@
 import Button from 'common/Button/Button';
 import Card, {Fact} from 'common/Card/Card';
+import {Toggle} from 'common/Choices/Choices';
 import ContactFact from 'common/ContactFact/ContactFact';
 import {Wrap} from 'common/Layout/Layout';
 import FormerBanner from 'containers/Former/FormerBanner';
 import FormerButton from 'containers/Former/FormerButton';
 import MergeButton from 'containers/MergeButton/MergeButton';
 import {formatAddress, labels, listEmails, toSearchKey} from 'domain/index';
+import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
+import {updateRecord} from 'services/storage/edits';
 import {useTextScale} from 'theme/textScale';
 
 const words = strings.customer;
@@ -24,6 +27,8 @@ function describeBilling({address}, sites) {
 }
 
 export default function ContactCard({customer, sites = [], onEdit}) {
+  const write = useWrite();
+  const {id, noNotices} = customer;
   const isLong = customer.name.length * useTextScale() > TITLE_LETTERS;
   return (
     <Card
@@ -54,6 +59,13 @@ export default function ContactCard({customer, sites = [], onEdit}) {
         value={describeBilling(customer, sites)}
       />
       <Fact label={words.notes} value={customer.notes} />
+      <Toggle
+        label={strings.notices.noNotices}
+        checked={noNotices}
+        onPress={() =>
+          write(updateRecord, 'customer', id, {noNotices: !noNotices})
+        }
+      />
       <Wrap>
         <MergeButton type="customer" id={customer.id} />
         <FormerButton type="customer" record={customer} />

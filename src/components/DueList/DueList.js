@@ -1,14 +1,16 @@
-import Button from 'common/Button/Button';
+import Button, {IconButton} from 'common/Button/Button';
 import {Chip, ChipChoices} from 'common/Choices/Choices';
 import EmptyState from 'common/EmptyState/EmptyState';
-import {Wrap} from 'common/Layout/Layout';
+import {ButtonRow} from 'common/Layout/Layout';
 import ChooseButton from 'common/List/ChooseButton';
+import FloatingButton from 'common/List/FloatingButton';
 import List from 'common/List/List';
 import {useChoice} from 'common/List/useChoice';
 import Screen from 'common/Screen/Screen';
 import SearchBox from 'common/SearchBox/SearchBox';
 import {Heading} from 'common/Text/Text';
 import BookingSheet from 'containers/Booking/BookingSheet';
+import NoticeProgress from 'containers/Notices/NoticeProgress';
 import {
   fold,
   formatDay,
@@ -18,10 +20,12 @@ import {
   joinParts,
 } from 'domain/index';
 import {useRead} from 'hooks/useRead';
+import {useSaveFile} from 'hooks/useSaveFile';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
+import {ScrollView} from 'react-native';
 import {toast} from 'services/prompts';
 import {
   countDue,
@@ -29,13 +33,21 @@ import {
   isBookingList,
   listDueSiteIds,
 } from 'services/records/due/lists';
+import {exportDueList} from 'services/records/spreadsheets/exportDueList';
 import {useWide} from 'theme/useWide';
 import {makeColumns} from './columns';
+import NoticeSheet from './NoticeSheet';
 import SiteRow from './SiteRow';
 import styles from './styles';
 import {useDueSites} from './useDueSites';
 
 const words = strings.due;
+
+const FILTERS = {
+  notBooked: {hideBooked: true},
+  notTold: {hideBooked: true, told: false},
+  told: {hideBooked: true, told: true},
+};
 
 /** `list` is the name of one of Home's tiles, a month such as '2027-03', or a day to be due by. */
 function getTitle(list) {
@@ -62,11 +74,17 @@ export default function DueList({navigation, route}) {
   const [columns] = useState(makeColumns);
   const isWide = useWide();
   const [search, setSearch] = useState('');
-  const [hideBooked, setHideBooked] = useState(false);
-  const filter = {list, search, hideBooked, today: useToday()};
+  const [narrowed, setNarrowed] = useState(null);
+  const filter = {list, search, ...FILTERS[narrowed], today: useToday()};
   const {pages, keepPlace} = useDueSites({...filter, sort});
   const choice = useChoice(listDueSiteIds, filter);
   const [bookingIds, setBookingIds] = useState(null);
+  const [isTelling, setTelling] = useState(false);
+  const [saveFile, isExporting] = useSaveFile();
+  const exportList = () =>
+    saveFile(`backflow-due-${list}.csv`, 'text/csv', db =>
+      exportDueList(db, filter),
+    );
 
   function finishBooking({bookedFor}) {
     toast(strings.booking.booked(formatDay(bookedFor)));
@@ -89,7 +107,7 @@ export default function DueList({navigation, route}) {
   const tools = (
     <>
       <SearchBox value={search} onChange={setSearch} />
-      <Wrap style={styles.filters}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.filterLane} contentContainerStyle={styles.filters}>
         {isWide ? null : (
           <ChipChoices
             label={words.order}
@@ -98,57 +116,88 @@ export default function DueList({navigation, route}) {
             onChange={by => setSort(by === 'date' ? getDateSort(list) : {by})}
           />
         )}
-        {isBookingList(list) ? null : (
-          <Chip
-            role="checkbox"
-            label={words.notBooked}
-            checked={hideBooked}
-            onPress={() => setHideBooked(!hideBooked)}
-          />
-        )}
-      </Wrap>
+        {isBookingList(list)
+          ? null
+          : Object.keys(FILTERS).map(name => (
+              <Chip
+                key={name}
+                role="checkbox"
+                label={words.filters[name]}
+                checked={narrowed === name}
+                onPress={() => setNarrowed(narrowed === name ? null : name)}
+              />
+            ))}
+      </ScrollView>
     </>
   );
+  const canTell = !choice.isOn && list !== 'booked' && pages.data?.length > 0;
+  const renderDetails = () => <Button kind="small" label={strings.notices.details} onPress={() => navigation.navigate(ROUTES.notices)} />;
   return (
     <Screen
       wide
       title={getTitle(list)}
       subtitle={<Count filter={filter} />}
-      actions={<ChooseButton choice={choice} />}
+      actions={
+        <>
+          <IconButton
+            icon="tray-arrow-up"
+            label={words.export}
+            disabled={isExporting}
+            onPress={exportList}
+          />
+          <ChooseButton choice={choice} />
+        </>
+      }
       tools={tools}>
+<NoticeProgress>{renderDetails}</NoticeProgress>
       <List
         // A new filter starts at the top.
-        key={`${hideBooked} ${search}`}
+        key={`${narrowed} ${search}`}
         pages={pages}
         renderRow={renderRow}
         columns={columns}
         sort={sort}
         onSort={setSort}
         onOpen={open}
+ floating={canTell}
         choice={choice}
         nameRow={row => joinParts([row.customer.name, formatSite(row.site)])}
         actions={
-          <Button
-            kind="filled"
-            icon="calendar-check"
-            label={strings.booking.book(choice.ids.length)}
-            disabled={choice.ids.length === 0}
-            onPress={() => setBookingIds(choice.ids)}
-          />
+          <ButtonRow>
+            <Button
+              label={strings.notices.send}
+              disabled={choice.ids.length === 0}
+              onPress={() => setTelling(true)}
+            />
+            <Button
+              kind="filled"
+              label={strings.booking.book(choice.ids.length)}
+              disabled={choice.ids.length === 0}
+              onPress={() => setBookingIds(choice.ids)}
+            />
+          </ButtonRow>
         }
         empty={
           <EmptyState
             icon="calendar-check-outline"
-            {...(search || hideBooked ? words.noMatch : words.empty)}
+            {...(search || narrowed ? words.noMatch : words.empty)}
           />
         }
       />
+{canTell ? <FloatingButton icon="email-outline" label={strings.notices.send} onPress={() => setTelling(true)} /> : null}
       {bookingIds ? (
         <BookingSheet
           siteIds={bookingIds}
           list={list}
           onSaved={finishBooking}
           onClose={() => setBookingIds(null)}
+        />
+      ) : null}
+      {isTelling ? (
+        <NoticeSheet
+          filter={filter}
+          siteIds={choice.isOn ? choice.ids : null}
+          onClose={() => setTelling(false)}
         />
       ) : null}
     </Screen>

@@ -19,7 +19,7 @@ export function SiteDue({row}) {
 
 /** A site on a due list, in three lines: who, where and when. */
 export default function SiteRow({row, onPress}) {
-  const {site, customer, count, visit, contact, suburb} = row;
+  const {site, customer, count, suburb} = row;
   const {name, phone} = getSiteContact(site, customer);
   const isLarge = useLargeText();
   const Line = isLarge ? Wrap : Row;
@@ -42,7 +42,7 @@ export default function SiteRow({row, onPress}) {
       </Line>
       <Wrap style={styles.line}>
         <SiteDue row={row} />
-        <BookingPill visit={visit} contact={contact} />
+        <BookingPill {...row} />
       </Wrap>
     </Tap>
   );

@@ -41,6 +41,6 @@ export const makeColumns = () => [
     title: strings.columns.visit,
     sortBy: 'visit',
     flex: 2.6,
-    cell: row => <BookingPill visit={row.visit} contact={row.contact} />,
+    cell: row => <BookingPill {...row} />,
   },
 ];

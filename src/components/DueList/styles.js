@@ -3,7 +3,8 @@ import {shapes, space} from 'theme/index';
 
 export default StyleSheet.create({
   suburb: {padding: space.xs, paddingTop: space.s},
-  filters: {justifyContent: 'space-between'},
+  filterLane: {flexGrow: 0},
+ filters: {alignItems: 'center', gap: space.s},
   row: {...shapes.card, paddingVertical: 7, paddingHorizontal: space.m},
   line: {justifyContent: 'space-between', rowGap: 0},
   aside: {flexShrink: 0, maxWidth: '45%'},

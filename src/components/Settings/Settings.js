@@ -16,6 +16,7 @@ import {useState} from 'react';
 import {readTester} from 'services/records/settings/tester';
 import AccountCard from './AccountCard';
 import LocaleCard from './LocaleCard';
+import NoticesCard from './NoticesCard';
 import RemindersCard from './RemindersCard';
 import SpreadsheetsCard from './SpreadsheetsCard';
 
@@ -67,6 +68,7 @@ export default function Settings({navigation}) {
         <UnitCard unit={tester.data.unit} />
         <LocaleCard locale={tester.data.locale} />
         <RemindersCard tester={tester.data} />
+        <NoticesCard tester={tester.data} />
         <Menu>
           <MenuRow
             icon="tune-variant"

@@ -4,6 +4,7 @@ import Card from 'common/Card/Card';
 import {CONTACT_ICONS} from 'common/ContactFact/ContactFact';
 import Icon from 'common/Icon/Icon';
 import {Row, Wrap} from 'common/Layout/Layout';
+import Pill from 'common/Pill/Pill';
 import {ContactedPill} from 'containers/Pills/BookingPill';
 import {Body, Small} from 'common/Text/Text';
 import {getSiteContact, joinParts, toDialable} from 'domain/index';
@@ -32,7 +33,7 @@ export default function ContactCard({dueSite, children}) {
     phone && email && Boolean(site.contactPhone) !== Boolean(site.contactEmail);
 
   async function open(way) {
-    const message = writeDueNotice(dueSite, today)[way];
+    const message = writeDueNotice(dueSite, way, today);
     if (await openContact(way, addresses[way], message)) {
       await write(noteContact, {devices: wanted, way, today});
     }
@@ -45,6 +46,9 @@ export default function ContactCard({dueSite, children}) {
           {joinParts([name, phone || email], ' · ') || words.noContact}
         </Body>
         <ContactedPill contact={contact} />
+        {customer.noNotices ? (
+          <Pill icon="cancel" label={strings.notices.noNotices} />
+        ) : null}
       </Wrap>
       {writesToAnother ? (
         <Body selectable>{joinParts([emailName, email], ' · ')}</Body>

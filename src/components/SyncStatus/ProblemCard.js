@@ -43,6 +43,9 @@ const SCREENS = {
 
 /** Where a record is put right: on its own screen, on its parent's, or in Settings. */
 function findScreen(type, record) {
+  if (record.notice) {
+    return [ROUTES.notices];
+  }
   const shown = [{type, id: record.id}, ...listParents({type, record})].find(
     each => SCREENS[each.type],
   );

@@ -7,21 +7,6 @@ const CONTACTED = {
   letter: 'Letter',
 };
 
-/** What a due notice says is needed, of one device or of several. */
-const NEEDS = {
-  coming: (one, date) =>
-    one ? `is due for testing on ${date}` : `are due for testing from ${date}`,
-  overdue: (one, date) =>
-    one
-      ? `was due for testing on ${date}`
-      : `need testing, and the first was due on ${date}`,
-  retest: (one, date) =>
-    one
-      ? `failed its test, and its retest deadline is ${date}`
-      : `need testing, including a retest with a deadline of ${date}`,
-  undated: one => (one ? 'needs testing' : 'need testing'),
-};
-
 /** Keeps a date on one line. */
 const noWrap = date => date.replace(/ /g, '\u00a0');
 
@@ -72,7 +57,12 @@ export default {
     order: 'Order',
     orders: {date: 'By date', suburb: 'By suburb'},
     noSuburb: 'No suburb',
-    notBooked: 'Not booked',
+    filters: {
+      notBooked: 'Not booked',
+      notTold: 'Not told',
+      told: 'Told, not booked',
+    },
+    export: 'Export this list',
     test: 'Test',
     testDevice: device => `Test ${device}`,
     empty: {
@@ -81,7 +71,7 @@ export default {
     },
     noMatch: {
       title: 'No devices match',
-      text: 'Clear the search or “Not booked” to see the whole list.',
+      text: 'Clear the search or the filter to see the whole list.',
     },
     byMonth: 'Tests due, by month',
     yearAhead: 'Year ahead',
@@ -109,15 +99,6 @@ export default {
     quickDays: {0: 'Today', 1: 'Tomorrow', 7: 'In a week'},
     devices: 'To test',
     siteDetails: 'Site details',
-  },
-  dueNotice: {
-    subject: place => `Backflow test due at ${place}`,
-    due: ({count, place, need, date}) =>
-      `Hello, the ${counted(count, 'backflow prevention device').replace(/^1 /, '')} at ${place} ${NEEDS[need](count === 1, date)}.`,
-    question: 'Which day would suit you?',
-    booked: (date, time) =>
-      `The visit is booked for ${date}${time ? ` at ${time}` : ''}.`,
-    more: count => `and ${grouped(count)} more`,
   },
   couldNotTest: {
     title: 'Couldn’t test',

@@ -5,6 +5,7 @@ import general from './general';
 import lists from './lists';
 import locale from './locale';
 import mending from './mending';
+import notices from './notices';
 import phone from './phone';
 import printing from './printing';
 import records from './records';
@@ -22,6 +23,7 @@ export default {
   ...lists,
   ...locale,
   ...mending,
+  ...notices,
   ...phone,
   ...printing,
   ...records,

@@ -48,7 +48,7 @@ export default {
       refused:
         'The server refused it. It is safe on this phone, and is sent again with every sync. Open it to fix it.',
       failedSend:
-        'It has not reached everyone. Open the report to retry, or to send it to another address.',
+        'It has not reached everyone. Check the address, then open it to retry.',
       refusedReport:
         'The server refused it, so it has gone to no one. Reopen it, fix it, and complete it again.',
     },

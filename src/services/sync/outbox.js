@@ -1,6 +1,13 @@
-import {askedSchema, envelopeSchema} from 'domain/index';
+import {
+  askedNoticeSchema,
+  askedSchema,
+  envelopeSchema,
+  MAX_NOTICES_A_REQUEST,
+} from 'domain/index';
+import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 import last from 'lodash/last';
+import partition from 'lodash/partition';
 import pick from 'lodash/pick';
 import {forAll, selectForAll, selectValue} from 'services/database/sql';
 import {edit} from 'services/storage/edits';
@@ -13,24 +20,33 @@ const FINAL = [400, 404, 429];
 
 const pickFields = (send, schema) => pick(send, Object.keys(schema.shape));
 
-function askServer(api, rows) {
-  const [first, ...others] = rows.map(parseBody);
-  return api.emailReport(first.reportId, {
+/** Resolves with the server's version of each send. */
+async function askServer(api, rows) {
+  const sends = rows.map(parseBody);
+  const [first, ...others] = sends;
+  if (first.notice) {
+    const {versions} = await api.sendNotices(
+      sends.map(send => ({
+        ...pickFields(send, askedNoticeSchema),
+        requestId: last(send.requestIds),
+      })),
+    );
+    return versions;
+  }
+  const {version, alongside = []} = await api.emailReport(first.reportId, {
     ...pickFields(first, askedSchema),
     ...pickFields(first, envelopeSchema),
     // What 0.1.0 left waiting has no request of its own.
     requestId: last(first.requestIds) ?? rows[0].changeId,
     alongside: others.map(send => pickFields(send, askedSchema)),
   });
+  return [version, ...alongside];
 }
 
 async function requestEmail({db, api}, rows) {
   try {
-    const {version, alongside = []} = await askServer(api, rows);
-    const results = [version, ...alongside].map(each => ({
-      status: 200,
-      version: each,
-    }));
+    const versions = await askServer(api, rows);
+    const results = versions.map(version => ({status: 200, version}));
     await storeAnswers(db, rows, results);
   } catch (error) {
     if (!FINAL.includes(error.status)) {
@@ -46,7 +62,7 @@ async function requestEmail({db, api}, rows) {
 }
 
 const WAITING = `FROM unsent u CROSS JOIN emailSends s ON s.id = u.id
-  WHERE position = ${OUTBOX} AND s.reportId NOT IN (SELECT id FROM unsent WHERE type = 'report')`;
+  WHERE position = ${OUTBOX} AND ifnull(s.reportId, '') NOT IN (SELECT id FROM unsent WHERE type = 'report')`;
 
 const OLDEST_FIRST = 'ORDER BY s.updatedAt, s.rowid';
 
@@ -68,13 +84,13 @@ const handOver = (db, ids) =>
 
 /**
  * Asks the server for each waiting email, with those of its reports that the
- * server has. Emails wait here until the tester's own address is confirmed.
- * False if there was none to ask for.
+ * server has, and then for the due notices. Emails wait here until the tester's own
+ * address is confirmed. False if there was none to ask for.
  */
 export async function sendOutbox(context) {
   const {db, api} = context;
   const sends = await db.select(
-    `SELECT s.id, s.emailId ${WAITING} ${OLDEST_FIRST}`,
+    `SELECT s.id, s.emailId, s.reportId ${WAITING} ${OLDEST_FIRST}`,
   );
   if (sends.length === 0) {
     return false;
@@ -83,10 +99,14 @@ export async function sendOutbox(context) {
   if (canMail && !account.verified) {
     return false;
   }
-  for (const ofEmail of Object.values(groupBy(sends, 'emailId'))) {
+  const [reports, notices] = partition(sends, 'reportId');
+  for (const ofRequest of [
+    ...Object.values(groupBy(reports, 'emailId')),
+    ...chunk(notices, MAX_NOTICES_A_REQUEST),
+  ]) {
     const rows = await handOver(
       db,
-      ofEmail.map(send => send.id),
+      ofRequest.map(send => send.id),
     );
     if (rows.length > 0) {
       await requestEmail(context, rows);
@@ -95,7 +115,8 @@ export async function sendOutbox(context) {
   return true;
 }
 
-const HOLD_UP = `CASE WHEN u.id IS NULL THEN 'mailServer' WHEN u.requested THEN 'answer'
+const HOLD_UP = `CASE WHEN u.id IS NULL AND s.overLimit THEN 'limit'
+  WHEN u.id IS NULL THEN 'mailServer' WHEN u.requested THEN 'answer'
   WHEN EXISTS (SELECT 1 FROM unsent WHERE id = s.reportId AND type = 'report' AND problem IS NOT NULL)
   THEN 'report' ELSE 'connection' END`;
 
@@ -104,7 +125,7 @@ const QUEUED =
 
 /**
  * What a queued send is waiting for: a refused 'report', a 'connection', the
- * server's 'answer' or the 'mailServer'. Null if it no longer waits.
+ * server's 'answer', the next day's 'limit' or the 'mailServer'. Null if it no longer waits.
  */
 export const readHoldUp = (db, {id}) =>
   selectValue(db, `SELECT ${HOLD_UP} ${QUEUED} AND s.id = ?`, [id]);

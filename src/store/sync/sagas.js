@@ -13,6 +13,7 @@ import {
   select,
   take,
 } from 'redux-saga/effects';
+import {countHoldUps} from 'services/sync/outbox';
 import {syncOnce} from 'services/sync/syncOnce';
 import {haveRecordsArrived, readSyncState} from 'services/storage/syncState';
 import {readSyncCounts} from 'services/storage/unsent';
@@ -97,8 +98,10 @@ export function* keepInSync({db, api, dispatch}) {
       yield put(syncStarted());
       yield call(syncOnce, {db, api, onProgress});
       failures = 0;
-      const {sending, emails} = yield call(readSyncCounts, db);
-      wait = sending > emails ? SENDING_MS : IDLE_MS;
+      const holdUps = yield call(countHoldUps, db);
+      wait = holdUps.some(it => it.holdUp === 'mailServer')
+        ? SENDING_MS
+        : IDLE_MS;
       yield put(syncEnded());
     } catch (error) {
       failures += 1;

@@ -6,6 +6,7 @@ import {Small} from 'common/Text/Text';
 import {describeOtherParty} from 'containers/Sending/cautions';
 import DeliveryPills from 'containers/Sending/DeliveryPills';
 import MarkFiledSheet from 'containers/Sending/MarkFiledSheet';
+import SendRow from 'containers/Sending/SendRow';
 import {formatDay, hasArrived, isLocked, joinParts, labels} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import {useStartTest} from 'hooks/useStartTest';
@@ -15,7 +16,6 @@ import {useState} from 'react';
 import {confirm} from 'services/prompts';
 import {readDelivery, withDelivery} from 'services/records/sending/deliveries';
 import {unmarkFiled} from 'services/records/sending/filing';
-import SendRow from './SendRow';
 
 const words = strings.filing;
 

@@ -1,5 +1,11 @@
+import {getDeadline} from 'domain/index';
 import {pageClause} from 'services/database/sql';
 import {getDirection} from 'services/database/sorting';
+import {
+  findNoticeStates,
+  readOpenNotices,
+  toRoundKey,
+} from 'services/records/sending/noticeSends';
 import {listOpenVisits} from './bookings';
 import {
   AWAITED_IDS,
@@ -15,13 +21,19 @@ import {deviceSearch} from 'services/records/search/search';
 export const isBookingList = list => list === 'booked' || list === 'missed';
 
 /** The FROM and WHERE for the devices that a list's filter leaves. */
-async function fromDevices(db, {list, search = '', hideBooked, today}) {
+async function fromDevices(db, {list, search = '', hideBooked, told, today}) {
   const match = await deviceSearch(db, search);
   const parts = [getListCondition(list, today), match];
   if (hideBooked) {
     parts.push({
       sql: `AND +id NOT IN (${AWAITED_IDS})`,
       params: getBookingRanges(today).booked,
+    });
+  }
+  if (told !== undefined) {
+    parts.push({
+      sql: `AND ${told ? '' : 'NOT'} EXISTS (${selectLastContact('devices')})`,
+      params: [],
     });
   }
   return {
@@ -40,12 +52,17 @@ export async function countDue(db, filter) {
   return counts;
 }
 
-/** The id of every site on a due list. */
-export async function listDueSiteIds(db, filter) {
+const listDistinct = column => async (db, filter) => {
   const {sql, params} = await fromDevices(db, filter);
-  const rows = await db.select(`SELECT DISTINCT +siteId AS id ${sql}`, params);
-  return rows.map(row => row.id);
-}
+  const rows = await db.select(
+    `SELECT DISTINCT +${column} AS value ${sql}`,
+    params,
+  );
+  return rows.map(row => row.value);
+};
+
+export const listDueSiteIds = listDistinct('siteId');
+export const listDueDeviceIds = listDistinct('id');
 
 /** The `sort` that a list opens in. */
 export const getDateSort = list => ({
@@ -97,7 +114,7 @@ function getSortKey(sort, {keptDates = {}, ...filter}) {
 
 /**
  * A page of a due list, a row for each site: its `count` of devices on the list, its open `visit`,
- * and the dates and last `contact` of the device due first. In suburb order it has a `suburb`.
+ * and the dates, last `contact` and open `noticeState` of the device due first. In suburb order it has a `suburb`.
  */
 export async function listDueSites(db, {page, ...filter}) {
   const from = await fromDevices(db, filter);
@@ -122,6 +139,7 @@ export async function listDueSites(db, {page, ...filter}) {
     rows.map(row => row.id),
     today,
   );
+  const noticeStates = findNoticeStates(await readOpenNotices(db));
   return rows.map(({deviceId, ...row}) => {
     const site = JSON.parse(row.site);
     const atSite = visits.filter(visit => visit.siteId === site.id);
@@ -130,6 +148,9 @@ export async function listDueSites(db, {page, ...filter}) {
       site,
       customer: JSON.parse(row.customer),
       contact: JSON.parse(row.contact),
+      noticeState: noticeStates.get(
+        toRoundKey({id: deviceId, dueOn: getDeadline(row)}),
+      ),
       visit: findVisit(atSite, list, deviceId),
       suburb: sort.by === 'suburb' ? site.city : null,
     };

@@ -18,7 +18,7 @@ import {readDeliveries, readDelivery} from './deliveries';
 const toEdit = record => ({type: 'emailSend', record});
 
 /** The edits that put one email in the outbox, given the fields of each of its sends. */
-function planQueuing(sends) {
+export function planQueuing(sends) {
   const shared = {
     batchId: sends.length > 1 ? newId() : null,
     requestIds: [newId()],
@@ -70,13 +70,13 @@ export const queueEmails = (db, reports, {groups, message}) =>
     ),
   );
 
-/** Changes the sends of the email that `send` is in, where they failed and may be tried again. */
-const changeFailures = (db, {id, batchId}, change) =>
+/** Changes the sends that meet a condition, where they failed and may be tried again. */
+const changeFailures = (db, condition, params, change) =>
   edit(db, async () => {
     const rows = await db.select(
-      `SELECT s.body, r.state FROM emailSends s LEFT JOIN reports r ON r.id = s.reportId
-      WHERE s.status = 'failed' AND emailId = ?`,
-      [batchId ?? id],
+      `SELECT body, (SELECT state FROM reports WHERE id = reportId) AS state
+      FROM emailSends WHERE status = 'failed' AND ${condition}`,
+      params,
     );
     return rows
       .filter(row => isOpenFailure(parseBody(row), row.state))
@@ -84,9 +84,9 @@ const changeFailures = (db, {id, batchId}, change) =>
       .map(send => toEdit({...send, ...change(send)}));
   });
 
-export function retryEmail(db, send) {
+export function retrySends(db, condition, params) {
   const requestId = newId();
-  return changeFailures(db, send, ({requestIds}) => ({
+  return changeFailures(db, condition, params, ({requestIds}) => ({
     status: 'queued',
     failureKind: null,
     dismissed: false,
@@ -95,8 +95,12 @@ export function retryEmail(db, send) {
   }));
 }
 
+const inEmailOf = ({id, batchId}) => ['emailId = ?', [batchId ?? id]];
+
+export const retryEmail = (db, send) => retrySends(db, ...inEmailOf(send));
+
 export const dismissEmail = (db, send) =>
-  changeFailures(db, send, () => ({dismissed: true}));
+  changeFailures(db, ...inEmailOf(send), () => ({dismissed: true}));
 
 export const CANCELLED = {status: 'failed', failureKind: 'cancelled'};
 
@@ -112,13 +116,15 @@ const readStoppable = (db, condition, params) =>
 
 const toCancelled = send => toEdit({...send, ...CANCELLED});
 
-/** Stops a waiting email. False if it is too late. */
-export async function cancelEmail(db, {id, batchId}) {
+/** Stops waiting sends. False if it is too late. */
+export async function cancelSends(db, condition, params) {
   const written = await edit(db, async () =>
-    (await readStoppable(db, 'emailId = ?', [batchId ?? id])).map(toCancelled),
+    (await readStoppable(db, condition, params)).map(toCancelled),
   );
   return written.length > 0;
 }
+
+export const cancelEmail = (db, send) => cancelSends(db, ...inEmailOf(send));
 
 /** A report's sends that have not left this phone. */
 export const listWaitingSends = (db, reportId) =>

@@ -11,6 +11,7 @@ export const emailSends = {
     'status',
     'failureKind',
     'dismissed INTEGER',
+    'overLimit INTEGER',
     'reportState',
     'reached',
   ],
@@ -19,6 +20,7 @@ export const emailSends = {
     status: send.status,
     failureKind: send.failureKind,
     dismissed: Number(send.dismissed),
+    overLimit: Number(Boolean(send.overLimit)),
     reportState: send.reportState,
     reached: formatReached(
       toAddressees(send.delivered, send.addressees ?? listByRole(send.roles)),

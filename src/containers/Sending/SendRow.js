@@ -23,7 +23,7 @@ import {
   retryEmail,
 } from 'services/records/sending/sending';
 import {readHoldUp} from 'services/sync/outbox';
-import styles from '../styles';
+import styles from './styles';
 
 const words = strings.email;
 
@@ -33,6 +33,7 @@ const LOOKS = {
   failed: {tone: 'fail'},
   mayHaveArrived: {tone: 'caution', icon: 'help-circle-outline'},
   cancelled: {icon: 'cancel'},
+  dropped: {icon: 'cancel'},
   superseded: {icon: 'email-sync-outline'},
   outdated: {icon: 'file-replace-outline'},
 };
@@ -99,12 +100,14 @@ function listShownAddresses(send, item) {
   );
 }
 
-/** One email of a report. `item` is as `readDelivery` gives it. */
-export default function SendRow({send, item}) {
+const NO_REPORT = {state: null, copies: []};
+
+/** One email. `item` is its report's, as `readDelivery` gives it; a due notice has none. */
+export default function SendRow({send, item = NO_REPORT}) {
   const state = getSendState(send, item.state);
   const day = toLocalDay(new Date(send.sentAt ?? send.requestedAt));
   return (
-    <Stack style={styles.send}>
+    <Stack style={styles.group}>
       <Wrap style={styles.spread}>
         <Pill label={words.statuses[state]} {...LOOKS[state]} />
         <Small>{formatDay(day)}</Small>

@@ -1,0 +1,108 @@
+import Banner from 'common/Banner/Banner';
+import Button from 'common/Button/Button';
+import ProgressBar from 'common/ProgressBar/ProgressBar';
+import LoadingOrError from 'common/Screen/LoadingOrError';
+import Sheet from 'common/Sheet/Sheet';
+import {Small} from 'common/Text/Text';
+import {useDatabase} from 'hooks/useDatabase';
+import {useOneAtATime} from 'hooks/useOneAtATime';
+import {useRead} from 'hooks/useRead';
+import strings from 'localization/strings';
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import {MAX_LETTERS, writeLetters} from 'services/letters';
+import {loadPdf} from 'services/pdf';
+import {toast} from 'services/prompts';
+import {noteContact} from 'services/records/due/contacts';
+import {planNotices, queueNotices} from 'services/records/due/notices';
+import {sharePdfs} from 'services/share';
+import {selectSession} from 'store/session/slice';
+import NoticePreview from './NoticePreview';
+
+const words = strings.notices;
+
+/** Previews and sends the notices for some `siteIds`, or else for a due list's `filter`. */
+export default function NoticeSheet({filter, siteIds, onClose}) {
+  const {list, search, told = false, today} = filter;
+  const db = useDatabase();
+  const {account} = useSelector(selectSession);
+  const query = useRead(planNotices, {list, search, told, today, siteIds});
+  const plan = query.data;
+  const [share, setShare] = useState(null);
+  const [failure, setFailure] = useState(null);
+  // Only the tester knows whether a PDF was printed and posted.
+  const [made, setMade] = useState(null);
+
+  async function sendEmails() {
+    await queueNotices(db, plan.email, setShare);
+    toast(words.queued(plan.email.length));
+    if (plan.letter.length === 0) {
+      onClose();
+    }
+  }
+
+  async function makeLetters(previewed) {
+    const [written, {lettersPdf}] = await Promise.all([
+      writeLetters(db, previewed, {list, today, email: account.email}),
+      loadPdf(),
+    ]);
+    if (written.letters.length === 0) {
+      throw new Error(words.nobody);
+    }
+    const bytes = await lettersPdf(written, setShare);
+    await sharePdfs([{name: `due-notices-${today}.pdf`, bytes}], words.title);
+    setMade(written);
+  }
+
+  async function markLetters() {
+    await noteContact(db, {devices: made.devices, way: 'letter', today});
+    onClose();
+  }
+
+  function getNextStep() {
+    if (made) {
+      return [words.markLetters(made.letters.length), markLetters];
+    }
+    if (plan?.email.length > 0) {
+      return [words.sendEmails(plan.email.length), sendEmails];
+    }
+    const letters = plan?.letter.slice(0, MAX_LETTERS) ?? [];
+    return letters.length > 0
+      ? [words.makeLetters(letters.length), () => makeLetters(letters)]
+      : [];
+  }
+
+  const [label, step] = getNextStep();
+  const takeStep = useOneAtATime(async () => {
+    setFailure(null);
+    setShare(0);
+    await step().catch(setFailure);
+    setShare(null);
+  });
+  const footer = (
+    <>
+      {failure ? <Banner tone="fail" text={failure.message} /> : null}
+      {made ? <Small tone="ink">{words.printHint}</Small> : null}
+      {share === null ? null : <ProgressBar share={share} />}
+      {step ? (
+        <Button
+          kind="filled"
+          label={share === null ? label : words.working(share)}
+          onPress={takeStep}
+        />
+      ) : null}
+      <Button label={made ? words.notSent : words.close} onPress={onClose} />
+    </>
+  );
+  const scope = told ? 'told' : 'notTold';
+  return (
+    <Sheet title={words.title} footer={footer} onDismiss={onClose}>
+      <Small>{words.scopes[siteIds ? 'chosen' : scope]}</Small>
+      {plan ? (
+        <NoticePreview plan={plan} today={today} />
+      ) : (
+        <LoadingOrError query={query} />
+      )}
+    </Sheet>
+  );
+}
