@@ -1,9 +1,11 @@
+import Button from 'common/Button/Button';
 import {Toggle} from 'common/Choices/Choices';
 import Field from 'common/Field/Field';
 import FormField from 'common/Form/FormField';
 import FormSheet from 'common/Form/FormSheet';
 import {Stack} from 'common/Layout/Layout';
 import Banner from 'common/Banner/Banner';
+import Sheet from 'common/Sheet/Sheet';
 import {Small} from 'common/Text/Text';
 import VerifyBanner from 'containers/VerifyBanner/VerifyBanner';
 import {
@@ -70,23 +72,29 @@ function GroupChoices({plans, value, onChange, error}) {
   );
 }
 
-/** Emails many reports to those who are owed them. `groups` start ticked. */
-export default function BulkSendSheet({
-  groups = OWED_GROUPS,
-  onClose,
-  ...props
-}) {
-  // Queuing them takes the reports off the list behind the sheet.
-  const [reports] = useState(props.reports);
-  const {data: items} = useRead(readDeliveries, reports);
-  if (!items) {
-    return null;
-  }
+function BulkSendForm({groups = OWED_GROUPS, onClose, ...props}) {
+  // Queuing them leaves nothing owed, before the sheet has closed.
+  const [items] = useState(props.items);
+  const reports = items.map(item => item.report);
   const plans = OWED_GROUPS.map(group => ({
     group,
     emails: planEmails(items, [group]),
   })).filter(({emails}) => emails.length > 0);
   const cautions = listBulkCautions(items, intersection(ROLES, groups));
+  const banner =
+    cautions.length > 0 ? (
+      <Banner tone="caution" text={cautions.join('\n')} />
+    ) : null;
+  if (plans.length === 0) {
+    return (
+      <Sheet
+        title={words.nobody}
+        footer={<Button label={strings.ok} onPress={onClose} />}
+        onDismiss={onClose}>
+        {banner ?? <Small>{words.allSent}</Small>}
+      </Sheet>
+    );
+  }
   return (
     <FormSheet
       title={words.title(reports.length)}
@@ -100,18 +108,16 @@ export default function BulkSendSheet({
       onSaved={() => toast(words.queued)}
       onClose={onClose}>
       <VerifyBanner />
-      {cautions.length > 0 ? (
-        <Banner tone="caution" text={cautions.join('\n')} />
-      ) : null}
-      {plans.length > 0 ? (
-        <>
-          <Small>{describeDays(reports)}</Small>
-          <FormField name="groups" as={GroupChoices} plans={plans} />
-        </>
-      ) : (
-        <Banner text={words.nobody} />
-      )}
+      {banner}
+      <Small>{describeDays(reports)}</Small>
+      <FormField name="groups" as={GroupChoices} plans={plans} />
       <FormField name="message" kind="note" label={strings.email.message} />
     </FormSheet>
   );
+}
+
+/** Emails many reports to those who are owed them. `groups` start ticked. */
+export default function BulkSendSheet({reports, ...props}) {
+  const {data: items} = useRead(readDeliveries, reports);
+  return items ? <BulkSendForm items={items} {...props} /> : null;
 }

@@ -72,7 +72,8 @@ export default {
       plan: (reports, emails) =>
         `${counted(reports, 'report')} in ${counted(emails, 'email')}, to:`,
       others: count => `and ${grouped(count)} more`,
-      nobody: 'Everyone with an email address already has these reports.',
+      nobody: 'Nobody to email',
+      allSent: 'These reports are already sent or queued.',
       noAddress: names => `No email address for ${names.join('; ')}.`,
       namesAnother: {
         customer: count =>
