@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {STREET_TYPES} from './abbreviations.js';
 import {splitAddress} from './naming.js';
 import {line, requiredLine} from './schemas/fields.js';
 import {
@@ -27,8 +28,7 @@ export const moveSchema = z.object({
 // "123 main", "14 dock" and "1200 north lamar", but not "24 hour fitness" or "7 eleven".
 const HOUSE_NUMBER = /^(\d{2,}[a-z]? \D\S*$|\d{3,} \D)/;
 
-const STREET =
-  /^\d\S* .*\b(st|street|rd|road|ave?|avenue|dr|drive|ln|lane|way|blvd|boulevard|hwy|highway|ct|court|pl|place|pde|parade|cres|crescent|tce|terrace|cir|circle|pkwy|parkway)\b/;
+const STREET = new RegExp(`^\\d\\S* .*\\b(way|${STREET_TYPES.join('|')})\\b`);
 
 // The search box starts no word with a capital.
 const capitalize = text =>

@@ -8,6 +8,7 @@ export * from './merging/index.js';
 export * from './naming.js';
 export * from './phoneNumbers.js';
 export * from './print/index.js';
+export * from './ranking.js';
 export * from './report/index.js';
 export * from './schemas/index.js';
 export * from './search.js';

@@ -1,3 +1,4 @@
+import {abbreviate} from './abbreviations.js';
 import {fold, toSearchKey} from './search.js';
 
 // What is compared to tell that two records, or rows of an import, mean the same.
@@ -9,27 +10,16 @@ export const toCustomerKey = name => toKey(name.replace(/&/g, 'and'));
 /** A spreadsheet drops a number's leading zeros whenever it saves a CSV file. */
 export const toSerialKey = serial => toKey(serial).replace(/^0+(?=\d+$)/, '');
 
-const SHORT_WORDS = new Map(
-  `street st, road rd, avenue ave, av ave, drive dr, lane ln, court ct, place pl, boulevard blvd,
-  highway hwy, parkway pkwy, circle cir, terrace ter, tce ter, crescent cres, square sq, trail trl,
-  parade pde, close cl, route rte, mount mt, saint st, building bldg, north n, south s, east e,
-  west w, northeast ne, northwest nw, southeast se, southwest sw`
-    .split(',')
-    .map(pair => pair.trim().split(' ')),
-);
-
 const UNIT_WORD = /^(suite|ste|unit|apt|apartment)$/;
 
 /** Equal for "5 North Elm Street, Suite 2" and "5 N. Elm St #2". */
 export const toAddressKey = address =>
-  address
-    ? fold(address)
-        .replace(/[.'’]/g, '')
-        .split(/[\s,;#()/–-]+/)
-        .filter(word => word && !UNIT_WORD.test(word))
-        .map(word => SHORT_WORDS.get(word) ?? word)
-        .join(' ')
-    : '';
+  fold(address ?? '')
+    .replace(/[.'’]/g, '')
+    .split(/[\s,;#()/–-]+/)
+    .filter(word => word && !UNIT_WORD.test(word))
+    .map(abbreviate)
+    .join(' ');
 
 /** Whether two keys can mean the same. A blank agrees with anything. */
 export const agree = (one, other) => !one || !other || one === other;

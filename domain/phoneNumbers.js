@@ -34,6 +34,12 @@ export const listDialable = phone =>
     .flatMap(splitNumbers)
     .map(normalize);
 
+/** The international numbers in a phone field, as they are written in their own country. */
+export const listNational = phone =>
+  listDialable(phone).flatMap(
+    number => parsePhoneNumberFromString(number)?.formatNational() ?? [],
+  );
+
 /** The first number in a phone field, as it is dialled, or ''. */
 export function toDialable(phone) {
   const numbers = listDialable(phone);

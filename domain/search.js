@@ -1,4 +1,6 @@
 import deburr from 'lodash/deburr.js';
+import uniq from 'lodash/uniq.js';
+import {listSpellings, STREET_TYPES} from './abbreviations.js';
 import {toLocalDigits} from './phoneNumbers.js';
 
 const withoutAccents = text =>
@@ -13,36 +15,39 @@ const PUNCTUATION = /[ -/:-@[-`{-~¡-¿ʹ-ʿ\u2000-\u206f\u2212、。]/g;
 /** Letters and digits alone, so that "O’Brien" is "obrien" and "H-20 179" is "h20179". */
 export const toSearchKey = text => fold(text).replace(PUNCTUATION, '');
 
-/** The text that a record is found by. No word of a search matches across two values. */
-export const toSearchText = values =>
-  values.filter(Boolean).map(toSearchKey).join(' ');
+const splitWords = text =>
+  fold(text)
+    .split(/[ ,;]/)
+    .map(word => word.replace(PUNCTUATION, ''))
+    .filter(Boolean);
+
+/**
+ * The text that a record is found by: its values, and the other spellings of their
+ * words. No word of a search matches across two values.
+ */
+export function toSearchText(values) {
+  const text = values.filter(Boolean).map(toSearchKey).join(' ');
+  const spellings = uniq(splitWords(values.join(' ')).flatMap(listSpellings));
+  return [text, ...spellings.filter(word => !text.includes(word))].join(' ');
+}
 
 /** A local or a whole phone number. Eight digits and a dash start a report number. */
 export const isPhoneNumber = text =>
   /^\d{3}[ .-]\d{4}$/.test(text.trim()) ||
-  (/^\d{10,15}$/.test(toSearchKey(text)) && !/\d{8}-/.test(text));
+  (/^(\d{10,15}|0\d{8})$/.test(toSearchKey(text)) && !/\d{8}-/.test(text));
 
-// "Smith and Sons" may be stored with "&", and "Elm Road" as "Elm Rd".
-const SPELLED_TWO_WAYS = new Set(
-  `and street st road rd avenue ave drive dr lane ln court ct place pl
-  boulevard blvd highway hwy parkway pkwy terrace tce crescent cres`.split(
-    /\s+/,
-  ),
-);
+// "Smith and Sons" may be stored with "&", and a caller's "Elm Road" as "Elm Ave".
+const OPTIONAL_WORDS = new Set(['and', ...STREET_TYPES]);
+
+export const MAX_SEARCH_WORDS = 8;
 
 /** The words of a search, each of which has to be somewhere in a search text. */
-export function splitSearch(text) {
-  if (isPhoneNumber(text)) {
-    return [toLocalDigits(text)];
-  }
-  const words = text
-    .split(/[\s,;]/)
-    .map(toSearchKey)
-    .filter(Boolean);
-  return words.filter(
-    (word, place) => place === 0 || !SPELLED_TWO_WAYS.has(word),
-  );
-}
+export const splitSearch = text =>
+  isPhoneNumber(text)
+    ? [toLocalDigits(text)]
+    : splitWords(text)
+        .filter((word, place) => place === 0 || !OPTIONAL_WORDS.has(word))
+        .slice(0, MAX_SEARCH_WORDS);
 
 /** Whether a word of a search could be a report number, its start or its second half. */
 export const mayBeReportNumber = word =>

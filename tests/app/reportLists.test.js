@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import omit from 'lodash/omit';
-import {edit, saveRecord} from 'services/storage/edits';
+import {moveDevice} from 'services/records/entry/moves';
+import {edit, saveRecord, updateRecord} from 'services/storage/edits';
 import {readRecords} from 'services/storage/reads';
 import {aReport, aWorld, toEdits} from '../support/samples';
 import {launch, sees, signedInPhone, tap} from './tester';
@@ -62,4 +63,23 @@ test('Mark filed leaves out a report that arrives after the choice', async () =>
   expect((await readRecords(db, 'filing')).map(it => it.id)).toEqual([
     chosen.id,
   ]);
+});
+
+test('a report’s row says what it printed, after a move and a change of type', async () => {
+  const {db, world} = await signedInPhone();
+  const other = aWorld({
+    tester: world.tester,
+    customer: {name: 'Quay Holdings'},
+    site: {address: '9 Mill Ln'},
+  });
+  await edit(db, () => toEdits(other));
+  await saveRecord(db, 'report', aReport(world));
+  await moveDevice(db, world.device.id, other.site.id);
+  await updateRecord(db, 'device', world.device.id, {type: 'DC'});
+  launch();
+  await tap('Reports');
+  await sees('RPZ · A4471');
+  await sees(world.customer.name);
+  expect(screen.getByText(/^14 Dock/)).toBeTruthy();
+  expect(screen.queryByText(/Quay Holdings|Mill Ln|DC/)).toBeNull();
 });

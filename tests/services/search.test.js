@@ -3,7 +3,8 @@ import {test} from 'node:test';
 import times from 'lodash/times.js';
 import {listCustomers} from 'services/records/entry/customers';
 import {listDevices, setArchived} from 'services/records/entry/devices';
-import {edit, saveRecord} from 'services/storage/edits';
+import {moveDevice, moveSite} from 'services/records/entry/moves';
+import {edit, saveRecord, updateRecord} from 'services/storage/edits';
 import {readTopMatches} from 'services/records/search/matches';
 import {readRecords} from 'services/storage/reads';
 import {deviceSearch, reportSearch} from 'services/records/search/search';
@@ -61,7 +62,7 @@ async function setUp() {
 async function find(db, search) {
   const devices = await listDevices(db, {search, page: 0});
   const customers = await listCustomers(db, {search, page: 0});
-  const {sql, params} = await reportSearch(db, search);
+  const {sql, params} = reportSearch(search);
   const reports = await readRecords(db, 'report', sql, params);
   const sorted = (rows, pick) => rows.map(pick).sort();
   assert.deepEqual(
@@ -221,7 +222,7 @@ test('rare and common words, in any mix, find just the devices that have them al
   };
   for (let round = 0; round < 100; round++) {
     const words = times(1 + below(3), () => pick([...common, ...rare]));
-    const {sql, params} = await deviceSearch(db, words.join(' '));
+    const {sql, params} = deviceSearch(words.join(' '));
     assert.deepEqual(
       (await readRecords(db, 'device', sql, params)).map(it => it.id).sort(),
       devices
@@ -233,9 +234,115 @@ test('rare and common words, in any mix, find just the devices that have them al
   }
 });
 
-test('a search that is repeated after an edit finds what the edit added', async () => {
-  const {db, dairy} = await setUp();
-  assert.deepEqual(await find(db, 'pump'), []);
+test('a device is found by what it, its site and its customer are called now', async () => {
+  const {db, hospital, dairy} = await setUp();
+  const finds = async search =>
+    (await listDevices(db, {search: `x9 ${search}`, page: 0})).length === 1;
   await saveRecord(db, 'device', {...dairy.device, locationDesc: 'Pump shed'});
-  assert.deepEqual(await find(db, 'pump'), ['X9']);
+  await updateRecord(db, 'site', dairy.site.id, {address: '9 Quarry Rd'});
+  await updateRecord(db, 'customer', dairy.customer.id, {name: 'Creamery'});
+  const findEach = () =>
+    Promise.all(['pump quarry', 'creamery', 'hospital', 'ridge'].map(finds));
+  assert.deepEqual(await findEach(), [true, true, false, false]);
+  await moveSite(db, dairy.site.id, hospital.customer.id);
+  assert.deepEqual(await findEach(), [true, false, true, false]);
+  await moveDevice(db, dairy.device.id, hospital.site.id);
+  assert.deepEqual(await findEach(), [false, false, true, false]);
+});
+
+/** Stores a tested device for each value, at a place of its own. The value is in no other field. */
+async function storeEach(values, toFields) {
+  const db = await openPhoneDatabase();
+  for (const [place, value] of values.entries()) {
+    const device = {serial: `X${place}`};
+    const world = await storeWorld(db, {device, ...toFields(value)});
+    await saveRecord(db, 'report', aReport(world));
+  }
+  return db;
+}
+
+test('a word is found by its abbreviation, and the other way round', async () => {
+  const pairs = [
+    ['Mount Pleasant', 'Mt Pleasant'],
+    ['Saint Kilda', 'St. Kilda'],
+    ['Fort Worth', 'Ft Worth'],
+    ['North Dock', 'N Dock'],
+    ['South Quay', 'Sth Quay'],
+    ['North-West Pier', 'N.W. Pier'],
+    ['Highway 61', 'Hwy 61'],
+    ['Elm Terrace', 'Elm Tce'],
+  ];
+  for (const side of [0, 1]) {
+    const db = await storeEach(pairs, it => ({site: {address: it[side]}}));
+    for (const [place, pair] of pairs.entries()) {
+      assert.deepEqual(await find(db, pair[1 - side]), [`X${place}`], pair[0]);
+    }
+    assert.deepEqual(await find(db, 'moun'), ['X0']);
+    assert.deepEqual(await find(db, 'North Quay'), []);
+  }
+});
+
+test('a number in any phone field is found with or without its country code', async () => {
+  const pairs = [
+    ['+64 9 555 0100', '095550100'],
+    ['+61 412 345 678', '0412 345 678'],
+    ['+44 (0)20 7946 0958', '(020) 7946 0958'],
+    ['+1 617 555 0142', '617.555.0142'],
+  ];
+  const fields = [
+    phone => ({customer: {phone}}),
+    otherPhone => ({customer: {otherPhone}}),
+    contactPhone => ({site: {contactPhone}}),
+  ];
+  for (const toFields of fields) {
+    for (const side of [0, 1]) {
+      const db = await storeEach(pairs, it => toFields(`Dana ${it[side]} x2`));
+      for (const [place, pair] of pairs.entries()) {
+        assert.deepEqual(await find(db, pair[1 - side]), [`X${place}`]);
+      }
+      assert.deepEqual(await find(db, '09555'), ['X0']);
+    }
+  }
+});
+
+test('a phrase ranks above whole words, and those above parts of words, unless a sort is chosen', async () => {
+  const best = ['10 Elm Street', '10 Elm Rd', '110 Elm Rd', '210 Helm Rd'];
+  const db = await storeEach(best, address => ({
+    customer: {name: 'ZYXW'[best.indexOf(address)], phone: '555 0100'},
+    site: {address},
+  }));
+  const list = async (read, search, sort) =>
+    (await read(db, {search, sort, page: 0})).map(it => it.site.address);
+  for (const search of ['10 Elm St', '10 elm street, eastport']) {
+    assert.deepEqual(await list(listDevices, search), best);
+    assert.deepEqual(await list(listCustomers, search), best);
+    const {customers} = await readTopMatches(db, search);
+    assert.equal(customers[0].site.address, best[0]);
+  }
+  const byName = [...best].reverse();
+  assert.deepEqual(await list(listCustomers, '10 elm', {by: 'name'}), byName);
+  assert.deepEqual(await list(listDevices, '10 elm', {by: 'customer'}), byName);
+});
+
+test('a whole serial ranks first, and no device is on two pages', async () => {
+  const db = await openPhoneDatabase();
+  const {site, device} = await storeWorld(db, {device: {serial: 'H-20 179'}});
+  await edit(db, () =>
+    times(40, n => ({
+      type: 'device',
+      record: aDevice({
+        siteId: site.id,
+        serial: `H20179${n}`,
+        locationDesc: 'Attic',
+      }),
+    })),
+  );
+  for (const search of ['h20179', 'H-20 179']) {
+    const pages = [0, 1].map(page => listDevices(db, {search, page}));
+    const ids = (await Promise.all(pages)).flat().map(it => it.id);
+    assert.deepEqual(
+      [ids[0], ids.length, new Set(ids).size],
+      [device.id, 41, 41],
+    );
+  }
 });

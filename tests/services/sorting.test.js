@@ -39,9 +39,15 @@ const site = customer.flatMap(({id}) =>
 const device = site.flatMap(({id}) =>
   some(2, () => aDevice({siteId: id, serial: aWord(), locationDesc: aWord()})),
 );
+// Each prints names that its device, site and customer no longer have.
 const report = device.map(it =>
   aReport(
-    {...world, device: it},
+    {
+      ...world,
+      customer: pick(customer),
+      site: pick(site),
+      device: {...it, serial: aWord()},
+    },
     {testDate: `2025-0${1 + below(9)}-15`, typed: {cv1: pick(['4.0', '6.0'])}},
   ),
 );
@@ -64,9 +70,9 @@ const OF_SITE = {
 };
 
 const OF_REPORT = {
-  customer: row => row.device.customer.name,
-  site: row => row.device.site.address,
-  serial: row => row.device.serial,
+  customer: row => row.frozen.header.customer.name,
+  site: row => row.frozen.header.site.address,
+  serial: row => row.frozen.header.device.serial,
   tested: row => row.testDate,
   result: row => row.result,
 };

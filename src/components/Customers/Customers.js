@@ -30,9 +30,15 @@ const EMPTY = {
   archived: strings.device.noneArchived,
 };
 
+// The orders that the lists have until a column is chosen.
+const BY_NAME = {by: 'name'};
+const BY_DUE = {by: 'due'};
+const BY_FIT = {by: 'fit'};
+
 function Results({view, search, navigation}) {
   const ofCustomers = view === 'customers' || view === 'former';
-  const [sort, setSort] = useState({by: ofCustomers ? 'name' : 'due'});
+  const [sort, setSort] = useState();
+  const usualSort = ofCustomers ? BY_NAME : BY_DUE;
   const pages = useSearch(ofCustomers ? listCustomers : listDevices, {
     search,
     sort,
@@ -64,7 +70,7 @@ function Results({view, search, navigation}) {
       pages={pages}
       renderRow={row}
       columns={ofCustomers ? CUSTOMER_COLUMNS : DEVICE_COLUMNS}
-      sort={sort}
+      sort={sort ?? (search ? BY_FIT : usualSort)}
       onSort={setSort}
       onOpen={open}
       empty={empty}

@@ -16,7 +16,7 @@ import {
   VERSION_COLUMNS,
 } from './bulkReads';
 import {followMerges} from './followMerges';
-import {listedStatements} from './listed';
+import {inheritedStatements} from './inherited';
 import {readHistoriesAfter, reportStateStatements} from './history';
 import {bookedDeviceStatements} from './bookedDevices';
 import {computeDueStatuses} from './dueStatuses';
@@ -103,7 +103,7 @@ export async function partStatements(db, given, unstored) {
     ...updates,
     ...reportStateStatements(histories),
     ...bookedDeviceStatements(given),
-    ...listedStatements(versions),
+    ...inheritedStatements(versions),
     ...unfiledStatements(given),
   ];
 }

@@ -21,8 +21,8 @@ import {deviceSearch} from 'services/records/search/search';
 export const isBookingList = list => list === 'booked' || list === 'missed';
 
 /** The FROM and WHERE for the devices that a list's filter leaves. */
-async function fromDevices(db, {list, search = '', hideBooked, told, today}) {
-  const match = await deviceSearch(db, search);
+function fromDevices({list, search = '', hideBooked, told, today}) {
+  const match = deviceSearch(search);
   const parts = [getListCondition(list, today), match];
   if (hideBooked) {
     parts.push({
@@ -37,14 +37,14 @@ async function fromDevices(db, {list, search = '', hideBooked, told, today}) {
     });
   }
   return {
-    sql: `FROM devices ${match.index} WHERE ${parts.map(part => part.sql).join(' ')}`,
+    sql: `FROM devices WHERE ${parts.map(part => part.sql).join(' ')}`,
     params: parts.flatMap(part => part.params),
   };
 }
 
 /** How many `devices` and `sites` a due list has. */
 export async function countDue(db, filter) {
-  const {sql, params} = await fromDevices(db, filter);
+  const {sql, params} = fromDevices(filter);
   const [counts] = await db.select(
     `SELECT count(*) AS devices, count(DISTINCT siteId) AS sites ${sql}`,
     params,
@@ -53,7 +53,7 @@ export async function countDue(db, filter) {
 }
 
 const listDistinct = column => async (db, filter) => {
-  const {sql, params} = await fromDevices(db, filter);
+  const {sql, params} = fromDevices(filter);
   const rows = await db.select(
     `SELECT DISTINCT +${column} AS value ${sql}`,
     params,
@@ -117,7 +117,7 @@ function getSortKey(sort, {keptDates = {}, ...filter}) {
  * and the dates, last `contact` and open `noticeState` of the device due first. In suburb order it has a `suburb`.
  */
 export async function listDueSites(db, {page, ...filter}) {
-  const from = await fromDevices(db, filter);
+  const from = fromDevices(filter);
   const {list, sort = getDateSort(list), today} = filter;
   const sortKey = getSortKey(sort, filter);
   const direction = getDirection(sort);

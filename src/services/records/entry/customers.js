@@ -3,7 +3,7 @@ import {orderTerms} from 'services/database/sorting';
 import {pageClause, selectValue} from 'services/database/sql';
 import {edit} from 'services/storage/edits';
 import {parseBody, readRecord, readRecords} from 'services/storage/reads';
-import {customerSearch, siteRanking} from 'services/records/search/search';
+import {customerSearch, countMisses} from 'services/records/search/search';
 import {NO_DUE_DATE} from 'services/storage/tables/dueStatus';
 
 const SITES = 'FROM sites WHERE customerId = c.id AND deleted = 0';
@@ -12,6 +12,7 @@ const DEVICES = `FROM sites s CROSS JOIN devices d ON d.siteId = s.id
 
 const ORDERS = {
   name: [],
+  fit: ['misses'],
   sites: [`(SELECT count(*) ${SITES})`],
   devices: [`(SELECT count(*) ${DEVICES})`],
   due: [`(SELECT coalesce(min(dueKey), '${NO_DUE_DATE}') ${DEVICES})`],
@@ -20,22 +21,26 @@ const ORDERS = {
 /**
  * Customers as lists show them: each with its counts, its soonest due
  * date, and the `site` that fits `search` best. `match` and `limit` choose them.
+ * With no `sort`, those that fit best come first.
  */
-export async function readListedCustomers(
-  db,
-  {search, match, limit, sort = {by: 'name'}},
-) {
-  const ranking = siteRanking(search);
-  const order = orderTerms(ORDERS, sort, ['c.sortKey', 'c.id']);
+export async function readListedCustomers(db, {search, match, limit, sort}) {
+  const siteMisses = countMisses(search, 'phrases');
+  const misses = countMisses(
+    search,
+    "c.phrases || coalesce(group_concat(phrases), '')",
+  );
+  const by = search ? 'fit' : 'name';
+  const order = orderTerms(ORDERS, sort ?? {by}, ['c.sortKey', 'c.id']);
   const rows = await db.select(
     `SELECT c.body, (SELECT count(*) ${SITES}) AS siteCount,
-      (SELECT body ${SITES} ORDER BY ${ranking.sql}, sortKey, id LIMIT 1) AS site,
+      (SELECT body ${SITES} ORDER BY ${siteMisses.sql}, sortKey, id LIMIT 1) AS site,
       (SELECT count(*) ${DEVICES}) AS deviceCount,
       (SELECT nullif(min(dueKey), '${NO_DUE_DATE}') ${DEVICES}) AS nextDue
-    FROM (SELECT id FROM customers c WHERE deleted = 0 ${match.sql}
+    FROM (SELECT id, (SELECT ${misses.sql} ${SITES}) AS misses
+      FROM customers c WHERE deleted = 0 ${match.sql}
       ORDER BY ${order} ${limit}) p
     CROSS JOIN customers c ON c.id = p.id ORDER BY ${order}`,
-    [...ranking.params, ...match.params],
+    [...siteMisses.params, ...misses.params, ...match.params],
   );
   return rows.map(({body, site, ...counts}) => ({
     ...parseBody({body}),
@@ -45,11 +50,11 @@ export async function readListedCustomers(
 }
 
 /** A page of the customers that `search` finds, without the one whose id is `except`. `former` keeps only, or no, former ones. */
-export async function listCustomers(
+export function listCustomers(
   db,
   {search = '', except = '', former, sort, page},
 ) {
-  const {sql, params} = await customerSearch(db, search);
+  const {sql, params} = customerSearch(search);
   return readListedCustomers(db, {
     search,
     match: {

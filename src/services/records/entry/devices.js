@@ -9,7 +9,7 @@ import {
   withKnownTests,
 } from 'services/records/due/enteredDue';
 import {planHandOver} from 'services/records/due/bookingEdits';
-import {deviceSearch} from 'services/records/search/search';
+import {deviceSearch, countMisses} from 'services/records/search/search';
 import {DUE_STATUS_FIELDS} from 'services/storage/tables/dueStatus';
 
 /** Of the devices `d` that fall due together, a site's stay together, in the order of its round. */
@@ -39,8 +39,7 @@ export async function readListed(db, chosen, params, order = DUE_ORDER) {
   }));
 }
 
-/** What devices `d` are sorted by, here and in the lists of their reports. */
-export const DEVICE_ORDERS = {
+const ORDERS = {
   serial: ['d.serialKey'],
   location: ['d.locationKey'],
   site: ['(SELECT sortKey FROM sites WHERE id = d.siteId)'],
@@ -48,21 +47,28 @@ export const DEVICE_ORDERS = {
     `(SELECT c.sortKey FROM sites s CROSS JOIN customers c ON c.id = s.customerId
     WHERE s.id = d.siteId)`,
   ],
+  fit: ['misses'],
   due: [],
 };
 
-/** A page of the devices in service, or of the archived ones, without the one whose id is `except`. */
-export async function listDevices(
+/**
+ * A page of the devices in service, or of the archived ones, without the one whose
+ * id is `except`. With no `sort`, those that fit `search` best come first.
+ */
+export function listDevices(
   db,
-  {search = '', archived = false, except = '', sort = {by: 'due'}, page},
+  {search = '', archived = false, except = '', sort, page},
 ) {
-  const order = orderTerms(DEVICE_ORDERS, sort, DUE_ORDER.split(', '));
-  const match = await deviceSearch(db, search);
+  const match = deviceSearch(search);
+  const misses = countMisses(search, 'fullPhrases');
+  const by = search ? 'fit' : 'due';
+  const order = orderTerms(ORDERS, sort ?? {by}, DUE_ORDER.split(', '));
   return readListed(
     db,
-    `SELECT id FROM devices d ${match.index} WHERE ${archived ? 'listed = 0 AND +deleted = 0' : 'listed = 1'}
-    AND id != ? ${match.sql} ORDER BY ${order} ${pageClause(page)}`,
-    [except, ...match.params],
+    `SELECT id, ${misses.sql} AS misses FROM devices d
+    WHERE ${archived ? 'listed = 0 AND +deleted = 0' : 'listed = 1'}
+    ${match.sql} AND id != ? ORDER BY ${order} ${pageClause(page)}`,
+    [...misses.params, ...match.params, except],
     order,
   );
 }

@@ -1,7 +1,7 @@
 import {pageClause} from 'services/database/sql';
 import {listCustomers} from 'services/records/entry/customers';
 import {listDevices, readListed} from 'services/records/entry/devices';
-import {customerSearch, siteRanking} from 'services/records/search/search';
+import {customerSearch, countMisses} from 'services/records/search/search';
 import {parseBody, readFirst, readRecord} from 'services/storage/reads';
 import {findSimilarCustomers} from './duplicates';
 
@@ -9,17 +9,17 @@ import {findSimilarCustomers} from './duplicates';
 // one whose id is `except`, and starts with those that are most like it.
 
 export async function listSiteCandidates(db, {except, search, page}) {
-  const match = await customerSearch(db, search);
-  const ranking = siteRanking(search);
+  const match = customerSearch(search);
+  const misses = countMisses(search, 'phrases');
   const shares = column =>
     `${column} = (SELECT ${column} FROM sites WHERE id = ?) DESC`;
   const rows = await db.select(
     `SELECT body, (SELECT body FROM customers WHERE id = customerId) AS customer
     FROM sites WHERE deleted = 0 AND id != ?
       AND customerId IN (SELECT id FROM customers WHERE deleted = 0 ${match.sql})
-    ORDER BY ${ranking.sql}, ${shares('addressKey')}, ${shares('customerId')}, sortKey, id
+    ORDER BY ${misses.sql}, ${shares('addressKey')}, ${shares('customerId')}, sortKey, id
     ${pageClause(page)}`,
-    [except, ...match.params, ...ranking.params, except, except],
+    [except, ...match.params, ...misses.params, except, except],
   );
   return rows.map(row => ({
     ...parseBody(row),

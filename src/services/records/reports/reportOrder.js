@@ -1,14 +1,11 @@
-import mapValues from 'lodash/mapValues';
 import {orderTerms} from 'services/database/sorting';
-import {DEVICE_ORDERS} from 'services/records/entry/devices';
 
 export const NEWEST_FIRST = {by: 'completed', descending: true};
 
-const ofDevice = term =>
-  `(SELECT ${term} FROM devices d WHERE d.id = r.deviceId)`;
-
 const ORDERS = {
-  ...mapValues(DEVICE_ORDERS, terms => terms.map(ofDevice)),
+  customer: ['r.customerKey'],
+  site: ['r.siteKey'],
+  serial: ['r.serialKey'],
   tested: ['r.testDate'],
   result: ['r.result'],
   completed: [],

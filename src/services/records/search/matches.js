@@ -6,7 +6,7 @@ import {customerOrSiteSearch, reportNumberSearch} from './search';
 const SHOWN = 3;
 
 async function findReportsByNumber(db, search) {
-  const match = await reportNumberSearch(db, search);
+  const match = reportNumberSearch(search);
   if (!match) {
     return [];
   }
@@ -17,7 +17,7 @@ async function findReportsByNumber(db, search) {
 
 /** What the Search screen shows above its devices: the first few reports and customers. */
 export async function readTopMatches(db, search) {
-  const match = await customerOrSiteSearch(db, search);
+  const match = customerOrSiteSearch(search);
   const [reports, customers] = await Promise.all([
     findReportsByNumber(db, search),
     readListedCustomers(db, {

@@ -36,13 +36,12 @@ const BY_CONFIRMATION =
 
 /** As `reportSearch`, which also finds the reports with a confirmation number. */
 async function matchReports(db, search) {
-  const match = await reportSearch(db, search);
+  const match = reportSearch(search);
   const key = toSearchKey(search);
   const filed = key ? await db.select(`${BY_CONFIRMATION} LIMIT 1`, [key]) : [];
   return filed.length === 0
     ? match
     : {
-        index: '',
         sql: `AND (+id IN (${BY_CONFIRMATION}) OR 1 ${match.sql})`,
         params: [key, ...match.params],
       };
@@ -61,7 +60,7 @@ async function selectIds(
     ...(filter.unsent ? [MAY_BE_UNSENT] : []),
   ];
   const rows = await db.select(
-    `SELECT id FROM reports r ${match.index} WHERE ${conditions.join(' AND ')} ${match.sql}
+    `SELECT id FROM reports r WHERE ${conditions.join(' AND ')} ${match.sql}
     ORDER BY ${orderReports(sort)} ${limit}`,
     [...used.map(name => filter[name]), ...match.params],
   );

@@ -1,15 +1,16 @@
 import {
   fold,
   listEmails,
+  listNational,
   listPhones,
   toNameKey,
   toNameWordsKey,
   toPhoneKey,
-  toSearchText,
+  toSearchColumns,
 } from 'domain/index';
 
 export const customers = {
-  revision: 2,
+  revision: 3,
   columns: [
     'sortKey',
     'nameKey',
@@ -19,6 +20,7 @@ export const customers = {
     'emailKey',
     'former INTEGER',
     'searchText',
+    'phrases',
   ],
   copy: customer => ({
     sortKey: fold(customer.name),
@@ -28,11 +30,12 @@ export const customers = {
     otherPhoneKey: toPhoneKey(customer.otherPhone),
     emailKey: fold(customer.email ?? ''),
     former: Number(Boolean(customer.former)),
-    searchText: toSearchText([
+    ...toSearchColumns([
       customer.name,
       customer.contactName,
       ...customer.aliases,
       ...listPhones(customer),
+      ...listPhones(customer).flatMap(listNational),
       customer.address,
       ...listEmails(customer),
     ]),
@@ -43,6 +46,6 @@ export const customers = {
     phone: 'phoneKey',
     otherPhone: 'otherPhoneKey',
     email: 'emailKey',
-    listed: 'deleted, sortKey, id, searchText, former',
+    listed: 'deleted, sortKey, id, searchText, phrases, former',
   },
 };

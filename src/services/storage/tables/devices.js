@@ -1,13 +1,13 @@
 import {
   formatType,
   toLocationKey,
+  toSearchColumns,
   toSearchKey,
-  toSearchText,
 } from 'domain/index';
 import {dueStatus} from './dueStatus';
 
 export const devices = {
-  revision: 2,
+  revision: 3,
   columns: [
     'inService INTEGER',
     'listed INTEGER',
@@ -17,20 +17,23 @@ export const devices = {
     'locationKey',
     'replacesId',
     'searchText',
+    'phrases',
+    'fullText',
+    'fullPhrases',
     ...dueStatus.columns,
   ],
   copy: (device, deleted) => ({
     inService: Number(!deleted && !device.archived),
-    // listed.js then takes out those of a former customer.
+    // inherited.js then takes out those of a former customer.
     listed: Number(!deleted && !device.archived),
     serialKey: toSearchKey(device.serial),
     make: device.make,
     model: device.model,
     locationKey: toLocationKey(device),
     replacesId: device.replacesId,
-    searchText: toSearchText([
+    ...toSearchColumns([
       formatType(device),
-      device.serial,
+      toSearchKey(device.serial),
       ...device.aliases,
       device.accountNo,
       device.meterNo,
@@ -44,7 +47,7 @@ export const devices = {
     ]),
   }),
   indexes: {
-    due: 'listed, dueKey, siteId, locationKey, id, searchText',
+    due: 'listed, dueKey, siteId, locationKey, id, fullText, fullPhrases',
     site: 'siteId, listed, dueKey',
     location: 'siteId, listed, locationKey',
     serial: 'serialKey',

@@ -1,5 +1,7 @@
 import {
+  fold,
   formatDevice,
+  formatSite,
   SUMMARY_FIELDS,
   toSearchKey,
   toSearchText,
@@ -10,14 +12,27 @@ import {
 export const REPORT_SUMMARY = ['deviceId', 'state', ...SUMMARY_FIELDS];
 
 /** The names in a report's row, which its device may no longer go by. */
-const toPrintedText = ({customer, site, device}) =>
-  toSearchText([
+const copyPrinted = ({customer, site, device}) => ({
+  customerKey: fold(customer.name),
+  siteKey: fold(formatSite(site)),
+  serialKey: toSearchKey(device.serial),
+  printedText: toSearchText([
     customer.name,
     site.label,
     site.address,
     site.city,
     formatDevice(device),
-  ]);
+  ]),
+});
+
+const UNPRINTED = {
+  customerKey: '',
+  siteKey: '',
+  serialKey: '',
+  printedText: '',
+};
+
+const PRINTED_COLUMNS = Object.keys(UNPRINTED);
 
 export const reports = {
   // `state` is what `getReportState` says; history.js keeps it up to date.
@@ -26,7 +41,7 @@ export const reports = {
     'state',
     'draftId',
     'numberKey',
-    'printedText',
+    ...PRINTED_COLUMNS,
     'unfiled INTEGER',
   ],
   copy: report => ({
@@ -40,16 +55,14 @@ export const reports = {
     draftId: report.draftId ?? report.id,
     state: report.status === 'draft' ? 'draft' : 'standing',
     unfiled: tracksFiling(report) ? 1 : null,
-    printedText: report.frozen.header
-      ? toPrintedText(report.frozen.header)
-      : '',
+    ...(report.frozen.header ? copyPrinted(report.frozen.header) : UNPRINTED),
     numberKey: report.frozen.number ? toSearchKey(report.frozen.number) : null,
   }),
   indexes: {
     device: 'deviceId',
-    status: 'status, deleted, completedAt',
+    // Has all that Reports is searched and sorted by, since the rows themselves are long.
+    status: `status, deleted, completedAt, id, deviceId, testDate, result, ${PRINTED_COLUMNS}`,
     state: 'state, unfiled',
     number: 'numberKey',
-    printed: 'printedText',
   },
 };

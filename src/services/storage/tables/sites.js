@@ -1,10 +1,11 @@
 import {
   fold,
   formatSite,
+  listNational,
   toAddressKey,
   toRouteKey,
+  toSearchColumns,
   toSearchKey,
-  toSearchText,
 } from 'domain/index';
 
 const SEARCHED = [
@@ -20,7 +21,7 @@ const SEARCHED = [
 ];
 
 export const sites = {
-  revision: 3,
+  revision: 4,
   columns: [
     'sortKey',
     'cityKey',
@@ -29,6 +30,7 @@ export const sites = {
     'addressKey',
     'former INTEGER',
     'searchText',
+    'phrases',
   ],
   copy: site => ({
     sortKey: fold(formatSite(site)),
@@ -37,13 +39,14 @@ export const sites = {
     regionKey: toSearchKey(site.region),
     addressKey: toAddressKey(site.address),
     former: Number(Boolean(site.former)),
-    searchText: toSearchText([
+    ...toSearchColumns([
       ...SEARCHED.map(field => site[field]),
+      ...listNational(site.contactPhone),
       ...site.aliases,
     ]),
   }),
   indexes: {
-    customer: 'customerId, deleted, id, searchText',
+    customer: 'customerId, deleted, id, searchText, phrases',
     address: 'addressKey, deleted, townKey, customerId',
     town: 'townKey, deleted, regionKey, authorityId',
   },
