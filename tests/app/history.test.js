@@ -144,7 +144,7 @@ test('completing a correction that another has overtaken asks first', async () =
   await tap('Complete report');
   await sees('Locked');
   const {standing} = await readHistory(db, world.device.id);
-  expect(standing.map(it => it.id)).toEqual([waiting.id]);
+  expect(standing.map(it => it.draftId)).toEqual([waiting.id]);
 });
 
 test('Home says once which of two phones’ corrections stands', async () => {

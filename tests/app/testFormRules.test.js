@@ -272,6 +272,7 @@ test('a correction changes the unit, the gauge’s serial, the limits and the he
   await tap('Save');
   await sees('Restore the defaults');
   await tap('Back');
+  await sees('Min 31.0 kPa');
   await tap('Complete');
   await waitFor(async () =>
     expect(await readLatest(db)).toMatchObject({
