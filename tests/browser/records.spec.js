@@ -40,7 +40,7 @@ test('a customer, a site and two devices are added with little typing', async ({
   await tester.saveSheet({'Authority name': 'Eastport Water'});
   await expect(tester.button('Water authority: Eastport Water')).toBeVisible();
   await tester.tap('Save');
-  await tester.sees('Eastport 02138', {exact: true});
+  await tester.sees('14 Dock St, Eastport 02138', {exact: true});
 
   await tester.tap('Add device');
   await tester.choose('Device type', 'PVB');
