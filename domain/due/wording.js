@@ -12,15 +12,6 @@ export const dueRefusals = {
   noReason: 'Choose or type a reason',
 };
 
-/** The headings that only a due list's export has. */
-export const dueListWords = {
-  retestBy: 'Retest by',
-  toldOn: 'Told on',
-  toldBy: 'Told by',
-  bookedFor: 'Booked for',
-  noNotices: 'No notices',
-};
-
 /** A day without its year, unless that differs from today's. */
 export const formatShortDay = (day, today) =>
   formatDay(day).replace(new RegExp(`,? ${today.slice(0, 4)}`), '');

@@ -13,6 +13,7 @@ const HEADINGS = {
   billingRegion: 'Billing state',
   billingPostcode: 'Billing postcode',
   notes: 'Customer notes',
+  noNotices: 'No notices',
   customerLeftOn: 'Former customer since',
   customerLeftWhy: 'Former customer: reason',
   label: 'Site label',
@@ -65,6 +66,9 @@ export const words = {
     },
     filedOn: labels.filedOn,
     confirmation: labels.confirmation,
+    toldOn: 'Told on',
+    toldBy: 'Told by',
+    bookedFor: 'Booked for',
     withdrawalReason: 'Reason for withdrawal',
   },
   file: {

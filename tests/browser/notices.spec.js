@@ -52,7 +52,7 @@ test('telling a month’s 80 sites takes at most 8 taps from Home', async ({
   await tester.sees('No devices match');
   await page.getByRole('checkbox', {name: 'Told, not booked'}).click();
   await tester.sees('80 devices at 80 sites');
-  const csv = await download(tester, () => tester.tap('Export this list'));
+  const csv = await download(tester, () => tester.tap('Export'));
   expect(String(csv).trim().split('\n')).toHaveLength(81);
 });
 

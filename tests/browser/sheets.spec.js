@@ -199,6 +199,11 @@ const SHEETS = {
       fill: {'Reminder lead days': '45'},
       sees: '45 days before',
     },
+    'notice wording': {
+      way: ['Edit wording'],
+      fill: {Closing: 'Call us.'},
+      sees: 'Emailed notices',
+    },
     'email address': {
       way: ['Change email address'],
       fill: {'New email address': 'new@example.com', Password: PASSWORD},

@@ -33,6 +33,7 @@ const TABLE = {
     otherPhone: {numbered: true, also: 'phone 2, other phone, alternate phone'},
     notes: {kind: 'note', also: 'client notes'},
     billingAddress: {field: 'address', kind: 'note'},
+    noNotices: {kind: 'flag', also: 'do not contact'},
     customerLeftOn: {field: 'former.since', kind: 'pastDate'},
     customerLeftWhy: {field: 'former.reason'},
   },

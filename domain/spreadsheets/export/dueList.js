@@ -1,8 +1,7 @@
 import {getSiteContact} from '../../due/contact.js';
 import {getDeadline} from '../../due/notices.js';
 import {formatSite} from '../../naming.js';
-import {dueListWords as words} from '../../due/wording.js';
-import {headings} from '../wording.js';
+import {headings, words} from '../wording.js';
 import {defineExport, flag, plain, text} from './csv.js';
 
 const getContact = ({site, customer}) => getSiteContact(site, customer);
@@ -22,11 +21,11 @@ export const dueListExport = defineExport(
       text(headings[name], row => row[name]),
     ),
     plain(headings.nextDue, row => row.nextDue),
-    plain(words.retestBy, row => row.retestBy),
-    plain(words.toldOn, row => row.contact?.contactedOn),
-    plain(words.toldBy, row => row.contact?.way),
-    plain(words.bookedFor, row => row.bookedFor),
-    flag(words.noNotices, row => row.customer.noNotices),
+    plain(headings.retestBy, row => row.retestBy),
+    plain(words.exported.toldOn, row => row.contact?.contactedOn),
+    plain(words.exported.toldBy, row => row.contact?.way),
+    plain(words.exported.bookedFor, row => row.bookedFor),
+    flag(headings.noNotices, row => row.customer.noNotices),
   ],
   row => [
     getDeadline(row),

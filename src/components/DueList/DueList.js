@@ -1,4 +1,4 @@
-import Button, {IconButton} from 'common/Button/Button';
+import Button from 'common/Button/Button';
 import {Chip, ChipChoices} from 'common/Choices/Choices';
 import EmptyState from 'common/EmptyState/EmptyState';
 import {ButtonRow} from 'common/Layout/Layout';
@@ -7,6 +7,7 @@ import FloatingButton from 'common/List/FloatingButton';
 import List from 'common/List/List';
 import {useChoice} from 'common/List/useChoice';
 import Screen from 'common/Screen/Screen';
+import TitleButton from 'common/Screen/TitleButton';
 import SearchBox from 'common/SearchBox/SearchBox';
 import {Heading} from 'common/Text/Text';
 import BookingSheet from 'containers/Booking/BookingSheet';
@@ -107,7 +108,12 @@ export default function DueList({navigation, route}) {
   const tools = (
     <>
       <SearchBox value={search} onChange={setSearch} />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.filterLane} contentContainerStyle={styles.filters}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.filterLane}
+        contentContainerStyle={styles.filters}>
         {isWide ? null : (
           <ChipChoices
             label={words.order}
@@ -130,8 +136,18 @@ export default function DueList({navigation, route}) {
       </ScrollView>
     </>
   );
+  const telling = {
+    label: strings.notices.send,
+    onPress: () => setTelling(true),
+  };
   const canTell = !choice.isOn && list !== 'booked' && pages.data?.length > 0;
-  const renderDetails = () => <Button kind="small" label={strings.notices.details} onPress={() => navigation.navigate(ROUTES.notices)} />;
+  const renderDetails = () => (
+    <Button
+      kind="small"
+      label={strings.notices.details}
+      onPress={() => navigation.navigate(ROUTES.notices)}
+    />
+  );
   return (
     <Screen
       wide
@@ -139,17 +155,18 @@ export default function DueList({navigation, route}) {
       subtitle={<Count filter={filter} />}
       actions={
         <>
-          <IconButton
+          <TitleButton
             icon="tray-arrow-up"
             label={words.export}
             disabled={isExporting}
             onPress={exportList}
           />
           <ChooseButton choice={choice} />
+          {canTell && isWide ? <Button kind="filled" {...telling} /> : null}
         </>
       }
       tools={tools}>
-<NoticeProgress>{renderDetails}</NoticeProgress>
+      <NoticeProgress>{renderDetails}</NoticeProgress>
       <List
         // A new filter starts at the top.
         key={`${narrowed} ${search}`}
@@ -159,16 +176,12 @@ export default function DueList({navigation, route}) {
         sort={sort}
         onSort={setSort}
         onOpen={open}
- floating={canTell}
+        floating={canTell}
         choice={choice}
         nameRow={row => joinParts([row.customer.name, formatSite(row.site)])}
         actions={
           <ButtonRow>
-            <Button
-              label={strings.notices.send}
-              disabled={choice.ids.length === 0}
-              onPress={() => setTelling(true)}
-            />
+            <Button {...telling} disabled={choice.ids.length === 0} />
             <Button
               kind="filled"
               label={strings.booking.book(choice.ids.length)}
@@ -184,7 +197,9 @@ export default function DueList({navigation, route}) {
           />
         }
       />
-{canTell ? <FloatingButton icon="email-outline" label={strings.notices.send} onPress={() => setTelling(true)} /> : null}
+      {canTell && !isWide ? (
+        <FloatingButton icon="email-outline" {...telling} />
+      ) : null}
       {bookingIds ? (
         <BookingSheet
           siteIds={bookingIds}

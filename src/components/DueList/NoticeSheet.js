@@ -12,7 +12,6 @@ import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {MAX_LETTERS, writeLetters} from 'services/letters';
 import {loadPdf} from 'services/pdf';
-import {toast} from 'services/prompts';
 import {noteContact} from 'services/records/due/contacts';
 import {planNotices, queueNotices} from 'services/records/due/notices';
 import {sharePdfs} from 'services/share';
@@ -28,20 +27,21 @@ export default function NoticeSheet({filter, siteIds, onClose}) {
   const {account} = useSelector(selectSession);
   const query = useRead(planNotices, {list, search, told, today, siteIds});
   const plan = query.data;
+  const previewed = plan?.letter.slice(0, MAX_LETTERS) ?? [];
+  const emails = plan?.email ?? [];
   const [share, setShare] = useState(null);
   const [failure, setFailure] = useState(null);
   // Only the tester knows whether a PDF was printed and posted.
   const [made, setMade] = useState(null);
 
   async function sendEmails() {
-    await queueNotices(db, plan.email, setShare);
-    toast(words.queued(plan.email.length));
-    if (plan.letter.length === 0) {
+    await queueNotices(db, emails, setShare);
+    if (previewed.length === 0) {
       onClose();
     }
   }
 
-  async function makeLetters(previewed) {
+  async function makeLetters() {
     const [written, {lettersPdf}] = await Promise.all([
       writeLetters(db, previewed, {list, today, email: account.email}),
       loadPdf(),
@@ -59,21 +59,16 @@ export default function NoticeSheet({filter, siteIds, onClose}) {
     onClose();
   }
 
-  function getNextStep() {
-    if (made) {
-      return [words.markLetters(made.letters.length), markLetters];
-    }
-    if (plan?.email.length > 0) {
-      return [words.sendEmails(plan.email.length), sendEmails];
-    }
-    const letters = plan?.letter.slice(0, MAX_LETTERS) ?? [];
-    return letters.length > 0
-      ? [words.makeLetters(letters.length), () => makeLetters(letters)]
-      : [];
-  }
-
-  const [label, step] = getNextStep();
-  const takeStep = useOneAtATime(async () => {
+  const steps = made
+    ? [[words.markLetters(made.letters.length), markLetters]]
+    : [
+        emails.length > 0 && [words.sendEmails(emails.length), sendEmails],
+        previewed.length > 0 && [
+          words.makeLetters(previewed.length),
+          makeLetters,
+        ],
+      ].filter(Boolean);
+  const take = useOneAtATime(async step => {
     setFailure(null);
     setShare(0);
     await step().catch(setFailure);
@@ -84,13 +79,15 @@ export default function NoticeSheet({filter, siteIds, onClose}) {
       {failure ? <Banner tone="fail" text={failure.message} /> : null}
       {made ? <Small tone="ink">{words.printHint}</Small> : null}
       {share === null ? null : <ProgressBar share={share} />}
-      {step ? (
+      {steps.map(([label, step], place) => (
         <Button
-          kind="filled"
-          label={share === null ? label : words.working(share)}
-          onPress={takeStep}
+          key={label}
+          kind={place === 0 ? 'filled' : undefined}
+          label={label}
+          disabled={share !== null}
+          onPress={() => take(step)}
         />
-      ) : null}
+      ))}
       <Button label={made ? words.notSent : words.close} onPress={onClose} />
     </>
   );

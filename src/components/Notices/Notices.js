@@ -8,11 +8,7 @@ import SendRow from 'containers/Sending/SendRow';
 import {usePages} from 'hooks/useRead';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
-import {
-  cancelNotices,
-  listNotices,
-  retryNotices,
-} from 'services/records/sending/noticeSends';
+import {listNotices, retryNotices} from 'services/records/sending/noticeSends';
 
 const words = strings.notices;
 
@@ -25,28 +21,18 @@ const renderRow = send => (
 export default function Notices() {
   const pages = usePages(listNotices);
   const write = useWrite();
-  const renderActions = ({failed, stoppable}) => (
-    <>
-      {failed > 1 && (
-        <Button
-          kind="small"
-          label={words.retryAll}
-          onPress={() => write(retryNotices)}
-        />
-      )}
-      {stoppable > 1 && (
-        <Button
-          kind="small"
-          label={words.cancelAll(stoppable)}
-          onPress={() => write(cancelNotices)}
-        />
-      )}
-    </>
-  );
+  const renderActions = ({failed}) =>
+    failed > 1 && (
+      <Button
+        kind="small"
+        label={words.retryAll}
+        onPress={() => write(retryNotices)}
+      />
+    );
   return (
     <Screen title={words.log}>
-<NoticeProgress>{renderActions}</NoticeProgress>
-<List
+      <NoticeProgress>{renderActions}</NoticeProgress>
+      <List
         pages={pages}
         renderRow={renderRow}
         empty={<EmptyState icon="email-outline" {...words.empty} />}

@@ -19,13 +19,13 @@ export default function NoticeProgress({children}) {
     setMost(queued);
   }
   return queued + failed > 0 ? (
-<View style={styles.progress}>
+    <View style={styles.progress}>
       <Wrap aria-live="polite">
         {queued > 0 && <Pill icon="clock-outline" label={words.toGo(queued)} />}
         {failed > 0 && <Pill tone="fail" label={words.failed(failed)} />}
         {children(counts)}
       </Wrap>
       {queued > 0 && <ProgressBar share={1 - queued / most} />}
-</View>
+    </View>
   ) : null;
 }

@@ -2,5 +2,10 @@ import {StyleSheet} from 'react-native';
 import {shapes, space} from 'theme/index';
 
 export default StyleSheet.create({
-  progress: {...shapes.column, paddingHorizontal: space.m, paddingTop: space.s, gap: space.xs},
+  progress: {
+    ...shapes.column,
+    paddingHorizontal: space.m,
+    paddingTop: space.s,
+    gap: space.xs,
+  },
 });

@@ -25,15 +25,9 @@ export function ContactedPill({contact}) {
   ) : null;
 }
 
-/** A visit that is booked or was missed, or else a notice that has yet to arrive, or else the last contact. */
-export default function BookingPill({visit, contact, noticeState}) {
+/** A visit that is booked or was missed, and otherwise the last contact. */
+export default function BookingPill({visit, contact}) {
   const today = useToday();
-  if (!visit && noticeState) {
-    const tone = noticeState === 'failed' ? 'fail' : 'caution';
-    return (
-      <Pill bare tone={tone} label={strings.notices.states[noticeState]} />
-    );
-  }
   if (!visit) {
     return <ContactedPill contact={contact} />;
   }

@@ -62,7 +62,7 @@ export default {
       notTold: 'Not told',
       told: 'Told, not booked',
     },
-    export: 'Export this list',
+    export: 'Export',
     test: 'Test',
     testDevice: device => `Test ${device}`,
     empty: {

@@ -5,6 +5,7 @@ export default {
     choose: 'Choose several',
     stopChoosing: 'Stop choosing',
     chosen: count => `${grouped(count)} chosen`,
+    showMore: 'Show more',
     chooseAll: 'Choose all',
     chooseNone: 'Choose none',
   },

@@ -113,7 +113,6 @@ export default {
     samples: 'The first devices',
     lastTest: day => `Last test ${day}`,
     row: row => `Row ${grouped(row)}`,
-    showMore: 'Show more',
     columns: 'Columns',
     columnsSummary: count => `${grouped(count)} matched. Check or change them.`,
     lastImport: {

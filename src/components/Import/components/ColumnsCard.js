@@ -1,8 +1,8 @@
 import SelectField from 'common/Field/SelectField';
 import Collapsible from 'common/Collapsible/Collapsible';
 import {COLUMNS, headings} from 'domain/spreadsheets/index';
+import ShowMore from 'common/ShowMore/ShowMore';
 import strings from 'localization/strings';
-import ShowMore from './ShowMore';
 
 const words = strings.spreadsheets;
 

@@ -4,10 +4,10 @@ import Icon from 'common/Icon/Icon';
 import {Grow, Row} from 'common/Layout/Layout';
 import Banner from 'common/Banner/Banner';
 import {Small, Strong} from 'common/Text/Text';
+import ShowMore from 'common/ShowMore/ShowMore';
 import strings from 'localization/strings';
 import xor from 'lodash/xor';
 import ColumnPicker from './ColumnPicker';
-import ShowMore from './ShowMore';
 
 const words = strings.spreadsheets;
 

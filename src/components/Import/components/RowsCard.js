@@ -1,8 +1,8 @@
 import Card from 'common/Card/Card';
 import {Body, Small, Strong} from 'common/Text/Text';
+import ShowMore from 'common/ShowMore/ShowMore';
 import strings from 'localization/strings';
 import {View} from 'react-native';
-import ShowMore from './ShowMore';
 
 const words = strings.spreadsheets;
 

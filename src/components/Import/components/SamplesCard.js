@@ -11,11 +11,11 @@ import {
 } from 'domain/index';
 import {headings} from 'domain/spreadsheets/index';
 import {useRead} from 'hooks/useRead';
+import ShowMore from 'common/ShowMore/ShowMore';
 import strings from 'localization/strings';
 import {View} from 'react-native';
 import {readTester} from 'services/records/settings/tester';
 import styles from '../styles';
-import ShowMore from './ShowMore';
 
 const words = strings.spreadsheets;
 

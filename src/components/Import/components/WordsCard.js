@@ -2,10 +2,10 @@ import Card from 'common/Card/Card';
 import SelectField from 'common/Field/SelectField';
 import {Small} from 'common/Text/Text';
 import {terms} from 'domain/index';
+import ShowMore from 'common/ShowMore/ShowMore';
 import strings from 'localization/strings';
 import map from 'lodash/map';
 import truncate from 'lodash/truncate';
-import ShowMore from './ShowMore';
 
 const words = strings.spreadsheets.unknownWords;
 

@@ -1,11 +1,5 @@
-import {getDeadline} from 'domain/index';
 import {pageClause} from 'services/database/sql';
 import {getDirection} from 'services/database/sorting';
-import {
-  findNoticeStates,
-  readOpenNotices,
-  toRoundKey,
-} from 'services/records/sending/noticeSends';
 import {listOpenVisits} from './bookings';
 import {
   AWAITED_IDS,
@@ -114,7 +108,7 @@ function getSortKey(sort, {keptDates = {}, ...filter}) {
 
 /**
  * A page of a due list, a row for each site: its `count` of devices on the list, its open `visit`,
- * and the dates, last `contact` and open `noticeState` of the device due first. In suburb order it has a `suburb`.
+ * and the dates and last `contact` of the device due first. In suburb order it has a `suburb`.
  */
 export async function listDueSites(db, {page, ...filter}) {
   const from = fromDevices(filter);
@@ -139,7 +133,6 @@ export async function listDueSites(db, {page, ...filter}) {
     rows.map(row => row.id),
     today,
   );
-  const noticeStates = findNoticeStates(await readOpenNotices(db));
   return rows.map(({deviceId, ...row}) => {
     const site = JSON.parse(row.site);
     const atSite = visits.filter(visit => visit.siteId === site.id);
@@ -148,9 +141,6 @@ export async function listDueSites(db, {page, ...filter}) {
       site,
       customer: JSON.parse(row.customer),
       contact: JSON.parse(row.contact),
-      noticeState: noticeStates.get(
-        toRoundKey({id: deviceId, dueOn: getDeadline(row)}),
-      ),
       visit: findVisit(atSite, list, deviceId),
       suburb: sort.by === 'suburb' ? site.city : null,
     };

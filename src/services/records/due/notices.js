@@ -13,11 +13,7 @@ import map from 'lodash/map';
 import sortBy from 'lodash/sortBy';
 import {selectForAll} from 'services/database/sql';
 import {readListed} from 'services/records/entry/devices';
-import {
-  findNoticeStates,
-  readOpenNotices,
-  toRoundKey,
-} from 'services/records/sending/noticeSends';
+import {readOpenNotices} from 'services/records/sending/noticeSends';
 import {planQueuing} from 'services/records/sending/sending';
 import {readTester} from 'services/records/settings/tester';
 import {edit} from 'services/storage/edits';
@@ -65,16 +61,20 @@ export async function readDueDevices(db, ids, today) {
   });
 }
 
+const toRoundKey = ({id, dueOn}) => `${id} ${dueOn}`;
+
+const collectRounds = notices =>
+  new Set(notices.flatMap(it => it.devices).map(toRoundKey));
+
 /** How a device's customer is told: a `way` and the lines that it goes `to`, or the `reason` for none. */
-function findWay(device, noticeState) {
+function findWay(device, isQueued) {
   const {email} = getSiteContact(device.site, device.customer);
   const to = email ? [email] : listPostalLines(device);
   const reason =
     (device.customer.noNotices && 'noNotices') ||
     (device.bookedFor && 'booked') ||
     (to.length === 0 && 'noAddress');
-  const way =
-    (noticeState === 'queued' && 'queued') || (email && 'email') || 'letter';
+  const way = (isQueued && 'queued') || (email && 'email') || 'letter';
   return reason ? {way: 'none', to: [], reason} : {way, to};
 }
 
@@ -89,12 +89,13 @@ export async function planNotices(db, {siteIds, ...filter}) {
     list,
     today,
   });
-  const states = findNoticeStates(await readOpenNotices(db));
+  const open = groupBy(await readOpenNotices(db), 'status');
+  const queued = collectRounds(map(open.queued, 'notice'));
   const notices = {};
   await inSlices(map(sortBy(wanted, 'dueKey'), 'id'), async ids => {
     for (const device of await readDueDevices(db, ids, today)) {
       const {customer} = device;
-      const way = findWay(device, states.get(toRoundKey(device)));
+      const way = findWay(device, queued.has(toRoundKey(device)));
       const id = `${customer.id} ${way.reason ?? way.to}`.toLowerCase();
       notices[id] ??= {id, customer, ...way, devices: []};
       notices[id].devices.push(device);
@@ -119,7 +120,7 @@ export const queueNotices = (db, emails, onProgress) =>
   edit(
     db,
     async () => {
-      const covered = new Set(emails.flatMap(it => it.devices).map(toRoundKey));
+      const covered = collectRounds(emails);
       const madeUpFor = (await readOpenNotices(db)).filter(
         ({status, notice}) =>
           status === 'failed' &&

@@ -116,15 +116,13 @@ const readStoppable = (db, condition, params) =>
 
 const toCancelled = send => toEdit({...send, ...CANCELLED});
 
-/** Stops waiting sends. False if it is too late. */
-export async function cancelSends(db, condition, params) {
+/** Stops a waiting email. False if it is too late. */
+export async function cancelEmail(db, send) {
   const written = await edit(db, async () =>
-    (await readStoppable(db, condition, params)).map(toCancelled),
+    (await readStoppable(db, ...inEmailOf(send))).map(toCancelled),
   );
   return written.length > 0;
 }
-
-export const cancelEmail = (db, send) => cancelSends(db, ...inEmailOf(send));
 
 /** A report's sends that have not left this phone. */
 export const listWaitingSends = (db, reportId) =>

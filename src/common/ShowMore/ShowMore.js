@@ -13,7 +13,7 @@ export default function ShowMore({items, atFirst, children}) {
       {items.length > shown ? (
         <Button
           kind="small"
-          label={strings.spreadsheets.showMore}
+          label={strings.list.showMore}
           onPress={() => setShown(shown + MORE_AT_ONCE)}
         />
       ) : null}
