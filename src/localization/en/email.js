@@ -26,7 +26,7 @@ export default {
     waitsFor: {
       confirmation: 'Waiting for you to confirm your own address.',
       report: 'The server has refused the report. Sync says how to fix it.',
-      connection: 'Waiting for a connection.',
+      connection: 'Waiting for a connection. It goes while this app is open.',
       answer: 'Waiting for the server’s answer. It is too late to cancel.',
       limit: 'Over the daily limit. It goes by itself when there is room.',
       mailServer: 'The server is sending it.',

@@ -41,7 +41,7 @@ export default {
     waiting: 'Changes waiting',
     sending: 'Emails waiting',
     about:
-      'Everything is saved on this phone first, and goes to the server whenever there is a connection.',
+      'Everything is saved on this phone first, and goes to the server while this app is open with a connection.',
     now: 'Sync now',
     needsAttention: 'Needs attention',
     help: {
