@@ -246,6 +246,8 @@ test('a device is found by what it, its site and its customer are called now', a
   assert.deepEqual(await findEach(), [true, true, false, false]);
   await moveSite(db, dairy.site.id, hospital.customer.id);
   assert.deepEqual(await findEach(), [true, false, true, false]);
+  const [owner] = await listCustomers(db, {search: 'x9', page: 0});
+  assert.equal(owner.id, hospital.customer.id);
   await moveDevice(db, dairy.device.id, hospital.site.id);
   assert.deepEqual(await findEach(), [false, false, true, false]);
 });

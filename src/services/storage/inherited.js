@@ -21,6 +21,7 @@ export const inheritedStatements = versions =>
   Object.entries(DEVICES_OF).flatMap(([type, devices]) =>
     forAll(
       `UPDATE devices SET fullText = ${withParents('searchText')}, fullPhrases = ${withParents('phrases')},
+        ownerId = (SELECT customerId FROM sites WHERE id = devices.siteId),
         listed = inService AND NOT EXISTS (SELECT 1 ${PARENTS} AND (s.former OR c.former))
       WHERE ${devices}`,
       versions.filter(it => it.type === type).map(it => it.record.id),

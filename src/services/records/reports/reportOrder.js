@@ -11,6 +11,6 @@ const ORDERS = {
   completed: [],
 };
 
-/** The terms that put reports `r` in a list's order. Every index ends in the rowid. */
+/** The terms that put reports `r` in a list's order. */
 export const orderReports = sort =>
   orderTerms(ORDERS, sort, ['r.completedAt', 'r.rowid']);

@@ -62,8 +62,7 @@ export const customerOrSiteSearch = makeSearch(`instr(searchText, ?) OR +id IN (
 export function customerSearch(search) {
   const [own, device] = [customerOrSiteSearch(search), deviceSearch(search)];
   return {
-    sql: `AND (1 ${own.sql} OR +id IN (SELECT customerId FROM sites WHERE id IN (
-      SELECT siteId FROM devices WHERE listed = 1 ${device.sql})))`,
+    sql: `AND (1 ${own.sql} OR +id IN (SELECT ownerId FROM devices WHERE listed = 1 ${device.sql}))`,
     params: [...own.params, ...device.params],
   };
 }

@@ -18,6 +18,7 @@ export const devices = {
     'replacesId',
     'searchText',
     'phrases',
+    'ownerId',
     'fullText',
     'fullPhrases',
     ...dueStatus.columns,
@@ -47,7 +48,7 @@ export const devices = {
     ]),
   }),
   indexes: {
-    due: 'listed, dueKey, siteId, locationKey, id, fullText, fullPhrases',
+    due: 'listed, dueKey, siteId, locationKey, id, ownerId, fullText, fullPhrases',
     site: 'siteId, listed, dueKey',
     location: 'siteId, listed, locationKey',
     serial: 'serialKey',
