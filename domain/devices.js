@@ -65,7 +65,7 @@ export const hasReliefCheck = type => Boolean(TYPES[type]?.main?.relief);
 /**
  * Each type's valves in form order, as `{field, assembly, role, limitField, kind, defaultPsi}`.
  * A valve's `role` is its name within its assembly. A bypass valve shares the limit of
- * its twin in the main assembly, if it has one: `limitField` names whose limit it takes.
+ * its counterpart in the main assembly, if it has one: `limitField` names whose limit it takes.
  */
 export const VALVES_BY_TYPE = mapValues(TYPES, assemblies =>
   Object.entries(assemblies).flatMap(([assembly, valves]) =>

@@ -5,7 +5,7 @@ import {line, requiredLine} from './schemas/fields.js';
 import {
   customerFormSchema,
   makeDeviceFormSchema,
-  siteSchema,
+  siteFormSchema,
 } from './schemas/index.js';
 import {fold, isPhoneNumber} from './search.js';
 
@@ -13,7 +13,7 @@ import {fold, isPhoneNumber} from './search.js';
 export const makeQuickEntrySchema = today =>
   z.object({
     customer: customerFormSchema,
-    site: z.object({...siteSchema.shape, address: requiredLine}),
+    site: z.object({...siteFormSchema.shape, address: requiredLine}),
     device: makeDeviceFormSchema(today),
   });
 

@@ -90,7 +90,12 @@ const COMBINERS = {
   }),
 };
 
-function combineWhole(type, kept, other, taken = []) {
+/**
+ * `kept` with all that `other` adds to it. Where both have a value, the kept one's
+ * stands, except in the fields that are `taken`. Notes are joined, and a phone
+ * number or email address with no field left goes into them.
+ */
+export function combineRecords(type, kept, other, taken = []) {
   const first = {...kept, ...pick(other, taken)};
   const second = {...other, ...pick(kept, taken)};
   const {leftOver, ...fields} = COMBINERS[type](first, second);
@@ -110,20 +115,11 @@ function combineWhole(type, kept, other, taken = []) {
   };
 }
 
-export const areNotesTooLong = (type, ...rest) =>
-  combineWhole(type, ...rest)[NOTES[type]].length > NOTE_LENGTH;
+/** Whether they are longer than a form takes. */
+export const areNotesTooLong = (type, record) =>
+  record[NOTES[type]].length > NOTE_LENGTH;
 
-/**
- * `kept` with all that `other` adds to it. Where both have a value, the kept one's
- * stands, except in the fields that are `taken`. Notes are joined, and a phone
- * number or email address with no field left goes into them.
- */
-export function combineRecords(type, kept, other, taken) {
-  const record = combineWhole(type, kept, other, taken);
-  return {...record, [NOTES[type]]: record[NOTES[type]].slice(0, NOTE_LENGTH)};
-}
-
-/** A tester who archives or moves a twin means to be rid of the twin alone. */
+/** A tester who archives or moves a duplicate means to be rid of the duplicate alone. */
 const NOT_CARRIED = [
   'id',
   'mergeId',

@@ -43,18 +43,18 @@ const TWINS = {
  * The `{kept, other}` pairs among two lists of sites or devices: those at one address,
  * or with one serial. Where several share it, their label or location has to agree too.
  */
-export function pairTwins(type, keptRecords, otherRecords) {
+export function pairDuplicates(type, keptRecords, otherRecords) {
   const {getKey, getDetail, canBeOne} = TWINS[type];
   function pairBy([getBy, ...finer], ...lists) {
     const [kept, others] = lists.map(list =>
       groupBy(list, it => `=${getBy(it)}`),
     );
     return Object.entries(kept).flatMap(([key, group]) => {
-      const twins = others[key] ?? [];
-      if (group.length === 1 && twins.length === 1) {
-        return [{kept: group[0], other: twins[0]}];
+      const duplicates = others[key] ?? [];
+      if (group.length === 1 && duplicates.length === 1) {
+        return [{kept: group[0], other: duplicates[0]}];
       }
-      return finer.length > 0 ? pairBy(finer, group, twins) : [];
+      return finer.length > 0 ? pairBy(finer, group, duplicates) : [];
     });
   }
   return pairBy(

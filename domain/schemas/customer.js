@@ -6,6 +6,7 @@ import {
   email,
   formerSchema,
   id,
+  joinedNotes,
   line,
   mergeFields,
   note,
@@ -24,7 +25,7 @@ export const customerSchema = z.object({
   phone: line,
   otherPhone: line,
   address: note,
-  notes: note,
+  notes: joinedNotes,
   noNotices: z.boolean().default(false),
   /** How the spreadsheet that it came from named it, whatever is edited later. */
   importKey: line,
@@ -43,7 +44,10 @@ export const listEmails = customer =>
 
 /** In the form a further address may be blank, or repeat another. Neither is stored. */
 export const customerFormSchema = customerSchema
-  .extend({otherEmails: z.array(optional(email)).max(MAX_OTHER_EMAILS)})
+  .extend({
+    notes: note,
+    otherEmails: z.array(optional(email)).max(MAX_OTHER_EMAILS),
+  })
   .transform(customer => {
     const [first = null, ...otherEmails] = listEmails(customer);
     const [phone = '', otherPhone = ''] = listPhones(customer);

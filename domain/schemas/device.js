@@ -13,6 +13,7 @@ import {
   choice,
   day,
   id,
+  joinedNotes,
   line,
   mergeFields,
   note,
@@ -46,7 +47,7 @@ const deviceFields = z.object({
   authorityRef: line,
   /** If blank, its reports print the site's. */
   accountNo: line,
-  notes: note,
+  notes: joinedNotes,
   intervalMonths: wholeNumber(1, 120).default(12),
   /** How the spreadsheet that it came from named it, whatever is edited later. */
   importKey: line,
@@ -93,6 +94,7 @@ export const deviceSchema = deviceFields.check(serialCheck);
 export const makeDeviceFormSchema = today =>
   deviceFields
     .extend({
+      notes: note,
       installDate: optional(
         day.refine(installed => installed <= today, refusals.future),
       ),

@@ -43,6 +43,9 @@ export function wholeNumber(min, max) {
 
 export const MAX_ALIASES = 50;
 
+/** Stored notes have room for those of every merged record, since the server cannot ask anyone to shorten them. */
+export const joinedNotes = text(MAX_ALIASES * NOTE_LENGTH).default('');
+
 /** Of a record that can be merged; see merging/links.js. */
 export const mergeFields = {
   mergedInto: optional(id),

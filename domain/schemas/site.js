@@ -4,6 +4,7 @@ import {
   email,
   formerSchema,
   id,
+  joinedNotes,
   line,
   mergeFields,
   note,
@@ -24,7 +25,7 @@ export const siteSchema = z
     contactName: line,
     contactPhone: line,
     contactEmail: optional(email),
-    accessNotes: note,
+    accessNotes: joinedNotes,
     former: optional(formerSchema),
     ...mergeFields,
   })
@@ -32,6 +33,8 @@ export const siteSchema = z
     path: ['address'],
     error: refusals.siteUnnamed,
   });
+
+export const siteFormSchema = siteSchema.safeExtend({accessNotes: note});
 
 export const siteType = {
   schema: siteSchema,

@@ -1,4 +1,4 @@
 export * from './clock.js';
 export * from './fields.js';
-export * from './merge.js';
 export * from './protocol.js';
+export * from './reconcile.js';

@@ -3,7 +3,7 @@ import omit from 'lodash/omit.js';
 import partition from 'lodash/partition.js';
 import {RECORD_TYPES} from '../schemas/recordTypes.js';
 
-// What has its own input merges on its own. So where a type stores several inputs
+// What has its own input syncs on its own. So where a type stores several inputs
 // in one value, edits and clocks go by its `parts`, as if each were a field.
 
 const PREFIX = 'part.';

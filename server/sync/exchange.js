@@ -2,7 +2,7 @@ import omit from 'lodash/omit.js';
 import {inSlices, latestDayOnEarth, versionJson} from '../../domain/index.js';
 import {checkChange} from './check.js';
 import {Ledger} from './ledger.js';
-import {mergeChanges} from './merge.js';
+import {applyPush} from './applyPush.js';
 
 const PULL_SIZE = 1000;
 
@@ -25,11 +25,10 @@ export async function checkChanges(changes, {accountId, format}) {
  */
 export async function push(store, {checked, since, installationId}) {
   const wasCurrent = store.lastStamp === since;
-  const {results, sideEffects} = await mergeChanges(
-    new Ledger(store),
-    checked,
-    {installationId, since},
-  );
+  const {results, sideEffects} = await applyPush(new Ledger(store), checked, {
+    installationId,
+    since,
+  });
   return {
     results: results.map(result =>
       result.version

@@ -28,6 +28,24 @@ export const concernsMerge = (stored, change) =>
   (stored && isMerged(stored)) ||
   differByMerge(stored, change);
 
+/** An outcome whose version has the `mergedInto` that the server decided, whatever the clocks gave. */
+function withMergedInto(mergedInto, stored, change, outcome) {
+  const {version = stored, losers = []} = outcome;
+  // A merge that is turned down deletes nothing, nor does a deletion that another phone's work overtook.
+  const isRemoved = isMerged(change)
+    ? stored?.deleted
+    : version.deleted && losers.length === 0;
+  const deleted = Boolean(mergedInto || isRemoved);
+  if (version.deleted === deleted && version.record.mergedInto === mergedInto) {
+    return outcome;
+  }
+  const record = {...stored?.record, ...version.record, mergedInto};
+  return {
+    losers,
+    version: {...version, record, deleted, changeId: randomUUID()},
+  };
+}
+
 /**
  * The server's side of merged customers, sites and devices (see domain/merging/links.js).
  * It alone decides which of two is kept, and records that any phone made one stay one.
@@ -53,7 +71,7 @@ export class MergedRecords {
   }
 
   /** A version that names kept records. A completed report stays as it is, and is `placed` under its kept device. */
-  async follow(version) {
+  async withKeptIds(version) {
     const {type, record} = version;
     const keptIds = new Map();
     for (const {field, named} of listLinksFrom(type)) {
@@ -67,6 +85,7 @@ export class MergedRecords {
       : {...version, [isLocked(type, record) ? 'placed' : 'record']: followed};
   }
 
+  /** Stores the server's own edit of a record, unless it changes nothing. */
   async #edit(stored, edited) {
     const listChanged = record =>
       listChangedFields(stored.type, getRecord(stored), record);
@@ -88,18 +107,18 @@ export class MergedRecords {
     }
   }
 
-  /** What names a record without lying under it, as a booking does a device, is at the same site. */
+  /** Puts all that names a merged record under the kept one. */
   async #moveDependants({type, record}) {
-    for (const link of listLinksTo(type).filter(
-      it => it.field !== 'mergedInto',
-    )) {
+    const links = listLinksTo(type).filter(it => it.field !== 'mergedInto');
+    for (const link of links) {
+      // What names a device without lying under it, as a booking does, is at the same site.
       const isChild = link.field in RECORD_TYPES[link.type].parents;
-      const parentId = isChild ? record.id : record.siteId;
+      const parentId = isChild ? record.id : (record.siteId ?? '');
       for (const stored of await this.ledger.loadChildren(
         link.type,
-        parentId ?? '',
+        parentId,
       )) {
-        const version = await this.follow(stored);
+        const version = await this.withKeptIds(stored);
         if (version !== stored) {
           await this.put(version);
         }
@@ -123,73 +142,77 @@ export class MergedRecords {
     }
   }
 
-  /** Gives the kept record all in which `versions` differ from the one that it took in. */
-  async #carryEdits(keptId, takenIn, versions, options) {
-    const {type} = takenIn;
+  /** Gives the kept record, which holds `base` already, all in which `versions` differ from that. */
+  async #carryEdits(keptId, {base, versions, replacing = false}) {
+    const {type} = base;
     for (const {record} of versions) {
       const kept = await this.#load(type, keptId);
       if (kept && !kept.deleted) {
         await this.#edit(
           kept,
-          carryEdit(type, getRecord(kept), getRecord(takenIn), record, options),
+          carryEdit(type, getRecord(kept), getRecord(base), record, {
+            replacing,
+          }),
         );
       }
     }
   }
 
+  async #wouldOrphanChildren({type, id}, keptId) {
+    const kept = await this.#load(type, keptId);
+    return (!kept || isErased(kept)) && this.ledger.hasChildren({type, id});
+  }
+
   /**
-   * The `outcome` (see resolve.js) of a change that `concernsMerge`. It gains `finish`, to run once
-   * its version is stored. It is null if the kept record is needed and is not here.
+   * Corrects the `outcome` (see resolve.js) of a change that `concernsMerge`, and adds
+   * `afterStoring`, which updates the other records. Null if the kept record is needed and missing.
    */
-  async settle(stored, change, outcome) {
-    const {
-      type,
-      record: {id},
-    } = change;
-    const {version: joined = stored, losers = []} = outcome;
-    const ownId = await this.#findKeptId(type, id);
-    const wantedId = await this.#findKeptId(
-      type,
-      change.record.mergedInto ?? id,
-    );
-    const wanted = await this.#load(type, wantedId);
-    if (
-      (!wanted || isErased(wanted)) &&
-      (await this.ledger.hasChildren({type, id}))
-    ) {
+  async resolve(stored, change, outcome) {
+    const {type, record} = change;
+    const {id} = record;
+    const keptId = await this.#findKeptId(type, id);
+    const requestedId = await this.#findKeptId(type, record.mergedInto ?? id);
+    if (await this.#wouldOrphanChildren({type, id}, requestedId)) {
       return null;
     }
-    // The opposite of an earlier merge leads back to the record itself, which then stays.
-    const mergedInto = [ownId, wantedId].find(it => it !== id) ?? null;
-    const isRemoved = isMerged(change)
-      ? stored?.deleted
-      : joined.deleted && losers.length === 0;
-    const deleted = Boolean(mergedInto || isRemoved);
-    const record = {...stored?.record, ...joined.record, mergedInto};
-    const isSettled =
-      joined.deleted === deleted && joined.record.mergedInto === mergedInto;
-    const finish = async () => {
-      const merging = ownId === id ? change : stored;
-      await this.#carryEdits(
-        mergedInto ?? id,
-        mergedInto ? merging : joined,
-        [...losers, joined],
-        {
-          replacing: Boolean(mergedInto) && !differByMerge(stored, change),
+    const {version: reconciled = stored, losers = []} = outcome;
+    const versions = [...losers, reconciled];
+    // What another merge added is no correction, so it replaces nothing.
+    const replacing = !differByMerge(stored, change);
+
+    // Merged before: a late edit goes on to the kept record.
+    if (keptId !== id) {
+      return {
+        ...withMergedInto(keptId, stored, change, outcome),
+        afterStoring: async () => {
+          await this.#carryEdits(keptId, {base: stored, versions, replacing});
+          if (requestedId !== keptId) {
+            await this.#unite(type, [keptId, requestedId]);
+          }
         },
-      );
-      if (ownId !== wantedId) {
-        await (ownId === id
-          ? this.#moveDependants({type, record})
-          : this.#unite(type, [ownId, wantedId]));
-      }
+      };
+    }
+
+    // Merged now: the kept record gets the edits and the work that the sender had not seen.
+    if (requestedId !== id) {
+      return {
+        ...withMergedInto(requestedId, stored, change, outcome),
+        afterStoring: async () => {
+          await this.#carryEdits(requestedId, {
+            base: change,
+            versions,
+            replacing,
+          });
+          await this.#moveDependants(await this.#load(type, id));
+        },
+      };
+    }
+
+    // Kept: the opposite merge came first, or an edit crossed a merge into this record.
+    // Where the two wrote one field, the value that lost is added back.
+    return {
+      ...withMergedInto(null, stored, change, outcome),
+      afterStoring: () => this.#carryEdits(id, {base: reconciled, versions}),
     };
-    return isSettled
-      ? {...outcome, finish}
-      : {
-          losers,
-          finish,
-          version: {...joined, record, deleted, changeId: randomUUID()},
-        };
   }
 }

@@ -10,8 +10,8 @@ import {
   isLocked,
   isSameContent,
   keepOmitted,
-  mergeVersions,
   pickLater,
+  reconcileVersions,
   RECORD_TYPES,
 } from '../../domain/index.js';
 import {parseRecord} from './check.js';
@@ -30,21 +30,21 @@ function resolveAgainstLocked(stored, change) {
   return addsNothing ? {} : {conflict: refusals.completedElsewhere};
 }
 
-/** The version that holds a merge's result: one of the two where that will do. */
-function makeMergedVersion(stored, change, merged) {
+/** The version that holds what was reconciled: one of the two where that will do. */
+function makeReconciledVersion(stored, change, reconciled) {
   const later = pickLater(stored, change);
   // A write of the whole record needs no clock to stand for the one before it.
   const standsFor = (one, other) =>
     one === later && (!change.clock || covers(one, other));
-  if (standsFor(stored, change) && isSameContent(stored, merged)) {
+  if (standsFor(stored, change) && isSameContent(stored, reconciled)) {
     return undefined;
   }
-  if (standsFor(change, stored) && isSameContent(change, merged)) {
-    return change.clock ? {...change, clock: merged.clock} : change;
+  if (standsFor(change, stored) && isSameContent(change, reconciled)) {
+    return change.clock ? {...change, clock: reconciled.clock} : change;
   }
   return {
     ...change,
-    ...merged,
+    ...reconciled,
     updatedAt: Math.max(stored.updatedAt, change.updatedAt),
     changeId: randomUUID(),
   };
@@ -54,18 +54,18 @@ function resolveEdit(stored, change, given) {
   const later = pickLater(stored, change);
   const earlier = later === stored ? change : stored;
   const edit = {...change, record: keepOmitted(change, given, stored.record)};
-  const merged = mergeVersions(stored, edit);
-  const {record, problem} = parseRecord(change.type, merged.record);
+  const reconciled = reconcileVersions(stored, edit);
+  const {record, problem} = parseRecord(change.type, reconciled.record);
   // Two edits may each be sound alone, but not together.
   if (problem || isErased(later)) {
     return {version: later === change ? change : undefined, losers: [earlier]};
   }
-  const losers = merged.losers.map(it => (it === edit ? change : stored));
+  const losers = reconciled.losers.map(it => (it === edit ? change : stored));
   if (later.deleted !== earlier.deleted && !covers(later, earlier)) {
     losers.push(earlier);
   }
-  const content = {record, deleted: later.deleted, clock: merged.clock};
-  return {version: makeMergedVersion(stored, change, content), losers};
+  const content = {record, deleted: later.deleted, clock: reconciled.clock};
+  return {version: makeReconciledVersion(stored, change, content), losers};
 }
 
 /** Nothing that is typed in a draft gives way to a write that did not know of it. */

@@ -19,7 +19,7 @@ export {default as moveSite} from './Move/MoveSite';
 export {default as notices} from './Notices/Notices';
 export {default as passLimits} from './PassLimits/PassLimits';
 export {default as pickDevice} from './PickDevice/PickDevice';
-export {default as pickTwin} from './Merge/PickTwin';
+export {default as pickDuplicate} from './Merge/PickDuplicate';
 export {default as portal} from './Portal/Portal';
 export {default as quickEntry} from './QuickEntry/QuickEntry';
 export {default as report} from './ReportView/ReportView';

@@ -11,7 +11,7 @@ export const PATHS = {
   moveSite: 'sites/:siteId/move',
   moveDevice: 'devices/:deviceId/move',
   duplicates: 'duplicates',
-  pickTwin: 'merge/:type/:keptId',
+  pickDuplicate: 'merge/:type/:keptId',
   merge: 'merge/:type/:keptId/:otherId',
   deviceForm: 'device-form',
   device: 'devices/:deviceId',

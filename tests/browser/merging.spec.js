@@ -10,17 +10,22 @@ import {daysAway} from './tester.js';
 
 const MARY = {customer: {name: 'Mary Jones'}};
 
-function addTwin(world) {
+function addDuplicate(world) {
   const customer = aCustomer({
     name: 'Jones, Mary',
     email: null,
     phone: '555 0142',
   });
   const site = aSite({customerId: customer.id, address: '14 Dock Street'});
-  const twin = {...world, customer, site, device: aDevice({siteId: site.id})};
+  const duplicate = {
+    ...world,
+    customer,
+    site,
+    device: aDevice({siteId: site.id}),
+  };
   return [
-    ...toEdits(twin).slice(-3),
-    {type: 'report', record: aReport(twin, {testDate: daysAway(-9)})},
+    ...toEdits(duplicate).slice(-3),
+    {type: 'report', record: aReport(duplicate, {testDate: daysAway(-9)})},
   ];
 }
 
@@ -28,7 +33,7 @@ test('a duplicate customer is merged within 8 taps of Home, and can then be take
   tester,
   page,
 }) => {
-  await tester.signInSeeded(MARY, addTwin);
+  await tester.signInSeeded(MARY, addDuplicate);
   await tester.tap('Customers');
   await tester.open(/^Jones, Mary/);
   await tester.tap('Merge');

@@ -8,7 +8,7 @@ import {
   customerSchema,
   guessFromSearch,
   makeQuickEntrySchema,
-  pairTwins,
+  pairDuplicates,
 } from '../../domain/index.js';
 import {SEEDED} from '../support/random.js';
 import {aCustomer, aDevice, aSite, aWorld} from '../support/samples.js';
@@ -88,9 +88,9 @@ test('a blank or another spelling raises no question', () => {
   }
 });
 
-test('twins are paired only where it is plain which is which', () => {
+test('duplicates are paired only where it is plain which is which', () => {
   const countPairs = (type, ...lists) =>
-    pairTwins(
+    pairDuplicates(
       type,
       ...lists.map(list =>
         list.map(fields =>
@@ -157,5 +157,19 @@ test('the all-in-one form asks for the street, as it has no label', () => {
   assert.deepEqual(
     error.issues.map(it => [it.path, it.message]),
     [[['site', 'address'], 'Fill this in']],
+  );
+});
+
+test('a form takes shorter notes than the server may join', () => {
+  const {customer, site, device} = aWorld();
+  const notes = 'a'.repeat(2001);
+  const {error} = makeQuickEntrySchema('2027-01-06').safeParse({
+    customer: {...customer, notes},
+    site: {...site, accessNotes: notes},
+    device: {...device, notes},
+  });
+  assert.deepEqual(
+    error.issues.map(it => it.path.join('.')),
+    ['customer.notes', 'site.accessNotes', 'device.notes'],
   );
 });

@@ -21,7 +21,7 @@ import {
 import {edit, saveRecord, updateRecord} from 'services/storage/edits';
 import {FAILING, openReporting, stopClock} from '../support/reporting.js';
 import {aCustomer, aSite} from '../support/samples.js';
-import {mergeWorlds, storeTwin} from '../support/twins.js';
+import {mergeWorlds, storeDuplicate} from '../support/duplicates.js';
 
 stopClock();
 
@@ -237,7 +237,7 @@ test('an authority that is changed from the correction brings its limits and lic
 test('a merged device’s correction lists the kept serial, and takes an edit of it', async () => {
   const {db, world, record, correct} = await setUp();
   const report = await record();
-  const kept = await storeTwin(db, world, {device: {serial: 'A-4471'}});
+  const kept = await storeDuplicate(db, world, {device: {serial: 'A-4471'}});
   await mergeWorlds(db, 'device', kept, world);
   const form = await correct(report);
   assert.deepEqual((await form.differences()).at(-1), [

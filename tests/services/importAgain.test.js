@@ -12,7 +12,7 @@ import {
 } from '../support/importedAccount.js';
 import {openPhoneDatabase, storeWorld, versionsOn} from '../support/phone.js';
 import {aReport} from '../support/samples.js';
-import {mergeWorlds, storeTwin} from '../support/twins.js';
+import {mergeWorlds, storeDuplicate} from '../support/duplicates.js';
 
 const toLog = tests => [
   'Customer,Address,Serial,Type,Last test,Result,Due',
@@ -100,7 +100,7 @@ test('an imported due date does not overrule an earlier test that its phone did 
 
 const HEAD = 'Customer,Email,Address,Serial,Type,Location';
 
-for (const [twins, row, types] of [
+for (const [duplicates, row, types] of [
   ['under two names', '"Jones, Mary",,1 Elm St,A100,RP,', ['customer']],
   [
     'under two emails',
@@ -113,7 +113,7 @@ for (const [twins, row, types] of [
     ['customer', 'site', 'device'],
   ],
 ]) {
-  test(`a file that still lists merged twins ${twins} adds only its new rows, to the kept site`, async () => {
+  test(`a file that still lists merged duplicates ${duplicates} adds only its new rows, to the kept site`, async () => {
     const db = await openPhoneDatabase();
     const rows = ['Mary Jones,a@x.example,1 Elm St,A100,RP,', row];
     const {devices} = await importInto(db, [HEAD, ...rows]);
@@ -145,12 +145,12 @@ for (const [twins, row, types] of [
 test('typed-in records are found by the name, address and serial that lost a merge', async () => {
   const db = await openPhoneDatabase();
   const world = await storeWorld(db);
-  const twin = await storeTwin(db, world, {
+  const duplicate = await storeDuplicate(db, world, {
     site: {address: '9 Oak Rd'},
     device: {serial: 'B200'},
   });
   for (const type of ['customer', 'site', 'device']) {
-    await mergeWorlds(db, type, world, twin);
+    await mergeWorlds(db, type, world, duplicate);
   }
   await importInto(db, [
     HEAD,

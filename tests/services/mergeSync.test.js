@@ -12,7 +12,8 @@ import {startNewEpoch} from '../../server/sync/epoch.js';
 import {pruneSyncData} from '../../server/sync/pruning.js';
 import {storeWorld, versionsOn} from '../support/phone.js';
 import {aDevice, aDraft, aReport} from '../support/samples.js';
-import {mergeWorlds, storeTwin} from '../support/twins.js';
+import {onBothDatabases} from '../support/server.js';
+import {mergeWorlds, storeDuplicate} from '../support/duplicates.js';
 import {
   NOTHING_WAITS,
   openWatchedPhone,
@@ -30,19 +31,19 @@ async function addReport({db}, world, fields) {
 const listReportIds = async ({db}, {device}) =>
   (await listHistory(db, {deviceId: device.id})).map(it => it.id).sort();
 
-test('merges between two phones', async t => {
-  const {server, tester, a, b, settle} = await twoPhones(t);
+async function checkMerges(t, settings) {
+  const {server, tester, a, b, settle} = await twoPhones(t, {settings});
 
-  /** A case with a customer and two twins of its own, which both phones hold. */
+  /** A case with a customer and two duplicates of its own, which both phones hold. */
   const check = (name, run) =>
     t.test(name, async () => {
       const world = await storeWorld(a.db);
-      const twins = [
-        await storeTwin(a.db, world, {customer: {phone: '555 0101'}}),
-        await storeTwin(a.db, world, {customer: {phone: '555 0102'}}),
+      const duplicates = [
+        await storeDuplicate(a.db, world, {customer: {phone: '555 0101'}}),
+        await storeDuplicate(a.db, world, {customer: {phone: '555 0102'}}),
       ];
       await settle();
-      await run(world, ...twins);
+      await run(world, ...duplicates);
       for (const {db} of [a, b]) {
         assert.deepEqual(await readSyncCounts(db), NOTHING_WAITS);
       }
@@ -59,17 +60,17 @@ test('merges between two phones', async t => {
   for (const [order, arrive] of Object.entries(ORDERS)) {
     await check(
       `offline work ends up under the kept records when ${order}`,
-      async (world, twin) => {
-        await mergeWorlds(a.db, 'customer', world, twin);
-        const report = await addReport(b, twin);
-        const draft = aDraft(twin);
-        const added = aDevice({siteId: twin.site.id, serial: 'B2'});
+      async (world, duplicate) => {
+        await mergeWorlds(a.db, 'customer', world, duplicate);
+        const report = await addReport(b, duplicate);
+        const draft = aDraft(duplicate);
+        const added = aDevice({siteId: duplicate.site.id, serial: 'B2'});
         await saveRecord(b.db, 'report', draft);
         await saveRecord(b.db, 'device', added);
-        await updateRecord(b.db, 'customer', twin.customer.id, {
+        await updateRecord(b.db, 'customer', duplicate.customer.id, {
           otherPhone: '555 0177',
         });
-        await updateRecord(b.db, 'device', twin.device.id, {
+        await updateRecord(b.db, 'device', duplicate.device.id, {
           notes: 'Flooded',
           archived: true,
         });
@@ -96,7 +97,7 @@ test('merges between two phones', async t => {
             (await readDevice(phone.db, added.id)).siteId,
             world.site.id,
           );
-          assert.equal(await readDevice(phone.db, twin.device.id), null);
+          assert.equal(await readDevice(phone.db, duplicate.device.id), null);
         }
       },
     );
@@ -104,10 +105,13 @@ test('merges between two phones', async t => {
 
   await check(
     'opposite merges agree on the one that arrived first',
-    async (world, twin) => {
-      const reports = [await addReport(a, twin), await addReport(b, world)];
-      await mergeWorlds(a.db, 'customer', world, twin);
-      await mergeWorlds(b.db, 'customer', twin, world);
+    async (world, duplicate) => {
+      const reports = [
+        await addReport(a, duplicate),
+        await addReport(b, world),
+      ];
+      await mergeWorlds(a.db, 'customer', world, duplicate);
+      await mergeWorlds(b.db, 'customer', duplicate, world);
       await settle();
       const {customer} = await readDevice(b.db, world.device.id);
       assert.deepEqual(
@@ -127,10 +131,13 @@ test('merges between two phones', async t => {
 
   await check(
     'one record merged into two makes the three one',
-    async (world, twin, third) => {
-      const reports = [await addReport(a, twin), await addReport(b, third)];
-      await mergeWorlds(a.db, 'customer', world, twin);
-      await mergeWorlds(b.db, 'customer', third, twin);
+    async (world, duplicate, third) => {
+      const reports = [
+        await addReport(a, duplicate),
+        await addReport(b, third),
+      ];
+      await mergeWorlds(a.db, 'customer', world, duplicate);
+      await mergeWorlds(b.db, 'customer', third, duplicate);
       await settle();
       const {customer} = await readDevice(b.db, world.device.id);
       assert.deepEqual(
@@ -146,10 +153,13 @@ test('merges between two phones', async t => {
 
   await check(
     'a chain through records that the server never had reaches a new phone whole',
-    async (world, twin) => {
-      const unsent = await storeTwin(a.db, world);
-      const reports = [await addReport(b, twin), await addReport(a, unsent)];
-      await mergeWorlds(a.db, 'customer', unsent, twin);
+    async (world, duplicate) => {
+      const unsent = await storeDuplicate(a.db, world);
+      const reports = [
+        await addReport(b, duplicate),
+        await addReport(a, unsent),
+      ];
+      await mergeWorlds(a.db, 'customer', unsent, duplicate);
       await mergeWorlds(a.db, 'customer', world, unsent);
       await settle();
       const fresh = await openWatchedPhone(server, tester.session, 'c');
@@ -164,8 +174,8 @@ test('merges between two phones', async t => {
 
   await check(
     'two merges into one record, and an edit of it, keep all that each added',
-    async (world, twin, third) => {
-      await mergeWorlds(a.db, 'customer', world, twin);
+    async (world, duplicate, third) => {
+      await mergeWorlds(a.db, 'customer', world, duplicate);
       await mergeWorlds(b.db, 'customer', world, third);
       await updateRecord(b.db, 'customer', world.customer.id, {notes: 'Dog'});
       await settle();
@@ -183,34 +193,58 @@ test('merges between two phones', async t => {
   );
 
   await check(
+    'notes that the server joins are kept whole, however long',
+    async (world, duplicate) => {
+      const fields = Object.entries({
+        customer: 'notes',
+        site: 'accessNotes',
+        device: 'notes',
+      });
+      const [first, second] = ['a', 'b'].map(letter => letter.repeat(2000));
+      for (const [type, field] of fields) {
+        await updateRecord(a.db, type, world[type].id, {[field]: first});
+        await updateRecord(b.db, type, duplicate[type].id, {[field]: second});
+      }
+      await mergeWorlds(a.db, 'customer', world, duplicate);
+      await settle();
+      await updateRecord(b.db, 'device', world.device.id, {meterNo: 'M7'});
+      await settle();
+      for (const [type, field] of fields) {
+        const kept = await readRecord(a.db, type, world[type].id);
+        assert.equal(kept[field], `${first}\n${second}`);
+      }
+    },
+  );
+
+  await check(
     'a later merge does not undo another phone’s sale',
-    async (world, twin, third) => {
-      await moveSite(b.db, twin.site.id, third.customer.id);
-      await mergeWorlds(a.db, 'customer', world, twin, {
-        [twin.site.id]: {apart: true},
+    async (world, duplicate, third) => {
+      await moveSite(b.db, duplicate.site.id, third.customer.id);
+      await mergeWorlds(a.db, 'customer', world, duplicate, {
+        [duplicate.site.id]: {apart: true},
       });
       await settle();
       assert.equal(
-        (await readDevice(a.db, twin.device.id)).customer.id,
+        (await readDevice(a.db, duplicate.device.id)).customer.id,
         third.customer.id,
       );
     },
   );
 
   await check(
-    'a twin that another phone deleted comes back if the real one is merged into it',
-    async (world, twin) => {
+    'a duplicate that another phone deleted comes back if the real one is merged into it',
+    async (world, duplicate) => {
       const report = await addReport(a, world);
       await settle();
-      await mergeWorlds(a.db, 'device', twin, world);
-      await removeRecord(b.db, 'device', twin.device.id);
+      await mergeWorlds(a.db, 'device', duplicate, world);
+      await removeRecord(b.db, 'device', duplicate.device.id);
       await b.sync();
       await settle();
       assert.equal(
-        (await readDevice(b.db, twin.device.id)).nextDue,
+        (await readDevice(b.db, duplicate.device.id)).nextDue,
         '2027-11-02',
       );
-      assert.deepEqual(await listReportIds(b, twin), [report.id]);
+      assert.deepEqual(await listReportIds(b, duplicate), [report.id]);
     },
   );
 
@@ -246,9 +280,9 @@ test('merges between two phones', async t => {
 
   await check(
     'a server that lost everything takes all these merges back',
-    async (world, twin) => {
-      const report = await addReport(a, twin);
-      await mergeWorlds(a.db, 'customer', world, twin);
+    async (world, duplicate) => {
+      const report = await addReport(a, duplicate);
+      await mergeWorlds(a.db, 'customer', world, duplicate);
       await settle();
       const devices = await readRecords(a.db, 'device', 'ORDER BY id');
       await server.db.deleteFrom('records').execute();
@@ -264,4 +298,8 @@ test('merges between two phones', async t => {
       assert.deepEqual(await listReportIds(fresh, world), [report.id]);
     },
   );
-});
+}
+
+onBothDatabases('merges', fresh =>
+  test('between two phones', async t => checkMerges(t, await fresh())),
+);

@@ -43,14 +43,14 @@ import {
 } from '../../domain/index.js';
 import {openPhoneDatabase, storeWorld, versionsOn} from '../support/phone.js';
 import {aCustomer, aDevice, aReport, aSite} from '../support/samples.js';
-import {mergeWorlds, storeTwin} from '../support/twins.js';
+import {mergeWorlds, storeDuplicate} from '../support/duplicates.js';
 
 const FORMER = {since: '2027-01-06', reason: 'Sold'};
 
-async function setUp(fields, twinFields) {
+async function setUp(fields, duplicateFields) {
   const db = await openPhoneDatabase();
   const world = await storeWorld(db, fields);
-  const twin = await storeTwin(db, world, twinFields);
+  const duplicate = await storeDuplicate(db, world, duplicateFields);
   async function addReport(of, reportFields) {
     const report = aReport(of, reportFields);
     await saveRecord(db, 'report', report);
@@ -58,15 +58,15 @@ async function setUp(fields, twinFields) {
   }
   const listIds = async (list, filter) =>
     (await list(db, {search: '', page: 0, ...filter})).map(it => it.id);
-  return {db, world, twin, addReport, listIds};
+  return {db, world, duplicate, addReport, listIds};
 }
 
 test('after a merge, either name, the email address and the mobile number find the one customer', async () => {
-  const {db, world, twin, listIds} = await setUp(
+  const {db, world, duplicate, listIds} = await setUp(
     {},
     {customer: {name: 'Quay Holdings', phone: '555 0199'}},
   );
-  await mergeWorlds(db, 'customer', world, twin);
+  await mergeWorlds(db, 'customer', world, duplicate);
   for (const search of [
     '',
     'harbor laundry',
@@ -81,15 +81,15 @@ test('after a merge, either name, the email address and the mobile number find t
 });
 
 test('merging customers goes on to their site and device, whose reports stay as they are', async () => {
-  const {db, world, twin, addReport, listIds} = await setUp(
+  const {db, world, duplicate, addReport, listIds} = await setUp(
     {},
     {site: {address: '14 Dock Street'}},
   );
   const reports = [
-    await addReport(twin),
+    await addReport(duplicate),
     await addReport(world, {testDate: '2026-07-01'}),
   ];
-  await mergeWorlds(db, 'customer', world, twin);
+  await mergeWorlds(db, 'customer', world, duplicate);
   assert.equal((await readRecords(db, 'site')).length, 1);
   assert.deepEqual(await listIds(listDevices), [world.device.id]);
   const rows = await listHistory(db, {deviceId: world.device.id});
@@ -111,7 +111,7 @@ test('merging customers goes on to their site and device, whose reports stay as 
 });
 
 test('the preview asks where two values differ, and the answers are what is saved', async () => {
-  const {db, world, twin} = await setUp(
+  const {db, world, duplicate} = await setUp(
     {site: {accountNo: '1'}},
     {site: {accountNo: '2', accessNotes: 'Dog'}, device: {sizeMm: 25}},
   );
@@ -119,18 +119,18 @@ test('the preview asks where two values differ, and the answers are what is save
   const steps = await previewMerge(db, {
     type: 'customer',
     keptId: world.customer.id,
-    otherId: twin.customer.id,
+    otherId: duplicate.customer.id,
   });
   assert.deepEqual(
     steps.map(step => step.questions.map(it => it.field)),
     [['name'], ['accountNo'], ['sizeMm']],
   );
   assert.deepEqual(versionsOn(db), before);
-  await mergeWorlds(db, 'customer', world, twin, {
-    [twin.site.id]: {accountNo: 'other'},
-    [twin.device.id]: {apart: true},
+  await mergeWorlds(db, 'customer', world, duplicate, {
+    [duplicate.site.id]: {accountNo: 'other'},
+    [duplicate.device.id]: {apart: true},
   });
-  const {site, sizeMm} = await readDevice(db, twin.device.id);
+  const {site, sizeMm} = await readDevice(db, duplicate.device.id);
   assert.deepEqual(
     [site, sizeMm],
     [
@@ -150,12 +150,12 @@ test('a merged device is in service, and due as the one that was tested last unl
     [undefined, '2027-11-02'],
     ['kept', '2026-12-01'],
   ]) {
-    const {db, world, twin, addReport} = await setUp({
+    const {db, world, duplicate, addReport} = await setUp({
       device: {archived: true, enteredDue: makeEnteredDue('2026-12-01')},
     });
-    await addReport(twin);
-    await mergeWorlds(db, 'device', world, twin, {
-      [twin.device.id]: {nextDue: answer},
+    await addReport(duplicate);
+    await mergeWorlds(db, 'device', world, duplicate, {
+      [duplicate.device.id]: {nextDue: answer},
     });
     const {nextDue, archived} = await readDevice(db, world.device.id);
     assert.deepEqual([nextDue, archived], [expected, false]);
@@ -163,13 +163,13 @@ test('a merged device is in service, and due as the one that was tested last unl
 });
 
 test('a merge that would cut notes short, or whose record is gone, changes nothing', async () => {
-  const {db, world, twin} = await setUp(
+  const {db, world, duplicate} = await setUp(
     {device: {notes: 'a'.repeat(1500)}},
     {device: {notes: 'b'.repeat(1500)}},
   );
   const before = versionsOn(db);
   await assert.rejects(
-    mergeWorlds(db, 'customer', world, twin),
+    mergeWorlds(db, 'customer', world, duplicate),
     /notes are too long/,
   );
   await assert.rejects(
@@ -180,43 +180,45 @@ test('a merge that would cut notes short, or whose record is gone, changes nothi
 });
 
 test('a device moves to another customer’s site with its history, and its reports are found as printed', async () => {
-  const {db, world, twin, addReport, listIds} = await setUp(
+  const {db, world, duplicate, addReport, listIds} = await setUp(
     {},
     {customer: {name: 'Quay Holdings'}, site: {address: '9 Mill Ln'}},
   );
   const report = await addReport(world);
-  await moveDevice(db, world.device.id, twin.site.id);
+  await moveDevice(db, world.device.id, duplicate.site.id);
   await updateRecord(db, 'device', world.device.id, {type: 'DC'});
   const {customer, nextDue} = await readDevice(db, world.device.id);
-  assert.deepEqual([customer, nextDue], [twin.customer, '2027-11-02']);
+  assert.deepEqual([customer, nextDue], [duplicate.customer, '2027-11-02']);
   for (const search of ['harbor laundry', '14 dock rpz', 'quay']) {
     assert.deepEqual(await listIds(listReports, {search}), [report.id]);
   }
 });
 
 test('a report prints its device’s own account number, and after a sale never the seller’s', async () => {
-  const {db, world, twin} = await setUp({
+  const {db, world, duplicate} = await setUp({
     site: {accountNo: 'S1'},
     device: {accountNo: 'D1'},
   });
   const readPrinted = async () =>
     aReport({...world, ...(await readCurrent(db, world.device.id))}).frozen
       .header.site.accountNo;
-  await moveSite(db, world.site.id, twin.customer.id, {keepAccountNo: true});
+  await moveSite(db, world.site.id, duplicate.customer.id, {
+    keepAccountNo: true,
+  });
   assert.equal(await readPrinted(), 'D1');
   await moveSite(db, world.site.id, world.customer.id, {accountNo: 'S2'});
   assert.equal(await readPrinted(), 'S2');
-  await moveDevice(db, world.device.id, twin.site.id, {accountNo: 'D2'});
+  await moveDevice(db, world.device.id, duplicate.site.id, {accountNo: 'D2'});
   assert.equal(await readPrinted(), 'D2');
-  await moveSite(db, twin.site.id, world.customer.id);
+  await moveSite(db, duplicate.site.id, world.customer.id);
   assert.equal(await readPrinted(), '');
 });
 
 test('a former customer or site is off the lists until it is brought back, and what was archived stays so', async () => {
   for (const type of ['customer', 'site']) {
-    const {db, world, twin, listIds} = await setUp();
-    await moveDevice(db, twin.device.id, world.site.id);
-    await setArchived(db, twin.device.id, true);
+    const {db, world, duplicate, listIds} = await setUp();
+    await moveDevice(db, duplicate.device.id, world.site.id);
+    await setArchived(db, duplicate.device.id, true);
     await updateRecord(db, type, world[type].id, {former: FORMER});
     await updateRecord(db, 'device', world.device.id, {notes: 'Edited since'});
     assert.deepEqual(await listIds(listDevices), []);
@@ -234,13 +236,13 @@ test('a former customer or site is off the lists until it is brought back, and w
     assert.deepEqual(await listIds(listDevices), [world.device.id]);
 
     await updateRecord(db, type, world[type].id, {former: FORMER});
-    await moveSite(db, world.site.id, twin.customer.id);
+    await moveSite(db, world.site.id, duplicate.customer.id);
     assert.deepEqual(await listIds(listDevices), [world.device.id]);
   }
 });
 
 test('a likely duplicate is pointed out by name, address, phone or email, and both can be saved', async () => {
-  const {db, world, twin} = await setUp(
+  const {db, world, duplicate} = await setUp(
     {
       customer: {
         name: 'Mary Jones',
@@ -273,19 +275,19 @@ test('a likely duplicate is pointed out by name, address, phone or email, and bo
   assert.deepEqual(await findReasons({name: 'Mark Jones'}), []);
   assert.deepEqual(await listDuplicates(db, {page: 0}), []);
 
-  await saveCustomer(db, {...twin.customer, phone: '555-0142'});
+  await saveCustomer(db, {...duplicate.customer, phone: '555-0142'});
   const [pair, ...more] = await listDuplicates(db, {page: 0});
   assert.deepEqual(
     [[pair.kept.name, pair.other.name].sort(), pair.reasons, more],
     [['Mary Jones', 'Oak Dental'], ['phone'], []],
   );
-  await mergeWorlds(db, 'customer', world, twin);
+  await mergeWorlds(db, 'customer', world, duplicate);
   assert.deepEqual(await listDuplicates(db, {page: 0}), []);
 });
 
-test('a picker offers the twin first, and a search finds any other', async () => {
-  const {db, world, twin, listIds} = await setUp();
-  const unlike = await storeTwin(db, world, {
+test('a picker offers the duplicate first, and a search finds any other', async () => {
+  const {db, world, duplicate, listIds} = await setUp();
+  const unlike = await storeDuplicate(db, world, {
     customer: {name: 'Abbey'},
     site: {address: '1 Mill Ln'},
     device: {serial: 'Z9'},
@@ -297,9 +299,9 @@ test('a picker offers the twin first, and a search finds any other', async () =>
   };
   for (const [type, list] of Object.entries(lists)) {
     const except = world[type].id;
-    assert.equal((await listIds(list, {except}))[0], twin[type].id);
+    assert.equal((await listIds(list, {except}))[0], duplicate[type].id);
     assert.deepEqual(await listIds(list, {except, search: 'harbor'}), [
-      twin[type].id,
+      duplicate[type].id,
     ]);
     assert.deepEqual(await listIds(list, {except, search: 'abbey'}), [
       unlike[type].id,
@@ -355,21 +357,22 @@ test('a booked visit follows its device through each move and merge, and one of 
   const bookedFor = plusDays(today, 3);
   const device = {enteredDue: makeEnteredDue(bookedFor)};
   const bookers = [
-    (db, twin) => bookVisits(db, {devices: [twin.device], bookedFor, today}),
+    (db, duplicate) =>
+      bookVisits(db, {devices: [duplicate.device], bookedFor, today}),
     (db, {site: {id}}) =>
       saveRecord(db, 'booking', {id, siteId: id, bookedFor, dueBy: bookedFor}),
   ];
   for (const book of bookers) {
     for (const type of ['customer', 'site', 'device', null]) {
-      const {db, world, twin} = await setUp({device}, {device});
+      const {db, world, duplicate} = await setUp({device}, {device});
       await saveDevice(
         db,
         aDevice({...device, siteId: world.site.id, serial: 'B2'}),
       );
-      await book(db, twin);
+      await book(db, duplicate);
       await (type
-        ? mergeWorlds(db, type, world, twin)
-        : moveDevice(db, twin.device.id, world.site.id));
+        ? mergeWorlds(db, type, world, duplicate)
+        : moveDevice(db, duplicate.device.id, world.site.id));
       const visits = await listOpenVisits(db, 'siteId', [world.site.id], today);
       assert.deepEqual(
         visits.map(({booking, awaitedIds}) => [
@@ -377,7 +380,7 @@ test('a booked visit follows its device through each move and merge, and one of 
           booking.siteId,
           awaitedIds,
         ]),
-        [[bookedFor, world.site.id, [(type ? world : twin).device.id]]],
+        [[bookedFor, world.site.id, [(type ? world : duplicate).device.id]]],
       );
     }
   }

@@ -8,7 +8,7 @@ import {
 import {updateRecord} from 'services/storage/edits';
 import {readHistory} from 'services/storage/history';
 import {openReporting, reportingOn, stopClock} from '../support/reporting.js';
-import {mergeWorlds, storeTwin} from '../support/twins.js';
+import {mergeWorlds, storeDuplicate} from '../support/duplicates.js';
 
 stopClock();
 
@@ -68,12 +68,12 @@ test('a chart has the valves of today’s type, and passes over inspections', as
 
 test('a merged device has one chart', async () => {
   const {db, world, record} = await openReporting();
-  const twin = await storeTwin(db, world);
+  const duplicate = await storeDuplicate(db, world);
   await record();
-  await reportingOn(db, twin).record({
+  await reportingOn(db, duplicate).record({
     testDate: '2026-07-01',
     typed: {cv1: '7.0'},
   });
-  await mergeWorlds(db, 'device', world, twin);
+  await mergeWorlds(db, 'device', world, duplicate);
   assert.deepEqual((await readChart(db, world)).cv1, ['7/5 pass', '6/5 pass']);
 });

@@ -26,7 +26,7 @@ export default function Merge({navigation, route}) {
   const merge = useOneAtATime(async () => {
     if (await write(saveMerge, request)) {
       toast(words.done);
-      navigation.dispatch(closeScreensFor(otherId, ROUTES.pickTwin));
+      navigation.dispatch(closeScreensFor(otherId, ROUTES.pickDuplicate));
     }
   });
   if (!isReady(preview)) {

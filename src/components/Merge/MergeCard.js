@@ -37,7 +37,7 @@ export default function MergeCard({step, optional, onChoose}) {
     <Card title={formatRecord(type, record)}>
       {optional ? (
         <Toggle
-          label={words.twins[type]}
+          label={words.makeOne[type]}
           checked={!apart}
           onPress={() => onChoose({apart: !apart})}
         />

@@ -5,7 +5,7 @@ import FoldedFields from 'common/Form/FoldedFields';
 import FormScreen from 'containers/FormScreen/FormScreen';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import {AddressFields, newSite} from 'containers/SiteFields/SiteFields';
-import {labels, siteSchema, splitAddress} from 'domain/index';
+import {labels, siteFormSchema, splitAddress} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import {useResendOffer} from 'hooks/useResendOffer';
 import strings from 'localization/strings';
@@ -54,7 +54,7 @@ export default function SiteForm({navigation, route}) {
     <FormScreen
       title={title}
       subtitle={customer.data.name}
-      schema={siteSchema}
+      schema={siteFormSchema}
       values={stored.data ?? newSite({customerId})}
       save={(db, record, base) => saveRecord(db, 'site', record, base)}
       onSaved={showSaved}

@@ -10,7 +10,7 @@ export default function MergeButton({type, id}) {
       kind="small"
       icon="call-merge"
       label={strings.merge.action}
-      onPress={() => navigation.push(ROUTES.pickTwin, {type, keptId: id})}
+      onPress={() => navigation.push(ROUTES.pickDuplicate, {type, keptId: id})}
     />
   );
 }

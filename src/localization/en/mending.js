@@ -43,7 +43,7 @@ export default {
       device: {title: 'No other devices'},
     },
     note: 'Every report, booked visit, phone number, email address and note is kept. A merge cannot be undone.',
-    twins: {
+    makeOne: {
       site: 'Make these two sites one',
       device: 'Make these two devices one',
     },

@@ -1,4 +1,4 @@
-import {combineRecords, formatAddress, pairTwins} from 'domain/index';
+import {combineRecords, formatAddress, pairDuplicates} from 'domain/index';
 import {orderTerms} from 'services/database/sorting';
 import {pageClause, selectValue} from 'services/database/sql';
 import {edit} from 'services/storage/edits';
@@ -94,9 +94,9 @@ export const addCustomerWithDevice = (db, {customer, site, device}) =>
     const sites = await readRecords(db, 'site', 'AND customerId = ?', [
       customer.id,
     ]);
-    const [twins] = pairTwins('site', sites, [site]);
-    const place = twins
-      ? combineRecords('site', twins.kept, site)
+    const [pair] = pairDuplicates('site', sites, [site]);
+    const place = pair
+      ? combineRecords('site', pair.kept, site)
       : {...site, customerId: customer.id};
     const address =
       customer.address || (sites.length > 0 ? '' : formatAddress(site));

@@ -4,7 +4,7 @@ import {
   combineRecords,
   formatSiteInFull,
   listParents,
-  pairTwins,
+  pairDuplicates,
   toLocalDay,
 } from 'domain/index';
 import strings from 'localization/strings';
@@ -65,11 +65,10 @@ async function readStep(db, type, {kept, other}, chosen) {
     record: due ? await withChosenDue(db, record, {kept, other}, due) : record,
     nextDue: due?.[due.answer],
     apart: Boolean(chosen.apart),
-    tooLong: areNotesTooLong(type, kept, other, taken),
   };
 }
 
-/** A step for the pair, and then for each pair of twins under it. */
+/** A step for the pair, and then for each pair of duplicates under it. */
 async function readSteps(db, type, pair, choices) {
   const step = await readStep(db, type, pair, choices[pair.other.id] ?? {});
   const below = CHILDREN[type];
@@ -82,7 +81,7 @@ async function readSteps(db, type, pair, choices) {
     ),
   );
   const further = await Promise.all(
-    pairTwins(below.type, ...children).map(({kept, other}) =>
+    pairDuplicates(below.type, ...children).map(({kept, other}) =>
       readSteps(
         db,
         below.type,
@@ -133,8 +132,11 @@ async function planVisits(db, steps) {
 export const saveMerge = (db, request) =>
   edit(db, async () => {
     const steps = (await previewMerge(db, request))?.filter(it => !it.apart);
-    if (!steps || steps.some(step => step.tooLong)) {
-      throw new Error(steps ? strings.merge.notesTooLong : strings.merge.gone);
+    if (!steps) {
+      throw new Error(strings.merge.gone);
+    }
+    if (steps.some(({type, record}) => areNotesTooLong(type, record))) {
+      throw new Error(strings.merge.notesTooLong);
     }
     const edits = steps.flatMap(({type, record, other}) => [
       {type, record: {...record, mergeId: newId()}},

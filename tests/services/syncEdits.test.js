@@ -95,7 +95,7 @@ inEitherOrder(
 );
 
 inEitherOrder(
-  'each input of a bypass merges on its own',
+  'each input of a bypass syncs on its own',
   async ({a, b, world, settle}) => {
     const {id} = world.device;
     const blank = {make: '', model: '', serial: '', sizeMm: null};
@@ -124,7 +124,7 @@ for (const [title, before, onA, onB, expected] of [
     [Y, Z],
   ],
 ]) {
-  test(`each email address merges on its own: ${title}`, async t => {
+  test(`each email address syncs on its own: ${title}`, async t => {
     const {a, b, world, settle} = await twoPhones(t);
     const {id} = world.customer;
     const set = ({db}, [email = null, ...otherEmails]) =>

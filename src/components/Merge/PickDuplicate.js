@@ -17,7 +17,7 @@ const LISTS = {
   device: listDeviceCandidates,
 };
 
-export default function PickTwin({navigation, route}) {
+export default function PickDuplicate({navigation, route}) {
   const {type, keptId} = route.params;
   const kept = useRead(readRecord, type, keptId);
   const title = strings.merge.pick[type];

@@ -36,7 +36,7 @@ function capTime(change, latest) {
  * Applies each change of one push to one account's records. It knows no
  * database: the `ledger` (see ledger.js) reads and writes for it.
  */
-class Merge {
+class Push {
   /** Whether records changed that no answer tells the phone of. */
   sideEffects = false;
 
@@ -158,15 +158,15 @@ class Merge {
     const change = capTime(sent, nextUpdatedAt(stored, this.now));
     const decided = await this.#decide(stored, change, given);
     const outcome = concernsMerge(stored, change)
-      ? await this.merged.settle(stored, change, decided)
+      ? await this.merged.resolve(stored, change, decided)
       : decided;
     if (!outcome) {
       return lacksParent(change.type);
     }
     const {conflict, losers = []} = outcome;
     const version =
-      outcome.version && (await this.merged.follow(outcome.version));
-    const copy = outcome.copy && (await this.merged.follow(outcome.copy));
+      outcome.version && (await this.merged.withKeptIds(outcome.version));
+    const copy = outcome.copy && (await this.merged.withKeptIds(outcome.copy));
     if (conflict) {
       if (isLocked(change.type, change.record)) {
         this.#conflicting.add(change.record.id);
@@ -186,7 +186,7 @@ class Merge {
     if (version) {
       this.ledger.put({...version, source: this.source});
     }
-    await outcome.finish?.();
+    await outcome.afterStoring?.();
     // Sent again, a whole write from the future would win again, so it is remembered.
     const remembered = change !== sent && !change.clock ? [change] : [];
     this.#keepLosers([...losers, ...remembered], stored, change);
@@ -222,7 +222,7 @@ function putNamedReportsFirst(checked) {
 }
 
 /** One answer for each of `checked` (see check.js), in order. */
-export async function mergeChanges(ledger, checked, sender) {
+export async function applyPush(ledger, checked, sender) {
   const changes = checked.flatMap(({change}) => change ?? []);
   await ledger.prepare(
     changes,
@@ -230,16 +230,16 @@ export async function mergeChanges(ledger, checked, sender) {
     changes.flatMap(listParents),
   );
   await ledger.load(changes.flatMap(listNamedReports).map(toReportRef));
-  const merge = new Merge(ledger, sender);
+  const push = new Push(ledger, sender);
   const answers = new Map();
   for (const each of putNamedReportsFirst(checked.filter(it => it.change))) {
-    answers.set(each, await merge.answer(each));
+    answers.set(each, await push.answer(each));
   }
   await ledger.save();
   return {
     results: checked.map(
       each => answers.get(each) ?? {status: 422, message: each.problem},
     ),
-    sideEffects: merge.sideEffects,
+    sideEffects: push.sideEffects,
   };
 }

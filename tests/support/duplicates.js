@@ -3,7 +3,7 @@ import {edit} from 'services/storage/edits';
 import {aCustomer, aDevice, aSite} from './samples.js';
 
 /** Enters a world's customer, site and device a second time, and gives the world of those. */
-export async function storeTwin(db, world, fields = {}) {
+export async function storeDuplicate(db, world, fields = {}) {
   const customer = aCustomer({
     name: 'Laundry, Harbor',
     email: null,

@@ -12,7 +12,7 @@ const UNCHANGED = '';
 
 const getTime = ([time, , countsAs = time]) => countsAs;
 
-/** One version as the merge sees it. No write counts as later than its version. */
+/** One of the two versions, with the write behind each field. No write counts as later than its version. */
 function makeSide(version) {
   const {type, updatedAt} = version;
   const clock = getClock(version);
@@ -75,7 +75,7 @@ export function pickLater(stored, change) {
   return covers(change, stored) || order > 0 ? change : stored;
 }
 
-function mergeClocks([stored, change], writes) {
+function reconcileClocks([stored, change], writes) {
   const [older, newer] =
     change.isKnownTo(stored, UNCHANGED) ||
     !(stored.isKnownTo(change, UNCHANGED) || isLater(change, stored, UNCHANGED))
@@ -102,7 +102,7 @@ function mergeClocks([stored, change], writes) {
  * `record` and its `clock`, and the `losers`: the versions with an edit that was
  * undone by a write that did not know of it.
  */
-export function mergeVersions(stored, change) {
+export function reconcileVersions(stored, change) {
   const sides = [stored, change].map(makeSide);
   const values = [];
   const writes = [];
@@ -122,7 +122,7 @@ export function mergeVersions(stored, change) {
   }
   return {
     record: joinRecord(change.type, Object.fromEntries(values)),
-    clock: mergeClocks(sides, writes),
+    clock: reconcileClocks(sides, writes),
     losers: [...losers],
   };
 }
