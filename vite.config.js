@@ -3,6 +3,7 @@ import {transformAsync} from '@babel/core';
 import {defineConfig} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
 import jsconfig from './jsconfig.json' with {type: 'json'};
+import {cutFonts} from './scripts/cutFonts.js';
 
 const here = path => fileURLToPath(new URL(path, import.meta.url));
 
@@ -34,9 +35,23 @@ const worklets = {
 const offline = VitePWA({
   registerType: 'autoUpdate',
   injectRegister: 'script-defer',
-  manifest: false,
+  manifest: {
+    name: 'Backflow Recorder',
+    short_name: 'Backflow',
+    description: 'Records backflow tests, with or without a signal',
+    theme_color: '#FFFFFF',
+    background_color: '#F6F6F6',
+    icons: [192, 512].map(size => ({
+      src: `icon-${size}.png`,
+      sizes: `${size}x${size}`,
+      type: 'image/png',
+      purpose: 'any maskable',
+    })),
+  },
   workbox: {
     globPatterns: ['**/*.{html,js,css,wasm,ttf,svg}'],
+    // A font keeps its name when its glyphs change.
+    dontCacheBustURLsMatching: /^assets\/.*\.(js|css|wasm)$/,
     maximumFileSizeToCacheInBytes: 4e6,
     skipWaiting: true,
     clientsClaim: true,
@@ -49,7 +64,7 @@ const offline = VitePWA({
 
 export default defineConfig({
   root: here('web'),
-  plugins: [worklets, offline],
+  plugins: [worklets, cutFonts(here('.')), offline],
   define: {__DEV__: 'false', global: 'globalThis'},
   resolve: {
     alias: [
@@ -63,8 +78,7 @@ export default defineConfig({
     outDir: here('dist'),
     emptyOutDir: true,
     assetsInlineLimit: 0,
-    // Every screen is in one bundle, so that all are at hand once the network is gone.
-    chunkSizeWarningLimit: 3000,
+    chunkSizeWarningLimit: 2000,
     rolldownOptions: {
       // "use client" means nothing outside React Server Components.
       checks: {moduleLevelDirective: false, bundlerTimings: false},

@@ -2,6 +2,8 @@ import './withoutEval';
 import {AppRegistry, InteractionManager} from 'react-native';
 import {name} from '../app.json';
 import App from '../src/app';
+// The browser may offer to install the app before Home has loaded.
+import '../src/services/homeScreen';
 import {reloadApp} from '../src/services/installation';
 import {followKeyboard} from './keyboard';
 

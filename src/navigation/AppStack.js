@@ -3,7 +3,6 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {guardLastTouch} from 'common/DoubleTapGuard/doubleTap';
 import ErrorBoundary from 'common/ErrorBoundary/ErrorBoundary';
 import Screen from 'common/Screen/Screen';
-import * as screens from 'components/index';
 import SignIn from 'components/SignIn/SignIn';
 import Starting from 'components/Starting/Starting';
 import AfterFirstSync from 'containers/FirstSync/AfterFirstSync';
@@ -13,6 +12,7 @@ import {useSelector} from 'react-redux';
 import {selectSession} from 'store/session/slice';
 import {colors} from 'theme/index';
 import {OPEN_DURING_FIRST_SYNC, PATHS, ROUTES} from './routes';
+import {getScreens} from './screens';
 
 const Stack = createNativeStackNavigator();
 
@@ -60,7 +60,7 @@ export default function AppStack() {
         initialRouteName={first}
         screenLayout={screenLayout}
         screenOptions={{headerShown: false}}>
-        {Object.entries(signedIn ? screens : {signIn: SignIn}).map(
+        {Object.entries(signedIn ? getScreens() : {signIn: SignIn}).map(
           ([name, screen]) => (
             <Stack.Screen key={name} name={ROUTES[name]} component={screen} />
           ),

@@ -16,6 +16,7 @@ import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {readHome} from 'services/records/due/home';
+import InstallBanner from './components/InstallBanner';
 import LicenceBanner from './components/LicenceBanner';
 import ReminderBanner from './components/ReminderBanner';
 import styles from './styles';
@@ -89,6 +90,7 @@ export default function Home({navigation}) {
                     />
                   ))}
                 </Menu>
+                <InstallBanner />
               </Column>
             </Columns>
           </AfterFirstSync>

@@ -1,4 +1,5 @@
 export default {
+  ampersand: 'and',
   storageFull: {
     title: 'Storage is full',
     onPhone:
@@ -10,6 +11,14 @@ export default {
     'The records on this phone could not be opened. Check that it has free space, then retry.',
   appNotLoaded:
     'Part of the app could not be loaded, perhaps because it has just been updated.',
+  installOffer: {
+    title: 'Add this app to your home screen',
+    text: 'This browser may clear work that has not synced yet. Installing helps to keep it, and the app opens with no signal.',
+    inSafari:
+      'Safari clears a site that is unused for seven days, with any work that has not synced. Once Home says Synced, tap Share, then Add to Home Screen (Add to Dock on a Mac), and sign in there.',
+    install: 'Install',
+    decline: 'No thanks',
+  },
   screenError: {
     title: 'This screen could not be shown',
     text: 'Your records and test drafts are safe.',

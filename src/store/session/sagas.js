@@ -1,5 +1,6 @@
 import {createClient} from 'http/client';
 import {endpoints} from 'http/endpoints';
+import {loadScreens} from 'navigation/screens';
 import {
   all,
   call,
@@ -92,7 +93,9 @@ function* finishSession(session, db, reason) {
 }
 
 function* runSession(session, {dispatch, onDatabase}) {
-  const db = yield* retryUntilOk(openDatabase, session.account.id, openDriver);
+  const [db] = yield* retryUntilOk(() =>
+    Promise.all([openDatabase(session.account.id, openDriver), loadScreens()]),
+  );
   yield* retryUntilOk(ownership.enter, db, session.account);
   const {api, close} = yield* retryUntilOk(connect, session, dispatch);
   yield call(applyLocale, db);

@@ -1,0 +1,6 @@
+import * as screens from 'components/index';
+
+/** A phone has every screen in its bundle. */
+export const loadScreens = () => {};
+
+export const getScreens = () => screens;
