@@ -16,17 +16,23 @@ export const toLocalNoon = day =>
 const toDay = date =>
   `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
 
-let zoneErrorMs = 0;
+let systemZone = null;
 
 /**
- * Hermes keeps the time zone that it started in. After travel the app says here
- * how far the system's clock is ahead of Date's, for the three functions below.
+ * After travel, Hermes's Date keeps the old time zone until some later call. The app says
+ * here that the system was `minutes` ahead of UTC `at` a Date, for the three functions below.
  */
-export function setZoneError(ms) {
-  zoneErrorMs = ms;
+export function setSystemZone(zone) {
+  systemZone = zone;
 }
 
-const toSystemTime = instant => new Date(Number(instant) + zoneErrorMs);
+/** How far the system's clock is ahead of Date's, at this call. */
+const getZoneErrorMs = () =>
+  systemZone
+    ? (systemZone.minutes + systemZone.at.getTimezoneOffset()) * 60_000
+    : 0;
+
+const toSystemTime = instant => new Date(Number(instant) + getZoneErrorMs());
 
 /** The local day on which a Date falls. */
 export const toLocalDay = date => toDay(toSystemTime(date));
@@ -37,7 +43,7 @@ export const formatInstant = (instant, pattern) =>
 
 /** The instant at which a day's local hour begins. */
 export const instantAt = (day, hour) =>
-  toLocalNoon(day).setHours(hour) - zoneErrorMs;
+  toLocalNoon(day).setHours(hour) - getZoneErrorMs();
 
 const DAY = /^(19|20|21)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 

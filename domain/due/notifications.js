@@ -7,6 +7,8 @@ import {reminderDates} from './reminders.js';
 const MAX_PENDING = 50;
 
 const NOTIFICATION_HOUR = 8;
+const QUIET_HOUR = 21;
+const UNSENT_WAIT_MS = 3 * 3600_000;
 
 /**
  * A phone's next notifications: one a day at 08:00, the nearest first. A
@@ -40,4 +42,13 @@ export function planNotifications({groups, leadDays, lastShownOn, now}) {
       at: instantAt(day, NOTIFICATION_HOUR),
       groups: byDay[day].map(({group}) => group),
     }));
+}
+
+/** When to remind a tester who left the app with work unsent: hours later, and never at night. */
+export function planUnsentReminder(leftAt) {
+  const at = leftAt + UNSENT_WAIT_MS;
+  const day = toLocalDay(at);
+  return at < instantAt(day, QUIET_HOUR)
+    ? Math.max(at, instantAt(day, NOTIFICATION_HOUR))
+    : instantAt(plusDays(day, 1), NOTIFICATION_HOUR);
 }

@@ -6,6 +6,18 @@ import {tell} from './prompts';
 // iOS takes a text's body after "&" and Android after "?". A browser may be on either.
 const BEFORE_BODY = Platform.select({ios: '&', android: '?', default: '?&'});
 
+/**
+ * Android's own messaging app decodes a body twice: it ends at "&", loses "+" and
+ * fails at "%". Encoding it twice would show the escapes in other apps.
+ */
+const toTextBody = body =>
+  Platform.OS === 'ios'
+    ? body
+    : body
+        .replace(/ ?& ?/g, ` ${strings.ampersand} `)
+        .replace(/\+/g, '＋')
+        .replace(/%/g, '％');
+
 function toMailUrl(address, {subject, body}) {
   const url = `mailto:${encodeURIComponent(address).replace('%40', '@')}`;
   return body
@@ -16,7 +28,7 @@ function toMailUrl(address, {subject, body}) {
 const URLS = {
   call: phone => `tel:${toDialable(phone)}`,
   text: (phone, {body}) =>
-    `sms:${toDialable(phone)}${BEFORE_BODY}body=${encodeURIComponent(body)}`,
+    `sms:${toDialable(phone)}${BEFORE_BODY}body=${encodeURIComponent(toTextBody(body))}`,
   email: toMailUrl,
 };
 

@@ -1,4 +1,5 @@
 import {DEFAULT_LOCALE, US_LOCALE} from 'domain/index';
+import {NativeModules} from 'react-native';
 
 /**
  * By the system's region, whatever its language. Hermes has no Intl.Locale to
@@ -6,5 +7,10 @@ import {DEFAULT_LOCALE, US_LOCALE} from 'domain/index';
  */
 export function readPhoneLocale() {
   const {locale} = Intl.DateTimeFormat().resolvedOptions();
-  return locale.split('-').includes('US') ? US_LOCALE : DEFAULT_LOCALE;
+  // iOS writes a region that is not its language's as "en_US@rg=auzzzz", and Hermes drops that part.
+  const {settings} = NativeModules.SettingsManager?.getConstants() ?? {};
+  const region = /\brg=(\w\w)/.exec(settings?.AppleLocale)?.[1].toUpperCase();
+  return (region ?? locale).split('-').includes('US')
+    ? US_LOCALE
+    : DEFAULT_LOCALE;
 }

@@ -25,7 +25,8 @@ export async function sharePdfs(files, subject) {
     );
   }
   await Share.open({
-    urls,
+    // Android offers Print only for a `url`.
+    ...(urls.length === 1 ? {url: urls[0]} : {urls}),
     type: 'application/pdf',
     subject,
     failOnCancel: false,

@@ -1,4 +1,4 @@
-import {setZoneError} from 'domain/index';
+import {setSystemZone} from 'domain/index';
 
 const MINUTE_MS = 60_000;
 
@@ -26,13 +26,14 @@ function readSystemOffset(now) {
 }
 
 const START_ZONE = readZone();
+let hasTravelled = false;
 
 /** Keeps local days and times right once the phone has left the zone that the app started in. */
 export function followTimeZone() {
-  const now = new Date();
-  const minutes =
-    readZone() === START_ZONE
-      ? 0
-      : readSystemOffset(now) + now.getTimezoneOffset();
-  setZoneError(minutes * MINUTE_MS);
+  // Back in the first zone, Date may still be in the second.
+  hasTravelled ||= readZone() !== START_ZONE;
+  if (hasTravelled) {
+    const at = new Date();
+    setSystemZone({minutes: readSystemOffset(at), at});
+  }
 }

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {Linking, Platform} from 'react-native';
 import {fakeTheDateOnly} from './phone/clock';
+import {system} from './phone/system';
 import {launch, sees, signedInPhone, tap} from './tester';
 
 const lastOpened = () => decodeURIComponent(Linking.openURL.mock.lastCall[0]);
@@ -9,7 +10,7 @@ beforeEach(() => fakeTheDateOnly(new Date(2027, 0, 6, 10)));
 
 test('Call, Text and Email open the phone’s own apps, with the notice written', async () => {
   await signedInPhone({
-    tester: {company: 'Smith & Co'},
+    tester: {company: 'A+ & 100% Co'},
     site: {contactName: 'Lee', contactPhone: '(555) 010-2200 ext. 4'},
     device: {enteredDue: {dueOn: '2027-01-02', enteredOn: '2026-06-01'}},
   });
@@ -24,8 +25,10 @@ test('Call, Text and Email open the phone’s own apps, with the notice written'
   expect(lastOpened()).toBe('tel:5550102200');
   await tap('Text');
   await sees('Texted 6 Jan');
-  expect(lastOpened()).toBe(
-    `sms:5550102200${Platform.OS === 'ios' ? '&' : '?'}body=${due} Which day would suit you? Sample Tester, Smith & Co`,
+  expect(lastOpened()).toMatch(/^sms:5550102200[?&]body=/);
+  const company = Platform.OS === 'ios' ? 'A+ & 100% Co' : 'A＋ and 100％ Co';
+  expect(system.readText()).toBe(
+    `${due} Which day would suit you? Sample Tester, ${company}`,
   );
   await tap('Email');
   await sees('Emailed 6 Jan');

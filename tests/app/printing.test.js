@@ -6,6 +6,7 @@ import {readPdfText} from '../support/pdf';
 import {aReport} from '../support/samples';
 import {files} from './phone/files';
 import {storage} from './phone/storage';
+import {touchView} from './phone/touches';
 import {launch, sees, signedInPhone, tap} from './tester';
 
 async function withReports(count, fields) {
@@ -33,6 +34,7 @@ test('with no signal, Share hands the report’s PDF to the share sheet', async 
     all: [{fileName, bytes}],
   } = files.shared;
   expect(fileName).toBe('backflow-test_2-Phố-Huế-100_A4471_2026-11-02.pdf');
+  expect(files.shared.offersPrint).toBe(true);
   expect(options.subject).toBe(
     'Backflow test report (Pass): #2 Phố Huế, 100%, A4471, 2 Nov 2026',
   );
@@ -66,23 +68,28 @@ test('many reports are shared together with their progress, and cleared away by 
   expect(files.cache.size).toBe(1);
 });
 
-test('the pad keeps what a finger draws, at the pad’s own scale', async () => {
+test('the pad keeps what a finger draws, at the pad’s own scale, and nothing of a resting thumb', async () => {
   const {db} = await signedInPhone();
   launch();
   await tap('Settings');
   await tap('Add signature');
   const pad = await screen.findByLabelText('Signature pad');
-  const touch = (event, x, y) =>
-    fireEvent(pad, event, {
-      nativeEvent: {locationX: x, locationY: y, pageX: x + 16, pageY: y + 400},
-    });
+  const {down, move, up} = touchView(pad);
+  const [finger, thumb] = [0, 1];
   fireEvent(pad, 'layout', {nativeEvent: {layout: {width: 300}}});
-  touch('responderGrant', 5, 5);
+  down(finger, 5, 5);
+  up(finger);
   await tap('Clear');
-  touch('responderGrant', 20, 100);
-  touch('responderMove', 80, 30);
-  touch('responderMove', 350, 60);
+  down(finger, 20, 100);
+  down(thumb, 290, 110);
+  move(finger, 80, 30);
+  move(finger, 350, 60);
+  up(finger);
+  move(thumb, 280, 105);
+  down(finger, 50, 10);
   await tap('Save');
   await sees(/Completing a test signs its report/);
-  expect((await readSignature(db)).path).toBe('M40 200L40 200L160 60L600 120');
+  expect((await readSignature(db)).path).toBe(
+    'M40 200L40 200L160 60L600 120M100 20L100 20',
+  );
 });

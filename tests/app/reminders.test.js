@@ -1,5 +1,5 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {plusDays} from 'domain/index';
+import {planUnsentReminder, plusDays} from 'domain/index';
 import {AppState, Linking, Platform} from 'react-native';
 import {edit} from 'services/storage/edits';
 import {notifier} from 'services/reminders/notifier';
@@ -7,6 +7,7 @@ import {rebuildSchedule} from 'services/reminders/schedule';
 import {aDevice} from '../support/samples';
 import {fakeTheDateOnly} from './phone/clock';
 import {notifications} from './phone/notifications';
+import {system} from './phone/system';
 import {launch, relaunch, sees, signedInPhone, tap} from './tester';
 
 const TODAY = '2027-01-06';
@@ -20,13 +21,7 @@ const pending = () =>
 const phoneWith = (day, fields) =>
   signedInPhone({device: dueOn(day), gauge: {intervalMonths: 60}, ...fields});
 
-function comeToFront() {
-  act(() =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener('active'),
-    ),
-  );
-}
+const comeToFront = () => act(() => system.setAppState('active'));
 
 beforeEach(() => {
   fakeTheDateOnly(at(TODAY, '10'));
@@ -222,3 +217,43 @@ test('a failed device that is also overdue is counted once, and reminded of once
     {title: '3 overdue', body: expect.stringContaining('2 failed devices')},
   ]);
 });
+
+test('leaving the app with work unsent sets a reminder that opens Sync, and coming back drops it', async () => {
+  const {db} = await phoneWith('2027-03-01');
+  const findReminder = () => notifications.pending.get('unsent');
+  async function leaveAndReturn() {
+    system.setAppState('background');
+    for (let round = 0; round < 20 && !findReminder(); round++) {
+      await global.machine.pause(10);
+    }
+    const reminder = findReminder();
+    comeToFront();
+    return reminder;
+  }
+  await db.batch([
+    [
+      "INSERT INTO unsent (type, id, changeId, position) VALUES ('customer', 'a', 'b', 0)",
+      [],
+    ],
+  ]);
+  notifications.allow();
+  launch();
+  await waitFor(() => expect(pending()).toHaveLength(3));
+
+  const {notification, timestamp} = await leaveAndReturn();
+  expect(notification.title).toBe('Some work has not been sent');
+  expect(timestamp).toBe(at(TODAY, '13'));
+  await waitFor(() => expect(findReminder()).toBeUndefined());
+  act(() => notifications.tap(notification));
+  await sees(/while this app is open/);
+
+  await db.batch([['DELETE FROM unsent', []]]);
+  expect(await leaveAndReturn()).toBeUndefined();
+});
+
+test.each(['18', '23'])(
+  'work left at %s:00 is recalled in the morning',
+  hour => {
+    expect(planUnsentReminder(at(TODAY, hour))).toBe(at('2027-01-07', '08'));
+  },
+);

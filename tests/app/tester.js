@@ -13,6 +13,7 @@ import {edit, saveRecord} from 'services/storage/edits';
 import {syncStateStatements} from 'services/storage/syncState';
 import App from '../../src/app';
 import {aWorld, toEdits} from '../support/samples';
+import {hasToolbar} from './phone/keyboard';
 
 configure({asyncUtilTimeout: 20_000});
 
@@ -83,8 +84,11 @@ export const card = valve => within(screen.getByLabelText(`${valve} reading`));
 
 export const reading = valve => card(valve).getByLabelText(/\((psi|kPa)\)$/);
 
-export const typeReading = (valve, text) =>
+export function typeReading(valve, text) {
+  // The form has its own Next, and needs the room.
+  expect(hasToolbar(reading(valve))).toBe(false);
   fireEvent.changeText(reading(valve), text);
+}
 
 /** A relief valve's or air inlet's marks are in a sheet. */
 export async function mark(valve, name = 'Closed tight') {

@@ -9,6 +9,7 @@ import {cli, HERMESC, makeBundle, run} from './tools.js';
 const NATIVE_LIBRARIES = [
   '@dr.pogodin/react-native-fs',
   '@notifee/react-native',
+  '@react-native-clipboard/clipboard',
   '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
   '@react-native-documents/picker',
@@ -108,6 +109,7 @@ for (const platform of ['android', 'ios']) {
       );
       const made = readdirSync(output, {recursive: true}).join();
       for (const library of [
+        'rnclipboard',
         'rnscreens',
         'rnsvg',
         'RNShare',

@@ -2,7 +2,7 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import Button, {Tap} from 'common/Button/Button';
-import {toLocalDay, toLocalNoon} from 'domain/index';
+import {instantAt, toLocalDay} from 'domain/index';
 import strings from 'localization/strings';
 import {useState} from 'react';
 import {Keyboard, Platform} from 'react-native';
@@ -22,7 +22,7 @@ export default function DatePicker({
   const [unfolded, setUnfolded] = useState(false);
   const calendar = {
     mode: 'date',
-    value: value ? toLocalNoon(value) : new Date(),
+    value: value ? new Date(instantAt(value, 12)) : new Date(),
     onValueChange: (event, date) => onChange(toLocalDay(date)),
   };
 

@@ -10,6 +10,8 @@ const VIEW_BOX = `0 0 ${SIGNATURE_PAD.width} ${SIGNATURE_PAD.height}`;
 /** `onChange` gets a function from the path so far to the new one. */
 export default function SignaturePad({path, onChange}) {
   const frame = useRef({left: 0, top: 0, scale: 1});
+  // The touch that draws. The pad hears of every other too, such as a resting thumb.
+  const pen = useRef(null);
 
   // By page position, because `locationX` jumps once a finger leaves the pad.
   const draw = (stroke, {pageX, pageY}) => {
@@ -18,10 +20,33 @@ export default function SignaturePad({path, onChange}) {
     onChange(drawn => stroke(drawn, position));
   };
 
-  function start({nativeEvent: touch}) {
+  function placeFrame({nativeEvent: touch}) {
     frame.current.left = touch.pageX - touch.locationX;
     frame.current.top = touch.pageY - touch.locationY;
-    draw(startStroke, touch);
+    pen.current = null;
+  }
+
+  const findPen = ({nativeEvent}) =>
+    nativeEvent.changedTouches.find(it => it.identifier === pen.current);
+
+  function start({nativeEvent: touch}) {
+    if (pen.current === null) {
+      pen.current = touch.identifier;
+      draw(startStroke, touch);
+    }
+  }
+
+  function move(event) {
+    const touch = findPen(event);
+    if (touch) {
+      draw(continueStroke, touch);
+    }
+  }
+
+  function end(event) {
+    if (findPen(event)) {
+      pen.current = null;
+    }
   }
 
   return (
@@ -35,8 +60,10 @@ export default function SignaturePad({path, onChange}) {
       }}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={start}
-      onResponderMove={({nativeEvent}) => draw(continueStroke, nativeEvent)}>
+      onResponderGrant={placeFrame}
+      onResponderStart={start}
+      onResponderMove={move}
+      onResponderEnd={end}>
       <View style={styles.overlay}>
         <View style={styles.baseline} />
         {path ? <Ink path={path} viewBox={VIEW_BOX} /> : null}

@@ -61,5 +61,9 @@ export default {
     gauges: count => `${counted(count, 'gauge')} to recalibrate`,
     retests: count => `${counted(count, 'failed device')} to retest`,
     openApp: 'Open the app to keep reminders coming',
+    unsent: {
+      title: 'Some work has not been sent',
+      body: 'Open the app where there is a signal, so that your records and emails can go.',
+    },
   },
 };

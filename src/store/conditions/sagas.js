@@ -4,7 +4,13 @@ import {all, delay, put, race, select, take} from 'redux-saga/effects';
 import {watchNetwork} from 'services/network';
 import {followTimeZone} from 'services/timeZone';
 import {relay} from 'store/channels';
-import {dayChanged, foregrounded, networkChanged, selectToday} from './slice';
+import {
+  backgrounded,
+  dayChanged,
+  foregrounded,
+  networkChanged,
+  selectToday,
+} from './slice';
 
 // Polled, since the clock and the time zone can both be changed under the app.
 const DAY_CHECK_MS = 30_000;
@@ -26,6 +32,8 @@ function watchForeground(emit) {
       // First, so that all who hear of it see the right time.
       followTimeZone();
       emit(foregrounded());
+    } else {
+      emit(backgrounded());
     }
   });
   return () => subscription.remove();

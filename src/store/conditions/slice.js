@@ -11,12 +11,13 @@ export const conditionsSlice = createSlice({
     },
     networkChanged() {},
     foregrounded() {},
+    backgrounded() {},
   },
   selectors: {
     selectToday: state => state.today,
   },
 });
 
-export const {dayChanged, networkChanged, foregrounded} =
+export const {dayChanged, networkChanged, foregrounded, backgrounded} =
   conditionsSlice.actions;
 export const {selectToday} = conditionsSlice.selectors;

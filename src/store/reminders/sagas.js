@@ -14,9 +14,10 @@ import {readSecret, removeSecret, writeSecret} from 'services/keychain';
 import {notifier, watchNotificationTaps} from 'services/reminders/notifier';
 import {askPermission, readPermission} from 'services/reminders/permission';
 import {rebuildSchedule} from 'services/reminders/schedule';
+import {updateUnsentReminder} from 'services/reminders/unsentWork';
 import {relay} from 'store/channels';
-import {dayChanged, foregrounded} from 'store/conditions/slice';
-import {recordsChanged} from 'store/sync/slice';
+import {backgrounded, dayChanged, foregrounded} from 'store/conditions/slice';
+import {recordsChanged, syncEnded} from 'store/sync/slice';
 import {
   notificationTapped,
   permissionRead,
@@ -58,7 +59,26 @@ async function takeOverNotifications(db) {
   await removeSecret('lapsed');
 }
 
+/** Waits on no timer, which would not fire. A sync that was under way can still end. */
+function* remindOfUnsentWork(db) {
+  const causes = yield actionChannel(
+    [backgrounded, foregrounded, syncEnded],
+    buffers.expanding(),
+  );
+  let isAway = false;
+  while (true) {
+    try {
+      yield call(updateUnsentReminder, db, notifier, isAway);
+    } catch (error) {
+      yield put(scheduleSettled(error.message));
+    }
+    const cause = yield take(causes);
+    isAway = syncEnded.match(cause) ? isAway : backgrounded.match(cause);
+  }
+}
+
 export function* keepRemindersScheduled({db}) {
+  yield fork(remindOfUnsentWork, db);
   yield fork(relay, emit =>
     watchNotificationTaps(opens => emit(notificationTapped(opens))),
   );

@@ -45,7 +45,7 @@ export const files = {
   willCancel: false,
   /** What was last saved: `{fileName, bytes, text}`. */
   saved: null,
-  /** What was last shared: `{options, all: [{fileName, bytes}]}`. */
+  /** What was last shared: `{options, offersPrint, all: [{fileName, bytes}]}`. */
   shared: null,
 
   picker: {
@@ -137,8 +137,8 @@ export const files = {
     isBase64File: async url => url.startsWith('data:'),
 
     // Android's file provider serves the cache folder only.
-    async open({url, urls = [url], ...options}) {
-      const paths = urls.map(toPath);
+    async open({url, urls, ...options}) {
+      const paths = (urls ?? [url]).map(toPath);
       const absent = paths.find(path => !cache.has(path));
       if (absent !== undefined) {
         return missing(absent);
@@ -150,6 +150,8 @@ export const files = {
       const source = Platform.OS === 'android' ? cache : new Map(cache);
       files.shared = {
         options,
+        // ShareIntent.java makes `urls` a SEND_MULTIPLE, which the print service does not take.
+        offersPrint: Platform.OS === 'ios' || !urls,
         get all() {
           return paths.map(path => ({
             fileName: lastPart(path),

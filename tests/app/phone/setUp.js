@@ -1,4 +1,4 @@
-import {NativeModules} from 'react-native';
+import {NativeModules, Platform} from 'react-native';
 import './engine';
 import {files} from './files';
 import {network} from './network';
@@ -24,6 +24,7 @@ Object.assign(NativeModules, {
   RNInAppBrowser: system.browser,
   RNKeychainManager: system.keychain,
   RNShare: files.share,
+  SettingsManager: Platform.OS === 'ios' ? system.settings : undefined,
   SQLite: storage.native,
 });
 
@@ -31,6 +32,25 @@ jest.mock('react-native-safe-area-context', () => ({
   ...require('react-native-safe-area-context/jest/mock').default,
   SafeAreaView: require('react-native').View,
 }));
+
+// Every icon that a test draws has to be among those that the browser's font keeps.
+jest.mock(
+  '../../../node_modules/@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json',
+  () => ({
+    __esModule: true,
+    default: new Proxy(
+      require('../../../scripts/usedIcons').readUsedIcons('.'),
+      {
+        get(icons, name) {
+          if (!icons[name]) {
+            throw new Error(`There is no icon "${name}".`);
+          }
+          return icons[name];
+        },
+      },
+    ),
+  }),
+);
 
 let complaints;
 

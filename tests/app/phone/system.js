@@ -1,12 +1,16 @@
-import {Linking} from 'react-native';
+import {AppState, Linking, Platform} from 'react-native';
 import {network} from './network';
 
 const secrets = new Map();
 const linkListeners = new Set();
+let stoppedTimers = null;
 
 // Intl follows the phone's settings, and not those of the machine that runs the tests.
 const {DateTimeFormat} = Intl;
-Intl.DateTimeFormat = function (locale = system.locale, options) {
+Intl.DateTimeFormat = function (
+  locale = system.locale?.split('@')[0],
+  options,
+) {
   return new DateTimeFormat(locale, {timeZone: system.timeZone, ...options});
 };
 
@@ -70,6 +74,13 @@ export const system = {
     getUniqueId: async () => 'jest-phone',
   },
 
+  /** RCTSettingsManager.mm gives the user's defaults. */
+  settings: {
+    getConstants: () => ({
+      settings: {AppleLocale: system.locale.replace('-', '_')},
+    }),
+  },
+
   random: {
     getRandomBase64: length =>
       global.machine.randomBytes(length).toString('base64'),
@@ -104,7 +115,31 @@ export const system = {
     system.timeZone = timeZone;
   },
 
+  /** DateCache.cpp: Date takes up the system's zone, unannounced, after any miss in its cache. */
+  resetDateCache: () => global.machine.setDateZone(system.timeZone),
+
+  /** Puts the app in front ('active') or behind. No timer that is set while it is behind fires. */
+  setAppState(state) {
+    stoppedTimers?.mockRestore();
+    stoppedTimers =
+      state === 'active'
+        ? null
+        : jest.spyOn(global, 'setTimeout').mockReturnValue(0);
+    AppState.addEventListener.mock.calls.forEach(([, hear]) => hear(state));
+  },
+
+  /** The last text as the messaging app shows it. Android's decodes the address, splits it, and decodes again. */
+  readText() {
+    const [url] = Linking.openURL.mock.lastCall;
+    return Platform.OS === 'ios'
+      ? decodeURIComponent(/&body=([^&]*)/.exec(url)[1])
+      : decodeURIComponent(
+          /\?body=([^&]*)/.exec(decodeURIComponent(url))[1].replace(/\+/g, ' '),
+        );
+  },
+
   reset() {
+    global.machine.setDateZone();
     secrets.clear();
     Object.assign(system, {
       email: 'tester@example.com',

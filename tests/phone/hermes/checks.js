@@ -113,6 +113,21 @@ export const CHECKS = {
     ],
   },
 
+  'phone numbers': {
+    calls: [
+      '+61 (0)2 5550 1234',
+      '+1 202-555-0100 ext. 4',
+      '+44 20 7946 0000 or 555 0100',
+      '＋６４ ９ ５５５ ０１００',
+      'ask at the desk',
+    ].flatMap(phone =>
+      ['toDialable', 'listNational', 'toLocalDigits'].map(name => [
+        name,
+        phone,
+      ]),
+    ),
+  },
+
   'importing files as people keep them': {
     calls: readdirSync(`${CASES}/import`)
       .filter(name => !name.endsWith('.json'))

@@ -4,7 +4,10 @@ import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {selectReminders, tapHandled} from 'store/reminders/slice';
 
-function screenFor({deviceId, dueBy, licence}) {
+function screenFor({deviceId, dueBy, licence, unsent}) {
+  if (unsent) {
+    return [ROUTES.sync];
+  }
   if (deviceId) {
     return [ROUTES.device, {deviceId}];
   }

@@ -4,7 +4,7 @@ import {Heading, Small} from 'common/Text/Text';
 import {joinParts, READING_LENGTH} from 'domain/index';
 import strings from 'localization/strings';
 import {useDeferredValue, useRef} from 'react';
-import {TextInput, View} from 'react-native';
+import {Platform, TextInput, View} from 'react-native';
 import {useTextScale} from 'theme/textScale';
 import {useFormPart} from '../formState';
 import {
@@ -61,6 +61,7 @@ export default function PressureRow({
   const ref = flow.getAnchor(field);
   const anchor = useAnchor(ref, onType ? input : undefined);
   const name = getPressureName(field);
+  const enterKey = valve === LINE_PRESSURE ? 'done' : 'next';
   return (
     <View
       ref={anchor}
@@ -82,7 +83,8 @@ export default function PressureRow({
                 joinParts([name, words.readingAt[kind]], ' '),
                 unit,
               )}
-              enterKeyHint={valve === LINE_PRESSURE ? 'done' : 'next'}
+              // iOS would add a bar with a second Next over its decimal pad.
+              enterKeyHint={Platform.OS === 'ios' ? undefined : enterKey}
               style={getUnitRoom(scale)}
               onChangeText={onType}
               onFocus={() => ref.current.reveal({nearest: true})}
