@@ -10,6 +10,7 @@ import {
 import {RATE_LIMITS} from '../limits.js';
 import {Refusal} from '../refusal.js';
 import {readEpoch} from '../sync/epoch.js';
+import {refusals} from '../sync/wording.js';
 import {errors} from '../wording.js';
 import {BEARER, requireSession, requireAccount, readToken} from './bearer.js';
 import {toRateLimit} from './rateLimit.js';
@@ -30,6 +31,7 @@ export async function sessionRoutes(app, {db, mailer}) {
       body: z.object({
         code: z.string().max(100),
         verifier: z.string().regex(/^[\w.~-]{43,128}$/),
+        earlierId: z.string().max(100).optional(),
       }),
       response: {200: session},
     },
@@ -38,6 +40,10 @@ export async function sessionRoutes(app, {db, mailer}) {
       const accountId = await redeemSignInCode(db, body.code, challenge);
       if (!accountId) {
         throw new Refusal(401, errors.codeExpired);
+      }
+      // Only a 0.2.0 app names an earlier account, whose records it would hand to any other with the same address.
+      if (body.earlierId && body.earlierId !== accountId) {
+        throw new Refusal(426, refusals.olderApp);
       }
       return startSession(db, accountId);
     },

@@ -9,22 +9,26 @@ import {readCheckpoint} from './checkpoints.js';
 // A phone stores a few large pages faster than many small ones.
 const PAGE_SIZE = 2000;
 
+const HISTORY_TYPES = ['report', 'withdrawal'];
+
 async function readType(store, type, after) {
   const range = await store.limitRange(type, 'id', {after}, PAGE_SIZE);
   return {...range, rows: await store.readRange(type, 'id', range)};
 }
 
-/** A device comes with all its reports, so that its due date is right and is worked out once. */
-async function readDevicesWithReports(store, after) {
+/** A device comes with its history, so that it can be tested at once, and its due date is right and is worked out once. */
+async function readDevicesWith(store, historyTypes, after) {
   const range = await store.limitRange(
     'report',
     'parentId',
     await store.limitRange('device', 'id', {after}, PAGE_SIZE),
     PAGE_SIZE,
   );
-  const devices = await store.readRange('device', 'id', range);
-  const reports = await store.readRange('report', 'parentId', range);
-  return {...range, rows: [...devices, ...reports]};
+  const rows = await store.readRange('device', 'id', range);
+  for (const type of historyTypes) {
+    rows.push(...(await store.readRange(type, 'parentId', range)));
+  }
+  return {...range, rows};
 }
 
 const PLACE = new RegExp(
@@ -42,17 +46,19 @@ export const placeSchema = z
 
 /** The page at a `place`, or the first. */
 export async function readSnapshot(store, {types, place}) {
-  const withReports = types.includes('device') && types.includes('report');
+  const historyTypes = HISTORY_TYPES.filter(
+    name => types.includes('device') && types.includes(name),
+  );
   const order = TYPE_NAMES.filter(
-    name => types.includes(name) && !(withReports && name === 'report'),
+    name => types.includes(name) && !historyTypes.includes(name),
   );
   const cursor =
     place?.cursor ?? (await readCheckpoint(store.db, store.accountId));
   let {type, after} = place ?? {type: order[0], after: ''};
   const rows = [];
   while (type && rows.length < PAGE_SIZE) {
-    const page = await (withReports && type === 'device'
-      ? readDevicesWithReports(store, after)
+    const page = await (type === 'device'
+      ? readDevicesWith(store, historyTypes, after)
       : readType(store, type, after));
     rows.push(...page.rows);
     after = page.upTo ?? '';

@@ -89,6 +89,8 @@ async function setUp(t, variables) {
     times(DEVICES, () => makeDeviceEdits(random.pick(places), random)).flat(),
   );
   await old.sync();
+  // A retest that went in an earlier request than its failure is taken the second time.
+  await old.sync();
   return {old, fresh};
 }
 
@@ -115,7 +117,8 @@ async function syncByPages(phone, check) {
 
 const readDueStatuses = ({db}) =>
   db.select(`SELECT id, dueKey, nextDue, lastResult, retestBy,
-    (SELECT count(*) FROM reports WHERE deviceId = d.id) AS reports FROM devices d`);
+    (SELECT count(*) FROM reports WHERE deviceId = d.id) AS reports,
+    (SELECT count(*) FROM withdrawals WHERE deviceId = d.id) AS withdrawals FROM devices d`);
 
 const readStates = ({db}) =>
   db.select('SELECT id, state, unfiled FROM reports ORDER BY id');

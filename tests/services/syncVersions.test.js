@@ -9,6 +9,7 @@ import {readRecord, readRecords} from 'services/storage/reads';
 import {readSyncCounts} from 'services/storage/unsent';
 import {openPhoneDatabase, storeWorld} from '../support/phone.js';
 import {aChange, aCustomer, aReport} from '../support/samples.js';
+import {codeIn, PASSWORD, submitPage, VERIFIER} from '../support/signUp.js';
 import {call} from '../support/signUp.js';
 import {openWatchedPhone, twoPhones} from '../support/twoPhones.js';
 
@@ -96,14 +97,23 @@ test('a caller that names no types gets all of them', async t => {
   assert.equal(changes.at(-1).type, 'booking');
 });
 
-test('an app of an older format is told to update, and changes nothing', async t => {
-  const {tester} = await twoPhones(t);
+test('an app of an older format is told to update, changes nothing, and takes no records to another account', async t => {
+  const {server, tester} = await twoPhones(t);
+  const signUp = await submitPage(server.url, 'sign-up', {
+    email: 'next@example.com',
+    password: PASSWORD,
+  });
   const {cursor} = await tester.pull();
   const older = {'x-record-format': RECORD_FORMAT - 1};
   const changes = [aChange('customer', aCustomer())];
   for (const {code, message} of [
     await tester.post('/sync', {changes}, older),
     await tester.pull(0, older),
+    await tester.post('/session', {
+      code: codeIn(signUp),
+      verifier: VERIFIER,
+      earlierId: tester.session.account.id,
+    }),
   ]) {
     assert.equal(code, 426);
     assert.match(message, /^Update the app/);
