@@ -1,4 +1,5 @@
 // The PDF is not here: `./pdf/index.js` is large, and is loaded when needed.
+export * from './comparison.js';
 export * from './description.js';
 export * from './html.js';
 export * from './names.js';

@@ -80,6 +80,7 @@ test('a new phone that is cut off part-way says so, and not that nothing is due'
   await fresh.sees('Your records have not arrived yet');
   await expect(fresh.text('Overdue')).toHaveCount(0);
   await fresh.tap('New test');
+  await fresh.sees('Your records are still arriving');
   await expect(fresh.button('Add customer')).toBeVisible();
   for (const screen of ['import', 'due/overdue', 'customers']) {
     await fresh.page.goto(`${fresh.url}/${screen}`);
@@ -151,11 +152,49 @@ test('a draft that two phones complete sends each phone’s own report, and the 
   expect(smtp.received.at(-1).text).toMatch(
     /^It needs a repair.*Result: Fail/s,
   );
-  await tester.tap('Home');
-  await tester.open('1 needs attention');
-  await tester.sees('was recorded on two phones');
-  await tester.open(/Pass$/);
+  await tester.tap('Compare them');
+  await tester.open('Check valve 1: Held at 6.0');
   await tester.sees('Result: Pass');
+  await tester.open('Withdraw this report');
+  await tester.fill({Reason: 'Recorded twice'});
+  await tester.tap('Withdraw');
+  await tester.tap('Home');
+  await tester.sees('Synced');
+});
+
+test('a draft’s view stays with its own readings when it is split, and leads to the report that another phone makes of it', async ({
+  tester,
+  browser,
+  makeTester,
+}) => {
+  await tester.signInSeeded({}, blankDraft);
+  const other = await openOtherPhone(browser, makeTester);
+  await setOffline(tester, true);
+  await openDraft(tester);
+  await tester.enterReadings({'Check valve 1': '7.7'});
+  await tester.tap('Save draft');
+  await openDraft(other);
+  await other.enterReadings();
+  await Promise.all([
+    other.page.waitForResponse(answer => answer.request().method() === 'POST'),
+    other.tap('Save draft'),
+  ]);
+  await setOffline(tester, false);
+  await tester.sees('recorded on two phones');
+  await tester.sees('Held at 7.7');
+
+  await setOffline(other, true);
+  await tester.tap('Compare them');
+  await tester.open('Held at 6.0');
+  await tester.tap('Edit');
+  await tester.complete();
+  await Promise.all([
+    tester.page.waitForResponse(answer => answer.url().includes('types=')),
+    tester.home(),
+  ]);
+  await setOffline(other, false);
+  await other.sees('The draft has been completed');
+  await other.sees('Locked', {exact: true});
 });
 
 test('a wrong date is pointed out before Complete, and its refused report can be reopened', async ({

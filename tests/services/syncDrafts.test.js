@@ -4,12 +4,17 @@ import {test} from 'node:test';
 import {copyVersion, newCorrection, withReading} from 'domain/index';
 import {removeRecord} from 'services/records/entry/removal';
 import {openDraft} from 'services/records/reports/openDraft';
-import {newWithdrawal, saveWithdrawal} from 'services/records/reports/reports';
+import {
+  newWithdrawal,
+  readReportView,
+  saveWithdrawal,
+} from 'services/records/reports/reports';
 import {completeDraft, readCurrent} from 'services/records/reports/testing';
 import {edit, saveRecord, updateRecord} from 'services/storage/edits';
 import {readHistory} from 'services/storage/history';
 import {readRecords} from 'services/storage/reads';
-import {listSyncProblems} from 'services/sync/problems';
+import {dismissProblem, listSyncProblems} from 'services/sync/problems';
+import {openPhoneDatabase, storeWorld} from '../support/phone.js';
 import {aChange, aDraft, aReport, completed} from '../support/samples.js';
 import {twoPhones} from '../support/twoPhones.js';
 import {inEitherOrder} from './eitherOrder.js';
@@ -40,7 +45,12 @@ const complete = async ({db}, world, {id}, typed) =>
 
 /** How many drafts and reports each of a phone's problems is about. */
 const listTwins = async ({db}) =>
-  (await listSyncProblems(db, {page: 0})).map(({twins}) => twins.length + 1);
+  (await listSyncProblems(db, {page: 0})).map(({twins}) => twins.length);
+
+async function listDistinctValues({db}) {
+  const [{twins}] = await listSyncProblems(db, {page: 0});
+  return twins.map(({facts}) => facts.map(it => it.value)).sort();
+}
 
 inEitherOrder(
   'readings survive another phone’s edit of the draft',
@@ -68,6 +78,10 @@ inEitherOrder(
     await settle();
     assert.deepEqual(await listReadings(a), ['draft 6.1', 'draft 7.2']);
     assert.deepEqual([await listTwins(a), await listTwins(b)], [[2], [2]]);
+    assert.deepEqual(await listDistinctValues(a), [
+      ['Held at 6.1 psid'],
+      ['Held at 7.2 psid'],
+    ]);
   },
 );
 
@@ -285,4 +299,41 @@ test('an open form whose draft is completed elsewhere stores a new draft only if
   form.type('7.2');
   await form.save();
   assert.deepEqual(await listReadings(b), ['complete 6.0', 'draft 7.2']);
+  assert.deepEqual(await listTwins(b), [2]);
+});
+
+test('a second report of a completed draft is pointed out, corrected or not, until both are kept', async () => {
+  const db = await openPhoneDatabase();
+  const world = await storeWorld(db);
+  const draft = aDraft(world);
+  const view = id => readReportView(db, id, draft.testDate);
+  await saveRecord(db, 'report', draft);
+  const first = await complete({db}, world, draft);
+  assert.equal((await view(draft.id)).report.id, first.id);
+
+  const second = await complete({db}, world, draft, {cv1: '7.7'});
+  assert.deepEqual((await view(first.id)).twins, [second]);
+
+  const correction = await completeDraft(
+    db,
+    withReading(
+      newCorrection({id: randomUUID(), report: second}),
+      'cv1',
+      '7.1',
+    ),
+    await readCurrent(db, world.device.id),
+  );
+  assert.deepEqual((await view(correction.id)).twins, [first]);
+  assert.deepEqual(
+    (await listDistinctValues({db})).map(([value]) => value),
+    ['Held at 6.0 psid · Closed tight', 'Held at 7.1 psid · Closed tight'],
+  );
+
+  await complete({db}, world, draft);
+  const [problem] = await listSyncProblems(db, {page: 0});
+  await dismissProblem(db, problem);
+  assert.deepEqual(
+    [await listTwins({db}), (await view(first.id)).twins],
+    [[], []],
+  );
 });

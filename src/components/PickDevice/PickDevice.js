@@ -1,3 +1,4 @@
+import Banner from 'common/Banner/Banner';
 import Button, {IconButton} from 'common/Button/Button';
 import DeviceRow from 'containers/DeviceRow/DeviceRow';
 import EmptyState from 'common/EmptyState/EmptyState';
@@ -10,12 +11,15 @@ import {useStartTest} from 'hooks/useStartTest';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
+import {useSelector} from 'react-redux';
 import {listDevices} from 'services/records/entry/devices';
+import {selectArrived} from 'store/sync/slice';
 
 export default function PickDevice({navigation}) {
   const [search, setSearch] = useState('');
   const devices = useSearch(listDevices, {search});
   const startTest = useStartTest();
+  const arrived = useSelector(selectArrived);
   const addCustomer = {
     label: strings.customer.add,
     onPress: () => navigation.navigate(ROUTES.quickEntry, {search}),
@@ -51,6 +55,15 @@ export default function PickDevice({navigation}) {
       tools={<SearchBox value={search} onChange={setSearch} />}>
       <List
         pages={devices}
+        heading={
+          arrived === false && (
+            <Banner
+              tone="caution"
+              icon="cloud-download-outline"
+              text={strings.sync.first.partial}
+            />
+          )
+        }
         renderRow={device => (
           <DeviceRow
             device={device}

@@ -8,9 +8,11 @@ import Scroller from 'common/Screen/Scroller';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import ShareButton from 'containers/ShareButton/ShareButton';
 import CertificationCard from 'containers/Signature/CertificationCard';
+import {useDatabase} from 'hooks/useDatabase';
 import {useRead} from 'hooks/useRead';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
+import {useEffect} from 'react';
 import {readReportView} from 'services/records/reports/reports';
 import HistoryBanners from './components/HistoryBanners';
 import LockedCard from './components/LockedCard';
@@ -19,11 +21,25 @@ import ReadingsCard from './components/ReadingsCard';
 import {DraftActions, LockedActions} from './components/ReportActions';
 import ResultBanner from './components/ResultBanner';
 import SendsCard from './components/SendsCard';
+import TwinsBanner from './components/TwinsBanner';
 
 const words = strings.report;
 
 export default function ReportView({navigation, route}) {
-  const view = useRead(readReportView, route.params.reportId, useToday());
+  const {reportId} = route.params;
+  const db = useDatabase();
+  const view = useRead(readReportView, reportId, useToday());
+  // When sync splits a draft, the view stays with what this phone typed.
+  useEffect(
+    () =>
+      db.subscribe(({moved = []}) => {
+        const move = moved.find(({from}) => from === reportId);
+        if (move) {
+          navigation.setParams({reportId: move.to});
+        }
+      }),
+    [db, navigation, reportId],
+  );
   if (!isReady(view)) {
     return <LoadingOrErrorScreen title={words.title} query={view} />;
   }
@@ -55,6 +71,10 @@ export default function ReportView({navigation, route}) {
         <Columns>
           <Column>
             <ResultBanner {...view.data} />
+            {report.draftId === reportId && !isDraft && (
+              <Banner text={strings.sync.completedMeanwhile} />
+            )}
+            <TwinsBanner {...view.data} />
             <HistoryBanners {...view.data} />
             {description.warnings.map(text => (
               <Banner key={text} tone="caution" text={text} />

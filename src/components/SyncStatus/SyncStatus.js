@@ -69,7 +69,7 @@ export default function SyncStatus() {
         pages={problems}
         header={header}
         renderRow={problem =>
-          problem.kind === 'conflict' ? (
+          problem.twins ? (
             <TwinsCard {...problem} />
           ) : (
             <ProblemCard {...problem} />

@@ -2,9 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
 import ListRow from 'common/List/ListRow';
-import {Body} from 'common/Text/Text';
-import {formatDevice, joinParts, terms} from 'domain/index';
+import {Body, Small} from 'common/Text/Text';
+import ReportPills from 'containers/ReportRow/ReportPills';
+import {formatDevice} from 'domain/index';
 import {useWrite} from 'hooks/useWrite';
+import {formatReportTitle} from 'localization/reportTitle';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {dismissProblem} from 'services/sync/problems';
@@ -15,29 +17,32 @@ const words = strings.sync;
 export default function TwinsCard({kind, record, twins, device}) {
   const navigation = useNavigation();
   const write = useWrite();
-  const reports = [record, ...twins];
-  const completed = reports.filter(it => it.status === 'complete').length;
+  const completed = twins.filter(it => it.status === 'complete').length;
   return (
     <Card
       title={words.twins.title(
         device ? formatDevice(device) : strings.report.title,
       )}>
       <Body>{words.twins.help(completed)}</Body>
-      {reports.map(({id, frozen, result}) => (
+      {twins.every(it => it.facts.length === 0) && (
+        <Small>{words.twins.same}</Small>
+      )}
+      {twins.map(report => (
         <ListRow
-          key={id}
-          title={joinParts([
-            frozen.number ?? strings.draft,
-            terms.results[result],
-          ])}
-          onPress={() => navigation.navigate(ROUTES.report, {reportId: id})}
-        />
+          key={report.id}
+          title={report.frozen.number ?? formatReportTitle(report)}
+          lines={report.facts.map(({label, value}) => `${label}: ${value}`)}
+          onPress={() => navigation.push(ROUTES.report, {reportId: report.id})}>
+          <ReportPills report={report} />
+        </ListRow>
       ))}
-      <Button
-        kind="small"
-        label={words.twins.keep}
-        onPress={() => write(dismissProblem, {kind, record})}
-      />
+      {completed === twins.length && (
+        <Button
+          kind="small"
+          label={words.twins.keep}
+          onPress={() => write(dismissProblem, {kind, record})}
+        />
+      )}
     </Card>
   );
 }

@@ -27,7 +27,7 @@ export default {
     withdrawal: {
       open: 'Withdraw this report',
       title: 'Withdraw this report?',
-      text: 'Use this for a test on the wrong device. The report and its corrections are kept, marked Withdrawn, and no longer set the device’s result or due date. This cannot be undone.',
+      text: 'Use this for a test on the wrong device, or one that was recorded twice. The report and its corrections are kept, marked Withdrawn, and no longer set the device’s result or due date. This cannot be undone.',
       failureStands: date =>
         `The failed test of ${date} then counts again, and the device needs a retest.`,
       reason: 'Reason',

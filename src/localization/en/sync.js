@@ -19,6 +19,8 @@ export default {
     first: {
       waiting: 'Getting your records',
       failed: 'Your records have not arrived yet',
+      partial:
+        'Your records are still arriving. If a device is missing here, wait for it rather than add it again.',
       meanwhile:
         'Your lists open once all are here. You can record a test in the meantime.',
     },
@@ -31,6 +33,7 @@ export default {
       completed:
         'Another phone has completed this test. Anything that you enter here is kept as a separate draft.',
     },
+    completedMeanwhile: 'The draft has been completed, and this is its report.',
     last: 'Last contact',
     never: 'Not yet',
     pending: count => `${grouped(count)} pending`,
@@ -57,10 +60,13 @@ export default {
       help: completed =>
         [
           'Both drafts are kept. Complete the right one, and discard the other.',
-          'The draft holds something that is not in the report. Correct the report if that matters, then discard the draft.',
+          'If the draft holds something that the report should have, correct the report. Then discard the draft.',
           'Both reports count for now. Compare them, and withdraw the wrong one.',
         ][Math.min(completed, 2)],
+      same: 'Their readings and details are the same.',
       keep: 'Keep both',
+      notice: 'This test was recorded on two phones, and both are kept.',
+      compare: 'Compare them',
     },
     newerRecord:
       'This record was saved by a newer version. Update the app to change it.',

@@ -14,6 +14,7 @@ import {
 import strings from 'localization/strings';
 import {newId} from 'services/ids';
 import {readSyncState} from './syncState';
+import {twinStatements} from './twins';
 import {queueStatements} from './unsent';
 import {readRecord} from './reads';
 import {indexUnstored} from './unstored';
@@ -134,6 +135,7 @@ export const edit = (db, plan, {onProgress, alongside, ...news} = {}) =>
         statements.push(...(await partStatements(db, versions, unstored))),
       inHalf(0.5),
     );
+    statements.push(...twinStatements(written));
     if (written.length > 0) {
       await db.batch([...statements, ...(alongside?.() ?? [])], {
         edited: true,

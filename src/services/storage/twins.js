@@ -1,13 +1,16 @@
 import {forAll} from 'services/database/sql';
 
 // Twins are drafts or reports that two phones made of one draft. The `conflicts`
-// table lists those that the tester has yet to look at.
+// table lists those that the tester has yet to settle.
+
+/** A test that has been corrected still counts, through its first report. */
+const counts = it => `${it}.deleted = 0 AND ${it}.state != 'withdrawn'
+  AND (${it}.state != 'replaced' OR ${it}.replacesId IS NULL)`;
 
 /** The twins `t` of the report `r`, while both still count. */
 export const TWINS = `reports t INDEXED BY reports_device
   WHERE t.deviceId = r.deviceId AND t.draftId = r.draftId AND t.id != r.id
-  AND t.deleted = 0 AND t.state IN ('draft', 'standing')
-  AND r.deleted = 0 AND r.state IN ('draft', 'standing')`;
+  AND ${counts('t')} AND ${counts('r')}`;
 
 /** The statements that list those of some stored versions that have a twin. */
 export const twinStatements = versions =>

@@ -11,7 +11,8 @@ import {pageClause, selectValue} from 'services/database/sql';
 import {edit} from 'services/storage/edits';
 import {readRecord, readRecords} from 'services/storage/reads';
 import {CANCELLED, dismissEmail} from 'services/records/sending/sending';
-import {TWINS} from 'services/storage/twins';
+import {compareTwins} from 'services/records/reports/reports';
+import {readTwins} from 'services/records/reports/twins';
 import {readVersions} from 'services/storage/versions';
 import {PROBLEMS} from 'services/storage/unsent';
 
@@ -22,26 +23,20 @@ async function findDevice(db, record) {
   return about?.deviceId ? readKeptRecord(db, 'device', about.deviceId) : null;
 }
 
-const readTwins = (db, id) =>
-  readRecords(
-    db,
-    'report',
-    `AND id IN (SELECT t.id FROM reports r CROSS JOIN ${TWINS} AND r.id = ?)`,
-    [id],
-  );
-
 export async function listSyncProblems(db, {page}) {
   const rows = await db.select(`${PROBLEMS} ORDER BY 5, 3 ${pageClause(page)}`);
   const versions = await readVersions(db, rows);
   const problems = rows.map(async ({kind, type, id, problem}) => {
     const {record} = versions.get(toRecordKey(type, id));
+    const twins = kind === 'conflict' ? await readTwins(db, id) : [];
     return {
       id: `${kind}/${id}`,
       kind,
       type,
       record,
       problem: problem ?? record.error,
-      twins: kind === 'conflict' ? await readTwins(db, id) : [],
+      twins:
+        twins.length > 0 ? await compareTwins(db, [record, ...twins]) : null,
       device: await findDevice(db, record),
     };
   });
@@ -52,7 +47,12 @@ export async function listSyncProblems(db, {page}) {
 export const dismissProblem = (db, {kind, record}) =>
   kind === 'failedSend'
     ? dismissEmail(db, record)
-    : db.batch([['DELETE FROM conflicts WHERE reportId = ?', [record.id]]]);
+    : db.batch([
+        [
+          'DELETE FROM conflicts WHERE (SELECT draftId FROM reports WHERE id = reportId) = ?',
+          [record.draftId ?? record.id],
+        ],
+      ]);
 
 /** The edits that end what was done with a report: its emails, its filing, its withdrawal. */
 async function planUndoing(db, reportId) {

@@ -6,9 +6,8 @@ import {printed} from 'domain/index';
 import {useStartTest} from 'hooks/useStartTest';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
-import {useState} from 'react';
 import {NewTestButton} from './ReportActions';
-import WithdrawSheet from './WithdrawSheet';
+import WithdrawButton from './WithdrawButton';
 
 const words = strings.report;
 
@@ -18,7 +17,6 @@ export default function LockedCard({report, current, state, round}) {
   const deviceId = current.device.id;
   const navigation = useNavigation();
   const startTest = useStartTest({replace: true});
-  const [withdrawing, setWithdrawing] = useState(false);
   return (
     <Card title={printed.states[state] ?? words.lockedTitle}>
       {state === 'standing' ? (
@@ -40,18 +38,7 @@ export default function LockedCard({report, current, state, round}) {
         onPress={() => navigation.push(ROUTES.device, {deviceId})}
       />
       {state === 'standing' ? (
-        <Button
-          icon="cancel"
-          label={words.withdrawal.open}
-          onPress={() => setWithdrawing(true)}
-        />
-      ) : null}
-      {withdrawing ? (
-        <WithdrawSheet
-          report={report}
-          history={current.history}
-          onClose={() => setWithdrawing(false)}
-        />
+        <WithdrawButton report={report} history={current.history} />
       ) : null}
     </Card>
   );

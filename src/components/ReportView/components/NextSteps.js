@@ -5,6 +5,8 @@ import {formatSite, isRoundUnderWay} from 'domain/index';
 import {useStartTest} from 'hooks/useStartTest';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
+import {useSelector} from 'react-redux';
+import {selectArrived} from 'store/sync/slice';
 
 const words = strings.report;
 
@@ -13,6 +15,8 @@ export default function NextSteps({report, current, listedDevice, round}) {
   const {site} = current;
   const navigation = useNavigation();
   const startTest = useStartTest({replace: true});
+  // Emails and filings arrive last, and until then every report looks unsent.
+  const arrived = useSelector(selectArrived);
   return (
     <>
       {listedDevice && report.result === 'fail' ? (
@@ -30,7 +34,7 @@ export default function NextSteps({report, current, listedDevice, round}) {
           onPress={() => navigation.push(ROUTES.site, {siteId: site.id})}
         />
       ) : null}
-      {round && !round.nextDevice ? (
+      {arrived && round && !round.nextDevice ? (
         <SiteSendRow siteId={site.id} least={2} />
       ) : null}
     </>

@@ -2,20 +2,13 @@ import {applyChanges, isLocked, listChangedFields} from 'domain/index';
 import intersection from 'lodash/intersection';
 import {newId} from 'services/ids';
 import {edit} from 'services/storage/edits';
-import {readFirst, readRecord} from 'services/storage/reads';
+import {readRecord} from 'services/storage/reads';
+import {readCompletion} from './twins';
 
 const listChanged = (before, after) =>
   listChangedFields('report', before, after);
 
 const withId = (draft, id) => ({draftId: draft.id, ...draft, id});
-
-const readCompletion = (db, {id, deviceId, draftId = id}) =>
-  readFirst(
-    db,
-    'report',
-    "AND deviceId = ? AND draftId = ? AND +state = 'standing'",
-    [deviceId, draftId],
-  );
 
 /**
  * Keeps the draft in an open form and its stored record in step, whatever sync
@@ -62,7 +55,7 @@ export function openDraft(db, form, isStored) {
     if (stored && !isLocked('report', stored)) {
       takeIn(stored);
     } else if (base) {
-      split((await readCompletion(db, base)) ? 'completed' : 'discarded');
+      split((await readCompletion(db, base.id)) ? 'completed' : 'discarded');
     }
   }
 

@@ -2,8 +2,10 @@ import {
   toLocalDay,
   describeReport,
   getReportState,
+  listDistinctFacts,
   previewReport,
 } from 'domain/index';
+import compact from 'lodash/compact';
 import last from 'lodash/last';
 import {pageClause} from 'services/database/sql';
 import {newId} from 'services/ids';
@@ -15,6 +17,7 @@ import {toReportRows} from './reportRows';
 import {planCancelling} from 'services/records/sending/sending';
 import {readRound} from 'services/records/due/siteRound';
 import {readCurrent} from './testing';
+import {readCompletion, readTwins} from './twins';
 
 /** A device's reports as rows: drafts, then the newest test first, each above what it replaced. */
 export async function listHistory(db, {deviceId}) {
@@ -91,24 +94,49 @@ async function readFollowUp(db, report, {device, history}, today) {
 /**
  * All that the Report view shows and offers, or null. `listedDevice` is there
  * while the report gives a device in service its result, and `round` on the day
- * that a test is completed.
+ * that a test is completed. The id of a completed draft leads to its report.
  */
 export async function readReportView(db, id, today) {
-  const report = await readRecord(db, 'report', id);
+  const report =
+    (await readRecord(db, 'report', id)) ?? (await readCompletion(db, id));
   const current = report && (await readCurrent(db, report.deviceId));
   if (!current) {
     return null;
   }
+  const twins = await readTwins(
+    db,
+    (current.history.findTest(report.id) ?? report).id,
+  );
   if (report.status === 'complete') {
     return {
       report,
       current,
+      twins,
       ...(await readFollowUp(db, report, current, today)),
     };
   }
   const preview = previewReport(report, current, today);
   const description = describeReport(preview, {history: current.history});
-  return {report, current, description, state: 'draft'};
+  return {report, current, twins, description, state: 'draft'};
+}
+
+/** Each of some twins as it stands now, corrected or not, with the `facts` that tell it from the others. */
+export async function compareTwins(db, twins) {
+  const {findTest} = await readHistory(db, twins[0].deviceId);
+  const today = toLocalDay(new Date());
+  const views = compact(
+    await Promise.all(
+      twins.map(({id}) =>
+        readReportView(db, findTest(id)?.report.id ?? id, today),
+      ),
+    ),
+  );
+  const facts = listDistinctFacts(views.map(it => it.description));
+  const rows = await toReportRows(
+    db,
+    views.map(it => it.report),
+  );
+  return rows.map((row, place) => ({...row, facts: facts[place]}));
 }
 
 /** A withdrawal of the report's test, which still needs its reason. */
