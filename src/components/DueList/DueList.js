@@ -1,4 +1,4 @@
-import Button from 'common/Button/Button';
+import Button, {IconButton} from 'common/Button/Button';
 import {Chip, ChipChoices} from 'common/Choices/Choices';
 import EmptyState from 'common/EmptyState/EmptyState';
 import {ButtonRow} from 'common/Layout/Layout';
@@ -136,6 +136,8 @@ export default function DueList({navigation, route}) {
       </ScrollView>
     </>
   );
+  // On a phone, a month's title needs the room.
+  const ExportButton = isWide ? TitleButton : IconButton;
   const telling = {
     label: strings.notices.send,
     onPress: () => setTelling(true),
@@ -155,7 +157,7 @@ export default function DueList({navigation, route}) {
       subtitle={<Count filter={filter} />}
       actions={
         <>
-          <TitleButton
+          <ExportButton
             icon="tray-arrow-up"
             label={words.export}
             disabled={isExporting}
