@@ -28,12 +28,12 @@ test('Call, Text and Email open the phone’s own apps, with the notice written'
   expect(lastOpened()).toMatch(/^sms:5550102200[?&]body=/);
   const company = Platform.OS === 'ios' ? 'A+ & 100% Co' : 'A＋ and 100％ Co';
   expect(system.readText()).toBe(
-    `${due} Which day would suit you? Sample Tester, ${company}`,
+    `${due} Which day would suit you? Sample Tester, ${company}\n\nTo stop these notices, reply “No notices”.`,
   );
   await tap('Email');
   await sees('Emailed 6 Jan');
   expect(lastOpened()).toContain(
-    `mailto:office@harbor.example?subject=Backflow test due at 14 Dock St&body=${due}\r\n\r\nRPZ · A4471`,
+    `mailto:office@harbor.example?subject=Backflow test due at 14 Dock St&body=${due}\r\n\r\n14 Dock St, Eastport 02138\r\n- RPZ · A4471`,
   );
 });
 
