@@ -1,3 +1,4 @@
+import pick from 'lodash/pick.js';
 import {v5} from 'uuid';
 
 // What the app and the server agree on about sync. See docs/sync.md.
@@ -13,10 +14,17 @@ export const RECORD_FORMAT = 3;
 export const PUSH_SIZE = 500;
 
 /** All that a tombstone keeps of its record for good. A snapshot finds a draft's by its device. */
-export const TOMBSTONE_FIELDS = ['id', 'deviceId', 'mergedInto'];
+const TOMBSTONE_FIELDS = ['id', 'deviceId', 'mergedInto'];
 
 export const isErased = ({deleted, record}) =>
   deleted && Object.keys(record).every(it => TOMBSTONE_FIELDS.includes(it));
+
+/** A tombstone without its record's details. Its clock still says which writes it knew of. */
+export const toErased = ({record, clock, ...tombstone}) => ({
+  ...tombstone,
+  record: pick(record, TOMBSTONE_FIELDS),
+  ...(clock && {clock: {...clock, fields: {}}}),
+});
 
 /** Names a record among all types. */
 export const toRecordKey = (type, id) => `${type}/${id}`;

@@ -1,7 +1,6 @@
 import {sql} from 'kysely';
 import chunk from 'lodash/chunk.js';
-import pick from 'lodash/pick.js';
-import {TOMBSTONE_FIELDS} from '../../domain/index.js';
+import {toErased} from '../../domain/index.js';
 import {yieldToRequests} from '../yieldToRequests.js';
 import {withAccountLock} from './accountLock.js';
 
@@ -13,7 +12,7 @@ const DAY_MS = 24 * 3600 * 1000;
  */
 const HISTORY_DAYS = 90;
 
-/** No longer than this, a body has room for nothing but `TOMBSTONE_FIELDS`. */
+/** No longer than this, a body has room for nothing but two ids. */
 const ERASED_LENGTH = 100;
 
 const ROWS_PER_STEP = 500;
@@ -32,7 +31,7 @@ async function eraseTombstones(db, accountId, beforeStamp) {
       store.write(
         (await store.readVersions(refs))
           .filter(({stamp}) => stamp < beforeStamp)
-          .map(it => ({...it, record: pick(it.record, TOMBSTONE_FIELDS)})),
+          .map(toErased),
       ),
     );
     await yieldToRequests();

@@ -55,9 +55,11 @@ function resolveEdit(stored, change, given) {
   const earlier = later === stored ? change : stored;
   const edit = {...change, record: keepOmitted(change, given, stored.record)};
   const reconciled = reconcileVersions(stored, edit);
-  const {record, problem} = parseRecord(change.type, reconciled.record);
+  const {record, problem} = isErased(later)
+    ? later
+    : parseRecord(change.type, reconciled.record);
   // Two edits may each be sound alone, but not together.
-  if (problem || isErased(later)) {
+  if (problem) {
     return {version: later === change ? change : undefined, losers: [earlier]};
   }
   const losers = reconciled.losers.map(it => (it === edit ? change : stored));

@@ -87,7 +87,7 @@ test('several reports go in one mail, with a summary and a PDF each', async t =>
     [
       'backflow-test_14-Dock-St_A4471_2026-11-02.pdf',
       'backflow-test_14-Dock-St_B-22_2026-11-02.pdf',
-      'backflow-test_14-Dock-St_A4471_2026-11-02_2.pdf',
+      'withdrawn_backflow-test_14-Dock-St_A4471_2026-11-02.pdf',
     ],
   );
   const texts = attachments.map(it => readPdfText(it.content));

@@ -134,3 +134,20 @@ inEitherOrder(
     );
   },
 );
+
+test('a report can be marked filed again after its first filing was erased', async t => {
+  const {server, a, b, world, settle} = await twoPhones(t);
+  const report = aReport(world);
+  const {id, testDate: filedOn} = report;
+  const filing = {id, reportId: id, filedOn};
+  await saveRecord(a.db, 'report', report);
+  await saveRecord(a.db, 'filing', filing);
+  await removeRecord(a.db, 'filing', id);
+  await settle();
+  await pruneSyncData(server.db, Date.now() + 91 * DAY);
+  await settle();
+  await saveRecord(a.db, 'filing', {...filing, confirmation: 'C-2'});
+  await settle();
+  const [{confirmation}] = await readRecords(b.db, 'filing');
+  assert.equal(confirmation, 'C-2');
+});

@@ -4,8 +4,10 @@ import {
   explainIssue,
   getDefaults,
   inSlices,
+  isErased,
   isLocked,
   keepUnknownFields,
+  toErased,
   toRecordKey,
   listChangedFields,
   nextUpdatedAt,
@@ -40,6 +42,9 @@ const makeUnwritten = type =>
 
 /** The record that an edit makes of the previous version, which gives all that it leaves alone. */
 function editRecord({type, record, base}, previous) {
+  if (isErased(previous)) {
+    return check(type, record);
+  }
   const {schema} = RECORD_TYPES[type];
   const known = previous.unwritten
     ? previous.record
@@ -77,11 +82,16 @@ function makeVersions(change, stored, {now, changeId, writer}) {
     (previous.deleted && !change.base) || reopened ? {} : previous.record,
     version.record,
   );
-  return changed.length === 0 &&
+  if (
+    changed.length === 0 &&
     deleted === previous.deleted &&
     !change.evenUnchanged
-    ? []
-    : [{...version, clock: advanceClock(previous, version, changed, writer)}];
+  ) {
+    return [];
+  }
+  version.clock = advanceClock(previous, version, changed, writer);
+  // Nothing lies under a draft, so nothing will need its details back.
+  return [deleted && type === 'report' ? toErased(version) : version];
 }
 
 /** The versions that edits make, stamped by the server's clock as last seen. */

@@ -12,7 +12,9 @@ import {readVersions} from 'services/storage/versions';
 export async function keepDetailsInUse(db, versions) {
   const held = await readVersions(
     db,
-    versions.filter(isErased).map(({type, record}) => ({type, id: record.id})),
+    versions
+      .filter(it => isErased(it) && it.type !== 'report')
+      .map(({type, record}) => ({type, id: record.id})),
   );
   return versions.map(version => {
     const own = held.get(toRecordKey(version.type, version.record.id));
