@@ -128,7 +128,7 @@ export const emailFormSchema = z
 
 /** The sheet that sends many reports: to whom, and with what message. */
 export const bulkEmailFormSchema = z.object({
-  groups: z.array(z.string()).min(1, refusals.choose),
+  groups: z.array(z.string()).min(1, refusals.noGroup),
   message: note,
 });
 
@@ -141,9 +141,8 @@ export const emailSendType = {
   writtenWhole: true,
   // A phone that gives a send up may not have heard of its latest try.
   outranks: (stored, sent) =>
-    stored.status === 'sent' ||
-    (sent.status === 'failed' &&
-      (stored.status === 'queued' ||
-        difference(stored.requestIds, sent.requestIds).length > 0 ||
-        difference(stored.delivered, sent.delivered).length > 0)),
+    sent.status !== 'sent' &&
+    (stored.status !== 'failed' ||
+      difference(stored.requestIds, sent.requestIds).length > 0 ||
+      difference(stored.delivered, sent.delivered).length > 0),
 };

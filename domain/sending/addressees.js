@@ -11,11 +11,14 @@ export const SITE_CONTACT_SLOT = -1;
 
 export const toEmailKey = address => address.toLowerCase();
 
+const isSameAddress = (one, other) =>
+  Boolean(one && other) && toEmailKey(one) === toEmailKey(other);
+
 export const includesAddress = (addresses, wanted) =>
-  addresses.map(toEmailKey).includes(toEmailKey(wanted));
+  addresses.some(address => isSameAddress(address, wanted));
 
 export const findByAddress = (addressees, wanted) =>
-  addressees.find(it => it.address && includesAddress([it.address], wanted));
+  addressees.find(it => isSameAddress(it.address, wanted));
 
 export const uniqByAddress = addressees =>
   uniqBy(addressees, it => toEmailKey(it.address));
@@ -37,16 +40,20 @@ export function listKnownAddressees(role, party, site) {
   if (!party) {
     return [];
   }
+  const at = (address, slot) => ({address, role, partyId: party.id, slot});
   const own = role === 'customer' ? listEmails(party) : [party.reportEmail];
   const contact = site?.customerId === party.id && site.contactEmail;
-  return [...own.entries(), [SITE_CONTACT_SLOT, contact]]
-    .filter(([, address]) => address)
-    .map(([slot, address]) => ({address, role, partyId: party.id, slot}));
+  return [...own.map(at), at(contact, SITE_CONTACT_SLOT)].filter(
+    it => it.address,
+  );
 }
 
-/** Those that start chosen: the party's own or, failing that, the site contact's. */
-export function listUsualAddressees(role, party, site) {
-  const known = listKnownAddressees(role, party, site);
+/** The same for both the `customer` and the `authority` of a `site`. */
+export const listSiteAddressees = parties =>
+  ROLES.flatMap(role => listKnownAddressees(role, parties[role], parties.site));
+
+/** Those of a party's that start chosen: its own or, failing that, the site contact's. */
+export function pickUsual(known) {
   const own = known.filter(it => it.slot !== SITE_CONTACT_SLOT);
   return own.length > 0 ? own : known;
 }
@@ -58,13 +65,13 @@ export function followParty({address, role, partyId, slot}, item) {
   }
   const party = item.findParty(partyId);
   const known = listKnownAddressees(role, party, item.parties.site);
-  const usual = listUsualAddressees(role, party, item.parties.site);
-  const tried = item.sends.flatMap(send => send.recipients);
+  const isUntried = it =>
+    !item.sends.some(send => includesAddress(send.recipients, it.address));
   return (
-    (address && findByAddress(known, address)) ??
+    findByAddress(known, address) ??
     known.find(it => it.slot === slot) ??
-    usual.find(it => !includesAddress(tried, it.address)) ??
-    usual[0] ??
+    pickUsual(known).find(isUntried) ??
+    known[0] ??
     null
   );
 }
@@ -72,7 +79,7 @@ export function followParty({address, role, partyId, slot}, item) {
 /** A send of 0.2.0 has roles but no parties, and one of 0.1.0 has neither. */
 function readOldAddressees({roles}, {parties, named, authorities}) {
   const findOwner = address =>
-    authorities.find(it => includesAddress([it.reportEmail ?? ''], address));
+    authorities.find(it => isSameAddress(it.reportEmail, address));
   return ROLES.flatMap(role =>
     (roles?.[role] ?? []).map(address => {
       const party =
@@ -88,6 +95,14 @@ export const listAddressees = (send, item) =>
   toAddressees(
     send.recipients,
     send.addressees ?? readOldAddressees(send, item),
+  );
+
+/** The same, where a typed address that is one of `known` has become that party's. */
+export const assignParties = (send, item, known) =>
+  listAddressees(send, item).map(it =>
+    it.role
+      ? it
+      : {...it, ...findByAddress(known, it.address), address: it.address},
   );
 
 /** Those who have not had a send yet. */

@@ -27,33 +27,35 @@ export function getSendState(send, state) {
 }
 
 function listSentCopies(send, item) {
-  const toCopy = status => addressee => ({
-    ...addressee,
-    status: send.delivered.includes(addressee.address) ? 'sent' : status,
+  const toCopy = ({address, role, partyId, slot}, status) => ({
+    address,
+    role,
+    partyId,
+    slot,
+    status: send.delivered.includes(address) ? 'sent' : status,
     reportId: send.reportId,
     send,
   });
-  const copies = listAddressees(send, item).map(
-    toCopy(send.failureKind ?? 'failed'),
+  const copies = listAddressees(send, item).map(it =>
+    toCopy(it, send.failureKind ?? 'failed'),
   );
   return send.status === 'queued'
     ? [
-        ...copies.filter(it => it.status === 'sent'),
-        ...listNextAddressees(send, item).map(toCopy('waiting')),
+        ...copies.filter(hasArrived),
+        ...listNextAddressees(send, item).map(it => toCopy(it, 'waiting')),
       ]
     : copies;
 }
 
-export const listCopies = ({sends, filings}, item) => [
+/** One report's copies. */
+export const listCopies = (sends, filing, item) => [
   ...sends.flatMap(send => listSentCopies(send, item)),
-  ...filings.flatMap(filing =>
-    listFilings(filing).map(({authorityId}) => ({
-      role: 'authority',
-      partyId: authorityId,
-      status: 'filed',
-      reportId: filing.reportId,
-    })),
-  ),
+  ...listFilings(filing).map(({authorityId}) => ({
+    role: 'authority',
+    partyId: authorityId,
+    status: 'filed',
+    reportId: filing.reportId,
+  })),
 ];
 
 export const hasArrived = ({status}) => status === 'sent' || status === 'filed';

@@ -1,77 +1,66 @@
+import difference from 'lodash/difference.js';
 import uniq from 'lodash/uniq.js';
 import {
   findByAddress,
   followParty,
   listKnownAddressees,
-  listUsualAddressees,
-  ROLES,
+  pickUsual,
   uniqByAddress,
 } from './addressees.js';
 import {hasArrived, isUnderWay} from './copies.js';
 
 const BEST_FIRST = ['filed', 'sent', 'waiting', 'oldAddress'];
 
-const byRole = make =>
-  Object.fromEntries(ROLES.map(role => [role, make(role)]));
+/** How a report stands with the customer, or the authority, that its site has today. */
+function judgeRole(role, item) {
+  const {parties, named, copies, retestCopies, findParty} = item;
+  const party = parties[role];
+  const isAuthority = role === 'authority';
+  const namesAnother = Boolean(party) && named[role]?.id !== party.id;
+  const known = listKnownAddressees(role, party, parties.site);
+  const isAtKnownAddress = copy => findByAddress(known, copy.address);
+  // A filing that names no authority counts for any.
+  const isForParty = copy =>
+    isAtKnownAddress(copy) ||
+    (copy.partyId
+      ? party && findParty(copy.partyId)?.id === party.id
+      : isAuthority && copy.role === role);
+  const getStatus = copy =>
+    copy.status === 'sent' && copy.send.addressees && !isAtKnownAddress(copy)
+      ? 'oldAddress'
+      : copy.status;
 
-const isAtKnownAddress = ({address}, role, {parties}) =>
-  address &&
-  findByAddress(
-    listKnownAddressees(role, parties[role], parties.site),
-    address,
+  // To file a retest is to file the failure that it prints.
+  const counted = isAuthority ? [...copies, ...retestCopies] : copies;
+  const statuses = counted.filter(isForParty).map(getStatus);
+  const heldByOthers = counted.filter(
+    it => it.role === role && hasArrived(it) && !isForParty(it),
   );
-
-/** Whether a copy is for the site's party of that role. A filing that names no authority counts for any. */
-function isFor(role, copy, item) {
-  const party = item.parties[role];
-  const isMeant = copy.partyId
-    ? party && item.findParty(copy.partyId)?.id === party.id
-    : role === 'authority' && copy.role === role;
-  return isMeant || isAtKnownAddress(copy, role, item);
-}
-
-/** To file a retest is to file the failure that it prints. */
-const listCounted = (role, {copies, retestCopies}) =>
-  role === 'authority' ? [...copies, ...retestCopies] : copies;
-
-const listHeldByOthers = (role, item) =>
-  listCounted(role, item).filter(
-    it => it.role === role && hasArrived(it) && !isFor(role, it, item),
+  // A new owner is owed none of the seller's reports, and a new authority only a device's
+  // latest. A send of 0.2.0 does not say for certain which authority it was for.
+  const isSettled = heldByOthers.some(({send}) =>
+    isAuthority
+      ? !party || !item.isLatest || (send && !send.addressees)
+      : namesAnother,
   );
-
-/** Whether the site has had another customer or authority since the report was made. */
-const namesAnother = (role, {parties, named}) =>
-  Boolean(parties[role]) && named[role]?.id !== parties[role].id;
-
-/** A new owner is owed none of the seller's reports, and a new authority only a device's latest. */
-function isSettledElsewhere(role, item) {
-  const held = listHeldByOthers(role, item);
-  if (role === 'customer') {
-    return held.length > 0 && namesAnother(role, item);
-  }
-  const isWanted = item.isLatest && item.parties.authority;
-  // A send of 0.2.0 does not say for certain which authority it was for.
-  return held.some(({send}) => !isWanted || (send && !send.addressees));
-}
-
-function getStatus(role, item) {
-  const statuses = listCounted(role, item)
-    .filter(it => isFor(role, it, item))
-    .map(it =>
-      it.status === 'sent' &&
-      it.send.addressees &&
-      !isAtKnownAddress(it, role, item)
-        ? 'oldAddress'
-        : it.status,
-    );
-  return (
+  const status =
     BEST_FIRST.find(it => statuses.includes(it)) ??
-    (isSettledElsewhere(role, item) ? 'elsewhere' : 'none')
-  );
+    (isSettled ? 'elsewhere' : 'none');
+  const isOwed =
+    item.state === 'standing' && status === 'none' && !namesAnother;
+  return {
+    status,
+    heldByOthers,
+    namesAnother,
+    owed: isOwed ? pickUsual(known) : [],
+  };
 }
 
 /** Where the holders of some copies are reached today, but for those who have the report as it reads now. */
 function listNotReached(held, item) {
+  if (held.length === 0) {
+    return [];
+  }
   const follow = copies => copies.flatMap(it => followParty(it, item) ?? []);
   const settled = item.copies.filter(
     it => !held.includes(it) && (isUnderWay(it) || it.send.dismissed),
@@ -82,29 +71,35 @@ function listNotReached(held, item) {
   );
 }
 
-const isLastWord = ({report, test}) =>
-  test?.report.id === report.id && (test.withdrawal?.owedToHolders ?? true);
+/** The old copies that this report has to put right, as its test's last correction or its withdrawal. */
+function listOldCopiesHeld({report, test, oldCopies}) {
+  const isLastWord =
+    test?.report.id === report.id && (test.withdrawal?.owedToHolders ?? true);
+  return isLastWord
+    ? oldCopies.filter(it => hasArrived(it) || it.status === 'mayHaveArrived')
+    : [];
+}
 
-function listOwed(item, delivery) {
-  const {state, parties, copies, oldCopies} = item;
-  const stands = state === 'standing';
-  const holders = oldCopies.filter(
-    it => hasArrived(it) || it.status === 'mayHaveArrived',
-  );
-  const moved = copies.filter(
+const listAtOldAddresses = item =>
+  item.copies.filter(
     it =>
+      item.state === 'standing' &&
       it.status === 'sent' &&
       !findByAddress([followParty(it, item) ?? it], it.address),
   );
-  return {
-    ...byRole(role =>
-      stands && delivery[role] === 'none' && !namesAnother(role, item)
-        ? listUsualAddressees(role, parties[role], parties.site)
-        : [],
-    ),
-    holders: isLastWord(item) ? listNotReached(holders, item) : [],
-    newAddresses: stands ? listNotReached(moved, item) : [],
-  };
+
+/** The authorities that hold a withdrawn report, and to which no email brings the withdrawal. */
+function listToTell(held, {state, copies, parties, findParty}) {
+  const listAuthorities = some =>
+    some
+      .filter(it => it.role === 'authority')
+      .flatMap(it => findParty(it.partyId ?? parties.authority?.id) ?? []);
+  return state === 'withdrawn'
+    ? difference(
+        uniq(listAuthorities(held)),
+        listAuthorities(copies.filter(isUnderWay)),
+      )
+    : [];
 }
 
 /**
@@ -115,17 +110,32 @@ function listOwed(item, delivery) {
  * - `namesAnother`: by role, whether it was made for another party than the site's.
  * - `owed`: addressees by group. They are the `customer`, the `authority`, the `holders`
  *   of an old copy, and the `newAddresses` of those who got it at an old one.
+ * - `untold`: the authorities that are owed its withdrawal, whether or not they have an address.
  */
 export function judgeDelivery(item) {
-  const delivery = byRole(role => getStatus(role, item));
+  const customer = judgeRole('customer', item);
+  const authority = judgeRole('authority', item);
+  const held = listOldCopiesHeld(item);
+  const toldIds = item.test?.withdrawal?.toldIds ?? [];
   const getName = ({role, partyId}) =>
     (item.findParty(partyId) ?? item.report.frozen.header[role])?.name ?? [];
   return {
-    delivery,
+    delivery: {customer: customer.status, authority: authority.status},
     otherHolders: uniq(
-      ROLES.flatMap(role => listHeldByOthers(role, item)).flatMap(getName),
+      [...customer.heldByOthers, ...authority.heldByOthers].flatMap(getName),
     ),
-    namesAnother: byRole(role => namesAnother(role, item)),
-    owed: listOwed(item, delivery),
+    namesAnother: {
+      customer: customer.namesAnother,
+      authority: authority.namesAnother,
+    },
+    owed: {
+      customer: customer.owed,
+      authority: authority.owed,
+      holders: listNotReached(held, item).filter(
+        it => !toldIds.includes(it.partyId),
+      ),
+      newAddresses: listNotReached(listAtOldAddresses(item), item),
+    },
+    untold: listToTell(held, item).filter(it => !toldIds.includes(it.id)),
   };
 }

@@ -3,7 +3,7 @@ import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import {MAX_REPORTS_AN_EMAIL} from '../schemas/index.js';
 import {
-  listKnownAddressees,
+  listSiteAddressees,
   ROLES,
   toEmailKey,
   uniqByAddress,
@@ -23,11 +23,8 @@ export const isUnsent = ({state, delivery, owed}) =>
 /** All the addressees that can be chosen for a report. */
 export const listChoices = ({parties, named, owed}) =>
   uniqByAddress([
-    ...[parties, named].flatMap(each =>
-      ROLES.flatMap(role =>
-        listKnownAddressees(role, each[role], parties.site),
-      ),
-    ),
+    ...listSiteAddressees(parties),
+    ...listSiteAddressees({...parties, ...named}),
     ...owed.holders,
   ]);
 

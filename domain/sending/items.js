@@ -37,33 +37,24 @@ function findNamed({frozen: {header}}, {parties, findParty, authorities}) {
   };
 }
 
-/** A report's place in its history: the ids of its `revisions`, and of the `retests` that print it. */
-function placeReport(report, history) {
-  const test = history.findTest(report.id);
-  const retests = history.tests
-    .flatMap(it => it.revisions)
-    .filter(it => it.retestOfId === report.id);
+/** A report's place in its device's history: the ids of its `revisions`, and of the `retests` that print it. */
+function placeReport({id}, history) {
+  const test = history.findTest(id);
+  const retests = history.tests.flatMap(({revisions}) =>
+    revisions.filter(it => it.retestOfId === id),
+  );
   return {
-    report,
-    state: getReportState(history, report.id),
-    isLatest: history.standing.every(it => it.testDate <= report.testDate),
     test,
-    revisions: listIds([report, ...(test?.revisions ?? [])], 'id'),
-    retests: listIds(retests, 'id'),
+    revisions: test ? map(test.revisions, 'id') : [id],
+    retests: map(retests, 'id'),
   };
 }
 
-function addCopies({revisions, retests, ...item}, findRecords) {
-  const [copies, oldCopies] = partition(
-    listCopies(findRecords(revisions), item),
-    ({reportId, send}) =>
-      item.test?.withdrawal?.owedToHolders
-        ? send?.reportState === 'withdrawn'
-        : reportId === item.report.id,
-  );
-  const retestCopies = listCopies(findRecords(retests), item);
-  return {...item, copies, oldCopies, retestCopies};
-}
+/** Whether a copy says what the report says now. */
+const isCurrent = ({reportId, send}, {report, test}) =>
+  test?.withdrawal?.owedToHolders
+    ? send?.reportState === 'withdrawn'
+    : reportId === report.id;
 
 /** Gives a function from one of `ids` to its party, which for a merged customer is the kept one. */
 async function readPartyFinder(source, authorities, ids) {
@@ -78,9 +69,11 @@ async function readPartyFinder(source, authorities, ids) {
 /**
  * All that bears on sending each report, as an item:
  * - `report`, its `state`, its `sends` (newest first) and its `filing`.
+ * - `deviceId` and `history`: its device's, after any merge. It is a revision of `test`.
  * - `parties`: its `site`, and that site's `customer` and `authority` today.
  * - `named`: the `customer` and `authority` that it was made for, if they still exist.
  * - `copies` of it as it reads now, and `oldCopies` from before a correction or withdrawal.
+ *   `retestCopies` are those of the retests that print it.
  * - What `judgeDelivery` makes of those.
  *
  * `source` reads a phone's records or the server's: `readById(type, ids)`, `readKeptIds(type, ids)`,
@@ -111,30 +104,38 @@ export async function loadItems(source, reports) {
   ]);
   const sendsOf = groupBy(orderBy(sends, 'requestedAt', 'desc'), 'reportId');
   const filingOf = keyBy(filings, 'reportId');
-  const findRecords = reportIds => ({
-    sends: reportIds.flatMap(id => sendsOf[id] ?? []),
-    filings: reportIds.flatMap(id => filingOf[id] ?? []),
-  });
-  return placed.map(place => {
-    const {report} = place;
+  return reports.map((report, place) => {
+    const {test, revisions, retests} = placed[place];
+    const deviceId = getDeviceId(report.deviceId);
+    const history = histories.get(deviceId);
     // During a first sync, a report can arrive before its device, site or customer.
-    const site = sites[devices[getDeviceId(report.deviceId)]?.siteId];
+    const site = sites[devices[deviceId]?.siteId];
     const parties = {
       site,
       customer: findParty(site?.customerId),
       authority: findParty(site?.authorityId),
     };
-    const known = {parties, findParty, authorities};
-    const item = addCopies(
-      {
-        ...place,
-        ...known,
-        named: findNamed(report, known),
-        sends: sendsOf[report.id] ?? [],
-        filing: filingOf[report.id] ?? null,
-      },
-      findRecords,
+    const item = {
+      report,
+      deviceId,
+      history,
+      test,
+      state: getReportState(history, report.id),
+      isLatest: history.standing.every(it => it.testDate <= report.testDate),
+      parties,
+      findParty,
+      authorities,
+      named: findNamed(report, {parties, findParty, authorities}),
+      sends: sendsOf[report.id] ?? [],
+      filing: filingOf[report.id] ?? null,
+    };
+    const listCopiesOf = id =>
+      listCopies(sendsOf[id] ?? [], filingOf[id], item);
+    [item.copies, item.oldCopies] = partition(
+      revisions.flatMap(listCopiesOf),
+      copy => isCurrent(copy, item),
     );
-    return {...item, ...judgeDelivery(item)};
+    item.retestCopies = retests.flatMap(listCopiesOf);
+    return Object.assign(item, judgeDelivery(item));
   });
 }

@@ -28,6 +28,7 @@ export const refusals = {
   mark: 'Mark closed tight or leaked',
   overrideReason: min => `Reason too short: use at least ${min} characters`,
   notAnAddress: text => `“${text}” is not an email address`,
+  noGroup: 'Choose who gets the reports',
   noRecipient: 'Choose or enter at least one address',
   manyRecipients: max => `Send to ${max} addresses or fewer`,
   notAsTyped: 'The value is not what was typed',

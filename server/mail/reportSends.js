@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import map from 'lodash/map.js';
 import {
+  assignParties,
   buildHistory,
   hasArrived,
   isLocked,
@@ -9,11 +10,9 @@ import {
   isOpenFailure,
   isOutdated,
   isRepeat,
-  listAddressees,
   listChoices,
   listNextAddressees,
   loadItems,
-  toAddressees,
   uniqByAddress,
 } from '../../domain/index.js';
 import {Refusal} from '../refusal.js';
@@ -43,10 +42,6 @@ async function readItems(store, sends) {
   return keyBy(await loadItems(makeSource(store), completed), 'report.id');
 }
 
-/** A plain request names only addresses, and is sent whoever has the report. */
-const listPlainAddressees = ({recipients}, item) =>
-  toAddressees(recipients, listChoices(item)).map(it => ({...it, again: true}));
-
 function addressSend(asked, item) {
   if (!item) {
     throw new Refusal(404, errors.noReport);
@@ -54,10 +49,12 @@ function addressSend(asked, item) {
   if (isOutdated(asked, item.state)) {
     return failSend(asked, errors.outdatedSend, 'outdated');
   }
-  const isPlain = !asked.addressees && !asked.roles;
-  const addressees = isPlain
-    ? listPlainAddressees(asked, item)
-    : listAddressees(asked, item).map(it => ({again: false, ...it}));
+  // A request that names only addresses is sent whoever has the report.
+  const again = !asked.addressees && !asked.roles;
+  const addressees = assignParties(asked, item, listChoices(item)).map(it => ({
+    again,
+    ...it,
+  }));
   const send = {...asked, addressees, roles: null, reportState: item.state};
   const reachable = listNextAddressees(send, item);
   if (reachable.length === 0) {

@@ -1,25 +1,20 @@
-import {includesAddress, toLocalDay} from 'domain/index';
+import {toLocalDay} from 'domain/index';
 import strings from 'localization/strings';
 import uniq from 'lodash/uniq';
 import {confirm, toast} from 'services/prompts';
-import {listSentToOldAddresses} from 'services/records/sending/reportLists';
+import {
+  listRemovedAddresses,
+  listSentToOldAddresses,
+  recordAddressOwner,
+} from 'services/records/sending/addressChanges';
 import {queueEmails} from 'services/records/sending/sending';
 import {useWrite} from './useWrite';
 
 const words = strings.email;
 
-const ADDRESS_FIELDS = ['email', 'otherEmails', 'contactEmail', 'reportEmail'];
-
-const listAddresses = record =>
-  ADDRESS_FIELDS.flatMap(field => record?.[field] ?? []);
-
 async function offerResend(db, before, after) {
-  const old = listAddresses(before).filter(
-    address => !includesAddress(listAddresses(after), address),
-  );
-  if (old.length === 0) {
-    return;
-  }
+  await recordAddressOwner(db, before, after);
+  const old = listRemovedAddresses(before, after);
   const items = await listSentToOldAddresses(db, old, toLocalDay(new Date()));
   const addresses = uniq(
     items.flatMap(item => item.owed.newAddresses.map(it => it.address)),

@@ -5,12 +5,18 @@ import {getSendState, listOwedAddressees, OWED_GROUPS} from 'domain/index';
 import omit from 'lodash/omit.js';
 import {saveCustomer} from 'services/records/entry/customers';
 import {readTestStart} from 'services/records/reports/testing';
-import {readDelivery} from 'services/records/sending/deliveries';
-import {countToFile, listToFileIds} from 'services/records/sending/filing';
 import {
   listSentToOldAddresses,
-  listUnsent,
-} from 'services/records/sending/reportLists';
+  recordAddressOwner,
+} from 'services/records/sending/addressChanges';
+import {readDelivery} from 'services/records/sending/deliveries';
+import {
+  countToFile,
+  listToFileIds,
+  listWithdrawalsOwed,
+  markFiled,
+} from 'services/records/sending/filing';
+import {listUnsent} from 'services/records/sending/reportLists';
 import {
   cancelEmail,
   dismissEmail,
@@ -19,6 +25,7 @@ import {
   retryEmail,
 } from 'services/records/sending/sending';
 import {saveRecord, updateRecord} from 'services/storage/edits';
+import {readRecord} from 'services/storage/reads';
 import {readSyncCounts} from 'services/storage/unsent';
 import {readHoldUp} from 'services/sync/outbox';
 import {openPhoneDatabase, storeWorld} from '../support/phone.js';
@@ -42,6 +49,13 @@ const EVERYONE = toGroups(...OWED_GROUPS);
 
 const setAddress = ({db}, {customer}, email = FIXED) =>
   updateRecord(db, 'customer', customer.id, {email});
+
+/** Edits a record as its form does. */
+async function editParty({db}, type, {id}, fields) {
+  const before = await readRecord(db, type, id);
+  await updateRecord(db, type, id, fields);
+  await recordAddressOwner(db, before, {...before, ...fields});
+}
 
 const listOwed = item => listOwedAddressees(item).map(it => it.address);
 
@@ -183,6 +197,67 @@ test('a typed address that is then saved as the authority’s has filed the repo
   );
 });
 
+for (const [role, field] of [
+  ['authority', 'reportEmail'],
+  ['customer', 'email'],
+]) {
+  test(`what went to a typed address stays with the ${role} who had that address, on every phone`, async t => {
+    const {a, b, world, report, settle} = await withReport(t);
+    const readdress = (phone, address) =>
+      editParty(phone, role, world[role], {[field]: address});
+    const [unseen, waiting] = await addReports(a.db, world, 2);
+    await queueEmail(a.db, report, to(TYPED));
+    await settle();
+    await queueEmail(a.db, unseen, to(TYPED));
+    await a.sync();
+    await queueEmail(b.db, waiting, to(TYPED));
+    await readdress(b, TYPED.toUpperCase());
+    await b.sync();
+    await readdress(b, FIXED);
+    await b.sync();
+    await a.sync();
+    const offered = await listSentToOldAddresses(
+      a.db,
+      [TYPED],
+      report.testDate,
+    );
+    assert.deepEqual(
+      offered.map(it => [it.delivery[role], it.owed.newAddresses[0].address]),
+      Array(3).fill(['oldAddress', FIXED]),
+    );
+    assert.equal(await countToFile(a.db), role === 'authority' ? 0 : 3);
+    assert.deepEqual(await readSyncCounts(b.db), NOTHING_WAITS);
+  });
+}
+
+test('an authority is owed a withdrawal until it is marked told or emailed, even with no address', async t => {
+  const {a, b, world, report, settle} = await withReport(t, {
+    fields: {authority: {reportEmail: null}},
+  });
+  const [neverFiled] = await addReports(a.db, world, 1);
+  await markFiled(a.db, [report], {filedOn: report.testDate, confirmation: ''});
+  const correction = await correct(a.db, report);
+  await withdraw(a.db, neverFiled);
+  const [{record: withdrawal}] = await withdraw(a.db, correction);
+  async function countWhenTold(toldIds) {
+    await updateRecord(a.db, 'withdrawal', withdrawal.id, {toldIds});
+    await settle();
+    return countToFile(b.db);
+  }
+  assert.deepEqual(
+    (await listWithdrawalsOwed(a.db)).map(it => [it.id, it.untold]),
+    [[correction.id, [world.authority]]],
+  );
+  await updateRecord(a.db, 'authority', world.authority.id, {
+    reportEmail: AUTHORITY,
+  });
+  assert.equal(await countWhenTold([world.authority.id]), 0);
+  assert.deepEqual(await listUnsent(a.db, {}), []);
+  assert.equal(await countWhenTold([]), 1);
+  await queueEmails(a.db, await listUnsent(a.db, {}), EVERYONE);
+  assert.equal(await countWhenTold([]), 0);
+});
+
 test('after a sale it is the seller who has the report, even if the buyer has the same name', async t => {
   const {a, world, report, read} = await withReport(t);
   await queueEmail(a.db, report, to(CUSTOMER));
@@ -240,6 +315,20 @@ test('a correction closes the old report’s failure, and no phone’s Retry or 
     ['outdated', 'outdated'],
   );
   assert.deepEqual([mailed(), await readSyncCounts(b.db)], [[], NOTHING_WAITS]);
+});
+
+test('an email can be cancelled after syncs that failed for want of signal', async t => {
+  const {a, report, lastSend, mailed} = await withReport(t);
+  await queueEmail(a.db, report, to(CUSTOMER));
+  a.afterAnswer = () => Promise.reject(new Error('No signal'));
+  await assert.rejects(a.sync());
+  assert.equal(await cancelEmail(a.db, await lastSend(a)), true);
+  a.afterAnswer = null;
+  await a.sync();
+  assert.deepEqual(
+    [(await lastSend(a)).failureKind, mailed()],
+    ['cancelled', []],
+  );
 });
 
 test('once the server has been asked, it is too late to cancel', async t => {

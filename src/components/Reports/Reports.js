@@ -1,7 +1,9 @@
+import Button from 'common/Button/Button';
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
 import {REPORT_COLUMNS} from 'containers/ReportRow/reportColumns';
 import DeliveryPills from 'containers/Sending/DeliveryPills';
+import {useBulkSend} from 'containers/Sending/useBulkSend';
 import ReportRow from 'containers/ReportRow/ReportRow';
 import Screen from 'common/Screen/Screen';
 import SearchBox from 'common/SearchBox/SearchBox';
@@ -10,8 +12,7 @@ import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
 import {NEWEST_FIRST} from 'services/records/reports/reportOrder';
-import {listReports} from 'services/records/sending/reportLists';
-import EmailUnsentButton from './EmailUnsentButton';
+import {listReports, listUnsent} from 'services/records/sending/reportLists';
 import ReportFilters from './ReportFilters';
 
 const words = strings.filing;
@@ -31,6 +32,7 @@ export default function Reports({navigation}) {
   const [chosen, setChosen] = useState({});
   const filter = {...chosen, search};
   const pages = usePages(listReports, {...filter, sort});
+  const email = useBulkSend(db => listUnsent(db, filter));
   const open = ({id}) => navigation.navigate(ROUTES.report, {reportId: id});
   const renderRow = report => (
     <ReportRow report={report} onPress={() => open(report)} />
@@ -48,7 +50,16 @@ export default function Reports({navigation}) {
           <ReportFilters value={chosen} onChange={setChosen} />
         </>
       }
-      footer={pages.data?.length > 0 && <EmailUnsentButton filter={filter} />}>
+      footer={
+        pages.data?.length > 0 && (
+          <Button
+            kind="filled"
+            icon="email-multiple-outline"
+            label={strings.email.many.unsent}
+            onPress={email.open}
+          />
+        )
+      }>
       <List
         pages={pages}
         renderRow={renderRow}
@@ -58,6 +69,7 @@ export default function Reports({navigation}) {
         onOpen={open}
         empty={<EmptyState icon="file-document-outline" {...empty} />}
       />
+      {email.sheet}
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import {ButtonRow} from 'common/Layout/Layout';
-import BulkSendSheet from 'containers/Sending/BulkSendSheet';
 import MarkFiledSheet from 'containers/Sending/MarkFiledSheet';
+import {useBulkSend} from 'containers/Sending/useBulkSend';
 import {ShareManyButton} from 'containers/ShareButton/ShareButton';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
@@ -23,16 +23,15 @@ const GROUPS = ['authority', 'holders'];
 export default function FilingActions({authorityId, authority, chosenIds}) {
   const navigation = useNavigation();
   const run = useWrite();
-  const [sheet, setSheet] = useState(null);
+  const [marking, setMarking] = useState(null);
   const hasChosen = chosenIds.length > 0;
   const byEmail = Boolean(authority?.reportEmail);
   const readIds = async db =>
     hasChosen
       ? chosenIds
       : (await listToFileIds(db, {authorityId})).slice(0, MAX_AT_ONCE);
-  const openSheet = async (db, name) =>
-    setSheet({name, reports: await readReports(db, await readIds(db))});
-  const close = () => setSheet(null);
+  const read = async db => readReports(db, await readIds(db));
+  const email = useBulkSend(read, GROUPS);
   return (
     <>
       <ButtonRow>
@@ -46,7 +45,7 @@ export default function FilingActions({authorityId, authority, chosenIds}) {
           <Button
             kind={byEmail ? 'quiet' : 'filled'}
             label={words.mark}
-            onPress={() => run(openSheet, 'mark')}
+            onPress={() => run(async db => setMarking(await read(db)))}
           />
         )}
         {!hasChosen && (
@@ -60,20 +59,14 @@ export default function FilingActions({authorityId, authority, chosenIds}) {
           <Button
             kind="filled"
             label={hasChosen ? strings.email.action : words.emailAll}
-            onPress={() => run(openSheet, 'email')}
+            onPress={email.open}
           />
         )}
       </ButtonRow>
-      {sheet?.name === 'mark' ? (
-        <MarkFiledSheet reports={sheet.reports} onClose={close} />
+      {marking ? (
+        <MarkFiledSheet reports={marking} onClose={() => setMarking(null)} />
       ) : null}
-      {sheet?.name === 'email' ? (
-        <BulkSendSheet
-          reports={sheet.reports}
-          groups={GROUPS}
-          onClose={close}
-        />
-      ) : null}
+      {email.sheet}
     </>
   );
 }

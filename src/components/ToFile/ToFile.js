@@ -7,18 +7,33 @@ import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import sortBy from 'lodash/sortBy';
 import {ROUTES} from 'navigation/routes';
-import {listAuthoritiesOwed} from 'services/records/sending/filing';
+import {
+  listAuthoritiesOwed,
+  listWithdrawalsOwed,
+} from 'services/records/sending/filing';
 import DeadlinePill from './DeadlinePill';
 
 const words = strings.filing;
 
-const sortByDeadline = rows =>
-  sortBy(rows, ({oldest, authority}) => getFilingDeadline(oldest, authority));
+/** Withdrawals, and then the authorities that are owed reports, the nearest deadline first. */
+const listOwed = async db => [
+  ...(await listWithdrawalsOwed(db)),
+  ...sortBy(await listAuthoritiesOwed(db), ({oldest, authority}) =>
+    getFilingDeadline(oldest, authority),
+  ),
+];
 
-/** The authorities that are owed reports, the nearest deadline first. */
 export default function ToFile({navigation}) {
-  const {data, error, refetch} = useRead(listAuthoritiesOwed);
-  const renderRow = ({id, authority, count, oldest}) => (
+  const {data, error, refetch} = useRead(listOwed);
+  const renderWithdrawal = ({id, untold, frozen}) => (
+    <ListRow
+      icon="cancel"
+      title={untold.map(it => it.name).join(', ')}
+      lines={[words.withdrawal.owed, frozen.header.customer.name]}
+      onPress={() => navigation.navigate(ROUTES.report, {reportId: id})}
+    />
+  );
+  const renderAuthority = ({id, authority, count, oldest}) => (
     <ListRow
       icon="bank-outline"
       title={authority?.name ?? words.noAuthority}
@@ -32,8 +47,10 @@ export default function ToFile({navigation}) {
   return (
     <Screen title={words.toFile}>
       <List
-        pages={{data: data && sortByDeadline(data), error, refetch}}
-        renderRow={renderRow}
+        pages={{data, error, refetch}}
+        renderRow={row =>
+          row.untold ? renderWithdrawal(row) : renderAuthority(row)
+        }
         empty={<EmptyState icon="bank-check" {...words.allFiled} />}
       />
     </Screen>

@@ -20,7 +20,7 @@ export function StatePill({state}) {
 
 /** Only a result that counts has its colour; a draft that would fail is red too. */
 export default function ReportPills({report, resultOnly}) {
-  const {state, result, outdated, owed} = report;
+  const {state, result, outdated, owed, untold} = report;
   const {icon} = resultLook(result);
   if (state === 'draft') {
     return (
@@ -44,7 +44,7 @@ export default function ReportPills({report, resultOnly}) {
     <>
       <StatePill state={state} />
       <Pill icon={icon} label={terms.results[result]} />
-      {!resultOnly && owed.holders.length > 0 ? (
+      {!resultOnly && owed.holders.length + untold.length > 0 ? (
         <DeliveryPills report={report} />
       ) : null}
     </>

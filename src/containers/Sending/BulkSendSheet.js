@@ -11,23 +11,20 @@ import VerifyBanner from 'containers/VerifyBanner/VerifyBanner';
 import {
   bulkEmailFormSchema,
   formatDay,
-  joinParts,
+  listOwedAddressees,
   OWED_GROUPS,
   planEmails,
   ROLES,
 } from 'domain/index';
-import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import intersection from 'lodash/intersection';
 import last from 'lodash/last';
 import uniq from 'lodash/uniq';
 import xor from 'lodash/xor';
-import {useState} from 'react';
 import {View} from 'react-native';
 import {toast} from 'services/prompts';
-import {readDeliveries} from 'services/records/sending/deliveries';
 import {queueEmails} from 'services/records/sending/sending';
-import {listBulkCautions} from './cautions';
+import {listLeftOut, shortenList} from './cautions';
 import styles from './styles';
 
 const words = strings.email.many;
@@ -37,15 +34,10 @@ const ADDRESSES_SHOWN = 3;
 function describePlan(emails) {
   const reportIds = uniq(emails.flat().map(it => it.item.report.id));
   const addresses = uniq(emails.flat().map(it => it.addressee.address));
-  const hidden = addresses.length - ADDRESSES_SHOWN;
-  return joinParts(
-    [
-      words.plan(reportIds.length, emails.length),
-      ...addresses.slice(0, ADDRESSES_SHOWN),
-      hidden > 0 && words.others(hidden),
-    ],
-    '\n',
-  );
+  return [
+    words.plan(reportIds.length, emails.length),
+    ...shortenList(addresses, ADDRESSES_SHOWN),
+  ].join('\n');
 }
 
 function describeDays(reports) {
@@ -72,20 +64,24 @@ function GroupChoices({plans, value, onChange, error}) {
   );
 }
 
-function BulkSendForm({groups = OWED_GROUPS, onClose, ...props}) {
-  // Queuing them leaves nothing owed, before the sheet has closed.
-  const [items] = useState(props.items);
-  const reports = items.map(item => item.report);
+/** Emails those of many reports that some `groups` are owed. These start ticked. */
+export default function BulkSendSheet({items, groups = OWED_GROUPS, onClose}) {
+  const owed = items.filter(it => listOwedAddressees(it, groups).length > 0);
+  const reports = owed.map(item => item.report);
   const plans = OWED_GROUPS.map(group => ({
     group,
-    emails: planEmails(items, [group]),
+    emails: planEmails(owed, [group]),
   })).filter(({emails}) => emails.length > 0);
-  const cautions = listBulkCautions(items, intersection(ROLES, groups));
+  const unsigned = reports.filter(it => !it.signatureId);
+  const cautions = [
+    ...intersection(ROLES, groups).flatMap(role => listLeftOut(items, role)),
+    unsigned.length > 0 && words.unsigned(unsigned.length),
+  ].filter(Boolean);
   const banner =
     cautions.length > 0 ? (
       <Banner tone="caution" text={cautions.join('\n')} />
     ) : null;
-  if (plans.length === 0) {
+  if (owed.length === 0) {
     return (
       <Sheet
         title={words.nobody}
@@ -114,10 +110,4 @@ function BulkSendForm({groups = OWED_GROUPS, onClose, ...props}) {
       <FormField name="message" kind="note" label={strings.email.message} />
     </FormSheet>
   );
-}
-
-/** Emails many reports to those who are owed them. `groups` start ticked. */
-export default function BulkSendSheet({reports, ...props}) {
-  const {data: items} = useRead(readDeliveries, reports);
-  return items ? <BulkSendForm items={items} {...props} /> : null;
 }

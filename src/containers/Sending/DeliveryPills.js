@@ -14,7 +14,7 @@ const LOOKS = {
 
 /** Who has a report (see `withDelivery`). It is never "Not filed" if it is of 0.1.0, or if the tester has no authority. */
 export default function DeliveryPills({report}) {
-  const {delivery, otherHolders, owed, state, authorities} = report;
+  const {delivery, otherHolders, owed, untold, state, authorities} = report;
   const needsFiling = tracksFiling(report) && authorities.length > 0;
   const isShown = role =>
     delivery[role] === 'none'
@@ -26,6 +26,7 @@ export default function DeliveryPills({report}) {
       ...LOOKS[delivery[role]],
     })),
     ...otherHolders.map(name => ({label: words.hasIt(name), icon: 'history'})),
+    untold.length > 0 && {label: words.withdrawal.untold, tone: 'caution'},
     owed.holders.length > 0 && {
       label: words.oldCopies(owed.holders.length),
       tone: 'caution',

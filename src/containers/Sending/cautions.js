@@ -1,8 +1,11 @@
-import {listOwedAddressees, ROLES} from 'domain/index';
+import {ROLES} from 'domain/index';
 import strings from 'localization/strings';
+import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
 
 const words = strings.email;
+
+const NAMES_SHOWN = 15;
 
 /** Says that a report was made for another customer or authority than its site has now. */
 export const describeOtherParty = ({report, parties}, role) =>
@@ -16,7 +19,13 @@ export const listCautions = item => [
   ...(item.report.signatureId ? [] : [words.unsigned]),
 ];
 
-function listLeftOut(items, role) {
+export const shortenList = (texts, most) =>
+  texts.length > most
+    ? [...texts.slice(0, most), words.many.others(texts.length - most)]
+    : texts;
+
+/** Says which of many reports cannot be emailed to their party of a role, and why. */
+export function listLeftOut(items, role) {
   const missed = items.filter(
     ({state, delivery, owed, parties}) =>
       state === 'standing' &&
@@ -24,23 +33,10 @@ function listLeftOut(items, role) {
       owed[role].length === 0 &&
       parties[role],
   );
-  const others = missed.filter(item => item.namesAnother[role]);
-  const names = missed
-    .filter(item => !item.namesAnother[role])
-    .map(item => item.parties[role].name);
+  const [others, own] = partition(missed, item => item.namesAnother[role]);
+  const names = uniq(own.map(item => item.parties[role].name));
   return [
-    names.length > 0 && words.many.noAddress(uniq(names)),
+    names.length > 0 && words.many.noAddress(shortenList(names, NAMES_SHOWN)),
     others.length > 0 && words.many.namesAnother[role](others.length),
-  ];
-}
-
-/** The same for many: who of `roles` cannot be reached, and what goes unsigned. */
-export function listBulkCautions(items, roles) {
-  const unsigned = items.filter(
-    item => !item.report.signatureId && listOwedAddressees(item).length > 0,
-  );
-  return [
-    ...roles.flatMap(role => listLeftOut(items, role)),
-    unsigned.length > 0 && words.many.unsigned(unsigned.length),
   ].filter(Boolean);
 }

@@ -61,7 +61,6 @@ export default {
       title: count => `Email ${counted(count, 'report')}`,
       atSite: 'Reports for this site that are not sent yet',
       unsent: 'Email unsent reports',
-      noneUnsent: 'None of these is unsent',
       tested: (first, last) =>
         last ? `Tested from ${first} to ${last}.` : `Tested on ${first}.`,
       groups: {
@@ -106,6 +105,14 @@ export default {
     forAnother: 'Names another authority',
     oldCopies: count =>
       `${grouped(count)} ${count === 1 ? 'has' : 'have'} the old copy`,
+    withdrawal: {
+      owed: 'Tell them of a withdrawn report',
+      untold: 'Authority not told',
+      tell: name => `${name} has this report. Tell them that it is withdrawn.`,
+      told: name => `You have told ${name} that it is withdrawn.`,
+      mark: 'Mark told',
+      unmark: 'Mark not told',
+    },
     withRetest: 'It was filed with its retest, which prints it.',
     correctFor: name => `Correct it for ${name}`,
     filedBefore: 'Filed before',

@@ -12,10 +12,12 @@ import {useRead} from 'hooks/useRead';
 import {useStartTest} from 'hooks/useStartTest';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
+import isEmpty from 'lodash/isEmpty';
 import {useState} from 'react';
 import {confirm} from 'services/prompts';
 import {readDelivery, withDelivery} from 'services/records/sending/deliveries';
 import {unmarkFiled} from 'services/records/sending/filing';
+import WithdrawalTold from './WithdrawalTold';
 
 const words = strings.filing;
 
@@ -67,9 +69,16 @@ export default function SendsCard({reportId}) {
   if (!item || !isLocked('report', item.report)) {
     return null;
   }
-  const {report, delivery, sends, filing} = item;
+  const {report, delivery, sends, filing, owed, untold, test} = item;
   const stands = item.state === 'standing';
-  if (!stands && !filing && sends.length + item.owed.holders.length === 0) {
+  const shown = [
+    sends,
+    filing,
+    owed.holders,
+    untold,
+    test?.withdrawal?.toldIds,
+  ];
+  if (!stands && shown.every(isEmpty)) {
     return null;
   }
   return (
@@ -89,6 +98,7 @@ export default function SendsCard({reportId}) {
         <DeliveryPills report={withDelivery(item)} />
       </Wrap>
       {stands ? <CorrectionOffer item={item} /> : null}
+      {test?.withdrawal ? <WithdrawalTold {...item} /> : null}
       {item.retestCopies.some(
         it => it.role === 'authority' && hasArrived(it),
       ) ? (

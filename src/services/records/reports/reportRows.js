@@ -1,6 +1,5 @@
 import {
   toLocalDay,
-  getReportState,
   isFailureUndone,
   listOutdatedSources,
   previewReport,
@@ -8,10 +7,11 @@ import {
 import keyBy from 'lodash/keyBy';
 import map from 'lodash/map';
 import uniq from 'lodash/uniq';
-import {addDeliveries} from 'services/records/sending/deliveries';
+import {
+  readDeliveries,
+  withDelivery,
+} from 'services/records/sending/deliveries';
 import {readListed} from 'services/records/entry/devices';
-import {readHistories} from 'services/storage/history';
-import {readKeptIds} from 'services/storage/merges';
 import {readTestSettings} from './testing';
 
 /** What a draft would come to as it stands. Its header and history have no say in that. */
@@ -24,35 +24,31 @@ const getDraftResult = (draft, device, settings) =>
 
 /**
  * A page of reports as `ReportRow` shows them. Each gains its listed `device`,
- * its `state`, what `addDeliveries` gives, whether it is a retest that is `outdated` and, if it is a draft,
+ * what `withDelivery` gives, whether it is a retest that is `outdated` and, if it is a draft,
  * its `result` so far. One whose device has not synced yet has no `device`.
  */
 export async function toReportRows(db, reports) {
-  const getKeptId = await readKeptIds(db);
-  const deviceIds = uniq(map(reports, 'deviceId').map(getKeptId));
-  const [delivered, listed, histories, settings] = await Promise.all([
-    addDeliveries(db, reports),
+  const items = await readDeliveries(db, reports);
+  const deviceIds = uniq(map(items, 'deviceId'));
+  const [listed, settings] = await Promise.all([
     readListed(
       db,
       `SELECT id FROM devices WHERE id IN (${deviceIds.map(() => '?')})`,
       deviceIds,
     ),
-    readHistories(db, deviceIds),
     reports.some(it => it.status === 'draft') && readTestSettings(db),
   ]);
   const devices = keyBy(listed, 'id');
-  return delivered.map(report => {
-    const device = devices[getKeptId(report.deviceId)];
-    const history = histories.get(getKeptId(report.deviceId));
-    const state = getReportState(history, report.id);
+  return items.map(item => {
+    const {report, history, state} = item;
+    const device = devices[item.deviceId];
     return {
-      ...report,
+      ...withDelivery(item),
       ...(state === 'draft' &&
         isFailureUndone(history.findTest(report.retestOfId)) && {
           retestOfId: null,
         }),
       device,
-      state,
       result:
         report.result ?? (device && getDraftResult(report, device, settings)),
       outdated:

@@ -1,5 +1,4 @@
 import {loadItems} from 'domain/index';
-import pick from 'lodash/pick';
 import {selectForAll} from 'services/database/sql';
 import {readRecordsById} from 'services/storage/bulkReads';
 import {readHistories} from 'services/storage/history';
@@ -19,26 +18,27 @@ const makeSource = db => ({
 });
 
 /** For each report, who has it and who is owed it (see `loadItems`). */
-export const readDeliveries = (db, reports) =>
-  loadItems(makeSource(db), reports);
+export const readDeliveries = async (db, reports) =>
+  reports.length > 0 ? loadItems(makeSource(db), reports) : [];
 
 export async function readDelivery(db, reportId) {
   const report = await readRecord(db, 'report', reportId);
   return report && (await readDeliveries(db, [report]))[0];
 }
 
-const SHOWN = [
-  'state',
-  'delivery',
-  'otherHolders',
-  'namesAnother',
-  'owed',
-  'filing',
-  'authorities',
-];
-
 /** A report with what its item says of who has it, as its pills and the export show that. */
-export const withDelivery = item => ({...item.report, ...pick(item, SHOWN)});
+export const withDelivery = item => ({
+  state: item.state,
+  withdrawal: item.test?.withdrawal,
+  delivery: item.delivery,
+  otherHolders: item.otherHolders,
+  namesAnother: item.namesAnother,
+  owed: item.owed,
+  untold: item.untold,
+  filing: item.filing,
+  authorities: item.authorities,
+  ...item.report,
+});
 
 export const addDeliveries = async (db, reports) =>
   (await readDeliveries(db, reports)).map(withDelivery);

@@ -1,7 +1,7 @@
 import {listFilings, MAX_EARLIER_FILINGS} from 'domain/index';
 import {metaStatements, readMeta} from 'services/database/meta';
 import {pageClause, selectValue} from 'services/database/sql';
-import {readDeliveries} from './deliveries';
+import {addDeliveries, readDeliveries} from './deliveries';
 import {edit} from 'services/storage/edits';
 import {readRecordsById} from 'services/storage/bulkReads';
 import {parseBody, readRecord} from 'services/storage/reads';
@@ -9,7 +9,7 @@ import {orderReports} from 'services/records/reports/reportOrder';
 import {toReportRows} from 'services/records/reports/reportRows';
 
 /** Stands for the authority of a site that has none. */
-export const NO_AUTHORITY = 'none';
+const NO_AUTHORITY = 'none';
 
 /** A site's new authority is owed only each device's latest report, of those that the old one has. */
 const TO_FILE = `r.state = 'standing' AND r.unfiled > 0 AND (+r.unfiled = 1 OR NOT EXISTS (
@@ -33,13 +33,27 @@ const parseOwed = row => ({
   isRefiling: Boolean(row.isRefiling),
 });
 
-/** None for a tester who has entered no authority. */
-export const countToFile = db =>
-  selectValue(
-    db,
-    `SELECT count(*) FROM reports r
-    WHERE EXISTS (SELECT 1 FROM authorities WHERE deleted = 0) AND ${TO_FILE}`,
+/** The withdrawn reports of which some authorities are still `untold`. */
+export async function listWithdrawalsOwed(db) {
+  const rows = await db.select(
+    "SELECT body FROM reports WHERE state = 'withdrawn'",
   );
+  const reports = await addDeliveries(db, rows.map(parseBody));
+  return reports.filter(it => it.untold.length > 0);
+}
+
+/** Reports and withdrawals. None for a tester who has entered no authority. */
+export async function countToFile(db) {
+  const [count, withdrawals] = await Promise.all([
+    selectValue(
+      db,
+      `SELECT count(*) FROM reports r
+      WHERE EXISTS (SELECT 1 FROM authorities WHERE deleted = 0) AND ${TO_FILE}`,
+    ),
+    listWithdrawalsOwed(db),
+  ]);
+  return count + withdrawals.length;
+}
 
 /** Each authority that is owed reports, with their `count` and the `oldest`, which comes first. */
 export async function listAuthoritiesOwed(db) {
@@ -114,7 +128,7 @@ export const markFiled = (db, reports, {filedOn, confirmation}) =>
     const items = await readDeliveries(db, reports);
     return items.map(({report: {id}, parties, filing}) => {
       const authorityId = parties.authority?.id ?? null;
-      const earlier = (filing ? listFilings(filing) : [])
+      const earlier = listFilings(filing)
         .filter(it => it.authorityId !== authorityId)
         .slice(0, MAX_EARLIER_FILINGS);
       return {

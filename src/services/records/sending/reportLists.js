@@ -2,10 +2,8 @@ import {
   isUnsent,
   listOwedAddressees,
   plusDays,
-  toEmailKey,
   toSearchKey,
 } from 'domain/index';
-import uniq from 'lodash/uniq';
 import {PAGE_SIZE, pageClause} from 'services/database/sql';
 import {NEWEST_FIRST, orderReports} from 'services/records/reports/reportOrder';
 import {toReportRows} from 'services/records/reports/reportRows';
@@ -18,7 +16,7 @@ import {readReports} from './filing';
 export const MAX_AT_ONCE = 200;
 
 /** A site, or a changed address, offers to send the reports of this many days back. */
-const RECENT_DAYS = 180;
+export const RECENT_DAYS = 180;
 
 /** Narrows `r` to those of which `isUnsent` may hold. Those of 0.1.0 are taken to be sent. */
 const MAY_BE_UNSENT = `CASE r.state WHEN 'standing' THEN r.unfiled IS NOT NULL AND (r.replacesId IS NOT NULL OR
@@ -104,19 +102,4 @@ export async function listUnsentAtSite(db, siteId, today) {
   return (await readDeliveries(db, rows.map(parseBody)))
     .filter(item => listOwedAddressees(item).length > 0)
     .map(({report}) => report);
-}
-
-/** The items of the recent reports that went to addresses which their party has since changed. */
-export async function listSentToOldAddresses(db, addresses, today) {
-  const found = addresses.map(address =>
-    db.select(
-      `SELECT r.id FROM emailSends s CROSS JOIN reports r ON r.id = s.reportId
-      WHERE instr(s.reached, ?) AND +r.completedAt >= ? ORDER BY r.completedAt`,
-      [` ${toEmailKey(address)} `, plusDays(today, -RECENT_DAYS)],
-    ),
-  );
-  const ids = uniq((await Promise.all(found)).flat().map(row => row.id));
-  return (await readDeliveries(db, await readReports(db, ids))).filter(
-    item => item.owed.newAddresses.length > 0,
-  );
 }
