@@ -1,4 +1,4 @@
-import {createGunzip} from 'node:zlib';
+import {constants, createGunzip} from 'node:zlib';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
@@ -45,8 +45,12 @@ async function addPlugins(app) {
     contentSecurityPolicy: {directives: CONTENT_POLICY},
   });
   await app.register(compress, {
-    encodings: ['gzip'],
-    zlibOptions: {level: 1, chunkSize: ZLIB_CHUNK},
+    encodings: ['br', 'gzip'],
+    brotliOptions: {
+      params: {[constants.BROTLI_PARAM_QUALITY]: 5},
+      chunkSize: ZLIB_CHUNK,
+    },
+    zlibOptions: {chunkSize: ZLIB_CHUNK},
     // The plugin does not apply its options to requests.
     zlib: {createGunzip: () => createGunzip({chunkSize: ZLIB_CHUNK})},
   });

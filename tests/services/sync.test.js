@@ -45,7 +45,7 @@ const email = (recipients = ['office@harbor.example']) => ({
   message: '',
 });
 
-test('ten changes sync in two requests, and do not come back', async t => {
+test('ten changes sync in one request, and do not come back', async t => {
   const {a} = await twoPhones(t);
   await edit(a.db, () =>
     Array.from({length: 10}, () => ({type: 'customer', record: aCustomer()})),
@@ -53,10 +53,7 @@ test('ten changes sync in two requests, and do not come back', async t => {
   const revision = a.db.revision();
   a.requests.length = 0;
   await a.sync();
-  assert.deepEqual(
-    [a.requests, a.db.revision()],
-    [['post /sync', 'get /sync'], revision],
-  );
+  assert.deepEqual([a.requests, a.db.revision()], [['post /sync'], revision]);
 });
 
 test('an edit made before another phone’s last sync still reaches it', async t => {
@@ -223,7 +220,7 @@ test('a chain of corrections goes in one push, whatever the order of their ids',
   await a.sync();
   assert.deepEqual(
     [a.requests, await readSyncCounts(a.db)],
-    [['post /sync', 'get /sync'], NOTHING_WAITS],
+    [['post /sync'], NOTHING_WAITS],
   );
 });
 

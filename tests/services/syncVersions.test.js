@@ -174,7 +174,7 @@ test('nothing is pushed to an older server, and the work waits', async t => {
   };
   await saveRecord(phone.db, 'customer', aCustomer());
   await assert.rejects(phone.sync(), {code: 'olderServer'});
-  assert.deepEqual(phone.requests, ['get /sync']);
+  assert.deepEqual(phone.requests, ['get /sync/snapshot']);
   assert.equal((await readSyncCounts(phone.db)).pending, 1);
   phone.afterAnswer = null;
   await phone.sync();

@@ -51,7 +51,7 @@ async function pullPages({db, state, onProgress}, request, advance) {
   }
 }
 
-function pullChanges(context) {
+export function pullChanges(context) {
   const {api, state} = context;
   let received = 0;
   function advance({changes, cursor, more}) {
@@ -84,7 +84,7 @@ function pullSnapshot(context) {
 }
 
 /** A new phone starts from a snapshot, as does an updated one for the types that are new to it. */
-export async function pullAll(context) {
+export async function pullSnapshots(context) {
   const {state} = context;
   if (state.snapshot) {
     await pullSnapshot(context);
@@ -94,5 +94,4 @@ export async function pullAll(context) {
     state.snapshot = {types};
     await pullSnapshot(context);
   }
-  await pullChanges(context);
 }

@@ -46,9 +46,10 @@ async function prepareAfter(db, last) {
   };
 }
 
-/** Pushes every unsent record once, those that were refused before too. */
+/** Pushes every unsent record once, those that were refused before too. True if the server said that it has nothing new. */
 export async function pushAll({db, api, state}) {
   let batch = await prepareAfter(db, {position: 0, id: ''});
+  let isUpToDate = false;
   let storePrevious = async () => {};
   while (batch.rows.length > 0) {
     const {rows, body} = batch;
@@ -57,10 +58,12 @@ export async function pushAll({db, api, state}) {
       return prepareAfter(db, rows[rows.length - 1]);
     });
     await checkAnswer(db, state, answer);
+    isUpToDate = Boolean(answer.cursor);
     state.cursor = answer.cursor ?? state.cursor;
     storePrevious = () =>
       storeAnswers(db, rows, answer.results, syncStateStatements(state));
     batch = next;
   }
   await storePrevious();
+  return isUpToDate;
 }

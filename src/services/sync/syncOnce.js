@@ -1,9 +1,14 @@
 import {RECORD_FORMAT} from 'domain/index';
 import {upgradeDueRecords} from 'services/records/due/upgrade';
+import {
+  checkAnswer,
+  haveRecordsArrived,
+  readSyncState,
+  Restored,
+} from 'services/storage/syncState';
 import {sendOutbox} from './outbox';
-import {pullAll} from './pull';
+import {pullChanges, pullSnapshots} from './pull';
 import {pushAll} from './push';
-import {checkAnswer, readSyncState, Restored} from 'services/storage/syncState';
 
 /** A server of an older format would take a push and drop part of it, so it is asked first. */
 async function checkServer({db, api, state}) {
@@ -20,19 +25,22 @@ async function checkServer({db, api, state}) {
 export async function syncOnce({db, api, onProgress}) {
   const context = {db, api, onProgress, state: await readSyncState(db)};
   try {
-    await checkServer(context);
     // Otherwise a new phone's snapshot would bring back all that it had just pushed.
-    if (context.state.types.length === 0 && !context.state.snapshot) {
-      await pullAll(context);
+    if (!haveRecordsArrived(context.state) && !context.state.snapshot) {
+      await pullSnapshots(context);
     }
-    await pushAll(context);
-    await pullAll(context);
+    await checkServer(context);
+    const isUpToDate = await pushAll(context);
+    await pullSnapshots(context);
+    if (!isUpToDate) {
+      await pullChanges(context);
+    }
     if (await upgradeDueRecords(db)) {
       await pushAll(context);
     }
     if (await sendOutbox(context)) {
       // An email that went may have cleared an earlier failure.
-      await pullAll(context);
+      await pullChanges(context);
     }
   } catch (error) {
     if (!(error instanceof Restored)) {
