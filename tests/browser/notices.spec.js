@@ -48,6 +48,7 @@ test('telling a month’s 80 sites takes at most 8 taps from Home', async ({
     new Set(['tester@example.com']),
   );
   await page.reload();
+  await page.getByRole('checkbox', {name: 'Not booked', exact: true}).click();
   await page.getByRole('checkbox', {name: 'Not told'}).click();
   await tester.sees('No devices match');
   await page.getByRole('checkbox', {name: 'Told, not booked'}).click();

@@ -1,7 +1,7 @@
 import Button, {IconButton} from 'common/Button/Button';
 import {Chip, ChipChoices} from 'common/Choices/Choices';
 import EmptyState from 'common/EmptyState/EmptyState';
-import {ButtonRow} from 'common/Layout/Layout';
+import {ButtonRow, Wrap} from 'common/Layout/Layout';
 import ChooseButton from 'common/List/ChooseButton';
 import FloatingButton from 'common/List/FloatingButton';
 import List from 'common/List/List';
@@ -26,7 +26,6 @@ import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
-import {ScrollView} from 'react-native';
 import {toast} from 'services/prompts';
 import {
   countDue,
@@ -105,15 +104,12 @@ export default function DueList({navigation, route}) {
       <SiteRow row={row} onPress={() => open(row)} />
     </>
   );
+  // The others narrow "Not booked" further, so a phone keeps their room for rows until then.
+  const offered = isWide || narrowed ? Object.keys(FILTERS) : ['notBooked'];
   const tools = (
     <>
       <SearchBox value={search} onChange={setSearch} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.filterLane}
-        contentContainerStyle={styles.filters}>
+      <Wrap style={styles.filters}>
         {isWide ? null : (
           <ChipChoices
             label={words.order}
@@ -124,7 +120,7 @@ export default function DueList({navigation, route}) {
         )}
         {isBookingList(list)
           ? null
-          : Object.keys(FILTERS).map(name => (
+          : offered.map(name => (
               <Chip
                 key={name}
                 role="checkbox"
@@ -133,7 +129,7 @@ export default function DueList({navigation, route}) {
                 onPress={() => setNarrowed(narrowed === name ? null : name)}
               />
             ))}
-      </ScrollView>
+      </Wrap>
     </>
   );
   // On a phone, a month's title needs the room.
