@@ -6,6 +6,7 @@ import Database from 'better-sqlite3';
 import {describeReport, reportText, TYPE_NAMES} from 'domain/index';
 import pick from 'lodash/pick.js';
 import {listDevices} from 'services/records/entry/devices';
+import {markDistinct} from 'services/records/merging/distinctPairs';
 import {saveRecord, updateRecord} from 'services/storage/edits';
 import {markFiled} from 'services/records/sending/filing';
 import {readRecords} from 'services/storage/reads';
@@ -51,6 +52,7 @@ async function storeHistory(db) {
   const gone = aCustomer({name: 'Café Élan'});
   await saveRecord(db, 'device', untested);
   await saveRecord(db, 'customer', gone);
+  await markDistinct(db, [world.customer.id, gone.id]);
   await removeRecord(db, 'customer', gone.id);
   await saveSignature(db, 'M0 0L10 10');
   await saveRecord(db, 'passRule', {

@@ -5,6 +5,7 @@ import {bookingType} from './booking.js';
 import {contactType} from './contact.js';
 import {customerType} from './customer.js';
 import {deviceType} from './device.js';
+import {distinctPairType} from './distinctPair.js';
 import {emailSendType} from './email.js';
 import {filingType} from './filing.js';
 import {gaugeType} from './gauge.js';
@@ -40,6 +41,7 @@ export const RECORD_TYPES = mapValues(
     authority: authorityType,
     gauge: gaugeType,
     customer: customerType,
+    distinctPair: distinctPairType,
     site: siteType,
     device: deviceType,
     visit: skipType,

@@ -1,6 +1,7 @@
 import {hasBypass, isInspected, isNamedByTester} from '../devices.js';
 import {tidyCell} from './cells/readers.js';
 import {isNothing, unguardText} from './cells/textGuard.js';
+import {resemblesRating} from './cells/words.js';
 import {getCustomerName, getResult, toFields} from './fields.js';
 import {headings, words} from './wording.js';
 
@@ -24,7 +25,10 @@ function settleValues(values, faults, getText, readCell) {
   }
   // Many lists mean by "Hazard" what the device protects.
   const hazard = faults.findIndex(
-    it => it.column === 'hazard' && /[a-z]/i.test(it.text),
+    it =>
+      it.column === 'hazard' &&
+      /[a-z]/i.test(it.text) &&
+      !resemblesRating(it.text),
   );
   if (hazard >= 0 && !values.protects && readAs('protects', 'hazard')) {
     values.protects = readAs('protects', 'hazard');

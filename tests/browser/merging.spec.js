@@ -10,11 +10,12 @@ import {daysAway} from './tester.js';
 
 const MARY = {customer: {name: 'Mary Jones'}};
 
-function addDuplicate(world) {
+function addDuplicate(world, fields) {
   const customer = aCustomer({
     name: 'Jones, Mary',
     email: null,
     phone: '555 0142',
+    ...fields,
   });
   const site = aSite({customerId: customer.id, address: '14 Dock Street'});
   const duplicate = {
@@ -81,4 +82,30 @@ test('choosing the customer who is pointed out keeps what was typed', async ({
   await tester.open(/^Mary Jones/);
   await tester.sees('555 0142');
   await tester.sees('2 devices');
+});
+
+test('a pair is looked at in inches and told apart, a site offers the second phone, and a move off the lists warns', async ({
+  tester,
+  page,
+}) => {
+  await tester.signInSeeded(
+    {customer: {name: 'Mary Jones', phone: '555 0100', otherPhone: '555 0177'}},
+    world =>
+      addDuplicate(world, {former: {since: daysAway(-1), reason: 'Sold'}}),
+  );
+  await tester.tap('Customers');
+  await tester.tap('Duplicates');
+  await tester.open(/Same name/);
+  await tester.sees('¾" (20 mm)');
+  await tester.tap('Back');
+  await tester.tap('Not the same');
+  await tester.sees('No likely duplicates');
+  await tester.tap('Back');
+  await tester.open(/^Mary Jones/);
+  await tester.open(/^14 Dock St/);
+  await expect(page.getByRole('link', {name: '555 0177'})).toBeVisible();
+  await tester.open(/A4471/);
+  await tester.tap('Move to another site');
+  await tester.open(/No longer a customer/);
+  await tester.sees('comes off your lists and reminders');
 });

@@ -387,7 +387,10 @@ test('each unknown type or result word is asked once, and its answer holds for e
 
 test('a hazard that is no rating is what the device protects', () =>
   assertColumn('Hazard', ({device}) => `${device.hazard} ${device.protects}`, [
-    ['high ', 'High', 'Severe'],
+    ['high ', 'High', 'Severe', 'Hi'],
+    ['null Lawn', 'Lawn'],
+    ['null Health clinic', 'Health clinic'],
+    [WARNING, 'Hgih', 'Meduim risk', 'Loww', 'Helth', 'High - irrigation'],
     ['null Irrigation', 'Irrigation'],
     [WARNING, '3', '#REF!'],
   ]));

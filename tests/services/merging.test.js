@@ -20,6 +20,7 @@ import {
   listDeviceCandidates,
   listSiteCandidates,
 } from 'services/records/merging/candidates';
+import {markDistinct} from 'services/records/merging/distinctPairs';
 import {
   findSimilarCustomers,
   listDuplicates,
@@ -283,6 +284,43 @@ test('a likely duplicate is pointed out by name, address, phone or email, and bo
   );
   await mergeWorlds(db, 'customer', world, duplicate);
   assert.deepEqual(await listDuplicates(db, {page: 0}), []);
+});
+
+test('two customers who are not the same are no longer pointed out, also after one is merged', async () => {
+  const {db, world, duplicate} = await setUp();
+  const tenant = await storeDuplicate(db, world, {customer: {name: 'Abbey'}});
+  const listPairs = async () =>
+    (await listDuplicates(db, {page: 0})).map(({kept, other}) =>
+      [kept.name, other.name].sort(),
+    );
+  assert.equal((await listPairs()).length, 3);
+  await markDistinct(db, [tenant.customer.id, duplicate.customer.id]);
+  assert.deepEqual(await listPairs(), [
+    ['Harbor Laundry', 'Laundry, Harbor'],
+    ['Abbey', 'Harbor Laundry'],
+  ]);
+  await mergeWorlds(db, 'customer', world, duplicate);
+  assert.deepEqual(await listPairs(), []);
+  assert.deepEqual(
+    await findSimilarCustomers(db, world.customer, world.site),
+    [],
+  );
+});
+
+test('a property manager’s customers are no duplicates, and many namesakes give a pair each', async () => {
+  const db = await openPhoneDatabase();
+  for (let n = 0; n < 50; n += 1) {
+    const name = n < 40 ? 'Quay Stores' : `Block ${n}`;
+    await saveRecord(db, 'customer', aCustomer({name, phone: '555 0100'}));
+  }
+  const pages = await Promise.all(
+    [0, 1, 2].map(page => listDuplicates(db, {page})),
+  );
+  assert.deepEqual(
+    pages.map(it => it.length),
+    [30, 9, 0],
+  );
+  assert.equal(new Set(pages.flat().map(it => it.id)).size, 39);
 });
 
 test('a picker offers the duplicate first, and a search finds any other', async () => {

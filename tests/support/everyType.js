@@ -28,6 +28,10 @@ export function everyType(accountId) {
     ...toChanges(world),
     aChange('passRule', rule),
     aChange('passOption', {id: 'RPZ', deviceType: 'RPZ'}),
+    aChange('distinctPair', {
+      id: randomUUID(),
+      customerIds: [world.customer.id, randomUUID()],
+    }),
     aChange('signature', {id: randomUUID(), path: 'M0 0L10 10'}),
     aChange('booking', {id: world.site.id, siteId: world.site.id}),
     aChange('visit', {

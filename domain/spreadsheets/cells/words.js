@@ -52,10 +52,30 @@ const YES = /^(y|yes|true|1)$/;
 const NO = /^(n|no|false|0)$/;
 
 export const readHazardCell = byWord([
-  [/^(h|high|health|severe)( hazard| risk)?$/, 'high'],
-  [/^(m|med|medium|moderate)( hazard| risk)?$/, 'medium'],
-  [/^(l|low|minor|non[- ]?health)( hazard| risk)?$/, 'low'],
+  [/^(h|hi|high|health|severe)( hazard| risk)?$/, 'high'],
+  [/^(m|med|medium|mod|moderate)( hazard| risk)?$/, 'medium'],
+  [/^(l|lo|low|minor|non[- ]?health)( hazard| risk)?$/, 'low'],
 ]);
+
+const RATINGS = ['high', 'medium', 'moderate', 'low', 'severe', 'minor'];
+
+/** The word, and each way to drop a letter of it. Words that are one slip apart share one of these. */
+const listShortenings = word => [
+  word,
+  ...[...word].map((_, at) => word.slice(0, at) + word.slice(at + 1)),
+];
+
+const NEAR_RATINGS = new Set([...RATINGS, 'health'].flatMap(listShortenings));
+
+/** Whether a cell holds a rating among other words, or is a mistyped one such as "Hgih". */
+export function resemblesRating(text) {
+  const words = fold(text)
+    .split(/[^a-z]+/)
+    .filter(word => !/^(hazard|risk|non|)$/.test(word));
+  return words.length === 1
+    ? listShortenings(words[0].slice(0, 20)).some(it => NEAR_RATINGS.has(it))
+    : words.some(word => RATINGS.includes(word));
+}
 
 export const readYesNoCell = byWord([
   [YES, true],

@@ -1,3 +1,4 @@
+import Button from 'common/Button/Button';
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
 import ListRow from 'common/List/ListRow';
@@ -5,9 +6,12 @@ import Pill from 'common/Pill/Pill';
 import Screen from 'common/Screen/Screen';
 import {formatSiteInFull} from 'domain/index';
 import {usePages} from 'hooks/useRead';
+import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
+import {markDistinct} from 'services/records/merging/distinctPairs';
 import {listDuplicates} from 'services/records/merging/duplicates';
+import styles from './styles';
 
 const words = strings.duplicates;
 
@@ -15,6 +19,7 @@ const formatPlace = ({site}) => site && formatSiteInFull(site);
 
 export default function Duplicates({navigation}) {
   const pages = usePages(listDuplicates);
+  const write = useWrite();
   const row = ({kept, other, reasons}) => (
     <ListRow
       title={kept.name}
@@ -23,6 +28,14 @@ export default function Duplicates({navigation}) {
         words.maybe(other.name),
         !reasons.includes('address') && formatPlace(other),
       ]}
+      action={
+        <Button
+          kind="small"
+          label={words.distinct}
+          style={styles.distinct}
+          onPress={() => write(markDistinct, [kept.id, other.id])}
+        />
+      }
       onPress={() =>
         navigation.push(ROUTES.merge, {
           type: 'customer',

@@ -1,13 +1,15 @@
 import Card, {Fact} from 'common/Card/Card';
 import {Toggle} from 'common/Choices/Choices';
 import {Strong} from 'common/Text/Text';
+import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {View} from 'react-native';
+import {readTester} from 'services/records/settings/tester';
 import {formatRecord, formatValue, getFieldLabels} from './mergeText';
 
 const words = strings.merge;
 
-function Question({label, question, names, onChoose}) {
+function Question({label, question, format, onChoose}) {
   const {field, answer} = question;
   return (
     <View role="radiogroup" aria-label={words.question(label)}>
@@ -16,7 +18,7 @@ function Question({label, question, names, onChoose}) {
         <Toggle
           key={side}
           role="radio"
-          label={formatValue(field, question[side], names)}
+          label={format(field, question[side])}
           checked={answer === side}
           onPress={() => onChoose({[field]: side})}
         />
@@ -28,6 +30,8 @@ function Question({label, question, names, onChoose}) {
 /** One pair: its questions, then all else that the one record will hold. An `optional` pair can stay two. */
 export default function MergeCard({step, optional, onChoose}) {
   const {type, record, questions, names, apart, nextDue, childCount} = step;
+  const unit = useRead(readTester).data?.unit;
+  const format = (field, value) => formatValue(field, value, {names, unit});
   const labels = getFieldLabels(type);
   const values = {...record, nextDue, childCount};
   const settled = Object.keys(labels).filter(
@@ -48,14 +52,14 @@ export default function MergeCard({step, optional, onChoose}) {
             <Question
               key={question.field}
               label={labels[question.field]}
-              {...{question, names, onChoose}}
+              {...{question, format, onChoose}}
             />
           ))}
           {settled.map(field => (
             <Fact
               key={field}
               label={labels[field]}
-              value={formatValue(field, values[field], names)}
+              value={format(field, values[field])}
             />
           ))}
         </>

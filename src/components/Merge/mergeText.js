@@ -54,14 +54,16 @@ const FORMATS = {
   type: type => terms.shortDeviceTypes[type],
   sizeMm: formatSize,
   hazard: hazard => terms.hazards[hazard],
-  installDate: formatDay,
-  nextDue: formatDay,
-  bypass: ({serial, make, model, sizeMm}) =>
-    joinParts([serial, make, model, sizeMm && formatSize(sizeMm)]),
+  installDate: day => formatDay(day),
+  nextDue: day => formatDay(day),
+  bypass: ({serial, make, model, sizeMm}, unit) =>
+    joinParts([serial, make, model, sizeMm && formatSize(sizeMm, unit)]),
 };
 
 /** A field's value as text. `names` has those of the records that it may name by id. */
-export const formatValue = (field, value, names) =>
+export const formatValue = (field, value, {names, unit}) =>
   value
-    ? (FORMATS[field]?.(value) ?? names.get(value) ?? joinParts([value].flat()))
+    ? (FORMATS[field]?.(value, unit) ??
+      names.get(value) ??
+      joinParts([value].flat()))
     : '';

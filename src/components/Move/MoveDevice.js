@@ -1,6 +1,6 @@
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import RecordPicker from 'containers/RecordPicker/RecordPicker';
-import {formatDevice, formatSite} from 'domain/index';
+import {formatDevice, formatSite, isFormerPlace} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {useState} from 'react';
@@ -30,6 +30,9 @@ export default function MoveDevice({navigation, route}) {
         <MoveSheet
           title={words.confirmDevice(formatSite(site))}
           note={words.deviceNote}
+          formerName={
+            isFormerPlace({site, customer: site.customer}) && formatSite(site)
+          }
           accountNumbers={[device.accountNo]}
           values={{keepAccountNo: site.customerId === device.customer.id}}
           save={(db, options) => moveDevice(db, device.id, site.id, options)}

@@ -15,46 +15,24 @@ function ToggleField({label, value, onChange}) {
   );
 }
 
-function ContactQuestion({contact}) {
-  const [keep] = useFieldValues('keepContact');
+/** Asks whether to keep something. Its `children` show until the answer is yes. */
+function KeepQuestion({name, label, children}) {
+  const [keep] = useFieldValues(name);
   return (
     <>
-      <FormField
-        name="keepContact"
-        label={words.keepContact}
-        as={ToggleField}
-      />
-      {keep ? null : (
-        <Banner tone="caution" text={words.dropsContact(contact)} />
-      )}
+      <FormField name={name} label={label} as={ToggleField} />
+      {keep ? null : children}
     </>
   );
 }
 
-function AccountQuestion({numbers}) {
-  const [keep] = useFieldValues('keepAccountNo');
-  return (
-    <>
-      <FormField
-        name="keepAccountNo"
-        label={words.keepAccountNo(numbers)}
-        as={ToggleField}
-      />
-      {keep ? null : (
-        <FormField
-          name="accountNo"
-          label={words.accountNo}
-          hint={words.accountHint}
-          kind="code"
-        />
-      )}
-    </>
-  );
-}
-
-/** Confirms a move, and asks about what was the old owner's: a `contact` and `accountNumbers`. */
+/**
+ * Confirms a move, and asks about what was the old owner's: a `contact` and `accountNumbers`.
+ * `formerName` names a destination that is off the lists.
+ */
 export default function MoveSheet({
   note,
+  formerName,
   contact,
   accountNumbers,
   values,
@@ -69,9 +47,25 @@ export default function MoveSheet({
       values={{...moveSchema.parse({}), ...values}}
       {...props}>
       <Small>{note}</Small>
+      {formerName ? (
+        <Banner tone="caution" text={words.toFormer(formerName)} />
+      ) : null}
       {children}
-      {contact ? <ContactQuestion contact={contact} /> : null}
-      {numbers.length > 0 ? <AccountQuestion numbers={numbers} /> : null}
+      {contact ? (
+        <KeepQuestion name="keepContact" label={words.keepContact}>
+          <Banner tone="caution" text={words.dropsContact(contact)} />
+        </KeepQuestion>
+      ) : null}
+      {numbers.length > 0 ? (
+        <KeepQuestion name="keepAccountNo" label={words.keepAccountNo(numbers)}>
+          <FormField
+            name="accountNo"
+            label={words.accountNo}
+            hint={words.accountHint}
+            kind="code"
+          />
+        </KeepQuestion>
+      ) : null}
     </FormSheet>
   );
 }

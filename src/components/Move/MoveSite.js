@@ -64,6 +64,7 @@ export default function MoveSite({navigation, route}) {
         <MoveSheet
           {...sheet}
           title={words.confirmSite(picked.name)}
+          formerName={picked.former && picked.name}
           save={(db, options) => moveSite(db, siteId, picked.id, options)}
         />
       ) : null}

@@ -1,13 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
-import Card from 'common/Card/Card';
+import Card, {LinkFact} from 'common/Card/Card';
 import {CONTACT_ICONS} from 'common/ContactFact/ContactFact';
 import Icon from 'common/Icon/Icon';
 import {Row, Wrap} from 'common/Layout/Layout';
 import Pill from 'common/Pill/Pill';
 import {ContactedPill} from 'containers/Pills/BookingPill';
 import {Body, Small} from 'common/Text/Text';
-import {getSiteContact, joinParts, toDialable} from 'domain/index';
+import {
+  getSiteContact,
+  joinParts,
+  labels,
+  listPhones,
+  toDialable,
+} from 'domain/index';
 import {useToday} from 'hooks/useToday';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
@@ -29,12 +35,15 @@ export default function ContactCard({dueSite, children}) {
   const number = toDialable(phone);
   const addresses = {call: number, text: number, email};
   const ways = Object.keys(addresses).filter(way => addresses[way]);
+  const otherPhones = listPhones(customer).filter(
+    it => toDialable(it) && toDialable(it) !== number,
+  );
   const writesToAnother =
     phone && email && Boolean(site.contactPhone) !== Boolean(site.contactEmail);
 
-  async function open(way) {
+  async function open(way, address = addresses[way]) {
     const message = writeDueNotice(dueSite, way, today);
-    if (await openContact(way, addresses[way], message)) {
+    if (await openContact(way, address, message)) {
       await write(noteContact, {devices: wanted, way, today});
     }
   }
@@ -76,6 +85,15 @@ export default function ContactCard({dueSite, children}) {
           />
         ) : null}
       </Wrap>
+      {otherPhones.map(other => (
+        <LinkFact
+          key={other}
+          label={site.contactPhone ? labels.customer : labels.otherPhone}
+          value={other}
+          icon={CONTACT_ICONS.call}
+          onPress={() => open('call', toDialable(other))}
+        />
+      ))}
       {site.accessNotes ? (
         <Row>
           <Icon name="key-outline" size={18} tone="muted" />

@@ -6,7 +6,7 @@ import SearchBox from 'common/SearchBox/SearchBox';
 import {Small} from 'common/Text/Text';
 import CustomerRow from 'containers/CustomerRow/CustomerRow';
 import DeviceRow from 'containers/DeviceRow/DeviceRow';
-import {formatSite, formatSiteDetail} from 'domain/index';
+import {formatSite, formatSiteDetail, isFormerPlace} from 'domain/index';
 import {useSearch} from 'hooks/useSearch';
 import strings from 'localization/strings';
 import {useState} from 'react';
@@ -16,7 +16,11 @@ const ROWS = {
   site: (site, onPress) => (
     <ListRow
       title={formatSite(site)}
-      lines={[formatSiteDetail(site), site.customer.name]}
+      lines={[
+        formatSiteDetail(site),
+        site.customer.name,
+        isFormerPlace({site, customer: site.customer}) && strings.former.action,
+      ]}
       onPress={onPress}
     />
   ),

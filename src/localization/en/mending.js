@@ -13,6 +13,8 @@ export default {
       'Its devices and their history go with it. Completed reports keep the name they were made with.',
     deviceNote:
       'Its history and any booked visit go with it. Completed reports keep the address they were made with.',
+    toFormer: name =>
+      `${name} is marked “No longer a customer”. What you move there comes off your lists and reminders.`,
     addOwner: 'Add the new owner',
     addAndMove: 'Add and move',
     keepContact: 'Keep the site’s contact',
@@ -61,6 +63,7 @@ export default {
     title: 'Likely duplicates',
     reasons: reasons =>
       `Same ${reasons.join(', ').replace(/, (\w+)$/, ' and $1')}`,
+    distinct: 'Not the same',
     maybe: name => `May be ${name}`,
     empty: {
       title: 'No likely duplicates',
