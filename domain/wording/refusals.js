@@ -8,6 +8,7 @@ export const refusals = {
   day: 'Enter a real date',
   filedBeforeTest: 'This is before the test date',
   future: 'This date is in the future',
+  beforeLastCalibration: 'Before the last calibration: is the year right?',
   wholeNumber: (min, max) => `Enter a whole number from ${min} to ${max}`,
   limit: (max, unit) => `Enter a number above 0, up to ${max} ${unit}`,
   checkEntry: (max, unit) => `Check entry: 0 to ${max} ${unit}`,

@@ -60,12 +60,15 @@ test('a gauge’s mistyped date is not kept as a calibration, and a past one can
   await tester.tap('Gauges');
   await tester.open('G-1001');
   await tester.fill({'Last calibration date': monthsAway(-12)});
-  await tester.touch(tester.page.getByRole('checkbox', {name: 'Recalibrated'}));
+  await tester.tap('Save');
+  await tester.sees('Choose one');
+  await tester.pick('Recalibrated');
   await tester.tap('Remove 4 Mar 2020');
   await tester.tap('Save');
   await tester.open('G-1001');
   await expect(tester.text(/^Remove /)).toHaveCount(1);
   await tester.fill({'Last calibration date': today()});
+  await tester.pick('It was wrong');
   await tester.tap('Save');
   await tester.sees('Mid-West 845 · G-1001');
   await tester.tap('Back');

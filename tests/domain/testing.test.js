@@ -284,6 +284,21 @@ test('a gauge gives the certification date that held on a day', () => {
   );
 });
 
+test('a new calibration date keeps or drops the old one only as the tester says', () => {
+  const enter = (lastCalibrated, recalibrated) => {
+    const {data, error} = domain
+      .gaugeSchemaOn(TODAY, '2026-01-04')
+      .safeParse({...world.gauge, lastCalibrated, recalibrated});
+    return data?.pastCalibrations ?? error.issues[0].message;
+  };
+  assert.equal(enter('2027-01-04'), 'Choose one');
+  assert.deepEqual(enter('2027-01-04', true), ['2026-01-04']);
+  assert.deepEqual(enter('2027-01-04', false), []);
+  assert.deepEqual(enter('2026-01-04'), []);
+  assert.deepEqual(enter('2026-01-02', false), []);
+  assert.match(enter('2026-01-02', true), /^Before the last calibration/);
+});
+
 test('the time of a test is read from a number pad, and goes with its day', () => {
   assert.deepEqual(
     ['1430', '930', '9.30', ' 00:05 ', '2400', '14:3', 'noon'].map(

@@ -43,11 +43,7 @@ export default function GaugeForm({navigation, route}) {
       removable={gaugeId && {type: 'gauge', label: words.remove, screens: 1}}>
       <Card>
         <GaugeFields>
-          <FormField
-            name="pastCalibrations"
-            as={PastCalibrations}
-            stored={stored.data?.lastCalibrated}
-          />
+          <PastCalibrations stored={stored.data?.lastCalibrated} />
         </GaugeFields>
         {gaugeId ? <FormField name="active" as={StatusField} /> : null}
       </Card>

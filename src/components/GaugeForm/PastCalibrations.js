@@ -1,43 +1,56 @@
-import {Chip, Toggle} from 'common/Choices/Choices';
+import {Chip} from 'common/Choices/Choices';
+import ChoiceField from 'common/Field/ChoiceField';
 import Field from 'common/Field/Field';
 import {useFieldValues} from 'common/Form/FieldScope';
+import FormField from 'common/Form/FormField';
 import {Wrap} from 'common/Layout/Layout';
-import {formatDay, PAST_CALIBRATIONS_KEPT} from 'domain/index';
+import {formatDay} from 'domain/index';
 import strings from 'localization/strings';
 import without from 'lodash/without';
-import xor from 'lodash/xor';
 
 const words = strings.gauge;
 
-/** A new date only fixes the `stored` one, unless the tester says that both were calibrations. */
-export default function PastCalibrations({stored, value = [], onChange}) {
-  const [entered] = useFieldValues('lastCalibrated');
-  const earlier = without(value, stored);
-  const toggle = day =>
-    onChange(xor(value, [day]).sort().slice(-PAST_CALIBRATIONS_KEPT));
+const REASONS = [
+  {value: true, label: words.recalibrated},
+  {value: false, label: words.mistyped},
+];
+
+function PastDates({value = [], onChange}) {
+  return value.length > 0 ? (
+    <Field label={words.past}>
+      <Wrap>
+        {value.map(day => (
+          <Chip
+            key={day}
+            icon="close"
+            label={words.removePast(formatDay(day))}
+            onPress={() => onChange(without(value, day))}
+          />
+        ))}
+      </Wrap>
+    </Field>
+  ) : null;
+}
+
+/** A gauge's earlier dates, and whether the `stored` one joins them when another is entered. */
+export default function PastCalibrations({stored}) {
+  const [entered, recalibrated] = useFieldValues(
+    'lastCalibrated',
+    'recalibrated',
+  );
   return (
     <>
-      {entered > stored && (
-        <Toggle
-          label={words.recalibrated(formatDay(stored))}
-          checked={value.includes(stored)}
-          onPress={() => toggle(stored)}
+      {stored && entered !== stored && (
+        <FormField
+          name="recalibrated"
+          label={words.whyChanged}
+          as={ChoiceField}
+          options={REASONS}
+          hint={words.oldDate[recalibrated]?.(formatDay(stored))}
+          required
         />
       )}
-      {earlier.length > 0 && (
-        <Field label={words.past}>
-          <Wrap>
-            {earlier.map(day => (
-              <Chip
-                key={day}
-                icon="close"
-                label={words.removePast(formatDay(day))}
-                onPress={() => toggle(day)}
-              />
-            ))}
-          </Wrap>
-        </Field>
-      )}
+      <FormField name="pastCalibrations" as={PastDates} />
     </>
   );
 }

@@ -8,7 +8,7 @@ import {saveRecord} from 'services/storage/edits';
 /** The props of a form that edits `gauge`, or adds one. */
 export const gaugeForm = gauge => ({
   title: gauge ? strings.gauge.edit : strings.gauge.add,
-  schema: gaugeSchemaOn(toLocalDay(new Date())),
+  schema: gaugeSchemaOn(toLocalDay(new Date()), gauge?.lastCalibrated),
   values: gauge ?? {
     id: newId(),
     make: '',

@@ -140,7 +140,14 @@ export default {
     edit: 'Edit gauge',
     remove: 'Delete gauge',
     lastCalibrated: 'Last calibration date',
-    recalibrated: date => `Recalibrated: keep ${date} for earlier tests`,
+    whyChanged: 'Why has the date changed?',
+    recalibrated: 'Recalibrated',
+    mistyped: 'It was wrong',
+    // By whether it was recalibrated.
+    oldDate: {
+      true: date => `${date} is kept for earlier tests.`,
+      false: date => `${date} is removed.`,
+    },
     past: 'Earlier calibrations',
     removePast: date => `Remove ${date}`,
     interval: 'Calibration interval (months)',
@@ -168,6 +175,7 @@ export default {
     rulesSummary: 'Fixed due dates, days to repair and to file, your number',
     testerNoHint:
       'If it has given you one, its reports print that in place of your usual number.',
+    testerNoExpiry: 'That number is valid until',
     fixedHint:
       'A device stays due in the same month, even if it is tested early or late.',
     filingHint:
