@@ -60,3 +60,6 @@ export function splitAddress(text) {
     postcode: POSTCODE.exec(ending)?.[1] ?? '',
   };
 }
+
+export const formatGap = ({gap, gapUnit}) =>
+  gap && joinParts([gap.trim(), gapUnit], ' ');

@@ -1,6 +1,12 @@
 import {formatSize, hasBypass, isInspected, SHUT_OFFS} from '../devices.js';
 import {getAppLocale} from '../locale.js';
-import {formatAddress, formatGauge, formatType, joinParts} from '../naming.js';
+import {
+  formatAddress,
+  formatGap,
+  formatGauge,
+  formatType,
+  joinParts,
+} from '../naming.js';
 import {
   getReportWording,
   getWording,
@@ -68,9 +74,9 @@ export function describeDevice(
 
 const isInspection = ({frozen}) => isInspected(frozen.header.device.type);
 
-const listFindings = ({result, gap, gapUnit}, labels) => [
-  [labels.result, terms.results[result]],
-  [labels.gap, gap && joinParts([gap.trim(), gapUnit], ' ')],
+const listFindings = (report, labels) => [
+  [labels.result, terms.results[report.result]],
+  [labels.gap, formatGap(report)],
 ];
 
 const listMeasurements = (report, labels) => [

@@ -32,14 +32,19 @@ function fillInAfresh(draft, current) {
   };
 }
 
-/** The details in which a correction differs from the `current` records, each with its text as `reported` and `today`. */
-export function listDifferences(draft, current) {
-  const own = {...draft, frozen: getBasis(draft, current)};
-  const fresh = fillInAfresh(draft, current);
-  return listDetails()
+const compareDetails = (own, fresh) =>
+  listDetails()
     .map(it => ({...it, reported: it.format(own), today: it.format(fresh)}))
     .filter(({reported, today}) => reported !== today);
-}
+
+const withBasis = (draft, current) => ({
+  ...draft,
+  frozen: getBasis(draft, current),
+});
+
+/** The details in which a correction differs from the `current` records, each with its text as `reported` and `today`. */
+export const listDifferences = (draft, current) =>
+  compareDetails(withBasis(draft, current), fillInAfresh(draft, current));
 
 /** Whether a part of the header is of another record now, as after a move. Older reports kept no ids. */
 function isMoved({part}, draft, fresh) {
@@ -76,6 +81,13 @@ function take(draft, detail, current) {
 /** A correction with today's details of these labels. */
 export const withTodaysDetails = (draft, chosen, current) =>
   takeDifferences(draft, current, current, chosen);
+
+/** All that would change if a correction took every difference. Another authority also brings its limits and licence. */
+export function listChangesToToday(draft, current) {
+  const chosen = listDifferences(draft, current).map(it => it.label);
+  const updated = withTodaysDetails(draft, chosen, current);
+  return compareDetails(withBasis(draft, current), withBasis(updated, current));
+}
 
 /** A correction with what one edit changed, given the records `before` and `after` it. */
 export const withRecordEdit = (draft, before, after) =>

@@ -1,6 +1,6 @@
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
-import {copyFailedTest} from './links.js';
+import {copyFailedTest, isFailureUndone} from './links.js';
 
 const KEPT_BY_DRAFT = [
   'header',
@@ -83,6 +83,12 @@ export const asPlainTest = retest => ({
   retestOfId: null,
   frozen: omit(retest.frozen, 'before'),
 });
+
+/** A draft as a plain test, if the failure that it follows no longer stands. */
+export const followFailure = (draft, history) =>
+  isFailureUndone(history.findTest(draft.retestOfId))
+    ? asPlainTest(draft)
+    : draft;
 
 /** A draft that no longer corrects or follows any of these reports. */
 export function unlinkDraft(draft, reportIds) {

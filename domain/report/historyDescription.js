@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 import {FIELDS_BY_TYPE, isInspected} from '../devices.js';
-import {formatGauge, joinParts} from '../naming.js';
+import {formatGap, formatGauge, joinParts} from '../naming.js';
 import {historyWords as words} from '../wording/history.js';
 import {getReportWording} from '../wording/index.js';
 import {EMPTY_HISTORY, listOutdatedSources} from './history.js';
@@ -61,7 +61,7 @@ function getFailedTest({retestOfId, frozen: {before, header}}, history) {
 }
 
 function describeRetest(report, history) {
-  const {terms, formatDay} = getReportWording(report);
+  const {labels, terms, formatDay} = getReportWording(report);
   const {failures = [], ...failed} = getFailedTest(report, history);
   const {
     testDate,
@@ -81,6 +81,7 @@ function describeRetest(report, history) {
       title: beforeTitle(formatDay(testDate), number),
       note: joinParts(
         [
+          failed.gap && `${labels.gap}: ${formatGap(failed)}`,
           isInspected(failed.deviceType) &&
             joinParts([words.failedInspection, failed.comments?.trim()], ': '),
           gauge && words.gauge(formatGauge(gauge), formatDay(gaugeCertDate)),

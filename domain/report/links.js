@@ -13,7 +13,7 @@ export const copyFailedTest = failed => ({
   ...pick(failed.frozen, ['gauge', 'warnings']),
   deviceType: failed.frozen.header.device.type,
   ...(isInspected(failed.frozen.header.device.type) &&
-    pick(failed, 'comments')),
+    pick(failed, ['comments', 'gap', 'gapUnit'])),
   ...(failed.override && {
     override: {result: failed.result, reason: failed.overrideReason},
   }),

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {
+  day,
   email,
   id,
   line,
@@ -17,6 +18,7 @@ export const authoritySchema = z.object({
   filingDays: optional(wholeNumber(1, 365)),
   /** The number by which it knows the tester, if that is not their own. */
   licenceNo: line,
+  licenceExpiry: optional(day),
 });
 
 export const authorityType = {schema: authoritySchema};

@@ -67,6 +67,14 @@ export const underNamedAuthority = ({authority}, current) => ({
     authority && (current.pastAuthorities?.[authority.id] ?? current.authority),
 });
 
+/** A number and its expiry belong together, so both are the authority's or both the tester's. */
+function getLicence({authority, tester}) {
+  const {licenceNo, licenceExpiry = null} = authority?.licenceNo
+    ? authority
+    : tester;
+  return {licenceNo, licenceExpiry};
+}
+
 /** Copies the header's fields from the current records. */
 export function buildHeader({predecessor, ...records}) {
   const copy = part =>
@@ -79,9 +87,6 @@ export function buildHeader({predecessor, ...records}) {
     },
     authority: records.authority ? copy('authority') : null,
     device: {...copy('device'), replacedSerial: predecessor?.serial ?? null},
-    tester: {
-      ...copy('tester'),
-      licenceNo: records.authority?.licenceNo || records.tester.licenceNo,
-    },
+    tester: {...copy('tester'), ...getLicence(records)},
   };
 }

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {DEVICE_TYPES} from '../devices.js';
+import {DEVICE_TYPES, GAP_UNITS} from '../devices.js';
 import {UNITS} from '../testing/pressure.js';
 import {choice, day, id, line, NOTE_LENGTH, text} from './fields.js';
 import {
@@ -38,6 +38,8 @@ export const historyFields = {
       gauge: gauge.nullish(),
       gaugeCertDate: day.nullish(),
       comments: z.string().max(NOTE_LENGTH).optional(),
+      gap: text().optional(),
+      gapUnit: choice(GAP_UNITS).optional(),
       warnings: warnings.optional(),
       override: z
         .object({result, reason: z.string().max(NOTE_LENGTH)})

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {withTodaysDetails} from 'domain/index';
+import {listChangesToToday, withTodaysDetails} from 'domain/index';
 import {removeRecord} from 'services/records/entry/removal';
+import {listDrafts} from 'services/records/reports/reports';
 import {readCurrent} from 'services/records/reports/testing';
 import {
   listLimitOwners,
@@ -9,7 +10,7 @@ import {
   resetCriteria,
   saveCriteria,
 } from 'services/records/settings/passLimits';
-import {updateRecord} from 'services/storage/edits';
+import {saveRecord, updateRecord} from 'services/storage/edits';
 import {readRecords} from 'services/storage/reads';
 import {openPhoneDatabase, storeWorld} from '../support/phone.js';
 import {reportingOn, stopClock} from '../support/reporting.js';
@@ -86,6 +87,35 @@ test('a correction keeps the limits and whose they were, until it takes today’
   );
 });
 
+test('a draft’s row goes by its authority’s limits', async () => {
+  const {db, authority, begin, setRpz} = await setUp();
+  await saveRecord(db, 'report', await begin());
+  const result = async () => (await listDrafts(db, {page: 0}))[0].result;
+  assert.equal(await result(), 'pass');
+  await setRpz(authority, {limits: {cv1: 6.5}});
+  assert.equal(await result(), 'fail');
+});
+
+test('a correction lists the limits and licence that today’s authority would bring', async () => {
+  const {db, authority, record, begin, setRpz, leaveAuthority} = await setUp({
+    authority: {licenceNo: 'EW-88'},
+  });
+  await setRpz(authority, {limits: {cv1: 6.5}});
+  const draft = await begin({corrects: await record()});
+  await leaveAuthority();
+  assert.deepEqual(
+    listChangesToToday(draft, await readCurrent(db, draft.deviceId)).map(it => [
+      it.label,
+      it.today.split(',')[0],
+    ]),
+    [
+      ['Water authority', ''],
+      ['Licence number', 'BF-20417'],
+      ['Pass limits', 'Check valve 1 ≥ 5.0 psi'],
+    ],
+  );
+});
+
 test('a report prints the authority’s own number for the tester', async () => {
   const {record, print, leaveAuthority} = await setUp({
     authority: {licenceNo: 'EW-88'},
@@ -94,6 +124,21 @@ test('a report prints the authority’s own number for the tester', async () => 
   await leaveAuthority();
   assert.match(await print(report), /Licence number: EW-88/);
   assert.match(await print(await record()), /Licence number: BF-20417/);
+});
+
+test('an authority’s number prints with its own expiry, and never the tester’s', async () => {
+  const {db, authority, record, print} = await setUp({
+    authority: {licenceNo: 'EW-88'},
+    tester: {licenceExpiry: '2028-03-01'},
+  });
+  assert.doesNotMatch(await print(await record()), /Licence expiry/);
+  const change = fields => updateRecord(db, 'authority', authority.id, fields);
+  await change({licenceExpiry: '2026-10-01'});
+  const lapsed = await record();
+  assert.match(await print(lapsed), /Licence expiry: 1 Oct 2026/);
+  assert.deepEqual(lapsed.frozen.warnings, ['licenceExpired']);
+  await change({licenceNo: ''});
+  assert.match(await print(await record()), /Licence expiry: 1 Mar 2028/);
 });
 
 test('an authority’s rules are deleted with it', async () => {

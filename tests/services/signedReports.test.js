@@ -4,7 +4,7 @@ import {test} from 'node:test';
 import {listFileNames, listReportsSince, verifyReport} from 'domain/index';
 import omit from 'lodash/omit.js';
 import {listDrafts} from 'services/records/reports/reports';
-import {readTestStart} from 'services/records/reports/testing';
+import {findDraft, readTestStart} from 'services/records/reports/testing';
 import {readHistory} from 'services/storage/history';
 import {saveRecord} from 'services/storage/edits';
 import {FAILING, openReporting, stopClock} from '../support/reporting.js';
@@ -62,6 +62,7 @@ test('a draft is no retest once its failure is corrected to a pass', async () =>
   await saveRecord(db, 'report', draft);
   await record({corrects: failed, typed: {}});
   assert.equal((await listDrafts(db, {page: 0}))[0].retestOfId, null);
+  assert.equal((await findDraft(db, draft)).retestOfId, null);
   const report = await complete(draft);
   assert.equal(report.retestOfId, null);
   assert.doesNotMatch(await print(report), /Retest|Earlier test/);
@@ -74,6 +75,19 @@ test('a retest does not print “None” beside the earlier repairs', async () =
   assert.match(text, /Repairs on 2 Nov 2026: New spring/);
   assert.doesNotMatch(text, /Repairs made/);
   assert.match(await print(await record()), /Repairs made: None/);
+});
+
+test('an air gap’s retest prints the gap that failed', async () => {
+  const {record, print} = await openReporting({device: {type: 'AG'}});
+  await record({inspectionResult: 'fail', gap: '0.5', gapUnit: 'in'});
+  const retest = await record({
+    inspectionResult: 'pass',
+    gap: '50',
+    gapUnit: 'mm',
+  });
+  const text = await print(retest);
+  assert.match(text, /Measured gap: 0\.5 in\. The device failed/);
+  assert.match(text, /Measured gap: 50 mm/);
 });
 
 test('only a detector prints that its bypass serial is not recorded', async () => {

@@ -1,4 +1,5 @@
 import {Toggle} from 'common/Choices/Choices';
+import DateField from 'common/Field/DateField';
 import FormField from 'common/Form/FormField';
 import {useFieldValues} from 'common/Form/FieldScope';
 import FoldedFields from 'common/Form/FoldedFields';
@@ -48,6 +49,28 @@ function FixedDatesField({value, onChange}) {
   );
 }
 
+function LicenceFields() {
+  const [licenceNo] = useFieldValues('licenceNo');
+  return (
+    <>
+      <FormField
+        name="licenceNo"
+        label={labels.testerNo}
+        kind="code"
+        hint={words.testerNoHint}
+      />
+      {licenceNo ? (
+        <FormField
+          name="licenceExpiry"
+          label={words.testerNoExpiry}
+          as={DateField}
+          optional
+        />
+      ) : null}
+    </>
+  );
+}
+
 /** Edits `authority`, or adds one. `onSaved` may get a stored namesake instead. */
 export default function AuthoritySheet({authority, onSaved, onClose}) {
   const offerResend = useResendOffer();
@@ -71,7 +94,7 @@ export default function AuthoritySheet({authority, onSaved, onClose}) {
       <FormField name="reportEmail" label={words.email} kind="email" />
       <FoldedFields
         inline
-        names={['repairDays', 'filingDays', 'licenceNo']}
+        names={['repairDays', 'filingDays', 'licenceNo', 'licenceExpiry']}
         title={words.rules}
         summary={words.rulesSummary}>
         <FormField name="fixedDueDates" as={FixedDatesField} />
@@ -87,12 +110,7 @@ export default function AuthoritySheet({authority, onSaved, onClose}) {
           kind="whole"
           hint={words.filingHint}
         />
-        <FormField
-          name="licenceNo"
-          label={labels.testerNo}
-          kind="code"
-          hint={words.testerNoHint}
-        />
+        <LicenceFields />
       </FoldedFields>
     </FormSheet>
   );

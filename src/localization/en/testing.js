@@ -45,6 +45,8 @@ export default {
     notCertified: 'Date not confirmed',
     certUnknown:
       'Enter the date of the certificate that was valid on the test day.',
+    newerCert: (newer, entered) =>
+      `The gauge was certified on ${newer}, but this report says ${entered}`,
     updateGauge: 'Save as a new calibration',
     gaugeUpdated: 'Gauge updated',
     minimum: limit => `Min ${limit}`,
@@ -105,6 +107,8 @@ export default {
       cancel: 'Go back',
     },
     resultIsFail: 'The result is Fail',
+    passNotInstalled:
+      'This Pass says that the device is not properly installed',
     noRepairs: 'This is a retest, and no repairs are recorded',
   },
   doubt: {

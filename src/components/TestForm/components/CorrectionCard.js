@@ -4,6 +4,7 @@ import Collapsible from 'common/Collapsible/Collapsible';
 import {useAnchor} from 'common/Field/Field';
 import {Wrap} from 'common/Layout/Layout';
 import Banner from 'common/Banner/Banner';
+import AuthoritySheet from 'containers/RecordFields/AuthoritySheet';
 import TesterSheet from 'containers/RecordFields/TesterSheet';
 import {Small} from 'common/Text/Text';
 import {
@@ -61,8 +62,9 @@ function useRecordEdits(edit) {
 }
 
 function SourceLinks({current, draft: {gaugeId, frozen}, navigate}) {
-  const {customer, site, device, tester} = current;
-  const [editingTester, setEditingTester] = useState(false);
+  const {customer, site, authority, device, tester} = current;
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
   const authorityId = frozen.limitsOf && frozen.header.authority?.id;
   const links = {
     ...(gaugeId && {
@@ -73,21 +75,25 @@ function SourceLinks({current, draft: {gaugeId, frozen}, navigate}) {
       navigate(ROUTES.customerForm, {customerId: customer.id}),
     [labels.site]: () =>
       navigate(ROUTES.siteForm, {customerId: customer.id, siteId: site.id}),
+    ...(authority && {[labels.authority]: () => setSheet('authority')}),
     [labels.device]: () =>
       navigate(ROUTES.deviceForm, {
         siteId: site.id,
         deviceId: device.id,
         mode: 'edit',
       }),
-    [labels.tester]: () => setEditingTester(true),
+    [labels.tester]: () => setSheet('tester'),
   };
   return (
     <Wrap>
       {Object.entries(links).map(([label, open]) => (
         <Chip key={label} icon="pencil-outline" label={label} onPress={open} />
       ))}
-      {editingTester ? (
-        <TesterSheet tester={tester} onClose={() => setEditingTester(false)} />
+      {sheet === 'authority' ? (
+        <AuthoritySheet authority={authority} onClose={close} />
+      ) : null}
+      {sheet === 'tester' ? (
+        <TesterSheet tester={tester} onClose={close} />
       ) : null}
     </Wrap>
   );

@@ -5,7 +5,7 @@ import {
   doubtTestDate,
   formatDay,
   hasLostOverride,
-  listDifferences,
+  listChangesToToday,
   terms,
   withDoubtAnswered,
   withTodaysDetails,
@@ -32,6 +32,7 @@ import {
   describeTestsSince,
   getCorrectionWarning,
 } from '../components/HistoryBanner';
+import {getOfferedCertDate} from '../gaugeState';
 import {getEntry, getPressureName} from '../readingState';
 
 const words = strings.test;
@@ -44,15 +45,22 @@ function listPoints(state, today, clockWarning) {
   const {draft, review, basis} = state;
   const {name, licenceNo} = basis.header.tester;
   const daysAgo = doubtTestDate(draft, today);
+  const certified = basis.gauge && getOfferedCertDate(state, today);
   const cautions = [
     getCorrectionWarning(state),
     changesNothing(draft, state.current, today) && words.correction.unchanged,
     ...describeTestsSince(state),
     clockWarning,
     daysAgo && words.oldTest(formatDay(draft.testDate), daysAgo),
+    !draft.replacesId &&
+      certified > draft.gaugeCertDate &&
+      words.newerCert(formatDay(certified), formatDay(draft.gaugeCertDate)),
     ...review.warnings.map(code => terms.warnings[code]),
     hasLostOverride(draft, review) &&
       words.overrideLost(terms.results[review.result]),
+    review.result === 'pass' &&
+      draft.properlyInstalled === false &&
+      words.passNotInstalled,
     lacksRepairs(state) && words.noRepairs,
     !(name && licenceNo) && words.testerMissing,
   ];
@@ -120,7 +128,7 @@ export function useFinishing(
   }
 
   async function settleDifferences(state) {
-    const differences = listDifferences(state.draft, state.current);
+    const differences = listChangesToToday(state.draft, state.current);
     const points = differences.map(describeDifference);
     const answer =
       points.length > 0 ? await ask({...words.correction.ask, points}) : 'keep';

@@ -1,6 +1,6 @@
 import {
   toLocalDay,
-  isFailureUndone,
+  followFailure,
   listOutdatedSources,
   previewReport,
 } from 'domain/index';
@@ -14,11 +14,17 @@ import {
 import {readListed} from 'services/records/entry/devices';
 import {readTestSettings} from './testing';
 
-/** What a draft would come to as it stands. Its header and history have no say in that. */
+/** What a draft would come to as it stands. Of its authority, only the limits have a say in that. */
 const getDraftResult = (draft, device, settings) =>
   previewReport(
     draft,
-    {...settings, device, site: device.site, customer: device.customer},
+    {
+      ...settings,
+      device,
+      site: device.site,
+      customer: device.customer,
+      authority: {id: device.site.authorityId},
+    },
     toLocalDay(new Date()),
   ).result;
 
@@ -44,10 +50,7 @@ export async function toReportRows(db, reports) {
     const device = devices[item.deviceId];
     return {
       ...withDelivery(item),
-      ...(state === 'draft' &&
-        isFailureUndone(history.findTest(report.retestOfId)) && {
-          retestOfId: null,
-        }),
+      ...(state === 'draft' && followFailure(report, history)),
       device,
       result:
         report.result ?? (device && getDraftResult(report, device, settings)),

@@ -2,6 +2,7 @@ import {
   makeRetest,
   completeReport,
   findOpenFailure,
+  followFailure,
   isOldFailure,
   labels,
   listReportsBefore,
@@ -79,14 +80,16 @@ export async function findDraft(db, {deviceId, corrects}) {
     "AND deviceId = ? AND +status = 'draft' ORDER BY updatedAt DESC",
     [deviceId],
   );
-  if (!corrects) {
-    return drafts.find(draft => !draft.replacesId) ?? null;
+  if (drafts.length === 0) {
+    return null;
   }
-  const {findTest} = await readHistory(db, deviceId);
-  return (
-    drafts.find(draft => findTest(draft.replacesId) === findTest(corrects)) ??
-    null
+  const history = await readHistory(db, deviceId);
+  const draft = drafts.find(({replacesId}) =>
+    corrects
+      ? history.findTest(replacesId) === history.findTest(corrects)
+      : !replacesId,
   );
+  return draft ? followFailure(draft, history) : null;
 }
 
 /** A correction if one is asked for, the retest of a recent failure, or else a plain test. */
