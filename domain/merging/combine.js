@@ -7,6 +7,7 @@ import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import {toAddressKey, toKey} from '../keys.js';
+import {listNational} from '../phoneNumbers.js';
 import {listEmails, listPhones, MAX_OTHER_EMAILS} from '../schemas/customer.js';
 import {MAX_ALIASES, NOTE_LENGTH} from '../schemas/fields.js';
 import {labels} from '../wording/index.js';
@@ -37,6 +38,27 @@ const fillBlanks = (first, second) =>
 
 const withLabel = label => value => `${label}: ${value}`;
 
+const SITE_CONTACT_LABELS = {
+  contactName: labels.siteContact,
+  contactPhone: labels.sitePhone,
+  contactEmail: labels.siteEmail,
+};
+
+const CONTACT_LABELS = [
+  labels.phone,
+  labels.email,
+  ...Object.values(SITE_CONTACT_LABELS),
+];
+
+/** The contacts that a merge put into notes, by which a search still has to find the record. */
+export const listNotedContacts = notes =>
+  notes.split('\n').flatMap(line => {
+    const [label, value] = line.split(': ');
+    return value && CONTACT_LABELS.includes(label)
+      ? [value, ...listNational(value)]
+      : [];
+  });
+
 /** For each type, the fields that need more than `fillBlanks`, and the contacts that have no field left. */
 const COMBINERS = {
   customer(first, second) {
@@ -63,11 +85,7 @@ const COMBINERS = {
   },
   site: (first, second) => ({
     former: second.former && first.former,
-    leftOver: Object.entries({
-      contactName: labels.siteContact,
-      contactPhone: labels.sitePhone,
-      contactEmail: labels.siteEmail,
-    })
+    leftOver: Object.entries(SITE_CONTACT_LABELS)
       .filter(([field]) => first[field] && second[field])
       .filter(([field]) => first[field] !== second[field])
       .map(([field, label]) => withLabel(label)(second[field])),

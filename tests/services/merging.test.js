@@ -81,6 +81,27 @@ test('after a merge, either name, the email address and the mobile number find t
   }
 });
 
+test('a contact that a merge put into the notes still finds the customer', async () => {
+  const {db, world, duplicate, listIds} = await setUp(
+    {
+      customer: {
+        phone: '555 0100',
+        otherPhone: '555 0101',
+        notes: 'Pays: late',
+      },
+      site: {contactPhone: '555 0102'},
+    },
+    {customer: {phone: '555 0198'}, site: {contactPhone: '555 0199'}},
+  );
+  await mergeWorlds(db, 'customer', world, duplicate);
+  for (const search of ['555 0198', '555 0199']) {
+    assert.deepEqual(await listIds(listCustomers, {search}), [
+      world.customer.id,
+    ]);
+  }
+  assert.deepEqual(await listIds(listCustomers, {search: 'late'}), []);
+});
+
 test('merging customers goes on to their site and device, whose reports stay as they are', async () => {
   const {db, world, duplicate, addReport, listIds} = await setUp(
     {},

@@ -2,6 +2,7 @@ import {
   fold,
   listEmails,
   listNational,
+  listNotedContacts,
   listPhones,
   toNameKey,
   toNameWordsKey,
@@ -10,7 +11,7 @@ import {
 } from 'domain/index';
 
 export const customers = {
-  revision: 3,
+  revision: 4,
   columns: [
     'sortKey',
     'nameKey',
@@ -38,6 +39,7 @@ export const customers = {
       ...listPhones(customer).flatMap(listNational),
       customer.address,
       ...listEmails(customer),
+      ...listNotedContacts(customer.notes),
     ]),
   }),
   indexes: {

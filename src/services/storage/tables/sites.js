@@ -2,6 +2,7 @@ import {
   fold,
   formatSite,
   listNational,
+  listNotedContacts,
   toAddressKey,
   toRouteKey,
   toSearchColumns,
@@ -21,7 +22,7 @@ const SEARCHED = [
 ];
 
 export const sites = {
-  revision: 4,
+  revision: 5,
   columns: [
     'sortKey',
     'cityKey',
@@ -43,6 +44,7 @@ export const sites = {
       ...SEARCHED.map(field => site[field]),
       ...listNational(site.contactPhone),
       ...site.aliases,
+      ...listNotedContacts(site.accessNotes),
     ]),
   }),
   indexes: {
