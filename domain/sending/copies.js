@@ -1,3 +1,4 @@
+import {MAX_REQUEST_IDS} from '../schemas/index.js';
 import {
   findByAddress,
   listAddressees,
@@ -19,6 +20,20 @@ export const isOpenFailure = (send, state) =>
   send.status === 'failed' &&
   [null, 'mayHaveArrived'].includes(send.failureKind) &&
   !isOutdated(send, state);
+
+/** A send as it is queued, for its first try or another. */
+export const toNextTry = ({requestIds = [], ...send}, requestId) => ({
+  delivered: [],
+  sentAt: null,
+  ...send,
+  requestIds: [...requestIds, requestId]
+    .filter(Boolean)
+    .slice(-MAX_REQUEST_IDS),
+  status: 'queued',
+  failureKind: null,
+  dismissed: false,
+  error: null,
+});
 
 /** A send's status or, if it failed, its kind of failure. */
 export function getSendState(send, state) {

@@ -1,6 +1,7 @@
 import {formatNumericDay} from '../dates.js';
 import {hasBypass, INCHES_BY_MM, VALVES_BY_TYPE} from '../devices.js';
-import {formatAddress, formatType, joinParts} from '../naming.js';
+import {formatAddress, formatType} from '../naming.js';
+import {historyWords} from '../wording/history.js';
 import {labels, printed, terms} from '../wording/index.js';
 
 const DECIMALS = {'¼': '.25', '⅜': '.375', '½': '.5', '¾': '.75'};
@@ -22,31 +23,29 @@ function formatNumber({value = null, didNotOpen} = {}) {
 }
 
 /** An assembly's readings, each with its mark. */
-const listReadings = ({deviceType, readings, title}, assembly) =>
+const listReadings = ({deviceType, readings}, assembly) =>
   VALVES_BY_TYPE[deviceType]
     .filter(valve => valve.assembly === assembly)
     .map(({field}) => {
       const number = formatNumber(readings[field]);
       const mark = terms.seals[readings[field]?.closedTight];
-      const label = [title, terms.fields[field], number && mark];
-      return [joinParts(label, ' · '), number ?? mark];
+      return [terms.fields[field], number ?? mark, number && mark];
     });
 
-/** A completed report's `{label, value}`s, in the order and the forms that a portal asks for. */
+/** A completed report's `{label, value, mark}`s, in the order and the forms that a portal asks for. */
 export function listPortalValues(report) {
   const {unit, readings, frozen} = report;
   const {customer, site, device, tester} = frozen.header;
   const bypass = (hasBypass(device.type) && device.bypass) || {};
-  const tests = [
-    frozen.before && {
-      ...frozen.before,
-      title: `${terms.results.fail}, ${formatDay(frozen.before.testDate)}`,
-    },
-    {deviceType: device.type, readings},
-  ].filter(Boolean);
-  const listOf = assembly => tests.flatMap(it => listReadings(it, assembly));
+  const listOf = assembly => [
+    ...(frozen.before ? listReadings(frozen.before, assembly) : []).map(
+      ([label, ...rest]) => [historyWords.initial(label), ...rest],
+    ),
+    ...listReadings({deviceType: device.type, readings}, assembly),
+  ];
   return [
     [labels.testDate, formatDay(report.testDate)],
+    [historyWords.initial(labels.testDate), formatDay(frozen.before?.testDate)],
     [labels.authorityRef, device.authorityRef],
     [labels.accountNo, site.accountNo],
     [printed.serviceAddress, formatAddress(site)],
@@ -79,5 +78,5 @@ export function listPortalValues(report) {
     [labels.certDate, formatDay(report.gaugeCertDate)],
   ]
     .filter(([, value]) => value)
-    .map(([label, value]) => ({label, value: String(value)}));
+    .map(([label, value, mark]) => ({label, value: String(value), mark}));
 }

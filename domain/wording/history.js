@@ -11,6 +11,7 @@ export const historyWords = {
   retestOf: 'Retest of report',
   readings: 'Readings',
   beforeRepair: (day, number) => `Before repair: ${day}, report ${number}`,
+  initial: label => `Initial: ${label}`,
   afterRepair: 'After repair',
   beforeRetest: (day, number) => `Earlier test: ${day}, report ${number}`,
   retest: 'Retest',

@@ -7,8 +7,8 @@ import uniqBy from 'lodash/uniqBy.js';
 import {
   getDefaults,
   listUndelivered,
-  MAX_REQUEST_IDS,
   nextUpdatedAt,
+  toNextTry,
 } from '../../domain/index.js';
 import {checkRecipients} from '../accounts/mailAllowances.js';
 import {Refusal} from '../refusal.js';
@@ -75,23 +75,9 @@ function makeTry({requestId, ...asked}, previous) {
   if (previous && !isRetry(previous, requestId)) {
     return [];
   }
-  const send = previous ?? {
-    ...getDefaults('emailSend'),
-    ...asked,
-    delivered: [],
-    requestedAt: new Date().toISOString(),
-    sentAt: null,
-  };
-  return {
-    ...send,
-    requestIds: [...send.requestIds, requestId]
-      .filter(Boolean)
-      .slice(-MAX_REQUEST_IDS),
-    status: 'queued',
-    failureKind: null,
-    dismissed: false,
-    error: null,
-  };
+  const requestedAt = new Date().toISOString();
+  const send = previous ?? {...getDefaults('emailSend'), ...asked, requestedAt};
+  return toNextTry(send, requestId);
 }
 
 /** Sends that no longer go to the same addresses part into emails of their own. */

@@ -3,19 +3,20 @@ import {aCustomer, aDevice, aReport, aSite} from '../support/samples.js';
 import {expect, test} from './fixtures.js';
 import {daysAway} from './tester.js';
 
-const moreDevices = (world, count) =>
+const moreDevices = (world, count, fields) =>
   Array.from({length: count}, (_, place) =>
     aDevice({
       siteId: world.site.id,
       serial: `B${place + 10}`,
       locationDesc: `Room ${place + 10}`,
+      ...fields,
     }),
   );
 
 const asEdits = (type, records) => records.map(record => ({type, record}));
 
-const withReports = count => world => {
-  const devices = moreDevices(world, count);
+const withReports = (count, fields) => world => {
+  const devices = moreDevices(world, count, fields);
   const reports = devices.map((device, place) =>
     aReport({...world, device}, {testDate: daysAway(-3 * place - 1)}),
   );
@@ -77,6 +78,11 @@ test('reports for an authority with only a portal are marked filed together', as
   await expect(tester.text('Not filed')).toHaveCount(0);
   await tester.open('B12');
   await tester.sees('EW-8841');
+  await tester.tap('Withdraw this report');
+  await tester.fill({Reason: 'Wrong device'});
+  await tester.tap('Withdraw', tester.sheet);
+  await tester.tap('Mark told');
+  await tester.sees('You have told Eastport Water');
 });
 
 test('a first email waits for the address to be confirmed, and whoever has it is not ticked again', async ({
@@ -167,6 +173,19 @@ test('a day of 15 houses goes out in at most 4 taps, and a fixed address is offe
     .toEqual(['fixed@home.example']);
 });
 
+test('once an authority’s reports are queued, Email all offers no Send', async ({
+  tester,
+}) => {
+  await tester.signInSeeded({}, withReports(1));
+  await tester.tap('To file: 1');
+  await tester.open('Eastport Water');
+  await tester.tap('Email all');
+  await tester.tap('Send');
+  await tester.sees('Authority: queued');
+  await tester.tap('Email all');
+  await tester.sees('already sent or queued');
+});
+
 test('after a restart, Mark filed takes only the report that was shared', async ({
   tester,
   page,
@@ -189,7 +208,13 @@ test('a portal’s values are on one desk screen, a tap copies one, and the next
   tester,
   page,
 }) => {
-  await tester.signInSeeded({authority: {reportEmail: null}}, withReports(2));
+  await tester.signInSeeded(
+    {authority: {reportEmail: null}},
+    withReports(2, {
+      type: 'RPDA',
+      bypass: {make: 'Watts', model: '009', serial: 'BY-1', sizeMm: 20},
+    }),
+  );
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.setViewportSize({width: 1280, height: 720});
   await tester.tap('To file: 2');

@@ -5,6 +5,7 @@ import {
   completeReport,
   filingFormSchemaOn,
   getFilingDeadline,
+  joinParts,
   listPortalValues,
   makeRetest,
   newCorrection,
@@ -170,6 +171,41 @@ test('filing a retest files the failure that it prints, until it is taken back',
   assert.equal(await countToFile(db), 2);
 });
 
+test('a portal also takes the first of two failures, which the last retest does not print', async () => {
+  const db = await openPhoneDatabase();
+  const world = await storeWorld(db);
+  const retest = (failed, typed, testDate) =>
+    complete(db, {
+      ...makeRetest(failed, aDraft(world, {typed})),
+      testDate,
+      repairs: 'New seat',
+    });
+  const first = await complete(db, aDraft(world, {typed: FAILING}));
+  const second = await retest(first, FAILING, '2026-11-03');
+  const passed = await retest(second, {}, '2026-11-04');
+  assert.deepEqual(await listToEnter(db, world.authority.id), [
+    first.id,
+    passed.id,
+  ]);
+  await file(db, [first, passed]);
+  assert.equal(await countToFile(db), 0);
+});
+
+test('a report is filed with the authority whose list it was on, though its site has another by then', async () => {
+  const db = await openPhoneDatabase();
+  const world = await storeWorld(db);
+  const reports = await addReports(db, world, 1);
+  const authorityId = randomUUID();
+  await saveRecord(db, 'authority', {id: authorityId, name: 'Westport'});
+  await updateRecord(db, 'site', world.site.id, {authorityId});
+  await markFiled(db, reports, {filedOn: '2026-12-03'}, world.authority.id);
+  const {delivery, otherHolders} = await readDelivery(db, reports[0].id);
+  assert.deepEqual(
+    [delivery.authority, otherHolders],
+    ['none', [world.authority.name]],
+  );
+});
+
 test('a new authority is owed a device’s latest report alone, and the old confirmation number is kept', async () => {
   const db = await openPhoneDatabase();
   const world = await storeWorld(db);
@@ -207,7 +243,9 @@ test('a portal gets the values in its order, with decimal inches and bare readin
     device: {sizeMm: 20},
   });
   assert.deepEqual(
-    listPortalValues(aReport(world)).map(it => `${it.label}: ${it.value}`),
+    listPortalValues(aReport(world)).map(it =>
+      joinParts([`${it.label}: ${it.value}`, it.mark]),
+    ),
     [
       'Test date: 02/11/2026',
       'Service address: 14 Dock St, Eastport 02138',
@@ -217,9 +255,9 @@ test('a portal gets the values in its order, with decimal inches and bare readin
       'Model: 009M2',
       'Serial number: A4471',
       'Size (in): 0.75',
-      'Check valve 1 · Closed tight: 6.0',
-      'Relief valve · Closed tight: 2.5',
-      'Check valve 2 · Closed tight: 1.4',
+      'Check valve 1: 6.0, Closed tight',
+      'Relief valve: 2.5, Closed tight',
+      'Check valve 2: 1.4, Closed tight',
       'Result: Pass',
       'Tester: Sample Tester',
       'Licence number: BF-20417',

@@ -79,6 +79,15 @@ test('a waiting email follows its party, whichever phone fixes the address', asy
   });
 });
 
+test('a waiting email follows an address that is fixed while the one before it goes', async t => {
+  const {a, world, report, mailed} = await withReport(t);
+  await queueEmail(a.db, report, to(AUTHORITY));
+  await queueEmail(a.db, report, to(CUSTOMER));
+  a.afterAnswer = ({url}) => url.includes('/email') && setAddress(a, world);
+  await a.sync();
+  assert.deepEqual(mailed(), [[AUTHORITY], [FIXED]]);
+});
+
 test('a waiting email whose party has no address left fails, and says why', async t => {
   const {a, world, report, lastSend, mailed} = await withReport(t);
   await queueEmail(a.db, report, to(CUSTOMER));

@@ -1,5 +1,6 @@
 import Banner from 'common/Banner/Banner';
 import Button from 'common/Button/Button';
+import EmptyState from 'common/EmptyState/EmptyState';
 import FormField from 'common/Form/FormField';
 import SaveFailure from 'common/Form/SaveFailure';
 import {ButtonRow} from 'common/Layout/Layout';
@@ -21,13 +22,13 @@ import PortalValues from './PortalValues';
 
 const words = strings.filing.portal;
 
-function PortalStep({item, place, onNext}) {
+function PortalStep({item, authorityId, place, onNext}) {
   const {report, state, parties, namesAnother} = item;
   const today = useToday();
   const form = useRecordForm({
     schema: filingFormSchemaOn(today, []),
     values: {filedOn: today, confirmation: ''},
-    save: (db, values) => markFiled(db, [report], values),
+    save: (db, values) => markFiled(db, [report], values, authorityId),
   });
   const {isDirty, isSubmitting} = form.formState;
   const leave = useLeaveGuard(isDirty, isSubmitting);
@@ -64,11 +65,18 @@ function PortalStep({item, place, onNext}) {
   );
 }
 
-function PortalSteps({owedIds, onDone}) {
+function PortalSteps({authorityId, owedIds, onDone}) {
   // Sync never puts another report under the tester's hand.
   const [ids] = useState(owedIds);
   const [place, setPlace] = useState(0);
   const item = useRead(readDelivery, ids[place]);
+  if (ids.length === 0) {
+    return (
+      <Screen title={words.open}>
+        <EmptyState icon="bank-check" {...strings.filing.allFiled} />
+      </Screen>
+    );
+  }
   if (!isReady(item)) {
     return <LoadingOrErrorScreen title={words.open} query={item} />;
   }
@@ -82,6 +90,7 @@ function PortalSteps({owedIds, onDone}) {
     <PortalStep
       key={id}
       item={item.data}
+      authorityId={authorityId}
       place={words.place(shown + 1, ids.length)}
       onNext={goOn}
     />
@@ -90,9 +99,14 @@ function PortalSteps({owedIds, onDone}) {
 
 /** Steps through the reports that an authority is owed, for copying into its portal. */
 export default function Portal({navigation, route}) {
-  const owed = useRead(listToEnter, route.params.authorityId);
+  const {authorityId} = route.params;
+  const owed = useRead(listToEnter, authorityId);
   return isReady(owed) ? (
-    <PortalSteps owedIds={owed.data} onDone={navigation.goBack} />
+    <PortalSteps
+      authorityId={authorityId}
+      owedIds={owed.data}
+      onDone={navigation.goBack}
+    />
   ) : (
     <LoadingOrErrorScreen title={words.open} query={owed} />
   );

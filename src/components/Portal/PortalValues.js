@@ -11,10 +11,15 @@ import {copyText} from 'services/clipboard';
 import {tell} from 'services/prompts';
 import styles from './styles';
 
+/** More values than this fit a desk screen only at one line each. */
+const MOST_WRAPPED = 35;
+
 /** A tap copies a value. The last one copied stays marked, to keep the tester's place. */
 export default function PortalValues({report}) {
   const isWide = useWideScreen();
   const [copied, setCopied] = useState(null);
+  const values = listPortalValues(report);
+  const lines = isWide && values.length > MOST_WRAPPED ? 1 : 2;
   const copy = (label, value) =>
     copyText(value).then(
       () => setCopied(label),
@@ -22,7 +27,7 @@ export default function PortalValues({report}) {
     );
   return (
     <Card style={styles.values}>
-      {listPortalValues(report).map(({label, value}) => (
+      {values.map(({label, value, mark}) => (
         <Tap
           key={label}
           style={[
@@ -39,7 +44,10 @@ export default function PortalValues({report}) {
               tone="muted"
             />
             <Grow>
-              <Strong numberOfLines={2}>{value}</Strong>
+              <Strong numberOfLines={lines}>
+                {value}
+                {mark ? <Small> · {mark}</Small> : null}
+              </Strong>
             </Grow>
           </Row>
         </Tap>

@@ -64,7 +64,11 @@ export default function FilingActions({authorityId, authority, chosenIds}) {
         )}
       </ButtonRow>
       {marking ? (
-        <MarkFiledSheet reports={marking} onClose={() => setMarking(null)} />
+        <MarkFiledSheet
+          reports={marking}
+          authorityId={authorityId}
+          onClose={() => setMarking(null)}
+        />
       ) : null}
       {email.sheet}
     </>

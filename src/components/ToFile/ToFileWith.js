@@ -3,6 +3,7 @@ import List from 'common/List/List';
 import {useChoice} from 'common/List/useChoice';
 import Screen from 'common/Screen/Screen';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
+import {REPORT_COLUMNS} from 'containers/ReportRow/reportColumns';
 import ReportRow from 'containers/ReportRow/ReportRow';
 import {formatDevice} from 'domain/index';
 import {usePages, useRead} from 'hooks/useRead';
@@ -14,11 +15,19 @@ import {
   listToFileIds,
   readToFile,
 } from 'services/records/sending/filing';
-import {makeColumns} from './columns';
 import FilingActions from './FilingActions';
 import OwedPills from './OwedPills';
 
 const words = strings.filing;
+
+const makeColumns = authority => [
+  ...REPORT_COLUMNS,
+  {
+    title: strings.columns.deadline,
+    flex: 1.8,
+    cell: report => <OwedPills report={report} authority={authority} />,
+  },
+];
 
 function OwedReports({authorityId, authority, shared, navigation}) {
   const [sort, setSort] = useState({by: 'tested'});

@@ -9,7 +9,7 @@ import {markFiled} from 'services/records/sending/filing';
 
 const words = strings.filing;
 
-export default function MarkFiledSheet({reports, onClose}) {
+export default function MarkFiledSheet({reports, authorityId, onClose}) {
   const today = useToday();
   return (
     <FormSheet
@@ -17,7 +17,7 @@ export default function MarkFiledSheet({reports, onClose}) {
       action={words.mark}
       schema={filingFormSchemaOn(today, reports)}
       values={{filedOn: today, confirmation: ''}}
-      save={(db, values) => markFiled(db, reports, values)}
+      save={(db, values) => markFiled(db, reports, values, authorityId)}
       onSaved={() => toast(words.marked)}
       onClose={onClose}>
       <FormField

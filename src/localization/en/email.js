@@ -121,7 +121,6 @@ export default {
       open: 'Copy to portal',
       place: (number, count) =>
         `Report ${grouped(number)} of ${grouped(count)}`,
-      hint: 'Tap a value to copy it.',
       notCopied: 'Not copied',
       next: 'Mark filed and next',
       skip: 'Skip',

@@ -13,6 +13,7 @@ import {forAll, selectForAll, selectValue} from 'services/database/sql';
 import {edit} from 'services/storage/edits';
 import {parseBody} from 'services/storage/reads';
 import {storeAnswers} from './answers';
+import {pushAll} from './push';
 import {OUTBOX} from 'services/storage/unsent';
 
 /** Refusals that waiting will not cure. The tester sees them, with Retry. */
@@ -104,6 +105,8 @@ export async function sendOutbox(context) {
     ...Object.values(groupBy(reports, 'emailId')),
     ...chunk(notices, MAX_NOTICES_A_REQUEST),
   ]) {
+    // The tester may have fixed an address while the emails before this one went.
+    await pushAll(context);
     const rows = await handOver(
       db,
       ofRequest.map(send => send.id),

@@ -13,7 +13,6 @@ import {
   joinParts,
   labels,
   listChoices,
-  listOwedAddressees,
   SITE_CONTACT_SLOT,
 } from 'domain/index';
 import {useRead} from 'hooks/useRead';
@@ -76,6 +75,7 @@ function SendForm({notices, onClose, ...props}) {
     address: choice.address,
     label: labelChoice(choice, item),
   }));
+  const owed = Object.values(item.owed).flat();
   const cautions = [...notices, ...listCautions(item)];
   return (
     <FormSheet
@@ -86,7 +86,7 @@ function SendForm({notices, onClose, ...props}) {
         id: newId(),
         chosen: choices
           .map(it => it.address)
-          .filter(it => findByAddress(listOwedAddressees(item), it)),
+          .filter(it => findByAddress(owed, it)),
         others: '',
         message: '',
       }}

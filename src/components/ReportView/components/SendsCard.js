@@ -86,7 +86,7 @@ export default function SendsCard({reportId}) {
       title={words.title}
       aside={
         stands &&
-        delivery.authority === 'none' && (
+        ['none', 'oldAddress'].includes(delivery.authority) && (
           <Button
             kind="small"
             label={words.mark}

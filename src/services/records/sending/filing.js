@@ -113,7 +113,12 @@ export const listToFileIds = async (db, {authorityId}) =>
 /** The same for a portal, where a failure goes in with its retest. */
 export async function listToEnter(db, authorityId) {
   const rows = await selectOwed(db, authorityId);
-  const retested = new Set(rows.map(row => row.retestOfId));
+  const retested = new Set();
+  for (const {id, retestOfId} of [...rows].reverse()) {
+    if (!retested.has(id)) {
+      retested.add(retestOfId);
+    }
+  }
   return rows.map(row => row.id).filter(id => !retested.has(id));
 }
 
@@ -122,12 +127,18 @@ export async function readReports(db, ids) {
   return ids.map(id => byId[id]);
 }
 
-/** Marks each report filed with the authority that its site has. */
-export const markFiled = (db, reports, {filedOn, confirmation}) =>
+/** Marks each report filed with the authority whose list it was on, or else its site's. */
+export const markFiled = (
+  db,
+  reports,
+  {filedOn, confirmation},
+  listId = NO_AUTHORITY,
+) =>
   edit(db, async () => {
     const items = await readDeliveries(db, reports);
     return items.map(({report: {id}, parties, filing}) => {
-      const authorityId = parties.authority?.id ?? null;
+      const authorityId =
+        listId === NO_AUTHORITY ? (parties.authority?.id ?? null) : listId;
       const earlier = listFilings(filing)
         .filter(it => it.authorityId !== authorityId)
         .slice(0, MAX_EARLIER_FILINGS);

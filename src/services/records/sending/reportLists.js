@@ -4,6 +4,7 @@ import {
   plusDays,
   toSearchKey,
 } from 'domain/index';
+import map from 'lodash/map';
 import {PAGE_SIZE, pageClause} from 'services/database/sql';
 import {NEWEST_FIRST, orderReports} from 'services/records/reports/reportOrder';
 import {toReportRows} from 'services/records/reports/reportRows';
@@ -45,7 +46,7 @@ async function matchReports(db, search) {
       };
 }
 
-async function selectIds(
+async function selectReports(
   db,
   {search = '', sort = NEWEST_FIRST, ...filter},
   limit,
@@ -62,7 +63,7 @@ async function selectIds(
     ORDER BY ${orderReports(sort)} ${limit}`,
     [...used.map(name => filter[name]), ...match.params],
   );
-  return rows.map(row => row.id);
+  return readReports(db, map(rows, 'id'));
 }
 
 /** The first of the filtered reports that are unsent. */
@@ -71,11 +72,11 @@ export async function listUnsent(db, filter, most = MAX_AT_ONCE) {
   // Each read is twice the last, so that a long run of sent ones is soon passed.
   for (let done = 0, size = most; unsent.length < most; size *= 2) {
     const limit = `LIMIT ${size} OFFSET ${done}`;
-    const ids = await selectIds(db, {...filter, unsent: true}, limit);
-    const items = await readDeliveries(db, await readReports(db, ids));
+    const reports = await selectReports(db, {...filter, unsent: true}, limit);
+    const items = await readDeliveries(db, reports);
     items.filter(isUnsent).forEach(item => unsent.push(item.report));
     done += size;
-    if (ids.length < size) {
+    if (reports.length < size) {
       break;
     }
   }
@@ -87,7 +88,7 @@ export async function listReports(db, {page, ...filter}) {
   const start = page * PAGE_SIZE;
   const reports = filter.unsent
     ? (await listUnsent(db, filter, start + PAGE_SIZE)).slice(start)
-    : await readReports(db, await selectIds(db, filter, pageClause(page)));
+    : await selectReports(db, filter, pageClause(page));
   return toReportRows(db, reports);
 }
 

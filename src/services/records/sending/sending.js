@@ -2,9 +2,9 @@ import {
   isOpenFailure,
   isRepeat,
   listChoices,
-  MAX_REQUEST_IDS,
   planEmails,
   toAddressees,
+  toNextTry,
 } from 'domain/index';
 import strings from 'localization/strings';
 import {newId} from 'services/ids';
@@ -19,17 +19,11 @@ const toEdit = record => ({type: 'emailSend', record});
 
 /** The edits that put one email in the outbox, given the fields of each of its sends. */
 export function planQueuing(sends) {
-  const shared = {
-    batchId: sends.length > 1 ? newId() : null,
-    requestIds: [newId()],
-    status: 'queued',
-    delivered: [],
-    error: null,
-    requestedAt: new Date().toISOString(),
-    sentAt: null,
-  };
+  const batchId = sends.length > 1 ? newId() : null;
+  const requestId = newId();
+  const requestedAt = new Date().toISOString();
   return sends.map(({id = newId(), ...send}) =>
-    toEdit({id, ...send, ...shared}),
+    toEdit(toNextTry({id, ...send, batchId, requestedAt}, requestId)),
   );
 }
 
@@ -86,13 +80,9 @@ const changeFailures = (db, condition, params, change) =>
 
 export function retrySends(db, condition, params) {
   const requestId = newId();
-  return changeFailures(db, condition, params, ({requestIds}) => ({
-    status: 'queued',
-    failureKind: null,
-    dismissed: false,
-    error: null,
-    requestIds: [...requestIds, requestId].slice(-MAX_REQUEST_IDS),
-  }));
+  return changeFailures(db, condition, params, send =>
+    toNextTry(send, requestId),
+  );
 }
 
 const inEmailOf = ({id, batchId}) => ['emailId = ?', [batchId ?? id]];
