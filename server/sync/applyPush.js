@@ -1,22 +1,17 @@
 import {
-  isErased,
   isLocked,
   isMerged,
-  listChildLinks,
   listNamedReports,
   listParents,
   nextUpdatedAt,
-  RECORD_TYPES,
 } from '../../domain/index.js';
 import {concernsMerge, MergedRecords} from './mergedRecords.js';
-import {resolve, revive} from './resolve.js';
-import {refusals} from './wording.js';
+import {lacksParent, revive, reviveChildren, reviveParents} from './parents.js';
+import {resolve} from './resolve.js';
 
 const getRef = ({type, record}) => ({type, id: record.id});
 
 const toReportRef = id => ({type: 'report', id});
-
-const lacksParent = type => ({status: 422, message: refusals.noParent(type)});
 
 /** A change from a clock that runs ahead counts as made at `latest`. */
 function capTime(change, latest) {
@@ -37,9 +32,6 @@ function capTime(change, latest) {
  * database: the `ledger` (see ledger.js) reads and writes for it.
  */
 class Push {
-  /** Whether records changed that no answer tells the phone of. */
-  sideEffects = false;
-
   /** The ids under which the sender has another report than the server. */
   #conflicting = new Set();
 
@@ -50,37 +42,14 @@ class Push {
     this.now = Date.now();
     this.merged = new MergedRecords(ledger, async version => {
       if (!version.deleted) {
-        await this.#restoreParents(version);
+        await this.#ensureParents(version);
       }
-      this.#putAlongside(version);
+      this.ledger.putAlongside(version);
     });
   }
 
-  #putAlongside(version) {
-    this.ledger.put(version);
-    this.sideEffects = true;
-  }
-
-  /** Brings back what was deleted with a record that is back. */
-  async #restoreChildren({type, id}) {
-    for (const link of listChildLinks(type)) {
-      if (RECORD_TYPES[link.type].goesWithParent) {
-        for (const child of await this.ledger.loadChildren(link.type, id)) {
-          if (child.deleted && child.record.deletedWithParent) {
-            await this.#restore(child);
-          }
-        }
-      }
-    }
-  }
-
-  async #restore(tombstone) {
-    this.#putAlongside(revive(tombstone, nextUpdatedAt(tombstone, this.now)));
-    await this.#restoreChildren(getRef(tombstone));
-  }
-
-  /** Brings back deleted ancestors. Returns a refusal if the server lacks one. */
-  async #restoreParents(version) {
+  /** Returns a refusal if the server lacks a record that the version needs. */
+  async #ensureParents(version) {
     for (const id of listNamedReports(version)) {
       const [report] = await this.ledger.load([toReportRef(id)]);
       if (
@@ -90,27 +59,7 @@ class Push {
         return lacksParent('report');
       }
     }
-    for (const parent of listParents({
-      ...version,
-      record: version.placed ?? version.record,
-    })) {
-      const state =
-        this.ledger.getState(parent) ?? (await this.ledger.loadState(parent));
-      if (state === 'missing') {
-        return lacksParent(parent.type);
-      }
-      if (state === 'deleted') {
-        const [tombstone] = await this.ledger.load([parent]);
-        const refusal = isErased(tombstone)
-          ? {...lacksParent(parent.type), parentErased: true}
-          : await this.#restoreParents(tombstone);
-        if (refusal) {
-          return refusal;
-        }
-        await this.#restore(tombstone);
-      }
-    }
-    return null;
+    return reviveParents(this.ledger, version);
   }
 
   /** With no clock to go by, a phone knew what it wrote itself or had pulled. */
@@ -174,14 +123,14 @@ class Push {
       return {status: 409, message: conflict, version: stored};
     }
     for (const written of [version, copy].filter(it => it && !it.deleted)) {
-      const refusal = await this.#restoreParents(written);
+      const refusal = await this.#ensureParents(written);
       if (refusal) {
         return refusal;
       }
     }
     // After a restore the copy may be here already, and have been worked on since.
     if (copy && !(await this.ledger.load([getRef(copy)]))[0]) {
-      this.#putAlongside(copy);
+      this.ledger.putAlongside(copy);
     }
     if (version) {
       this.ledger.put({...version, source: this.source});
@@ -192,7 +141,7 @@ class Push {
     this.#keepLosers([...losers, ...remembered], stored, change);
     const held = this.ledger.get(getRef(sent));
     if (!held.deleted && (change.deleted || stored?.deleted)) {
-      await this.#restoreChildren(getRef(held));
+      await reviveChildren(this.ledger, held);
     }
     return held.changeId === sent.changeId && held.updatedAt === sent.updatedAt
       ? {status: 200}
@@ -240,6 +189,6 @@ export async function applyPush(ledger, checked, sender) {
     results: checked.map(
       each => answers.get(each) ?? {status: 422, message: each.problem},
     ),
-    sideEffects: push.sideEffects,
+    sideEffects: ledger.hasSideEffects,
   };
 }

@@ -16,6 +16,9 @@ export class Ledger {
   #lost = new Set();
   #newlyLost = [];
 
+  /** Whether records changed that no answer tells the phone of. */
+  hasSideEffects = false;
+
   constructor(store) {
     this.store = store;
   }
@@ -71,6 +74,12 @@ export class Ledger {
   put(version) {
     this.#hold(version);
     this.#written.set(keyOfVersion(version), version);
+  }
+
+  /** Puts a version that the phone did not send. */
+  putAlongside(version) {
+    this.put(version);
+    this.hasSideEffects = true;
   }
 
   /** Keeps a version that lost. It also marks its change as dealt with. */

@@ -1,10 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {isDeepStrictEqual} from 'node:util';
-import omit from 'lodash/omit.js';
 import {
   copyVersion,
   covers,
-  getClock,
   hasUnseenEdits,
   isErased,
   isLocked,
@@ -121,13 +119,3 @@ export function resolve(stored, change, {given, knewStored}) {
     ? resolveDraft(stored, change, given)
     : resolveEdit(stored, change, given);
 }
-
-/** A deleted record brought back. Its fields keep their writes. */
-export const revive = (tombstone, updatedAt) => ({
-  ...tombstone,
-  record: omit(tombstone.record, 'deletedWithParent'),
-  deleted: false,
-  clock: getClock(tombstone),
-  changeId: randomUUID(),
-  updatedAt,
-});
