@@ -8,7 +8,7 @@ const dueIn = days => ({
 });
 const short = days => formatShortDay(daysAway(days), today());
 
-test('from Home, texting a due customer and booking the visit takes six taps', async ({
+test('from Home, texting a due customer and booking the visit takes four taps', async ({
   page,
   tester,
 }) => {
@@ -24,10 +24,9 @@ test('from Home, texting a due customer and booking the visit takes six taps', a
   await tester.open(/^Harbor Laundry/);
   await tester.tap('Text');
   await tester.sees(`Texted ${short(0)}`);
-  await tester.tap('Book visit');
-  await tester.pick('Today', tester.sheet);
-  await tester.saveSheet({});
-  expect(tester.taps).toBe(6);
+  await tester.pick('Today');
+  await tester.sees(`Booked ${short(0)}`);
+  expect(tester.taps).toBe(4);
   expect(decodeURIComponent(await page.evaluate(() => window.opened))).toMatch(
     /^sms:5550102200\?&body=Hello, the backflow prevention device at 14 Dock St is due for testing on .* Sample Tester\n\nTo stop these notices, reply “No notices”\.$/,
   );

@@ -24,6 +24,7 @@ import {listUntestedIds, readDueSite} from 'services/records/due/dueSite';
 import {listDevicesByLocation} from 'services/records/due/siteRound';
 import {useWide} from 'theme/useWide';
 import ContactCard from './ContactCard';
+import QuickBooking from './QuickBooking';
 import SiteCard from './SiteCard';
 import SiteDeviceRow from './SiteDeviceRow';
 import SiteProgress from './SiteProgress';
@@ -45,11 +46,13 @@ export default function SiteDetail({navigation, route}) {
   if (!isReady(query)) {
     return <LoadingOrErrorScreen title={labels.site} query={query} />;
   }
-  const {site, customer, authority, visits} = query.data;
+  const {site, customer, authority, visits, wanted} = query.data;
   const untestedIds = listUntestedIds(query.data, today);
   const canBook =
     !isFormerPlace({site, customer}) &&
     devices.data?.some(device => !device.archived);
+  const isBooked = visits[0]?.state === 'booked';
+  const needsBooking = list && canBook && !isBooked && wanted.length > 0;
   const details = (
     <>
       <SiteSendRow siteId={siteId} />
@@ -67,6 +70,9 @@ export default function SiteDetail({navigation, route}) {
             onPress={() => setSheet({visit})}
           />
         ))}
+        {needsBooking ? (
+          <QuickBooking filter={{siteIds: [siteId], list, today}} />
+        ) : null}
         <SiteProgress siteId={siteId} />
       </ContactCard>
       {detailsFirst ? details : null}
@@ -105,7 +111,7 @@ export default function SiteDetail({navigation, route}) {
           />
           {canBook ? (
             <Button
-              kind={visits[0]?.state === 'booked' ? 'quiet' : 'filled'}
+              kind={isBooked ? 'quiet' : 'filled'}
               icon="calendar-check"
               label={strings.booking.book(1)}
               onPress={() => setSheet({})}

@@ -10,11 +10,11 @@ import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {toast} from 'services/prompts';
 import {
+  bookSuggested,
   bookVisits,
   cancelVisit,
   changeVisit,
 } from 'services/records/due/bookingEdits';
-import {listSuggested} from 'services/records/due/dueSite';
 import BookedDevicesField from './BookedDevicesField';
 
 const words = strings.booking;
@@ -30,9 +30,10 @@ export default function BookingSheet({siteIds, list, visit, onSaved, onClose}) {
     if (visit) {
       return changeVisit(db, visit, {...values, deviceIds, today});
     }
-    const devices =
-      deviceIds?.map(id => ({id, siteId: siteIds[0]})) ??
-      (await listSuggested(db, {...filter, day: values.bookedFor}));
+    if (!deviceIds) {
+      return bookSuggested(db, filter, values);
+    }
+    const devices = deviceIds.map(id => ({id, siteId: siteIds[0]}));
     return bookVisits(db, {...values, devices, today});
   }
 

@@ -8,6 +8,7 @@ import {selectForAll} from 'services/database/sql';
 import {newId} from 'services/ids';
 import {edit} from 'services/storage/edits';
 import {listOpenVisits, readBookings} from './bookings';
+import {listSuggested} from './dueSite';
 
 const toEdit = record => ({type: 'booking', record});
 
@@ -93,6 +94,12 @@ export const bookVisits = (db, wanted) =>
       ),
     ];
   });
+
+/** Books the devices that `listSuggested` gives for the `filter` on the visit's day. */
+export async function bookSuggested(db, filter, visit) {
+  const devices = await listSuggested(db, {...filter, day: visit.bookedFor});
+  return bookVisits(db, {...visit, devices, today: filter.today});
+}
 
 /** Changes an open visit. While its day stays, so do the devices that are done. */
 export const changeVisit = (
