@@ -24,6 +24,7 @@ export const labels = {
   repairDays: 'Days allowed for a repair',
   filingDays: 'Days allowed for filing',
   testerNo: 'Your number with the authority',
+  testerNoExpiry: 'Your number is valid until',
   device: 'Device',
   type: 'Device type',
   typeName: 'What the device is',

@@ -76,6 +76,7 @@ const worlds = fc.record({
     fixedDueDates: fc.boolean(),
     repairDays: always(7),
     filingDays: always(5),
+    licenceExpiry: always('2030-03-01'),
   }),
   device: fields(
     'typeName make model serial locationDesc meterNo protects authorityRef accountNo',

@@ -83,6 +83,7 @@ const TABLE = {
     repairDays: {kind: 'days'},
     filingDays: {kind: 'days'},
     testerNo: {field: 'licenceNo'},
+    testerNoExpiry: {field: 'licenceExpiry', kind: 'deadline'},
   },
   device: {
     type: {kind: 'type', also: 'valve type, preventer type'},

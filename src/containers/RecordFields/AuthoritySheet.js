@@ -62,7 +62,7 @@ function LicenceFields() {
       {licenceNo ? (
         <FormField
           name="licenceExpiry"
-          label={words.testerNoExpiry}
+          label={labels.testerNoExpiry}
           as={DateField}
           optional
         />

@@ -175,7 +175,6 @@ export default {
     rulesSummary: 'Fixed due dates, days to repair and to file, your number',
     testerNoHint:
       'If it has given you one, its reports print that in place of your usual number.',
-    testerNoExpiry: 'That number is valid until',
     fixedHint:
       'A device stays due in the same month, even if it is tested early or late.',
     filingHint:
