@@ -2,6 +2,7 @@ import {setImmediate as yieldToRequests} from 'node:timers/promises';
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import mapValues from 'lodash/mapValues.js';
+import noop from 'lodash/noop.js';
 import {
   buildHistory,
   describeReport,
@@ -59,7 +60,7 @@ async function makeAttachments(descriptions) {
  * One mail with each completed report attached as a PDF, in the order given.
  * Under the tester's message, its body is the report itself, or a summary of several.
  */
-export async function reportMail(store, {reportIds, message, part}) {
+async function makeMail(store, {reportIds, message, part}) {
   const descriptions = await readDescriptions(store, reportIds);
   const [first] = descriptions;
   const [html, text] =
@@ -75,4 +76,19 @@ export async function reportMail(store, {reportIds, message, part}) {
     text: joinParts([message, text], '\n\n'),
     attachments: await makeAttachments(descriptions),
   };
+}
+
+let lastTurn = Promise.resolve();
+
+/**
+ * Mails of several reports are made one at a time. Side by side, each would put a
+ * PDF into every turn of the event loop, and other requests would wait for them all.
+ */
+export function reportMail(store, email) {
+  if (email.reportIds.length === 1) {
+    return makeMail(store, email);
+  }
+  const mail = lastTurn.then(() => makeMail(store, email));
+  lastTurn = mail.then(noop, noop);
+  return mail;
 }

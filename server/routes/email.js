@@ -13,7 +13,7 @@ import {BEARER} from './bearer.js';
 export async function presentSends(db, account, asked) {
   const ids = asked.map(({id}) => id);
   const sends = await readSends(new RecordStore(db, account.id), ids);
-  return ids.map(id => presentVersion(sends[id], 1));
+  return ids.map(id => presentVersion(sends[id]));
 }
 
 export async function emailRoutes(app, context) {
