@@ -348,3 +348,13 @@ test('a whole serial ranks first, and no device is on two pages', async () => {
     );
   }
 });
+
+test('a customer with the word in their name comes before one who is only on such a street', async () => {
+  const {db} = await setUp();
+  await storeWorld(db, {customer: {name: 'Ridge School'}});
+  const found = await listCustomers(db, {search: 'ridge'});
+  assert.deepEqual(
+    found.map(it => it.name),
+    ['Ridge School', '100% Dairy'],
+  );
+});

@@ -3,6 +3,7 @@ import zipObject from 'lodash/zipObject';
 import {selectValue} from 'services/database/sql';
 import {countBookings, listTodaysVisits} from './bookings';
 import {getListCondition, MONTHS_AHEAD} from './conditions';
+import {hasCustomers} from 'services/records/entry/customers';
 import {countToFile} from 'services/records/sending/filing';
 import {getRenewalHorizon} from 'services/records/settings/gauges';
 import {readTester} from 'services/records/settings/tester';
@@ -19,20 +20,19 @@ async function countDevices(db, lists, today) {
 /** What Home's tiles count. `empty` means that there is no customer yet. */
 export async function readHomeCounts(db, today) {
   const horizon = getRenewalHorizon(await readTester(db), today);
-  const [devices, bookings, toFile, [{hasCustomers, ...others}]] =
-    await Promise.all([
-      countDevices(db, ['soon', 'overdue', 'failed', 'undated'], today),
-      countBookings(db, today),
-      countToFile(db),
-      db.select(
-        `SELECT
+  const [devices, bookings, toFile, anyCustomer, [others]] = await Promise.all([
+    countDevices(db, ['soon', 'overdue', 'failed', 'undated'], today),
+    countBookings(db, today),
+    countToFile(db),
+    hasCustomers(db),
+    db.select(
+      `SELECT
         (SELECT count(*) FROM gauges WHERE deleted = 0 AND active = 1 AND calDue <= ?) AS gauges,
-        (SELECT count(*) FROM reports WHERE status = 'draft' AND deleted = 0) AS drafts,
-        EXISTS (SELECT 1 FROM customers WHERE deleted = 0) AS hasCustomers`,
-        [horizon],
-      ),
-    ]);
-  return {...devices, ...bookings, ...others, toFile, empty: !hasCustomers};
+        (SELECT count(*) FROM reports WHERE status = 'draft' AND deleted = 0) AS drafts`,
+      [horizon],
+    ),
+  ]);
+  return {...devices, ...bookings, ...others, toFile, empty: !anyCustomer};
 }
 
 /** All that Home shows, in one read so that nothing moves after it is drawn. */

@@ -12,7 +12,7 @@ const DEVICES = `FROM sites s CROSS JOIN devices d ON d.siteId = s.id
 
 const ORDERS = {
   name: [],
-  fit: ['misses'],
+  fit: ['misses', 'ownMisses'],
   sites: [`(SELECT count(*) ${SITES})`],
   devices: [`(SELECT count(*) ${DEVICES})`],
   due: [`(SELECT coalesce(min(dueKey), '${NO_DUE_DATE}') ${DEVICES})`],
@@ -21,7 +21,7 @@ const ORDERS = {
 /**
  * Customers as lists show them: each with its counts, its soonest due
  * date, and the `site` that fits `search` best. `match` and `limit` choose them.
- * With no `sort`, those that fit best come first.
+ * With no `sort`, those that fit best come first, by their own text before their sites'.
  */
 export async function readListedCustomers(db, {search, match, limit, sort}) {
   const siteMisses = countMisses(search, 'phrases');
@@ -29,6 +29,7 @@ export async function readListedCustomers(db, {search, match, limit, sort}) {
     search,
     "c.phrases || coalesce(group_concat(phrases), '')",
   );
+  const ownMisses = countMisses(search, 'c.phrases');
   const by = search ? 'fit' : 'name';
   const order = orderTerms(ORDERS, sort ?? {by}, ['c.sortKey', 'c.id']);
   const rows = await db.select(
@@ -36,11 +37,16 @@ export async function readListedCustomers(db, {search, match, limit, sort}) {
       (SELECT body ${SITES} ORDER BY ${siteMisses.sql}, sortKey, id LIMIT 1) AS site,
       (SELECT count(*) ${DEVICES}) AS deviceCount,
       (SELECT nullif(min(dueKey), '${NO_DUE_DATE}') ${DEVICES}) AS nextDue
-    FROM (SELECT id, (SELECT ${misses.sql} ${SITES}) AS misses
+    FROM (SELECT id, (SELECT ${misses.sql} ${SITES}) AS misses, ${ownMisses.sql} AS ownMisses
       FROM customers c WHERE deleted = 0 ${match.sql}
       ORDER BY ${order} ${limit}) p
     CROSS JOIN customers c ON c.id = p.id ORDER BY ${order}`,
-    [...siteMisses.params, ...misses.params, ...match.params],
+    [
+      ...siteMisses.params,
+      ...misses.params,
+      ...ownMisses.params,
+      ...match.params,
+    ],
   );
   return rows.map(({body, site, ...counts}) => ({
     ...parseBody({body}),
@@ -65,6 +71,11 @@ export function listCustomers(
     limit: pageClause(page),
   });
 }
+
+export const hasCustomers = async db =>
+  Boolean(
+    await selectValue(db, 'SELECT 1 FROM customers WHERE deleted = 0 LIMIT 1'),
+  );
 
 export const hasFormerCustomers = async db =>
   Boolean(
