@@ -47,11 +47,14 @@ export const radius = {card: 8, control: 10, sheet: 16, round: 999};
 /** The least height and width of anything that is tapped. */
 export const TARGET = 48;
 
-const font = (weight, size, lineHeight) => ({
+/** A title bar does not scroll, so its title grows less than other text. */
+export const MAX_TITLE_SCALE = 1.5;
+
+const font = (weight, size, lineHeight, maxScale) => ({
   // Poppins has no Cyrillic or CJK. A phone falls back by itself; a browser would pick a serif.
   fontFamily: `Poppins-${weight}${Platform.OS === 'web' ? ', sans-serif' : ''}`,
-  fontSize: scaled(size),
-  lineHeight: scaled(lineHeight),
+  fontSize: scaled(size, maxScale),
+  lineHeight: scaled(lineHeight, maxScale),
   color: colors.ink,
   includeFontPadding: false,
 });
@@ -61,6 +64,7 @@ export const type = {
   reading: font('SemiBold', 28, 38),
   alarm: font('Bold', 22, 25),
   title: font('SemiBold', 20, 28),
+  screenTitle: font('SemiBold', 20, 28, MAX_TITLE_SCALE),
   strong: font('SemiBold', 16, 24),
   body: font('Regular', 16, 24),
   small: font('Medium', 14, 20),

@@ -2,6 +2,7 @@
 const SCALE =
   parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
 
-export const scaled = size => size * SCALE;
+export const scaled = (size, maxScale = Infinity) =>
+  size * Math.min(SCALE, maxScale);
 
 export const useTextScale = () => SCALE;

@@ -98,6 +98,7 @@ test('a refused field unfolds its section', async () => {
 
 test('a replacement is due today, and links to the old device and back', async () => {
   await open('device');
+  await tap('More actions');
   await tap('Replace');
   await type('Serial number', 'B2');
   await tap('Save');
@@ -109,6 +110,7 @@ test('a replacement is due today, and links to the old device and back', async (
 
 test('a site moves to an owner who is added on the spot', async () => {
   const {db, world} = await open('site');
+  await tap('More actions');
   await tap('Move to another customer');
   await sees('No other customers');
   await type('Search', 'quay holdings');
@@ -135,6 +137,7 @@ test('Back in the instant after Save does not ask about discarding', async () =>
 
 test('a move says what becomes of the site’s contact', async () => {
   const {db, world} = await open('site', {site: {contactName: 'Dana'}});
+  await tap('More actions');
   await tap('Move to another customer');
   await type('Search', 'quay holdings');
   await tap('Add the new owner');
@@ -160,7 +163,7 @@ test('a new site follows its town’s authority until one is chosen, and a names
   await type('Suburb or city', 'Ashby');
   await type('Street address', '1 Mill Ln');
   await tap('Save');
-  await sees('Move to another customer');
+  await sees('Site details');
   const [authority, ...others] = await readRecords(db, 'authority');
   const sites = await readRecords(db, 'site');
   expect(others).toEqual([]);

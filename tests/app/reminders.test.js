@@ -188,6 +188,7 @@ test('an edit moves the schedule, and a new day moves Home’s counts', async ()
   await tap('Due in 30 days: 1');
   await tap(/^Harbor Laundry/);
   await tap(/^RPZ · A4471/);
+  await tap('More actions');
   await tap('Archive');
   await waitFor(() => expect(pending()).toHaveLength(1));
 });

@@ -79,6 +79,8 @@ test('an overdue device is archived after a question, and search says that it is
 }) => {
   await tester.addPlace();
   await tester.addDevice({'Next test due': daysAway(-3)});
+  await expect(tester.button('Archive')).toHaveCount(0);
+  await tester.tap('More actions');
   await tester.tap('Archive');
   await tester.sees('Archive an overdue device?');
   await tester.tap('Cancel');

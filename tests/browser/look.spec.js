@@ -92,3 +92,21 @@ test('tiles keep their places as they count, and a site shows six devices by loc
     ).toBeInViewport({ratio: 1});
   }
 });
+
+test('a new account is not asked to choose a customer, and a sheet follows a window that widens', async ({
+  tester,
+  page,
+}) => {
+  await tester.signUp();
+  await tester.tap('New test');
+  await tester.sees('No devices yet');
+  await expect(tester.button('Choose a customer')).toHaveCount(0);
+  await tester.tap('Add customer');
+  await tester.tap('Size');
+  await expect(tester.sheet).toBeVisible();
+  await page.setViewportSize({width: 1280, height: 800});
+  await expect(async () => {
+    await page.touchscreen.tap(1200, 400);
+    await expect(tester.sheet).toHaveCount(0, {timeout: 500});
+  }).toPass({timeout: 5000});
+});

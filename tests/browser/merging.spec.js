@@ -37,6 +37,7 @@ test('a duplicate customer is merged within 8 taps of Home, and can then be take
   await tester.signInSeeded(MARY, addDuplicate);
   await tester.tap('Customers');
   await tester.open(/^Jones, Mary/);
+  await tester.tap('More actions');
   await tester.tap('Merge');
   await tester.open(/^Mary Jones/);
   await tester.pick('Mary Jones');
@@ -48,6 +49,7 @@ test('a duplicate customer is merged within 8 taps of Home, and can then be take
   await tester.sees('555 0142');
   await tester.sees('1 device');
 
+  await tester.tap('More actions');
   await tester.tap('No longer a customer');
   await tester.pick('Closed');
   await tester.tap('Take off lists');
@@ -105,6 +107,7 @@ test('a pair is looked at in inches and told apart, a site offers the second pho
   await tester.open(/^14 Dock St/);
   await expect(page.getByRole('link', {name: '555 0177'})).toBeVisible();
   await tester.open(/A4471/);
+  await tester.tap('More actions');
   await tester.tap('Move to another site');
   await tester.open(/No longer a customer/);
   await tester.sees('comes off your lists and reminders');

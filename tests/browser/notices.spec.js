@@ -67,6 +67,7 @@ test('chosen sites get the tester’s own words, but for “No notices”, and a
   await confirmSignUp(smtp);
   smtp.refusing.add('owner1@home.example');
   await page.goto(`${tester.url}/customers/${houses[0].record.id}`);
+  await tester.tap('More actions');
   const optOut = page.getByRole('checkbox', {name: 'No notices'});
   await optOut.click();
   await expect(optOut).toBeChecked();

@@ -85,6 +85,7 @@ test('a like name is pointed out, a site moves, and only then can its customer g
   await tester.tap('OK');
   await tester.tap('Back');
   await tester.open('14 Dock St');
+  await tester.tap('More actions');
   await tester.tap('Move to another customer');
   await tester.open(/Ltd/);
   await tester.tap('Move');
@@ -113,6 +114,7 @@ test('a tested device keeps its type, is replaced and not deleted, and can be re
   await tester.sees('can only be archived');
   await tester.tap('OK');
   await tester.tap('Back');
+  await tester.tap('More actions');
   await tester.tap('Replace');
   await expect(tester.field('Location on site')).toHaveValue('Pit');
   await tester.fill({'Serial number': 'B2'});

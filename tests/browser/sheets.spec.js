@@ -67,7 +67,7 @@ const SHEETS = {
     },
     'move a device': {
       at: 'devices/:device',
-      way: ['Move to another site', /9 Quay Rd/],
+      way: ['More actions', 'Move to another site', /9 Quay Rd/],
       save: 'Move',
       sees: 'Test history',
     },
@@ -85,18 +85,18 @@ const SHEETS = {
     },
     'new owner': {
       at: 'sites/:site',
-      way: ['Move to another customer', 'Add the new owner'],
+      way: ['More actions', 'Move to another customer', 'Add the new owner'],
       fill: {'Customer name': 'Quay Bakery'},
       save: 'Add and move',
       sees: 'Quay Bakery',
     },
     'move a site': {
-      way: ['Move to another customer', /^Harbor Laundry/],
+      way: ['More actions', 'Move to another customer', /^Harbor Laundry/],
       save: 'Move',
       sees: 'Harbor Laundry',
     },
     'former site': {
-      way: ['No longer a customer'],
+      way: ['More actions', 'No longer a customer'],
       fill: {Reason: 'Pulled down'},
       save: 'Take off lists',
       sees: 'Pulled down',
@@ -185,7 +185,7 @@ const SHEETS = {
     },
     'former customer': {
       at: 'customers/:customer',
-      way: ['No longer a customer'],
+      way: ['More actions', 'No longer a customer'],
       fill: {Reason: 'Retired'},
       save: 'Take off lists',
       sees: 'Bring back',

@@ -199,8 +199,8 @@ test('the header corrects the device in place, and the form says whose limits it
     device: {meterNo: 'M-7', notes: 'Key at the desk'},
   });
   await tester.tap('Settings');
-  await tester.tap('Water authorities');
-  await tester.tap('Limits for Eastport Water');
+  await tester.tap('Pass limits');
+  await tester.choose('Limits for', 'Eastport Water');
   await tester.tap('More types');
   await tester.tap('Edit DCDA-II limits');
   await tester.saveSheet({'Bypass check valve (psi)': '1.5'});

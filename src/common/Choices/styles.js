@@ -7,7 +7,7 @@ export const fills = StyleSheet.create(
 );
 
 export default StyleSheet.create({
-  toggle: {...shapes.row, maxWidth: '100%'},
+  toggle: {...shapes.row, maxWidth: '100%', paddingVertical: space.xs},
   choices: {gap: 0, maxWidth: '100%'},
   // Its ground shows through the gaps as dividers, however the segments wrap.
   group: {

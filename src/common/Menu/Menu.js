@@ -15,14 +15,14 @@ export default function Menu({inCard, children}) {
 }
 
 /** One of several places to go or things to do, none of them the next step. */
-export function MenuRow({icon, label, ...props}) {
+export function MenuRow({icon, label, endIcon = 'chevron-right', ...props}) {
   return (
     <Tap style={styles.row} {...props}>
       <Icon name={icon} tone="muted" />
       <Grow>
         <Strong>{label}</Strong>
       </Grow>
-      <Icon name="chevron-right" tone="placeholder" />
+      <Icon name={endIcon} tone="placeholder" />
     </Tap>
   );
 }

@@ -4,6 +4,7 @@ import {colors, shapes, space} from 'theme/index';
 export default StyleSheet.create({
   card: {...shapes.card, padding: 0, overflow: 'hidden'},
   inCard: {margin: -space.l, marginTop: -space.xs, overflow: 'hidden'},
+  underFacts: {marginTop: space.xs},
   // Tucks the first row's hairline out of sight.
   rows: {marginTop: -1},
   row: {

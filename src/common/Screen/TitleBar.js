@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {IconButton} from 'common/Button/Button';
-import {Small, Title} from 'common/Text/Text';
+import {ScreenTitle, Small} from 'common/Text/Text';
 import strings from 'localization/strings';
 import {memo} from 'react';
 import {View} from 'react-native';
@@ -29,9 +29,7 @@ function TitleBar({title, subtitle, root, tools, actions}) {
           tools ? styles.titlesBesideTools : styles.titles,
           !actions && styles.titlesAlone,
         ]}>
-        <Title numberOfLines={subtitle ? lines : 2} maxFontSizeMultiplier={1.5}>
-          {title}
-        </Title>
+        <ScreenTitle numberOfLines={subtitle ? lines : 2}>{title}</ScreenTitle>
         {subtitle ? <Small numberOfLines={lines}>{subtitle}</Small> : null}
       </View>
       {tools ? <View style={styles.wideTools}>{tools}</View> : null}

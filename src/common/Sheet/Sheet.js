@@ -2,7 +2,7 @@ import {guardLastTouch} from 'common/DoubleTapGuard/doubleTap';
 import Scroller from 'common/Screen/Scroller';
 import {Title} from 'common/Text/Text';
 import {useLayoutEffect} from 'react';
-import {KeyboardAvoidingView, View} from 'react-native';
+import {KeyboardAvoidingView, useWindowDimensions, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useWide} from 'theme/useWide';
@@ -18,6 +18,8 @@ export default function Sheet({
 }) {
   const {top, bottom} = useSafeAreaInsets();
   const isWide = useWide();
+  // In a browser, the modal does not notice by itself that the window has turned or grown.
+  const {width, height} = useWindowDimensions();
   useLayoutEffect(() => {
     guardLastTouch();
     return guardLastTouch;
@@ -26,6 +28,8 @@ export default function Sheet({
     <Modal
       isVisible
       aria-label={title}
+      deviceWidth={width}
+      deviceHeight={height}
       statusBarTranslucent
       navigationBarTranslucent
       animationInTiming={150}

@@ -1,4 +1,5 @@
 import {Text} from 'react-native';
+import {MAX_TITLE_SCALE} from 'theme/index';
 import styles, {inks} from './styles';
 
 const named = (look, defaults) =>
@@ -8,6 +9,10 @@ const named = (look, defaults) =>
 
 export const Figure = named(styles.figure);
 export const Title = named(styles.title, {role: 'heading'});
+export const ScreenTitle = named(styles.screenTitle, {
+  role: 'heading',
+  maxFontSizeMultiplier: MAX_TITLE_SCALE,
+});
 export const Alarm = named(styles.alarm);
 export const Heading = named(styles.strong, {role: 'heading', 'aria-level': 2});
 export const Strong = named(styles.strong);

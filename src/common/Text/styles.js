@@ -11,6 +11,7 @@ export default StyleSheet.create({
   figure: type.figure,
   alarm: {...type.alarm, ...wraps},
   title: {...type.title, ...wraps},
+  screenTitle: {...type.screenTitle, ...wraps},
   strong: {...type.strong, ...wraps},
   body: {...type.body, ...wraps},
   small: {...type.small, ...wraps, color: colors.muted},

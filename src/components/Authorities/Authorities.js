@@ -1,6 +1,5 @@
 import Button, {IconButton} from 'common/Button/Button';
 import EmptyState from 'common/EmptyState/EmptyState';
-import {Row} from 'common/Layout/Layout';
 import List from 'common/List/List';
 import ListRow from 'common/List/ListRow';
 import AuthoritySheet from 'containers/RecordFields/AuthoritySheet';
@@ -8,13 +7,12 @@ import Screen from 'common/Screen/Screen';
 import {usePages} from 'hooks/useRead';
 import {useRemoval} from 'hooks/useRemoval';
 import strings from 'localization/strings';
-import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
 import {listAuthorities} from 'services/records/entry/authorities';
 
 const words = strings.authority;
 
-export default function Authorities({navigation}) {
+export default function Authorities() {
   const authorities = usePages(listAuthorities);
   const [sheet, setSheet] = useState(null);
   const remove = useRemoval();
@@ -24,24 +22,12 @@ export default function Authorities({navigation}) {
       lines={[authority.reportEmail]}
       onPress={() => setSheet({authority})}
       action={
-        <Row>
-          <Button
-            kind="small"
-            label={strings.limits.short}
-            aria-label={strings.limits.of(authority.name)}
-            onPress={() =>
-              navigation.navigate(ROUTES.passLimits, {
-                authorityId: authority.id,
-              })
-            }
-          />
-          <IconButton
-            icon="trash-can-outline"
-            tone="muted"
-            label={words.remove(authority.name)}
-            onPress={() => remove('authority', authority.id)}
-          />
-        </Row>
+        <IconButton
+          icon="trash-can-outline"
+          tone="muted"
+          label={words.remove(authority.name)}
+          onPress={() => remove('authority', authority.id)}
+        />
       }
     />
   );

@@ -1,8 +1,8 @@
 import Button from 'common/Button/Button';
 import Card, {Fact} from 'common/Card/Card';
-import {Toggle} from 'common/Choices/Choices';
 import ContactFact from 'common/ContactFact/ContactFact';
-import {Wrap} from 'common/Layout/Layout';
+import {MenuRow} from 'common/Menu/Menu';
+import MoreActions from 'common/Menu/MoreActions';
 import FormerBanner from 'containers/Former/FormerBanner';
 import FormerButton from 'containers/Former/FormerButton';
 import MergeButton from 'containers/MergeButton/MergeButton';
@@ -11,11 +11,12 @@ import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {updateRecord} from 'services/storage/edits';
 import {useTextScale} from 'theme/textScale';
+import {useWide} from 'theme/useWide';
 
 const words = strings.customer;
 
 /** The title bar may cut a longer name short, so the card then gives it whole. */
-const TITLE_LETTERS = 36;
+const TITLE_LETTERS = {narrow: 36, wide: 120};
 
 /** The only site's address is listed below, and is not written twice. */
 function describeBilling({address}, sites) {
@@ -29,7 +30,8 @@ function describeBilling({address}, sites) {
 export default function ContactCard({customer, sites = [], onEdit}) {
   const write = useWrite();
   const {id, noNotices} = customer;
-  const isLong = customer.name.length * useTextScale() > TITLE_LETTERS;
+  const room = TITLE_LETTERS[useWide() ? 'wide' : 'narrow'];
+  const isLong = customer.name.length * useTextScale() > room;
   return (
     <Card
       title={words.details}
@@ -59,17 +61,20 @@ export default function ContactCard({customer, sites = [], onEdit}) {
         value={describeBilling(customer, sites)}
       />
       <Fact label={words.notes} value={customer.notes} />
-      <Toggle
-        label={strings.notices.noNotices}
-        checked={noNotices}
-        onPress={() =>
-          write(updateRecord, 'customer', id, {noNotices: !noNotices})
-        }
-      />
-      <Wrap>
+      <MoreActions startOpen={Boolean(noNotices)}>
+        <MenuRow
+          role="checkbox"
+          icon="email-off-outline"
+          endIcon={noNotices ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          label={strings.notices.noNotices}
+          aria-checked={noNotices}
+          onPress={() =>
+            write(updateRecord, 'customer', id, {noNotices: !noNotices})
+          }
+        />
         <MergeButton type="customer" id={customer.id} />
         <FormerButton type="customer" record={customer} />
-      </Wrap>
+      </MoreActions>
     </Card>
   );
 }

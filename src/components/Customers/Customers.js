@@ -105,15 +105,14 @@ export default function Customers({navigation, route: {params}}) {
       title={list}
       tools={tools}
       actions={
-        <>
-          <TitleButton
-            icon="content-duplicate"
-            label={strings.duplicates.open}
-            onPress={() => navigation.navigate(ROUTES.duplicates)}
-          />
-          {isWide && <Button kind="filled" icon="plus" {...adding} />}
-        </>
-      }>
+        <TitleButton
+          minor
+          icon="call-merge"
+          label={strings.duplicates.open}
+          onPress={() => navigation.navigate(ROUTES.duplicates)}
+        />
+      }
+      footer={isWide && <Button kind="filled" icon="plus" {...adding} />}>
       <Results key={view} view={view} search={search} navigation={navigation} />
       {isWide ? null : <FloatingButton {...adding} />}
     </Screen>

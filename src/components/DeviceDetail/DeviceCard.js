@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import {Fact, FactCard, LinkFact} from 'common/Card/Card';
-import {Wrap} from 'common/Layout/Layout';
+import {MenuRow} from 'common/Menu/Menu';
+import MoreActions from 'common/Menu/MoreActions';
 import MergeButton from 'containers/MergeButton/MergeButton';
 import {
   describeDevice,
@@ -42,12 +43,7 @@ function ArchiveButton({device}) {
     }
   });
   return (
-    <Button
-      kind="small"
-      icon="archive-outline"
-      label={words.archive}
-      onPress={archive}
-    />
+    <MenuRow icon="archive-outline" label={words.archive} onPress={archive} />
   );
 }
 
@@ -72,11 +68,10 @@ export default function DeviceCard({device}) {
       <Fact label={labels.deviceNotes} value={device.notes} />
       <DeviceLink label={words.replaces} device={device.replaces} />
       <DeviceLink label={words.replacedBy} device={device.replacedBy} />
-      <Wrap>
+      <MoreActions>
         {device.archived ? null : (
           <>
-            <Button
-              kind="small"
+            <MenuRow
               icon="swap-horizontal"
               label={words.replace}
               onPress={openForm('replace')}
@@ -84,14 +79,13 @@ export default function DeviceCard({device}) {
             <ArchiveButton device={device} />
           </>
         )}
-        <Button
-          kind="small"
+        <MenuRow
           icon="map-marker-right-outline"
           label={strings.move.device}
           onPress={() => navigation.push(ROUTES.moveDevice, {deviceId})}
         />
         <MergeButton type="device" id={deviceId} />
-      </Wrap>
+      </MoreActions>
     </FactCard>
   );
 }

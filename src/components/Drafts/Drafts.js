@@ -11,7 +11,9 @@ export default function Drafts({navigation}) {
   const drafts = usePages(listDrafts);
   const open = ({id: reportId, deviceId}) =>
     navigation.navigate(ROUTES.testForm, {reportId, deviceId});
-  const row = draft => <ReportRow report={draft} onPress={() => open(draft)} />;
+  const row = draft => (
+    <ReportRow resultOnly report={draft} onPress={() => open(draft)} />
+  );
   return (
     <Screen title={strings.home.tiles.drafts}>
       <List

@@ -1,9 +1,8 @@
-import Button, {IconButton} from 'common/Button/Button';
+import Button from 'common/Button/Button';
 import {Chip, ChipChoices} from 'common/Choices/Choices';
 import EmptyState from 'common/EmptyState/EmptyState';
 import {ButtonRow, Wrap} from 'common/Layout/Layout';
 import ChooseButton from 'common/List/ChooseButton';
-import FloatingButton from 'common/List/FloatingButton';
 import List from 'common/List/List';
 import {useChoice} from 'common/List/useChoice';
 import Screen from 'common/Screen/Screen';
@@ -132,8 +131,6 @@ export default function DueList({navigation, route}) {
       </Wrap>
     </>
   );
-  // On a phone, a month's title needs the room.
-  const ExportButton = isWide ? TitleButton : IconButton;
   const telling = {
     label: strings.notices.send,
     onPress: () => setTelling(true),
@@ -153,17 +150,20 @@ export default function DueList({navigation, route}) {
       subtitle={<Count filter={filter} />}
       actions={
         <>
-          <ExportButton
+          <TitleButton
+            minor
             icon="tray-arrow-up"
             label={words.export}
             disabled={isExporting}
             onPress={exportList}
           />
           <ChooseButton choice={choice} />
-          {canTell && isWide ? <Button kind="filled" {...telling} /> : null}
         </>
       }
-      tools={tools}>
+      tools={tools}
+      footer={
+        canTell && <Button kind="filled" icon="email-outline" {...telling} />
+      }>
       <NoticeProgress>{renderDetails}</NoticeProgress>
       <List
         // A new filter starts at the top.
@@ -174,7 +174,6 @@ export default function DueList({navigation, route}) {
         sort={sort}
         onSort={setSort}
         onOpen={open}
-        floating={canTell}
         choice={choice}
         nameRow={row => joinParts([row.customer.name, formatSite(row.site)])}
         actions={
@@ -195,9 +194,7 @@ export default function DueList({navigation, route}) {
           />
         }
       />
-      {canTell && !isWide ? (
-        <FloatingButton icon="email-outline" {...telling} />
-      ) : null}
+
       {bookingIds ? (
         <BookingSheet
           siteIds={bookingIds}

@@ -67,15 +67,15 @@ export default function Home({navigation}) {
             <SyncBadge />
           </Wrap>
           <TwoCorrectionsBanner />
-          <ReminderBanner />
           <AfterFirstSync>
-            {counts.empty ? <Welcome /> : null}
             <Columns>
               <Column>
+                {counts.empty ? <Welcome /> : null}
                 <TodaysVisits visits={visits} />
                 <Tiles counts={counts} />
               </Column>
               <Column>
+                <ReminderBanner />
                 {licenceExpiry ? (
                   <LicenceBanner expiry={licenceExpiry} />
                 ) : null}

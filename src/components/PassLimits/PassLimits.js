@@ -50,6 +50,7 @@ function LimitCards({table}) {
       ))}
       {shown.length < table.length ? (
         <Button
+          kind="small"
           icon="chevron-down"
           label={strings.deviceType.more}
           onPress={() => setAll(true)}
@@ -59,9 +60,9 @@ function LimitCards({table}) {
   );
 }
 
-export default function PassLimits({route}) {
+export default function PassLimits() {
   const [chosenUnit, setUnit] = useState(null);
-  const [authorityId, setAuthorityId] = useState(route.params?.authorityId);
+  const [authorityId, setAuthorityId] = useState(null);
   const table = useRead(readLimitTable, chosenUnit, authorityId);
   return (
     <Screen

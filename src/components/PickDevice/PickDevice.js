@@ -6,12 +6,14 @@ import List from 'common/List/List';
 import Screen from 'common/Screen/Screen';
 import NoMatches from 'containers/NoMatches/NoMatches';
 import SearchBox from 'common/SearchBox/SearchBox';
+import {useRead} from 'hooks/useRead';
 import {useSearch} from 'hooks/useSearch';
 import {useStartTest} from 'hooks/useStartTest';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
+import {hasCustomers} from 'services/records/entry/customers';
 import {listDevices} from 'services/records/entry/devices';
 import {selectArrived} from 'store/sync/slice';
 
@@ -20,11 +22,12 @@ export default function PickDevice({navigation}) {
   const devices = useSearch(listDevices, {search});
   const startTest = useStartTest();
   const arrived = useSelector(selectArrived);
+  const {data: canBrowse} = useRead(hasCustomers);
   const addCustomer = {
     label: strings.customer.add,
     onPress: () => navigation.navigate(ROUTES.quickEntry, {search}),
   };
-  const browse = (
+  const browse = canBrowse && (
     <Button
       label={strings.test.pickCustomer}
       onPress={() => navigation.navigate(ROUTES.customers)}
@@ -46,7 +49,7 @@ export default function PickDevice({navigation}) {
   return (
     <Screen
       title={strings.newTest}
-      subtitle={strings.test.pickHint}
+      subtitle={!search && devices.data?.length !== 0 && strings.test.pickHint}
       actions={
         devices.data?.length > 0 && (
           <IconButton icon="account-plus-outline" {...addCustomer} />

@@ -66,9 +66,6 @@ export default function Settings({navigation}) {
         <TesterCard tester={tester.data} />
         <SignatureCard />
         <UnitCard unit={tester.data.unit} />
-        <LocaleCard locale={tester.data.locale} />
-        <RemindersCard tester={tester.data} />
-        <NoticesCard tester={tester.data} />
         <Menu>
           <MenuRow
             icon="tune-variant"
@@ -81,6 +78,9 @@ export default function Settings({navigation}) {
             onPress={go(ROUTES.authorities)}
           />
         </Menu>
+        <RemindersCard tester={tester.data} />
+        <NoticesCard tester={tester.data} />
+        <LocaleCard locale={tester.data.locale} />
         <SpreadsheetsCard />
         <AccountCard />
         <AppVersion />

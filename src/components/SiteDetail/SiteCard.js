@@ -3,7 +3,8 @@ import Button from 'common/Button/Button';
 import Card, {Fact, LinkFact} from 'common/Card/Card';
 import ContactFact from 'common/ContactFact/ContactFact';
 import {Body} from 'common/Text/Text';
-import {Wrap} from 'common/Layout/Layout';
+import {MenuRow} from 'common/Menu/Menu';
+import MoreActions from 'common/Menu/MoreActions';
 import FormerBanner from 'containers/Former/FormerBanner';
 import FormerButton from 'containers/Former/FormerButton';
 import MergeButton from 'containers/MergeButton/MergeButton';
@@ -49,16 +50,15 @@ export default function SiteCard({site, customer, authority}) {
         way="email"
         value={site.contactEmail}
       />
-      <Wrap>
-        <Button
-          kind="small"
+      <MoreActions>
+        <MenuRow
           icon="swap-horizontal"
           label={strings.move.site}
           onPress={open(ROUTES.moveSite, {siteId: site.id})}
         />
         <MergeButton type="site" id={site.id} />
         {customer.former ? null : <FormerButton type="site" record={site} />}
-      </Wrap>
+      </MoreActions>
     </Card>
   );
 }

@@ -1,7 +1,7 @@
-import Button from 'common/Button/Button';
 import QuickPickField from 'common/Field/QuickPickField';
 import FormField from 'common/Form/FormField';
 import FormSheet from 'common/Form/FormSheet';
+import {MenuRow} from 'common/Menu/Menu';
 import {Small} from 'common/Text/Text';
 import {formerSchema} from 'domain/index';
 import {useToday} from 'hooks/useToday';
@@ -17,8 +17,7 @@ export default function FormerButton({type, record}) {
   const [asking, setAsking] = useState(false);
   return record.former ? null : (
     <>
-      <Button
-        kind="small"
+      <MenuRow
         icon="account-off-outline"
         label={words.action}
         onPress={() => setAsking(true)}

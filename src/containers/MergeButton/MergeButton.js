@@ -1,13 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import Button from 'common/Button/Button';
+import {MenuRow} from 'common/Menu/Menu';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 
 export default function MergeButton({type, id}) {
   const navigation = useNavigation();
   return (
-    <Button
-      kind="small"
+    <MenuRow
       icon="call-merge"
       label={strings.merge.action}
       onPress={() => navigation.push(ROUTES.pickDuplicate, {type, keptId: id})}

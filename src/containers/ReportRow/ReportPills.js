@@ -25,7 +25,7 @@ export default function ReportPills({report, resultOnly}) {
   if (state === 'draft') {
     return (
       <>
-        <DraftPill />
+        {resultOnly ? null : <DraftPill />}
         <Pill
           icon={icon}
           tone={result === 'fail' ? 'fail' : 'neutral'}

@@ -9,6 +9,7 @@ export default {
   done: 'Done',
   save: 'Save',
   edit: 'Edit',
+  moreActions: 'More actions',
   retry: 'Retry',
   addNew: 'Add new',
   choose: 'Choose',

@@ -67,7 +67,7 @@ export default {
     maybe: name => `May be ${name}`,
     empty: {
       title: 'No likely duplicates',
-      text: 'To merge any two customers, open one and tap Merge.',
+      text: 'To merge any two customers, open one and tap More actions.',
     },
     alike: 'You may have this customer already',
     pickHint: 'Tap to add what you typed to them.',

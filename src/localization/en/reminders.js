@@ -34,7 +34,7 @@ export default {
       },
       denied: {
         title: 'Notifications are off',
-        text: 'This phone cannot remind you. The tiles below still show what is due.',
+        text: 'This phone cannot remind you. Home still shows what is due.',
       },
     },
     digest: 'Email me what is due',

@@ -130,11 +130,9 @@ export default {
       'A reading passes at or above its limit. Changing a limit does not change completed reports.',
     aboutAuthority:
       'What you change here holds only at this authority’s sites. The rest follows your usual limits.',
-    short: 'Limits',
     owner: 'Limits for',
     everywhere: 'All sites (my usual limits)',
     withOwn: authority => `${authority} (has its own)`,
-    of: authority => `Limits for ${authority}`,
     shownIn: 'Show limits in',
     editLabel: type => `Edit ${type} limits`,
     usual: limit => `The default is ${limit}.`,

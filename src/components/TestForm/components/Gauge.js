@@ -91,20 +91,23 @@ function GaugeChoice({chosen, edit}) {
 
 export function GaugeCard({edit}) {
   const today = useToday();
+  const certDate = useField('gaugeCertDate');
   const {gauge, unknown} = useFormPart(state => ({
     gauge: state.basis.gauge,
     unknown: isCertDateUnknown(state, today),
   }));
   return (
-    <Card style={styles.gaugeCard}>
+    <Card style={gauge && styles.gaugeCard}>
       <GaugeChoice chosen={gauge} edit={edit} />
-      <DateField
-        {...useField('gaugeCertDate')}
-        label={labels.certDate}
-        hint={gauge && unknown ? words.certUnknown : undefined}
-        reserve={1}
-        onChange={gaugeCertDate => edit({gaugeCertDate})}
-      />
+      {gauge ? (
+        <DateField
+          {...certDate}
+          label={labels.certDate}
+          hint={unknown ? words.certUnknown : undefined}
+          reserve={1}
+          onChange={gaugeCertDate => edit({gaugeCertDate})}
+        />
+      ) : null}
     </Card>
   );
 }
