@@ -1,14 +1,19 @@
-import {dueRefusals, joinParts, toLocalDay} from 'domain/index';
+import {dueRefusals, toLocalDay} from 'domain/index';
 import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
+import intersection from 'lodash/intersection';
 import keyBy from 'lodash/keyBy';
 import map from 'lodash/map';
 import union from 'lodash/union';
+import unionBy from 'lodash/unionBy';
 import {selectForAll} from 'services/database/sql';
 import {newId} from 'services/ids';
 import {edit} from 'services/storage/edits';
-import {listOpenVisits, readBookings} from './bookings';
+import {joinNotes, listOpenVisits, readBookings} from './bookings';
 import {listSuggested} from './dueSite';
+
+// A device joins a visit by a new booking, never by an edit of a stored one:
+// another phone may be changing or deleting that, and the device would be lost.
 
 const toEdit = record => ({type: 'booking', record});
 
@@ -19,6 +24,12 @@ function planRelease(booking, ids) {
     ? toEdit({...booking, deviceIds})
     : {...toEdit(booking), deleted: true};
 }
+
+const planLeaving = ({bookings, awaitedIds}) =>
+  bookings.map(booking => planRelease(booking, awaitedIds));
+
+const readBookingsBySite = async (db, day) =>
+  groupBy(await readBookings(db, 'bookedFor', [day]), 'siteId');
 
 /** By device id, the `{id, day}` of its tests and skips. */
 async function readEvents(db, deviceIds) {
@@ -31,8 +42,8 @@ async function readEvents(db, deviceIds) {
   return groupBy(found.flat(), 'deviceId');
 }
 
-/** The booking waiting for these devices too, whatever `events` they have had so far. */
-function addDevices(booking, deviceIds, events) {
+/** The booking waiting for these devices, whatever `events` they have had so far. */
+function awaitDevices(booking, deviceIds, events) {
   const known = deviceIds
     .flatMap(id => events[id] ?? [])
     .filter(({day}) => day >= booking.bookedOn);
@@ -43,49 +54,50 @@ function addDevices(booking, deviceIds, events) {
   };
 }
 
-/** A booking at each site of the `{id, siteId}` devices. They join one that the site has on that day. */
+/** A booking at each site of the `{id, siteId}` devices, with the time and notes of its visit on that day. */
 export async function makeBookings(
   db,
   {devices, bookedFor, time, note, today},
 ) {
   const [events, onDay] = await Promise.all([
     readEvents(db, map(devices, 'id')),
-    readBookings(db, 'bookedFor', [bookedFor]),
+    readBookingsBySite(db, bookedFor),
   ]);
-  const bySite = keyBy(onDay, 'siteId');
   return map(groupBy(devices, 'siteId'), (atSite, siteId) => {
+    const joined = onDay[siteId] ?? [];
     const booking = {
       id: newId(),
       siteId,
       bookedFor,
       bookedOn: today,
-      ...bySite[siteId],
-      ...(time && {time}),
-      note: joinParts(union([bySite[siteId]?.note, note]), '\n'),
+      time: time ?? joined[0]?.time,
+      note: joinNotes([...joined, {note}]),
     };
-    return addDevices(booking, map(atSite, 'id'), events);
+    return awaitDevices(booking, map(atSite, 'id'), events);
   });
 }
 
 /** Books devices for a day; see `makeBookings`. They leave the visits that waited for them, and bring their note. */
 export const bookVisits = (db, wanted) =>
   edit(db, async () => {
-    const {devices, today} = wanted;
+    const {devices, bookedFor, time, today} = wanted;
     if (devices.length === 0) {
       throw new Error(dueRefusals.noDevice);
     }
-    const [bookings, visits] = await Promise.all([
+    const [bookings, onDay, visits] = await Promise.all([
       makeBookings(db, wanted),
+      readBookingsBySite(db, bookedFor),
       listOpenVisits(db, 'id', map(devices, 'id'), today),
     ]);
-    const made = keyBy(bookings, 'id');
-    const left = visits.filter(({booking}) => !made[booking.id]);
+    const retimed = time ? bookings.flatMap(it => onDay[it.siteId] ?? []) : [];
+    const left = visits.filter(({booking}) => booking.bookedFor !== bookedFor);
     const noted = keyBy(
       left.filter(({booking}) => booking.note),
       'siteId',
     );
     return [
-      ...left.map(({booking, awaitedIds}) => planRelease(booking, awaitedIds)),
+      ...left.flatMap(planLeaving),
+      ...retimed.map(booking => toEdit({...booking, time})),
       ...bookings.map(booking =>
         toEdit({
           ...booking,
@@ -102,38 +114,43 @@ export async function bookSuggested(db, filter, visit) {
 }
 
 /** Changes an open visit. While its day stays, so do the devices that are done. */
-export const changeVisit = (
-  db,
-  {booking: {id}, awaitedIds},
-  {deviceIds, today, ...fields},
-) =>
+export const changeVisit = (db, visit, {deviceIds, today, ...fields}) =>
   edit(db, async () => {
-    const [[booking], events, visits] = await Promise.all([
-      readBookings(db, 'id', [id]),
+    const {siteId, awaitedIds} = visit;
+    const open = await readBookings(db, 'id', map(visit.bookings, 'id'));
+    const heldIds = open.flatMap(booking => booking.deviceIds);
+    const keptIds = intersection(deviceIds, awaitedIds, heldIds);
+    const addedIds = difference(deviceIds, keptIds);
+    const [onDay, events, left] = await Promise.all([
+      readBookingsBySite(db, fields.bookedFor),
       readEvents(db, deviceIds),
-      listOpenVisits(db, 'id', difference(deviceIds, awaitedIds), today),
+      listOpenVisits(db, 'id', addedIds, today),
     ]);
-    const dropped =
-      fields.bookedFor === booking.bookedFor ? awaitedIds : booking.deviceIds;
-    const changed = {
-      bookedOn: today,
-      ...booking,
-      ...fields,
-      deviceIds: difference(booking.deviceIds, difference(dropped, deviceIds)),
-    };
+    const {bookedFor: oldDay} = visit.booking;
+    const keepsDay = fields.bookedFor === oldDay;
+    const change = (booking, ids) =>
+      awaitDevices({bookedOn: today, ...booking, ...fields}, ids, events);
+    const planChange = booking =>
+      planRelease(
+        change(booking, intersection(booking.deviceIds, keptIds)),
+        difference(keepsDay ? awaitedIds : booking.deviceIds, keptIds),
+      );
+    const added = change({id: newId(), siteId}, addedIds);
     return [
-      ...visits
-        .filter(other => other.booking.id !== id)
-        .map(other => planRelease(other.booking, other.awaitedIds)),
-      toEdit(addDevices(changed, deviceIds, events)),
+      ...left
+        .filter(it => it.booking.bookedFor !== oldDay)
+        .flatMap(planLeaving),
+      ...unionBy(open, keepsDay ? onDay[siteId] : [], 'id').map(planChange),
+      ...(addedIds.length > 0 ? [toEdit(added)] : []),
     ];
   });
 
-export const cancelVisit = (db, {booking, awaitedIds}) =>
+export const cancelVisit = (db, {bookings, awaitedIds}) =>
   edit(db, async () =>
-    (await readBookings(db, 'id', [booking.id])).map(stored =>
-      planRelease(stored, awaitedIds),
-    ),
+    planLeaving({
+      bookings: await readBookings(db, 'id', map(bookings, 'id')),
+      awaitedIds,
+    }),
   );
 
 /** The edits by which a device's open visits go to `device`: its replacement, or itself at another site. */
@@ -144,15 +161,8 @@ export async function planHandOver(db, fromId, {id, siteId}) {
     [fromId],
     toLocalDay(new Date()),
   );
-  return visits.flatMap(({booking}) => {
-    const deviceIds = booking.deviceIds.map(each =>
-      each === fromId ? id : each,
-    );
-    return booking.siteId === siteId
-      ? [toEdit({...booking, deviceIds})]
-      : [
-          planRelease(booking, [fromId]),
-          toEdit({...booking, id: newId(), siteId, deviceIds: [id]}),
-        ];
-  });
+  return visits.flatMap(visit => [
+    ...planLeaving(visit),
+    toEdit({...visit.booking, id: newId(), siteId, deviceIds: [id]}),
+  ]);
 }

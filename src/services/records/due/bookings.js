@@ -1,7 +1,9 @@
+import {joinParts} from 'domain/index';
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import map from 'lodash/map';
 import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import {selectForAll} from 'services/database/sql';
 import {readRecordsById} from 'services/storage/bulkReads';
@@ -15,7 +17,14 @@ import {
   IS_TESTED,
 } from './conditions';
 
-// Whether a visit was kept is not stored: that follows from its devices' tests and skips.
+// A visit is a site's bookings for one day. Whether it was kept is not stored:
+// that follows from its devices' tests and skips.
+
+export const joinNotes = bookings =>
+  joinParts(uniq(bookings.flatMap(({note}) => note?.split('\n'))), '\n');
+
+/** A visit's bookings, earliest first, as the one `booking` that screens show. */
+const joinBookings = bookings => ({...bookings[0], note: joinNotes(bookings)});
 
 /** How many sites have a visit that is `booked` from today on, and how many one that was `missed`. */
 export async function countBookings(db, today) {
@@ -55,12 +64,12 @@ export async function readBookings(db, column, values) {
 
 /**
  * The visits that wait for the devices whose `column` has one of the `values`, as
- * `{booking, siteId, awaitedIds, state}`: the 'booked' ones by time, and then the 'missed'.
+ * `{booking, bookings, siteId, awaitedIds, state}`: the 'booked' ones by time, and then the 'missed'.
  */
 export async function listOpenVisits(db, column, values, today) {
   const rows = await selectForAll(
     db,
-    `SELECT b.id, b.timeKey, d.id AS deviceId, d.siteId FROM ${DEVICE_BOOKINGS}
+    `SELECT b.id, b.bookedFor, b.timeKey, d.id AS deviceId, d.siteId FROM ${DEVICE_BOOKINGS}
     WHERE d.${column} IN (?) AND ${IS_AWAITED}`,
     values,
   );
@@ -69,16 +78,21 @@ export async function listOpenVisits(db, column, values, today) {
     rows.filter(row => row.timeKey >= since),
     [row => row.timeKey < today, 'timeKey', 'id'],
   );
-  const bookings = keyBy(await readBookings(db, 'id', map(open, 'id')), 'id');
-  return Object.values(groupBy(open, row => row.id + row.siteId)).map(group => {
-    const [{id, siteId, timeKey}] = group;
-    return {
-      booking: bookings[id],
-      siteId,
-      awaitedIds: map(group, 'deviceId'),
-      state: timeKey < today ? 'missed' : 'booked',
-    };
-  });
+  const byId = keyBy(await readBookings(db, 'id', map(open, 'id')), 'id');
+  return map(
+    groupBy(open, row => row.bookedFor + row.siteId),
+    group => {
+      const [{siteId, timeKey}] = group;
+      const bookings = uniq(group.map(row => byId[row.id]));
+      return {
+        booking: joinBookings(bookings),
+        bookings,
+        siteId,
+        awaitedIds: uniq(map(group, 'deviceId')),
+        state: timeKey < today ? 'missed' : 'booked',
+      };
+    },
+  );
 }
 
 /**
@@ -100,8 +114,8 @@ export async function listTodaysVisits(db, today) {
     ),
   );
   return Object.values(groupBy(rows, 'siteId')).map(atSite => {
-    const [{bookingId, siteId, customerId}] = atSite;
-    // Two phones may each have booked a device. It remains if either booking waits for it.
+    const [{siteId, customerId}] = atSite;
+    // A device may be booked twice for a day. It remains if either booking waits for it.
     const devices = uniqBy(
       sortBy(atSite, row => row.progress !== 'remaining'),
       'id',
@@ -109,7 +123,7 @@ export async function listTodaysVisits(db, today) {
     const count = progress =>
       devices.filter(row => row.progress === progress).length;
     return {
-      booking: bookings[bookingId],
+      booking: joinBookings(atSite.map(row => bookings[row.bookingId])),
       site: sites[siteId],
       customer: customers[customerId],
       tested: count('tested'),

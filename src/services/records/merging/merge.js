@@ -125,7 +125,9 @@ async function planVisits(db, steps) {
     siteIds,
     toLocalDay(new Date()),
   );
-  return visits.map(({booking}) => ({type: 'booking', record: booking}));
+  return visits
+    .flatMap(visit => visit.bookings)
+    .map(booking => ({type: 'booking', record: booking}));
 }
 
 /** Makes all of a merge in one write. What lies under the merged records follows by itself. */
