@@ -12,7 +12,7 @@ export const MONTHS_AHEAD = 13;
 
 /** Bookings `b` with their devices `d`, and the same for a query that starts from the devices. */
 export const BOOKED_DEVICES = `bookings b CROSS JOIN bookedDevices x ON x.bookingId = b.id
-  CROSS JOIN devices d ON d.id = x.deviceId`;
+  CROSS JOIN devices d INDEXED BY devices_visit ON d.id = x.deviceId`;
 export const DEVICE_BOOKINGS = `devices d CROSS JOIN bookedDevices x ON x.deviceId = d.id
   CROSS JOIN bookings b ON b.id = x.bookingId`;
 
@@ -33,8 +33,8 @@ export const getBookingRanges = today => ({
   booked: [today, '9999'],
 });
 
-/** A query for the ids of the devices awaited by bookings between two days. */
-export const AWAITED_IDS = `SELECT d.id FROM ${BOOKED_DEVICES}
+/** The FROM and WHERE for the devices awaited by bookings between two days. */
+export const FROM_AWAITED = `FROM ${BOOKED_DEVICES}
   WHERE b.bookedFor BETWEEN ? AND ? AND ${IS_AWAITED}`;
 
 const between = (from, to) => ({
@@ -61,7 +61,7 @@ export function getListCondition(list, today) {
     case 'missed':
     case 'booked':
       return {
-        sql: `id IN (${AWAITED_IDS})`,
+        sql: `id IN (SELECT d.id ${FROM_AWAITED})`,
         params: getBookingRanges(today)[list],
       };
     default:

@@ -2,8 +2,8 @@ import {pageClause} from 'services/database/sql';
 import {getDirection} from 'services/database/sorting';
 import {listOpenVisits} from './bookings';
 import {
-  AWAITED_IDS,
   DEVICE_BOOKINGS,
+  FROM_AWAITED,
   getBookingRanges,
   getListCondition,
   IS_AWAITED,
@@ -14,13 +14,27 @@ import {deviceSearch} from 'services/records/search/search';
 /** Whether a list holds bookings, and so goes by their days. */
 export const isBookingList = list => list === 'booked' || list === 'missed';
 
+/** A list of bookings has a device once for each that waits for it, with that one's `timeKey`. */
+function fromList(list, today) {
+  if (isBookingList(list)) {
+    return {
+      sql: `FROM (SELECT d.id, d.siteId, d.dueKey, d.fullText, b.timeKey ${FROM_AWAITED}) devices WHERE 1`,
+      params: getBookingRanges(today)[list],
+    };
+  }
+  const {sql, params} = getListCondition(list, today);
+  return {sql: `FROM devices WHERE ${sql}`, params};
+}
+
+const getDeviceCount = list =>
+  isBookingList(list) ? 'count(DISTINCT id)' : 'count(*)';
+
 /** The FROM and WHERE for the devices that a list's filter leaves. */
 function fromDevices({list, search = '', hideBooked, told, today}) {
-  const match = deviceSearch(search);
-  const parts = [getListCondition(list, today), match];
+  const parts = [fromList(list, today), deviceSearch(search)];
   if (hideBooked) {
     parts.push({
-      sql: `AND +id NOT IN (${AWAITED_IDS})`,
+      sql: `AND +id NOT IN (SELECT d.id ${FROM_AWAITED})`,
       params: getBookingRanges(today).booked,
     });
   }
@@ -31,7 +45,7 @@ function fromDevices({list, search = '', hideBooked, told, today}) {
     });
   }
   return {
-    sql: `FROM devices WHERE ${parts.map(part => part.sql).join(' ')}`,
+    sql: parts.map(part => part.sql).join(' '),
     params: parts.flatMap(part => part.params),
   };
 }
@@ -40,7 +54,7 @@ function fromDevices({list, search = '', hideBooked, told, today}) {
 export async function countDue(db, filter) {
   const {sql, params} = fromDevices(filter);
   const [counts] = await db.select(
-    `SELECT count(*) AS devices, count(DISTINCT siteId) AS sites ${sql}`,
+    `SELECT ${getDeviceCount(filter.list)} AS devices, count(DISTINCT siteId) AS sites ${sql}`,
     params,
   );
   return counts;
@@ -68,17 +82,19 @@ const SORT_KEYS = {
     WHERE s.id = siteId)`,
   site: '(SELECT sortKey FROM sites WHERE id = siteId)',
   suburb: '(SELECT cityKey FROM sites WHERE id = siteId)',
-  devices: 'count(*)',
 };
 
 /** The time of the visit that a row shows; see `findVisit`. Any letter sorts after every day. */
 function getVisitKey({list, today}) {
-  const {missed, booked, [list]: range} = getBookingRanges(today);
+  if (isBookingList(list)) {
+    return {sql: 'min(timeKey)', params: []};
+  }
+  // Beside a query's only min(), SQLite takes `devices.id` from the row that has the least.
+  const {missed, booked} = getBookingRanges(today);
   return {
     sql: `coalesce((SELECT min(b.timeKey) FROM ${DEVICE_BOOKINGS}
-      WHERE ${range ? 'd.siteId = devices.siteId' : 'd.id = devices.id'}
-      AND b.bookedFor BETWEEN ? AND ? AND ${IS_AWAITED}), 'none')`,
-    params: range ?? [missed[0], booked[1]],
+      WHERE d.id = devices.id AND b.bookedFor BETWEEN ? AND ? AND ${IS_AWAITED}), 'none')`,
+    params: [missed[0], booked[1]],
   };
 }
 
@@ -92,6 +108,9 @@ const findVisit = (visits, list, deviceId) =>
 function getSortKey(sort, {keptDates = {}, ...filter}) {
   if (sort.by === 'visit') {
     return getVisitKey(filter);
+  }
+  if (sort.by === 'devices') {
+    return {sql: getDeviceCount(filter.list), params: []};
   }
   if (sort.by !== 'due') {
     return {sql: SORT_KEYS[sort.by], params: []};
@@ -115,14 +134,14 @@ export async function listDueSites(db, {page, ...filter}) {
   const {list, sort = getDateSort(list), today} = filter;
   const sortKey = getSortKey(sort, filter);
   const direction = getDirection(sort);
-  // Beside min(), SQLite takes `id` from the row that has the least.
   const rows = await db.select(
-    `SELECT s.id, s.body AS site, c.body AS customer, p.count, p.firstDue, f.id AS deviceId,
+    `SELECT s.id, s.body AS site, c.body AS customer, p.count, f.dueKey AS firstDue, f.id AS deviceId,
       f.nextDue, f.lastTestedOn, f.retestBy, (${selectLastContact('f')}) AS contact
-    FROM (SELECT siteId, id, min(dueKey) AS firstDue, count(*) AS count, ${sortKey.sql} AS sortKey
+    FROM (SELECT siteId, min(dueKey || ' ' || id) AS first, ${getDeviceCount(list)} AS count, ${sortKey.sql} AS sortKey
       ${from.sql} GROUP BY +siteId
       ORDER BY sortKey ${direction}, ${SORT_KEYS.suburb}, siteId ${pageClause(page)}) p
-    CROSS JOIN devices f ON f.id = p.id CROSS JOIN sites s ON s.id = p.siteId
+    CROSS JOIN devices f ON f.id = substr(p.first, instr(p.first, ' ') + 1)
+    CROSS JOIN sites s ON s.id = p.siteId
     CROSS JOIN customers c ON c.id = s.customerId
     ORDER BY p.sortKey ${direction}, s.cityKey, s.id`,
     [...sortKey.params, ...from.params],

@@ -2,7 +2,7 @@ import {getRoundStart, plusMonths} from 'domain/index';
 import {pageClause} from 'services/database/sql';
 import {readListed} from 'services/records/entry/devices';
 import {listTodaysVisits} from './bookings';
-import {AWAITED_IDS} from './conditions';
+import {FROM_AWAITED} from './conditions';
 
 /** Devices that are due later than this are left until the others are done. */
 const DUE_WITHIN_MONTHS = 6;
@@ -62,7 +62,10 @@ export async function readNextDevice(
 export async function readRound(db, {testDate}, device, today) {
   const visits = testDate === today ? await listTodaysVisits(db, today) : [];
   const place = visits.findIndex(({site}) => site.id === device.siteId);
-  const booked = {sql: `+id IN (${AWAITED_IDS})`, params: [today, today]};
+  const booked = {
+    sql: `+id IN (SELECT d.id ${FROM_AWAITED})`,
+    params: [today, today],
+  };
   const [progress, nextDevice] = await Promise.all([
     readSiteProgress(db, device.siteId, today),
     readNextDevice(db, device, testDate, place < 0 ? undefined : booked),

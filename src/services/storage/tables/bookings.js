@@ -7,5 +7,8 @@ export const bookings = {
     bookedOn: bookedOn ?? null,
     knownIds: knownIds.join(),
   }),
-  indexes: {day: 'bookedFor', site: 'siteId, bookedFor'},
+  indexes: {
+    day: 'bookedFor, timeKey, id, bookedOn, knownIds',
+    site: 'siteId, bookedFor',
+  },
 };

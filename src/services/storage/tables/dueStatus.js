@@ -24,5 +24,7 @@ export const dueStatus = {
   indexes: {
     result: 'lastResult, listed',
     nextDue: 'nextDue, listed, id',
+    // All that says whether a booking waits for a device, so that Home reads no device's row.
+    visit: 'id, siteId, listed, dueKey, lastTestedOn, lastResult, lastTestId',
   },
 };
