@@ -43,6 +43,13 @@ test('a text to a US customer has a US date', () => {
   assert.match(text.body, /on Feb 3, 2027\. What day works for you\?/);
 });
 
+test('AM or PM is guessed from working hours', () => {
+  assert.deepEqual(
+    ['6', '930', '11:59', '12', '130', '5.59'].map(domain.guessPeriod),
+    ['AM', 'AM', 'AM', 'PM', 'PM', 'PM'],
+  );
+});
+
 test('digits with AM or PM give the time of day', () => {
   for (const [digits, period, time] of [
     ['230', 'PM', '14:30'],
@@ -53,7 +60,10 @@ test('digits with AM or PM give the time of day', () => {
     ['2:30 pm', 'AM', '14:30'],
     ['930a', 'PM', '09:30'],
     ['275', 'PM', null],
-    ['2', 'PM', null],
+    ['2', 'PM', '14:00'],
+    ['12', 'PM', '12:00'],
+    ['23', 'PM', null],
+    ['0', 'AM', null],
   ]) {
     assert.equal(parseTime(joinTime({digits, period})), time, digits);
   }

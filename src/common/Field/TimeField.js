@@ -1,31 +1,46 @@
 import {ChipChoices} from 'common/Choices/Choices';
-import {getAppLocale, joinTime, splitTime, US_LOCALE} from 'domain/index';
+import {
+  getAppLocale,
+  guessPeriod,
+  joinTime,
+  splitTime,
+  US_LOCALE,
+} from 'domain/index';
 import strings from 'localization/strings';
 import {useState} from 'react';
 import TextField from './TextField';
 
 const words = strings.time;
 
-/** A number pad has no letters, so AM or PM is a choice beside the digits. */
+/** A number pad has no letters, so AM or PM is a choice beside the digits. Until it is made, it is guessed. */
 function TwelveHourField({value, onChange, ...props}) {
-  // An empty value has no AM or PM, and retyping the digits must not change it.
-  const [lastPeriod, setLastPeriod] = useState('AM');
-  const {digits, period = lastPeriod} = splitTime(value ?? '');
-  function change(parts) {
-    setLastPeriod(parts.period);
-    onChange(joinTime(parts));
+  // An empty value has no AM or PM, and retyping the digits must not change one that was chosen.
+  const [last, setLast] = useState({text: '', period: 'AM', isGuess: true});
+  const {digits, period = last.period} = splitTime(value ?? '');
+  function change(parts, isGuess) {
+    const text = joinTime(parts);
+    setLast({text, period: parts.period, isGuess});
+    onChange(text);
+  }
+  function type(text) {
+    const isGuess =
+      last.isGuess && last.text === (value ?? '') && !/[ap]/i.test(text);
+    change(
+      {digits: text, period: isGuess ? guessPeriod(text) : period},
+      isGuess,
+    );
   }
   return (
     <TextField
       {...props}
       value={digits}
-      onChange={text => change({digits: text, period})}
+      onChange={type}
       beside={
         <ChipChoices
           label={words.period}
           options={words.periods}
           value={period}
-          onChange={chosen => change({digits, period: chosen})}
+          onChange={chosen => change({digits, period: chosen}, false)}
         />
       }
     />
