@@ -12,11 +12,14 @@ const words = strings.booking;
 export default function QuickBooking({filter}) {
   const write = useWrite();
   return (
-    <Wrap role="radiogroup" aria-label={words.book(1)} style={styles.spread}>
-      <Small>{words.quickBook}</Small>
-      <QuickDays
-        onChange={bookedFor => write(bookSuggested, filter, {bookedFor})}
-      />
-    </Wrap>
+    <>
+      <Small style={styles.caption}>{words.quickBook}</Small>
+      <Wrap role="radiogroup" aria-label={words.quickBook}>
+        <QuickDays
+          style={styles.way}
+          onChange={bookedFor => write(bookSuggested, filter, {bookedFor})}
+        />
+      </Wrap>
+    </>
   );
 }

@@ -4,7 +4,7 @@ import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 
 /** A chip for each of the days that a visit is usually booked for. */
-export default function QuickDays({value, onChange}) {
+export default function QuickDays({value, style, onChange}) {
   const today = useToday();
   return Object.entries(strings.booking.quickDays).map(([ahead, label]) => {
     const day = plusDays(today, Number(ahead));
@@ -14,6 +14,7 @@ export default function QuickDays({value, onChange}) {
         role="radio"
         label={label}
         checked={day === value}
+        style={style}
         onPress={() => onChange(day)}
       />
     );

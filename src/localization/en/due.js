@@ -82,7 +82,7 @@ export default {
     addContact: 'Add contact details',
     contacted: (way, date) => `${CONTACTED[way]} ${date}`,
     book: count => (count > 1 ? `Book ${grouped(count)} visits` : 'Book visit'),
-    quickBook: 'Book',
+    quickBook: 'Book a visit for',
     change: 'Change visit',
     remove: 'Remove this visit',
     removed: 'Visit removed',
