@@ -58,6 +58,10 @@ test('the preview says who gets an email, a letter or nothing, and why', async (
     describe(await planNotices(db, {...LIST, siteIds: [getId('site', 3)]})),
     ['Owner 3 none noNotices'],
   );
+  const withNoMail = {...LIST, siteIds: [getId('site', 0)], canMail: false};
+  assert.deepEqual(describe(await planNotices(db, withNoMail)), [
+    'Owner 0 letter 1 Ash St/Eastport 02138',
+  ]);
 });
 
 test('“No notices” outlasts a merge, whichever customer is kept', () => {

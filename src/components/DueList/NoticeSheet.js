@@ -4,6 +4,7 @@ import ProgressBar from 'common/ProgressBar/ProgressBar';
 import LoadingOrError from 'common/Screen/LoadingOrError';
 import Sheet from 'common/Sheet/Sheet';
 import {Small} from 'common/Text/Text';
+import VerifyBanner from 'containers/VerifyBanner/VerifyBanner';
 import {useDatabase} from 'hooks/useDatabase';
 import {useOneAtATime} from 'hooks/useOneAtATime';
 import {useRead} from 'hooks/useRead';
@@ -22,10 +23,11 @@ const words = strings.notices;
 
 /** Previews and sends the notices for some `siteIds`, or else for a due list's `filter`. */
 export default function NoticeSheet({filter, siteIds, onClose}) {
-  const {list, search, told = false, today} = filter;
+  const {list, told = false, today} = filter;
   const db = useDatabase();
   const {account} = useSelector(selectSession);
-  const query = useRead(planNotices, {list, search, told, today, siteIds});
+  const {canMail = true} = account;
+  const query = useRead(planNotices, {...filter, told, siteIds, canMail});
   const plan = query.data;
   const previewed = plan?.letter.slice(0, MAX_LETTERS) ?? [];
   const emails = plan?.email ?? [];
@@ -95,6 +97,8 @@ export default function NoticeSheet({filter, siteIds, onClose}) {
   return (
     <Sheet title={words.title} footer={footer} onDismiss={onClose}>
       <Small>{words.scopes[siteIds ? 'chosen' : scope]}</Small>
+      {canMail ? null : <Banner tone="caution" text={words.noMail} />}
+      {emails.length > 0 ? <VerifyBanner /> : null}
       {plan ? (
         <NoticePreview plan={plan} today={today} />
       ) : (

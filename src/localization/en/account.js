@@ -37,7 +37,7 @@ export default {
     connecting: 'Connecting to the server',
     unverified: 'Confirm your email address',
     unverifiedText: ({email}) =>
-      `To email reports, first open the link sent to ${email}. If that address is wrong, change it in Settings.`,
+      `To email reports or notices, first open the link sent to ${email}. If that address is wrong, change it in Settings.`,
     pendingText: ({email, pendingEmail}) =>
       `Open the link sent to ${pendingEmail}. Until then you sign in as ${email}. To cancel, change the address back.`,
     sendLink: 'Email me the link',

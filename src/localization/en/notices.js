@@ -19,10 +19,11 @@ export default {
     reasons: {
       noNotices: 'Asked for no notices',
       booked: 'Already booked',
-      noAddress: 'No email or postal address',
+      noAddress: 'No address to send it to',
     },
     nobody: 'There is nobody left to tell.',
     unsigned: 'The notices do not say who you are. Add your name in Settings.',
+    noMail: 'This server cannot send email, so every notice is a letter.',
     sample: name => `What ${name} will read`,
     sendEmails: count => `Send ${counted(count, 'email')}`,
     makeLetters: count => `Make PDF of ${counted(count, 'letter')}`,

@@ -67,8 +67,8 @@ const collectRounds = notices =>
   new Set(notices.flatMap(it => it.devices).map(toRoundKey));
 
 /** How a device's customer is told: a `way` and the lines that it goes `to`, or the `reason` for none. */
-function findWay(device, isQueued) {
-  const {email} = getSiteContact(device.site, device.customer);
+function findWay(device, isQueued, canMail) {
+  const email = canMail && getSiteContact(device.site, device.customer).email;
   const to = email ? [email] : listPostalLines(device);
   const reason =
     (device.customer.noNotices && 'noNotices') ||
@@ -82,7 +82,7 @@ function findWay(device, isQueued) {
  * Who gets what: the lists `email`, `letter`, `queued` and `none` of `{id, customer, to, reason, devices}`,
  * one for each customer and address. It is for some `siteIds`, or else all that a list's filter leaves.
  */
-export async function planNotices(db, {siteIds, ...filter}) {
+export async function planNotices(db, {siteIds, canMail = true, ...filter}) {
   const {list, today} = filter;
   const wanted = await listSuggested(db, {
     siteIds: siteIds ?? (await listDueSiteIds(db, filter)),
@@ -95,7 +95,7 @@ export async function planNotices(db, {siteIds, ...filter}) {
   await inSlices(map(sortBy(wanted, 'dueKey'), 'id'), async ids => {
     for (const device of await readDueDevices(db, ids, today)) {
       const {customer} = device;
-      const way = findWay(device, queued.has(toRoundKey(device)));
+      const way = findWay(device, queued.has(toRoundKey(device)), canMail);
       const id = `${customer.id} ${way.reason ?? way.to}`.toLowerCase();
       notices[id] ??= {id, customer, ...way, devices: []};
       notices[id].devices.push(device);
