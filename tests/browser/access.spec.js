@@ -74,6 +74,10 @@ for (const percent of [100, 200]) {
         'font-size',
         `${(16 * percent) / 100}px`,
       );
+      await expect(page.getByRole('heading', {level: 1})).toHaveCSS(
+        'font-size',
+        percent === 200 ? '30px' : '20px',
+      );
       await tester.tap('Complete');
       await check(page);
       await tester.confirmDates();

@@ -180,6 +180,7 @@ test('a first test needs no visit to Settings', async ({tester}) => {
     'Tester name': 'Sample Tester',
     'Licence number': 'BF-1',
   });
+  await expect(tester.field('Gauge certification date')).toHaveCount(0);
   await tester.tap('Add new');
   await tester.saveSheet({
     'Serial number': 'G-7',

@@ -352,7 +352,7 @@ test('a whole serial ranks first, and no device is on two pages', async () => {
 test('a customer with the word in their name comes before one who is only on such a street', async () => {
   const {db} = await setUp();
   await storeWorld(db, {customer: {name: 'Ridge School'}});
-  const found = await listCustomers(db, {search: 'ridge'});
+  const found = await listCustomers(db, {search: 'ridge', page: 0});
   assert.deepEqual(
     found.map(it => it.name),
     ['Ridge School', '100% Dairy'],

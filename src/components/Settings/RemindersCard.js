@@ -7,7 +7,7 @@ import FormSheet from 'common/Form/FormSheet';
 import PermissionButton from 'containers/PermissionButton/PermissionButton';
 import {Small} from 'common/Text/Text';
 import {testerSchema} from 'domain/index';
-import {useDigestObstacle} from 'hooks/useDigestObstacle';
+import {useMailObstacle} from 'hooks/useMailObstacle';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {useState} from 'react';
@@ -22,7 +22,7 @@ const schema = testerSchema.pick({leadDays: true});
 export default function RemindersCard({tester}) {
   const [editing, setEditing] = useState(false);
   const {permission} = useSelector(selectReminders);
-  const obstacle = useDigestObstacle();
+  const obstacle = useMailObstacle();
   const write = useWrite();
   return (
     <Card

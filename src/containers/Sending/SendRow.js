@@ -56,6 +56,7 @@ function Waiting({send}) {
       <Small>{explain(holdUp)}</Small>
       {['connection', 'report'].includes(holdUp) ? (
         <Button
+          kind="small"
           label={words.cancel}
           onPress={() => write(cancelOrExplain, send)}
         />

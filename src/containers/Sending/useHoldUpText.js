@@ -1,13 +1,12 @@
+import {useMailObstacle} from 'hooks/useMailObstacle';
 import strings from 'localization/strings';
-import {useSelector} from 'react-redux';
-import {selectSession} from 'store/session/slice';
 
 /** Gives a function that says why an email with a hold-up (see `readHoldUp`) has not gone. */
 export function useHoldUpText() {
-  const {account} = useSelector(selectSession);
+  const obstacle = useMailObstacle();
   return holdUp =>
     strings.email.waitsFor[
-      holdUp === 'connection' && account?.verified === false
+      holdUp === 'connection' && obstacle === 'unconfirmed'
         ? 'confirmation'
         : holdUp
     ];

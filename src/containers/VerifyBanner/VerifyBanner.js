@@ -1,5 +1,6 @@
 import Button from 'common/Button/Button';
 import Banner from 'common/Banner/Banner';
+import {useMailObstacle} from 'hooks/useMailObstacle';
 import strings from 'localization/strings';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
@@ -13,8 +14,7 @@ export default function VerifyBanner({withPending}) {
   const {account} = useSelector(selectSession);
   const [answer, setAnswer] = useState(null);
   const isPending = withPending && account?.pendingEmail;
-  const isUnconfirmed =
-    account?.verified === false && account.canMail !== false;
+  const isUnconfirmed = useMailObstacle() === 'unconfirmed';
 
   function mailLink() {
     setAnswer(null);

@@ -1,6 +1,6 @@
 import Banner from 'common/Banner/Banner';
 import PermissionButton from 'containers/PermissionButton/PermissionButton';
-import {useDigestObstacle} from 'hooks/useDigestObstacle';
+import {useMailObstacle} from 'hooks/useMailObstacle';
 import {useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {useSelector} from 'react-redux';
@@ -13,7 +13,7 @@ const words = strings.reminders;
 export default function ReminderBanner() {
   const {permission, failure} = useSelector(selectReminders);
   const {data: needed} = useRead(hasDueDates);
-  const obstacle = useDigestObstacle();
+  const obstacle = useMailObstacle();
   if (failure) {
     return <Banner tone="fail" title={words.notScheduled} text={failure} />;
   }

@@ -1,8 +1,8 @@
 import {useSelector} from 'react-redux';
 import {selectSession} from 'store/session/slice';
 
-/** Why the daily email cannot come, even if it is asked for: 'noMail', 'unconfirmed', or null. */
-export function useDigestObstacle() {
+/** Why the server cannot send this account’s emails: 'noMail', 'unconfirmed', or null. */
+export function useMailObstacle() {
   const {account} = useSelector(selectSession);
   if (account?.canMail === false) {
     return 'noMail';
