@@ -134,6 +134,7 @@ export async function listDueSites(db, {page, ...filter}) {
   const {list, sort = getDateSort(list), today} = filter;
   const sortKey = getSortKey(sort, filter);
   const direction = getDirection(sort);
+  // `first` has the id of the device due first after its date, so that one min() finds both.
   const rows = await db.select(
     `SELECT s.id, s.body AS site, c.body AS customer, p.count, f.dueKey AS firstDue, f.id AS deviceId,
       f.nextDue, f.lastTestedOn, f.retestBy, (${selectLastContact('f')}) AS contact
