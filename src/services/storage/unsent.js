@@ -79,13 +79,17 @@ export const PROBLEMS = `
       AND coalesce(state != reportState, state = 'replaced'))
     AND dismissed = 0 AND changeId NOT IN (SELECT changeId FROM dismissedSends) GROUP BY emailId`;
 
+/** To the tester, a report and the deletion of its draft are one change. */
+const IS_COMPLETED_DRAFT = `(position = ${getPosition({type: 'report', record: {}, deleted: true})}
+  AND id IN (SELECT draftId FROM unsent u CROSS JOIN reports r ON r.id = u.id WHERE draftId NOT NULL))`;
+
 /**
  * `pending` waits its turn, `attention` waits for the tester, `sending` for a
  * mail server. `changes` and `emails` are what only this phone holds.
  */
 export async function readSyncCounts(db) {
   const [{refused, ...counts}] = await db.select(
-    `SELECT (SELECT count(*) FROM unsent WHERE position < ${OUTBOX}) AS changes,
+    `SELECT (SELECT count(*) FROM unsent WHERE position < ${OUTBOX} AND NOT ${IS_COMPLETED_DRAFT}) AS changes,
       (SELECT count(*) FROM unsent WHERE problem IS NOT NULL) AS refused,
       (SELECT count(DISTINCT emailId) FROM unsent u CROSS JOIN emailSends s ON s.id = u.id
         WHERE position = ${OUTBOX}) AS emails,
