@@ -102,11 +102,15 @@ test('a new account is not asked to choose a customer, and a sheet follows a win
   await tester.sees('No devices yet');
   await expect(tester.button('Choose a customer')).toHaveCount(0);
   await tester.tap('Add customer');
-  await tester.tap('Size');
+  await tester.tap('Add new');
   await expect(tester.sheet).toBeVisible();
   await page.setViewportSize({width: 1280, height: 800});
   await expect(async () => {
     await page.touchscreen.tap(1200, 400);
     await expect(tester.sheet).toHaveCount(0, {timeout: 500});
   }).toPass({timeout: 5000});
+  await tester.tap('Size');
+  await page.mouse.move(640, 400);
+  await page.mouse.wheel(0, 1000);
+  await expect(page.getByRole('radio', {name: '300 mm'})).toBeInViewport();
 });

@@ -49,7 +49,6 @@ test('a duplicate customer is merged within 8 taps of Home, and can then be take
   await tester.sees('555 0142');
   await tester.sees('1 device');
 
-  await tester.tap('More actions');
   await tester.tap('No longer a customer');
   await tester.pick('Closed');
   await tester.tap('Take off lists');

@@ -91,12 +91,12 @@ const SHEETS = {
       sees: 'Quay Bakery',
     },
     'move a site': {
-      way: ['More actions', 'Move to another customer', /^Harbor Laundry/],
+      way: ['Move to another customer', /^Harbor Laundry/],
       save: 'Move',
       sees: 'Harbor Laundry',
     },
     'former site': {
-      way: ['More actions', 'No longer a customer'],
+      way: ['No longer a customer'],
       fill: {Reason: 'Pulled down'},
       save: 'Take off lists',
       sees: 'Pulled down',

@@ -2,11 +2,12 @@ import {Tap} from 'common/Button/Button';
 import {guardLastTouch} from 'common/DoubleTapGuard/doubleTap';
 import Icon from 'common/Icon/Icon';
 import {Grow} from 'common/Layout/Layout';
-import {Body, Strong} from 'common/Text/Text';
+import {Body, Small} from 'common/Text/Text';
 import strings from 'localization/strings';
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
+import {useWide} from 'theme/useWide';
 import styles from './styles';
 
 const Arrow = () => <Icon name="chevron-down" tone="muted" />;
@@ -27,7 +28,7 @@ function Option({item, isSelected, onPress}) {
   );
 }
 
-const Close = () => <Strong>{strings.close}</Strong>;
+const Close = () => <Small tone="ink">{strings.close}</Small>;
 const NoOptions = () => <Body style={styles.option}>{strings.noOptions}</Body>;
 
 const LOOK = {
@@ -42,11 +43,12 @@ const LOOK = {
   placeholderStyle: [styles.text, styles.placeholder],
   searchContainerStyle: styles.optionsHeader,
   closeIconContainerStyle: styles.closeOptions,
-  modalContentContainerStyle: styles.options,
 };
 
+const AS_DIALOG = {transparent: true, presentationStyle: 'overFullScreen'};
+
 /**
- * A drop-down of `{value, label}`. Its list takes the whole screen, so that
+ * A drop-down of `{value, label}`. Its list takes a phone's whole screen, so that
  * every choice can be reached from anywhere in a form, at any text size.
  * `compact` shows the arrow alone. An option with its own `onPress` leaves the list open.
  */
@@ -59,6 +61,7 @@ export default function DropDown({
   onChange,
 }) {
   const [open, setOpen] = useState(false);
+  const isWide = useWide();
   const chosen = options.find(option => option.value === value);
   const placeholder = compact ? '' : strings.choose;
   return (
@@ -67,7 +70,8 @@ export default function DropDown({
       listMode="MODAL"
       dropDownDirection="BOTTOM"
       modalTitle={label}
-      modalProps={{'aria-label': label}}
+      modalProps={{'aria-label': label, ...(isWide && AS_DIALOG)}}
+      modalContentContainerStyle={isWide ? styles.wideOptions : styles.options}
       open={open}
       setOpen={next => {
         guardLastTouch();

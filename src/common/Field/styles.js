@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {colors, shapes, space, TARGET, type} from 'theme/index';
+import {colors, radius, shapes, space, TARGET, type} from 'theme/index';
 
 const hairline = {borderBottomWidth: 1, borderBottomColor: colors.line};
 
@@ -24,13 +24,30 @@ export default StyleSheet.create({
   compactDropDown: {width: 52},
   loneArrow: {marginLeft: 0},
   options: {...shapes.column, flex: 1, backgroundColor: colors.surface},
+  wideOptions: {
+    ...shapes.column,
+    flexGrow: 0,
+    maxHeight: '90%',
+    marginVertical: 'auto',
+    overflow: 'hidden',
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    // The picker's modal has no backdrop, so a shadow dims the screen.
+    boxShadow: '0 0 0 2000px rgba(0, 0, 0, 0.5)',
+  },
   optionsTitle: type.title,
   optionsHeader: {
     ...hairline,
-    paddingVertical: space.xs,
+    paddingVertical: space.s,
     paddingHorizontal: space.l,
   },
-  closeOptions: {minHeight: TARGET, minWidth: TARGET, justifyContent: 'center'},
+  closeOptions: {
+    minHeight: TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: space.m,
+    borderRadius: radius.control,
+    backgroundColor: colors.quiet,
+  },
   option: {
     ...shapes.row,
     ...hairline,
