@@ -3,6 +3,7 @@ import {Chip, ChipChoices} from 'common/Choices/Choices';
 import EmptyState from 'common/EmptyState/EmptyState';
 import {ButtonRow, Wrap} from 'common/Layout/Layout';
 import ChooseButton from 'common/List/ChooseButton';
+import FloatingButton from 'common/List/FloatingButton';
 import List from 'common/List/List';
 import {useChoice} from 'common/List/useChoice';
 import Screen from 'common/Screen/Screen';
@@ -162,7 +163,8 @@ export default function DueList({navigation, route}) {
       }
       tools={tools}
       footer={
-        canTell && <Button kind="filled" icon="email-outline" {...telling} />
+        canTell &&
+        isWide && <Button kind="filled" icon="email-outline" {...telling} />
       }>
       <NoticeProgress>{renderDetails}</NoticeProgress>
       <List
@@ -174,6 +176,7 @@ export default function DueList({navigation, route}) {
         sort={sort}
         onSort={setSort}
         onOpen={open}
+        floating={canTell}
         choice={choice}
         nameRow={row => joinParts([row.customer.name, formatSite(row.site)])}
         actions={
@@ -195,6 +198,9 @@ export default function DueList({navigation, route}) {
         }
       />
 
+      {canTell && !isWide ? (
+        <FloatingButton icon="email-outline" {...telling} />
+      ) : null}
       {bookingIds ? (
         <BookingSheet
           siteIds={bookingIds}
