@@ -14,6 +14,8 @@ import {removeRecord} from 'services/records/entry/removal';
 import {queueEmail} from 'services/records/sending/sending';
 import {saveSignature} from 'services/records/settings/tester';
 import {completeDraft, readCurrent} from 'services/records/reports/testing';
+import {noteContact} from 'services/records/due/contacts';
+import {saveMerge} from 'services/records/merging/merge';
 import {saveSkips} from 'services/records/due/skips';
 import {readSyncCounts} from 'services/storage/unsent';
 import {getSqliteFile} from '../server/database/sqlite.js';
@@ -54,6 +56,18 @@ async function storeHistory(db) {
   await saveRecord(db, 'customer', gone);
   await markDistinct(db, [world.customer.id, gone.id]);
   await removeRecord(db, 'customer', gone.id);
+  const duplicate = aCustomer({name: 'Harbour Laundry'});
+  await saveRecord(db, 'customer', duplicate);
+  await saveMerge(db, {
+    type: 'customer',
+    keptId: world.customer.id,
+    otherId: duplicate.id,
+  });
+  await noteContact(db, {
+    devices: await db.select('SELECT id, dueKey FROM devices'),
+    way: 'text',
+    today: today(),
+  });
   await saveSignature(db, 'M0 0L10 10');
   await saveRecord(db, 'passRule', {
     id: 'DC.cv1',

@@ -107,6 +107,7 @@ test('several reports download as one archive, with their progress shown', async
 }) => {
   const {world, reports} = await withReports(tester, 4);
   await page.goto(`${tester.url}/to-file/${world.authority.id}`);
+  await tester.touch(tester.text('Choose all'));
   await tester.button('Share 4 PDFs').evaluate(button => {
     window.labels = [];
     new MutationObserver(() => window.labels.push(button.textContent)).observe(

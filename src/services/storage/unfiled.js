@@ -1,4 +1,5 @@
 import {tracksFiling} from 'domain/index';
+import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
 import {forAll} from 'services/database/sql';
 
@@ -23,19 +24,19 @@ const UNFILED = `(SELECT CASE
   FROM (SELECT 1) LEFT JOIN devices d ON d.id = reports.deviceId
   LEFT JOIN sites s ON s.id = d.siteId LEFT JOIN authorities a ON a.id = s.authorityId)`;
 
+const OF_DEVICE = 'deviceId IN (?)';
 const OF_SAME_DEVICE =
   'deviceId IN (SELECT deviceId FROM reports WHERE id IN (?))';
 
 /** By type, the reports that storing a record bears on, and the ids that find them. */
 const SCOPES = {
   report: {
-    where: 'id IN (?)',
-    listIds: report =>
-      tracksFiling(report) ? [report.id, report.retestOfId ?? report.id] : [],
+    where: OF_DEVICE,
+    listIds: it => (tracksFiling(it) ? it.deviceId : []),
   },
   filing: {where: OF_SAME_DEVICE},
   emailSend: {where: OF_SAME_DEVICE, listIds: it => it.reportId ?? []},
-  device: {where: 'deviceId IN (?)', listIds: it => it.mergedInto ?? it.id},
+  device: {where: OF_DEVICE, listIds: it => it.mergedInto ?? it.id},
   site: {
     where: 'deviceId IN (SELECT id FROM devices WHERE siteId IN (?))',
     listIds: it => it.mergedInto ?? it.id,
@@ -47,14 +48,15 @@ const SCOPES = {
 };
 
 /** The statements that bring the column in line, once the versions are stored. A row that is right is not written. */
-export const unfiledStatements = versions =>
-  Object.entries(SCOPES).flatMap(([type, {where, listIds = it => it.id}]) =>
-    forAll(
-      `UPDATE reports SET unfiled = ${UNFILED} WHERE ${where} AND +unfiled != ${UNFILED}`,
-      uniq(
-        versions
-          .filter(it => it.type === type)
-          .flatMap(it => listIds(it.record)),
+export function unfiledStatements(versions) {
+  const bearing = versions.filter(({type}) => SCOPES[type]);
+  const listIds = ({type, record}) =>
+    SCOPES[type].listIds?.(record) ?? record.id;
+  return Object.entries(groupBy(bearing, it => SCOPES[it.type].where)).flatMap(
+    ([where, ofScope]) =>
+      forAll(
+        `UPDATE reports SET unfiled = ${UNFILED} WHERE ${where} AND +unfiled != ${UNFILED}`,
+        uniq(ofScope.flatMap(listIds)),
       ),
-    ),
   );
+}
