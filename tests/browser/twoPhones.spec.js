@@ -1,5 +1,6 @@
 import {confirmSignUp} from '../support/mailedLinks.js';
 import {aDraft} from '../support/samples.js';
+import {call, enter} from '../support/signUp.js';
 import {expect, test} from './fixtures.js';
 import {monthsAway, today} from './tester.js';
 
@@ -30,6 +31,15 @@ async function openDraft(tester) {
   await tester.tap('Draft tests: 1');
   await tester.open('A4471');
   await expect(tester.button('Complete')).toBeVisible();
+}
+
+async function untilOnServer({url}, isWanted) {
+  const {token} = await enter(url, 'sign-in');
+  const isThere = async () =>
+    (await call(`${url}/sync`, {token})).changes.some(it =>
+      isWanted(it.record),
+    );
+  await expect.poll(isThere).toBe(true);
 }
 
 /** A second phone for a seeded account, before it signs in. */
@@ -175,10 +185,8 @@ test('a draft’s view stays with its own readings when it is split, and leads t
   await tester.tap('Save draft');
   await openDraft(other);
   await other.enterReadings();
-  await Promise.all([
-    other.page.waitForResponse(answer => answer.request().method() === 'POST'),
-    other.tap('Save draft'),
-  ]);
+  await other.tap('Save draft');
+  await untilOnServer(tester, record => record.readings?.cv2?.closedTight);
   await setOffline(tester, false);
   await tester.sees('recorded on two phones');
   await tester.sees('Held at 7.7');
@@ -188,10 +196,7 @@ test('a draft’s view stays with its own readings when it is split, and leads t
   await tester.open('Held at 6.0');
   await tester.tap('Edit');
   await tester.complete();
-  await Promise.all([
-    tester.page.waitForResponse(answer => answer.url().includes('types=')),
-    tester.home(),
-  ]);
+  await untilOnServer(tester, record => record.status === 'complete');
   await setOffline(other, false);
   await other.sees('The draft has been completed');
   await other.sees('Locked', {exact: true});
