@@ -23,6 +23,15 @@ const SHIPPED_AS_SOURCE = [
   'standard-navigation',
 ];
 
+// These test the app's own rules, on screens and native parts that other files run on both platforms.
+const RUN_ONCE = [
+  'account',
+  'history',
+  'reportLists',
+  'signedReports',
+  'testFormRules',
+].map(name => `/${name}\\.test\\.js$`);
+
 const projectFor = platform => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
@@ -31,7 +40,8 @@ const projectFor = platform => ({
   testEnvironment: '<rootDir>/tests/app/phone/environment.cjs',
   setupFilesAfterEnv: ['<rootDir>/tests/app/phone/setUp.js'],
   testMatch: ['<rootDir>/tests/app/*.test.js'],
-  transform: {'\\.m?js$': 'babel-jest'},
+  testPathIgnorePatterns: platform === 'ios' ? [] : RUN_ONCE,
+  transform: {'\\.(m?js|tsx?)$': '<rootDir>/tests/app/phone/transform.cjs'},
   transformIgnorePatterns: [`node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`],
 });
 
