@@ -47,7 +47,11 @@ function layoutFaults() {
 async function check(page) {
   // Entrances fade in, and axe would read their colours halfway.
   await expect(async () => {
-    const {violations} = await new AxeBuilder({page}).analyze();
+    const {violations} = await new AxeBuilder({page})
+      .options({resultTypes: ['violations']})
+      // Otherwise each check opens a page to join the results of frames, and the app has none.
+      .setLegacyMode()
+      .analyze();
     const serious = violations.filter(({impact}) =>
       ['serious', 'critical'].includes(impact),
     );
