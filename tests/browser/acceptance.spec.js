@@ -1,7 +1,5 @@
 import {formatDay} from '../../domain/index.js';
-import {withDatabase} from '../../server/database/open.js';
 import {runReminderJob} from '../../server/reminders/job.js';
-import {readSettings} from '../../server/settings.js';
 import {PASSWORD} from '../support/signUp.js';
 import {linkIn} from '../support/smtp.js';
 import {expect, test} from './fixtures.js';
@@ -199,15 +197,14 @@ test('9. the reminder job hands over one reminder, and marks it sent', async ({
     getStatus: async () => 'granted',
     schedule: async ({reminders}) => calls.push(reminders),
   };
-  const sent = await withDatabase(readSettings(server.env), async db => {
-    await runReminderJob({db, notifier});
-    await runReminderJob({db, notifier});
-    return db
-      .selectFrom('reminders')
-      .select('fireOn')
-      .where('sent', '=', 1)
-      .execute();
-  });
+  const {db} = server;
+  await runReminderJob({db, notifier});
+  await runReminderJob({db, notifier});
+  const sent = await db
+    .selectFrom('reminders')
+    .select('fireOn')
+    .where('sent', '=', 1)
+    .execute();
   expect(calls).toMatchObject([[{kind: 'test', fireOn: today()}]]);
   expect(sent).toEqual([{fireOn: today()}]);
 });

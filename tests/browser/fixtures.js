@@ -1,5 +1,8 @@
 import {test as base, expect} from '@playwright/test';
-import {startServer} from '../support/serverProcess.js';
+import once from 'lodash/once.js';
+import {readSettings} from '../../server/settings.js';
+import {startApp} from '../../server/start.js';
+import {newFolder, removeFolder} from '../support/serverProcess.js';
 import {startSmtp} from '../support/smtp.js';
 import {Tester} from './tester.js';
 
@@ -13,10 +16,20 @@ export const test = base.extend({
     await smtp.stop();
   },
 
+  /** The real server, inside the worker: a process of its own would load its code anew for each test. */
   async server({smtp}, provide) {
-    const server = await startServer(smtp.settings);
-    await provide(server);
-    await server.remove();
+    const DATA_DIR = newFolder();
+    const {app, url, stop} = await startApp(
+      readSettings({PORT: '0', DATA_DIR, ...smtp.settings}),
+    );
+    const cutOff = once(() => {
+      // The page is still open, and a gentle stop would wait for its connections.
+      app.server.close().closeAllConnections();
+      return stop();
+    });
+    await provide({url, db: app.context.db, stop: cutOff});
+    await cutOff();
+    removeFolder(DATA_DIR);
   },
 
   /** Makes a tester of a page. An error that the page logs fails the test. */
