@@ -33,6 +33,15 @@ body {
   display: flex;
 }
 
+.icon {
+  position: relative;
+  font-family: MaterialDesignIcons;
+  font-weight: normal;
+  text-align: start;
+  -webkit-user-select: none;
+  user-select: none;
+}
+
 /* A table's head stays in view, and would hide the row that the arrows go up to. */
 [data-row] [tabindex] {
   scroll-margin: 56px;

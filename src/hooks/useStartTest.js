@@ -25,6 +25,16 @@ const readFormAhead = (db, params) =>
     readAhead(db, readCurrent, params.deviceId),
   ]);
 
+/** The parameters of a `fresh` form, which is read ahead, and any `draft` of the same work. */
+async function prepareTest(db, start) {
+  const fresh = {...start, reportId: newId()};
+  const [draft] = await Promise.all([
+    findDraft(db, start),
+    readFormAhead(db, fresh),
+  ]);
+  return {fresh, draft};
+}
+
 /**
  * Gives a function that opens the test form for `{deviceId}`, for a retest if
  * the device failed lately or `retest` is set, or for a correction of the report
@@ -37,19 +47,22 @@ export function useStartTest({replace = false} = {}) {
   const open = params =>
     navigation[replace ? 'replace' : 'navigate'](ROUTES.testForm, params);
 
-  return useOneAtATime(({deviceId, ...work}) =>
+  return useOneAtATime(start =>
     write(async db => {
-      const start = {...work, deviceId: await readKeptId(db, deviceId)};
-      const fresh = {...start, reportId: newId()};
-      const [draft] = await Promise.all([
-        findDraft(db, start),
-        readFormAhead(db, fresh),
+      // Few devices are merged, so the reads do not wait to find out.
+      const [keptId, prepared] = await Promise.all([
+        readKeptId(db, start.deviceId),
+        prepareTest(db, start),
       ]);
+      const {fresh, draft} =
+        keptId === start.deviceId
+          ? prepared
+          : await prepareTest(db, {...start, deviceId: keptId});
       const choice = draft ? await askAboutDraft(draft) : 'new';
       if (choice === 'new') {
         open(fresh);
       } else if (choice === 'draft') {
-        const stored = {deviceId: start.deviceId, reportId: draft.id};
+        const stored = {deviceId: keptId, reportId: draft.id};
         await readFormAhead(db, stored);
         open(stored);
       }

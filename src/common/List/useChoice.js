@@ -20,7 +20,8 @@ function toggled(ids, id) {
 export function useChoice(listIds, filter, initial) {
   const [picked, setPicked] = useState(() => initial && new Set(initial));
   const query = useRead(picked ? listIds : listNothing, picked ? filter : null);
-  const listed = query.isPlaceholderData ? undefined : query.data;
+  // A query draws the screen again for any part of it that was looked at.
+  const listed = picked && !query.isPlaceholderData ? query.data : undefined;
   const ids = useMemo(
     () => listed?.filter(id => picked?.has(id)) ?? [],
     [listed, picked],

@@ -78,11 +78,24 @@ function Results({view, search, navigation}) {
   );
 }
 
+/** Reads for itself, so that its answer does not draw the list again. */
+function ViewChoice({view, onChange}) {
+  const {show, views} = strings.customer;
+  const {data: hasFormer} = useRead(hasFormerCustomers);
+  return (
+    <ChipChoices
+      label={show}
+      options={hasFormer || view === 'former' ? views : omit(views, 'former')}
+      value={view}
+      onChange={onChange}
+    />
+  );
+}
+
 export default function Customers({navigation, route: {params}}) {
   const [search, setSearch] = useState(params?.search ?? '');
   const [view, setView] = useState(params?.view ?? 'customers');
-  const {list, show, views, add} = strings.customer;
-  const {data: hasFormer} = useRead(hasFormerCustomers);
+  const {list, add} = strings.customer;
   const isWide = useWide();
   const adding = {
     label: add,
@@ -91,12 +104,7 @@ export default function Customers({navigation, route: {params}}) {
   const tools = (
     <>
       <SearchBox value={search} onChange={setSearch} />
-      <ChipChoices
-        label={show}
-        options={hasFormer || view === 'former' ? views : omit(views, 'former')}
-        value={view}
-        onChange={setView}
-      />
+      <ViewChoice view={view} onChange={setView} />
     </>
   );
   return (

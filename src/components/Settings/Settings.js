@@ -4,6 +4,7 @@ import Card, {Fact} from 'common/Card/Card';
 import Menu, {MenuRow} from 'common/Menu/Menu';
 import TesterSheet from 'containers/RecordFields/TesterSheet';
 import UnitCard from 'containers/RecordFields/UnitCard';
+import BelowTheFold from 'common/Screen/BelowTheFold';
 import Screen from 'common/Screen/Screen';
 import Scroller from 'common/Screen/Scroller';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
@@ -78,12 +79,14 @@ export default function Settings({navigation}) {
             onPress={go(ROUTES.authorities)}
           />
         </Menu>
-        <RemindersCard tester={tester.data} />
-        <NoticesCard tester={tester.data} />
-        <LocaleCard locale={tester.data.locale} />
-        <SpreadsheetsCard />
-        <AccountCard />
-        <AppVersion />
+        <BelowTheFold>
+          <RemindersCard tester={tester.data} />
+          <NoticesCard tester={tester.data} />
+          <LocaleCard locale={tester.data.locale} />
+          <SpreadsheetsCard />
+          <AccountCard />
+          <AppVersion />
+        </BelowTheFold>
       </Scroller>
     </Screen>
   );

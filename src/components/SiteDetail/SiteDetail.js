@@ -3,6 +3,7 @@ import EmptyState from 'common/EmptyState/EmptyState';
 import {ButtonRow, Stack} from 'common/Layout/Layout';
 import List from 'common/List/List';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
+import BelowTheFold from 'common/Screen/BelowTheFold';
 import Screen from 'common/Screen/Screen';
 import BookingSheet from 'containers/Booking/BookingSheet';
 import CouldNotTestButton from 'containers/CouldNotTest/CouldNotTestButton';
@@ -83,7 +84,7 @@ export default function SiteDetail({navigation, route}) {
       {untestedIds.length > 0 ? (
         <CouldNotTestButton siteId={siteId} deviceIds={untestedIds} />
       ) : null}
-      {detailsFirst ? null : details}
+      <BelowTheFold>{detailsFirst ? null : details}</BelowTheFold>
     </Stack>
   );
   return (

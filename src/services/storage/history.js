@@ -6,9 +6,7 @@ import {parseBody, readRecords} from './reads';
 import {REPORT_SUMMARY} from './tables/reports';
 import {changesHistory} from './unstored';
 
-/** One device's history (see `buildHistory`), with its reports whole. */
-export async function readHistory(db, id) {
-  const deviceId = await readKeptId(db, id);
+async function readOwnHistory(db, deviceId) {
   const [reports, withdrawals] = await Promise.all([
     readRecords(db, 'report', "AND deviceId = ? AND +status = 'complete'", [
       deviceId,
@@ -16,6 +14,16 @@ export async function readHistory(db, id) {
     readRecords(db, 'withdrawal', 'AND deviceId = ?', [deviceId]),
   ]);
   return buildHistory(reports, withdrawals);
+}
+
+/** One device's history (see `buildHistory`), with its reports whole. A merged device has the kept one's. */
+export async function readHistory(db, id) {
+  // Few devices are merged, so the read does not wait to find out.
+  const [keptId, history] = await Promise.all([
+    readKeptId(db, id),
+    readOwnHistory(db, id),
+  ]);
+  return keptId === id ? history : readOwnHistory(db, keptId);
 }
 
 /** By device id, its records that are not deleted. A later version replaces an earlier one. */
