@@ -5,7 +5,6 @@ import {ButtonRow, Wrap} from 'common/Layout/Layout';
 import ChooseButton from 'common/List/ChooseButton';
 import FloatingButton from 'common/List/FloatingButton';
 import List from 'common/List/List';
-import {useChoice} from 'common/List/useChoice';
 import Screen from 'common/Screen/Screen';
 import TitleButton from 'common/Screen/TitleButton';
 import SearchBox from 'common/SearchBox/SearchBox';
@@ -20,6 +19,7 @@ import {
   isDay,
   joinParts,
 } from 'domain/index';
+import {useChoice} from 'hooks/useChoice';
 import {useRead} from 'hooks/useRead';
 import {useSaveFile} from 'hooks/useSaveFile';
 import {useToday} from 'hooks/useToday';

@@ -1,11 +1,11 @@
 import EmptyState from 'common/EmptyState/EmptyState';
 import List from 'common/List/List';
-import {useChoice} from 'common/List/useChoice';
 import Screen from 'common/Screen/Screen';
 import {isReady, LoadingOrErrorScreen} from 'common/Screen/LoadingOrError';
 import {REPORT_COLUMNS} from 'containers/ReportRow/reportColumns';
 import ReportRow from 'containers/ReportRow/ReportRow';
 import {formatDevice} from 'domain/index';
+import {useChoice} from 'hooks/useChoice';
 import {usePages, useRead} from 'hooks/useRead';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
