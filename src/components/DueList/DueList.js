@@ -1,7 +1,6 @@
 import Button from 'common/Button/Button';
-import {Chip, ChipChoices} from 'common/Choices/Choices';
 import EmptyState from 'common/EmptyState/EmptyState';
-import {ButtonRow, Wrap} from 'common/Layout/Layout';
+import {ButtonRow} from 'common/Layout/Layout';
 import ChooseButton from 'common/List/ChooseButton';
 import FloatingButton from 'common/List/FloatingButton';
 import List from 'common/List/List';
@@ -30,24 +29,18 @@ import {toast} from 'services/prompts';
 import {
   countDue,
   getDateSort,
-  isBookingList,
   listDueSiteIds,
 } from 'services/records/due/lists';
 import {exportDueList} from 'services/records/spreadsheets/exportDueList';
 import {useWide} from 'theme/useWide';
 import {makeColumns} from './columns';
+import Filters, {FILTERS} from './Filters';
 import NoticeSheet from './NoticeSheet';
 import SiteRow from './SiteRow';
 import styles from './styles';
 import {useDueSites} from './useDueSites';
 
 const words = strings.due;
-
-const FILTERS = {
-  notBooked: {hideBooked: true},
-  notTold: {hideBooked: true, told: false},
-  told: {hideBooked: true, told: true},
-};
 
 /** `list` is the name of one of Home's tiles, a month such as '2027-03', or a day to be due by. */
 function getTitle(list) {
@@ -104,32 +97,16 @@ export default function DueList({navigation, route}) {
       <SiteRow row={row} onPress={() => open(row)} />
     </>
   );
-  // The others narrow "Not booked" further, so a phone keeps their room for rows until then.
-  const offered = isWide || narrowed ? Object.keys(FILTERS) : ['notBooked'];
   const tools = (
     <>
       <SearchBox value={search} onChange={setSearch} />
-      <Wrap style={styles.filters}>
-        {isWide ? null : (
-          <ChipChoices
-            label={words.order}
-            options={words.orders}
-            value={sort.by === 'suburb' ? 'suburb' : 'date'}
-            onChange={by => setSort(by === 'date' ? getDateSort(list) : {by})}
-          />
-        )}
-        {isBookingList(list)
-          ? null
-          : offered.map(name => (
-              <Chip
-                key={name}
-                role="checkbox"
-                label={words.filters[name]}
-                checked={narrowed === name}
-                onPress={() => setNarrowed(narrowed === name ? null : name)}
-              />
-            ))}
-      </Wrap>
+      <Filters
+        list={list}
+        sort={sort}
+        onSort={setSort}
+        narrowed={narrowed}
+        onNarrow={setNarrowed}
+      />
     </>
   );
   const telling = {
