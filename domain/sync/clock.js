@@ -37,14 +37,16 @@ export function hasSeen(clock, write, source) {
   );
 }
 
+/** The latest write of each writer that a clock has taken in, its base first. */
+export const listSeenWrites = ({base, seen}) => [
+  base,
+  ...Object.entries(seen).map(([writer, time]) => [time, writer]),
+];
+
 /** Whether the first version has taken in every write of the second. */
 export function covers(version, other) {
   const [clock, source] = [version, other].map(getClock);
-  const edits = Object.entries(source.seen).map(([writer, time]) => [
-    time,
-    writer,
-  ]);
-  return [source.base, ...edits].every(write => hasSeen(clock, write, source));
+  return listSeenWrites(source).every(write => hasSeen(clock, write, source));
 }
 
 /** A clock's `seen` with further writes taken in. */

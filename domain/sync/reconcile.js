@@ -3,7 +3,14 @@ import isEqual from 'lodash/isEqual.js';
 import maxBy from 'lodash/maxBy.js';
 import pickBy from 'lodash/pickBy.js';
 import {RECORD_TYPES} from '../schemas/recordTypes.js';
-import {addToSeen, covers, findWrite, getClock, hasSeen} from './clock.js';
+import {
+  addToSeen,
+  covers,
+  findWrite,
+  getClock,
+  hasSeen,
+  listSeenWrites,
+} from './clock.js';
 import {differIn, groupFields} from './fields.js';
 import {isPart, joinRecord, splitRecord} from './parts.js';
 
@@ -83,17 +90,13 @@ function reconcileClocks([stored, change], writes) {
       : [stored, change];
   const {base} = newer.clock;
   const fields = writes.filter(([, write]) => write[1] !== base[1]);
-  const taken = Object.entries(older.clock.seen).map(([writer, time]) => [
-    time,
-    writer,
-  ]);
+  const taken = listSeenWrites(older.clock).filter(
+    write => write[1] !== base[1],
+  );
   return {
     base,
     fields: Object.fromEntries(fields),
-    seen: addToSeen(newer.clock.seen, [
-      ...taken,
-      ...(older.clock.base[1] === base[1] ? [] : [older.clock.base]),
-    ]),
+    seen: addToSeen(newer.clock.seen, taken),
   };
 }
 

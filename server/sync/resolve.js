@@ -1,13 +1,16 @@
 import {randomUUID} from 'node:crypto';
 import {isDeepStrictEqual} from 'node:util';
 import {
+  addToSeen,
   copyVersion,
   covers,
+  getClock,
   hasUnseenEdits,
   isErased,
   isLocked,
   isSameContent,
   keepOmitted,
+  listSeenWrites,
   pickLater,
   reconcileVersions,
   RECORD_TYPES,
@@ -68,17 +71,26 @@ function resolveEdit(stored, change, given) {
   return {version: makeReconciledVersion(stored, change, content), losers};
 }
 
+/** A draft that stays despite a deletion. What only the deleted one held stays deleted. */
+function outlive(draft, tombstone) {
+  const clock = getClock(draft);
+  const seen = addToSeen(clock.seen, listSeenWrites(getClock(tombstone)));
+  return {...draft, clock: {...clock, seen}, changeId: randomUUID()};
+}
+
 /** Nothing that is typed in a draft gives way to a write that did not know of it. */
 function resolveDraft(stored, change, given) {
   if (stored.deleted !== change.deleted) {
     const [draft, tombstone] = stored.deleted
       ? [change, stored]
       : [stored, change];
-    const winner =
-      hasUnseenEdits(draft, tombstone) || covers(draft, tombstone)
-        ? draft
-        : tombstone;
-    return winner === change ? {version: change} : {};
+    if (covers(change, stored)) {
+      return {version: change};
+    }
+    if (hasUnseenEdits(draft, tombstone)) {
+      return {version: outlive(draft, tombstone)};
+    }
+    return change.deleted ? {version: change} : {};
   }
   const outcome = resolveEdit(stored, change, given);
   const [loser] = outcome.losers;

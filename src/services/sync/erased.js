@@ -1,4 +1,5 @@
 import {isErased, isLocked, listParents, toRecordKey} from 'domain/index';
+import {selectValue} from 'services/database/sql';
 import {edit} from 'services/storage/edits';
 import {readVersions} from 'services/storage/versions';
 
@@ -6,8 +7,8 @@ import {readVersions} from 'services/storage/versions';
 // meanwhile may have work under that record, and then has the only copy of it.
 
 /**
- * Versions from the server, as the phone stores them. A record that was in use here
- * until now keeps its details as a tombstone: work under it may yet bring it back.
+ * Versions from the server, as the phone stores them. A tombstone keeps its details
+ * where work may yet bring it back: an open form's, or any that is unsent.
  */
 export async function keepDetailsInUse(db, versions) {
   const held = await readVersions(
@@ -16,9 +17,11 @@ export async function keepDetailsInUse(db, versions) {
       .filter(it => isErased(it) && it.type !== 'report')
       .map(({type, record}) => ({type, id: record.id})),
   );
+  const hasUnsent =
+    held.size > 0 && (await selectValue(db, 'SELECT 1 FROM unsent LIMIT 1'));
   return versions.map(version => {
     const own = held.get(toRecordKey(version.type, version.record.id));
-    return own && !own.deleted
+    return own && (hasUnsent || !own.deleted)
       ? {...version, record: {...own.record, ...version.record}}
       : version;
   });
