@@ -1,19 +1,21 @@
 import strings from 'localization/strings';
 import Toast from 'react-native-toast-message';
 
-let host = null;
+const dismiss = ({answer}) => answer();
+
+let host = dismiss;
 
 /** The one dialog of the app registers itself here. */
 export function hostPrompts(show) {
   host = show;
   return () => {
-    host = null;
+    host = dismiss;
   };
 }
 
 /**
  * Shows `{title, body, points, choices}` and resolves with the chosen `value`,
- * or undefined when the dialog is dismissed. The first choice is the main one.
+ * or undefined when the dialog is dismissed or gone. The first choice is the main one.
  */
 export const ask = prompt => new Promise(answer => host({...prompt, answer}));
 

@@ -2,19 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import Card, {Fact, LinkFact} from 'common/Card/Card';
 import ContactFact from 'common/ContactFact/ContactFact';
-import {useLongTitle} from 'common/Screen/useLongTitle';
 import {Body} from 'common/Text/Text';
 import {MenuRow} from 'common/Menu/Menu';
 import MoreActions from 'common/Menu/MoreActions';
 import FormerBanner from 'containers/Former/FormerBanner';
 import FormerButton from 'containers/Former/FormerButton';
 import MergeButton from 'containers/MergeButton/MergeButton';
-import {
-  formatSite,
-  formatSiteDetail,
-  formatSiteInFull,
-  labels,
-} from 'domain/index';
+import {formatAddress, labels} from 'domain/index';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 
@@ -23,9 +17,7 @@ export default function SiteCard({site, customer, authority}) {
   const navigation = useNavigation();
   const ids = {siteId: site.id, customerId: customer.id};
   const open = (route, params) => () => navigation.push(route, params);
-  const address = useLongTitle(formatSite(site))
-    ? formatSiteInFull(site)
-    : formatSiteDetail(site);
+  const address = formatAddress(site);
   return (
     <Card
       title={strings.booking.siteDetails}

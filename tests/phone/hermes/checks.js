@@ -101,10 +101,10 @@ export const CHECKS = {
     ],
   },
 
-  'merging two versions, and the hashes of sync and sign-in': {
+  'reconciling two versions, and the hashes of sync and sign-in': {
     calls: [
       [
-        'mergeVersions',
+        'reconcileVersions',
         aChange('customer', {...world.customer, phone: '555 0100'}),
         aChange('customer', {...world.customer, notes: 'Dog'}),
       ],
