@@ -181,12 +181,15 @@ export function listRetests({standing, findTest}, reportId) {
 }
 
 /** The standing reports of the tests before a report's own, oldest first. */
-export const listReportsBefore = ({tests, findTest}, reportId) =>
+const listReportsBefore = ({tests, findTest}, reportId) =>
   takeWhile(tests, test => test !== findTest(reportId))
     .filter(test => !test.withdrawal)
     .map(test => test.report);
 
-/** Those of them that came after the last pass. */
+export const findReportBefore = (history, reportId) =>
+  listReportsBefore(history, reportId).pop();
+
+/** The reports before this one's test that came after the last pass. */
 export const listFailuresBefore = (history, reportId) =>
   takeRightWhile(
     listReportsBefore(history, reportId),

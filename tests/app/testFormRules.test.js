@@ -1,5 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {formatDay, plusDays, recordCalibration} from 'domain/index';
+import {formatDay, passRuleId, plusDays, recordCalibration} from 'domain/index';
 import {saveRecord} from 'services/storage/edits';
 import {readRecords} from 'services/storage/reads';
 import {aDraft, aReport} from '../support/samples';
@@ -286,6 +286,39 @@ test('a correction changes the unit, the gauge’s serial, the limits and the he
       },
     }),
   );
+});
+
+test('a correction leads to the limits of the authority that judged it', async () => {
+  const {db, world} = await signedInPhone();
+  const rule = {
+    authorityId: world.authority.id,
+    deviceType: 'RPZ',
+    field: 'cv1',
+    minValue: 5.5,
+    unit: 'psi',
+  };
+  await saveRecord(db, 'passRule', {id: passRuleId(rule), ...rule});
+  launch();
+  await startTest();
+  await fillIn();
+  await tap('Complete');
+  await tap('Correct this report');
+  await tap('Correct other details');
+  await tap('Pass limits');
+  expect(
+    await screen.findByLabelText('Limits for: Eastport Water (has its own)'),
+  ).toBeOnTheScreen();
+});
+
+test('an open form shows the readings of a test that arrives meanwhile', async () => {
+  const {db, world} = await openForm();
+  const typed = {cv1: '7.3'};
+  await saveRecord(
+    db,
+    'report',
+    aReport(world, {testDate: monthsAway(-1), typed}),
+  );
+  await sees('Last test: 7.3 psi');
 });
 
 test('an air gap is inspected with no unit or gauge', async () => {

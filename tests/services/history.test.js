@@ -1,12 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
-import {
-  asPlainTest,
-  describeReport,
-  listDifferences,
-  reportText,
-} from 'domain/index';
+import {asPlainTest, describeReport, findReportBefore, listDifferences, reportText} from 'domain/index';
 import map from 'lodash/map.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
@@ -21,7 +16,8 @@ import {
   listHistory,
   listHistoryWithSkips,
 } from 'services/records/reports/reports';
-import {findDraft, readTestStart} from 'services/records/reports/testing';
+import {findDraft} from 'services/records/reports/testing';
+import {readHistory} from 'services/storage/history';
 import {openPhoneDatabase, storeWorld} from '../support/phone.js';
 import {FAILING, reportingOn, stopClock} from '../support/reporting.js';
 import {aGauge, aReport, completed} from '../support/samples.js';
@@ -74,8 +70,9 @@ test('a correction is compared with the test before it, not with itself', async 
   const {db, deviceId, record} = await setUp();
   const older = await record({testDate: '2026-07-01'});
   const corrects = (await record()).id;
-  const start = {reportId: randomUUID(), deviceId, corrects};
-  assert.equal((await readTestStart(db, start)).lastReport.id, older.id);
+  const history = await readHistory(db, deviceId);
+  assert.equal(findReportBefore(history, corrects).id, older.id);
+  assert.equal(findReportBefore(history, null).id, corrects);
 });
 
 test('a new test of a failed device is its retest, and of a passed one is not', async () => {

@@ -8,7 +8,7 @@ import {
   listUnsentAtSite,
 } from 'services/records/sending/reportLists';
 import {readReportView} from 'services/records/reports/reports';
-import {readCurrent, readTestStart} from 'services/records/reports/testing';
+import {readTestStart} from 'services/records/reports/testing';
 import {openPhoneDatabase, storeWorld} from '../support/phone.js';
 import {aDraft, aReport} from '../support/samples.js';
 
@@ -18,10 +18,7 @@ const TODAY = '2026-11-02';
 const WORK = {
   'Home’s counts': db => readHome(db, TODAY),
   'opening a test': (db, {device}) =>
-    Promise.all([
-      readCurrent(db, device.id),
-      readTestStart(db, {deviceId: device.id}),
-    ]),
+readTestStart(db, {deviceId: device.id}),
   'saving a draft': (db, world) => saveRecord(db, 'report', aDraft(world)),
   'completing a test': (db, world) => saveRecord(db, 'report', aReport(world)),
   'opening a report': (db, {report}) => readReportView(db, report.id, TODAY),

@@ -60,9 +60,9 @@ function LimitCards({table}) {
   );
 }
 
-export default function PassLimits() {
+export default function PassLimits({route}) {
   const [chosenUnit, setUnit] = useState(null);
-  const [authorityId, setAuthorityId] = useState(null);
+  const [authorityId, setAuthorityId] = useState(route.params?.authorityId);
   const table = useRead(readLimitTable, chosenUnit, authorityId);
   return (
     <Screen

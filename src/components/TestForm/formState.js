@@ -22,9 +22,9 @@ const selectBasis = createSelector(
 );
 
 function judge(state) {
-  const {draft, lastReport} = state;
+  const {draft, current} = state;
   const basis = selectBasis(state);
-  const earlier = basis.before ?? lastReport;
+  const earlier = basis.before ?? findReportBefore(current.history, draft.replacesId);
   const lastReadings = earlier?.unit === draft.unit ? earlier.readings : null;
   const review = reviewReport(
     draft,
@@ -36,14 +36,14 @@ function judge(state) {
 }
 
 /**
- * The state is the `draft`, the `current` records, the `lastReport`, whether
+ * The state is the `draft`, the `current` records, whether
  * Complete was `blocked`, and what follows from them: the `basis`, the
  * `earlier` test that readings are compared with, and the `review`.
  */
-export function createFormStore({report, lastReport}, current) {
+export function createFormStore({report}, current) {
   const store = configureStore({
     reducer: (state, {change}) => judge({...state, ...change}),
-    preloadedState: {draft: report, current, lastReport, blocked: false},
+    preloadedState: {draft: report, current, blocked: false},
     middleware: () => [],
     devTools: false,
   });

@@ -16,18 +16,13 @@ import {readRecord, readRecords} from 'services/storage/reads';
 import {toReportRows} from './reportRows';
 import {planCancelling} from 'services/records/sending/sending';
 import {readRound} from 'services/records/due/siteRound';
-import {readCurrent} from './testing';
+import {readCurrent, readDrafts} from './testing';
 import {readCompletion, readTwins} from './twins';
 
 /** A device's reports as rows: drafts, then the newest test first, each above what it replaced. */
 export async function listHistory(db, {deviceId}) {
   const [drafts, {tests}] = await Promise.all([
-    readRecords(
-      db,
-      'report',
-      "AND deviceId = ? AND +status = 'draft' ORDER BY updatedAt DESC, id",
-      [deviceId],
-    ),
+    readDrafts(db, deviceId),
     readHistory(db, deviceId),
   ]);
   const completed = tests.flatMap(test => test.revisions).reverse();
@@ -150,9 +145,7 @@ export const newWithdrawal = ({id: reportId, deviceId}) => ({
 });
 
 export const saveWithdrawal = (db, withdrawal) =>
-  edit(db, async () => {
-    return [
+  edit(db, async () => [
       {type: 'withdrawal', record: withdrawal},
       ...(await planCancelling(db, withdrawal.reportId)),
-    ];
-  });
+    ]);

@@ -1,24 +1,9 @@
-import {
-  makeRetest,
-  completeReport,
-  findOpenFailure,
-  followFailure,
-  isOldFailure,
-  labels,
-  listReportsBefore,
-  listTestIds,
-  newCorrection,
-  newTest,
-  suggestGauge,
-  toLocalDay,
-  withTodaysDetails,
-} from 'domain/index';
-import last from 'lodash/last';
+import {makeRetest, completeReport, findOpenFailure, followFailure, isOldFailure, labels, listTestIds, newCorrection, newTest, suggestGauge, toLocalDay, withTodaysDetails} from 'domain/index';
 import {selectValue} from 'services/database/sql';
 import {newId} from 'services/ids';
 import {edit} from 'services/storage/edits';
 import {readHistory} from 'services/storage/history';
-import {readKeptRecord} from 'services/storage/merges';
+import {readKeptId, readKeptRecord} from 'services/storage/merges';
 import {readRecord, readRecords} from 'services/storage/reads';
 import {planCancelling} from 'services/records/sending/sending';
 import {readTester} from 'services/records/settings/tester';
@@ -72,14 +57,18 @@ export async function readCurrent(db, deviceId) {
   return place && {...place, ...settings, ...own};
 }
 
-/** The last edited draft of the same work: a test of the device, or a correction of that test. */
-export async function findDraft(db, {deviceId, corrects}) {
-  const drafts = await readRecords(
+/** A device's drafts, the last edited first. */
+export const readDrafts = (db, deviceId) =>
+  readRecords(
     db,
     'report',
-    "AND deviceId = ? AND +status = 'draft' ORDER BY updatedAt DESC",
+    "AND deviceId = ? AND +status = 'draft' ORDER BY updatedAt DESC, id",
     [deviceId],
   );
+
+/** The last edited draft of the same work: a test of the device, or a correction of that test. */
+export async function findDraft(db, {deviceId, corrects}) {
+  const drafts = await readDrafts(db, await readKeptId(db, deviceId));
   if (drafts.length === 0) {
     return null;
   }
@@ -93,56 +82,53 @@ export async function findDraft(db, {deviceId, corrects}) {
 }
 
 /** A correction if one is asked for, the retest of a recent failure, or else a plain test. */
-async function readTemplate(db, start, history) {
-  const {reportId: id, deviceId, corrects, forAuthority} = start;
+function makeTemplate(start, current, lastUsedGaugeId) {
+  const {reportId: id, corrects, forAuthority, retest} = start;
+  const {device, history, tester, gauges} = current;
   const corrected = history.findTest(corrects);
   if (corrected) {
     const draft = newCorrection({id, report: corrected.report});
     return forAuthority
-      ? withTodaysDetails(
-          draft,
-          [labels.authority],
-          await readCurrent(db, deviceId),
-        )
+      ? withTodaysDetails(draft, [labels.authority], current)
       : draft;
   }
-  const [device, {unit}, activeGauges, lastUsedGaugeId] = await Promise.all([
-    readKeptRecord(db, 'device', deviceId),
-    readTester(db),
-    readRecords(db, 'gauge', 'AND active = 1'),
+  const lastReport = history.latest;
+  const activeGauges = gauges.filter(gauge => gauge.active);
+  const gaugeId = suggestGauge({activeGauges, lastReport, lastUsedGaugeId});
+  const {unit} = tester;
+  const test = {
+    ...newTest({id, deviceId: device.id, device, unit, gaugeId, lastReport}),
+    knownTestIds: listTestIds(history),
+  };
+  const failed = findOpenFailure(history);
+  const today = toLocalDay(new Date());
+  return failed &&
+    (retest || !isOldFailure(failed.testDate, today, device.intervalMonths))
+    ? makeRetest(failed, test)
+    : test;
+}
+
+/**
+ * What the test form starts from, or null: the device's `current` records, and
+ * the `report` that is `stored` under this id or, until one is, its template.
+ */
+export async function readTestStart(db, start) {
+  const [stored, current, lastUsedGaugeId] = await Promise.all([
+    readRecord(db, 'report', start.reportId),
+    readCurrent(db, start.deviceId ?? ''),
     selectValue(
       db,
       `SELECT gaugeId FROM reports WHERE status = 'complete' AND deleted = 0
       AND +gaugeId IS NOT NULL ORDER BY completedAt DESC LIMIT 1`,
     ),
   ]);
-  const lastReport = history.latest;
-  const gaugeId = suggestGauge({activeGauges, lastReport, lastUsedGaugeId});
-  const test = {
-    ...newTest({id, deviceId, device, unit, gaugeId, lastReport}),
-    knownTestIds: listTestIds(history),
-  };
-  const failed = findOpenFailure(history);
-  const today = toLocalDay(new Date());
-  return failed &&
-    (start.retest ||
-      !isOldFailure(failed.testDate, today, device?.intervalMonths))
-    ? makeRetest(failed, test)
-    : test;
-}
-
-/**
- * The stored report with this id or, until one is saved, its template.
- * `lastReport` is that of the test before it.
- */
-export async function readTestStart(db, start) {
-  const [stored, history] = await Promise.all([
-    readRecord(db, 'report', start.reportId),
-    readHistory(db, start.deviceId),
-  ]);
-  const report = stored ?? (await readTemplate(db, start, history));
-  const lastReport = last(listReportsBefore(history, report.replacesId));
-  return {report, stored: Boolean(stored), lastReport: lastReport ?? null};
+  return (
+    current && {
+      current,
+      report: stored ?? makeTemplate(start, current, lastUsedGaugeId),
+      stored: Boolean(stored),
+    }
+  );
 }
 
 /**
