@@ -298,7 +298,6 @@ test('a correction leads to the limits of the authority that judged it', async (
     unit: 'psi',
   };
   await saveRecord(db, 'passRule', {id: passRuleId(rule), ...rule});
-  launch();
   await startTest();
   await fillIn();
   await tap('Complete');

@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
-import {asPlainTest, describeReport, findReportBefore, listDifferences, reportText} from 'domain/index';
+import {
+  asPlainTest,
+  describeReport,
+  findReportBefore,
+  listDifferences,
+  reportText,
+} from 'domain/index';
 import map from 'lodash/map.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';

@@ -17,8 +17,7 @@ const TODAY = '2026-11-02';
 /** What a tester does all day, in an account of any size. */
 const WORK = {
   'Home’s counts': db => readHome(db, TODAY),
-  'opening a test': (db, {device}) =>
-readTestStart(db, {deviceId: device.id}),
+  'opening a test': (db, {device}) => readTestStart(db, {deviceId: device.id}),
   'saving a draft': (db, world) => saveRecord(db, 'report', aDraft(world)),
   'completing a test': (db, world) => saveRecord(db, 'report', aReport(world)),
   'opening a report': (db, {report}) => readReportView(db, report.id, TODAY),

@@ -11,6 +11,8 @@ const named = look =>
 export const Row = named(styles.row);
 /** Side by side, going on to the next line when there is no room. */
 export const Wrap = named(styles.wrap);
+/** The same, with the first at one end of the line and the last at the other. */
+export const Spread = named(styles.spread);
 /** One above the other, with space between. */
 export const Stack = named(styles.stack);
 /** Takes the room that is left in a row. */

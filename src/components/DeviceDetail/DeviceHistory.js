@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import CouldNotTestButton from 'containers/CouldNotTest/CouldNotTestButton';
 import SkipRow from 'containers/CouldNotTest/SkipRow';
 import EmptyState from 'common/EmptyState/EmptyState';
-import {Wrap} from 'common/Layout/Layout';
+import {Spread} from 'common/Layout/Layout';
 import List from 'common/List/List';
 import ReportRow from 'containers/ReportRow/ReportRow';
 import {Heading} from 'common/Text/Text';
@@ -11,7 +11,6 @@ import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 import {listHistoryWithSkips} from 'services/records/reports/reports';
 import ImportedTestRow from './ImportedTestRow';
-import styles from './styles';
 
 const {noTests} = strings.device;
 
@@ -41,7 +40,7 @@ export default function DeviceHistory({device, header}) {
       pages={{data: entries, error, refetch}}
       header={header}
       heading={
-        <Wrap style={styles.spread}>
+        <Spread>
           <Heading>{strings.device.history}</Heading>
           {device.archived ? null : (
             <CouldNotTestButton
@@ -50,7 +49,7 @@ export default function DeviceHistory({device, header}) {
               deviceIds={[device.id]}
             />
           )}
-        </Wrap>
+        </Spread>
       }
       renderRow={renderRow}
       empty={

@@ -1,5 +1,5 @@
 import Card from 'common/Card/Card';
-import {Wrap} from 'common/Layout/Layout';
+import {Spread} from 'common/Layout/Layout';
 import {Small, Strong} from 'common/Text/Text';
 import {
   formatDay,
@@ -72,12 +72,12 @@ function Trend({field, unit, points}) {
       accessible
       role="img"
       aria-label={[name, ...points.map(describePoint)].join('. ')}>
-      <Wrap style={styles.spread}>
+      <Spread>
         <Strong>{name}</Strong>
         <Small>
           {strings.test.minimum(formatPressure(last(points).limit, unit))}
         </Small>
-      </Wrap>
+      </Spread>
       <ScrollView
         horizontal
         ref={scroller}

@@ -12,7 +12,6 @@ export const marks = {
 };
 
 export default StyleSheet.create({
-  spread: {justifyContent: 'space-between'},
   plot: {flexGrow: 1, flexDirection: 'column'},
   columns: {flexDirection: 'row'},
   column: {flex: 1, alignItems: 'center'},

@@ -1,6 +1,5 @@
 import Card from 'common/Card/Card';
-import Choices from 'common/Choices/Choices';
-import Field from 'common/Field/Field';
+import ChoiceField from 'common/Field/ChoiceField';
 import FormField from 'common/Form/FormField';
 import FormScreen from 'containers/FormScreen/FormScreen';
 import GaugeFields, {gaugeForm} from 'containers/RecordFields/GaugeFields';
@@ -17,19 +16,6 @@ const STATUSES = [
   {value: false, label: words.retired},
 ];
 
-function StatusField({value, onChange}) {
-  return (
-    <Field label={words.status}>
-      <Choices
-        label={words.status}
-        options={STATUSES}
-        value={value}
-        onChange={onChange}
-      />
-    </Field>
-  );
-}
-
 export default function GaugeForm({navigation, route}) {
   const {gaugeId} = route.params ?? {};
   const stored = useRead(readRecord, 'gauge', gaugeId);
@@ -40,12 +26,19 @@ export default function GaugeForm({navigation, route}) {
     <FormScreen
       {...gaugeForm(stored.data)}
       onSaved={() => navigation.goBack()}
-      removable={gaugeId && {type: 'gauge', label: words.remove, screens: 1}}>
+      removable={gaugeId && {type: 'gauge', label: words.remove}}>
       <Card>
         <GaugeFields>
           <PastCalibrations stored={stored.data?.lastCalibrated} />
         </GaugeFields>
-        {gaugeId ? <FormField name="active" as={StatusField} /> : null}
+        {gaugeId ? (
+          <FormField
+            name="active"
+            as={ChoiceField}
+            label={words.status}
+            options={STATUSES}
+          />
+        ) : null}
       </Card>
     </FormScreen>
   );

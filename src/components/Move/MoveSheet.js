@@ -1,5 +1,5 @@
 import Banner from 'common/Banner/Banner';
-import {Toggle} from 'common/Choices/Choices';
+import ToggleField from 'common/Field/ToggleField';
 import {useFieldValues} from 'common/Form/FieldScope';
 import FormField from 'common/Form/FormField';
 import FormSheet from 'common/Form/FormSheet';
@@ -8,12 +8,6 @@ import {moveSchema} from 'domain/index';
 import strings from 'localization/strings';
 
 const words = strings.move;
-
-function ToggleField({label, value, onChange}) {
-  return (
-    <Toggle label={label} checked={value} onPress={() => onChange(!value)} />
-  );
-}
 
 /** Asks whether to keep something. Its `children` show until the answer is yes. */
 function KeepQuestion({name, label, children}) {

@@ -1,9 +1,8 @@
-import {Toggle} from 'common/Choices/Choices';
 import Doubt from 'common/Doubt/Doubt';
 import TextField from 'common/Field/TextField';
+import ToggleField from 'common/Field/ToggleField';
 import FormField from 'common/Form/FormField';
 import FormSheet from 'common/Form/FormSheet';
-import {Small} from 'common/Text/Text';
 import {
   doubtLimit,
   formatDecimal,
@@ -49,29 +48,16 @@ function LimitField({ref, label, unit, usual, value, error, onChange}) {
   );
 }
 
-function MarkOnlyField({value, onChange}) {
-  return (
-    <>
-      <Toggle
-        label={words.cv2MarkOnly}
-        checked={value}
-        onPress={() => onChange(!value)}
-      />
-      <Small>{words.cv2MarkOnlyAbout}</Small>
-    </>
-  );
-}
-
 function BufferField(props) {
   const {value, usual, onChange} = props;
   return (
     <>
-      <Toggle
+      <ToggleField
         label={words.useBuffer}
-        checked={Boolean(value)}
-        onPress={() => onChange(value ? null : accepted(usual))}
+        hint={words.bufferAbout}
+        value={Boolean(value)}
+        onChange={isOn => onChange(isOn ? accepted(usual) : null)}
       />
-      <Small>{words.bufferAbout}</Small>
       {value ? <LimitField {...props} label={words.buffer} /> : null}
     </>
   );
@@ -104,7 +90,12 @@ export default function LimitSheet({title, entry, onClose}) {
       ))}
       {hasReliefCheck(deviceType) ? (
         <>
-          <FormField name="cv2MarkOnly" as={MarkOnlyField} />
+          <FormField
+            name="cv2MarkOnly"
+            as={ToggleField}
+            label={words.cv2MarkOnly}
+            hint={words.cv2MarkOnlyAbout}
+          />
           <FormField
             name="buffer"
             as={BufferField}

@@ -1,6 +1,7 @@
 import Banner from 'common/Banner/Banner';
 import Button from 'common/Button/Button';
 import EmptyState from 'common/EmptyState/EmptyState';
+import Form from 'common/Form/Form';
 import FormField from 'common/Form/FormField';
 import SaveFailure from 'common/Form/SaveFailure';
 import {ButtonRow} from 'common/Layout/Layout';
@@ -15,7 +16,6 @@ import {useRecordForm} from 'hooks/useRecordForm';
 import {useToday} from 'hooks/useToday';
 import strings from 'localization/strings';
 import {useState} from 'react';
-import {FormProvider} from 'react-hook-form';
 import {readDelivery} from 'services/records/sending/deliveries';
 import {listToEnter, markFiled} from 'services/records/sending/filing';
 import PortalValues from './PortalValues';
@@ -33,7 +33,7 @@ function PortalStep({item, authorityId, place, onNext}) {
   const {isDirty, isSubmitting} = form.formState;
   const leave = useLeaveGuard(isDirty, isSubmitting);
   const footer = (
-    <FormProvider {...form}>
+    <Form form={form}>
       <FormField name="confirmation" kind="code" label={labels.confirmation} />
       <SaveFailure form={form} />
       <ButtonRow>
@@ -44,7 +44,7 @@ function PortalStep({item, authorityId, place, onNext}) {
           onPress={() => form.submit(() => leave(onNext))}
         />
       </ButtonRow>
-    </FormProvider>
+    </Form>
   );
   return (
     <Screen

@@ -3,7 +3,7 @@ import Button from 'common/Button/Button';
 import Card, {LinkFact} from 'common/Card/Card';
 import {CONTACT_ICONS} from 'common/ContactFact/ContactFact';
 import Icon from 'common/Icon/Icon';
-import {Row, Wrap} from 'common/Layout/Layout';
+import {Row, Spread, Wrap} from 'common/Layout/Layout';
 import Pill from 'common/Pill/Pill';
 import {ContactedPill} from 'containers/Pills/BookingPill';
 import {Body, Small} from 'common/Text/Text';
@@ -50,7 +50,7 @@ export default function ContactCard({dueSite, children}) {
 
   return (
     <Card style={styles.card}>
-      <Wrap style={styles.spread}>
+      <Spread>
         <Body selectable>
           {joinParts([name, phone || email], ' · ') || words.noContact}
         </Body>
@@ -58,7 +58,7 @@ export default function ContactCard({dueSite, children}) {
         {customer.noNotices ? (
           <Pill icon="cancel" label={strings.notices.noNotices} />
         ) : null}
-      </Wrap>
+      </Spread>
       {writesToAnother ? (
         <Body selectable>{joinParts([emailName, email], ' · ')}</Body>
       ) : null}

@@ -1,6 +1,6 @@
 import {Tap} from 'common/Button/Button';
 import Icon from 'common/Icon/Icon';
-import {Grow, Wrap} from 'common/Layout/Layout';
+import {Grow, Spread} from 'common/Layout/Layout';
 import {Small} from 'common/Text/Text';
 import BookingPill from 'containers/Pills/BookingPill';
 import strings from 'localization/strings';
@@ -11,10 +11,10 @@ export default function VisitRow({visit, onPress}) {
   return (
     <Tap style={styles.visit} onPress={onPress}>
       <Grow>
-        <Wrap style={styles.spread}>
+        <Spread>
           <BookingPill visit={visit} />
           <Small>{strings.deviceCount(visit.awaitedIds.length)}</Small>
-        </Wrap>
+        </Spread>
         {note ? <Small tone="ink">{note}</Small> : null}
       </Grow>
       <Icon name="chevron-right" tone="placeholder" />

@@ -3,7 +3,6 @@ import {shapes, space} from 'theme/index';
 
 export default StyleSheet.create({
   card: {gap: 0, paddingVertical: space.s, paddingHorizontal: space.m},
-  spread: {justifyContent: 'space-between', rowGap: 0},
   way: {flexGrow: 1},
   caption: {marginTop: space.s},
   visit: shapes.row,

@@ -1,5 +1,10 @@
 import {configureStore, createSelector} from '@reduxjs/toolkit';
-import {getBasis, toLocalDay, reviewReport} from 'domain/index';
+import {
+  findReportBefore,
+  getBasis,
+  reviewReport,
+  toLocalDay,
+} from 'domain/index';
 import {createContext} from 'react';
 import {createSelectorHook, createStoreHook, shallowEqual} from 'react-redux';
 
@@ -24,7 +29,8 @@ const selectBasis = createSelector(
 function judge(state) {
   const {draft, current} = state;
   const basis = selectBasis(state);
-  const earlier = basis.before ?? findReportBefore(current.history, draft.replacesId);
+  const earlier =
+    basis.before ?? findReportBefore(current.history, draft.replacesId);
   const lastReadings = earlier?.unit === draft.unit ? earlier.readings : null;
   const review = reviewReport(
     draft,

@@ -1,8 +1,6 @@
-import {Chip} from 'common/Choices/Choices';
-import TextField from 'common/Field/TextField';
+import QuickPickField from 'common/Field/QuickPickField';
 import FormField from 'common/Form/FormField';
 import FormSheet from 'common/Form/FormSheet';
-import {Wrap} from 'common/Layout/Layout';
 import {Small} from 'common/Text/Text';
 import VisitDayField from 'containers/VisitDayField/VisitDayField';
 import {skipFormSchemaOn} from 'domain/index';
@@ -12,25 +10,6 @@ import {toast} from 'services/prompts';
 import {saveSkips} from 'services/records/due/skips';
 
 const words = strings.couldNotTest;
-
-function ReasonField(field) {
-  return (
-    <>
-      <Wrap>
-        {words.reasons.map(reason => (
-          <Chip
-            key={reason}
-            role="radio"
-            label={reason}
-            checked={reason === field.value}
-            onPress={() => field.onChange(reason)}
-          />
-        ))}
-      </Wrap>
-      <TextField kind="sentence" {...field} />
-    </>
-  );
-}
 
 export default function CouldNotTestSheet({siteId, deviceIds, onClose}) {
   const today = useToday();
@@ -47,7 +26,12 @@ export default function CouldNotTestSheet({siteId, deviceIds, onClose}) {
       {deviceIds.length > 1 ? (
         <Small>{words.several(deviceIds.length)}</Small>
       ) : null}
-      <FormField name="reason" as={ReasonField} label={words.reason} />
+      <FormField
+        name="reason"
+        as={QuickPickField}
+        picks={words.reasons}
+        label={words.reason}
+      />
       <FormField
         name="returnOn"
         as={VisitDayField}

@@ -1,12 +1,11 @@
-import {Toggle} from 'common/Choices/Choices';
 import DateField from 'common/Field/DateField';
+import ToggleField from 'common/Field/ToggleField';
 import FormField from 'common/Form/FormField';
 import {useFieldValues} from 'common/Form/FieldScope';
 import FoldedFields from 'common/Form/FoldedFields';
 import FormSheet from 'common/Form/FormSheet';
 import ListRow from 'common/List/ListRow';
 import Banner from 'common/Banner/Banner';
-import {Small} from 'common/Text/Text';
 import {authoritySchema, getDefaults, labels} from 'domain/index';
 import {useRead} from 'hooks/useRead';
 import {useResendOffer} from 'hooks/useResendOffer';
@@ -34,19 +33,6 @@ function SimilarAuthorities({onPick}) {
         ))}
     </Banner>
   ) : null;
-}
-
-function FixedDatesField({value, onChange}) {
-  return (
-    <>
-      <Toggle
-        label={labels.fixedDueDates}
-        checked={value}
-        onPress={() => onChange(!value)}
-      />
-      <Small>{words.fixedHint}</Small>
-    </>
-  );
 }
 
 function LicenceFields() {
@@ -97,7 +83,12 @@ export default function AuthoritySheet({authority, onSaved, onClose}) {
         names={['repairDays', 'filingDays', 'licenceNo', 'licenceExpiry']}
         title={words.rules}
         summary={words.rulesSummary}>
-        <FormField name="fixedDueDates" as={FixedDatesField} />
+        <FormField
+          name="fixedDueDates"
+          as={ToggleField}
+          label={labels.fixedDueDates}
+          hint={words.fixedHint}
+        />
         <FormField
           name="repairDays"
           label={labels.repairDays}

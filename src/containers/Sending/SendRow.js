@@ -1,5 +1,5 @@
 import Button from 'common/Button/Button';
-import {ButtonRow, Stack, Wrap} from 'common/Layout/Layout';
+import {ButtonRow, Spread, Stack} from 'common/Layout/Layout';
 import Banner from 'common/Banner/Banner';
 import Pill from 'common/Pill/Pill';
 import {Body, Small} from 'common/Text/Text';
@@ -109,10 +109,10 @@ export default function SendRow({send, item = NO_REPORT}) {
   const day = toLocalDay(new Date(send.sentAt ?? send.requestedAt));
   return (
     <Stack style={styles.group}>
-      <Wrap style={styles.spread}>
+      <Spread>
         <Pill label={words.statuses[state]} {...LOOKS[state]} />
         <Small>{formatDay(day)}</Small>
-      </Wrap>
+      </Spread>
       <Body>{listShownAddresses(send, item).join('\n')}</Body>
       {send.batchId && state !== 'sent' ? (
         <Small>{words.withOthers}</Small>

@@ -3,5 +3,4 @@ import {space} from 'theme/index';
 
 export default StyleSheet.create({
   group: {gap: space.xs},
-  spread: {justifyContent: 'space-between', rowGap: 0},
 });

@@ -1,28 +1,27 @@
 import Card from 'common/Card/Card';
-import {Wrap} from 'common/Layout/Layout';
+import {Spread} from 'common/Layout/Layout';
 import Banner from 'common/Banner/Banner';
 import {ResultPill} from 'common/Pill/Pill';
 import {Body, Small, Title} from 'common/Text/Text';
 import {joinParts} from 'domain/index';
 import strings from 'localization/strings';
 import {View} from 'react-native';
-import styles from '../styles';
 
 export default function ReadingsCard({title, rows, note, warnings}) {
   return (
     <Card title={title}>
       {rows.map(({label, value, limit, mark, verdict}) => (
         <View key={label}>
-          <Wrap style={styles.spread}>
+          <Spread>
             <Body>{label}</Body>
             <Title role={undefined}>{value}</Title>
-          </Wrap>
-          <Wrap style={styles.spread}>
+          </Spread>
+          <Spread>
             <Small>
               {joinParts([limit && strings.test.minimum(limit), mark], ' · ')}
             </Small>
             <ResultPill result={verdict} />
-          </Wrap>
+          </Spread>
         </View>
       ))}
       {note ? <Small>{note}</Small> : null}

@@ -6,7 +6,7 @@ import {labels, SHUT_OFFS, terms, withRepair} from 'domain/index';
 import strings from 'localization/strings';
 import {View} from 'react-native';
 import {useFormStore} from '../formState';
-import ChoiceField from './ChoiceField';
+import DraftChoice from './DraftChoice';
 import DraftText from './DraftText';
 
 const words = strings.test;
@@ -51,7 +51,7 @@ export default function Extras({inspected, edit, flow}) {
           <>
             <RepairPicks edit={edit} />
             {SHUT_OFFS.map(name => (
-              <ChoiceField
+              <DraftChoice
                 key={name}
                 name={name}
                 label={terms.shutOffs[name]}

@@ -11,7 +11,7 @@ import {
 import strings from 'localization/strings';
 import {View} from 'react-native';
 import {getProblem, useField, useFormPart} from '../formState';
-import ChoiceField from './ChoiceField';
+import DraftChoice from './DraftChoice';
 import DraftText from './DraftText';
 import UnitChoice from './UnitChoice';
 
@@ -61,13 +61,13 @@ export default function MoreDetails({inspected, edit, flow}) {
           error={error}
           onChange={testTime => edit({testTime})}
         />
-        <ChoiceField
+        <DraftChoice
           name="installation"
           label={printed.installation}
           options={INSTALLATION_OPTIONS}
           edit={edit}
         />
-        <ChoiceField
+        <DraftChoice
           name="properlyInstalled"
           label={printed.properlyInstalled}
           options={ANSWERS}

@@ -1,5 +1,5 @@
 import {useAnchor} from 'common/Field/Field';
-import {Wrap} from 'common/Layout/Layout';
+import {Spread, Wrap} from 'common/Layout/Layout';
 import {Heading, Small} from 'common/Text/Text';
 import {joinParts, READING_LENGTH} from 'domain/index';
 import strings from 'localization/strings';
@@ -69,10 +69,10 @@ export default function PressureRow({
       aria-label={words.cardLabel(name)}
       collapsable={false}
       style={styles.reading}>
-      <Wrap style={styles.spread}>
+      <Spread>
         <Heading>{name}</Heading>
         {earlier ? <Small>{earlier}</Small> : null}
-      </Wrap>
+      </Spread>
       <Wrap>
         {onType ? (
           <View style={[styles.pressureRoom, getInputRoom(scale)]}>

@@ -1,5 +1,4 @@
-import Choices from 'common/Choices/Choices';
-import Field from 'common/Field/Field';
+import ChoiceField from 'common/Field/ChoiceField';
 import {UNIT_OPTIONS} from 'containers/RecordFields/UnitCard';
 import {withUnit} from 'domain/index';
 import strings from 'localization/strings';
@@ -9,21 +8,14 @@ const words = strings.test;
 
 /** The unit of this one test. */
 export default function UnitChoice({edit}) {
-  const [unit, current] = useFormPart(state => [
-    state.draft.unit,
-    state.current,
-  ]);
+  const current = useFormPart(state => state.current);
   return (
-    <Field
+    <ChoiceField
+      {...useField('unit')}
       label={words.unit}
       hint={words.unitHint}
-      error={useField('unit').error}>
-      <Choices
-        label={words.unit}
-        options={UNIT_OPTIONS}
-        value={unit}
-        onChange={chosen => edit(draft => withUnit(draft, chosen, current))}
-      />
-    </Field>
+      options={UNIT_OPTIONS}
+      onChange={unit => edit(draft => withUnit(draft, unit, current))}
+    />
   );
 }

@@ -1,6 +1,10 @@
 import {DUE_SOON_DAYS, isDay, plusDays} from 'domain/index';
 import {forAll, selectValue} from 'services/database/sql';
-import {DUE_ORDER, readListed} from 'services/records/entry/devices';
+import {
+  DUE_ORDER,
+  readListed,
+  readListedByIds,
+} from 'services/records/entry/devices';
 import {readPlace} from 'services/records/entry/sites';
 import {readTester} from 'services/records/settings/tester';
 import {NO_DUE_DATE} from 'services/storage/tables/dueStatus';
@@ -59,11 +63,7 @@ export async function readDueSite(db, {siteId, list, today}) {
   ]);
   const ids = wanted.slice(0, MAX_NAMED).map(device => device.id);
   const [named, contact] = await Promise.all([
-    readListed(
-      db,
-      `SELECT id FROM devices WHERE id IN (${ids.map(() => '?')})`,
-      ids,
-    ),
+    readListedByIds(db, ids),
     selectValue(
       db,
       `SELECT (${selectLastContact('d')}) FROM devices d WHERE id = ?`,

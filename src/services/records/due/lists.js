@@ -9,7 +9,7 @@ import {
   IS_AWAITED,
 } from './conditions';
 import {selectLastContact} from './contacts';
-import {deviceSearch} from 'services/records/search/search';
+import {deviceSearch, joinConditions} from 'services/records/search/search';
 
 /** Whether a list holds bookings, and so goes by their days. */
 export const isBookingList = list => list === 'booked' || list === 'missed';
@@ -44,10 +44,7 @@ function fromDevices({list, search = '', hideBooked, told, today}) {
       params: [],
     });
   }
-  return {
-    sql: parts.map(part => part.sql).join(' '),
-    params: parts.flatMap(part => part.params),
-  };
+  return joinConditions(parts);
 }
 
 /** How many `devices` and `sites` a due list has. */

@@ -12,7 +12,7 @@ import keyBy from 'lodash/keyBy';
 import map from 'lodash/map';
 import sortBy from 'lodash/sortBy';
 import {selectForAll} from 'services/database/sql';
-import {readListed} from 'services/records/entry/devices';
+import {readListedByIds} from 'services/records/entry/devices';
 import {readOpenNotices} from 'services/records/sending/noticeSends';
 import {planQueuing} from 'services/records/sending/sending';
 import {readTester} from 'services/records/settings/tester';
@@ -29,11 +29,7 @@ import {listDueSiteIds} from './lists';
  */
 export async function readDueDevices(db, ids, today) {
   const [devices, lastContacts, contacts, visits] = await Promise.all([
-    readListed(
-      db,
-      `SELECT id FROM devices WHERE id IN (${ids.map(() => '?')})`,
-      ids,
-    ),
+    readListedByIds(db, ids),
     ...[
       `SELECT id, (${selectLastContact('d')}) AS body FROM devices d WHERE id IN (?)`,
       'SELECT body FROM contacts WHERE deviceId IN (?)',

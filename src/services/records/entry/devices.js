@@ -39,6 +39,14 @@ export async function readListed(db, chosen, params, order = DUE_ORDER) {
   }));
 }
 
+/** The same for up to 500 ids. */
+export const readListedByIds = (db, ids) =>
+  readListed(
+    db,
+    `SELECT id FROM devices WHERE id IN (${ids.map(() => '?')})`,
+    ids,
+  );
+
 const ORDERS = {
   serial: ['d.serialKey'],
   location: ['d.locationKey'],

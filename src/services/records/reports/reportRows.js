@@ -11,7 +11,7 @@ import {
   readDeliveries,
   withDelivery,
 } from 'services/records/sending/deliveries';
-import {readListed} from 'services/records/entry/devices';
+import {readListedByIds} from 'services/records/entry/devices';
 import {readTestSettings} from './testing';
 
 /** What a draft would come to as it stands. Of its authority, only the limits have a say in that. */
@@ -37,11 +37,7 @@ export async function toReportRows(db, reports) {
   const items = await readDeliveries(db, reports);
   const deviceIds = uniq(map(items, 'deviceId'));
   const [listed, settings] = await Promise.all([
-    readListed(
-      db,
-      `SELECT id FROM devices WHERE id IN (${deviceIds.map(() => '?')})`,
-      deviceIds,
-    ),
+    readListedByIds(db, deviceIds),
     reports.some(it => it.status === 'draft') && readTestSettings(db),
   ]);
   const devices = keyBy(listed, 'id');

@@ -146,6 +146,6 @@ export const newWithdrawal = ({id: reportId, deviceId}) => ({
 
 export const saveWithdrawal = (db, withdrawal) =>
   edit(db, async () => [
-      {type: 'withdrawal', record: withdrawal},
-      ...(await planCancelling(db, withdrawal.reportId)),
-    ]);
+    {type: 'withdrawal', record: withdrawal},
+    ...(await planCancelling(db, withdrawal.reportId)),
+  ]);

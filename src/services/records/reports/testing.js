@@ -1,4 +1,17 @@
-import {makeRetest, completeReport, findOpenFailure, followFailure, isOldFailure, labels, listTestIds, newCorrection, newTest, suggestGauge, toLocalDay, withTodaysDetails} from 'domain/index';
+import {
+  makeRetest,
+  completeReport,
+  findOpenFailure,
+  followFailure,
+  isOldFailure,
+  labels,
+  listTestIds,
+  newCorrection,
+  newTest,
+  suggestGauge,
+  toLocalDay,
+  withTodaysDetails,
+} from 'domain/index';
 import {selectValue} from 'services/database/sql';
 import {newId} from 'services/ids';
 import {edit} from 'services/storage/edits';

@@ -9,7 +9,7 @@ const bindWord = (sql, word) => ({
   params: Array(sql.split('?').length - 1).fill(word),
 });
 
-const joinConditions = conditions => ({
+export const joinConditions = conditions => ({
   sql: conditions.map(it => it.sql).join(' '),
   params: conditions.flatMap(it => it.params),
 });
