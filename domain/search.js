@@ -1,4 +1,6 @@
 import deburr from 'lodash/deburr.js';
+import flatMap from 'lodash/flatMap.js';
+import flatten from 'lodash/flatten.js';
 import uniq from 'lodash/uniq.js';
 import {listSpellings, STREET_TYPES} from './abbreviations.js';
 import {toLocalDigits} from './phoneNumbers.js';
@@ -12,22 +14,22 @@ export const fold = text =>
 
 const PUNCTUATION = /[ -/:-@[-`{-~¡-¿ʹ-ʿ\u2000-\u206f\u2212、。]/g;
 
-/** Letters and digits alone, so that "O’Brien" is "obrien" and "H-20 179" is "h20179". */
-export const toSearchKey = text => fold(text).replace(PUNCTUATION, '');
+const withoutPunctuation = text => text.replace(PUNCTUATION, '');
 
-const splitWords = text =>
-  fold(text)
-    .split(/[ ,;]/)
-    .map(word => word.replace(PUNCTUATION, ''))
-    .filter(Boolean);
+/** Letters and digits alone, so that "O’Brien" is "obrien" and "H-20 179" is "h20179". */
+export const toSearchKey = text => withoutPunctuation(fold(text));
+
+const splitWords = folded =>
+  folded.split(/[ ,;]/).map(withoutPunctuation).filter(Boolean);
 
 /**
  * The text that a record is found by: its values, and the other spellings of their
  * words. No word of a search matches across two values.
  */
 export function toSearchText(values) {
-  const text = values.filter(Boolean).map(toSearchKey).join(' ');
-  const spellings = uniq(splitWords(values.join(' ')).flatMap(listSpellings));
+  const words = values.filter(Boolean).map(value => splitWords(fold(value)));
+  const text = words.map(ofValue => ofValue.join('')).join(' ');
+  const spellings = uniq(flatMap(flatten(words), listSpellings));
   return [text, ...spellings.filter(word => !text.includes(word))].join(' ');
 }
 
@@ -45,7 +47,7 @@ export const MAX_SEARCH_WORDS = 8;
 export const splitSearch = text =>
   isPhoneNumber(text)
     ? [toLocalDigits(text)]
-    : splitWords(text)
+    : splitWords(fold(text))
         .filter((word, place) => place === 0 || !OPTIONAL_WORDS.has(word))
         .slice(0, MAX_SEARCH_WORDS);
 

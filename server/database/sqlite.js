@@ -8,10 +8,12 @@ import {
   SqliteDialect,
   SqliteDriver,
 } from 'kysely';
+import {LruMap} from 'toad-cache';
 import {DATABASE_WAITS} from '../limits.js';
 
 const RETRY_MS = 20;
 const LOG_BYTES = 40 * 2 ** 20;
+const STATEMENTS_KEPT = 50;
 
 export const getSqliteFile = ({dataDir}) => path.join(dataDir, 'server.sqlite');
 
@@ -50,6 +52,17 @@ class WaitingDriver extends SqliteDriver {
   }
 }
 
+/** Kysely prepares every query anew, and a long one holds its memory until it is collected. */
+function keepStatements(database) {
+  const statements = new LruMap(STATEMENTS_KEPT);
+  const prepare = database.prepare.bind(database);
+  database.prepare = text => {
+    const statement = statements.get(text) ?? prepare(text);
+    statements.set(text, statement);
+    return statement;
+  };
+}
+
 export async function createSqliteDialect(settings) {
   const {default: Database} = await import('better-sqlite3');
   mkdirSync(settings.dataDir, {recursive: true, mode: 0o700});
@@ -65,6 +78,7 @@ export async function createSqliteDialect(settings) {
   database.pragma('temp_store = MEMORY');
   database.pragma('secure_delete = ON');
   database.pragma('busy_timeout = 0');
+  keepStatements(database);
   return Object.assign(new SqliteDialect({database}), {
     createDriver: () => new WaitingDriver({database}),
     // SQLite can migrate inside a transaction, but Kysely has to be told so.

@@ -112,11 +112,26 @@ const MIGRATIONS = [
   ],
 ];
 
+/** A report takes just over half of a default page, and so would have one to itself. */
+const MIN_PAGE_BYTES = 16384;
+
+async function enlargePages(driver) {
+  const [{page_size: size}] = await driver.select('PRAGMA page_size');
+  if (size < MIN_PAGE_BYTES) {
+    await driver.select(`PRAGMA page_size = ${MIN_PAGE_BYTES}`);
+    // Android has put a table of its own in the new file already.
+    await driver.select('VACUUM');
+  }
+}
+
 /** Brings the schema up to date, all at once or not at all. */
 export async function migrate(driver) {
   const [{user_version: version}] = await driver.select('PRAGMA user_version');
   if (version > MIGRATIONS.length) {
     throw new Error(strings.startup.newerData);
+  }
+  if (version === 0) {
+    await enlargePages(driver);
   }
   if (version < MIGRATIONS.length) {
     const steps = [
