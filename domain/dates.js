@@ -52,6 +52,12 @@ export const isDay = text =>
   DAY.test(text) &&
   (text.slice(8) <= '28' || toDay(toLocalNoon(text)) === text);
 
+/** A two-digit year is the latest such year up to ten years from now. */
+export function toFullYear(year, today) {
+  const latest = Number(today.slice(0, 4)) + 10;
+  return year.length === 2 ? latest - ((latest - year) % 100) : year;
+}
+
 /** Stops at the month's end: 29 February + 12 months is 28 February. */
 export const plusMonths = (day, months) =>
   toDay(addMonths(toLocalNoon(day), months));

@@ -18,6 +18,13 @@ window.addEventListener('vite:preloadError', () => {
   }
 });
 
+// An installed app is resumed for weeks without a reload, and the browser looks for a new version only after one.
+document.addEventListener('visibilitychange', async () => {
+  const registration = await navigator.serviceWorker?.getRegistration();
+  // With no signal it looks again next time.
+  await registration?.update().catch(() => {});
+});
+
 followKeyboard();
 
 AppRegistry.registerComponent(name, () => App);

@@ -113,14 +113,27 @@ export const SUMMARY_FIELDS = [
 ];
 
 /**
- * What one device's reports and withdrawals amount to. They may come in any
- * order, and drafts are left out. A report may hold only its summary.
- *
  * - `tests`: every test, oldest first, as `{revisions, report, withdrawal}`.
  *   `report` is the last of its `revisions`. To withdraw one is to withdraw all.
  * - `standing`: the reports that count, oldest first, one for a test at most.
  * - `latest`: the last of those, which gives the device its result, or null.
- * - `findTest(reportId)`: the test of which that report is a revision.
+ * - `findTest(reportId)`: the one of `tests` of which that report is a revision.
+ *
+ * It is a class because the app's query cache keeps the equal parts of a plain
+ * object from one read to the next, which would part `tests` from `findTest`.
+ */
+class History {
+  constructor(tests, findTest) {
+    this.tests = tests;
+    this.standing = tests.filter(it => !it.withdrawal).map(it => it.report);
+    this.latest = last(this.standing) ?? null;
+    this.findTest = findTest;
+  }
+}
+
+/**
+ * What one device's reports and withdrawals amount to. They may come in any
+ * order, and drafts are left out. A report may hold only its summary.
  */
 export function buildHistory(reports, withdrawals = []) {
   const unsorted = groupIntoTests(
@@ -137,9 +150,7 @@ export function buildHistory(reports, withdrawals = []) {
       test.withdrawal ??= withdrawal;
     }
   }
-  const tests = sortTests(unsorted, findTest);
-  const standing = tests.filter(it => !it.withdrawal).map(it => it.report);
-  return {tests, standing, latest: last(standing) ?? null, findTest};
+  return new History(sortTests(unsorted, findTest), findTest);
 }
 
 export const EMPTY_HISTORY = buildHistory([]);

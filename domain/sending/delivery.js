@@ -50,6 +50,7 @@ function judgeRole(role, item) {
     item.state === 'standing' && status === 'none' && !namesAnother;
   return {
     status,
+    hasOldCopy: item.oldCopies.some(it => hasArrived(it) && isForParty(it)),
     heldByOthers,
     namesAnother,
     owed: isOwed ? pickUsual(known) : [],
@@ -106,6 +107,7 @@ function listToTell(held, {state, copies, parties, findParty}) {
  * The one rule for who has a report, and who is owed it.
  * - `delivery`: for the site's `customer` and `authority`, one of 'filed', 'sent',
  *   'waiting', 'oldAddress', 'elsewhere' (an earlier one has it) and 'none'.
+ * - `hasOldCopy`: by role, whether that party got one of its `oldCopies`.
  * - `otherHolders`: the names of the other parties that have it.
  * - `namesAnother`: by role, whether it was made for another party than the site's.
  * - `owed`: addressees by group. They are the `customer`, the `authority`, the `holders`
@@ -121,6 +123,10 @@ export function judgeDelivery(item) {
     (item.findParty(partyId) ?? item.report.frozen.header[role])?.name ?? [];
   return {
     delivery: {customer: customer.status, authority: authority.status},
+    hasOldCopy: {
+      customer: customer.hasOldCopy,
+      authority: authority.hasOldCopy,
+    },
     otherHolders: uniq(
       [...customer.heldByOthers, ...authority.heldByOthers].flatMap(getName),
     ),

@@ -23,13 +23,15 @@ function formatNumber({value = null, didNotOpen} = {}) {
 }
 
 /** An assembly's readings, each with its mark. */
-const listReadings = ({deviceType, readings}, assembly) =>
+const listReadings = ({deviceType, unit, readings}, assembly) =>
   VALVES_BY_TYPE[deviceType]
     .filter(valve => valve.assembly === assembly)
     .map(({field}) => {
       const number = formatNumber(readings[field]);
       const mark = terms.seals[readings[field]?.closedTight];
-      return [terms.fields[field], number ?? mark, number && mark];
+      return number
+        ? [`${terms.fields[field]} (${unit})`, number, mark]
+        : [terms.fields[field], mark];
     });
 
 /** A completed report's `{label, value, mark}`s, in the order and the forms that a portal asks for. */
@@ -41,7 +43,7 @@ export function listPortalValues(report) {
     ...(frozen.before ? listReadings(frozen.before, assembly) : []).map(
       ([label, ...rest]) => [historyWords.initial(label), ...rest],
     ),
-    ...listReadings({deviceType: device.type, readings}, assembly),
+    ...listReadings({deviceType: device.type, unit, readings}, assembly),
   ];
   return [
     [labels.testDate, formatDay(report.testDate)],
@@ -66,7 +68,7 @@ export function listPortalValues(report) {
     describeSize(labels.bypassSize, bypass, unit),
     ...listOf('bypass'),
     [`${labels.gap} (${report.gapUnit})`, report.gap],
-    [labels.linePressure, report.linePressure.value],
+    [`${labels.linePressure} (${unit})`, report.linePressure.value],
     [labels.result, terms.results[report.result]],
     [labels.repairs, report.repairs],
     [printed.comments, report.comments],

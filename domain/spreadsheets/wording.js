@@ -64,6 +64,10 @@ export const words = {
       elsewhere: 'An earlier one has it',
       none: 'No',
     },
+    oldCopies: {
+      standing: 'Has it without this correction',
+      withdrawn: 'Got it before it was withdrawn',
+    },
     filedOn: labels.filedOn,
     confirmation: labels.confirmation,
     toldOn: 'Told on',

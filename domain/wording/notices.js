@@ -1,7 +1,9 @@
 /** What a due notice says is needed, of one device or of several. */
 const NEEDS = {
   coming: (one, date) =>
-    one ? `is due for testing on ${date}` : `are due for testing from ${date}`,
+    one
+      ? `is due for testing on ${date}`
+      : `need testing, and the first is due on ${date}`,
   overdue: (one, date) =>
     one
       ? `was due for testing on ${date}`

@@ -7,7 +7,7 @@ export const refusals = {
   queuedSend: 'A queued email goes to POST /reports/{id}/email.',
   noParent: type => `Its ${type} has not reached the server.`,
   olderApp:
-    'Update the app to go on syncing. Your work is safe on this phone until then.',
+    'Update the app to go on syncing. Your work is safe on this phone until then. In a browser, reload, wait ten seconds and reload again.',
   newerApp: problem =>
     `This server is older than the app. Update the server. (${problem})`,
   tooLarge: max => `A record can have at most ${max} characters.`,

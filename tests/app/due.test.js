@@ -37,6 +37,24 @@ test('Call, Text and Email open the phone’s own apps, with the notice written'
   );
 });
 
+test('booking says when a visit is after a due date, or takes a device from another visit', async () => {
+  await signedInPhone({
+    device: {enteredDue: {dueOn: '2027-01-10', enteredOn: '2026-06-01'}},
+  });
+  launch();
+  await tap(/^Due in 30 days/);
+  await tap(/^Harbor Laundry/);
+  await tap('Book visit');
+  await tap('In a week', {role: 'radio'});
+  await sees(/^A device is due before that day, on 10\sJan$/);
+  await tap('Save');
+  await sees('Booked 13 Jan');
+  await tap('Book visit');
+  await tap('Tomorrow', {role: 'radio'});
+  await sees('1 device will move here from another booked visit');
+  expect(screen.queryByText(/due before that day/)).toBeNull();
+});
+
 test('Home shows an expiring licence, and no gauge in use is not said to be in calibration', async () => {
   await signedInPhone({
     tester: {licenceExpiry: '2027-01-20'},

@@ -73,27 +73,30 @@ describe('once a retest has passed', () => {
   });
 });
 
-test('Complete names an outdated certification date, and a Pass that is not properly installed', async () => {
-  const {db, world} = await signedInPhone();
-  const gaugeCertDate = monthsAway(-11);
-  await saveRecord(
-    db,
-    'report',
-    aDraft(world, {
-      testDate: monthsAway(0),
-      gaugeCertDate,
-      properlyInstalled: false,
-    }),
-  );
-  launch();
-  await tap(/^Draft tests/);
-  await tap(/A4471/);
-  await tap('Complete');
-  await sees(
-    `The gauge was certified on ${formatDay(world.gauge.lastCalibrated)}, but this report says ${formatDay(gaugeCertDate)}`,
-  );
-  await sees('This Pass says that the device is not properly installed');
-});
+test.each([-11, -1])(
+  'Complete names a certification date that is not the gauge’s (%i months), and a Pass that is not properly installed',
+  async months => {
+    const {db, world} = await signedInPhone();
+    const gaugeCertDate = monthsAway(months);
+    await saveRecord(
+      db,
+      'report',
+      aDraft(world, {
+        testDate: monthsAway(0),
+        gaugeCertDate,
+        properlyInstalled: false,
+      }),
+    );
+    launch();
+    await tap(/^Draft tests/);
+    await tap(/A4471/);
+    await tap('Complete');
+    await sees(
+      `The gauge was certified on ${formatDay(world.gauge.lastCalibrated)}, but this report says ${formatDay(gaugeCertDate)}`,
+    );
+    await sees('This Pass says that the device is not properly installed');
+  },
+);
 
 test('a year after a failure the form is a plain test', async () => {
   await openForm({}, world => [

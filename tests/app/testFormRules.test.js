@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {formatDay, passRuleId, plusDays, recordCalibration} from 'domain/index';
-import {saveRecord} from 'services/storage/edits';
+import {newId} from 'services/ids';
+import {saveRecord, updateRecord} from 'services/storage/edits';
 import {readRecords} from 'services/storage/reads';
 import {aDraft, aReport} from '../support/samples';
 import {
@@ -288,26 +289,34 @@ test('a correction changes the unit, the gauge’s serial, the limits and the he
   );
 });
 
-test('a correction leads to the limits of the authority that judged it', async () => {
-  const {db, world} = await signedInPhone();
-  const rule = {
-    authorityId: world.authority.id,
-    deviceType: 'RPZ',
-    field: 'cv1',
-    minValue: 5.5,
-    unit: 'psi',
-  };
-  await saveRecord(db, 'passRule', {id: passRuleId(rule), ...rule});
-  await startTest();
-  await fillIn();
-  await tap('Complete');
-  await tap('Correct this report');
-  await tap('Correct other details');
-  await tap('Pass limits');
-  expect(
-    await screen.findByLabelText('Limits for: Eastport Water (has its own)'),
-  ).toBeOnTheScreen();
-});
+test.each(['before', 'after'])(
+  'a correction leads to the limits that its authority was given %s the test',
+  async when => {
+    const {db, world} = await signedInPhone();
+    const rule = {
+      authorityId: world.authority.id,
+      deviceType: 'RPZ',
+      field: 'cv1',
+      minValue: 5.5,
+      unit: 'psi',
+    };
+    const saveIf = async time =>
+      time === when &&
+      saveRecord(db, 'passRule', {id: passRuleId(rule), ...rule});
+    await saveIf('before');
+    await startTest();
+    await fillIn();
+    await tap('Complete');
+    await sees('Locked');
+    await saveIf('after');
+    await tap('Correct this report');
+    await tap('Correct other details');
+    await tap('Pass limits');
+    expect(
+      await screen.findByLabelText('Limits for: Eastport Water (has its own)'),
+    ).toBeOnTheScreen();
+  },
+);
 
 test('an open form shows the readings of a test that arrives meanwhile', async () => {
   const {db, world} = await openForm();
@@ -318,6 +327,35 @@ test('an open form shows the readings of a test that arrives meanwhile', async (
     aReport(world, {testDate: monthsAway(-1), typed}),
   );
   await sees('Last test: 7.3 psi');
+});
+
+test('an open correction keeps to the test before its own when the records are read again', async () => {
+  const {db, world} = await openForm({}, it => [
+    aReport(it, {testDate: monthsAway(-12), typed: {cv1: '7.3'}}),
+  ]);
+  await fillIn();
+  await tap('Complete');
+  await tap('Correct this report');
+  await sees('Correct other details');
+  await updateRecord(db, 'device', world.device.id, {notes: 'Mind the dog'});
+  await sees('Mind the dog');
+  await sees('Last test: 7.3 psi');
+});
+
+test('an open form says that its device has moved, and Complete that it is archived', async () => {
+  const {db, world} = await openForm();
+  const site = {...world.site, id: newId(), address: '9 Mill Rd'};
+  await saveRecord(db, 'site', site);
+  await updateRecord(db, 'device', world.device.id, {siteId: site.id});
+  await sees(/^This device is now listed under Harbor Laundry, at 9 Mill Rd/);
+  await updateRecord(db, 'device', world.device.id, {archived: true});
+  await sees(/^This device has been archived/);
+  await fillIn();
+  await tap('Complete');
+  await sees('Complete this report?');
+  expect(
+    screen.getAllByText(/^This device has been archived/, {hidden: true}),
+  ).toHaveLength(2);
 });
 
 test('an air gap is inspected with no unit or gauge', async () => {

@@ -137,11 +137,11 @@ test('the keyboard alone searches, opens a row and types in a paper test', async
   await tabTo(tester.field('Test date'));
   // The same digits, whether the browser asks for the day or the month first.
   const [year, month] = daysAway(-32).split('-');
-  await keyboard.type(`${month}${month}${year}`);
+  await keyboard.type(`${month}${month}${year.slice(2)}`);
+  await tabTo(page.getByRole('button', {name: /confirm/i}).last());
   await expect(tester.field('Test date')).toHaveValue(
     `${year}-${month}-${month}`,
   );
-  await tabTo(page.getByRole('button', {name: /^Confirm/}));
   await keyboard.press('Enter');
   await tabTo(tester.reading('Check valve 1'));
   for (const key of '6 . 0 Tab Space 2 . 5 Enter 1 . 4 Tab Space'.split(' ')) {

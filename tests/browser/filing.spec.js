@@ -225,8 +225,11 @@ test('a portal’s values are on one desk screen, a tap copies one, and the next
   });
   await tester.tap(/^Serial number/);
   expect(await page.evaluate('navigator.clipboard.readText()')).toBe('B11');
-  await tester.fill({'Confirmation number': 'EW-1'});
+  await tester.fill({'Confirmation number': '1'.repeat(201)});
   await tester.tap('Mark filed and next');
+  await tester.sees('200 characters');
+  await tester.fill({'Confirmation number': 'EW-1'});
+  await page.keyboard.press('Enter');
   await tester.sees('Report 2 of 2');
   await tester.tap('Mark filed and next');
   await tester.sees('Nothing to file');

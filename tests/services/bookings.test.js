@@ -108,17 +108,17 @@ test('a visit is suggested for what is due within 30 days of its own day', async
   assert.deepEqual(await progress('2027-01-27'), [[1, 0, 1]]);
 });
 
-test('a visit from June’s list leaves out March’s device, and one from no list has what is due first', async () => {
-  const {addDevice, book, visits} = await setUp();
+test('a visit from June’s list leaves out March’s device, and one from no list has what is undated, or else due first', async () => {
+  const {world, addDevice, record, book, visits} = await setUp();
   await addDevice('March', '2027-03-20');
   await addDevice('June', '2027-06-20');
   await book('2027-06-15', {list: '2027-06'});
   assert.deepEqual(await visits(), ['2027-06-15 June']);
   await book(TOMORROW, {list: null});
-  assert.deepEqual(await visits(), [
-    `${TOMORROW} A4471,March`,
-    '2027-06-15 June',
-  ]);
+  assert.deepEqual(await visits(), [`${TOMORROW} A4471`, '2027-06-15 June']);
+  await record(world.device, {testDate: TODAY});
+  await book(TOMORROW, {list: null});
+  assert.deepEqual(await visits(), [`${TOMORROW} March`, '2027-06-15 June']);
   await assert.rejects(book(TOMORROW), /Choose at least one device/);
 });
 

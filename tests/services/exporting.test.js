@@ -6,6 +6,7 @@ import fc from 'fast-check';
 import sortBy from 'lodash/sortBy.js';
 import Papa from 'papaparse';
 import {saveDevice} from 'services/records/entry/devices';
+import {newWithdrawal, saveWithdrawal} from 'services/records/reports/reports';
 import {saveRecord} from 'services/storage/edits';
 import {
   exportDevices,
@@ -320,6 +321,14 @@ test('the report export says who has each report', async () => {
       'Confirmation number',
     ),
     [['No', 'Filed', '2026-11-03', 'C-17']],
+  );
+  await saveWithdrawal(db, {
+    ...newWithdrawal(report),
+    reason: 'The wrong device',
+  });
+  assert.deepEqual(
+    readCells(await exportReports(db), 'Customer has it', 'Authority has it'),
+    [['No', 'Got it before it was withdrawn']],
   );
 });
 

@@ -205,3 +205,16 @@ test('a file does not take a customer who has come back off the lists again', as
   await updateRecord(db, 'customer', id, {former: null});
   assert.deepEqual((await importInto(db, file)).filled, []);
 });
+
+test('an authority is found again with “The” or “Corp” in its name', async () => {
+  const db = await openPhoneDatabase();
+  const head = 'Customer,Serial,Type,Water authority';
+  await importInto(db, [head, 'Acme,S1,RP,Eastport Water']);
+  await importInto(db, [head, 'Bravo,S2,RP,The Eastport Water Corp.']);
+  assert.deepEqual(
+    listLiving(db)
+      .filter(it => it.type === 'authority')
+      .map(it => it.record.name),
+    ['Eastport Water'],
+  );
+});

@@ -281,3 +281,18 @@ test('a database from a newer version is refused, not opened', async () => {
   sqlite.pragma('user_version = 99');
   await assert.rejects(openPhoneDatabase(undefined, sqlite), /newer version/);
 });
+
+test('a report takes little more room in a new file than its own text', async () => {
+  const db = await openPhoneDatabase();
+  const world = await storeWorld(db);
+  for (let count = 0; count < 60; count++) {
+    await saveRecord(db, 'report', aReport(world));
+  }
+  const {room, used} = db.sqlite
+    .prepare(
+      "SELECT sum(pgsize) AS room, sum(payload) AS used FROM dbstat WHERE name = 'reports'",
+    )
+    .get();
+  assert.equal(db.sqlite.pragma('page_size', {simple: true}), 16384);
+  assert.ok(room < used * 1.5, `${room} bytes hold ${used}`);
+});

@@ -1,4 +1,4 @@
-import {isDay, plusDays} from '../../dates.js';
+import {isDay, plusDays, toFullYear} from '../../dates.js';
 
 const MONTHS =
   'january february march april may june july august september october november december'.split(
@@ -21,12 +21,6 @@ function splitDate(text) {
         .replace(/(\d)([a-z]+)(\d)/, '$1 $2 $3')
         .split(/[\s/.,-]+/)
         .filter(Boolean);
-}
-
-/** A two-digit year is the latest such year up to ten years from now. */
-function fullYear(year, today) {
-  const latest = Number(today.slice(0, 4)) + 10;
-  return year.length === 2 ? latest - ((latest - year) % 100) : year;
 }
 
 /** The order that a heading such as "Due (mm/dd/yyyy)" states, if any. */
@@ -57,7 +51,7 @@ export function isDayOrYear(text) {
 export function readDateCell(text, {today, from1904}) {
   const dayFrom = (year, month, date) => {
     const day = [
-      fullYear(year, today),
+      toFullYear(year, today),
       ...[month, date].map(part => String(part).padStart(2, '0')),
     ].join('-');
     return isDay(day) ? day : null;

@@ -28,7 +28,13 @@ const listReadingColumns = field => [
 const header = (heading, getValue) =>
   text(heading, row => getValue(row.frozen.header));
 
-/** Takes completed reports, each with its `state`, `delivery`, and any `withdrawal` or `filing`. */
+const describeDelivery = ({state, delivery, hasOldCopy}, role) =>
+  (delivery[role] === 'none' &&
+    hasOldCopy[role] &&
+    exported.oldCopies[state]) ||
+  exported.deliveries[delivery[role]];
+
+/** Takes completed reports, each with its `state`, `delivery`, `hasOldCopy`, and any `withdrawal` or `filing`. */
 export const reportExport = defineExport(
   () => [
     text(printed.number, row => row.frozen.number),
@@ -85,14 +91,8 @@ export const reportExport = defineExport(
     flag(exported.replaced, row => row.state === 'replaced'),
     flag(exported.withdrawn, row => row.state === 'withdrawn'),
     text(exported.withdrawalReason, row => row.withdrawal?.reason),
-    plain(
-      exported.customerHasIt,
-      row => exported.deliveries[row.delivery.customer],
-    ),
-    plain(
-      exported.authorityHasIt,
-      row => exported.deliveries[row.delivery.authority],
-    ),
+    plain(exported.customerHasIt, row => describeDelivery(row, 'customer')),
+    plain(exported.authorityHasIt, row => describeDelivery(row, 'authority')),
     plain(exported.filedOn, row => row.filing?.filedOn),
     text(exported.confirmation, row => row.filing?.confirmation),
   ],

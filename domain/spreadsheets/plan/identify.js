@@ -7,6 +7,7 @@ import {
   toImportKey,
 } from './devices.js';
 import {agree, toAddressKey, toKey} from '../../keys.js';
+import {toNameKey} from '../../search.js';
 import {groupEntries, matchStored} from './matching.js';
 import {groupSites, matchSites} from './sites.js';
 
@@ -18,7 +19,7 @@ function indexGroups(groups) {
 }
 
 async function identifyAuthorities(entries, stored) {
-  const describe = ({name}) => ({name: toKey(name)});
+  const describe = ({name}) => ({name: toNameKey(name) || toKey(name)});
   const listClues = keys => [keys.name];
   const groups = await groupEntries(
     entries.filter(entry => entry.authority),

@@ -1,4 +1,4 @@
-import {isDay} from 'domain/index';
+import {isDay, toFullYear, toLocalDay} from 'domain/index';
 import {useState} from 'react';
 import {radius, space, type} from 'theme/index';
 import InputWithButton from './InputWithButton';
@@ -37,6 +37,17 @@ export default function DatePicker({
     onChange(isDay(target.value) ? target.value : null);
   }
 
+  // The browser takes a typed 27 as the year 0027.
+  function finish({target}) {
+    const day = target.value.replace(/^00(\d\d)/, (padded, year) =>
+      toFullYear(year, toLocalDay(new Date())),
+    );
+    if (day !== target.value && isDay(day)) {
+      onChange(day);
+    }
+    setTyped(null);
+  }
+
   return (
     <InputWithButton button={beside}>
       <DateDisplay
@@ -52,7 +63,7 @@ export default function DatePicker({
         aria-invalid={invalid}
         value={typed ?? value ?? ''}
         onFocus={() => setTyped(value ?? '')}
-        onBlur={() => setTyped(null)}
+        onBlur={finish}
         onClick={({target}) => target.showPicker()}
         onChange={change}
         style={overlay(typed !== null)}

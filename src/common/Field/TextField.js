@@ -32,6 +32,7 @@ export default function TextField({
   value,
   onChange,
   onBlur,
+  onSubmit,
   maxLength,
   autoFocus,
   beside,
@@ -50,6 +51,7 @@ export default function TextField({
           value={String(value ?? '')}
           onChangeText={onChange}
           onBlur={onBlur}
+          onSubmitEditing={onSubmit}
           maxLength={maxLength}
           autoFocus={autoFocus}
           autoComplete="off"

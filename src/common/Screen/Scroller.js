@@ -1,10 +1,12 @@
+import noop from 'lodash/noop';
 import {createContext, useCallback, useContext, useRef} from 'react';
 import {ScrollView, View} from 'react-native';
 import {space} from 'theme/index';
 import styles from './styles';
 import {useWideScreen} from './WideScreen';
 
-const RevealContext = createContext(null);
+// What is outside a `Scroller`, as a footer is, is always in sight.
+const RevealContext = createContext(noop);
 
 /** Gives a function that scrolls a view inside the `Scroller` to the top; with `{nearest}`, only until it is wholly in sight. */
 export const useReveal = () => useContext(RevealContext);

@@ -32,17 +32,20 @@ function PortalStep({item, authorityId, place, onNext}) {
   });
   const {isDirty, isSubmitting} = form.formState;
   const leave = useLeaveGuard(isDirty, isSubmitting);
+  const file = () => form.submit(() => leave(onNext));
+  const {replacesNumber} = report.frozen;
   const footer = (
     <Form form={form}>
-      <FormField name="confirmation" kind="code" label={labels.confirmation} />
+      <FormField
+        name="confirmation"
+        kind="code"
+        label={labels.confirmation}
+        onSubmit={isDirty ? file : undefined}
+      />
       <SaveFailure form={form} />
       <ButtonRow>
         <Button label={words.skip} disabled={isDirty} onPress={onNext} />
-        <Button
-          kind="filled"
-          label={words.next}
-          onPress={() => form.submit(() => leave(onNext))}
-        />
+        <Button kind="filled" label={words.next} onPress={file} />
       </ButtonRow>
     </Form>
   );
@@ -56,6 +59,9 @@ function PortalStep({item, authorityId, place, onNext}) {
         {state === 'standing' ? null : (
           <Banner tone="caution" title={printed.states[state]} />
         )}
+        {replacesNumber ? (
+          <Banner text={words.corrects(replacesNumber)} />
+        ) : null}
         {namesAnother.authority ? (
           <Banner tone="caution" text={describeOtherParty(item, 'authority')} />
         ) : null}

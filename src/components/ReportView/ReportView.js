@@ -67,7 +67,8 @@ export default function ReportView({navigation, route}) {
           <LockedActions {...view.data} />
         )
       }>
-      <Scroller>
+      {/* A withdrawal is asked for at the bottom, and shows at the top. */}
+      <Scroller key={view.data.state}>
         <Columns>
           <Column>
             <ResultBanner {...view.data} />

@@ -42,14 +42,19 @@ function judge(state) {
 }
 
 /**
- * The state is the `draft`, the `current` records, whether
- * Complete was `blocked`, and what follows from them: the `basis`, the
+ * The state is the `draft`, the `current` records, the site that it was `openedAt`,
+ * whether Complete was `blocked`, and what follows from them: the `basis`, the
  * `earlier` test that readings are compared with, and the `review`.
  */
 export function createFormStore({report}, current) {
   const store = configureStore({
     reducer: (state, {change}) => judge({...state, ...change}),
-    preloadedState: {draft: report, current, blocked: false},
+    preloadedState: {
+      draft: report,
+      current,
+      openedAt: current.site,
+      blocked: false,
+    },
     middleware: () => [],
     devTools: false,
   });

@@ -1,5 +1,6 @@
 import {Toggle} from 'common/Choices/Choices';
 import Field from 'common/Field/Field';
+import FieldMessages from 'common/FieldMessages/FieldMessages';
 import {Body} from 'common/Text/Text';
 import {formatDevice, formatShortDay, joinParts} from 'domain/index';
 import {useRead} from 'hooks/useRead';
@@ -7,10 +8,14 @@ import strings from 'localization/strings';
 import map from 'lodash/map';
 import xor from 'lodash/xor';
 import {useWatch} from 'react-hook-form';
+import {listOpenVisits} from 'services/records/due/bookings';
 import {listBookable, listSuggested} from 'services/records/due/dueSite';
+import {describeLateness, describeMove} from './warnings';
+
+const getDueDay = device => device.retestBy ?? device.nextDue;
 
 function describe(device, today) {
-  const dueOn = device.retestBy ?? device.nextDue;
+  const dueOn = getDueDay(device);
   const due = dueOn && strings.due.on(formatShortDay(dueOn, today));
   return joinParts([device.locationDesc, formatDevice(device), due], ' · ');
 }
@@ -22,6 +27,7 @@ export default function BookedDevicesField({
   error,
   value,
   filter,
+  visit,
   onChange,
 }) {
   const {siteIds, today} = filter;
@@ -34,8 +40,17 @@ export default function BookedDevicesField({
   );
   const ids = value ?? map(suggested, 'id');
   const chosen = new Set(ids);
+  const {data: visits = []} = useRead(listOpenVisits, 'siteId', siteIds, today);
+  const dueDays = isOneSite
+    ? devices.filter(device => chosen.has(device.id)).map(getDueDay)
+    : map(suggested, 'dueKey');
+  const warnings = [
+    describeLateness(dueDays, day, today),
+    describeMove(ids, visits, [day, visit?.booking.bookedFor]),
+  ];
   return (
     <Field ref={ref} label={label} error={error}>
+      <FieldMessages warnings={warnings} />
       {isOneSite ? null : (
         <Body>
           {strings.due.count({devices: ids.length, sites: siteIds.length})}

@@ -65,6 +65,7 @@ export default function BookingSheet({siteIds, list, visit, onSaved, onClose}) {
         as={BookedDevicesField}
         label={words.devices}
         filter={filter}
+        visit={visit}
       />
       {visit ? (
         <Row>

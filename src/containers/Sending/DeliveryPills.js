@@ -9,8 +9,21 @@ const LOOKS = {
   filed: {tone: 'pass', icon: 'bank-check'},
   waiting: {tone: 'caution', icon: 'clock-outline'},
   oldAddress: {icon: 'email-alert-outline'},
-  none: {icon: 'email-off-outline'},
 };
+
+const UNSENT_LOOKS = {
+  customer: {icon: 'email-off-outline'},
+  authority: {icon: 'bank-off-outline'},
+};
+
+function describe({delivery, withdrawal}, role) {
+  const status = delivery[role];
+  const isTold = status === 'sent' && withdrawal?.owedToHolders;
+  return {
+    label: isTold ? words.withdrawal.sent[role] : words.states[role][status],
+    ...(LOOKS[status] ?? UNSENT_LOOKS[role]),
+  };
+}
 
 /** Who has a report (see `withDelivery`). It is never "Not filed" if it is of 0.1.0, or if the tester has no authority. */
 export default function DeliveryPills({report}) {
@@ -21,10 +34,7 @@ export default function DeliveryPills({report}) {
       ? state === 'standing' && (role === 'customer' || needsFiling)
       : delivery[role] !== 'elsewhere';
   const pills = [
-    ...ROLES.filter(isShown).map(role => ({
-      label: words.states[role][delivery[role]],
-      ...LOOKS[delivery[role]],
-    })),
+    ...ROLES.filter(isShown).map(role => describe(report, role)),
     ...otherHolders.map(name => ({label: words.hasIt(name), icon: 'history'})),
     untold.length > 0 && {label: words.withdrawal.untold, tone: 'caution'},
     owed.holders.length > 0 && {

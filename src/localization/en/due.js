@@ -94,6 +94,12 @@ export default {
         ? `That day has ${counted(sites, 'visit')} for ${counted(devices, 'device')}`
         : 'That day is free',
     loadHint: 'Choose a day to see how full it is',
+    afterDue: (count, date) =>
+      count === 1
+        ? `A device is due before that day, on ${noWrap(date)}`
+        : `${grouped(count)} devices are due before that day, the first on ${noWrap(date)}`,
+    moves: count =>
+      `${counted(count, 'device')} will move here from another booked visit`,
     nextSite: 'Next site',
     booked: date => `Booked ${date}`,
     missed: date => `Missed ${date}`,

@@ -104,10 +104,11 @@ export default {
     hasIt: name => `${name} has it`,
     forAnother: 'Names another authority',
     oldCopies: count =>
-      `${grouped(count)} ${count === 1 ? 'has' : 'have'} the old copy`,
+      `${counted(count, 'recipient')} ${count === 1 ? 'has' : 'have'} the old copy`,
     withdrawal: {
       owed: 'Tell them of a withdrawn report',
       untold: 'Authority not told',
+      sent: {customer: 'Customer told', authority: 'Authority told'},
       tell: name => `${name} has this report. Tell them that it is withdrawn.`,
       told: name => `You have told ${name} that it is withdrawn.`,
       mark: 'Mark told',
@@ -121,6 +122,8 @@ export default {
       open: 'Copy to portal',
       place: (number, count) =>
         `Report ${grouped(number)} of ${grouped(count)}`,
+      corrects: number =>
+        `This corrects report ${number}. It is not a new test.`,
       notCopied: 'Not copied',
       next: 'Mark filed and next',
       skip: 'Skip',

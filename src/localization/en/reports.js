@@ -51,6 +51,10 @@ export default {
       notRetest: 'Record it as a separate test',
       testedSince: (date, result, overrules) =>
         `Since you began this draft, a ${result} dated ${date} has been recorded. ${overrules ? 'This report will set the device’s result in its place' : 'This report is older, and will not set the device’s result'}`,
+      deviceArchived:
+        'This device has been archived or replaced. Check that it is the one that you tested.',
+      deviceMoved: (customer, site) =>
+        `This device is now listed under ${customer}, at ${site}. The report will say so.`,
       failurePassed:
         'The failed test has been corrected to a Pass, so this is no longer a retest.',
       correctedMeanwhile: number =>

@@ -45,8 +45,8 @@ export default {
     notCertified: 'Date not confirmed',
     certUnknown:
       'Enter the date of the certificate that was valid on the test day.',
-    newerCert: (newer, entered) =>
-      `The gauge was certified on ${newer}, but this report says ${entered}`,
+    otherCert: (known, entered) =>
+      `The gauge was certified on ${known}, but this report says ${entered}`,
     updateGauge: 'Save as a new calibration',
     gaugeUpdated: 'Gauge updated',
     minimum: limit => `Min ${limit}`,

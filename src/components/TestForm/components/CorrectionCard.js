@@ -8,6 +8,7 @@ import AuthoritySheet from 'containers/RecordFields/AuthoritySheet';
 import TesterSheet from 'containers/RecordFields/TesterSheet';
 import {Small} from 'common/Text/Text';
 import {
+  getCurrentCriteria,
   labels,
   listDifferences,
   withRecordEdit,
@@ -61,11 +62,19 @@ function useRecordEdits(edit) {
   };
 }
 
-function SourceLinks({current, draft: {gaugeId, frozen}, navigate}) {
+/** The id of the report's authority, if that had its own limits then or has them now. */
+function getLimitsOwnerId({unit, frozen: {header, limitsOf}}, current) {
+  const {device, authority} = header;
+  const today = getCurrentCriteria(device.type, unit, {...current, authority});
+  return (limitsOf ?? today.limitsOf) && authority?.id;
+}
+
+function SourceLinks({current, draft, navigate}) {
+  const {gaugeId} = draft;
   const {customer, site, authority, device, tester} = current;
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
-  const authorityId = frozen.limitsOf && frozen.header.authority?.id;
+  const authorityId = getLimitsOwnerId(draft, current);
   const links = {
     ...(gaugeId && {
       [labels.gauge]: () => navigate(ROUTES.gaugeForm, {gaugeId}),

@@ -1,7 +1,13 @@
 import Button from 'common/Button/Button';
 import Banner from 'common/Banner/Banner';
 import WaitingEmailBanner from 'containers/Sending/WaitingEmailBanner';
-import {asPlainTest, formatDay, listReportsSince, terms} from 'domain/index';
+import {
+  asPlainTest,
+  formatDay,
+  formatSite,
+  listReportsSince,
+  terms,
+} from 'domain/index';
 import strings from 'localization/strings';
 import {useFormPart} from '../formState';
 
@@ -15,6 +21,20 @@ export function getCorrectionWarning({draft, basis, current}) {
   return basis.replacesId === draft.replacesId
     ? null
     : words.correctedMeanwhile(basis.replacesNumber);
+}
+
+/** What has happened to the device of a new test, perhaps on another phone. */
+export function getDeviceWarning({draft, current, openedAt}) {
+  const {device, site, customer} = current;
+  if (draft.replacesId) {
+    return null;
+  }
+  if (device.archived) {
+    return words.deviceArchived;
+  }
+  return site.id === openedAt.id && site.customerId === openedAt.customerId
+    ? null
+    : words.deviceMoved(customer.name, formatSite(site));
 }
 
 /** The tests of the device that were recorded while this one waited as a draft. */
@@ -49,10 +69,11 @@ const selectBanner = state => {
       Boolean(draft.testDate) && draft.testDate < basis.before?.testDate,
     correctionWarning: getCorrectionWarning(state),
     retestWarning: getRetestWarning(state),
+    deviceWarning: getDeviceWarning(state),
   };
 };
 
-/** Names the report that the draft corrects or follows. */
+/** Names the report that the draft corrects or follows, and what has changed under it. */
 export default function HistoryBanner({edit}) {
   const {
     correctsId,
@@ -61,9 +82,11 @@ export default function HistoryBanner({edit}) {
     isBeforeFailure,
     correctionWarning,
     retestWarning,
+    deviceWarning,
   } = useFormPart(selectBanner);
   return (
     <>
+      {deviceWarning ? <Banner tone="caution" text={deviceWarning} /> : null}
       {retestOf ? (
         <Banner icon="wrench-outline" text={words.retestOf(retestOf)}>
           {isBeforeFailure ? (

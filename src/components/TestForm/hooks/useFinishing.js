@@ -31,6 +31,7 @@ import {describeDifference} from '../components/CorrectionCard';
 import {
   describeTestsSince,
   getCorrectionWarning,
+  getDeviceWarning,
 } from '../components/HistoryBanner';
 import {getOfferedCertDate} from '../gaugeState';
 import {getEntry, getPressureName} from '../readingState';
@@ -48,13 +49,15 @@ function listPoints(state, today, clockWarning) {
   const certified = basis.gauge && getOfferedCertDate(state, today);
   const cautions = [
     getCorrectionWarning(state),
+    getDeviceWarning(state),
     changesNothing(draft, state.current, today) && words.correction.unchanged,
     ...describeTestsSince(state),
     clockWarning,
     daysAgo && words.oldTest(formatDay(draft.testDate), daysAgo),
     !draft.replacesId &&
-      certified > draft.gaugeCertDate &&
-      words.newerCert(formatDay(certified), formatDay(draft.gaugeCertDate)),
+      certified &&
+      certified !== draft.gaugeCertDate &&
+      words.otherCert(formatDay(certified), formatDay(draft.gaugeCertDate)),
     ...review.warnings.map(code => terms.warnings[code]),
     hasLostOverride(draft, review) &&
       words.overrideLost(terms.results[review.result]),

@@ -15,10 +15,13 @@ import {selectLastContact} from './contacts';
 /** A message to a customer names this many devices at most. */
 const MAX_NAMED = 10;
 
-/** What stands in for the list when a site was not opened from one. */
+const selectAtSite = (value, condition = 1) =>
+  `(SELECT ${value} FROM devices INDEXED BY devices_site
+    WHERE siteId = d.siteId AND listed = 1 AND ${condition})`;
+
+/** What stands in for the list when a site was not opened from one: its undated devices, or else those due first. */
 const DUE_FIRST = {
-  sql: `dueKey IN ('${NO_DUE_DATE}', (SELECT min(dueKey) FROM devices INDEXED BY devices_site
-    WHERE siteId = d.siteId AND listed = 1))`,
+  sql: `dueKey = coalesce(${selectAtSite('dueKey', `dueKey = '${NO_DUE_DATE}'`)}, ${selectAtSite('min(dueKey)')})`,
   params: [],
 };
 

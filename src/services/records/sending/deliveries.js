@@ -31,6 +31,7 @@ export const withDelivery = item => ({
   state: item.state,
   withdrawal: item.test?.withdrawal,
   delivery: item.delivery,
+  hasOldCopy: item.hasOldCopy,
   otherHolders: item.otherHolders,
   namesAnother: item.namesAnother,
   owed: item.owed,
