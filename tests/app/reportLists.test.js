@@ -4,7 +4,7 @@ import {moveDevice} from 'services/records/entry/moves';
 import {edit, saveRecord, updateRecord} from 'services/storage/edits';
 import {readRecords} from 'services/storage/reads';
 import {aReport, aWorld, toEdits} from '../support/samples';
-import {launch, sees, signedInPhone, tap} from './tester';
+import {appDatabase, launch, sees, signedInPhone, tap} from './tester';
 
 test('To file lists an authority with a deadline before one with none, whose report is older', async () => {
   const {db, world} = await signedInPhone();
@@ -55,7 +55,9 @@ test('Mark filed leaves out a report that arrives after the choice', async () =>
   await tap('To file: 1');
   await tap(/Eastport Water/);
   fireEvent.press(await screen.findByRole('checkbox'));
-  await saveRecord(db, 'report', aReport(world));
+  await sees('Choose none');
+  await saveRecord(await appDatabase(), 'report', aReport(world));
+  await sees('Choose all');
   await tap('Mark filed');
   await sees('Mark 1 report filed');
   fireEvent.press(screen.getAllByRole('button', {name: 'Mark filed'}).pop());

@@ -5,6 +5,7 @@ import {saveRecord, updateRecord} from 'services/storage/edits';
 import {readRecords} from 'services/storage/reads';
 import {aDraft, aReport} from '../support/samples';
 import {
+  appDatabase,
   card,
   enterReadings,
   fillIn,
@@ -319,7 +320,8 @@ test.each(['before', 'after'])(
 );
 
 test('an open form shows the readings of a test that arrives meanwhile', async () => {
-  const {db, world} = await openForm();
+  const {world} = await openForm();
+  const db = await appDatabase();
   const typed = {cv1: '7.3'};
   await saveRecord(
     db,
@@ -330,20 +332,23 @@ test('an open form shows the readings of a test that arrives meanwhile', async (
 });
 
 test('an open correction keeps to the test before its own when the records are read again', async () => {
-  const {db, world} = await openForm({}, it => [
+  const {world} = await openForm({}, it => [
     aReport(it, {testDate: monthsAway(-12), typed: {cv1: '7.3'}}),
   ]);
   await fillIn();
   await tap('Complete');
   await tap('Correct this report');
   await sees('Correct other details');
-  await updateRecord(db, 'device', world.device.id, {notes: 'Mind the dog'});
+  await updateRecord(await appDatabase(), 'device', world.device.id, {
+    notes: 'Mind the dog',
+  });
   await sees('Mind the dog');
   await sees('Last test: 7.3 psi');
 });
 
 test('an open form says that its device has moved, and Complete that it is archived', async () => {
-  const {db, world} = await openForm();
+  const {world} = await openForm();
+  const db = await appDatabase();
   const site = {...world.site, id: newId(), address: '9 Mill Rd'};
   await saveRecord(db, 'site', site);
   await updateRecord(db, 'device', world.device.id, {siteId: site.id});

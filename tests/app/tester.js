@@ -6,7 +6,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import {toLocalDay, plusMonths, TYPE_NAMES} from 'domain/index';
-import {openDatabase} from 'services/storage/database';
+import * as databases from 'services/storage/database';
 import {openDriver} from 'services/database/driver';
 import {writeSecret} from 'services/keychain';
 import {edit, saveRecord} from 'services/storage/edits';
@@ -26,7 +26,16 @@ const ACCOUNT = {
 export const today = () => toLocalDay(new Date());
 export const monthsAway = months => plusMonths(today(), months);
 
-const openAccountDatabase = () => openDatabase(ACCOUNT.id, openDriver);
+const openAccountDatabase = () =>
+  databases.openDatabase(ACCOUNT.id, openDriver);
+
+beforeEach(() => {
+  jest.spyOn(databases, 'openDatabase');
+});
+
+/** The running app's own connection. Its screens hear of a write to this one, as they do of sync's. */
+export const appDatabase = () =>
+  databases.openDatabase.mock.results.at(-1).value;
 
 /** A phone with no signal, a cached session and one of each record. */
 export async function signedInPhone(fields = {}) {

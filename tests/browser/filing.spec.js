@@ -229,7 +229,7 @@ test('a portal’s values are on one desk screen, a tap copies one, and the next
   await tester.tap('Mark filed and next');
   await tester.sees('200 characters');
   await tester.fill({'Confirmation number': 'EW-1'});
-  await page.keyboard.press('Enter');
+  await tester.field('Confirmation number').press('Enter');
   await tester.sees('Report 2 of 2');
   await tester.tap('Mark filed and next');
   await tester.sees('Nothing to file');

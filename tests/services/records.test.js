@@ -29,7 +29,7 @@ import {
 } from 'services/records/reports/testing';
 import {openPhoneDatabase, storeWorld, versionsOn} from '../support/phone.js';
 import {SEEDED} from '../support/random.js';
-import {aCustomer, aDevice, aDraft} from '../support/samples.js';
+import {aCustomer, aDevice, aDraft, aReport} from '../support/samples.js';
 
 const TODAY = '2027-01-06';
 
