@@ -12,12 +12,12 @@ const STAGES_AT_ONCE = Math.max(1, Math.floor(availableParallelism() / 2));
 const hoursPastNoon = new Date().getUTCHours() - 12;
 const AT_NOON = {TZ: `Etc/GMT${hoursPastNoon < 0 ? '' : '+'}${hoursPastNoon}`};
 
-const nodeTests = folders => ({
+const nodeTests = (folders, ...options) => ({
   run: results =>
     runAndCapture('node', [
-      '--import=./tests/support/aliases.js',
       '--test',
       '--test-concurrency=2',
+      ...options,
       ...['--test-reporter=spec', '--test-reporter-destination=stdout'],
       ...['--test-reporter=tap', `--test-reporter-destination=${results}`],
       ...folders,
@@ -54,8 +54,15 @@ const STAGES = {
       return [numPassedTests, numFailedTests];
     },
   },
-  node: nodeTests(['tests/domain/', 'tests/services/', 'tests/server/']),
-  phone: nodeTests(['tests/phone/']),
+  // These often wait for a process, a disk or a socket.
+  server: nodeTests(['tests/server/', 'tests/domain/'], '--test-concurrency=3'),
+  // In turn, so that the second bundle finds the first one's cache.
+  phone: nodeTests(['tests/phone/'], '--test-concurrency=1'),
+  // The aliases double the time that a file takes to load.
+  services: nodeTests(
+    ['tests/services/'],
+    '--import=./tests/support/aliases.js',
+  ),
   lint: {run: () => runAndCapture('npm', ['run', 'lint'])},
 };
 
