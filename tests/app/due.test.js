@@ -48,7 +48,7 @@ test('booking says when a visit is after a due date, or takes a device from anot
   await tap('In a week', {role: 'radio'});
   await sees(/^A device is due before that day, on 10\sJan$/);
   await tap('Save');
-  await sees('Booked 13 Jan');
+  await sees('Booked 13 Jan (late)');
   await tap('Book visit');
   await tap('Tomorrow', {role: 'radio'});
   await sees('1 device will move here from another booked visit');

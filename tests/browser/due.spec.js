@@ -184,12 +184,14 @@ test('a failed device shows its retest deadline, and “Couldn’t test” goes 
   await tester.pick('Today', tester.sheet);
   await tester.saveSheet({});
   await tester.tap('Couldn’t test');
+  await tester.fill({Reason: 'Dog in the yard'});
+  await tester.pick('Unsafe to reach', tester.sheet);
   await tester.pick('No access', tester.sheet);
   await tester.pick('In a week', tester.sheet);
   await tester.saveSheet({});
   await tester.sees(`Couldn’t test ${short(0)}`);
   await tester.open(/^RPZ · A4471/);
-  await tester.sees('No access');
+  await tester.sees('No access. Dog in the yard');
   await tester.sees(deadline);
   await tester.tap('Edit');
   await tester.sees('lists show its retest deadline');

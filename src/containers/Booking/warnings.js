@@ -2,12 +2,13 @@ import {formatShortDay} from 'domain/index';
 import strings from 'localization/strings';
 import intersection from 'lodash/intersection';
 import min from 'lodash/min';
+import {fallsOverdue} from 'services/records/due/bookings';
 
 const words = strings.booking;
 
 /** Says so if a visit on `day` would let devices with these due dates fall overdue. */
 export function describeLateness(dueDays, day, today) {
-  const missed = dueDays.filter(dueOn => dueOn >= today && dueOn < day);
+  const missed = dueDays.filter(dueOn => fallsOverdue(dueOn, day, today));
   return (
     missed.length > 0 &&
     words.afterDue(missed.length, formatShortDay(min(missed), today))

@@ -8,6 +8,7 @@ const words = strings.booking;
 
 const STATES = {
   booked: {tone: 'pass', icon: 'calendar-check'},
+  late: {tone: 'caution', icon: 'calendar-alert'},
   missed: {tone: 'caution', icon: 'calendar-remove'},
 };
 
@@ -36,7 +37,6 @@ export default function BookingPill({visit, contact}) {
     formatShortDay(bookedFor, today),
     time && formatTime(time),
   ]);
-  return (
-    <Pill bare {...STATES[visit.state]} label={words[visit.state](when)} />
-  );
+  const state = visit.isLate ? 'late' : visit.state;
+  return <Pill bare {...STATES[state]} label={words[state](when)} />;
 }

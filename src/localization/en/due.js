@@ -102,6 +102,7 @@ export default {
       `${counted(count, 'device')} will move here from another booked visit`,
     nextSite: 'Next site',
     booked: date => `Booked ${date}`,
+    late: date => `Booked ${date} (late)`,
     missed: date => `Missed ${date}`,
     quickDays: {0: 'Today', 1: 'Tomorrow', 7: 'In a week'},
     devices: 'To test',

@@ -26,6 +26,10 @@ export const joinNotes = bookings =>
 /** A visit's bookings, earliest first, as the one `booking` that screens show. */
 const joinBookings = bookings => ({...bookings[0], note: joinNotes(bookings)});
 
+/** Whether a device that is not yet overdue will be by a visit's day. */
+export const fallsOverdue = (dueOn, day, today) =>
+  dueOn >= today && dueOn < day;
+
 /** How many sites have a visit that is `booked` from today on, and how many one that was `missed`. */
 export async function countBookings(db, today) {
   const {booked, missed} = getBookingRanges(today);
@@ -64,12 +68,12 @@ export async function readBookings(db, column, values) {
 
 /**
  * The visits that wait for the devices whose `column` has one of the `values`, as
- * `{booking, bookings, siteId, awaitedIds, state}`: the 'booked' ones by time, and then the 'missed'.
+ * `{booking, bookings, siteId, awaitedIds, state, isLate}`: the 'booked' ones by time, and then the 'missed'.
  */
 export async function listOpenVisits(db, column, values, today) {
   const rows = await selectForAll(
     db,
-    `SELECT b.id, b.bookedFor, b.timeKey, d.id AS deviceId, d.siteId FROM ${DEVICE_BOOKINGS}
+    `SELECT b.id, b.bookedFor, b.timeKey, d.id AS deviceId, d.siteId, d.dueKey FROM ${DEVICE_BOOKINGS}
     WHERE d.${column} IN (?) AND ${IS_AWAITED}`,
     values,
   );
@@ -90,6 +94,9 @@ export async function listOpenVisits(db, column, values, today) {
         siteId,
         awaitedIds: uniq(map(group, 'deviceId')),
         state: timeKey < today ? 'missed' : 'booked',
+        isLate: group.some(row =>
+          fallsOverdue(row.dueKey, row.bookedFor, today),
+        ),
       };
     },
   );
