@@ -1,89 +1,144 @@
 import assert from 'node:assert/strict';
-import {test} from 'node:test';
-import {readTester, updateTester} from 'services/records/settings/tester';
-import {reportMail} from '../../server/mail/reportMail.js';
-import {digestNotifier} from '../../server/reminders/digest.js';
-import {runReminderJob} from '../../server/reminders/job.js';
-import {RecordStore} from '../../server/sync/store.js';
+import {afterEach, test} from 'node:test';
+import {writeDueNotice} from 'components/SiteDetail/dueNotice';
+import * as domain from '../../domain/index.js';
+import {reportPdf} from '../../domain/print/pdf/index.js';
 import {readPdfText} from '../support/pdf.js';
-import {openPhone} from '../support/phone.js';
-import {aChange, aReport, aWorld, toChanges} from '../support/samples.js';
-import {serve, serveWithMail} from '../support/server.js';
-import {enter, FROM_PHONE, PASSWORD, postForm} from '../support/signUp.js';
+import {aFullWorld} from '../support/printSamples.js';
+import {aDraft, aReport, completed} from '../support/samples.js';
 import {NOT_US} from '../support/usEnglish.js';
 
-test('only the sign-up that makes an account takes the phone’s locale', async t => {
-  const {url, signUp} = await serve(t);
-  const fromUsPhone = (page, email) =>
-    postForm(`${url}/${page}?${FROM_PHONE}&locale=en-US`, {
-      email,
-      password: PASSWORD,
-    });
-  const signIn = async (email, name) =>
-    openPhone(await enter(url, 'sign-in', email), name, {baseURL: url});
-  const readSynced = async phone => {
-    await phone.sync();
-    return readTester(phone.db);
-  };
+const {joinTime, parseTime, setAppLocale, splitTime} = domain;
 
-  await signUp('old@firm.example');
-  await fromUsPhone('sign-in', 'old@firm.example');
-  await fromUsPhone('sign-up', 'old@firm.example');
-  const old = await signIn('old@firm.example', 'old');
-  assert.equal((await readSynced(old)).locale, undefined);
+afterEach(() => setAppLocale());
 
-  await fromUsPhone('sign-up', 'new@firm.example');
-  const first = await signIn('new@firm.example', 'first');
-  assert.equal((await readSynced(first)).locale, 'en-US');
-
-  // A second phone saves the tester before it has received anything.
-  const second = await signIn('new@firm.example', 'second');
-  await updateTester(second.db, {name: 'Pat'});
-  const {name, locale} = await readSynced(second);
-  assert.deepEqual([name, locale], ['Pat', 'en-US']);
-
-  await updateTester(second.db, {locale: 'en'});
-  await second.sync();
-  await fromUsPhone('sign-up', 'new@firm.example');
-  assert.equal((await readSynced(first)).locale, 'en');
+test('days, times and labels follow the app’s locale', () => {
+  const read = () => [
+    domain.formatDay('2027-01-06'),
+    domain.formatShortDay('2027-01-06', '2027-05-01'),
+    domain.formatShortDay('2026-12-31', '2027-05-01'),
+    ...['14:01', '00:05'].map(domain.formatTime),
+    domain.labels.postcode,
+  ];
+  assert.equal(
+    read().join('|'),
+    '6 Jan 2027|6 Jan|31 Dec 2026|14:01|00:05|Postcode',
+  );
+  setAppLocale('en-US');
+  assert.equal(
+    read().join('|'),
+    'Jan 6, 2027|Jan 6|Dec 31, 2026|2:01 PM|12:05 AM|ZIP code',
+  );
 });
 
-test('one server words each tester’s digest and report mail in their own English', async t => {
-  const {db, context, smtp, signUp} = await serveWithMail(t);
-  const [usMail, otherMail] = await Promise.all(
-    ['en-US', 'en'].map(async (locale, place) => {
-      const {account, push} = await signUp(`${place}@firm.example`, {
-        verified: true,
-      });
-      const world = aWorld({
-        tester: {id: account.id, locale, licenceExpiry: '2027-11-01'},
-        customer: {contactName: 'Ana', phone: '555-010-2200'},
-      });
-      const report = aReport(world);
-      await push([...toChanges(world), aChange('report', report)]);
-      return reportMail(new RecordStore(db, account.id), {
-        reportIds: [report.id],
-      });
-    }),
+test('a text to a US customer has a US date', () => {
+  setAppLocale('en-US');
+  const {site, customer, tester, device} = aFullWorld('DC');
+  const named = [{...device, site, customer, nextDue: '2027-02-03'}];
+  const text = writeDueNotice(
+    {site, tester, named, wanted: named, visits: []},
+    'text',
+    '2027-01-06',
   );
-  assert.match(usMail.subject, /Nov 2, 2026/);
-  assert.match(readPdfText(usMail.attachments[0].content), /License number/);
-  assert.match(otherMail.subject, /2 Nov 2026/);
+  assert.match(text.body, /on Feb 3, 2027\. What day works for you\?/);
+});
 
-  const notifier = digestNotifier(context.mailer);
-  await runReminderJob({db, notifier, now: new Date('2027-10-20T12:00Z')});
-  const [us, other] = [0, 1].map(
-    place =>
-      smtp.received.find(
-        ({recipients, subject}) =>
-          recipients[0] === `${place}@firm.example` &&
-          /coming up/.test(subject),
-      ).text,
+test('AM or PM is guessed from working hours', () => {
+  assert.deepEqual(
+    ['6', '930', '11:59', '12', '130', '5.59'].map(domain.guessPeriod),
+    ['AM', 'AM', 'AM', 'PM', 'PM', 'PM'],
   );
-  assert.match(
-    us,
-    /license, valid until Nov 1, 2027.*Call Ana at .*Nov 2, 2027/s,
+});
+
+test('digits with AM or PM give the time of day', () => {
+  for (const [digits, period, time] of [
+    ['230', 'PM', '14:30'],
+    ['2.30', 'AM', '02:30'],
+    ['1205', 'AM', '00:05'],
+    ['1205', 'PM', '12:05'],
+    ['1430', 'AM', '14:30'],
+    ['2:30 pm', 'AM', '14:30'],
+    ['930a', 'PM', '09:30'],
+    ['275', 'PM', null],
+    ['2', 'PM', '14:00'],
+    ['12', 'PM', '12:00'],
+    ['23', 'PM', null],
+    ['0', 'AM', null],
+  ]) {
+    assert.equal(parseTime(joinTime({digits, period})), time, digits);
+  }
+  assert.equal(parseTime('14:30 AM'), null);
+  assert.equal(joinTime({digits: '', period: 'PM'}), '');
+  assert.deepEqual(splitTime('23 PM'), {digits: '23', period: 'PM'});
+  assert.deepEqual(splitTime('14:01'), {digits: '2:01', period: 'PM'});
+});
+
+/** A withdrawn retest by a tester whose licence has lapsed has every kind of date. */
+function makePrinter(locale) {
+  const world = aFullWorld('RPZ', {
+    tester: {locale, licenceExpiry: '2026-06-30'},
+  });
+  const failed = aReport(world, {
+    typed: {cv1: '0.6'},
+    testDate: '2026-10-28',
+    repairs: 'Flushed.',
+  });
+  const retest = completed(
+    domain.makeRetest(failed, aDraft(world, {testTime: '201 PM'})),
+    {...world, history: domain.buildHistory([failed])},
   );
-  assert.doesNotMatch(us, NOT_US);
-  assert.match(other, /licence, valid until 1 Nov 2027.*Call Ana on /s);
+  const history = domain.buildHistory(
+    [failed, retest],
+    [{reportId: retest.id, withdrawnOn: '2026-11-03', reason: 'Wrong device'}],
+  );
+  return async appLocale => {
+    setAppLocale(appLocale);
+    const description = domain.describeReport(
+      domain.reportSchema.parse(retest),
+      {history},
+    );
+    return [
+      domain.reportText(description),
+      domain.reportHtml(description),
+      readPdfText(await reportPdf(description)),
+      domain.summaryText([description]),
+      domain.formatMailSubject([description]),
+    ];
+  };
+}
+
+test('a US report is American throughout, wherever it is printed', async () => {
+  const print = makePrinter('en-US');
+  const texts = await print('en');
+  assert.deepEqual(await print('en-US'), texts);
+  for (const text of texts) {
+    assert.doesNotMatch(text, NOT_US);
+    assert.match(text, /Nov 2, 2026/);
+  }
+  for (const text of texts.slice(0, 3)) {
+    assert.match(text, /2:01 PM/);
+    assert.match(text, /License number/);
+  }
+});
+
+test('a report that names no locale prints as before, after its tester chooses the US', async () => {
+  const print = makePrinter(undefined);
+  const texts = await print('en');
+  assert.deepEqual(await print('en-US'), texts);
+  assert.match(texts[0], /2 Nov 2026.*14:01.*Licence number/s);
+});
+
+test('a correction is a new report, worded as its tester is now', () => {
+  const world = aFullWorld('DC');
+  const report = aReport(world);
+  const correction = completed(
+    domain.newCorrection({id: aDraft(world).id, report}),
+    {
+      ...world,
+      tester: {...world.tester, locale: 'en-US'},
+      history: domain.buildHistory([report]),
+    },
+  );
+  assert.equal(correction.frozen.locale, 'en-US');
+  assert.deepEqual(domain.verifyReport(correction, '2027-01-06'), {});
 });

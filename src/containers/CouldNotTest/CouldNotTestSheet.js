@@ -30,6 +30,7 @@ export default function CouldNotTestSheet({siteId, deviceIds, onClose}) {
         name="reason"
         as={QuickPickField}
         picks={words.reasons}
+        keepsTyped
         label={words.reason}
       />
       <FormField

@@ -36,6 +36,7 @@ export default function FormerButton({type, record}) {
             label={words.reason}
             as={QuickPickField}
             picks={words.reasons}
+            keepsTyped
             required
           />
         </FormSheet>
