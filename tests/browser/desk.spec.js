@@ -142,6 +142,7 @@ test('the keyboard alone searches, opens a row and types in a paper test', async
   await expect(tester.field('Test date')).toHaveValue(
     `${year}-${month}-${month}`,
   );
+  await expect(focused).toHaveAccessibleName(/^Confirm/);
   await keyboard.press('Enter');
   await tabTo(tester.reading('Check valve 1'));
   for (const key of '6 . 0 Tab Space 2 . 5 Enter 1 . 4 Tab Space'.split(' ')) {

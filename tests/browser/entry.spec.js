@@ -41,6 +41,10 @@ test('a customer met on site reaches the test form in 8 taps, those on fields in
   await expect(tester.text('80 Ridge Ln')).toHaveCount(1);
   await tester.open('80 Ridge Ln');
   await tester.sees('Eastport Water');
+  await expect(tester.text('80 Ridge Ln')).toHaveText([
+    '80 Ridge Ln',
+    '80 Ridge Ln, Eastport',
+  ]);
   await tester.open('H-20179');
   await tester.sees('Test history');
   await expect(tester.text('80 Ridge Ln')).toHaveCount(1);

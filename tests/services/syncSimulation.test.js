@@ -19,7 +19,7 @@ import {
 } from './simulation/world.js';
 
 // SEEDS=1000 runs it at length; FIRST_SEED=n repeats one.
-const SEEDS = Number(process.env.SEEDS ?? 6);
+const SEEDS = Number(process.env.SEEDS ?? 8);
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 /** Work under erased parents, and a draft that outlives a deletion across a restore. */
 const RARE_SEEDS = [292, 396];

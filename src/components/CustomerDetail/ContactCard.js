@@ -3,7 +3,6 @@ import Card, {Fact} from 'common/Card/Card';
 import ContactFact from 'common/ContactFact/ContactFact';
 import {MenuRow} from 'common/Menu/Menu';
 import MoreActions from 'common/Menu/MoreActions';
-import {useLongTitle} from 'common/Screen/useLongTitle';
 import FormerBanner from 'containers/Former/FormerBanner';
 import FormerButton from 'containers/Former/FormerButton';
 import MergeButton from 'containers/MergeButton/MergeButton';
@@ -11,8 +10,13 @@ import {formatAddress, labels, listEmails, toSearchKey} from 'domain/index';
 import {useWrite} from 'hooks/useWrite';
 import strings from 'localization/strings';
 import {updateRecord} from 'services/storage/edits';
+import {useTextScale} from 'theme/textScale';
+import {useWide} from 'theme/useWide';
 
 const words = strings.customer;
+
+/** The title bar may cut a longer name short, so the card then gives it whole. */
+const TITLE_LETTERS = {narrow: 36, wide: 120};
 
 /** The only site's address is listed below, and is not written twice. */
 function describeBilling({address}, sites) {
@@ -26,7 +30,8 @@ function describeBilling({address}, sites) {
 export default function ContactCard({customer, sites = [], onEdit}) {
   const write = useWrite();
   const {id, noNotices} = customer;
-  const isLong = useLongTitle(customer.name, 2);
+  const room = TITLE_LETTERS[useWide() ? 'wide' : 'narrow'];
+  const isLong = customer.name.length * useTextScale() > room;
   return (
     <Card
       title={words.details}

@@ -8,7 +8,7 @@ import MoreActions from 'common/Menu/MoreActions';
 import FormerBanner from 'containers/Former/FormerBanner';
 import FormerButton from 'containers/Former/FormerButton';
 import MergeButton from 'containers/MergeButton/MergeButton';
-import {formatAddress, labels} from 'domain/index';
+import {formatSiteInFull, labels} from 'domain/index';
 import strings from 'localization/strings';
 import {ROUTES} from 'navigation/routes';
 
@@ -17,7 +17,6 @@ export default function SiteCard({site, customer, authority}) {
   const navigation = useNavigation();
   const ids = {siteId: site.id, customerId: customer.id};
   const open = (route, params) => () => navigation.push(route, params);
-  const address = formatAddress(site);
   return (
     <Card
       title={strings.booking.siteDetails}
@@ -29,7 +28,7 @@ export default function SiteCard({site, customer, authority}) {
         />
       }>
       <FormerBanner customer={customer} site={site} />
-      {address ? <Body selectable>{address}</Body> : null}
+      <Body selectable>{formatSiteInFull(site)}</Body>
       <LinkFact
         label={labels.customer}
         value={customer.name}
